@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { id, moment, requiredText, typed } from '../fields/index.js';
+import { plainText } from '../input/index.js';
+import { findState } from '../regions/index.js';
+
+export function readHandle(text) {
+  const handle = plainText(text).replace(/^@/, '').toLowerCase();
+  return /^[a-z0-9_]{3,20}$/.test(handle) ? { value: handle } : { problem: 'handle' };
+}
+
+/** A handle from the owner's name, never from their email or number, since everyone sees it. */
+export function suggestHandle(displayName, userId) {
+  const stem = (displayName.toLowerCase().match(/[a-z0-9]+/g) ?? ['rider']).join('_').slice(0, 15);
+  return `${stem}_${1000 + (parseInt(userId.slice(0, 8), 16) % 9000)}`;
+}
+
+function readState(text) {
+  const state = findState(text);
+  return state ? { value: state.name } : { problem: 'state' };
+}
+
+export const profileSchema = z.object({
+  handle: typed(readHandle, 'Use 3 to 20 letters, digits or underscores'),
+  displayName: requiredText(50),
+  city: requiredText(80),
+  state: typed(readState, 'Must be an Indian state or union territory'),
+});
+
+export const userSchema = z.object({
+  id,
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  handle: z.string().nullable(),
+  displayName: z.string().nullable(),
+  city: z.string().nullable(),
+  state: z.string().nullable(),
+  avatarPhotoId: id.nullable(),
+  avatarUrl: z.string().nullable(),
+  role: z.enum(['user', 'platformModerator']),
+  isPremium: z.boolean(),
+  premiumUntil: moment.nullable(),
+  suspended: z.boolean(),
+  termsAcceptedAt: moment.nullable(),
+  deletionRequestedAt: moment.nullable(),
+  createdAt: moment,
+});
+
+export const isOnboarded = (user) => Boolean(user.handle && user.termsAcceptedAt);

@@ -1,0 +1,44 @@
+// The odometer is never stored: it is the latest reading that the owner typed, plus the trips driven after it.
+import { compareDates, indiaDay } from '../dates/index.js';
+
+/** When a reading on a service or fill was taken: now if it is dated today, or else at noon on its day. */
+export const readingMoment = (date, now, today = indiaDay(now)) => (date >= today ? now : `${date}T06:30:00.000Z`);
+
+/** Every typed reading of one vehicle, earliest first: `{ id, km, at, date }`. Entries are services and expenses. */
+export function readingsOf(vehicle, entries) {
+  const readings = entries
+    .filter((entry) => entry.odometerKm != null)
+    .map(({ id, odometerKm, odometerAt, date }) => ({ id, km: odometerKm, at: odometerAt, date }))
+    // One day's entries are often typed out of order, so within a day the odometer itself orders them.
+    .sort((a, b) => compareDates(a.date, b.date) || a.km - b.km || compareDates(a.at, b.at));
+  if (!vehicle.odometerAt) return readings;
+  const own = { id: vehicle.id, km: vehicle.odometerKm, at: vehicle.odometerAt, date: indiaDay(vehicle.odometerAt) };
+  return [...readings.filter(({ at }) => at <= own.at), own, ...readings.filter(({ at }) => at > own.at)];
+}
+
+/** The part of a trip (0 to 1) that was driven by a moment. `progress` holds pairs of seconds and metres. */
+function partDrivenBy(trip, at) {
+  const secondsTo = (moment) => (Date.parse(moment) - Date.parse(trip.startedAt)) / 1000;
+  const seconds = secondsTo(at);
+  const marks = [0, 0, ...(trip.progress?.at(-1) ? trip.progress : [secondsTo(trip.endedAt), 1])];
+  for (let index = 2; index < marks.length; index += 2) {
+    const [fromSeconds, from, toSeconds, to] = marks.slice(index - 2, index + 2);
+    if (seconds < toSeconds) {
+      return (from + ((to - from) * (seconds - fromSeconds)) / (toSeconds - fromSeconds)) / marks.at(-1);
+    }
+  }
+  return 1;
+}
+
+function drivenAfter(trip, at) {
+  if (trip.status !== 'completed') return 0;
+  if (!at || trip.startedAt >= at) return trip.distanceKm;
+  return trip.endedAt > at ? trip.distanceKm * (1 - partDrivenBy(trip, at)) : 0;
+}
+
+/** One vehicle's odometer in whole kilometres, and the reading that it rests on (null if none was typed). */
+export function odometerOf(vehicle, { entries, trips }) {
+  const reading = readingsOf(vehicle, entries).at(-1) ?? null;
+  const km = trips.reduce((total, trip) => total + drivenAfter(trip, reading?.at), reading?.km ?? 0);
+  return { km: Math.round(km), reading };
+}

@@ -1,0 +1,9 @@
+/** How many records of a type each plan may hold. Types that are not named have no limit. */
+export const PLAN_LIMITS = {
+  free: { vehicle: 2, album: 3, photo: 200 },
+  premium: { photo: 5000 },
+};
+
+export const hasPremium = (user, now) => user.isPremium && (!user.premiumUntil || new Date(user.premiumUntil) > now);
+
+export const limitOf = (type, user, now) => PLAN_LIMITS[hasPremium(user, now) ? 'premium' : 'free'][type] ?? Infinity;

@@ -1,0 +1,99 @@
+import { RECORD_TYPES } from './recordTypes.js';
+import { idsIn } from './tables.js';
+
+/** Only the op that makes a record sets `createdAt`. */
+export const isCreation = (op) => Boolean(op.set?.createdAt);
+
+/** The links that point at records of a type, each with the type that it comes `from`. */
+export const linksTo = (type) =>
+  Object.entries(RECORD_TYPES).flatMap(([from, { links }]) =>
+    links.filter(({ to }) => to === type).map((link) => ({ from, ...link })),
+  );
+
+/** A link field's value once the records for which `isGone` holds are taken out. */
+export function withoutIds(value, isGone) {
+  if (Array.isArray(value)) return value.filter((id) => !isGone(id));
+  return value && isGone(value) ? null : value;
+}
+
+function draftOf(original) {
+  const tables = { ...original };
+  const writable = (type) => {
+    if (tables[type] === original[type]) tables[type] = new Map(original[type]);
+    return tables[type];
+  };
+  return {
+    tables,
+    get: (type, id) => tables[type]?.get(id),
+    patch: (type, id, fields) => writable(type).set(id, { ...tables[type].get(id), ...fields, id }),
+    drop: (type, id) => writable(type).delete(id),
+  };
+}
+
+function remove(draft, type, ids) {
+  const gone = new Set(ids.filter((id) => draft.get(type, id)));
+  if (!gone.size) return;
+  const isGone = (id) => gone.has(id);
+  gone.forEach((id) => draft.drop(type, id));
+  for (const { from, field, cascade } of linksTo(type)) {
+    const linked = [...(draft.tables[from]?.values() ?? [])].filter((record) => idsIn(record[field]).some(isGone));
+    if (cascade) {
+      const orphans = linked.map(({ id }) => id);
+      remove(draft, from, orphans);
+    } else {
+      linked.forEach((record) => draft.patch(from, record.id, { [field]: withoutIds(record[field], isGone) }));
+    }
+  }
+}
+
+/** Copies shared fields to the record on the other end of a link: a service and its expense are one bill. */
+function share(draft, { type, id, set }, { field, to, shares }) {
+  const record = draft.get(type, id);
+  const partner = draft.get(to, record[field]);
+  if (!partner) return;
+  const back = linksTo(type).find((link) => link.from === to && link.shares).field;
+  const isNewPair = partner[back] !== id;
+  const changed = Object.entries(shares).filter(
+    ([own, theirs]) => (isNewPair || own in set) && record[own] !== partner[theirs],
+  );
+  if (changed.some(([own]) => record[own] === null)) {
+    // An expense cannot outlive the cost that it stood for, and a record with no cost cannot take one on.
+    if (isNewPair) draft.patch(type, id, { [field]: null });
+    else remove(draft, to, [partner.id]);
+  } else if (changed.length || isNewPair) {
+    if (isNewPair && draft.get(type, partner[back])) draft.patch(type, partner[back], { [field]: null });
+    const copies = changed.map(([own, theirs]) => [theirs, record[own]]);
+    draft.patch(to, partner.id, { ...Object.fromEntries(copies), [back]: id });
+  }
+}
+
+/**
+ * The tables after changes (each a list of checked ops), with deletions cascaded and shared fields kept equal.
+ * The device lays its outbox over the server's records with this, and the server works out its writes with it.
+ * Tables that no op reaches keep their identity.
+ */
+export function applyOps(tables, ...changes) {
+  const draft = draftOf(tables);
+  for (const ops of changes) {
+    const written = [];
+    for (const op of ops) {
+      if (op.delete || !(isCreation(op) || draft.get(op.type, op.id))) continue;
+      draft.patch(op.type, op.id, op.set);
+      written.push(op);
+    }
+    for (const type of Object.keys(RECORD_TYPES)) {
+      const deleted = ops.filter((op) => op.delete && op.type === type).map(({ id }) => id);
+      remove(draft, type, deleted);
+    }
+    for (const op of written) {
+      for (const link of RECORD_TYPES[op.type].links) {
+        const linked = draft.get(op.type, op.id)?.[link.field];
+        if (!linked) continue;
+        const isOrphan = link.cascade && link.field in op.set && !draft.get(link.to, linked);
+        if (isOrphan) remove(draft, op.type, [op.id]);
+        else if (link.shares) share(draft, op, link);
+      }
+    }
+  }
+  return draft.tables;
+}

@@ -1,0 +1,44 @@
+import { v5 as uuidV5 } from 'uuid';
+import { z } from 'zod';
+import { id, rule } from '../fields/index.js';
+import { RECORD_TYPES } from './recordTypes.js';
+import { idsIn } from './tables.js';
+
+export const MAX_OPS_PER_CHANGE = 100;
+export const MAX_OPS_PER_REQUEST = 500;
+export const MAX_RECORDS_PER_REPLY = 2000;
+
+const ID_NAMESPACE = '3f1d6c0a-8b52-4e7d-9a41-6c2e0b7f5d93';
+
+/** The id of a record that is generated from another, so that two phones generate the same one. */
+export const derivedId = (sourceId, purpose) => uuidV5(`${sourceId}/${purpose}`, ID_NAMESPACE);
+
+const opSchema = z
+  .object({
+    type: z.string().max(40),
+    id,
+    set: z.record(z.string(), z.unknown()).optional(),
+    delete: z.literal(true).optional(),
+  })
+  .refine((op) => Boolean(op.set) !== Boolean(op.delete), rule('invalid', 'An op has either set or delete'));
+
+export const changeSchema = z.object({ id, ops: z.array(opSchema).min(1).max(MAX_OPS_PER_CHANGE) });
+
+export const isRecordType = (type) => Object.hasOwn(RECORD_TYPES, type);
+
+/** The links that an op sets. */
+export const linksSetBy = ({ type, set }) =>
+  set && isRecordType(type) ? RECORD_TYPES[type].links.filter(({ field }) => set[field]) : [];
+
+/** Every record that ops touch or name. */
+export const idsNamedBy = (ops) =>
+  ops.flatMap((op) => [op.id, ...linksSetBy(op).flatMap(({ field }) => idsIn(op.set[field]))]);
+
+/** Walks changes in order and tells which must wait because they touch or name the records of a refused one. */
+export function createHold() {
+  const held = new Set();
+  return {
+    add: ({ ops }) => ops.forEach((op) => held.add(op.id)),
+    stops: ({ ops }) => held.size > 0 && idsNamedBy(ops).some((recordId) => held.has(recordId)),
+  };
+}

@@ -1,0 +1,27 @@
+import { RECORD_TYPES } from './recordTypes.js';
+
+const STAMPED_BY_SERVER = ['id', 'ownerId', 'updatedAt'];
+
+const pick = (record, keep) => Object.fromEntries(Object.entries(record).filter(([name, value]) => keep(name, value)));
+
+/** The fields of a record that its owner may set. */
+export const ownFields = (type, record) => pick(record, (name) => Object.hasOwn(RECORD_TYPES[type].fields, name));
+
+/**
+ * Checks a `set` op against the record that it changes (`before`, undefined for a new one).
+ * Gives `{ op }` with tidied values, and for a new record every default; or else zod's `{ issues }`.
+ */
+export function checkOp(op, { before, now, today }) {
+  const { schema, defaults, shown, prepare } = RECORD_TYPES[op.type];
+  const given = pick(op.set, (_, value) => value !== undefined);
+  const set = pick(given, (name) => !Object.hasOwn(shown, name) && !STAMPED_BY_SERVER.includes(name));
+  for (const [name, value] of Object.entries(prepare(given, { before, now, today }))) set[name] ??= value;
+
+  const { data, error } = schema.safeParse({
+    ...defaults,
+    ...(before ? ownFields(op.type, before) : { createdAt: now }),
+    ...set,
+  });
+  if (error) return { issues: error.issues };
+  return { op: { ...op, set: before ? pick(data, (name) => name in set) : data } };
+}

@@ -1,0 +1,6 @@
+export * from './applyOps.js';
+export * from './changes.js';
+export * from './checkOp.js';
+export * from './odometerWarning.js';
+export * from './recordTypes.js';
+export * from './tables.js';

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { EXPENSE_CATEGORIES } from '../../expenses/kinds.js';
+import { amount, id, text } from '../../fields/index.js';
+import { FUEL_TYPES } from '../../fuel/index.js';
+import { readingFields, stampReading } from './odometerEntry.js';
+
+const shares = { amountInr: 'costInr', date: 'date', vehicleId: 'vehicleId' };
+
+export default {
+  path: '/expenses',
+  fields: {
+    vehicleId: id,
+    category: z.enum(EXPENSE_CATEGORIES),
+    amountInr: amount,
+    ...readingFields,
+    note: text(500).nullable(),
+    quantity: z.number().positive().max(100_000).nullable(),
+    fuelType: z.enum(FUEL_TYPES).nullable(),
+    fullTank: z.boolean(),
+    missedFill: z.boolean(),
+    isEstimate: z.boolean(),
+    tripId: id.nullable(),
+    maintenanceId: id.nullable(),
+    buildEntryId: id.nullable(),
+    receiptPhotoId: id.nullable(),
+  },
+  defaults: { fullTank: false, missedFill: false, isEstimate: false },
+  links: {
+    vehicleId: { to: 'vehicle', cascade: true },
+    tripId: { to: 'trip' },
+    maintenanceId: { to: 'maintenanceEvent', cascade: true, shares },
+    buildEntryId: { to: 'buildEntry', cascade: true, shares },
+    receiptPhotoId: { to: 'photo' },
+  },
+  prepare: stampReading,
+};

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { amount, id, text } from '../../fields/index.js';
+import { SERVICE_TYPES } from '../../reminders/kinds.js';
+import { readingFields, stampReading } from './odometerEntry.js';
+
+export default {
+  path: '/maintenance',
+  fields: {
+    vehicleId: id,
+    type: z.enum(SERVICE_TYPES),
+    otherTypes: z.array(z.enum(SERVICE_TYPES)).max(SERVICE_TYPES.length),
+    ...readingFields,
+    costInr: amount.nullable(),
+    workshop: text(100).nullable(),
+    notes: text(2000).nullable(),
+    expenseId: id.nullable(),
+    receiptPhotoId: id.nullable(),
+  },
+  defaults: { otherTypes: [] },
+  links: {
+    vehicleId: { to: 'vehicle', cascade: true },
+    expenseId: { to: 'expense', shares: { costInr: 'amountInr', date: 'date', vehicleId: 'vehicleId' } },
+    receiptPhotoId: { to: 'photo' },
+  },
+  prepare: stampReading,
+};

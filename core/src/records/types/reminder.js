@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { day, id, moment, odometerKm, rule, text } from '../../fields/index.js';
+import { PAPER_TYPES, SERVICE_TYPES } from '../../reminders/kinds.js';
+
+export default {
+  path: '/reminders',
+  fields: {
+    vehicleId: id,
+    type: z.enum([...SERVICE_TYPES, ...PAPER_TYPES]),
+    title: text(80).nullable(),
+    dueDate: day.nullable(),
+    dueOdometerKm: odometerKm.nullable(),
+    everyMonths: z.int().min(1).max(240).nullable(),
+    everyKm: z.int().min(1).max(500_000).nullable(),
+    snoozedUntil: day.nullable(),
+    doneAt: moment.nullable(),
+    maintenanceId: id.nullable(),
+  },
+  shown: { status: z.enum(['upcoming', 'due', 'overdue', 'done', 'snoozed']) },
+  links: { vehicleId: { to: 'vehicle', cascade: true }, maintenanceId: { to: 'maintenanceEvent' } },
+  prepare: (set, { before, now }) => (set.status === 'done' && !before?.doneAt ? { doneAt: now } : {}),
+  checks: [
+    [
+      (reminder) => reminder.dueDate || reminder.dueOdometerKm != null,
+      rule('required', 'A reminder needs a date, an odometer reading or both', ['dueDate']),
+    ],
+  ],
+};

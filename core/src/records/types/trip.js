@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { indiaDay } from '../../dates/index.js';
+import { day, id, moment, rule, text } from '../../fields/index.js';
+import { TRIP_STATUSES } from '../../trips/index.js';
+import vehicle from './vehicle.js';
+
+export default {
+  path: '/trips',
+  fields: {
+    vehicleId: id,
+    status: z.enum(TRIP_STATUSES),
+    date: day,
+    startedAt: moment,
+    endedAt: moment.nullable(),
+    distanceKm: z.number().min(0).max(100_000),
+    movingSeconds: z.int().min(0).max(100_000_000),
+    fuelPricePerUnit: z.number().positive().max(1000).nullable(),
+    mileageKmpl: vehicle.fields.mileageKmpl,
+    title: text(100).nullable(),
+    notes: text(4000).nullable(),
+    isManual: z.boolean(),
+    route: text(4000).nullable(),
+    progress: z.array(z.int32().min(0)).max(200),
+    pointCount: z.int32().min(0),
+    photoIds: z.array(id).max(30),
+  },
+  defaults: {
+    status: 'active',
+    distanceKm: 0,
+    movingSeconds: 0,
+    isManual: false,
+    progress: [],
+    pointCount: 0,
+    photoIds: [],
+  },
+  shown: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable() },
+  links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' } },
+  prepare(set, { before, now, today }) {
+    if (before) return {};
+    const startedAt = moment.safeParse(set.startedAt).data;
+    return startedAt ? { date: indiaDay(startedAt) } : { startedAt: now, date: today };
+  },
+  checks: [
+    [
+      (trip) => !trip.endedAt || trip.endedAt >= trip.startedAt,
+      rule('invalid', 'A trip cannot end before it starts', ['endedAt']),
+    ],
+  ],
+};

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { id, moment, odometerKm, requiredText, text, typed } from '../../fields/index.js';
+import { FUEL_TYPES } from '../../fuel/index.js';
+import { readPlate, VEHICLE_TYPES } from '../../vehicles/index.js';
+
+export default {
+  path: '/vehicles',
+  fields: {
+    type: z.enum(VEHICLE_TYPES),
+    make: requiredText(60),
+    model: requiredText(60),
+    variant: text(80).nullable(),
+    fuelType: z.enum(FUEL_TYPES),
+    bhp: z.number().positive().max(2000).nullable(),
+    torqueNm: z.number().positive().max(3000).nullable(),
+    mileageKmpl: z.number().min(0.5).max(300).nullable(),
+    plate: typed(readPlate, 'Must look like MH12AB1234 or 22BH1234AA').nullable(),
+    year: z.int().min(1900).max(2100).nullable(),
+    odometerKm,
+    odometerAt: moment.nullable(),
+    isPublic: z.boolean(),
+    defaultAt: moment.nullable(),
+    coverPhotoId: id.nullable(),
+  },
+  defaults: { odometerKm: 0, isPublic: false },
+  shown: { isDefault: z.boolean() },
+  links: { coverPhotoId: { to: 'photo' } },
+  prepare: (set, { before, now }) => ({
+    ...((before ? 'odometerKm' in set : set.odometerKm > 0) && { odometerAt: now }),
+    ...(set.isDefault === true && { defaultAt: now }),
+  }),
+};

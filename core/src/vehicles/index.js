@@ -1,0 +1,2 @@
+export * from './garage.js';
+export * from './plates.js';
