@@ -1,0 +1,44 @@
+model User {
+  id                  String    @id @default(uuid()) @db.Uuid
+  email               String?   @unique
+  phone               String?   @unique
+  handle              String?   @unique
+  displayName         String?
+  city                String?
+  state               String?
+  avatarPhotoId       String?   @db.Uuid
+  role                String    @default("user")
+  isPremium           Boolean   @default(false)
+  premiumUntil        DateTime? @db.Timestamptz(3)
+  suspended           Boolean   @default(false)
+  termsAcceptedAt     DateTime? @db.Timestamptz(3)
+  deletionRequestedAt DateTime? @db.Timestamptz(3)
+  syncCounter         Int       @default(0)
+  syncEpoch           String    @default("")
+  createdAt           DateTime  @default(now()) @db.Timestamptz(3)
+}
+
+model SignInCode {
+  address   String   @id
+  hash      String
+  tries     Int      @default(0)
+  expiresAt DateTime @db.Timestamptz(3)
+}
+
+model Session {
+  id        String   @id @default(uuid()) @db.Uuid
+  userId    String   @db.Uuid
+  expiresAt DateTime @db.Timestamptz(3)
+}
+
+model RefreshToken {
+  hash      String    @id
+  sessionId String    @db.Uuid
+  usedAt    DateTime? @db.Timestamptz(3)
+}
+
+model RateLimit {
+  key    String  @id
+  points Int     @default(0)
+  expire BigInt?
+}

@@ -1,0 +1,15 @@
+model RecordVersion {
+  id      String  @id @db.Uuid
+  ownerId String  @db.Uuid
+  type    String
+  counter Int
+  deleted Boolean
+}
+
+model AppliedChange {
+  ownerId   String   @db.Uuid
+  id        String   @db.Uuid
+  appliedAt DateTime @db.Timestamptz(3)
+
+  @@id([ownerId, id])
+}

@@ -1,0 +1,5 @@
+export default {
+  name: 'clock',
+  methods: ['now'],
+  create: () => ({ now: () => new Date() }),
+};

@@ -1,0 +1,29 @@
+import { fieldMessages } from '@pahiya/core/fields';
+
+/** A refusal that the caller should see. `details` joins `code` and `message` in the reply. */
+export class ApiError extends Error {
+  constructor(status, code, message, details) {
+    super(message);
+    Object.assign(this, { status, code, details });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+/** `fields` maps each refused field to its message. */
+export function invalid(fields) {
+  const [[name, message]] = Object.entries(fields).slice(-1);
+  return new ApiError(400, 'invalid', name ? `${name}: ${message}` : message, { fields });
+}
+
+export const invalidIssues = (issues) => invalid(fieldMessages(issues));
+
+export const unauthorized = (message = 'Sign in again.') => new ApiError(401, 'unauthorized', message);
+
+export const forbidden = (message = 'You may not do this.') => new ApiError(403, 'forbidden', message);
+
+export const notFound = (what = 'That', details) => new ApiError(404, 'notFound', `${what} was not found.`, details);
+
+export const conflict = (code, message, details) => new ApiError(409, code, message, details);

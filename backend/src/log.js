@@ -1,0 +1,14 @@
+import { Logger } from 'graphile-worker';
+import pino from 'pino';
+
+// An error's message can quote what was sent (an address, a plate), so only its kind and its place are logged.
+export const describeError = (error) => ({
+  type: error?.name,
+  code: error?.meta?.driverAdapterError?.cause?.originalCode ?? error?.code ?? error?.cause?.code,
+  stack: error?.stack?.split('\n').filter((line) => /^\s+at .*:\d+:\d+\)?$/.test(line)),
+});
+
+export const createLog = (settings) => pino({ level: settings.LOG_LEVEL, serializers: { err: describeError } });
+
+/** graphile-worker's own lines can quote an error's message, so they stay at the debug level. */
+export const jobLogger = (log) => new Logger(() => (level, message) => log.debug({ jobLevel: level }, message));

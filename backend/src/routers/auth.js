@@ -1,0 +1,82 @@
+import { userSchema } from '@pahiya/core/accounts';
+import { rule, typed } from '@pahiya/core/fields';
+import { readEmail, readPhone, readSignInCode } from '@pahiya/core/input';
+import cookieParser from 'cookie-parser';
+import { z } from 'zod';
+import { endSession, refreshSession, SESSION_MS, startSession } from '../services/auth/sessions.js';
+import { redeemCode, sendCode } from '../services/auth/signInCodes.js';
+
+const contact = (fields) =>
+  z
+    .object({
+      email: typed(readEmail, 'Must be an email address').optional(),
+      phone: typed(readPhone, 'Must be a ten-digit Indian mobile number').optional(),
+      ...fields,
+    })
+    .refine(
+      ({ email, phone }) => Boolean(email) !== Boolean(phone),
+      rule('required', 'Give either email or phone', ['email']),
+    );
+
+const cookie = z
+  .enum(['app', 'console'])
+  .optional()
+  .describe('Browsers keep the refresh token in this HttpOnly cookie');
+const heldToken = z.object({ refreshToken: z.string().max(200).optional(), cookie });
+const signedIn = z.object({ accessToken: z.string(), refreshToken: z.string().optional(), user: userSchema });
+
+const cookieName = (body) => `pahiya_${body.cookie}`;
+const cookieOptions = (req) => ({ httpOnly: true, sameSite: 'strict', secure: req.secure, path: '/auth' });
+const tokenOf = ({ body, req }) => String((body.cookie ? req.cookies[cookieName(body)] : body.refreshToken) ?? '');
+
+function deliver({ refreshToken, ...session }, { body, req, res }) {
+  if (!body.cookie) return { ...session, refreshToken };
+  res.cookie(cookieName(body), refreshToken, { ...cookieOptions(req), maxAge: SESSION_MS });
+  return session;
+}
+
+export default [
+  {
+    method: 'post',
+    path: '/auth/otp',
+    who: 'anyone',
+    summary: 'Send a sign-in code',
+    body: contact({ language: z.enum(['en', 'hi']).default('en') }),
+    reply: z.object({ expiresInSeconds: z.int() }),
+    handle: ({ ctx, body, req }) => sendCode(ctx, body, req.ip),
+  },
+  {
+    method: 'post',
+    path: '/auth/verify',
+    who: 'anyone',
+    summary: 'Sign in with a code, making the account if it is new',
+    body: contact({ code: typed(readSignInCode, 'Must be six digits'), cookie }),
+    reply: signedIn,
+    async handle(call) {
+      const user = await redeemCode(call.ctx, call.body, call.req.ip);
+      return deliver(await startSession(call.ctx, user), call);
+    },
+  },
+  {
+    method: 'post',
+    path: '/auth/refresh',
+    who: 'anyone',
+    summary: 'Swap a refresh token for a new access token and its successor',
+    before: () => [cookieParser()],
+    body: heldToken,
+    reply: signedIn,
+    handle: async (call) => deliver(await refreshSession(call.ctx, tokenOf(call)), call),
+  },
+  {
+    method: 'post',
+    path: '/auth/sign-out',
+    who: 'anyone',
+    summary: 'Sign out the device that holds a refresh token',
+    before: () => [cookieParser()],
+    body: heldToken,
+    async handle(call) {
+      await endSession(call.ctx, tokenOf(call));
+      if (call.body.cookie) call.res.clearCookie(cookieName(call.body), cookieOptions(call.req));
+    },
+  },
+];

@@ -1,0 +1,32 @@
+import { profileSchema, userSchema } from '@pahiya/core/accounts';
+import { id } from '@pahiya/core/fields';
+import { z } from 'zod';
+import { endAllSessions } from '../services/auth/sessions.js';
+import { presentAccount, updateProfile } from '../services/profile.js';
+
+export default [
+  {
+    method: 'get',
+    path: '/me',
+    who: 'anyAccount',
+    summary: 'Your account',
+    reply: userSchema,
+    handle: ({ ctx, user }) => presentAccount(ctx, user),
+  },
+  {
+    method: 'patch',
+    path: '/me',
+    who: 'signedIn',
+    summary: 'Change your profile, or accept the terms and confirm that you are 18 or over',
+    body: profileSchema.extend({ avatarPhotoId: id.nullable(), acceptTerms: z.literal(true) }).partial(),
+    reply: userSchema,
+    handle: ({ ctx, user, body }) => updateProfile(ctx, user, body),
+  },
+  {
+    method: 'delete',
+    path: '/me/sessions',
+    who: 'anyAccount',
+    summary: 'Sign out everywhere',
+    handle: ({ ctx, user }) => endAllSessions(ctx, user.id),
+  },
+];

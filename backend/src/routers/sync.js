@@ -1,0 +1,31 @@
+import { id } from '@pahiya/core/fields';
+import { changeSchema } from '@pahiya/core/records';
+import { z } from 'zod';
+import { cursorSchema } from '../services/sync/cursor.js';
+import { sync } from '../services/sync/sync.js';
+
+export default [
+  {
+    method: 'post',
+    path: '/sync',
+    who: 'signedIn',
+    summary: "Apply a device's changes, and return the records written since its cursor",
+    body: z.object({ cursor: cursorSchema.default(0), changes: z.array(changeSchema).default([]) }),
+    reply: z.object({
+      results: z.array(
+        z.object({
+          id,
+          status: z.enum(['applied', 'refused']),
+          error: z.looseObject({ code: z.string(), message: z.string() }).optional(),
+        }),
+      ),
+      records: z.array(
+        z.object({ type: z.string(), id, data: z.looseObject({}).optional(), deleted: z.literal(true).optional() }),
+      ),
+      cursor: z.string(),
+      more: z.boolean(),
+      restored: z.literal(true).optional().describe('The server was restored from a backup: records start again'),
+    }),
+    handle: ({ ctx, user, body }) => sync(ctx, user, body),
+  },
+];

@@ -1,0 +1,14 @@
+import { ApiError } from '../errors.js';
+
+export async function checkHealth({ pool }) {
+  await pool.query('SELECT 1').catch(() => {
+    throw new ApiError(503, 'unavailable', 'The database does not answer.');
+  });
+  return { status: 'ok' };
+}
+
+export const publicSetup = ({ settings, sms }) => ({
+  phoneSignIn: Boolean(sms),
+  operatorName: settings.OPERATOR_NAME ?? null,
+  grievanceContact: settings.GRIEVANCE_CONTACT ?? null,
+});

@@ -1,0 +1,31 @@
+import { id as idSchema, moment } from '@pahiya/core/fields';
+import { RECORD_TYPES } from '@pahiya/core/records';
+import { notFound } from '../../errors.js';
+import { keyPaging } from '../paging.js';
+import { withDerived } from './derived.js';
+import { findRecords, recordOf } from './rows.js';
+
+const byCreation = keyPaging({ createdAt: moment, id: idSchema });
+const byDate = keyPaging({ date: moment, createdAt: moment, id: idSchema });
+
+export const pagingOf = (type) => (RECORD_TYPES[type].fields.date ? byDate : byCreation);
+
+export async function listRecords(ctx, user, type, { cursor, limit, ...links }) {
+  const paging = pagingOf(type);
+  const rows = await ctx.db[type].findMany(paging.args({ cursor, limit }, { ...links, ownerId: user.id }));
+  const { items, nextCursor } = paging.page(rows, { limit });
+  const records = items.map((row) => recordOf(type, row));
+  return { items: await withDerived(ctx, user.id, type, records), nextCursor };
+}
+
+/** One of an owner's records as it is stored. Someone else's is not found. */
+export async function ownRecord(db, ownerId, type, id) {
+  const [record] = await findRecords(db, type, { where: { id, ownerId } });
+  if (!record) throw notFound(`That ${type}`);
+  return record;
+}
+
+export async function getRecord(ctx, user, type, id) {
+  const [record] = await withDerived(ctx, user.id, type, [await ownRecord(ctx.db, user.id, type, id)]);
+  return record;
+}

@@ -1,0 +1,46 @@
+import { idsNamedBy, linksTo, RECORD_TYPES, recordsOf, tableOf } from '@pahiya/core/records';
+import { findRecords } from './rows.js';
+
+/**
+ * Loads every record that ops can reach: those that they touch or name, the other half of a shared bill, and all
+ * that a deletion spreads to. `versions` also knows ids that are deleted or that belong to someone else.
+ */
+export async function loadWorkingSet(db, ownerId, ops) {
+  const versions = tableOf(await db.recordVersion.findMany({ where: { id: { in: [...new Set(idsNamedBy(ops))] } } }));
+  const types = Object.keys(RECORD_TYPES);
+  const tables = Object.fromEntries(types.map((type) => [type, new Map()]));
+
+  async function load(type, field, ids) {
+    if (!ids.length) return [];
+    const match = field.endsWith('Ids') ? { hasSome: ids } : { in: ids };
+    const records = await findRecords(db, type, { where: { ownerId, [field]: match } });
+    records.forEach((record) => tables[type].set(record.id, record));
+    return records.map(({ id }) => id);
+  }
+
+  async function loadDependants(type, ids) {
+    if (!ids.length) return;
+    for (const { from, field, cascade } of linksTo(type)) {
+      const linked = await load(from, field, ids);
+      if (cascade) await loadDependants(from, linked);
+    }
+  }
+
+  const idsOfType = (items, type) => items.filter((item) => item.type === type).map(({ id }) => id);
+  const live = recordsOf(versions).filter(({ deleted }) => !deleted);
+  const deletions = ops.filter((op) => op.delete);
+
+  for (const type of types) await load(type, 'id', idsOfType(live, type));
+  for (const type of types) {
+    for (const { field, to } of RECORD_TYPES[type].links.filter(({ shares }) => shares)) {
+      const partners = [...tables[type].values()].map((record) => record[field]);
+      await load(
+        to,
+        'id',
+        partners.filter((id) => id && !tables[to].has(id)),
+      );
+    }
+  }
+  for (const type of types) await loadDependants(type, idsOfType(deletions, type));
+  return { tables, versions };
+}

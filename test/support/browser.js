@@ -1,0 +1,24 @@
+// What a person does in the browser, for the tests and the benchmarks.
+
+/** Screens that were left stay in the page, hidden, so text is looked for among what is visible. */
+export const text = (page, words, options) => page.getByText(words, options).filter({ visible: true });
+
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+
+/** Taps a button in the open dialog. */
+export const answer = (page, name) => button(page.getByRole('dialog'), name).click();
+
+/** Opens the app at a path under /app/ and signs in by email, with the code from the inbox. */
+export async function signIn(page, server, { email }, path = '') {
+  await page.goto(`${server.url}/app/${path}`);
+  await tab(page, 'Email').click();
+  await field(page, 'Email').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').waitFor();
+  await field(page, 'Code').fill(server.inbox.codeFor(email));
+  await field(page, 'Code').waitFor({ state: 'detached' });
+}

@@ -1,0 +1,16 @@
+import { indiaDay } from '@pahiya/core/dates';
+
+const today = () => indiaDay(new Date());
+
+/** The least that makes each record valid, apart from the id of its vehicle or trip. */
+export const SAMPLES = {
+  vehicle: () => ({ type: 'car', make: 'Maruti Suzuki', model: 'Swift', fuelType: 'petrol' }),
+  trip: () => ({ status: 'completed', distanceKm: 20 }),
+  savedPlace: () => ({ category: 'restaurant', name: 'Highway dhaba', lat: 18.75, lng: 73.4 }),
+  maintenanceEvent: () => ({ type: 'oilChange', date: today() }),
+  reminder: () => ({ type: 'oilChange', dueOdometerKm: 10_000 }),
+  expense: () => ({ category: 'toll', amountInr: 100, date: today() }),
+  buildEntry: () => ({ title: 'New seat covers', date: today() }),
+  album: () => ({ name: 'Rides' }),
+  photo: () => ({ width: 400, height: 300 }),
+};
