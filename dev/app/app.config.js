@@ -1,0 +1,3 @@
+const realConfig = require('@pahiya/mobile-app/app.config');
+
+module.exports = (context) => ({ ...realConfig(context), name: 'Pahiya (development)' });

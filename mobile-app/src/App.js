@@ -1,0 +1,65 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import DialogHost from './components/DialogHost';
+import ErrorBoundary from './components/ErrorBoundary';
+import useLaunch from './hooks/useLaunch';
+import { Services } from './hooks/useServices';
+import i18n, { languageFor } from './i18n';
+import LazySignedInApp from './navigation/LazySignedInApp';
+import SignInScreen from './screens/auth/SignInScreen';
+import LaunchProblemScreen from './screens/launch/LaunchProblemScreen';
+import { COLUMN_WIDTH, FONT_FILES, makeStyles, Scheme } from './theme';
+
+function Content({ services }) {
+  const styles = useStyles();
+  const { stage, retry } = useLaunch(services);
+  const user = useStore(services.session.state, (state) => state.user);
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  // A browser draws with its own font until ours arrive. A phone reads them from the app, and must have them first.
+  const canDraw = stage !== 'opening' && (hasFonts || Boolean(fontError) || Platform.OS === 'web');
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.column}>
+        {canDraw && stage !== 'open' && <LaunchProblemScreen problem={stage} onRetry={retry} />}
+        {canDraw && stage === 'open' && (
+          <ErrorBoundary key={user?.id} fallback={(reset) => <LaunchProblemScreen problem="failed" onRetry={reset} />}>
+            {user ? <LazySignedInApp user={user} /> : <SignInScreen />}
+            <DialogHost />
+          </ErrorBoundary>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export default function App({ services }) {
+  const { theme, language } = useStore(services.preferences.state);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'device' ? deviceScheme : theme;
+
+  useEffect(() => {
+    i18n.changeLanguage(languageFor(language));
+    if (Platform.OS === 'web') document.documentElement.lang = i18n.language;
+  }, [language]);
+
+  return (
+    <Services value={services}>
+      <Scheme value={scheme}>
+        <SafeAreaProvider>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <Content services={services} />
+        </SafeAreaProvider>
+      </Scheme>
+    </Services>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+}));

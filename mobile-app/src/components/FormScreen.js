@@ -1,0 +1,25 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormState } from '../hooks/useEntryForm';
+import { confirm } from './dialogs';
+import SubmitButton from './fields/SubmitButton';
+import Screen from './Screen';
+
+/** A Screen for a useEntryForm form: its button stays above the keyboard, and leaving asks before losing anything. */
+export default function FormScreen({ form, submitLabel, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDirty = useFormState(form, ({ values }) => form.isDirty(values));
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const question = {
+      title: t('leave.title'),
+      message: t('leave.message'),
+      action: t('leave.action'),
+      cancel: t('leave.cancel'),
+    };
+    if (form.api.state.isSubmitting || (await confirm({ ...question, danger: true }))) navigation.dispatch(data.action);
+  });
+
+  return <Screen footer={<SubmitButton form={form} label={submitLabel} />} {...props} />;
+}

@@ -1,0 +1,31 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+import { FLOATING_CLEARANCE } from './FloatingButton';
+import Stack from './Stack';
+
+const Gap = () => <View style={styles.gap} />;
+const idOf = ({ id }) => id;
+const UNANCHORED = { disabled: true };
+
+/** A long list that fills a screen, with `header` scrolling above it. `joined` rows (CardSlices) have no gaps. */
+export default function List({ header, empty, joined, ...props }) {
+  return (
+    <FlashList
+      keyExtractor={idOf}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={UNANCHORED}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={joined ? undefined : Gap}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListEmptyComponent={empty}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
+  header: { paddingTop: 2, paddingBottom: space.md },
+  gap: { height: space.md },
+});

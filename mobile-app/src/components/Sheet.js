@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, makeStyles, radius, space } from '../theme';
+import Text from './Text';
+
+/** A panel over the foot of the screen, shown while it is mounted. Back, Escape and a tap outside call `onClose`. */
+export default function Sheet({ title, onClose, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable role="button" aria-label={t('close')} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.sheet}
+          contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}
+        >
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.page,
+  },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xl },
+}));

@@ -1,0 +1,27 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import useAddVehicle from '../../hooks/useAddVehicle';
+import { useIsFirstPull } from '../../hooks/useSyncStatus';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import Loading from '../Loading';
+import VehicleArt from './VehicleArt';
+
+/** The empty state of every screen that needs a vehicle. */
+export default function NoVehicles() {
+  const { t } = useTranslation('garage');
+  const addVehicle = useAddVehicle();
+  if (useIsFirstPull()) return <Loading />;
+  return (
+    <EmptyState
+      art={<VehicleArt type="autoRickshaw" style={styles.art} />}
+      title={t('empty.title')}
+      message={t('empty.message')}
+    >
+      <Button icon={Plus} label={t('addVehicle')} onPress={addVehicle} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ art: { width: 240, height: 150 } });

@@ -1,0 +1,90 @@
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failureMessage, issueMessage } from '../i18n/messages';
+
+const blankAsNull = (value) => (typeof value === 'string' && !value.trim() ? null : (value ?? null));
+const isSame = (a, b) => JSON.stringify(blankAsNull(a)) === JSON.stringify(blankAsNull(b));
+const mapValues = (object, map) =>
+  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, map(value, name)]));
+
+/**
+ * A form over stored values.
+ * - `initial`: each field's stored value when the form opens.
+ * - `fields`: zod schemas by field name, usually a record type's `fields`.
+ * - `inputs`: `{ show, read }` for fields that are typed as text but stored otherwise (see `format.inputs`).
+ * - `check(values)`: messages by field name, for rules across fields.
+ * - `onSubmit(values, changed)`: `changed` holds only what the owner touched. It may return messages by field name.
+ *   What it throws is shown above the form's button, and nothing typed is lost.
+ * - `namespace`: where to look first for the words of `problems.*` and `errors.*`.
+ */
+export default function useEntryForm({ initial, fields = {}, inputs = {}, check, onSubmit, namespace }) {
+  const { t } = useTranslation(namespace);
+  const show = (value, name) => (inputs[name]?.show && value != null ? inputs[name].show(value) : (value ?? null));
+  const [opened] = useState(() => ({ stored: initial, shown: mapValues(initial, show), controls: new Map() }));
+  const [refusal, setRefusal] = useState(null);
+  const isTouched = (shown, name) => !isSame(shown, opened.shown[name]);
+
+  function readField(shown, name) {
+    // An untouched field keeps its stored value, so that showing it rounded or in miles never changes it.
+    let result = { value: isTouched(shown, name) ? blankAsNull(shown) : (opened.stored[name] ?? null) };
+    if (inputs[name] && result.value !== null && isTouched(shown, name)) result = inputs[name].read(result.value);
+    if (result.problem) return { error: t(`problems.${result.problem}`) };
+    if (!fields[name]) return result;
+    const { data, error } = fields[name].safeParse(result.value);
+    return error ? { error: issueMessage(t, error.issues[0], result.value, inputs[name]?.show) } : { value: data };
+  }
+
+  const valuesOf = (shown) => mapValues(shown, (value, name) => readField(value, name).value ?? null);
+
+  function errorsOf(shown) {
+    const own = Object.entries(shown).map(([name, value]) => [name, readField(value, name).error]);
+    const all = [...Object.entries(check?.(valuesOf(shown)) ?? {}), ...own].filter(([, message]) => message);
+    return all.length ? Object.fromEntries(all) : undefined;
+  }
+
+  const api = useForm({
+    defaultValues: opened.shown,
+    canSubmitWhenInvalid: true,
+    validationLogic: revalidateLogic(),
+    validators: {
+      onDynamic({ value }) {
+        const errors = errorsOf(value);
+        return errors && { form: t('problems.form'), fields: errors };
+      },
+    },
+    onSubmitInvalid({ value }) {
+      const errors = errorsOf(value) ?? {};
+      [...opened.controls].find(([name]) => errors[name])?.[1]?.focus?.();
+    },
+    async onSubmit({ value: shown }) {
+      const values = valuesOf(shown);
+      const changed = Object.fromEntries(Object.entries(values).filter(([name]) => isTouched(shown[name], name)));
+      setRefusal(null);
+      try {
+        const messages = await onSubmit(values, changed);
+        if (messages) setRefusal({ shown, messages });
+      } catch (failure) {
+        setRefusal({ message: failureMessage(t, failure) });
+      }
+    },
+  });
+
+  return {
+    api,
+    refusal,
+    valuesOf,
+    controls: opened.controls,
+    isDirty: (shown) => Object.entries(shown).some(([name, value]) => isTouched(value, name)),
+    submit: () => (api.state.isSubmitting ? undefined : api.handleSubmit()),
+    /** Whether the owner has typed or chosen something in a field, as opposed to the form having filled it. */
+    isTyped: (name) => Boolean(api.getFieldMeta(name)?.isDirty) && blankAsNull(api.getFieldValue(name)) !== null,
+    /** Fills a field with a stored value. */
+    fill: (name, value) => api.setFieldValue(name, show(value, name), { dontUpdateMeta: true }),
+  };
+}
+
+/** The form's values as they would be stored now, with null for any that are not valid yet. */
+export const useFormValues = (form) => form.valuesOf(useStore(form.api.store, ({ values }) => values));
+
+export const useFormState = (form, select) => useStore(form.api.store, select);

@@ -1,0 +1,24 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { createFormat } from '../i18n/format';
+import { usePreference } from './useServices';
+import useToday from './useToday';
+
+const formats = new Map();
+
+function formatFor(i18n, units, today) {
+  const key = [i18n.language, units, today].join();
+  if (!formats.has(key)) {
+    const inMiles = units === 'device' ? ['us', 'uk'].includes(getLocales()[0].measurementSystem) : units === 'mi';
+    const uses24HourClock = getCalendars()[0].uses24hourClock;
+    formats.set(key, createFormat({ t: i18n.getFixedT(i18n.language), inMiles, uses24HourClock, today }));
+  }
+  return formats.get(key);
+}
+
+/** See i18n/format.js. */
+export default function useFormat() {
+  const { i18n } = useTranslation();
+  const [units] = usePreference('units');
+  return formatFor(i18n, units, useToday());
+}

@@ -1,0 +1,51 @@
+import { MINUTE_MS } from '@pahiya/core/dates';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { createQueryClient } from '../api/queryClient';
+import { openAccount } from '../offline/account';
+import { useServices } from './useServices';
+
+const POLL_MS = 4 * MINUTE_MS;
+
+/** Syncs at launch, on reconnecting, on coming to the front, and every few minutes while in front. */
+function keepInStep(account, network) {
+  const stopWatching = network.watch((isOnline) => {
+    onlineManager.setOnline(isOnline);
+    account.sync();
+  });
+  const foreground = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') account.sync();
+  });
+  const poll = setInterval(() => focusManager.isFocused() && account.sync(), POLL_MS);
+  return () => {
+    stopWatching();
+    foreground.remove();
+    clearInterval(poll);
+  };
+}
+
+/** Opens an account's records. `account` is null until they are read; a failed read goes to the error boundary. */
+export default function useOpenAccount(userId) {
+  const { storage, session, newId, network } = useServices();
+  const [{ account, error }, setOutcome] = useState({ account: null });
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    const opening = openAccount({ userId, storage, newId, api: session.apiFor(userId) }).then(
+      (opened) => ({ account: opened }),
+      (failure) => ({ error: failure }),
+    );
+    opening.then(setOutcome);
+    return () => {
+      opening.then((outcome) => outcome.account?.close());
+      queryClient.clear();
+    };
+  }, [userId, storage, newId, session, queryClient]);
+
+  useEffect(() => (account ? keepInStep(account, network) : undefined), [account, network]);
+
+  if (error) throw error;
+  return { account, queryClient };
+}

@@ -1,0 +1,28 @@
+import { odometerIn, recordsLinkedTo, recordsOf } from '@pahiya/core/records';
+import { inGarageOrder } from '@pahiya/core/vehicles';
+import { useMemo } from 'react';
+import { useAccountState } from './useAccount';
+
+// The lists are shared between screens and keep their identity until a record changes. Copy one before sorting it.
+
+export const useRecords = (type) => useAccountState(({ tables }) => recordsOf(tables[type]));
+
+export const useRecord = (type, id) => useAccountState(({ tables }) => tables[type]?.get(id));
+
+/** The records whose link `field` names `id`, such as a vehicle's expenses. */
+export const useLinkedRecords = (type, field, id) =>
+  useAccountState(({ tables }) => recordsLinkedTo(tables[type], field, id));
+
+export const useTables = () => useAccountState(({ tables }) => tables);
+
+/** The garage, with the default vehicle first. */
+export function useVehicles() {
+  const vehicles = useRecords('vehicle');
+  return useMemo(() => inGarageOrder(vehicles), [vehicles]);
+}
+
+/** `{ km, reading }`, or null if there is no such vehicle. */
+export function useOdometer(vehicleId) {
+  const tables = useTables();
+  return useMemo(() => (tables.vehicle?.has(vehicleId) ? odometerIn(tables, vehicleId) : null), [tables, vehicleId]);
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { confirm } from '../components/dialogs';
+import { failureMessage } from '../i18n/messages';
+import { useAccount } from './useAccount';
+import { useServices } from './useServices';
+
+/** "3 changes, 1 trip route and 2 photos" that have not reached the server, or an empty string. */
+export const unsentWords = (t, { changes, uploads }) =>
+  Object.entries({ changes: changes.length, ...uploads })
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`garage:sync.unsent.${kind}`, { count }))
+    .join(', ');
+
+/**
+ * Gives `signOut({ first })`. It warns about anything unsent, runs `first` (such as ending every session),
+ * then clears the account from this device.
+ */
+export default function useSignOut() {
+  const { t } = useTranslation('garage');
+  const { session } = useServices();
+  const account = useAccount();
+
+  return async ({ first } = {}) => {
+    const unsent = unsentWords(t, account.state.getState());
+    const warning = {
+      title: t('signOut.title'),
+      message: t('signOut.unsent', { unsent }),
+      action: t('signOut.anyway'),
+    };
+    if (unsent && !(await confirm({ ...warning, danger: true }))) return;
+    try {
+      await first?.();
+      await account.clear().finally(session.signOut);
+    } catch (failure) {
+      toast.error(failureMessage(t, failure));
+    }
+  };
+}

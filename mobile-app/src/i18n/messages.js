@@ -1,0 +1,22 @@
+import { formatNumber } from '@pahiya/core/money';
+
+/** Words for a failed request or save. A namespace adds its own under `errors.<code>`. */
+export const failureMessage = (t, failure) =>
+  t([`errors.${failure?.code}`, 'errors.unknown'], { minutes: Math.ceil((failure?.retryAfter ?? 60) / 60) });
+
+/** Words for a zod issue about one value. `show` writes a limit in the unit that the owner types in. */
+export function issueMessage(t, issue, value, show = (limit) => formatNumber(limit, 2)) {
+  if (issue.params?.problem) return t(`problems.${issue.params.problem}`);
+  if (value == null || value.length === 0) return t('problems.required');
+  const isNumber = typeof value === 'number';
+  const limit = isNumber ? show : formatNumber;
+  if (issue.code === 'too_big') {
+    const kind = Array.isArray(value) ? 'tooMany' : 'tooLong';
+    return t(`problems.${isNumber ? 'tooBig' : kind}`, { limit: limit(issue.maximum) });
+  }
+  if (issue.code === 'too_small') {
+    const kind = issue.inclusive ? 'tooSmall' : 'notAbove';
+    return t(`problems.${isNumber ? kind : 'tooShort'}`, { limit: limit(issue.minimum) });
+  }
+  return t(issue.expected === 'int' ? 'problems.wholeNumber' : 'problems.invalid');
+}

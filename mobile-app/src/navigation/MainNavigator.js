@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useUser } from '../hooks/useAccount';
+import { useFuelPrices } from '../hooks/useFuelPrice';
+import { useFreshProfile } from '../hooks/useProfile';
+import { useColors, useScheme } from '../theme';
+import { AREAS, SCREENS, TABS } from './areas';
+import { takeFirstStop } from './firstStop';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+const linking = {
+  prefixes: ['pahiya://'],
+  config: { path: 'app', initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
+};
+
+function Hosts() {
+  useFreshProfile();
+  useFuelPrices();
+  return AREAS.map(({ Host }, index) => Host && <Host key={index} />);
+}
+
+export default function MainNavigator() {
+  const user = useUser();
+  const colors = useColors();
+  const container = useNavigationContainerRef();
+  const [readyFor, setReadyFor] = useState(null);
+  const gate = AREAS.find((area) => area.gate?.when(user))?.gate;
+  const stage = gate?.name ?? 'app';
+  const theme = {
+    ...DefaultTheme,
+    dark: useScheme() === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card, border: colors.hairline },
+  };
+
+  function onReady() {
+    setReadyFor(stage);
+    const firstStop = !gate && takeFirstStop();
+    if (firstStop) container.navigate(firstStop);
+  }
+
+  return (
+    <NavigationContainer
+      key={stage}
+      ref={container}
+      theme={theme}
+      linking={gate ? undefined : linking}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {(gate ? [gate] : [{ name: 'Tabs', component: TabNavigator }, ...SCREENS]).map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      {!gate && readyFor === stage && <Hosts />}
+    </NavigationContainer>
+  );
+}

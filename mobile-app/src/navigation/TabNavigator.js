@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TABS } from './areas';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+// The tab bar already clears the home bar, so the screens above it must not.
+function AboveTabBar({ children }) {
+  return <SafeAreaInsetsContext value={{ ...useSafeAreaInsets(), bottom: 0 }}>{children}</SafeAreaInsetsContext>;
+}
+
+export default function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+      tabBar={(props) => <TabBar tabs={TABS} {...props} />}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

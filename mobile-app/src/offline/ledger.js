@@ -1,0 +1,120 @@
+import { localDay } from '@pahiya/core/dates';
+import { applyOps, checkOp, MAX_OPS_PER_CHANGE } from '@pahiya/core/records';
+import { createStore } from 'zustand/vanilla';
+import { packChanges, withStandings } from './batches';
+import { createTurns } from './inTurn';
+import { openOutbox } from './outbox';
+import { opsLostInRestore } from './recovery';
+import { afterDiscarding, mendedBy, movedToVehicle } from './repairs';
+import { openServerCopy } from './serverCopy';
+
+/** One account's records on this device: the last server state, with the outbox laid over it. It knows no network. */
+export async function openLedger({ kept, newId, now }) {
+  const [server, outbox] = await Promise.all([openServerCopy(kept), openOutbox(kept)]);
+  const state = createStore(() => ({}));
+  const takeTurn = createTurns();
+  let shown = {};
+  let isClosed = false;
+
+  function publish(tables) {
+    const [base, changes] = [server.tables(), outbox.changes()];
+    const isStale = shown.base !== base || shown.changes !== changes;
+    shown = { base, changes };
+    state.setState({
+      syncedAt: server.position().syncedAt,
+      ...(isStale && {
+        tables: tables ?? applyOps(base, ...changes.map(({ ops }) => ops)),
+        changes: withStandings(changes),
+      }),
+    });
+  }
+
+  const inTurn =
+    (work) =>
+    (...input) =>
+      takeTurn(() => {
+        if (isClosed) throw new Error('This account is closed');
+        return work(...input).finally(() => publish());
+      });
+
+  async function putAll(changes) {
+    for (const change of changes) await outbox.put(change);
+  }
+
+  function check(ops) {
+    const { tables } = state.getState();
+    const moment = { now: now().toISOString(), today: localDay(now()) };
+    const latest = new Map();
+    return ops.flatMap((op) => {
+      if (op.delete) return [op];
+      const before = latest.get(op.id) ?? tables[op.type]?.get(op.id);
+      const checked = checkOp(op, { before, ...moment });
+      if (checked.issues)
+        throw Object.assign(new Error(`This ${op.type} is not valid`), { code: 'invalid', ...checked });
+      latest.set(op.id, { ...before, ...checked.op.set });
+      return Object.keys(checked.op.set).length ? [checked.op] : [];
+    });
+  }
+
+  const changeOf = (ops, order) => ({ id: newId(), order, savedAt: now().toISOString(), ops });
+  const find = (changeId) => outbox.changes().find(({ id }) => id === changeId);
+  const knockOnOf = (changeId) => afterDiscarding(find(changeId), outbox.changes(), server.tables());
+
+  publish();
+  return {
+    state,
+    cursor: () => server.position().cursor,
+
+    /** The tables as they would be after ops. */
+    preview: (ops) => applyOps(state.getState().tables, check(ops)),
+
+    /** Stores ops as one change, and gives it; or null if they change nothing. */
+    add: inTurn(async (given, beforeStoring) => {
+      const ops = check(given);
+      if (!ops.length) return null;
+      if (ops.length > MAX_OPS_PER_CHANGE) throw new RangeError(`A change holds at most ${MAX_OPS_PER_CHANGE} ops`);
+      const change = changeOf(ops, (outbox.changes().at(-1)?.order ?? 0) + 1);
+      beforeStoring?.(change);
+      await putAll([...mendedBy(ops, outbox.changes()), change]);
+      publish(applyOps(state.getState().tables, ops));
+      return change;
+    }),
+
+    /** How many later changes would go with this one. */
+    lostWith: (changeId) => knockOnOf(changeId).filter(({ ops }) => !ops.length).length,
+
+    discard: inTurn(async (changeId) => {
+      if (!find(changeId)) return;
+      const later = knockOnOf(changeId);
+      await putAll(later.filter(({ ops }) => ops.length));
+      await outbox.remove([...later.filter(({ ops }) => !ops.length), find(changeId)]);
+    }),
+
+    retry: inTurn((isWanted) =>
+      putAll(
+        outbox.changes().flatMap(({ error, ...change }) => (error && isWanted({ ...change, error }) ? [change] : [])),
+      ),
+    ),
+
+    moveToVehicle: inTurn((fromId, toId) => putAll(movedToVehicle(outbox.changes(), fromId, toId))),
+
+    refuse: inTurn(async (changeId, error) => find(changeId) && outbox.put({ ...find(changeId), error })),
+
+    /** Stores one page of a reply. Applied changes leave the outbox only after the last. */
+    receive: inTurn(async (reply, appliedIds) => {
+      await server.store(reply, reply.more ? undefined : now().toISOString());
+      if (!reply.more) await outbox.remove(outbox.changes().filter(({ id }) => appliedIds.has(id)));
+    }),
+
+    /** Takes the whole state of a restored server. What it lacks goes to the head of the outbox, to be offered. */
+    receiveRestored: inTurn(async (reply) => {
+      const lost = packChanges(opsLostInRestore(server.tables(), reply.records).map((op) => [op]));
+      const first = (outbox.changes()[0]?.order ?? 0) - lost.length;
+      await putAll(lost.map((ops, index) => ({ ...changeOf(ops, first + index), error: { code: 'restored' } })));
+      await server.startAgain();
+      await server.store(reply, now().toISOString());
+    }),
+
+    close: () => takeTurn(() => (isClosed = true)),
+  };
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Stack from '../../components/Stack';
+import { space } from '../../theme';
+import LegalLinks from '../legal/LegalLinks';
+import CodeStep from './CodeStep';
+import ContactStep from './ContactStep';
+import WelcomeBand from './WelcomeBand';
+
+export default function SignInScreen() {
+  const { bottom } = useSafeAreaInsets();
+  const [contact, setContact] = useState({});
+  const [isSent, setSent] = useState(false);
+
+  function onSent(sentTo) {
+    setContact(sentTo);
+    setSent(true);
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.sm }]}
+      >
+        <WelcomeBand isCompact={isSent} />
+        <Stack gap="lg" style={styles.form}>
+          {isSent ? (
+            <CodeStep contact={contact} onBack={() => setSent(false)} />
+          ) : (
+            <ContactStep last={contact} onSent={onSent} />
+          )}
+        </Stack>
+        <LegalLinks />
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  form: { flexGrow: 1, padding: space.xl },
+});

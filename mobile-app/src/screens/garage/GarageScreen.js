@@ -1,0 +1,73 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import Settings from 'lucide-react-native/icons/settings';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import { showMenu } from '../../components/dialogs';
+import FloatingButton from '../../components/FloatingButton';
+import HeroCard from '../../components/HeroCard';
+import Logo from '../../components/Logo';
+import Avatar from '../../components/photos/Avatar';
+import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
+import Tappable from '../../components/Tappable';
+import NoVehicles from '../../components/vehicles/NoVehicles';
+import { useUser } from '../../hooks/useAccount';
+import useAddVehicle from '../../hooks/useAddVehicle';
+import { useVehicles } from '../../hooks/useRecords';
+import { TARGET } from '../../theme';
+import MonthSpend from '../expenses/MonthSpend';
+import DueBanner from '../reminders/DueBanner';
+import ReminderBell from '../reminders/ReminderBell';
+import SyncCard from '../sync/SyncCard';
+import QuickTiles from './QuickTiles';
+import VehicleCard from './VehicleCard';
+
+export default function GarageScreen({ navigation }) {
+  const { t } = useTranslation('garage');
+  const user = useUser();
+  const vehicles = useVehicles();
+  const addVehicle = useAddVehicle();
+
+  const openAccountMenu = () =>
+    showMenu(`@${user.handle}`, [
+      { label: t('yourProfile'), icon: UserRound, run: () => navigation.navigate('Profile', { id: user.id }) },
+      { label: t('settings'), icon: Settings, run: () => navigation.navigate('Settings') },
+    ]);
+
+  return (
+    <Screen
+      title={t('appName')}
+      leading={<Logo />}
+      actions={
+        <>
+          <ReminderBell />
+          <Tappable aria-label={t('accountMenu')} onPress={openAccountMenu}>
+            <Avatar user={user} size={TARGET} />
+          </Tappable>
+        </>
+      }
+      floating={vehicles.length > 0 && <FloatingButton label={t('addVehicle')} onPress={addVehicle} />}
+    >
+      {vehicles.length === 0 ? (
+        <NoVehicles />
+      ) : (
+        <>
+          <HeroCard>
+            <MonthSpend />
+            <Button icon={Navigation} label={t('startTrip')} onPress={() => navigation.navigate('TripStart')} />
+          </HeroCard>
+          <QuickTiles />
+          <DueBanner />
+          <SectionTitle title={t('yourGarage')}>
+            <Button kind="link" label={t('allReminders')} onPress={() => navigation.navigate('Reminders')} />
+          </SectionTitle>
+          {vehicles.map((vehicle) => (
+            <VehicleCard key={vehicle.id} vehicle={vehicle} />
+          ))}
+        </>
+      )}
+      <SyncCard onPress={() => navigation.navigate('Sync')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { profileSchema, suggestHandle } from '@pahiya/core/accounts';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import FormField from '../../components/fields/FormField';
+import SubmitButton from '../../components/fields/SubmitButton';
+import SwitchField from '../../components/fields/SwitchField';
+import Logo from '../../components/Logo';
+import Screen from '../../components/Screen';
+import { useUser } from '../../hooks/useAccount';
+import useEntryForm from '../../hooks/useEntryForm';
+import { useUpdateProfile } from '../../hooks/useProfile';
+import useSignOut from '../../hooks/useSignOut';
+import { openAfterGate } from '../../navigation/firstStop';
+import LegalLinks from '../legal/LegalLinks';
+import PlaceFields from './PlaceFields';
+
+export default function OnboardingScreen() {
+  const { t } = useTranslation('garage');
+  const { id, displayName, handle, city, state } = useUser();
+  const updateProfile = useUpdateProfile();
+  const signOut = useSignOut();
+  const next = useRef(null);
+
+  const form = useEntryForm({
+    initial: { displayName, handle: handle ?? suggestHandle('', id), city, state, acceptTerms: false },
+    fields: profileSchema.shape,
+    check: ({ acceptTerms }) => ({ acceptTerms: !acceptTerms && t('onboarding.termsNeeded') }),
+    async onSubmit(values) {
+      openAfterGate(next.current);
+      try {
+        await updateProfile(values);
+        return null;
+      } catch (failure) {
+        if (failure.code !== 'handleTaken') throw failure;
+        return { handle: t('errors.handleTaken') };
+      }
+    },
+  });
+
+  function finish(screen) {
+    next.current = screen;
+    form.submit();
+  }
+
+  return (
+    <Screen
+      title={t('onboarding.title')}
+      leading={<Logo />}
+      actions={<Button kind="link" label={t('signOut.action')} onPress={signOut} />}
+      footer={
+        <>
+          <SubmitButton form={form} label={t('onboarding.addVehicle')} onPress={() => finish('VehicleForm')} />
+          <Button kind="link" label={t('onboarding.skip')} onPress={() => finish(null)} />
+        </>
+      }
+    >
+      <FormField
+        form={form}
+        name="displayName"
+        label={t('profile.name')}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        onChange={(name) => form.isTyped('handle') || form.fill('handle', suggestHandle(name, id))}
+      />
+      <FormField
+        form={form}
+        name="handle"
+        label={t('profile.handle')}
+        hint={t('profile.handleHint')}
+        prefix="@"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <PlaceFields form={form} />
+      <FormField
+        form={form}
+        name="acceptTerms"
+        as={SwitchField}
+        label={t('onboarding.terms')}
+        hint={t('onboarding.termsHint')}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { API_URL } from '../constants/addresses';
+import files from './files';
+import location from './location';
+import network from './network';
+import notifications from './notifications';
+import storage from './storage';
+import tokens from './tokens';
+
+/** The real services. A store build sets `billing` to its BillingService. */
+export const deviceServices = {
+  http: axios.create({ baseURL: API_URL, timeout: 20_000, withCredentials: true }),
+  newId: randomUUID,
+  billing: null,
+  files,
+  location,
+  network,
+  notifications,
+  storage,
+  tokens,
+};

@@ -1,0 +1,29 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { Platform } from 'react-native';
+
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, SpaceGrotesk_700Bold };
+
+// Each file is a family of its own. In a browser the weight is for the system font that draws Hindi.
+const face = (name, fontWeight) =>
+  Platform.OS === 'web' ? { fontFamily: `${name}, system-ui, sans-serif`, fontWeight } : { fontFamily: name };
+
+const regular = face('Inter_400Regular', '400');
+const semibold = face('Inter_600SemiBold', '600');
+const display = face('SpaceGrotesk_700Bold', '700');
+
+export const TYPE = {
+  giant: { ...display, fontSize: 56, lineHeight: 66 },
+  figure: { ...display, fontSize: 34, lineHeight: 44 },
+  title: { ...display, fontSize: 24, lineHeight: 33 },
+  heading: { ...display, fontSize: 18, lineHeight: 26 },
+  name: { ...display, fontSize: 16, lineHeight: 23 },
+  lead: { ...regular, fontSize: 16, lineHeight: 24 },
+  action: { ...semibold, fontSize: 16, lineHeight: 23 },
+  body: { ...regular, fontSize: 14, lineHeight: 21 },
+  strong: { ...semibold, fontSize: 14, lineHeight: 21 },
+  small: { ...regular, fontSize: 12, lineHeight: 18 },
+  tag: { ...semibold, fontSize: 12, lineHeight: 18 },
+  label: { ...semibold, fontSize: 12, lineHeight: 18, textTransform: 'uppercase' },
+};

@@ -1,0 +1,51 @@
+import { test as base, expect } from '@playwright/test';
+import { TEST_SITES } from '../support/buildSites.js';
+import { PHONE } from '../support/chromium.js';
+import { startServer } from '../support/server.js';
+
+export { expect };
+export * from '../support/browser.js';
+
+// The browser itself logs every refused or failed request, which tests of refusals and of being offline cause.
+const isOurs = (message) => message.type() === 'error' && !message.text().startsWith('Failed to load resource');
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await startServer({ sites: TEST_SITES });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** A new account that has finished onboarding, and its API. */
+  owner: async ({ server }, provide) => provide(await server.signUp()),
+
+  /** Fails a test during which a watched browser threw or logged an error. */
+  watchErrors: [
+    async ({ context, server }, provide) => {
+      const errors = [];
+      const watch = (watched) =>
+        watched
+          .on('weberror', (error) => errors.push(error.error().stack))
+          .on('console', (message) => isOurs(message) && errors.push(message.text()));
+      watch(context);
+      await provide(watch);
+      server.clock.reset();
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens a page in another browser, with storage of its own. */
+  async anotherPhone({ browser, watchErrors }, provide) {
+    const contexts = [];
+    await provide(async (options) => {
+      contexts.push(watchErrors(await browser.newContext({ ...PHONE, ...options })));
+      return contexts.at(-1).newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
