@@ -1,0 +1,117 @@
+model Follow {
+  followerId String   @db.Uuid
+  followeeId String   @db.Uuid
+  createdAt  DateTime @db.Timestamptz(3)
+
+  @@id([followerId, followeeId])
+}
+
+model Block {
+  blockerId String   @db.Uuid
+  blockedId String   @db.Uuid
+  createdAt DateTime @db.Timestamptz(3)
+
+  @@id([blockerId, blockedId])
+}
+
+model Community {
+  id          String   @id @default(uuid()) @db.Uuid
+  name        String
+  vehicleType String?
+  make        String?
+  model       String?
+  modelKey    String?
+  searchKey   String
+  description String
+  rules       String
+  creatorId   String?  @db.Uuid
+  memberCount Int      @default(0)
+  createdAt   DateTime @db.Timestamptz(3)
+}
+
+model Membership {
+  communityId String   @db.Uuid
+  userId      String   @db.Uuid
+  role        String
+  joinedAt    DateTime @db.Timestamptz(3)
+
+  @@id([communityId, userId])
+}
+
+model Post {
+  id           String   @id @db.Uuid
+  authorId     String   @db.Uuid
+  communityId  String?  @db.Uuid
+  kind         String
+  text         String
+  photoIds     String[] @default([]) @db.Uuid
+  vehicleId    String?  @db.Uuid
+  tripId       String?  @db.Uuid
+  likeCount    Int      @default(0)
+  commentCount Int      @default(0)
+  status       String   @default("visible")
+  statusBy     String?
+  statusReason String?
+  createdAt    DateTime @db.Timestamptz(3)
+}
+
+model Comment {
+  id           String   @id @db.Uuid
+  postId       String   @db.Uuid
+  authorId     String   @db.Uuid
+  text         String
+  status       String   @default("visible")
+  statusBy     String?
+  statusReason String?
+  createdAt    DateTime @db.Timestamptz(3)
+}
+
+model Like {
+  postId String @db.Uuid
+  userId String @db.Uuid
+
+  @@id([postId, userId])
+}
+
+model PrivacyZone {
+  id      String @id @default(uuid()) @db.Uuid
+  ownerId String @db.Uuid
+  lat     Float
+  lng     Float
+  radiusM Float
+}
+
+model TripStory {
+  tripId        String   @id @db.Uuid
+  ownerId       String   @db.Uuid
+  distanceKm    Float?
+  movingSeconds Int?
+  route         String?
+  placeIds      String[] @db.Uuid
+}
+
+model Report {
+  id         String   @id @default(uuid()) @db.Uuid
+  targetType String
+  targetId   String   @db.Uuid
+  reporterId String?  @db.Uuid
+  subjectId  String   @db.Uuid
+  postId     String?  @db.Uuid
+  commentId  String?  @db.Uuid
+  reason     String
+  status     String   @default("open")
+  createdAt  DateTime @db.Timestamptz(3)
+
+  @@unique([targetId, targetType, reporterId])
+}
+
+model ModerationAction {
+  id          String   @id @default(uuid()) @db.Uuid
+  actorId     String?  @db.Uuid
+  action      String
+  targetType  String
+  targetId    String?  @db.Uuid
+  communityId String?  @db.Uuid
+  reason      String
+  createdAt   DateTime @default(now()) @db.Timestamptz(3)
+}

@@ -1,0 +1,15 @@
+import { removeMember } from './succession.js';
+
+/**
+ * Hands a person's communities on and forgets the moderation of what they wrote. Call it in the transaction that then
+ * deletes their User row: everything else follows that row, and the counts mend themselves.
+ */
+export async function eraseFromCommunity(db, userId) {
+  const memberships = await db.membership.findMany({ where: { userId }, orderBy: { communityId: 'asc' } });
+  for (const { communityId } of memberships) await removeMember(db, communityId, userId);
+  await db.$executeRaw`
+    DELETE FROM "ModerationAction" WHERE ("targetType", "targetId") IN (
+      SELECT 'user', ${userId}::uuid
+      UNION ALL SELECT 'post', "id" FROM "Post" WHERE "authorId" = ${userId}::uuid
+      UNION ALL SELECT 'comment', "id" FROM "Comment" WHERE "authorId" = ${userId}::uuid)`;
+}
