@@ -1,0 +1,21 @@
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { queryClient } from './queryClient';
+
+export const useRead = (url, params, options) =>
+  useQuery({ queryKey: ['read', url, params], queryFn: () => api.get(url, params), ...options });
+
+/** A list that is paged by key. Its data is every item loaded so far. */
+export const usePages = (url, params) =>
+  useInfiniteQuery({
+    queryKey: ['read', url, params, 'pages'],
+    queryFn: ({ pageParam }) => api.get(url, { limit: 50, ...params, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    placeholderData: keepPreviousData,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+
+/** A write. It is done once everything on the page has been read again. */
+export const useWrite = (mutationFn) =>
+  useMutation({ mutationFn, onSuccess: () => queryClient.invalidateQueries({ queryKey: ['read'] }) });
