@@ -1,0 +1,83 @@
+import { searchKey } from '../input/index.js';
+import { readRows, SHEET_PROBLEMS } from './rows.js';
+
+const ROWS_ABOVE_HEADER = 30;
+const TOTAL = /^((grand|sub|monthly|yearly) ?-?)?(totals?|sum|average|avg|कुल( योग| खर्च)?|योग)\s*:?$/i;
+
+/** A column's name as it is matched: whole, and without what it has in brackets, such as a unit. */
+function keysOf(cell) {
+  const name = cell.slice(0, 80);
+  return [searchKey(name), searchKey(name.replace(/[([].*/, ''))];
+}
+
+/**
+ * The position of each field in a header. `names` maps a field to its column's possible names, the likeliest first;
+ * case, spacing and punctuation are ignored. A name may be a pattern for what is left. No column serves two fields.
+ */
+export function findColumns(cells, names) {
+  const keys = cells.map(keysOf);
+  const positions = {};
+  for (const [field, choices] of Object.entries(names)) {
+    for (const choice of choices) {
+      const wanted = choice instanceof RegExp ? choice : new RegExp(`^${searchKey(choice)}$`);
+      const position = keys.findIndex((pair) => pair.some((key) => key && wanted.test(key)));
+      if (position < 0) continue;
+      positions[field] = position;
+      keys[position] = [];
+      break;
+    }
+  }
+  return positions;
+}
+
+/** The row that names the most columns, below any title rows: `{ header, positions, body }`. */
+export function findTable(rows, names) {
+  const found = rows.slice(0, ROWS_ABOVE_HEADER).map(({ cells }) => findColumns(cells, names));
+  const counts = found.map((positions) => Object.keys(positions).length);
+  const index = counts.indexOf(Math.max(...counts));
+  const header = rows[index];
+  const repeatsHeader = ({ cells }) => header.cells.every((cell, position) => cell === cells[position]);
+  return { header, positions: found[index], body: rows.slice(index + 1).filter((row) => !repeatsHeader(row)) };
+}
+
+/** A row's cells by field. A field with no column, like a cell that the row lacks, is ''. */
+export function valuesOf({ cells }, positions, fields = Object.keys(positions)) {
+  const values = {};
+  for (const field of fields) values[field] = cells[positions[field]] ?? '';
+  return values;
+}
+
+export const isTotalsRow = ({ cells }) => TOTAL.test(cells.find((cell) => /^[^\d₹]/.test(cell)) ?? '');
+
+/** A test for rows with more cells than their table, as an unquoted 1,200 leaves: their later cells have slid. */
+export function overflowTest({ header, body }) {
+  const width = header.cells.length;
+  const usual = body.reduce((least, { cells }) => (cells.length < width ? least : Math.min(least, cells.length)), 1e9);
+  return ({ cells }) => cells.length > width && (cells.length > usual || cells.slice(width).some(Boolean));
+}
+
+/**
+ * A file with one table, as `{ rows: [{ line, values, overflows }], fields, separator }`, without its totals rows.
+ * `names` is as for findColumns, and `fields` lists those that were found.
+ * A file that cannot be read, or that lacks a `required` field, gives `{ problem, message }`.
+ */
+export function readSheet(text, names, required = []) {
+  const refusal = (problem, message = SHEET_PROBLEMS[problem]) => ({ problem, message });
+  const { problem, rows, separator } = readRows(text);
+  if (problem) return refusal(problem);
+
+  const table = findTable(rows, names);
+  const missing = required.filter((field) => !(field in table.positions)).map((field) => `"${names[field][0]}"`);
+  if (missing.length)
+    return refusal('missingColumns', `The file needs a column named ${missing.join(', and one named ')}.`);
+
+  const overflows = overflowTest(table);
+  const read = table.body
+    .filter(({ cells }) => !isTotalsRow({ cells: cells.filter(Boolean).slice(0, 1) }))
+    .map((row) => ({
+      line: row.line,
+      values: valuesOf(row, table.positions, Object.keys(names)),
+      overflows: overflows(row),
+    }));
+  return read.length ? { rows: read, fields: Object.keys(table.positions), separator } : refusal('empty');
+}

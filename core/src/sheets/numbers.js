@@ -1,0 +1,72 @@
+import { plainText, readAmount } from '../input/index.js';
+
+const LONGEST_NUMBER = 40;
+const BARE = /^-?\d+(\.\d+)?$/;
+const NOTHING = /^(|[-–—]+|n\/?a|n\.a\.?|nil|null|none)$/i;
+// A file saved in a Windows code page has "?" where the rupee sign was.
+const CURRENCY = /^(-?)\s*(₹|rs\.?|inr|रु\.?|रू\.?|[?$€£\ufffd]|r\$|usd|eur|gbp)\s*/i;
+const CURRENCY_AFTER = /\s*(\/[-=]|₹|rs\.?|inr|rupees?|रुपये|रु\.?|[$€£]|usd|eur|gbp)$/i;
+const UNITS = {
+  litre: 'l|lt|ltrs?|lit|litres?|liters?|लीटर',
+  gallon: 'gal|gallons?',
+  kg: 'kgs?|किलो',
+  kwh: 'kwh|units?',
+  km: 'kms?|किमी',
+  mile: 'mi|miles?',
+};
+const UNIT = new RegExp(
+  `\\s*(/|per )?\\s*(?:${Object.values(UNITS)
+    .map((names) => `(${names})`)
+    .join('|')})\\.?$`,
+  'i',
+);
+
+const EITHER_WAY = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+const COMMA_DECIMAL = /^-?(\d+|\d{1,3}([. ]\d{3})+),\d+$|^-?\d{1,3}(\.\d{3}){2,}$/;
+const POINT_DECIMAL = /^-?[\d, ]*\.\d+$|^-?\d{1,3}(,\d{2,3})+,\d{3}$/;
+
+/** Whether a cell is empty, or says that it is. */
+export const isBlankCell = (cell) => NOTHING.test(cell);
+
+function splitNumber(cell) {
+  if (cell.length > LONGEST_NUMBER) return { digits: '' };
+  if (BARE.test(cell)) return { digits: cell };
+  const text = plainText(cell);
+  const [suffix = '', per, ...named] = UNIT.exec(text) ?? [];
+  const digits = text
+    .slice(0, text.length - suffix.length)
+    .replace(CURRENCY, '$1')
+    .replace(CURRENCY_AFTER, '')
+    .replace(/(\d)['’](?=\d{3})/g, '$1');
+  return { digits, unit: per ? undefined : Object.keys(UNITS)[named.findIndex(Boolean)] };
+}
+
+/**
+ * Decides from all of a file's number cells which `mark` starts decimals: 'point' or 'comma'.
+ * When the cells leave that open and it matters, `doubt` is one that could be read either way.
+ */
+export function findDecimalMark(cells, separator) {
+  const numbers = cells.map((cell) => splitNumber(cell).digits).filter((digits) => /[.,]/.test(digits));
+  const open = numbers.filter((digits) => EITHER_WAY.test(digits));
+  const clear = numbers.filter((digits) => !EITHER_WAY.test(digits));
+  const commas = clear.filter((digits) => COMMA_DECIMAL.test(digits));
+  const points = clear.filter((digits) => POINT_DECIMAL.test(digits));
+  if (commas.length > points.length) {
+    // Spreadsheets that write decimal commas separate with semicolons. Elsewhere a lone 15,65 may be a slip.
+    const isSure = commas.length > Math.max(1, open.length) || (separator === ';' && commas.length * 2 >= open.length);
+    return isSure ? { mark: 'comma' } : { mark: 'point', doubt: commas[0] };
+  }
+  return !points.length && open.length && separator === ';' ? { mark: 'point', doubt: open[0] } : { mark: 'point' };
+}
+
+/**
+ * A cell's number, whatever currency sign, grouping or unit is typed with it: `{ value, unit? }` or `{ problem }`.
+ * A blank cell's value is null. `unit` is 'litre', 'gallon', 'kg', 'kwh', 'km' or 'mile'.
+ */
+export function readCellNumber(cell, mark = 'point') {
+  if (isBlankCell(cell)) return { value: null };
+  const { digits, unit } = splitNumber(cell);
+  const pointed = mark === 'comma' ? digits.replace(/[.,]/g, (sign) => (sign === ',' ? '.' : ',')) : digits;
+  const read = /^-?\d+(\.\d+)?(e[+-]?\d{1,2})?$/i.test(pointed) ? { value: Number(pointed) } : readAmount(pointed);
+  return unit && !read.problem ? { ...read, unit } : read;
+}
