@@ -1,0 +1,38 @@
+import express from 'express';
+import { z } from 'zod';
+import { confirmImport, previewImport } from '../../services/staff/csvImport.js';
+import { reason } from '../../services/staff/reason.js';
+
+/**
+ * The two routes behind the console's import panel. `plan(ctx, csv)` gives `{ rows, errors }` and writes nothing.
+ * `write(db, rows, ctx)` gets the rows that change something, and is logged as `action` on `targetType`.
+ */
+export function csvImportRoutes({ path, what, row, ...importer }) {
+  const route = {
+    method: 'post',
+    who: 'staff',
+    consumes: 'text/csv',
+    before: () => [express.text({ type: () => true, limit: '10mb' })],
+    body: z.string({ error: 'Send the CSV file as the body' }),
+    reply: z.object({
+      counts: z.object({ added: z.int(), updated: z.int(), unchanged: z.int(), refused: z.int() }),
+      rows: z.array(z.object({ ...row.shape, line: z.int(), change: z.enum(['added', 'updated', 'unchanged']) })),
+      errors: z.array(z.object({ line: z.int().nullable(), message: z.string() })),
+    }),
+  };
+  return [
+    {
+      ...route,
+      path: `${path}/preview`,
+      summary: `What importing a CSV of ${what} would do. Nothing is written`,
+      handle: ({ ctx, body }) => previewImport(ctx, importer, body),
+    },
+    {
+      ...route,
+      path,
+      summary: `Import a CSV of ${what}, leaving out the rows with errors`,
+      query: z.object({ reason }),
+      handle: ({ ctx, user, body, query }) => confirmImport(ctx, importer, { csv: body, actorId: user.id, ...query }),
+    },
+  ];
+}
