@@ -9,6 +9,7 @@ CREATE TABLE "Expense" (
   "odometerAt" timestamptz(3),
   "note" text,
   "quantity" double precision,
+  "pricePerUnit" double precision,
   "fuelType" text,
   "fullTank" boolean NOT NULL,
   "missedFill" boolean NOT NULL,

@@ -9,6 +9,7 @@ model Expense {
   odometerAt     DateTime? @db.Timestamptz(3)
   note           String?
   quantity       Float?
+  pricePerUnit   Float?
   fuelType       String?
   fullTank       Boolean
   missedFill     Boolean

@@ -1,1 +1,4 @@
+export * from './fills.js';
 export * from './kinds.js';
+export * from './totals.js';
+export * from './tripEstimates.js';

@@ -9,3 +9,6 @@ export const EXPENSE_CATEGORIES = [
   'mod',
   'other',
 ];
+
+/** Mods and insurance cost the same however far a vehicle goes. */
+export const isRunningCost = ({ category }) => category !== 'mod' && category !== 'insurance';

@@ -3,6 +3,7 @@ import { EXPENSE_CATEGORIES } from '../../expenses/kinds.js';
 import { amount, id, text } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
 import { readingFields, stampReading } from './odometerEntry.js';
+import trip from './trip.js';
 
 const shares = { amountInr: 'costInr', date: 'date', vehicleId: 'vehicleId' };
 
@@ -15,6 +16,8 @@ export default {
     ...readingFields,
     note: text(500).nullable(),
     quantity: z.number().positive().max(100_000).nullable(),
+    // The price that the quantity was worked out from; null when the quantity itself was given.
+    pricePerUnit: trip.fields.fuelPricePerUnit,
     fuelType: z.enum(FUEL_TYPES).nullable(),
     fullTank: z.boolean(),
     missedFill: z.boolean(),

@@ -1,0 +1,2 @@
+export * from './costPerKm.js';
+export * from './mileage.js';

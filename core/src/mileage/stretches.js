@@ -1,0 +1,54 @@
+import { compareDates, newestFirst } from '../dates/index.js';
+
+export const hasReading = (entry) => entry.odometerKm != null;
+
+/** Where a reading is above the next, one of the two is a slip. There is no telling which, so neither is used. */
+function withoutSlips(entries) {
+  const read = entries.filter(hasReading);
+  const isSlip = ({ odometerKm }, index) =>
+    odometerKm < read[index - 1]?.odometerKm || odometerKm > read[index + 1]?.odometerKm;
+  const slips = new Set(read.filter(isSlip));
+  return entries.map((entry) => (slips.has(entry) ? { ...entry, odometerKm: null } : entry));
+}
+
+/** Dated entries as they happened. Within a day the readings go by odometer, and the rest stay as they were typed. */
+export function inDrivenOrder(entries) {
+  const typed = [...entries].sort((a, b) => newestFirst(b, a));
+  const read = typed.filter(hasReading).sort((a, b) => compareDates(a.date, b.date) || a.odometerKm - b.odometerKm);
+  let next = 0;
+  return withoutSlips(typed.map((entry) => (hasReading(entry) ? read[next++] : entry)));
+}
+
+/** The runs of fills from each mark to the next, both included. One with a missed fill tells nothing. */
+function runsBetween(fills, isMark) {
+  const marks = [...fills.keys()].filter((index) => isMark(fills[index], fills[index + 1]));
+  return marks
+    .slice(1)
+    .map((end, index) => fills.slice(marks[index], end + 1))
+    .filter((run) => !run.some(({ missedFill }, index) => missedFill && index > 0));
+}
+
+const stretchOf = (run, burnt) => ({
+  from: run[0],
+  to: run.at(-1),
+  km: run.at(-1).odometerKm - run[0].odometerKm,
+  burnt,
+});
+
+/** From each full tank of one fuel to the next. What went in after the first is exactly what was `burnt`. */
+export function tankStretches(fills, isOfFuel) {
+  const isFull = (fill) => Boolean(fill?.fullTank) && hasReading(fill) && isOfFuel(fill);
+  // A tank that was topped up on the spot was not full before.
+  const isMark = (fill, next) => isFull(fill) && !(isFull(next) && next.odometerKm === fill.odometerKm);
+  return runsBetween(fills, isMark)
+    .map((run) => stretchOf(run, run.slice(1)))
+    .filter(({ km }) => km > 0);
+}
+
+/** From each fill with a reading to the next, taking each fill to last until the next. True only in the long run. */
+export const readingStretches = (fills) =>
+  runsBetween(fills, hasReading)
+    .map((run) => stretchOf(run, run.slice(0, -1)))
+    .filter(({ km }) => km >= 0);
+
+export const totalOf = (items, field) => items.reduce((total, item) => total + (item[field] ?? 0), 0);
