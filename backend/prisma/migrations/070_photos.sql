@@ -24,6 +24,29 @@ CREATE INDEX ON "Photo" ("ownerId", "createdAt", "id");
 ALTER TABLE "User" ADD FOREIGN KEY ("avatarPhotoId") REFERENCES "Photo" ON DELETE SET NULL;
 CREATE INDEX ON "User" ("avatarPhotoId") WHERE "avatarPhotoId" IS NOT NULL;
 
+CREATE FUNCTION drop_unshared_avatar() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE "User" SET "avatarPhotoId" = NULL WHERE "avatarPhotoId" = NEW."id";
+  RETURN NULL;
+END $$;
+CREATE TRIGGER drop_unshared_avatar AFTER UPDATE ON "Photo"
+  FOR EACH ROW WHEN (OLD."isShared" AND NOT NEW."isShared") EXECUTE FUNCTION drop_unshared_avatar();
+
+-- One upload's files in the media store. A row with no photo is swept, unless an upload in progress holds it.
+CREATE TABLE "PhotoFile" (
+  "id" uuid PRIMARY KEY,
+  "photoId" uuid UNIQUE REFERENCES "Photo" ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+  "heldUntil" timestamptz(3)
+);
+
+CREATE FUNCTION queue_media_sweep() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM graphile_worker.add_job('sweepMedia') WHERE EXISTS (SELECT FROM deleted);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER queue_media_sweep AFTER DELETE ON "Photo" REFERENCING OLD TABLE AS deleted
+  FOR EACH STATEMENT EXECUTE FUNCTION queue_media_sweep();
+
 CREATE TABLE "BuildEntry" (
   "id" uuid PRIMARY KEY,
   "ownerId" uuid NOT NULL REFERENCES "User" ON DELETE CASCADE,

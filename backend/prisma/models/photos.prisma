@@ -34,3 +34,9 @@ model BuildEntry {
   createdAt DateTime @db.Timestamptz(3)
   updatedAt DateTime @db.Timestamptz(3)
 }
+
+model PhotoFile {
+  id        String    @id @db.Uuid
+  photoId   String?   @unique @db.Uuid
+  heldUntil DateTime? @db.Timestamptz(3)
+}

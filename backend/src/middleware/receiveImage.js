@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { open, unlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { finished } from 'node:stream';
+import { callbackify } from 'node:util';
+import { MAX_PHOTO_MB } from '@pahiya/core/photos';
+import multer from 'multer';
+import { z } from 'zod';
+import { ApiError, invalid } from '../errors.js';
+
+const MAX_BYTES = MAX_PHOTO_MB * 2 ** 20;
+// Some clients hear no reply until they have sent everything, so a body up to this size is read out before refusing.
+const MAX_HEARD_OUT_BYTES = 4 * MAX_BYTES;
+
+const tooLarge = () => new ApiError(413, 'tooLarge', `A photo can be at most ${MAX_PHOTO_MB} MB.`);
+const malformed = () => invalid({ file: 'Send one photo as the multipart field "file"' });
+
+/** Holds an upload in a file that has no name, so that it takes no memory and not even a crash leaves it behind. */
+async function spool(req, { stream }) {
+  const name = path.join(tmpdir(), `pahiya-upload-${randomUUID()}`);
+  const file = await open(name, 'wx+', 0o600);
+  finished(req.res, () => file.close().catch(() => {}));
+  await unlink(name);
+  await file.writeFile(stream);
+  const { size } = await file.stat();
+  return { read: async (length = size) => (await file.read(Buffer.alloc(length), { position: 0 })).buffer };
+}
+
+const parse = multer({
+  storage: { _handleFile: callbackify(spool), _removeFile: (req, file, done) => done(null) },
+  limits: { fileSize: MAX_BYTES, files: 1, fields: 10, fieldSize: 1000 },
+}).single('file');
+
+function receive(req, res, next) {
+  if (req.get('Content-Length') > MAX_HEARD_OUT_BYTES) throw tooLarge();
+  parse(req, res, (error) => {
+    if (error?.syscall && !req.readableAborted) next(error);
+    else if (error?.code === 'LIMIT_FILE_SIZE') next(tooLarge());
+    else next(error || !req.file ? malformed() : undefined);
+  });
+}
+
+/** The part of a route that takes one image, and text `fields`. Its handler passes `req.file` to `processImage`. */
+export const receiveImage = (fields = {}) => ({
+  consumes: 'multipart/form-data',
+  before: () => [receive],
+  body: z.object({ file: z.string().meta({ format: 'binary' }).optional(), ...fields }),
+});

@@ -1,0 +1,33 @@
+import { id, moment } from '@pahiya/core/fields';
+import { PHOTO_SIZES } from '@pahiya/core/photos';
+import { RECORD_TYPES } from '@pahiya/core/records';
+import { z } from 'zod';
+import { receiveImage } from '../middleware/receiveImage.js';
+import { sendImage } from '../middleware/sendImage.js';
+import { uploadPhoto } from '../services/media/uploadPhoto.js';
+import { viewPhoto } from '../services/media/viewPhoto.js';
+
+const { fields, shown } = RECORD_TYPES.photo;
+
+export default [
+  {
+    method: 'post',
+    path: '/media',
+    who: 'signedIn',
+    summary: 'Upload the bytes of the Photo with this id (safe to repeat), or with no id, make a new Photo',
+    ...receiveImage({ id: id.optional(), albumId: id.optional(), isShared: z.stringbool().optional() }),
+    reply: z.object({ id, ownerId: id, ...fields, ...shown, updatedAt: moment }),
+    status: 201,
+    handle: ({ ctx, user, req, body }) => uploadPhoto(ctx, user, req.file, body),
+  },
+  {
+    method: 'get',
+    path: '/media/:id',
+    who: 'signedIn',
+    summary: 'A photo of yours, or one that its owner shares',
+    query: z.object({ size: z.enum(PHOTO_SIZES).default('display') }),
+    produces: 'image/jpeg',
+    handle: async ({ ctx, user, params, query, res }) =>
+      sendImage(res, await viewPhoto(ctx, user, params.id, query.size)),
+  },
+];

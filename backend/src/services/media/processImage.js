@@ -1,0 +1,55 @@
+import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDES } from '@pahiya/core/photos';
+import sharp from 'sharp';
+import { ApiError, invalid } from '../../errors.js';
+
+// JPEG, PNG and WebP, by their first bytes. Nothing else reaches a decoder.
+const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+// No upload is decoded twice, so sharp's cache would only hold memory.
+sharp.cache(false);
+
+// Two images are in memory at a time, however many are being uploaded.
+const lanes = [Promise.resolve(), Promise.resolve()];
+
+function inLane(work) {
+  const result = lanes.shift().then(work);
+  lanes.push(result.catch(() => {}));
+  return result;
+}
+
+function refuseDamaged() {
+  throw invalid({ file: 'This photo is damaged and cannot be opened' });
+}
+
+const asJpeg = (image, side) =>
+  image
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 80 })
+    .toBuffer({ resolveWithObject: true });
+
+async function convert(bytes) {
+  // Many phone cameras write JPEGs that decode well but draw a warning.
+  const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(refuseDamaged);
+  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
+    throw new ApiError(413, 'tooLarge', `A photo can have at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
+  }
+  const upright = image.autoOrient().flatten({ background: 'white' });
+  const { data: display, info } = await asJpeg(upright, PHOTO_SIDES.display).catch(refuseDamaged);
+  const { data: thumb } = await asJpeg(sharp(display), PHOTO_SIDES.thumb);
+  return { width: info.width, height: info.height, thumb, display };
+}
+
+/** Bytes that are already in memory, in the shape of an uploaded file. */
+export const uploadOf = (buffer) => ({ read: async (length) => buffer.subarray(0, length) });
+
+/**
+ * Judges an uploaded file by its content, and gives `{ width, height, thumb, display }`: two upright JPEGs with no
+ * metadata. Anything else is refused with its cause.
+ */
+export async function processImage(upload) {
+  if (!SIGNATURES.test((await upload.read(12)).toString('hex'))) {
+    throw invalid({ file: 'This is not a JPEG, PNG or WebP photo. Save HEIC and other kinds as JPEG first' });
+  }
+  return inLane(async () => convert(await upload.read()));
+}
