@@ -1,0 +1,31 @@
+import { searchKey } from '../input/index.js';
+
+// Each category's English name, then what else people call it. Model-compiled.
+const NAMES = {
+  exhaust: ['Exhausts', 'Silencers', 'Mufflers', 'एग्ज़ॉस्ट', 'साइलेंसर'],
+  lighting: ['Lighting', 'Lights', 'लाइटिंग', 'बत्ती'],
+  alloys: ['Alloys', 'Alloy wheels', 'Wheels', 'अलॉय व्हील', 'पहिया'],
+  seatCovers: ['Seat covers', 'Seats', 'सीट कवर'],
+  suspension: ['Suspension', 'Shockers', 'सस्पेंशन', 'शॉकर'],
+  bodyKit: ['Body kits', 'Body', 'बॉडी किट'],
+  audio: ['Audio', 'Music', 'ऑडियो', 'म्यूज़िक'],
+  wrap: ['Wraps', 'Stickers', 'रैप', 'स्टिकर'],
+  performance: ['Performance', 'Performance parts', 'परफ़ॉर्मेंस'],
+};
+
+export const MOD_CATEGORIES = Object.keys(NAMES);
+
+export const namesOfCategory = (category) => NAMES[category];
+
+export const categoryName = (category) => NAMES[category][0];
+
+const singularKey = (name) => searchKey(name).replace(/^led|s$/g, '');
+const BY_NAME = new Map(MOD_CATEGORIES.flatMap((one) => NAMES[one].map((name) => [singularKey(name), one])));
+
+export const findCategory = (text) => BY_NAME.get(singularKey(text));
+
+/** Whether a category's parts can draw a fine or need the RTO's approval. Seat covers and ordinary audio do not. */
+export const isRegulated = (category) => !['seatCovers', 'audio'].includes(category);
+
+/** The categories that are fined most often, whose cards carry the warning too. */
+export const oftenDrawsFines = (category) => ['exhaust', 'lighting', 'wrap'].includes(category);

@@ -1,0 +1,7 @@
+export * from './categories.js';
+export * from './fit.js';
+export * from './modSheet.js';
+export * from './prices.js';
+export * from './schema.js';
+export * from './search.js';
+export * from './sellers.js';
