@@ -7,6 +7,7 @@ CREATE TABLE "MaintenanceEvent" (
   "date" date NOT NULL,
   "odometerKm" integer,
   "odometerAt" timestamptz(3),
+  "estimatedKm" integer,
   "costInr" numeric(9, 2),
   "workshop" text,
   "notes" text,
@@ -31,6 +32,7 @@ CREATE TABLE "Reminder" (
   "snoozedUntil" date,
   "doneAt" timestamptz(3),
   "maintenanceId" uuid,
+  "doneById" uuid,
   "createdAt" timestamptz(3) NOT NULL,
   "updatedAt" timestamptz(3) NOT NULL
 );

@@ -7,6 +7,7 @@ model MaintenanceEvent {
   date           DateTime  @db.Date
   odometerKm     Int?
   odometerAt     DateTime? @db.Timestamptz(3)
+  estimatedKm    Int?
   costInr        Decimal?  @db.Decimal(9, 2)
   workshop       String?
   notes          String?
@@ -29,6 +30,7 @@ model Reminder {
   snoozedUntil  DateTime? @db.Date
   doneAt        DateTime? @db.Timestamptz(3)
   maintenanceId String?   @db.Uuid
+  doneById      String?   @db.Uuid
   createdAt     DateTime  @db.Timestamptz(3)
   updatedAt     DateTime  @db.Timestamptz(3)
 }

@@ -1,2 +1,20 @@
 export const SERVICE_TYPES = ['oilChange', 'tyreRotation', 'brakePads', 'battery', 'generalService', 'other'];
 export const PAPER_TYPES = ['insurance', 'puc', 'registration', 'fitness', 'permit', 'cngTest'];
+
+const burnsFuel = ({ fuelType }) => fuelType !== 'electric';
+const isCommercial = ({ type }) => type === 'autoRickshaw';
+
+const ONLY_FOR = {
+  oilChange: burnsFuel,
+  tyreRotation: ({ type }) => type !== 'bike',
+  puc: burnsFuel,
+  fitness: isCommercial,
+  permit: isCommercial,
+  cngTest: ({ fuelType }) => fuelType === 'cng',
+};
+
+export const isPaper = (type) => PAPER_TYPES.includes(type);
+
+/** Those of `types` that suit a vehicle, and any that are `inUse` all the same. */
+export const typesFor = (vehicle, types, inUse = []) =>
+  types.filter((type) => inUse.includes(type) || (ONLY_FOR[type]?.(vehicle) ?? true));

@@ -1,1 +1,74 @@
-export default {};
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+const CHANNEL = 'reminders';
+
+// Without a handler, nothing is shown while the app is open.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+const standingOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'refused');
+
+const send = ({ id, title, body, path }, trigger) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { path } },
+    trigger: { channelId: CHANNEL, ...trigger },
+  });
+
+/** Local notifications. A message is `{ id, title, body, path, at }`: `path` is the link that a tap opens. */
+export default {
+  /** How many messages can be held for later. iOS keeps 64 and drops the rest. */
+  capacity: 64,
+
+  /** Names the Android channel. Android 13 shows no permission prompt until there is one. */
+  async prepare(name) {
+    if (Platform.OS !== 'android') return;
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  },
+
+  /** 'granted', 'askable' or 'refused'. */
+  permission: async () => standingOf(await Notifications.getPermissionsAsync()),
+  ask: async () => standingOf(await Notifications.requestPermissionsAsync()),
+  openSettings: () => Linking.openSettings(),
+
+  show: (message) => send(message),
+
+  /** Holds messages for their times, and cancels all whose ids are not `wanted`. */
+  async schedule(messages, wanted) {
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (!wanted.includes(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    for (const message of messages) {
+      await send(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.at });
+    }
+  },
+
+  /** Takes away all that are held or on show. */
+  async clear() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  /** Tells `listener` the path of each message that is tapped, and of the one that launched the app. */
+  onOpen(listener) {
+    function open(response) {
+      const path = response?.notification.request.content.data?.path;
+      if (!path) return;
+      Notifications.clearLastNotificationResponse();
+      listener(path);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    open(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, id, text } from '../../fields/index.js';
+import { amount, id, odometerKm, text } from '../../fields/index.js';
 import { SERVICE_TYPES } from '../../reminders/kinds.js';
 import { readingFields, stampReading } from './odometerEntry.js';
 
@@ -10,6 +10,8 @@ export default {
     type: z.enum(SERVICE_TYPES),
     otherTypes: z.array(z.enum(SERVICE_TYPES)).max(SERVICE_TYPES.length),
     ...readingFields,
+    // What the odometer was worked out to be, where the owner typed none. It is never a reading.
+    estimatedKm: odometerKm.nullable(),
     costInr: amount.nullable(),
     workshop: text(100).nullable(),
     notes: text(2000).nullable(),

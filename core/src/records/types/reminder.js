@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { day, id, moment, odometerKm, rule, text } from '../../fields/index.js';
+import { hasTarget } from '../../reminders/intervals.js';
 import { PAPER_TYPES, SERVICE_TYPES } from '../../reminders/kinds.js';
 
 export default {
@@ -14,15 +15,20 @@ export default {
     everyKm: z.int().min(1).max(500_000).nullable(),
     snoozedUntil: day.nullable(),
     doneAt: moment.nullable(),
+    // The service that it counts from, and the one that settled it.
     maintenanceId: id.nullable(),
+    doneById: id.nullable(),
   },
   shown: { status: z.enum(['upcoming', 'due', 'overdue', 'done', 'snoozed']) },
-  links: { vehicleId: { to: 'vehicle', cascade: true }, maintenanceId: { to: 'maintenanceEvent' } },
-  prepare: (set, { before, now }) => (set.status === 'done' && !before?.doneAt ? { doneAt: now } : {}),
-  checks: [
-    [
-      (reminder) => reminder.dueDate || reminder.dueOdometerKm != null,
-      rule('required', 'A reminder needs a date, an odometer reading or both', ['dueDate']),
-    ],
-  ],
+  links: {
+    vehicleId: { to: 'vehicle', cascade: true },
+    maintenanceId: { to: 'maintenanceEvent' },
+    doneById: { to: 'maintenanceEvent' },
+  },
+  prepare: (set, { before, now }) => ({
+    ...(set.status === 'done' && !before?.doneAt && { doneAt: now }),
+    // A target that is set by hand no longer follows a service.
+    ...(before?.maintenanceId && ('dueDate' in set || 'dueOdometerKm' in set) && { maintenanceId: null }),
+  }),
+  checks: [[hasTarget, rule('required', 'A reminder needs a date, an odometer reading or both', ['dueDate'])]],
 };

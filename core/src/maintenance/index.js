@@ -1,0 +1,3 @@
+export * from './jobs.js';
+export * from './readings.js';
+export * from './serviceOps.js';

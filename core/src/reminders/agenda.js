@@ -1,0 +1,66 @@
+import { addDays, addMonths, compareDates, daysBetween, localDay } from '../dates/index.js';
+import { odometerIn, recordsOf } from '../records/index.js';
+import { suggestedInterval, targetsOf } from './intervals.js';
+import { usualKmPerDay } from './pace.js';
+import { remainingOf, reminderStatus, urgencyOf } from './status.js';
+
+const RANKS = { overdue: 0, due: 1, upcoming: 2, snoozed: 3 };
+const READING_LASTS_DAYS = 14;
+
+/** How much of its interval a reminder has used, from 0 to 1. */
+function progressOf(reminder, vehicle, { daysLeft, kmLeft }) {
+  const { type, dueDate, dueOdometerKm, everyMonths, everyKm, createdAt } = reminder;
+  const used = (left, span) => 1 - left / Math.max(span, 1);
+  const start = dueDate && (everyMonths ? addMonths(dueDate, -everyMonths) : localDay(createdAt));
+  const kmSpan = everyKm ?? suggestedInterval(type, vehicle, localDay(createdAt)).everyKm ?? dueOdometerKm;
+  const byDate = dueDate ? used(daysLeft, daysBetween(start, dueDate)) : 0;
+  return Math.min(1, Math.max(0, byDate, dueOdometerKm === null ? 0 : used(kmLeft, kmSpan)));
+}
+
+function itemOf(reminder, vehicle, odometer, today) {
+  const present = { today, odometerKm: odometer?.km ?? 0 };
+  const { daysLeft, kmLeft } = remainingOf(reminder, present);
+  const drivingDays = kmLeft / usualKmPerDay(vehicle);
+  const isByDistance = (RANKS[urgencyOf({ kmLeft })] - RANKS[urgencyOf({ daysLeft })] || drivingDays - daysLeft) < 0;
+  return {
+    ...reminder,
+    vehicle,
+    odometer,
+    daysLeft,
+    kmLeft,
+    isByDistance,
+    daysAway: isByDistance ? drivingDays : daysLeft,
+    status: reminderStatus(reminder, present),
+    progress: progressOf(reminder, vehicle, { daysLeft, kmLeft }),
+  };
+}
+
+/**
+ * The open reminders, most pressing first. Each has its present targets, its `vehicle`, `status`, `daysLeft`, `kmLeft`
+ * and `progress`; `isByDistance` if kilometres will run out first; and the `odometer`, if it has a distance target.
+ */
+export function agendaOf(tables, today) {
+  const odometers = {};
+  return recordsOf(tables.reminder)
+    .filter(({ doneAt, vehicleId }) => !doneAt && tables.vehicle?.has(vehicleId))
+    .map((stored) => {
+      const { vehicleId, maintenanceId } = stored;
+      const reminder = { ...stored, ...targetsOf(stored, tables.maintenanceEvent?.get(maintenanceId)) };
+      const odometer =
+        reminder.dueOdometerKm === null ? null : (odometers[vehicleId] ??= odometerIn(tables, vehicleId));
+      return itemOf(reminder, tables.vehicle.get(vehicleId), odometer, today);
+    })
+    .sort((a, b) => RANKS[a.status] - RANKS[b.status] || a.daysAway - b.daysAway || compareDates(a.id, b.id));
+}
+
+export const needsAttention = ({ status }) => status === 'overdue' || status === 'due';
+
+/** For each vehicle with a distance reminder: `{ vehicle, reading, askOn }`, the day to ask for a new reading. */
+export function readingRequests(agenda) {
+  const byVehicle = new Map(agenda.filter(({ odometer }) => odometer).map((item) => [item.vehicleId, item]));
+  return [...byVehicle.values()].map(({ vehicle, odometer: { reading } }) => ({
+    vehicle,
+    reading,
+    askOn: reading ? addDays(reading.date, READING_LASTS_DAYS) : localDay(vehicle.createdAt),
+  }));
+}

@@ -1,0 +1,55 @@
+import { addMonths } from '../dates/index.js';
+import { isPaper } from './kinds.js';
+
+// [months, kilometres]. These are starting points: the owner's manual has the last word.
+const SERVICE_INTERVALS = {
+  car: { oilChange: [12, 10_000], generalService: [12, 10_000], tyreRotation: [12, 10_000], brakePads: [24, 30_000] },
+  bike: { oilChange: [6, 3000], generalService: [6, 6000], brakePads: [18, 12_000] },
+  autoRickshaw: {
+    oilChange: [null, 5000],
+    generalService: [null, 5000],
+    tyreRotation: [null, 10_000],
+    brakePads: [null, 15_000],
+  },
+};
+const BATTERY_MONTHS = 36;
+const PAPER_MONTHS = { insurance: 12, puc: 12, registration: 60, fitness: 24, permit: 60, cngTest: 36 };
+
+// BS-IV engines, whose PUC lasts a year, were sold everywhere from 2017.
+const FIRST_YEARLY_PUC_YEAR = 2017;
+const YEARLY_FITNESS_AGE = 8;
+export const FIRST_REGISTRATION_YEARS = 15;
+
+function paperMonths(type, { year }, day) {
+  if (type === 'puc' && year && year < FIRST_YEARLY_PUC_YEAR) return 6;
+  if (type === 'fitness' && year && Number(day.slice(0, 4)) - year >= YEARLY_FITNESS_AGE) return 12;
+  return PAPER_MONTHS[type];
+}
+
+/** How often a job or a paper usually comes round. `day` is when a paper is renewed. */
+export function suggestedInterval(type, vehicle, day) {
+  if (isPaper(type)) return { everyMonths: paperMonths(type, vehicle, day), everyKm: null };
+  if (type === 'battery') return { everyMonths: BATTERY_MONTHS, everyKm: null };
+  const [everyMonths = null, everyKm = null] = SERVICE_INTERVALS[vehicle.type]?.[type] ?? [];
+  return { everyMonths, everyKm };
+}
+
+/** The targets one interval on from a day and an odometer. With no `km` there is no distance to count from. */
+export const targetsAfter = ({ date, km }, { everyMonths, everyKm }) => ({
+  dueDate: everyMonths ? addMonths(date, everyMonths) : null,
+  dueOdometerKm: everyKm && km != null ? km + everyKm : null,
+});
+
+export const hasTarget = ({ dueDate, dueOdometerKm }) => Boolean(dueDate) || dueOdometerKm != null;
+
+/** The kilometres at which a service was done: the typed reading, or else what the app had worked out. */
+export const serviceKm = (service) => service.odometerKm ?? service.estimatedKm ?? null;
+
+/** A reminder's targets. One that counts from a `service` follows that service's present date and odometer. */
+export function targetsOf(reminder, service) {
+  const counted = service ? targetsAfter({ date: service.date, km: serviceKm(service) }, reminder) : {};
+  return {
+    dueDate: counted.dueDate ?? reminder.dueDate ?? null,
+    dueOdometerKm: counted.dueOdometerKm ?? reminder.dueOdometerKm ?? null,
+  };
+}

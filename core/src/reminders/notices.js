@@ -1,0 +1,69 @@
+// Which notifications a device should show, and when. A notice is `{ id, kind, at, item | vehicle }`, `at` in epoch ms.
+import { addDays, compareDates, localDay } from '../dates/index.js';
+import { readingRequests } from './agenda.js';
+import { DUE_WITHIN_DAYS, DUE_WITHIN_KM } from './status.js';
+
+const DAYS_FROM_DUE = [-DUE_WITHIN_DAYS, 0, 1];
+const KM_MARKS = { near: DUE_WITHIN_KM, reached: 0 };
+const MOST_KEPT_FOR_UNDO = 100;
+
+const morningOf = (day) => new Date(`${day}T09:00:00`).getTime();
+const subjectOf = (noticeId) => noticeId.split('/')[0];
+
+function noticesOf(item, now) {
+  const { id, dueDate, dueOdometerKm, snoozedUntil, kmLeft } = item;
+  const byDate = (dueDate ? DAYS_FROM_DUE : []).map((days) => {
+    const at = morningOf(addDays(dueDate, days));
+    // One that is shown late tells how things stand by then.
+    const kind = ['soon', 'today', 'passed'][compareDates(localDay(Math.max(at, now)), dueDate) + 1];
+    return { id: `${id}/${dueDate}/${days}`, kind, at };
+  });
+  const byDistance = Object.entries(KM_MARKS)
+    .filter(([, km]) => kmLeft <= km)
+    .map(([kind]) => ({ id: `${id}/${dueOdometerKm}/${kind}`, kind, at: now }));
+  const wakesAt = snoozedUntil ? morningOf(snoozedUntil) : -Infinity;
+  const waking = snoozedUntil ? [{ id: `${id}/${snoozedUntil}/awake`, kind: 'awake', at: wakesAt }] : [];
+  return [...waking, ...byDate, ...byDistance].map((notice) => ({
+    ...notice,
+    item,
+    isMuted: notice.kind !== 'awake' && notice.at <= wakesAt,
+  }));
+}
+
+const readingNotice = ({ vehicle, askOn }) => ({
+  id: `${vehicle.id}/${askOn}/reading`,
+  kind: 'reading',
+  at: morningOf(askOn),
+  vehicle,
+});
+
+/**
+ * Plans a device's notifications. `handed` maps the id of each notice that the device was given earlier to its time,
+ * and `capacity` is how many the device can hold for later. Gives:
+ * - `show`: notices whose time has come, at most one for each reminder;
+ * - `schedule`: the soonest of those still to come;
+ * - `handed`: the map to pass next time, so that nothing is shown twice;
+ * - `nextAt`: when to plan again if nothing else changes.
+ */
+export function planNotices(agenda, { now, handed, capacity }) {
+  const all = [...agenda.flatMap((item) => noticesOf(item, now)), ...readingRequests(agenda).map(readingNotice)];
+  const fresh = all.filter(({ id }) => !(handed[id] <= now)).sort((a, b) => a.at - b.at);
+  const ripe = fresh.filter(({ at }) => at <= now);
+  const coming = fresh.filter(({ at, isMuted }) => at > now && !isMuted);
+  const schedule = coming.slice(0, capacity);
+  const latest = new Map(ripe.filter(({ isMuted }) => !isMuted).map((notice) => [subjectOf(notice.id), notice]));
+
+  const [ids, subjects] = [new Set(all.map(({ id }) => id)), new Set(all.map(({ id }) => subjectOf(id)))];
+  const told = Object.entries(handed).filter(([, at]) => at <= now);
+  return {
+    show: [...latest.values()],
+    schedule,
+    nextAt: coming[0]?.at ?? Infinity,
+    handed: Object.fromEntries([
+      // A reminder that is deleted or marked done can come back with Undo, and must not be told again.
+      ...told.filter(([id]) => !subjects.has(subjectOf(id))).slice(-MOST_KEPT_FOR_UNDO),
+      ...told.filter(([id]) => ids.has(id)),
+      ...[...ripe, ...schedule].map(({ id, at }) => [id, at]),
+    ]),
+  };
+}

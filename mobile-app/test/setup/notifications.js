@@ -1,0 +1,3 @@
+jest.mock('expo-notifications', () => require('../support/notificationCentre').expoNotifications);
+
+beforeEach(() => require('../support/notificationCentre').centre.reset());
