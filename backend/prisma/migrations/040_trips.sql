@@ -16,12 +16,18 @@ CREATE TABLE "Trip" (
   "route" text,
   "progress" integer[] NOT NULL,
   "pointCount" integer NOT NULL,
+  "storedPoints" integer,
   "photoIds" uuid[] NOT NULL,
   "createdAt" timestamptz(3) NOT NULL,
   "updatedAt" timestamptz(3) NOT NULL
 );
 CREATE INDEX ON "Trip" ("ownerId", "date", "createdAt", "id");
 CREATE INDEX ON "Trip" ("vehicleId", "endedAt");
+
+CREATE TABLE "TripTrack" (
+  "tripId" uuid PRIMARY KEY REFERENCES "Trip" ON DELETE CASCADE,
+  "packed" text NOT NULL
+);
 
 CREATE TABLE "SavedPlace" (
   "id" uuid PRIMARY KEY,

@@ -16,9 +16,15 @@ model Trip {
   route            String?
   progress         Int[]
   pointCount       Int
+  storedPoints     Int?
   photoIds         String[]  @db.Uuid
   createdAt        DateTime  @db.Timestamptz(3)
   updatedAt        DateTime  @db.Timestamptz(3)
+}
+
+model TripTrack {
+  tripId String @id @db.Uuid
+  packed String
 }
 
 model SavedPlace {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { indiaDay } from '../../dates/index.js';
 import { day, id, moment, rule, text } from '../../fields/index.js';
-import { TRIP_STATUSES } from '../../trips/index.js';
+import { MAX_PROGRESS_MARKS, MAX_TRIP_KM, MAX_TRIP_SECONDS, TRIP_STATUSES } from '../../trips/index.js';
 import vehicle from './vehicle.js';
 
 export default {
@@ -12,15 +12,15 @@ export default {
     date: day,
     startedAt: moment,
     endedAt: moment.nullable(),
-    distanceKm: z.number().min(0).max(100_000),
-    movingSeconds: z.int().min(0).max(100_000_000),
+    distanceKm: z.number().min(0).max(MAX_TRIP_KM),
+    movingSeconds: z.int().min(0).max(MAX_TRIP_SECONDS),
     fuelPricePerUnit: z.number().positive().max(1000).nullable(),
     mileageKmpl: vehicle.fields.mileageKmpl,
     title: text(100).nullable(),
     notes: text(4000).nullable(),
     isManual: z.boolean(),
     route: text(4000).nullable(),
-    progress: z.array(z.int32().min(0)).max(200),
+    progress: z.array(z.int32().min(0)).max(2 * MAX_PROGRESS_MARKS),
     pointCount: z.int32().min(0),
     photoIds: z.array(id).max(30),
   },
@@ -33,7 +33,8 @@ export default {
     pointCount: 0,
     photoIds: [],
   },
-  shown: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable() },
+  // `pointCount` is what the phone recorded. `storedPoints` is what the server holds: null until they arrive.
+  shown: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable(), storedPoints: z.int().nullable() },
   links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' } },
   prepare(set, { before, now, today }) {
     if (before) return {};

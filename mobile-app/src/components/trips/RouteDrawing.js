@@ -1,0 +1,82 @@
+import { bridgesOf } from '@pahiya/core/trips';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useColors } from '../../theme';
+import fitRoute from './fitRoute';
+import PlaceLabels from './PlaceLabels';
+import ScaleBar from './ScaleBar';
+
+const NONE = [];
+const THUMBNAIL = { width: 100, height: 100 };
+const GRID = 56;
+
+const ticks = (length) => Array.from({ length: Math.floor(length / GRID) }, (_, index) => (index + 1) * GRID);
+const gridOf = ({ width, height }) =>
+  [...ticks(width).map((x) => `M${x} 0V${height}`), ...ticks(height).map((y) => `M0 ${y}H${width}`)].join('');
+
+function layOut(lines, places, frame) {
+  const positions = [...lines.flat(), ...places];
+  if (!positions.length || !frame) return null;
+  const fit = fitRoute(positions, frame, Math.min(40, 0.15 * Math.min(frame.width, frame.height)));
+  return { ...fit, route: fit.pathOf(lines), bridges: fit.pathOf(bridgesOf(lines)) };
+}
+
+/**
+ * A route with no map under it. `lines` are lists of `{ lat, lng }`, and `style` gives the size and the ground.
+ * A `thumbnail` is only the line and its places. `marker` is where the vehicle is.
+ */
+export default function RouteDrawing({ lines, places = NONE, marker, thumbnail, style }) {
+  const { t } = useTranslation('trips');
+  const colors = useColors();
+  const [measured, setMeasured] = useState(null);
+  const frame = thumbnail ? THUMBNAIL : measured;
+  const drawn = useMemo(() => layOut(lines, places, frame), [lines, places, frame]);
+
+  // A browser measures a screen that is hidden behind another as empty.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setMeasured(layout);
+  const access = thumbnail ? { 'aria-hidden': true } : { role: 'img', 'aria-label': t('route'), onLayout: measure };
+
+  function dot(position, r, fill, props) {
+    if (!position) return null;
+    const { x, y } = drawn.pixelOf(position);
+    return <Circle cx={x} cy={y} r={r} fill={fill} {...props} />;
+  }
+  const rim = { stroke: colors.onAction, strokeWidth: thumbnail ? 1 : 2 };
+
+  return (
+    <View style={[styles.frame, style]} {...access}>
+      {frame && (
+        <Svg width="100%" height="100%" viewBox={`0 0 ${frame.width} ${frame.height}`} style={StyleSheet.absoluteFill}>
+          {!thumbnail && <Path d={gridOf(frame)} stroke={colors.hairline} />}
+          {drawn && (
+            <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+              <Path d={drawn.bridges} stroke={colors.quiet} strokeWidth={3} strokeDasharray="2 8" />
+              <Path d={drawn.route} stroke={colors.action} strokeWidth={thumbnail ? 4.5 : 5} />
+              {places.map((place, index) => (
+                <G key={index}>{dot(place, thumbnail ? 4.5 : 7, colors.highlight, rim)}</G>
+              ))}
+              {!thumbnail && (
+                <G>
+                  {dot(lines[0]?.[0], 7, colors.good, rim)}
+                  {dot(lines.at(-1)?.at(-1), 7, colors.bad, rim)}
+                  {dot(marker, 22, colors.glow)}
+                  {dot(marker, 9, colors.knob, { stroke: colors.action, strokeWidth: 4 })}
+                </G>
+              )}
+            </G>
+          )}
+        </Svg>
+      )}
+      {drawn && !thumbnail && (
+        <>
+          <PlaceLabels places={places} pixelOf={drawn.pixelOf} width={frame.width} />
+          <ScaleBar metresPerPixel={drawn.metresPerPixel} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

@@ -1,0 +1,7 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Fuel from 'lucide-react-native/icons/fuel';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Utensils from 'lucide-react-native/icons/utensils';
+
+export const PLACE_ICONS = { restaurant: Utensils, fuel: Fuel, hotel: BedDouble, scenic: Mountain, other: MapPin };
