@@ -1,0 +1,60 @@
+import { text } from '@pahiya/core/fields';
+import { fitKey, modNameKey, modSearchText, modSearchWords } from '@pahiya/core/mods';
+import { isUniqueViolation } from '../../database.js';
+import { conflict, notFound } from '../../errors.js';
+import { logAction } from '../moderation/actionLog.js';
+import { keyPaging } from '../paging.js';
+import { MOD_SELECT, presentMod } from './present.js';
+
+export const cataloguePaging = keyPaging({ nameKey: text(2000) }, 'asc');
+
+/** A mod's fields, with the columns that it is found by. */
+export const withKeys = (mod) => ({
+  ...mod,
+  nameKey: modNameKey(mod.name),
+  fitKeys: mod.fits.map(fitKey),
+  searchText: modSearchText(mod),
+});
+
+export async function listCatalogue({ db }, { q, category, active, ...query }) {
+  const where = { category, active, AND: modSearchWords(q).map((word) => ({ searchText: { contains: word } })) };
+  const rows = await db.mod.findMany({
+    ...cataloguePaging.args(query, where),
+    select: { ...MOD_SELECT, nameKey: true },
+  });
+  const { items, nextCursor } = cataloguePaging.page(rows, query);
+  return { items: items.map(({ nameKey, ...row }) => presentMod(row)), nextCursor };
+}
+
+async function writeLogged(ctx, { action, actorId, reason }, write) {
+  try {
+    return await ctx.db.$transaction(async (db) => {
+      const row = await write(db);
+      await logAction(db, { actorId, action, targetType: 'mod', targetId: row.id, reason });
+      return presentMod(row);
+    });
+  } catch (error) {
+    if (!isUniqueViolation(error)) throw error;
+    const message = 'Another mod, listed or retired, already has this name.';
+    throw conflict('nameTaken', message, { fields: { name: message } });
+  }
+}
+
+/** Changes a mod by what `changeOf(row)` gives, under its row lock, and logs `{ action, actorId, reason }`. */
+export const changeMod = (ctx, id, logged, changeOf) =>
+  writeLogged(ctx, logged, async (db) => {
+    const [row] = await db.$queryRaw`SELECT "imageIds" FROM "Mod" WHERE "id" = ${id}::uuid FOR NO KEY UPDATE`;
+    if (!row) throw notFound('That mod');
+    return db.mod.update({ where: { id }, data: changeOf(row), select: MOD_SELECT });
+  });
+
+export const createMod = (ctx, staff, { reason, ...mod }) =>
+  writeLogged(ctx, { action: 'createMod', actorId: staff.id, reason }, (db) =>
+    db.mod.create({ data: { ...withKeys(mod), createdAt: ctx.clock.now() }, select: MOD_SELECT }),
+  );
+
+export const editMod = (ctx, staff, id, { reason, ...mod }) =>
+  changeMod(ctx, id, { action: 'editMod', actorId: staff.id, reason }, () => withKeys(mod));
+
+export const setModListed = (ctx, staff, id, { reason, active }) =>
+  changeMod(ctx, id, { action: active ? 'relistMod' : 'retireMod', actorId: staff.id, reason }, () => ({ active }));

@@ -1,0 +1,44 @@
+import { isDeepStrictEqual } from 'node:util';
+import { modNameKey, readModSheet } from '@pahiya/core/mods';
+import { withKeys } from './curate.js';
+
+const UNSTATED = { description: '', sellerLinks: [], active: true };
+const BATCH = 2000;
+
+function changeTo(stored, mod) {
+  if (!stored) return 'added';
+  return Object.keys(mod).every((field) => isDeepStrictEqual(stored[field], mod[field])) ? 'unchanged' : 'updated';
+}
+
+/** What a file would do to the catalogue. A row updates the mod of the same name, or else adds one. */
+export async function planModImport({ pool }, csv) {
+  const { rows, errors } = readModSheet(csv);
+  const keys = rows.map(({ mod }) => modNameKey(mod.name));
+  const found = await pool.query(
+    `SELECT "nameKey", "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks", "active"
+     FROM "Mod" WHERE "nameKey" = ANY ($1)`,
+    [keys],
+  );
+  const storedByKey = new Map(found.rows.map(({ nameKey, ...stored }) => [nameKey, stored]));
+  const planned = rows.map(({ line, mod }, index) => {
+    const stored = storedByKey.get(keys[index]);
+    return { line, change: changeTo(stored, mod), ...UNSTATED, ...stored, ...mod };
+  });
+  return { rows: planned, errors };
+}
+
+export async function writeMods(db, mods, { clock }) {
+  for (let from = 0; from < mods.length; from += BATCH) {
+    await db.$executeRaw`
+      INSERT INTO "Mod" ("name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
+        "active", "nameKey", "fitKeys", "searchText", "createdAt")
+      SELECT "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
+        "active", "nameKey", "fitKeys", "searchText", ${clock.now()}::timestamptz
+      FROM jsonb_populate_recordset(NULL::"Mod", ${JSON.stringify(mods.slice(from, from + BATCH).map(withKeys))}::jsonb)
+      ON CONFLICT ("nameKey") DO UPDATE SET
+        ("name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
+          "active", "fitKeys", "searchText") =
+        (EXCLUDED."name", EXCLUDED."category", EXCLUDED."description", EXCLUDED."priceMinInr", EXCLUDED."priceMaxInr",
+          EXCLUDED."fits", EXCLUDED."sellerLinks", EXCLUDED."active", EXCLUDED."fitKeys", EXCLUDED."searchText")`;
+  }
+}

@@ -1,0 +1,29 @@
+import { MAX_WISHLIST_ITEMS } from '@pahiya/core/mods';
+import { conflict } from '../../errors.js';
+import { findMod, forOwners, MOD_SELECT, presentMod } from './present.js';
+
+export async function listWishlist({ db }, user) {
+  const items = await db.wishlistItem.findMany({ where: { userId: user.id }, orderBy: { createdAt: 'desc' } });
+  const rows = await db.mod.findMany({ where: { id: { in: items.map(({ modId }) => modId) } }, select: MOD_SELECT });
+  const mods = new Map(rows.map((row) => [row.id, forOwners(presentMod(row))]));
+  return { items: items.map((item) => ({ ...item, mod: mods.get(item.modId) })), nextCursor: null };
+}
+
+export const addToWishlist = (ctx, { id: userId }, modId, { vehicleId }) =>
+  ctx.db.$transaction(async (db) => {
+    await findMod({ db }, modId);
+    await db.$executeRaw`SELECT FROM "User" WHERE "id" = ${userId}::uuid FOR NO KEY UPDATE`;
+    if ((await db.wishlistItem.count({ where: { userId, modId: { not: modId } } })) >= MAX_WISHLIST_ITEMS) {
+      throw conflict('wishlistFull', `A wishlist holds at most ${MAX_WISHLIST_ITEMS} mods.`);
+    }
+    // A vehicle that has not synced yet is no reason to lose the wish.
+    const vehicle = vehicleId && (await db.vehicle.findFirst({ where: { id: vehicleId, ownerId: userId } }));
+    await db.wishlistItem.upsert({
+      where: { userId_modId: { userId, modId } },
+      create: { userId, modId, vehicleId: vehicle?.id, createdAt: ctx.clock.now() },
+      update: { vehicleId: vehicle?.id },
+    });
+  });
+
+export const removeFromWishlist = ({ db }, user, modId) =>
+  db.wishlistItem.deleteMany({ where: { userId: user.id, modId } });
