@@ -7,6 +7,9 @@ const LONGEST_HALT_SECONDS = 180;
 const TOWN_METRES_PER_SECOND = 8;
 const ASSUMED_ACCURACY_M = 8;
 const CLEARLY_AWAY_M = 50;
+const CRAWL_METRES_PER_SECOND = 3;
+const PACE_KEPT_EACH_HOP = 0.85;
+const MOST_WINDING = 1.6;
 
 export const EMPTY_TALLY = {
   trail: null,
@@ -14,6 +17,7 @@ export const EMPTY_TALLY = {
   last: null,
   spot: null,
   leaving: null,
+  pace: 0,
   movingSeconds: 0,
   idleSeconds: 0,
 };
@@ -37,16 +41,25 @@ function travelSeconds(from, to, metres) {
   return wasTravelling ? seconds : metres / TOWN_METRES_PER_SECOND;
 }
 
+/** At a drive, a hop follows every fix round the bends. At a steady crawl that path is mostly noise, so it goes straight. */
+function hopBetween(from, to, recentPace) {
+  if (from?.segment !== to.segment) return { metres: 0, seconds: 0, pace: 0 };
+  const straight = metresBetween(from, to);
+  const pace = Math.max(straight / secondsBetween(from, to), recentPace * PACE_KEPT_EACH_HOP);
+  const metres = pace < CRAWL_METRES_PER_SECOND ? straight : Math.min(to.pathM - from.pathM, straight * MOST_WINDING);
+  return { metres, seconds: travelSeconds(from, to, metres), pace };
+}
+
 function moveTo(tally, fix) {
   const from = tally.trail?.value;
-  const isJoined = from?.segment === fix.segment;
-  const metres = isJoined ? metresBetween(from, fix) : 0;
+  const { metres, seconds, pace } = hopBetween(from, fix, tally.pace);
   return {
     ...tally,
     trail: linked(tally.trail, { ...fix, metres: (from?.metres ?? 0) + metres }),
     spot: { lat: fix.lat, lng: fix.lng, fixes: 1 },
     leaving: null,
-    movingSeconds: tally.movingSeconds + (isJoined ? travelSeconds(from, fix, metres) : 0),
+    pace,
+    movingSeconds: tally.movingSeconds + seconds,
   };
 }
 
@@ -66,16 +79,18 @@ function follow(tally, fix) {
 /** The tally with the last few metres, up to its newest fix, counted. */
 export const settled = (tally) => (tally.last?.ts > tally.trail?.value.ts ? moveTo(tally, tally.last) : tally);
 
-/** A `stretch` is a run of fixes with no pause and no gap in it. */
+/** A `stretch` is a run of fixes with no pause and no gap in it. `pathM` is the plain sum from fix to fix. */
 export function addToTally(tally, { lat, lng, ts, accuracyM, segment }) {
   const { last } = tally;
   const isResumed = last?.segment !== segment;
   const isAfterGap = !isResumed && secondsBetween(last, { ts }) > GAP_SECONDS;
-  const fix = { lat, lng, ts, accuracyM, segment, stretch: (last?.stretch ?? -1) + Number(isResumed || isAfterGap) };
+  const metres = isResumed ? 0 : metresBetween(last, { lat, lng });
+  const stretch = (last?.stretch ?? -1) + Number(isResumed || isAfterGap);
+  const fix = { lat, lng, ts, accuracyM, segment, stretch, pathM: (last?.pathM ?? 0) + metres };
   if (isResumed) return moveTo({ ...settled(tally), last: fix }, fix);
   if (!isAfterGap) return follow({ ...tally, last: fix }, fix);
 
-  const gap = { ts: last.ts, seconds: secondsBetween(last, fix), metres: metresBetween(last, fix) };
-  const idleSeconds = tally.idleSeconds + gap.seconds - travelSeconds(last, fix, gap.metres);
+  const gap = { ts: last.ts, seconds: secondsBetween(last, fix), metres };
+  const idleSeconds = tally.idleSeconds + gap.seconds - travelSeconds(last, fix, metres);
   return follow({ ...tally, last: fix, gap: linked(tally.gap, gap), idleSeconds }, fix);
 }

@@ -1,1 +1,84 @@
-export default {};
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
+import { fixOf } from './locationFix';
+
+const TASK = 'trip-recording';
+const FRESH_MS = 5000;
+const IS_ANDROID = Platform.OS === 'android';
+
+const UPDATES = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: 1000,
+  // Fixes keep coming at a standstill, so that silence always means a lost signal or a stopped app.
+  distanceInterval: 0,
+  deferredUpdatesInterval: 5000,
+  activityType: Location.ActivityType.AutomotiveNavigation,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+};
+
+let listener;
+let firstFixDueFrom = 0;
+
+// The system runs this with no screen mounted, so it is defined when the module loads.
+defineTask(TASK, async ({ data, error }) => {
+  if (error) return;
+  // The first fix can be one that the phone remembers from before the start.
+  const fresh = data.locations.filter(({ timestamp }, index) => index > 0 || timestamp >= firstFixDueFrom);
+  firstFixDueFrom = 0;
+  await listener(fresh.map(fixOf));
+});
+
+async function accessOf({ status, android, ios }) {
+  if (status !== 'granted') return status;
+  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
+  return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'off';
+}
+
+async function stop() {
+  if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+}
+
+export default {
+  needsOpenPage: false,
+
+  /** 'granted', 'undetermined', 'denied', 'approximate' or 'off'. Only `requestAccess` prompts. */
+  access: async () => accessOf(await Location.getForegroundPermissionsAsync()),
+
+  async requestAccess() {
+    const access = await accessOf(await Location.requestForegroundPermissionsAsync());
+    if (access !== 'off' || !IS_ANDROID) return access;
+    // Android has a prompt of its own for turning location on, which rejects if the owner declines.
+    return Location.enableNetworkProviderAsync().then(
+      () => 'granted',
+      () => 'off',
+    );
+  },
+
+  /** Names the one function that takes each batch of fixes. The system waits for its promise. */
+  listen: (onFixes) => void (listener = onFixes),
+
+  /** `notice` is the `{ title, body }` that Android shows while recording. It must be called with the app open. */
+  async start(notice) {
+    // After a forced close the task can report as started and deliver nothing, so it always starts afresh.
+    await stop();
+    firstFixDueFrom = Date.now() - FRESH_MS;
+    const foregroundService = { notificationTitle: notice.title, notificationBody: notice.body };
+    await Location.startLocationUpdatesAsync(TASK, { ...UPDATES, foregroundService });
+  },
+  stop,
+
+  /** One fix, or null. */
+  locate: () => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(fixOf, () => null),
+
+  openSettings: (access) =>
+    IS_ANDROID && access === 'off'
+      ? startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS)
+      : Linking.openSettings(),
+
+  openBatterySettings: IS_ANDROID
+    ? () => startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS)
+    : null,
+};

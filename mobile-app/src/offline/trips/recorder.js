@@ -1,1 +1,147 @@
-export const createRecorder = () => ({});
+import {
+  EMPTY_METER,
+  isPackable,
+  packPoints,
+  positionOf,
+  runSeconds,
+  stepMeter,
+  unpackPoints,
+  withShortTrail,
+} from '@pahiya/core/trips';
+import { createStore } from 'zustand/vanilla';
+import { createTurns } from '../inTurn';
+import { accountStorage, scopedStorage } from '../scopedStorage';
+import { trackStore } from './trackStore';
+
+const IDLE = { recording: null, meter: EMPTY_METER, heardAt: 0, isStorageFull: false };
+
+const step = (meter, point) => withShortTrail(stepMeter(meter, point));
+
+/**
+ * Records one trip at a time. It needs no screen and no open account: fixes that wake a killed app find their trip
+ * in storage. `state` holds whose trip it is (`userId`), the `recording` (its `status` is 'active', 'paused' or, in
+ * storage only, 'stopped'), its `meter`, when a fix was last believed (`heardAt`), and `isStorageFull`.
+ */
+export function createRecorder({ storage, location }) {
+  const device = scopedStorage(storage, 'recorder/');
+  const state = createStore(() => ({ ...IDLE, userId: null }));
+  const takeTurn = createTurns();
+  const inTurn = (work) => (input) => takeTurn(() => work(input));
+  const current = () => state.getState().recording;
+  const storeOf = (userId = state.getState().userId) => trackStore(accountStorage(storage, userId));
+  const arrived = [];
+  let unwritten = [];
+  let append;
+
+  // If this fails, the next batch finds no trip and tries again.
+  const stopFixes = () => location.stop().catch(() => {});
+
+  async function load(userId) {
+    const recording = (await storeOf(userId).recordings()).find(({ status }) => status !== 'stopped') ?? null;
+    const track = recording && (await storeOf(userId).openTrack(recording.tripId));
+    if (recording?.tripId !== current()?.tripId) unwritten = [];
+    append = track?.append;
+    const meter = [...(track?.stored ?? []), ...unwritten].reduce(step, EMPTY_METER);
+    state.setState({ userId, recording, meter, heardAt: Date.now(), isStorageFull: unwritten.length > 0 });
+  }
+
+  function measure(fixes) {
+    const { recording, meter: before } = state.getState();
+    const given = fixes.filter(isPackable).map((fix) => ({ ...fix, segment: recording.segment }));
+    // Measured as they will be read back, so that the live figures and the final ones agree.
+    const points = unpackPoints(packPoints(given));
+    const meter = points.reduce(step, before);
+    unwritten = unwritten.concat(points);
+    state.setState({ meter, ...(positionOf(meter) !== positionOf(before) && { heardAt: Date.now() }) });
+  }
+
+  async function takeArrived() {
+    const owner = !state.getState().userId && (await device.read('userId'));
+    if (owner) await load(owner);
+    const fixes = arrived.splice(0).flat();
+    if (current()?.status !== 'active') return stopFixes();
+    measure(fixes);
+    return append(unwritten);
+  }
+
+  // What cannot be read or written now stays in memory, and is tried again with the next batch.
+  location.listen(
+    inTurn(async (fixes) => {
+      arrived.push(fixes);
+      const isStorageFull = await takeArrived().then(
+        () => false,
+        () => true,
+      );
+      state.setState({ isStorageFull });
+    }),
+  );
+
+  async function keep(recording) {
+    await storeOf().putRecording(recording);
+    state.setState(recording.status === 'stopped' ? IDLE : { recording, heardAt: Date.now() });
+  }
+
+  async function run(recording, notice) {
+    await location.start(notice).catch((cause) => {
+      throw Object.assign(new Error('Location updates did not start'), { code: 'noLocation', cause });
+    });
+    await keep({ ...recording, status: 'active', resumedAt: Date.now() }).catch(async (error) => {
+      await stopFixes();
+      throw error;
+    });
+  }
+
+  async function halt(changes) {
+    const { recording, meter } = state.getState();
+    if (!recording) return;
+    await append(unwritten);
+    await keep({ ...recording, earlierSeconds: runSeconds(recording, meter, Date.now()), ...changes });
+    await stopFixes();
+  }
+
+  const pause = () => halt({ status: 'paused' });
+
+  async function open(userId) {
+    // A trip goes on when its owner's sign-in expires, but not once someone else has the phone.
+    if (userId !== state.getState().userId) {
+      const owner = await device.read('userId');
+      if (owner && owner !== userId) await load(owner).then(pause);
+    }
+    await load(userId);
+  }
+
+  return {
+    state,
+
+    /** Reads an account's unfinished trip, if it has one. */
+    open: inTurn(open),
+
+    /** Asks for fixes afresh if a trip is being recorded. `notice` is for the location service. */
+    revive: inTurn(async (notice) => current()?.status === 'active' && location.start(notice)),
+
+    start: inTurn(async ({ userId, tripId, notice }) => {
+      await open(userId);
+      if (current()) throw Object.assign(new Error('A trip is already being recorded'), { code: 'tripActive' });
+      await device.write('userId', userId);
+      ({ append } = await storeOf().openTrack(tripId));
+      await run({ tripId, segment: 0, earlierSeconds: 0 }, notice);
+    }),
+
+    pause: inTurn(pause),
+
+    resume: inTurn(async (notice) => {
+      if (current()?.status === 'paused') await run({ ...current(), segment: current().segment + 1 }, notice);
+    }),
+
+    /** Leaves a stopped recording in storage, from which the trip's record is finished: see tripKeeper.js. */
+    stop: inTurn(({ keepShort }) => halt({ status: 'stopped', stoppedAt: Date.now(), keepShort })),
+
+    /** Lets go of everything, for an account that is being wiped from this device. */
+    forget: inTurn(async () => {
+      unwritten = [];
+      state.setState({ ...IDLE, userId: null });
+      await stopFixes();
+      await device.remove(['userId']);
+    }),
+  };
+}

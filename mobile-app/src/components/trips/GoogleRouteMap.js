@@ -1,0 +1,79 @@
+import { boundsOf, bridgesOf } from '@pahiya/core/trips';
+import Scan from 'lucide-react-native/icons/scan';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import { space, useColors, useScheme } from '../../theme';
+import Chip from '../Chip';
+
+const SMALLEST_VIEW_DEGREES = 0.005;
+const DASHES = [6, 10];
+
+const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+function regionAround(positions) {
+  const { southWest, northEast, centre } = boundsOf(positions);
+  const spanOf = (axis) => Math.max(SMALLEST_VIEW_DEGREES, 1.4 * (northEast[axis] - southWest[axis]));
+  return { ...coordinateOf(centre), latitudeDelta: spanOf('lat'), longitudeDelta: spanOf('lng') };
+}
+
+/** Keeps the whole route in view until the owner moves the map. */
+export default function GoogleRouteMap({ lines, places, marker, style }) {
+  const { t } = useTranslation('trips');
+  const colors = useColors();
+  const scheme = useScheme();
+  const map = useRef(null);
+  const [isFollowing, setFollowing] = useState(true);
+  const region = useMemo(() => regionAround([...lines.flat(), ...places]), [lines, places]);
+
+  useEffect(() => {
+    if (isFollowing) map.current?.animateToRegion(region);
+  }, [region, isFollowing]);
+
+  const route = useMemo(() => {
+    const draw = (kind, look) => (line, index) => (
+      <Polyline key={kind + index} coordinates={line.map(coordinateOf)} {...look} />
+    );
+    return [
+      ...bridgesOf(lines).map(draw('gap', { strokeColor: colors.quiet, strokeWidth: 3, lineDashPattern: DASHES })),
+      ...lines.map(draw('line', { strokeColor: colors.action, strokeWidth: 5 })),
+    ];
+  }, [lines, colors]);
+
+  return (
+    <View style={[styles.frame, style]}>
+      <MapView
+        ref={map}
+        aria-label={t('route')}
+        provider={PROVIDER_GOOGLE}
+        initialRegion={region}
+        userInterfaceStyle={scheme}
+        toolbarEnabled={false}
+        onRegionChangeStart={(_, { isGesture }) => isGesture && setFollowing(false)}
+        style={StyleSheet.absoluteFill}
+      >
+        {route}
+        {places.map((place) => (
+          <Marker key={place.id} coordinate={coordinateOf(place)} title={place.name} pinColor={colors.highlight} />
+        ))}
+        <Marker coordinate={coordinateOf(lines[0][0])} title={t('map.start')} pinColor={colors.good} />
+        {marker ? (
+          <Marker key="vehicle" coordinate={coordinateOf(marker)} pinColor={colors.action} zIndex={1} />
+        ) : (
+          <Marker key="end" coordinate={coordinateOf(lines.at(-1).at(-1))} title={t('map.end')} pinColor={colors.bad} />
+        )}
+      </MapView>
+      {!isFollowing && (
+        <View style={styles.corner}>
+          <Chip icon={Scan} label={t('map.wholeRoute')} onPress={() => setFollowing(true)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  corner: { position: 'absolute', right: space.md, bottom: space.sm },
+});
