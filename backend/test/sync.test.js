@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { SAMPLES } from '../../test/support/samples.js';
+import { change, edit, erase, make } from '../../test/support/ops.js';
 import { useServer } from '../../test/support/useServer.js';
 
 const server = useServer();
 
-const make = (type, set) => ({ type, id: randomUUID(), set: { ...SAMPLES[type](), ...set } });
-const edit = ({ type, id }, set) => ({ type, id, set });
-const erase = ({ type, id }) => ({ type, id, delete: true });
-const change = (...ops) => ({ id: randomUUID(), ops });
 const sync = async (owner, changes, cursor = 0) => (await owner.post('/sync', { cursor, changes }).expect(200)).body;
 const outcomes = ({ results }) => results.map(({ status, error }) => error?.code ?? status);
 const find = ({ records }, { id }) => records.find((record) => record.id === id);

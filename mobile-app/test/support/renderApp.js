@@ -3,7 +3,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { Linking } from 'react-native';
 import { memoryStorage } from '../../../test/support/memoryStorage';
-import { SAMPLES } from '../../../test/support/samples';
 import App from '../../src/App';
 import { assemble } from '../../src/assemble';
 import '../../src/navigation/SignedInApp';
@@ -24,7 +23,7 @@ export const USER = {
 };
 
 /** The op that makes a sample record. */
-export const record = (type, set) => ({ type, id: randomUUID(), set: { ...SAMPLES[type](), ...set } });
+export { make as record } from '../../../test/support/ops';
 
 /** An axios whose only server is `replies`: `{ 'GET /mods': (config) => body }`. Any other request finds no network. */
 const httpFor = (replies) =>

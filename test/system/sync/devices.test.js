@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import { odometerIn } from '@pahiya/core/records';
+import { inGarageOrder } from '@pahiya/core/vehicles';
+import { expect, onTestFinished, test } from 'vitest';
+import { edit, erase, make } from '../../support/ops.js';
+import { useServer } from '../../support/useServer.js';
+import { createDevice, foreignReply, noNetwork, shownOn } from './device.js';
+import { storedOn } from './serverRecords.js';
+
+const server = useServer();
+const online = (send) => send();
+const standings = (phone) => phone.state().changes.map(({ standing, error }) => error?.code ?? standing);
+
+async function syncAll(...phones) {
+  for (const phone of phones) await Object.assign(phone, { onRequest: online }).account.sync();
+}
+
+/** An owner with one car, known to two phones that have then lost their signal. */
+async function twoPhones() {
+  const owner = await server.signUp();
+  const car = { ...(await owner.add('vehicle', { odometerKm: 9000 })), type: 'vehicle' };
+  const phones = [await createDevice(server).launch(owner), await createDevice(server).launch(owner)];
+  await syncAll(...phones);
+  phones.forEach((phone) => (phone.onRequest = noNetwork));
+  onTestFinished(() => Promise.all(phones.map((phone) => phone.kill())));
+  return { owner, car, vehicleId: car.id, one: phones[0], other: phones[1] };
+}
+
+test('a trip whose reply is lost counts once', async () => {
+  const { one, other, vehicleId } = await twoPhones();
+  one.onRequest = (send) => send().then(noNetwork);
+  await one.account.save([make('trip', { vehicleId, distanceKm: 20 })]);
+  await one.account.sync();
+  expect(standings(one)).toEqual(['waiting']);
+  await syncAll(one, other);
+  expect([one, other].map((phone) => odometerIn(phone.state().tables, vehicleId).km)).toEqual([9020, 9020]);
+});
+
+test('₹500 changed to ₹550 while its creation is in flight is one record of ₹550, and never shows ₹500 again', async () => {
+  const { one, owner, vehicleId } = await twoPhones();
+  const expense = make('expense', { vehicleId, amountInr: 500 });
+  const shown = new Set();
+  one.onRequest = async (send) => {
+    one.onRequest = online;
+    await one.account.save([edit(expense, { amountInr: 550 })]);
+    one.account.state.subscribe(() => shown.add(one.records('expense')[0].amountInr));
+    return send();
+  };
+  await one.account.save([expense]);
+  await one.account.sync();
+  expect((await owner.get('/expenses')).body.items).toMatchObject([{ amountInr: 550 }]);
+  expect([...shown]).toEqual([550]);
+});
+
+test.each([500, 200, 401])(
+  "fifty pages of someone else's HTML with status %i leave a change waiting",
+  async (status) => {
+    const { one, owner, vehicleId } = await twoPhones();
+    one.onRequest = () => foreignReply(status, '<html>Sign in to the Wi-Fi</html>');
+    await one.account.save([make('expense', { vehicleId })]);
+    for (let tries = 0; tries < 50; tries += 1) await one.account.sync();
+    expect([standings(one), one.isRunning()]).toEqual([['waiting'], true]);
+    await syncAll(one);
+    expect([standings(one), (await owner.get('/expenses')).body.items.length]).toEqual([[], 1]);
+  },
+);
+
+test('one change that keeps failing a healthy server is set aside, and the others go', async () => {
+  const { one, owner, vehicleId } = await twoPhones();
+  for (const note of ['first', 'poison', 'last']) await one.account.save([make('expense', { vehicleId, note })]);
+  one.onRequest = (send, { data }) => (data.includes('poison') ? foreignReply(500, '') : send());
+  for (let tries = 0; tries < 4; tries += 1) await one.account.sync();
+  expect(standings(one)).toEqual(['setAside']);
+  expect((await owner.get('/expenses')).body.items.map(({ note }) => note).sort()).toEqual(['first', 'last']);
+});
+
+test('a second vehicle on each of two phones: one is kept with its records until an upgrade', async () => {
+  const { one, other, owner, vehicleId } = await twoPhones();
+  const third = make('vehicle');
+  await one.account.save([make('vehicle')]);
+  for (const op of [third, make('expense', { vehicleId: third.id }), make('expense', { vehicleId })])
+    await other.account.save([op]);
+  await syncAll(one, other);
+  await other.launch(owner);
+  expect([standings(other), other.records('expense').length]).toEqual([['premiumRequired', 'held'], 2]);
+
+  await server.ctx.db.user.update({ where: { id: owner.id }, data: { isPremium: true } });
+  await other.account.retry(() => true);
+  await syncAll(other, one);
+  expect([one.records('vehicle').length, one.records('expense').length, standings(other)]).toEqual([3, 2, []]);
+});
+
+test('an expense for a vehicle deleted elsewhere is explained, and can move to another vehicle', async () => {
+  const { one, other, car, vehicleId } = await twoPhones();
+  const bike = make('vehicle');
+  await one.account.save([erase(car), bike]);
+  await other.account.save([make('expense', { vehicleId, amountInr: 320 })]);
+  await syncAll(one, other);
+  expect([standings(other), other.records('expense'), other.records('vehicle').length]).toEqual([
+    ['parentDeleted'],
+    [],
+    1,
+  ]);
+
+  await other.account.moveToVehicle(vehicleId, bike.id);
+  await syncAll(other, one);
+  expect(one.records('expense')).toMatchObject([{ vehicleId: bike.id, amountInr: 320 }]);
+});
+
+test('two phones that each pick a default vehicle end with the same one', async () => {
+  const { one, other, car } = await twoPhones();
+  const bike = make('vehicle', { isDefault: true });
+  other.clockErrorMs = 60_000;
+  await one.account.save([edit(car, { isDefault: true })]);
+  await other.account.save([bike]);
+  await syncAll(other, one, other);
+  expect([one, other].map((phone) => inGarageOrder(phone.records('vehicle'))[0].id)).toEqual([bike.id, bike.id]);
+});
+
+test('30 changes outlive an expired sign-in, unseen by the next account, and sync when their owner is back', async () => {
+  const { one, owner, vehicleId } = await twoPhones();
+  const guest = await server.signUp();
+  for (let count = 0; count < 30; count += 1) await one.account.save([make('expense', { vehicleId })]);
+  await owner.delete('/me/sessions');
+  await syncAll(one);
+  expect(one.session.state.getState()).toEqual({ user: null, hasExpired: true });
+
+  await syncAll(await one.launch(guest));
+  expect([shownOn(one), standings(one), await storedOn(server, guest)]).toEqual([[], [], []]);
+  await one.account.clear().then(one.session.signOut);
+
+  await syncAll(await one.launch(owner));
+  expect(await server.ctx.db.expense.count({ where: { ownerId: owner.id } })).toBe(30);
+});
+
+test('a type and a field that this release does not know survive a relaunch and an edit', async () => {
+  const { one, owner, car } = await twoPhones();
+  const news = [
+    { type: 'challan', id: randomUUID(), data: { fineInr: 500 } },
+    { type: 'vehicle', id: car.id, data: { ...one.records('vehicle')[0], colour: 'red' } },
+  ];
+  one.onRequest = async (send) => {
+    const reply = await send();
+    return { ...reply, data: { ...JSON.parse(reply.data), records: news } };
+  };
+  await one.account.sync();
+  await Object.assign(one, { onRequest: noNetwork }).launch(owner);
+  await one.account.save([edit(car, { year: 2020 })]);
+  expect([...one.records('challan'), ...one.records('vehicle')]).toMatchObject([
+    { fineInr: 500 },
+    { colour: 'red', year: 2020 },
+  ]);
+});
+
+test('a store that cannot be read is a failure, never an empty garage', async () => {
+  const { one, owner } = await twoPhones();
+  const { read } = one.disk;
+  one.disk.read = (keys) =>
+    keys.some((key) => key.includes('/records/')) ? Promise.reject(new Error('I/O error')) : read(keys);
+  await expect(one.launch(owner)).rejects.toThrow('I/O error');
+});
