@@ -13,6 +13,8 @@ CREATE TABLE "Vehicle" (
   "year" integer,
   "odometerKm" integer NOT NULL,
   "odometerAt" timestamptz(3),
+  "firstOdometerKm" integer,
+  "firstOdometerAt" timestamptz(3),
   "isPublic" boolean NOT NULL,
   "defaultAt" timestamptz(3),
   "coverPhotoId" uuid,

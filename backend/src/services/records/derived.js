@@ -2,7 +2,7 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { odometerOf } from '@pahiya/core/odometer';
 import { odometerIn, recordsOf, tableOf } from '@pahiya/core/records';
-import { reminderStatus } from '@pahiya/core/reminders';
+import { reminderStatus, targetsOf } from '@pahiya/core/reminders';
 import { tripCost } from '@pahiya/core/trips';
 import { inGarageOrder } from '@pahiya/core/vehicles';
 import { findRecords, recordOf } from './rows.js';
@@ -33,18 +33,23 @@ const DERIVERS = {
     return ({ id }) => vehicles.has(id) && { odometerKm: odometerIn(tables, id).km, isDefault: id === first.id };
   },
   trip: (ctx, vehicles) => (trip) => tripCost(trip, vehicles.get(trip.vehicleId)),
-  async reminder({ db, clock }, vehicles) {
+  async reminder({ db, clock }, vehicles, reminders) {
     const tables = await odometerTables(db, vehicles);
     const today = indiaDay(clock.now());
-    return (reminder) =>
-      vehicles.has(reminder.vehicleId) && {
-        status: reminderStatus(reminder, { today, odometerKm: odometerIn(tables, reminder.vehicleId).km }),
-      };
+    const serviceIds = reminders.flatMap(({ maintenanceId }) => maintenanceId ?? []);
+    const services = tableOf(await findRecords(db, 'maintenanceEvent', { where: { id: { in: serviceIds } } }));
+    return (reminder) => {
+      if (!vehicles.has(reminder.vehicleId)) return null;
+      const targets = targetsOf(reminder, services.get(reminder.maintenanceId));
+      const odometerKm = odometerIn(tables, reminder.vehicleId).km;
+      return { ...targets, status: reminderStatus({ ...reminder, ...targets }, { today, odometerKm }) };
+    };
   },
 };
 
 export async function withDerived(ctx, ownerId, type, records) {
   if (!DERIVERS[type] || !records.length) return records;
-  const derive = await DERIVERS[type](ctx, tableOf(await findRecords(ctx.db, 'vehicle', { where: { ownerId } })));
+  const vehicles = tableOf(await findRecords(ctx.db, 'vehicle', { where: { ownerId } }));
+  const derive = await DERIVERS[type](ctx, vehicles, records);
   return records.map((record) => ({ ...record, ...derive(record) }));
 }

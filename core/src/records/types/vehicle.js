@@ -3,6 +3,13 @@ import { id, moment, odometerKm, requiredText, text, typed } from '../../fields/
 import { FUEL_TYPES } from '../../fuel/index.js';
 import { readPlate, VEHICLE_TYPES } from '../../vehicles/index.js';
 
+/** A new reading replaces the last, but cost per km needs two, so the earliest sound one is kept beside it. */
+function keepFirstReading(set, before) {
+  const hasSoundFirst = before?.firstOdometerAt && before.firstOdometerKm <= before.odometerKm;
+  if (!before?.odometerAt || !('odometerKm' in set) || hasSoundFirst) return {};
+  return { firstOdometerKm: before.odometerKm, firstOdometerAt: before.odometerAt };
+}
+
 export default {
   path: '/vehicles',
   fields: {
@@ -18,6 +25,8 @@ export default {
     year: z.int().min(1900).max(2100).nullable(),
     odometerKm,
     odometerAt: moment.nullable(),
+    firstOdometerKm: odometerKm.nullable(),
+    firstOdometerAt: moment.nullable(),
     isPublic: z.boolean(),
     defaultAt: moment.nullable(),
     coverPhotoId: id.nullable(),
@@ -27,6 +36,7 @@ export default {
   links: { coverPhotoId: { to: 'photo' } },
   prepare: (set, { before, now }) => ({
     ...((before ? 'odometerKm' in set : set.odometerKm > 0) && { odometerAt: now }),
+    ...keepFirstReading(set, before),
     ...(set.isDefault === true && { defaultAt: now }),
   }),
 };
