@@ -1,33 +1,61 @@
-import { FUEL_TYPES } from '@pahiya/core/fuel';
+import { findMake, findModel } from '@pahiya/core/catalogue';
 import { RECORD_TYPES } from '@pahiya/core/records';
+import { PAPER_TYPES, paperReminderOps, typesFor } from '@pahiya/core/reminders';
+import { LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
-import ChipsField from '../../components/fields/ChipsField';
 import FormField from '../../components/fields/FormField';
-import FormFold from '../../components/fields/FormFold';
+import SwitchField from '../../components/fields/SwitchField';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
-import Row from '../../components/Row';
-import useEntryForm, { useFormValues } from '../../hooks/useEntryForm';
+import useAskForNotifications from '../../hooks/service/useAskForNotifications';
+import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
-import { useOdometer, useRecord } from '../../hooks/useRecords';
+import useLimit from '../../hooks/useLimit';
+import usePlateLookup from '../../hooks/usePlateLookup';
+import { useLinkedRecords, useOdometer, useRecord, useVehicles } from '../../hooks/useRecords';
 import { useNewId, useSave } from '../../hooks/useSave';
+import useToday from '../../hooks/useToday';
+import MakeModelFields from './MakeModelFields';
+import PlateLookupField from './PlateLookupField';
+import VehicleFigureFields from './VehicleFigureFields';
 import VehicleTypeField from './VehicleTypeField';
 
-const NAMES = ['plate', 'type', 'make', 'model', 'variant', 'year', 'fuelType', 'mileageKmpl', 'bhp', 'torqueNm'];
-const NEW_VEHICLE = { type: 'car', fuelType: 'petrol' };
+const NAMES = ['plate', ...LOOKED_UP_FIELDS, 'mileageKmpl', 'bhp', 'torqueNm', 'coverPhotoId'];
+const BLANK = { type: 'car', fuelType: 'petrol' };
+const { fields } = RECORD_TYPES.vehicle;
+
+/** A listed make and model in the list's own spelling; anything else as it was typed. */
+const spelledAsListed = ({ make, model }, set) => ({
+  ...set,
+  make: set.make && (findMake(make) ?? make),
+  model: set.model && (findModel(make, model)?.model ?? model),
+});
 
 function VehicleForm({ navigation, vehicle }) {
   const { t } = useTranslation('garage');
-  const { inputs, distanceUnit, mileageUnit } = useFormat();
-  const [save, newId] = [useSave(), useNewId()];
+  const { inputs, fullDate } = useFormat();
+  const [save, newId, hasRoom, askForNotifications] = [
+    useSave(),
+    useNewId(),
+    useLimit('vehicle'),
+    useAskForNotifications(),
+  ];
+  const others = useVehicles().filter(({ id }) => id !== vehicle?.id);
+  const reminders = useLinkedRecords('reminder', 'vehicleId', vehicle?.id);
   const odometer = useOdometer(vehicle?.id);
+  const lastYear = Number(useToday().slice(0, 4)) + 1;
 
   const form = useEntryForm({
     initial: {
-      ...Object.fromEntries(NAMES.map((name) => [name, (vehicle ?? NEW_VEHICLE)[name]])),
+      ...Object.fromEntries(NAMES.map((name) => [name, (vehicle ?? BLANK)[name]])),
       odometerKm: odometer?.km,
+      remind: true,
     },
-    fields: { ...RECORD_TYPES.vehicle.fields, odometerKm: RECORD_TYPES.vehicle.fields.odometerKm.nullable() },
+    fields: {
+      ...fields,
+      odometerKm: fields.odometerKm.nullable(),
+      year: fields.year.unwrap().max(lastYear).nullable(),
+    },
     inputs: {
       year: inputs.whole,
       odometerKm: inputs.odometer,
@@ -35,59 +63,38 @@ function VehicleForm({ navigation, vehicle }) {
       bhp: inputs.number,
       torqueNm: inputs.number,
     },
+    check({ plate }) {
+      const twin = plate && plate !== vehicle?.plate && others.find((other) => other.plate === plate);
+      return { plate: twin && t('plateTaken', { name: vehicleName(twin) }) };
+    },
     async onSubmit(values, changed) {
+      if (!vehicle && !hasRoom()) return;
       const id = vehicle?.id ?? newId();
-      const { odometerKm, ...set } = vehicle ? changed : values;
-      if (!(await save([{ type: 'vehicle', id, set: { ...set, odometerKm: odometerKm ?? undefined } }]))) return;
+      const { odometerKm, remind, ...set } = spelledAsListed(values, vehicle ? changed : values);
+      const papers = values.remind ? paperReminderOps({ ...values, id }, expiries, { reminders, newId }) : [];
+      if (!(await save([{ type: 'vehicle', id, set: { ...set, odometerKm: odometerKm ?? undefined } }, ...papers])))
+        return;
       if (vehicle) navigation.goBack();
       else navigation.replace('VehicleDetail', { id });
+      if (papers.length) askForNotifications();
     },
   });
-  const { fuelType } = useFormValues(form);
-  const fuels = FUEL_TYPES.map((value) => ({ value, label: t(`fuelTypes.${value}`) }));
+  const lookup = usePlateLookup(form, vehicle, BLANK);
+  const shown = useFormState(form, ({ values }) => values);
+  const expiries = lookup.data?.papers ?? {};
+  const offered = typesFor(shown, PAPER_TYPES)
+    .filter((type) => expiries[type])
+    .map((type) => t('lookup.until', { paper: t(`service:types.${type}`), date: fullDate(expiries[type]) }));
 
   return (
     <FormScreen form={form} title={t(vehicle ? 'editVehicle' : 'addVehicle')} submitLabel={t('saveVehicle')}>
-      <FormField form={form} name="plate" label={t('fields.plate')} autoCapitalize="characters" />
+      <FormField form={form} name="plate" as={PlateLookupField} lookup={lookup} autoFocus={!vehicle} />
+      {offered.length > 0 && (
+        <FormField form={form} name="remind" as={SwitchField} label={t('lookup.remind')} hint={offered.join(' · ')} />
+      )}
       <FormField form={form} name="type" as={VehicleTypeField} />
-      <FormField form={form} name="make" label={t('fields.make')} required />
-      <FormField form={form} name="model" label={t('fields.model')} required />
-      <Row align="flex-start">
-        <FormField form={form} name="variant" label={t('fields.variant')} grow />
-        <FormField form={form} name="year" label={t('fields.year')} inputMode="numeric" grow />
-      </Row>
-      <FormField form={form} name="fuelType" as={ChipsField} label={t('fields.fuel')} options={fuels} required />
-      <Row align="flex-start">
-        <FormField
-          form={form}
-          name="odometerKm"
-          label={t('fields.odometer')}
-          unit={distanceUnit}
-          inputMode="numeric"
-          grow
-        />
-        <FormField
-          form={form}
-          name="mileageKmpl"
-          label={t('fields.mileage')}
-          unit={mileageUnit(fuelType)}
-          inputMode="decimal"
-          grow
-        />
-      </Row>
-      <FormFold form={form} names={['bhp', 'torqueNm']} label={t('fields.more')}>
-        <Row align="flex-start">
-          <FormField form={form} name="bhp" label={t('fields.bhp')} unit={t('units.bhp')} inputMode="decimal" grow />
-          <FormField
-            form={form}
-            name="torqueNm"
-            label={t('fields.torque')}
-            unit={t('units.nm')}
-            inputMode="decimal"
-            grow
-          />
-        </Row>
-      </FormFold>
+      <MakeModelFields form={form} type={shown.type} required onPickModel={({ type }) => form.fill('type', type)} />
+      <VehicleFigureFields form={form} vehicle={vehicle} />
     </FormScreen>
   );
 }

@@ -1,0 +1,45 @@
+import { FUEL_TYPES } from '@pahiya/core/fuel';
+import { useTranslation } from 'react-i18next';
+import ChipsField from '../../components/fields/ChipsField';
+import FormField from '../../components/fields/FormField';
+import FormFold from '../../components/fields/FormFold';
+import PhotoField from '../../components/photos/PhotoField';
+import Row from '../../components/Row';
+import { useFormState } from '../../hooks/useEntryForm';
+import useFormat from '../../hooks/useFormat';
+
+/** The Vehicle Form from the variant down. */
+export default function VehicleFigureFields({ form, vehicle }) {
+  const { t } = useTranslation('garage');
+  const { distanceUnit, mileageUnit } = useFormat();
+  const fuelType = useFormState(form, ({ values }) => values.fuelType);
+  const fuels = FUEL_TYPES.map((value) => ({ value, label: t(`fuelTypes.${value}`) }));
+  const half = { form, grow: true, inputMode: 'decimal' };
+
+  return (
+    <>
+      <Row align="flex-start">
+        <FormField {...half} name="variant" label={t('fields.variant')} inputMode="text" autoCorrect={false} />
+        <FormField {...half} name="year" label={t('fields.year')} inputMode="numeric" />
+      </Row>
+      <FormField form={form} name="fuelType" as={ChipsField} label={t('fields.fuel')} options={fuels} required />
+      <Row align="flex-start">
+        <FormField {...half} name="odometerKm" label={t('fields.odometer')} unit={distanceUnit} />
+        <FormField {...half} name="mileageKmpl" label={t('fields.mileage')} unit={mileageUnit(fuelType)} />
+      </Row>
+      <FormFold form={form} names={['bhp', 'torqueNm']} label={t('fields.more')} startsOpen={Boolean(vehicle)}>
+        <Row align="flex-start">
+          <FormField {...half} name="bhp" label={t('fields.bhp')} unit={t('units.bhp')} />
+          <FormField {...half} name="torqueNm" label={t('fields.torque')} unit={t('units.nm')} />
+        </Row>
+        <FormField
+          form={form}
+          name="coverPhotoId"
+          as={PhotoField}
+          label={t('fields.photo')}
+          mustShare={vehicle?.isPublic}
+        />
+      </FormFold>
+    </>
+  );
+}
