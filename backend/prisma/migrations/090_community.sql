@@ -1,5 +1,4 @@
 CREATE INDEX ON "User" ("id") WHERE "deletionRequestedAt" IS NOT NULL;
-CREATE INDEX ON "User" ("handle" COLLATE "C");
 
 CREATE TABLE "Follow" (
   "followerId" uuid NOT NULL REFERENCES "User" ON DELETE CASCADE,

@@ -1,8 +1,39 @@
+import { invalid } from '../../errors.js';
+import { linked } from './linked.js';
+import { newestPaging } from './postViews.js';
+import { isStaying, pageBy, select, sql } from './sql.js';
+
+const eitherWay = (from, to, a, b) => ({
+  OR: [
+    { [from]: a, [to]: b },
+    { [from]: b, [to]: a },
+  ],
+});
+
 /** Whether either of two people has blocked the other. */
-export async function isBlockedBetween({ db }, a, b) {
-  const OR = [
-    { blockerId: a, blockedId: b },
-    { blockerId: b, blockedId: a },
+export const isBlockedBetween = async ({ db }, a, b) =>
+  (await db.block.count({ where: eitherWay('blockerId', 'blockedId', a, b) })) > 0;
+
+/** Hides two people from each other, and ends any following between them. */
+export async function block({ db, clock }, user, blockedId) {
+  if (blockedId === user.id) throw invalid({ id: 'You cannot block yourself' });
+  const writes = [
+    db.block.createMany({ data: { blockerId: user.id, blockedId, createdAt: clock.now() }, skipDuplicates: true }),
+    db.follow.deleteMany({ where: eitherWay('followerId', 'followeeId', user.id, blockedId) }),
   ];
-  return (await db.block.count({ where: { OR } })) > 0;
+  await linked(db.$transaction(writes));
+}
+
+export const unblock = ({ db }, user, blockedId) => db.block.deleteMany({ where: { blockerId: user.id, blockedId } });
+
+export async function listBlocked(ctx, user, query) {
+  const rows = await select(
+    ctx,
+    sql`
+    SELECT u."id", u."handle", u."displayName", NULL AS "avatarPhotoId", b."createdAt"
+    FROM "Block" b JOIN "User" u ON u."id" = b."blockedId"
+    WHERE b."blockerId" = ${user.id} AND ${isStaying('u."id"')}
+    ${pageBy({ createdAt: 'b."createdAt"', id: 'u."id"' }, query)}`,
+  );
+  return newestPaging.page(rows, query);
 }

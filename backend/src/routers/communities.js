@@ -1,0 +1,96 @@
+import { communityFields, MEMBER_ROLES } from '@pahiya/core/community';
+import { id, moment, text } from '@pahiya/core/fields';
+import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
+import { z } from 'zod';
+import { createCommunity, updateCommunity } from '../services/community/communities.js';
+import {
+  communityPaging,
+  getCommunity,
+  listCommunities,
+  suggestCommunities,
+} from '../services/community/communityViews.js';
+import { joinCommunity, leaveCommunity, listMembers, memberPaging, setRole } from '../services/community/members.js';
+import { pageOf } from '../services/paging.js';
+import { community, person } from './replies/community.js';
+
+const role = z.enum(MEMBER_ROLES);
+const filters = z.object({ q: text(80), vehicleType: z.enum(VEHICLE_TYPES), joined: z.stringbool() }).partial();
+
+export default [
+  {
+    method: 'get',
+    path: '/communities',
+    who: 'signedIn',
+    summary: 'Search communities, the largest first',
+    query: filters.extend(communityPaging.query),
+    reply: pageOf(community),
+    handle: ({ ctx, user, query }) => listCommunities(ctx, user, query),
+  },
+  {
+    method: 'get',
+    path: '/communities/suggested',
+    who: 'signedIn',
+    summary: 'Communities for your vehicles that you have not joined',
+    reply: pageOf(community),
+    handle: ({ ctx, user }) => suggestCommunities(ctx, user),
+  },
+  {
+    method: 'post',
+    path: '/communities',
+    who: 'member',
+    summary: 'Start a community, as its owner',
+    body: z.object(communityFields),
+    reply: community,
+    status: 201,
+    handle: ({ ctx, user, body }) => createCommunity(ctx, user, body),
+  },
+  {
+    method: 'get',
+    path: '/communities/:id',
+    who: 'signedIn',
+    summary: 'One community',
+    reply: community,
+    handle: ({ ctx, user, params }) => getCommunity(ctx, user, params.id),
+  },
+  {
+    method: 'patch',
+    path: '/communities/:id',
+    who: 'member',
+    summary: 'Change a community, as its owner or as staff',
+    body: z.object(communityFields).partial(),
+    reply: community,
+    handle: ({ ctx, user, params, body }) => updateCommunity(ctx, user, params.id, body),
+  },
+  {
+    method: 'get',
+    path: '/communities/:id/members',
+    who: 'signedIn',
+    summary: 'The members of a community, with its owner and moderators first',
+    query: z.object(memberPaging.query),
+    reply: pageOf(z.object({ communityId: id, userId: id, role, joinedAt: moment, user: person })),
+    handle: ({ ctx, user, params, query }) => listMembers(ctx, user, params.id, query),
+  },
+  {
+    method: 'post',
+    path: '/communities/:id/members',
+    who: 'signedIn',
+    summary: 'Join a community',
+    reply: community,
+    handle: ({ ctx, user, params }) => joinCommunity(ctx, user, params.id),
+  },
+  {
+    method: 'delete',
+    path: '/communities/:id/members',
+    who: 'signedIn',
+    summary: 'Leave a community. An owner hands it on, and the last member closes it',
+    handle: ({ ctx, user, params }) => leaveCommunity(ctx, user, params.id),
+  },
+  {
+    method: 'patch',
+    path: '/communities/:id/members/:userId',
+    who: 'member',
+    summary: 'Give a member another role, as the owner',
+    body: z.object({ role }),
+    handle: ({ ctx, user, params, body }) => setRole(ctx, user, params.id, params.userId, body.role),
+  },
+];

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { id as idSchema, moment } from '@pahiya/core/fields';
+import { conflict, forbidden, notFound } from '../../errors.js';
+import { keyPaging } from '../paging.js';
+import { spend } from '../rateLimit.js';
+import { LIMITS } from './limits.js';
+import { linked } from './linked.js';
+import { getPost } from './postViews.js';
+import { isReadableBy, pageBy, personOf, select, sql } from './sql.js';
+
+export const commentPaging = keyPaging({ createdAt: moment, id: idSchema }, 'asc');
+
+const selectComments = (ctx, viewer, rest) =>
+  select(
+    ctx,
+    sql`SELECT c.*, ${personOf('c."authorId"')} AS "author" FROM "Comment" c WHERE ${isReadableBy(viewer, 'c')} ${rest}`,
+  );
+
+/** A comment that the viewer may read, on a post that they may read. */
+export async function getComment(ctx, viewer, id) {
+  const [comment] = await selectComments(ctx, viewer, sql`AND c."id" = ${id}`);
+  if (!comment) throw notFound('That comment');
+  await getPost(ctx, viewer, comment.postId);
+  return comment;
+}
+
+export async function listComments(ctx, viewer, postId, query) {
+  await getPost(ctx, viewer, postId);
+  const page = pageBy({ createdAt: 'c."createdAt"', id: 'c."id"' }, query, 'ASC');
+  return commentPaging.page(await selectComments(ctx, viewer, sql`AND c."postId" = ${postId} ${page}`), query);
+}
+
+/** Sending the same `id` again gives the comment that it made the first time. */
+export async function createComment(ctx, user, postId, { id = randomUUID(), text }) {
+  await getPost(ctx, user, postId);
+  await spend(ctx, LIMITS.comments, user.id);
+  const own = { id, postId, authorId: user.id };
+  await linked(ctx.db.comment.createMany({ data: { ...own, text, createdAt: ctx.clock.now() }, skipDuplicates: true }));
+  if (!(await ctx.db.comment.count({ where: own }))) throw conflict('exists', 'That id is already in use.');
+  return getComment(ctx, user, id);
+}
+
+export async function deleteComment(ctx, user, postId, id) {
+  const { count } = await ctx.db.comment.deleteMany({ where: { id, postId, authorId: user.id } });
+  if (count) return;
+  const comment = await getComment(ctx, user, id);
+  throw comment.postId === postId ? forbidden('Only its author may delete a comment.') : notFound('That comment');
+}

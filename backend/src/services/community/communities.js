@@ -1,0 +1,49 @@
+import { findMake, findModel } from '@pahiya/core/catalogue';
+import { isStaff } from '@pahiya/core/community';
+import { searchKey } from '@pahiya/core/input';
+import { isUniqueViolation } from '../../database.js';
+import { conflict, forbidden, invalid } from '../../errors.js';
+import { spend } from '../rateLimit.js';
+import { getCommunity, vehicleKey } from './communityViews.js';
+import { LIMITS } from './limits.js';
+
+function rowOf({ name, vehicleType, description, rules, ...typed }) {
+  if (typed.model && !typed.make) throw invalid({ make: 'A model needs its make' });
+  const make = typed.make ? (findMake(typed.make) ?? typed.make) : null;
+  const listed = typed.model && findModel(make, typed.model);
+  const model = listed?.model ?? (typed.model || null);
+  return {
+    name,
+    make,
+    model,
+    vehicleType: vehicleType ?? listed?.type ?? null,
+    description: description ?? '',
+    rules: rules ?? '',
+    modelKey: vehicleKey({ make, model }),
+    searchKey: [name, make, model, description].filter(Boolean).map(searchKey).join(' '),
+  };
+}
+
+function refuseTakenName(error) {
+  if (!isUniqueViolation(error)) throw error;
+  const message = 'Another community has that name.';
+  throw conflict('nameTaken', message, { fields: { name: message } });
+}
+
+export async function createCommunity(ctx, user, fields) {
+  const data = { ...rowOf(fields), creatorId: user.id, createdAt: ctx.clock.now() };
+  await spend(ctx, LIMITS.communities, user.id);
+  async function found(db) {
+    const { id, createdAt } = await db.community.create({ data });
+    await db.membership.create({ data: { communityId: id, userId: user.id, role: 'owner', joinedAt: createdAt } });
+    return id;
+  }
+  return getCommunity(ctx, user, await ctx.db.$transaction(found).catch(refuseTakenName));
+}
+
+export async function updateCommunity(ctx, user, id, fields) {
+  const community = await getCommunity(ctx, user, id);
+  if (community.myRole !== 'owner' && !isStaff(user)) throw forbidden('Only its owner may change a community.');
+  await ctx.db.community.updateMany({ where: { id }, data: rowOf({ ...community, ...fields }) }).catch(refuseTakenName);
+  return getCommunity(ctx, user, id);
+}

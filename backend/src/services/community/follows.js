@@ -1,0 +1,35 @@
+import { invalid } from '../../errors.js';
+import { spend } from '../rateLimit.js';
+import { LIMITS } from './limits.js';
+import { linked } from './linked.js';
+import { getPerson, listedPerson, requireHandle } from './people.js';
+import { newestPaging } from './postViews.js';
+import { isShownTo, pageBy, raw, select, sql } from './sql.js';
+
+export async function follow(ctx, user, followeeId) {
+  requireHandle(user);
+  if (followeeId === user.id) throw invalid({ id: 'You cannot follow yourself' });
+  await getPerson(ctx, user, followeeId);
+  await spend(ctx, LIMITS.follows, user.id);
+  const data = { followerId: user.id, followeeId, createdAt: ctx.clock.now() };
+  await linked(ctx.db.follow.createMany({ data, skipDuplicates: true }));
+}
+
+export const unfollow = ({ db }, user, followeeId) =>
+  db.follow.deleteMany({ where: { followerId: user.id, followeeId } });
+
+const lister = (given, listed) => async (ctx, viewer, id, query) => {
+  await getPerson(ctx, viewer, id);
+  const rows = await select(
+    ctx,
+    sql`
+    SELECT ${listedPerson(viewer)}, f."createdAt" FROM "Follow" f JOIN "User" u ON u."id" = ${raw(listed)}
+    WHERE ${raw(given)} = ${id} AND ${isShownTo(viewer, listed)}
+    ${pageBy({ createdAt: 'f."createdAt"', id: listed }, query)}`,
+  );
+  return newestPaging.page(rows, query);
+};
+
+export const listFollowers = lister('f."followeeId"', 'f."followerId"');
+
+export const listFollowing = lister('f."followerId"', 'f."followeeId"');

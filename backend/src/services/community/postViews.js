@@ -1,0 +1,54 @@
+import { isStaff } from '@pahiya/core/community';
+import { id, moment } from '@pahiya/core/fields';
+import { notFound } from '../../errors.js';
+import { keyPaging } from '../paging.js';
+import { andIf, communityOf, isReadableBy, objectOf, pageBy, personOf, select, sharedPhotos, sql } from './sql.js';
+
+export const newestPaging = keyPaging({ createdAt: moment, id });
+
+const PUBLIC_VEHICLE = objectOf(sql`
+  SELECT v."id", v."type", v."make", v."model" FROM "Vehicle" v WHERE v."id" = p."vehicleId" AND v."isPublic"`);
+
+const STORY = objectOf(sql`
+  SELECT s."distanceKm", s."movingSeconds", s."route", ARRAY(SELECT to_json(place) FROM (
+    SELECT "id", "category", "name", "lat", "lng" FROM "SavedPlace" WHERE "id" = ANY (s."placeIds")
+    ORDER BY "createdAt", "id") place) AS "places"
+  FROM "TripStory" s WHERE s."tripId" = p."tripId"`);
+
+/** Posts as the viewer may see them. `rest` is the query from its FROM on, and calls the post `p`. */
+export async function selectPosts(ctx, viewer, rest) {
+  const rows = await select(
+    ctx,
+    sql`
+    SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."likeCount",
+      p."commentCount", p."status", p."statusBy", p."statusReason", p."createdAt",
+      ${sharedPhotos('p."photoIds"')} AS "photoIds", ${personOf('p."authorId"')} AS "author",
+      ${communityOf('p."communityId"')} AS "community", ${PUBLIC_VEHICLE} AS "vehicle", ${STORY} AS "story",
+      EXISTS (SELECT FROM "Like" WHERE "postId" = p."id" AND "userId" = ${viewer.id} OFFSET 0) AS "isLiked",
+      p."communityId" = ANY (ARRAY(
+        SELECT "communityId" FROM "Membership" WHERE "userId" = ${viewer.id} AND "role" <> 'member')) AS "canModerate"
+    ${rest}`,
+  );
+  for (const post of rows) {
+    post.canModerate = !viewer.suspended && (post.canModerate || isStaff(viewer));
+    if (!post.vehicle && post.authorId !== viewer.id) post.vehicleId = null;
+  }
+  return rows;
+}
+
+const oneReadable = (viewer, postId) => sql`FROM "Post" p WHERE p."id" = ${postId} AND ${isReadableBy(viewer, 'p')}`;
+
+export async function getPost(ctx, viewer, postId) {
+  const [post] = await selectPosts(ctx, viewer, oneReadable(viewer, postId));
+  if (!post) throw notFound('That post');
+  return post;
+}
+
+export async function listPosts(ctx, viewer, { authorId, communityId, ...query }) {
+  const rest = sql`
+    FROM "Post" p WHERE ${isReadableBy(viewer, 'p')}
+    ${andIf(communityId, sql`p."communityId" = ${communityId}`)}
+    ${andIf(authorId || !communityId, sql`p."authorId" = ${authorId ?? viewer.id}`)}
+    ${pageBy({ createdAt: 'p."createdAt"', id: 'p."id"' }, query)}`;
+  return newestPaging.page(await selectPosts(ctx, viewer, rest), query);
+}

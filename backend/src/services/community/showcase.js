@@ -1,0 +1,34 @@
+// What an owner has chosen to show: public vehicles and their build logs. Columns are named one by
+// one, so that a plate, an odometer or a cost can never slip out with them.
+import { day, id, moment } from '@pahiya/core/fields';
+import { notFound } from '../../errors.js';
+import { keyPaging } from '../paging.js';
+import { getPerson } from './people.js';
+import { andIf, pageBy, select, sharedPhoto, sharedPhotos, sql } from './sql.js';
+
+export const buildLogPaging = keyPaging({ date: day, createdAt: moment, id });
+
+export async function listPublicVehicles(ctx, viewer, ownerId, vehicleId) {
+  await getPerson(ctx, viewer, ownerId);
+  return select(
+    ctx,
+    sql`
+    SELECT v."id", v."ownerId", v."type", v."make", v."model", v."variant", v."fuelType", v."year", v."bhp",
+      v."torqueNm", v."mileageKmpl", ${sharedPhoto('v."coverPhotoId"')} AS "coverPhotoId"
+    FROM "Vehicle" v WHERE v."ownerId" = ${ownerId} AND v."isPublic" ${andIf(vehicleId, sql`v."id" = ${vehicleId}`)}
+    ORDER BY v."createdAt", v."id"`,
+  );
+}
+
+export async function listBuildLog(ctx, viewer, ownerId, vehicleId, query) {
+  if (!(await listPublicVehicles(ctx, viewer, ownerId, vehicleId)).length) throw notFound('That vehicle');
+  const rows = await select(
+    ctx,
+    sql`
+    SELECT b."id", b."vehicleId", b."title", b."notes", to_char(b."date", 'YYYY-MM-DD') AS "date", b."modId", b."part",
+      ${sharedPhotos('b."photoIds"')} AS "photoIds", b."createdAt"
+    FROM "BuildEntry" b WHERE b."vehicleId" = ${vehicleId}
+    ${pageBy({ date: 'b."date"', createdAt: 'b."createdAt"', id: 'b."id"' }, query)}`,
+  );
+  return buildLogPaging.page(rows, query);
+}

@@ -1,0 +1,65 @@
+// Who may see what, as SQL. Every read of other people's data is built from these parts.
+import { Prisma } from '../../database.js';
+
+export const { sql, raw } = Prisma;
+
+const statementNames = new Map();
+
+/** Rows from a prepared statement: planning these queries takes longer than running them. */
+export async function select({ pool }, { text, values }) {
+  if (!statementNames.has(text)) statementNames.set(text, `community${statementNames.size}`);
+  return (await pool.query({ name: statementNames.get(text), text, values })).rows;
+}
+
+/** `AND condition` when `wanted` holds, and otherwise nothing. */
+export const andIf = (wanted, condition) => (wanted ? sql`AND ${condition}` : Prisma.empty);
+
+/**
+ * The end of a query that is paged by key: its bound, order and limit. `columns` maps each key of the cursor to its
+ * column. The limit is written out, since PostgreSQL would otherwise plan the statement afresh on every run.
+ */
+export function pageBy(columns, { cursor, limit }, direction = 'DESC') {
+  const names = Object.values(columns);
+  const bound =
+    cursor &&
+    sql`(${raw(names.join())}) ${raw(direction === 'DESC' ? '<' : '>')}
+      (${Prisma.join(Object.keys(columns).map((key) => cursor[key]))})`;
+  const order = names.map((name) => `${name} ${direction}`).join();
+  return sql`${andIf(cursor, bound)} ${raw(`ORDER BY ${order} LIMIT ${Number(limit) + 1}`)}`;
+}
+
+/** The person in `column` has not asked for their account to be deleted. */
+export const isStaying = (column) =>
+  raw(`NOT EXISTS (SELECT FROM "User" gone WHERE gone."id" = ${column} AND gone."deletionRequestedAt" IS NOT NULL)`);
+
+/** The person in `column` is staying, and neither they nor the viewer has blocked the other. */
+export const isShownTo = (viewer, column) => sql`${isStaying(column)} AND ${raw(column)} <> ALL (ARRAY(
+  SELECT "blockedId" FROM "Block" WHERE "blockerId" = ${viewer.id}
+  UNION ALL SELECT "blockerId" FROM "Block" WHERE "blockedId" = ${viewer.id}))`;
+
+/** The post or comment `alias` is the viewer's own, or has not been hidden or removed. */
+export const isOpenTo = (viewer, alias) =>
+  sql`(${raw(alias)}."status" = 'visible' OR ${raw(alias)}."authorId" = ${viewer.id})`;
+
+export const isReadableBy = (viewer, alias) =>
+  sql`${isOpenTo(viewer, alias)} AND ${isShownTo(viewer, `${alias}."authorId"`)}`;
+
+/** The photo in `column` while it is shared, or else null. */
+export const sharedPhoto = (column) =>
+  raw(`(SELECT shown."id" FROM "Photo" shown WHERE shown."id" = ${column} AND shown."isShared")`);
+
+/** Those of the photos in `column` that are shared now, in their order. */
+export const sharedPhotos = (column) =>
+  raw(`to_json(ARRAY(SELECT shown."id" FROM "Photo" shown WHERE shown."id" = ANY (${column}) AND shown."isShared"
+    ORDER BY array_position(${column}, shown."id")))`);
+
+/** All that others see of the User `u`. */
+export const PERSON = sql`u."id", u."handle", u."displayName", ${sharedPhoto('u."avatarPhotoId"')} AS "avatarPhotoId"`;
+
+/** The one row of a query as an object, or null. */
+export const objectOf = (query) => sql`(SELECT to_json(one) FROM (${query}) one)`;
+
+export const personOf = (column) => objectOf(sql`SELECT ${PERSON} FROM "User" u WHERE u."id" = ${raw(column)}`);
+
+export const communityOf = (column) =>
+  objectOf(raw(`SELECT named."id", named."name" FROM "Community" named WHERE named."id" = ${column}`));

@@ -1,0 +1,149 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+import { beforeEach, expect, test } from 'vitest';
+import { addComment, addCommunity, addPost, crowdOf, itemsOf, join, report } from '../../test/support/community.js';
+import { useServer } from '../../test/support/useServer.js';
+
+const server = useServer();
+let staff, moderator, author, readers, community, post;
+
+beforeEach(async () => {
+  staff = await server.signUp({ role: 'platformModerator' });
+  [moderator, author, ...readers] = await crowdOf(server, 5);
+  community = await addCommunity(moderator);
+  await Promise.all([author, ...readers].map((person) => join(person, community)));
+  post = await addPost(author, { communityId: community.id });
+});
+
+const decide = (person, action, target = post, targetType = 'post') =>
+  person.post('/moderation/actions', { targetType, targetId: target.id, action, reason: 'Rule 2' });
+const asAuthorSees = async () => (await author.get(`/posts/${post.id}`).expect(200)).body;
+const queueOf = (person) => itemsOf(person, `/moderation/queue?communityId=${community.id}`);
+const allReport = () => Promise.all(readers.map((reader) => report(reader, post)));
+
+test('three reports at once hide a post, queue it and tell its author why', async () => {
+  await allReport();
+  expect(await itemsOf(readers[0], '/feed')).toEqual([]);
+  expect(await itemsOf(author, '/feed')).toMatchObject([
+    { status: 'hidden', statusBy: 'reports', statusReason: 'spam' },
+  ]);
+  expect(await queueOf(moderator)).toMatchObject([
+    {
+      targetId: post.id,
+      reportCount: 3,
+      reasons: [{ reason: 'spam', count: 3 }],
+      author: { id: author.id },
+      content: { text: post.text, status: 'hidden' },
+    },
+  ]);
+});
+
+test('one person reporting three times opens one report', async () => {
+  await Promise.all([1, 2, 3].map(() => report(readers[0], post)));
+  expect((await asAuthorSees()).status).toBe('visible');
+  expect(await queueOf(moderator)).toMatchObject([{ reportCount: 1 }]);
+});
+
+test.each(['dismiss', 'restore'])('after %s, the same three people open nothing by reporting again', async (action) => {
+  await allReport();
+  await decide(moderator, action).expect(204);
+  await allReport();
+  expect(await asAuthorSees()).toMatchObject({ status: 'visible', statusReason: null });
+  expect(await queueOf(moderator)).toEqual([]);
+});
+
+test('each action needs a reason, is logged with it, and a removal shows it to the author', async () => {
+  await report(readers[0], post);
+  await moderator
+    .post('/moderation/actions', { targetType: 'post', targetId: post.id, action: 'hide', reason: ' ' })
+    .expect(400);
+  await decide(moderator, 'hide').expect(204);
+  expect(await queueOf(moderator)).toMatchObject([{ content: { status: 'hidden' } }]);
+  await decide(moderator, 'remove').expect(204);
+  await decide(moderator, 'dismiss').expect(409);
+  expect(await queueOf(moderator)).toEqual([]);
+  expect(await asAuthorSees()).toMatchObject({ status: 'removed', statusBy: 'moderator', statusReason: 'Rule 2' });
+  const logged = { reason: 'Rule 2', actor: { id: moderator.id }, author: { id: author.id } };
+  expect(await itemsOf(moderator, '/moderation/actions')).toMatchObject([
+    { action: 'remove', ...logged },
+    { action: 'hide' },
+  ]);
+});
+
+test('a moderator acts only in their own community, and staff have the last word everywhere', async () => {
+  const onProfile = await addPost(author);
+  await addCommunity(readers[0]);
+  await decide(readers[0], 'remove').expect(403);
+  await readers[0].get(`/moderation/queue?communityId=${community.id}`).expect(403);
+  await readers[1].get('/moderation/queue').expect(403);
+  await decide(moderator, 'remove', onProfile).expect(403);
+  await decide(staff, 'remove', onProfile).expect(204);
+  await decide(staff, 'remove').expect(204);
+  await decide(moderator, 'restore').expect(403);
+  await decide(staff, 'restore').expect(204);
+});
+
+test('the queue is oldest first, with comments for their community and people for staff alone', async () => {
+  const comment = await addComment(readers[0], post, 'Buy cheap parts');
+  await report(readers[1], comment, 'comment');
+  await report(readers[1], author, 'user');
+  await report(readers[1], post);
+  const { body: first } = await moderator.get('/moderation/queue?limit=1').expect(200);
+  expect(first.items).toMatchObject([{ targetType: 'comment', content: { text: comment.text, postId: post.id } }]);
+  expect(await itemsOf(moderator, `/moderation/queue?cursor=${first.nextCursor}`)).toMatchObject([
+    { targetType: 'post' },
+  ]);
+  expect(await itemsOf(staff, '/moderation/queue?targetType=user')).toMatchObject([
+    { author: { id: author.id }, content: null },
+  ]);
+  await decide(moderator, 'dismiss', author, 'user').expect(403);
+  await decide(staff, 'remove', author, 'user').expect(400);
+  await decide(staff, 'dismiss', author, 'user').expect(204);
+
+  await decide(moderator, 'remove', comment, 'comment').expect(204);
+  expect(await itemsOf(author, `/posts/${post.id}/comments`)).toEqual([]);
+  expect((await asAuthorSees()).commentCount).toBe(0);
+  await decide(moderator, 'restore', comment, 'comment').expect(204);
+  expect((await asAuthorSees()).commentCount).toBe(1);
+});
+
+test('blocking the moderator does not keep a post out of the queue', async () => {
+  await author.post(`/users/${moderator.id}/blocks`).expect(204);
+  await report(readers[0], post);
+  expect(await queueOf(moderator)).toHaveLength(1);
+  await decide(moderator, 'remove').expect(204);
+});
+
+test.each(['post', 'comment', 'user'])('a report of a %s that does not exist is not found', async (targetType) => {
+  await author.post('/reports', { targetType, targetId: randomUUID(), reason: 'spam' }).expect(404);
+  await decide(staff, 'dismiss', { id: randomUUID() }, targetType).expect(404);
+});
+
+test('a suspended person reads and keeps their garage, and posts again once it is lifted', async () => {
+  const suspend = (suspended, { id } = author) => staff.put(`/users/${id}/suspension`, { suspended, reason: 'Spam' });
+  await suspend(true, staff).expect(400);
+  await suspend(true).expect(204);
+  for (const path of ['/posts', `/posts/${post.id}/comments`, `/posts/${post.id}/likes`, '/reports', '/communities']) {
+    expect((await author.post(path, {}).expect(403)).body.error.code).toBe('suspended');
+  }
+  expect(await itemsOf(author, '/feed')).toHaveLength(1);
+  await author.add('vehicle');
+  await suspend(false).expect(204);
+  await addPost(author);
+  expect(await itemsOf(staff, `/moderation/actions?targetId=${author.id}`)).toMatchObject([
+    { action: 'unsuspend' },
+    { action: 'suspend' },
+  ]);
+});
+
+test('the operator grants and revokes the staff role by email or number', { timeout: 60_000 }, async () => {
+  const run = (...words) =>
+    promisify(execFile)(process.execPath, ['backend/src/commands/staff.js', ...words], { env: server.env });
+  const person = await server.signUp({ phone: '+919876543210' });
+  await run('grant', person.email.toUpperCase());
+  await person.get('/moderation/queue').expect(200);
+  await run('revoke', '98765', '43210');
+  await person.get('/moderation/queue').expect(403);
+  await expect(run('grant', 'nobody@pahiya.example')).rejects.toThrow('No account has nobody@pahiya.example');
+});

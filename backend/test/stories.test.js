@@ -1,0 +1,71 @@
+import { decodeRoute, haversineKm } from '@pahiya/core/trips';
+import { beforeEach, expect, test } from 'vitest';
+import { addPost, addRecordedTrip, crowdOf, driveThrough, fromHome, HOME } from '../../test/support/community.js';
+import { useServer } from '../../test/support/useServer.js';
+
+const server = useServer();
+let author, reader, vehicle;
+
+beforeEach(async () => {
+  [author, reader] = await crowdOf(server, 2);
+  vehicle = await author.add('vehicle');
+});
+
+const drive = (...corners) => addRecordedTrip(author, vehicle.id, driveThrough(...corners));
+const preview = async (trip) => (await author.get(`/trips/${trip.id}/story`).expect(200)).body;
+const share = (trip) => addPost(author, { kind: 'tripStory', tripId: trip.id });
+const storyIn = async (post) => (await reader.get(`/posts/${post.id}`).expect(200)).body.story;
+const nearestKm = ({ route }, place) =>
+  Math.min(
+    ...decodeRoute(route)
+      .flat()
+      .map((point) => haversineKm(point, place)),
+  );
+
+test('others get exactly the preview: no ends, no places near them, and figures of the cut line', async () => {
+  const trip = await drive([0, 0], [10, 0], [10, 10]);
+  await author.add('savedPlace', { tripId: trip.id, name: 'Corner shop', ...fromHome(0.2) });
+  await author.add('savedPlace', { tripId: trip.id, name: 'Dhaba', note: 'Paid 400', ...fromHome(10) });
+  const story = await preview(trip);
+  expect(await storyIn(await share(trip))).toEqual(story);
+  expect(nearestKm(story, HOME)).toBeGreaterThan(0.5);
+  expect(nearestKm(story, fromHome(10, 10))).toBeGreaterThan(0.5);
+  expect(story.places).toEqual([{ id: expect.any(String), category: 'restaurant', name: 'Dhaba', ...fromHome(10) }]);
+  expect(story.distanceKm).toBeGreaterThan(16.5);
+  expect(story.distanceKm).toBeLessThan(19);
+  expect(story.movingSeconds).toBeCloseTo(story.distanceKm * 100, -2);
+});
+
+test('trips from one home share one zone, even when they are previewed at once', async () => {
+  const trips = [await drive([0, 0], [5, 0]), await drive([0.1, 0], [5, 0]), await drive([-0.1, 0], [5, 0])];
+  const stories = await Promise.all(trips.map(preview));
+  expect(new Set(stories.map(({ route }) => route)).size).toBe(1);
+  expect(await server.ctx.db.privacyZone.count({ where: { ownerId: author.id } })).toBe(2);
+});
+
+test('a trip that only passes home is cut there too, even if it was shared before the zone was made', async () => {
+  const passing = await share(await drive([-8, 0], [8, 0]));
+  expect(decodeRoute((await storyIn(passing)).route)).toHaveLength(1);
+  await share(await drive([0, 0], [0, 6]));
+  expect(decodeRoute((await storyIn(passing)).route)).toHaveLength(2);
+  expect(nearestKm(await storyIn(passing), HOME)).toBeGreaterThan(0.5);
+});
+
+test('a trip that never leaves its zones shows no line and no figures', async () => {
+  const story = await storyIn(await share(await drive([0, 0], [0.8, 0])));
+  expect(story).toEqual({ distanceKm: null, movingSeconds: null, route: null, places: [] });
+});
+
+test('a typed trip shows its whole kilometres and no places', async () => {
+  const trip = await author.add('trip', { vehicleId: vehicle.id, isManual: true, distanceKm: 131.6 });
+  await author.add('savedPlace', { tripId: trip.id });
+  expect(await preview(trip)).toEqual({ distanceKm: 132, movingSeconds: null, route: null, places: [] });
+});
+
+test('a trip is not shared while it is under way, before its points arrive, or by anyone else', async () => {
+  const waiting = await author.add('trip', { vehicleId: vehicle.id, pointCount: 200 });
+  expect((await author.post('/posts', { tripId: waiting.id }).expect(409)).body.error.code).toBe('tripNotSynced');
+  const active = await author.add('trip', { vehicleId: vehicle.id, status: 'active' });
+  await author.post('/posts', { tripId: active.id }).expect(400);
+  await reader.post('/posts', { tripId: waiting.id }).expect(404);
+});

@@ -1,0 +1,3 @@
+export * from './moderation.js';
+export * from './privacyZones.js';
+export * from './schemas.js';

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { id, requiredText, rule, text } from '../fields/index.js';
+import { VEHICLE_TYPES } from '../vehicles/index.js';
+
+export const POST_KINDS = ['general', 'build', 'tripStory'];
+export const MAX_POST_LENGTH = 2000;
+export const MAX_POST_PHOTOS = 10;
+
+export const postFields = {
+  kind: z.enum(POST_KINDS).default('general'),
+  text: text(MAX_POST_LENGTH).nullish(),
+  photoIds: z.array(id).max(MAX_POST_PHOTOS).default([]),
+  communityId: id.nullish(),
+  vehicleId: id.nullish(),
+  tripId: id.nullish(),
+};
+
+export const hasContent = (post) => Boolean(post.text?.trim() || post.photoIds?.length || post.tripId);
+
+export const newPostSchema = z
+  .object({ id: id.optional(), ...postFields })
+  .refine(hasContent, rule('emptyPost', 'Write something, or add a photo or a trip', ['text']));
+
+export const commentFields = { text: requiredText(500) };
+
+export const reasonFields = { reason: requiredText(300) };
+
+export const communityFields = {
+  name: text(60)
+    .overwrite((name) => name.replace(/\s+/g, ' '))
+    .min(3),
+  vehicleType: z.enum(VEHICLE_TYPES).nullish(),
+  make: text(60).nullish(),
+  model: text(60).nullish(),
+  description: text(500).nullish(),
+  rules: text(2000).nullish(),
+};
