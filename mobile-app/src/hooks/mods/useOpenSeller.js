@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { sellerHost } from '@pahiya/core/mods';
+import openInBrowser from '../../services/openInBrowser';
+
+/** Opens a seller's link in the browser. Whatever the server sent, only an https link is ever opened. */
+export default function useOpenSeller() {
+  const { t } = useTranslation('mods');
+  const refuse = () => toast.error(t('sellers.notOpened'));
+  return (url) => (sellerHost(url) ? openInBrowser(url).catch(refuse) : refuse());
+}

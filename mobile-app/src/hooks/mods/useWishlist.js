@@ -1,0 +1,53 @@
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { failureMessage } from '../../i18n/messages';
+import { useApi } from '../useAccount';
+
+const WISHLIST = ['mods', 'wishlist'];
+
+/** A query of `{ mod, vehicleId }`s, newest first. */
+export function useWishlist(options) {
+  const api = useApi();
+  return useQuery({ queryKey: WISHLIST, queryFn: async () => (await api.get('/wishlist')).items, ...options });
+}
+
+/** `[isWished, toggle]` for one mod. A tap shows at once, and is taken back with a message if it fails. */
+export function useWish(mod, vehicleId = null) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { t } = useTranslation('mods');
+  const { data: saved } = useWishlist({ refetchOnMount: false, retryOnMount: false });
+  const onTheirWay = useMutationState({
+    filters: { mutationKey: WISHLIST, status: 'pending' },
+    select: ({ state }) => state.variables,
+  }).filter((wish) => wish.mod.id === mod.id);
+
+  const { mutate } = useMutation({
+    mutationKey: WISHLIST,
+    scope: { id: 'wishlist' },
+    mutationFn: (wish) =>
+      wish.isWished
+        ? api.put(`/wishlist/${wish.mod.id}`, { vehicleId: wish.vehicleId })
+        : api.delete(`/wishlist/${wish.mod.id}`),
+    onSuccess(_, { isWished, ...item }) {
+      const others = (items) => items.filter((one) => one.mod.id !== item.mod.id);
+      const patched = queryClient.setQueryData(
+        WISHLIST,
+        (items) => items && [...(isWished ? [item] : []), ...others(items)],
+      );
+      // A read that set out before this write would bring back the old list.
+      const isInDoubt = !patched || queryClient.isFetching({ queryKey: WISHLIST }) > 0;
+      return isInDoubt && reread(queryClient);
+    },
+    onError: (failure) => toast.error(failureMessage(t, failure)),
+  });
+
+  const isWished = onTheirWay.at(-1)?.isWished ?? Boolean(saved?.some((item) => item.mod.id === mod.id));
+  return [isWished, () => mutate({ mod, vehicleId, isWished: !isWished })];
+}
+
+async function reread(queryClient) {
+  await queryClient.cancelQueries({ queryKey: WISHLIST });
+  await queryClient.invalidateQueries({ queryKey: WISHLIST });
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { fitsVehicle } from '@pahiya/core/mods';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import { useMod } from '../../hooks/mods/useMods';
+import { useVehicles } from '../../hooks/useRecords';
+import CompatibleVehicles from './CompatibleVehicles';
+import ModActions from './ModActions';
+import ModGallery from './ModGallery';
+import ModSummary from './ModSummary';
+import OfflineNote from './OfflineNote';
+import SellerLinks from './SellerLinks';
+
+export default function ModDetailScreen({ route: { params } }) {
+  const { t } = useTranslation('mods');
+  const query = useMod(params.id);
+  const vehicles = useVehicles();
+  const mod = query.data;
+
+  if (!mod) {
+    return (
+      <Screen title={t('tabs.Mods')}>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+
+  const fitted = vehicles.filter((one) => fitsVehicle(mod, one));
+  const vehicle = vehicles.find(({ id }) => id === params.vehicleId) ?? fitted[0];
+  return (
+    <Screen title={t(`categories.${mod.category}`)} footer={<ModActions mod={mod} vehicle={vehicle} />}>
+      <OfflineNote />
+      <ModGallery mod={mod} />
+      <ModSummary mod={mod} fitted={fitted} />
+      {mod.active && <SellerLinks links={mod.sellerLinks} />}
+      <CompatibleVehicles fits={mod.fits} />
+    </Screen>
+  );
+}

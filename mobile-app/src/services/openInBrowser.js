@@ -1,0 +1,1 @@
+export { openURL as default } from 'expo-linking';
