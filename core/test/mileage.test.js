@@ -1,0 +1,170 @@
+import { addDays } from '@pahiya/core/dates';
+import { tripEstimate } from '@pahiya/core/expenses';
+import { combinedCostPerKm, costPerKm, mileageOf } from '@pahiya/core/mileage';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+const CAR = { fuelType: 'petrol' };
+const GAS_CAR = { fuelType: 'cng' };
+const NEW_YEAR = '2027-01-01T04:00:00.000Z';
+const SPRING = '2027-03-01T04:00:00.000Z';
+
+const part = (odometerKm, quantity, more) => ({
+  category: 'fuel',
+  odometerKm,
+  quantity,
+  amountInr: quantity * 100,
+  ...more,
+});
+const full = (odometerKm, quantity, more) => part(odometerKm, quantity, { fullTank: true, ...more });
+const cost = (category, amountInr) => ({ category, amountInr });
+
+/** Entries a day apart from 2 January, unless they carry a date. */
+const log = (...entries) =>
+  entries.map((entry, index) => {
+    const date = addDays('2027-01-02', index);
+    return { id: index, date, createdAt: `${date}T05:00:00.000Z`, ...entry };
+  });
+const mileage = (...entries) => mileageOf(CAR, log(...entries));
+const perKm = (vehicle, ...entries) => costPerKm(vehicle, { expenses: log(...entries), services: [] });
+
+describe('mileage', () => {
+  test('is all the distance over all the fuel, not an average of tanks', () => {
+    const { kind, kmPerUnit, fullTanks, trend } = mileage(full(1000, 30), full(1400, 40), full(1500, 5));
+    expect([kind, fullTanks, kmPerUnit.toFixed(2)]).toEqual(['measured', 3, '11.11']);
+    expect(trend.map((tank) => tank.kmPerUnit)).toEqual([10, 20]);
+  });
+
+  test('counts a part-fill towards the next full tank, and gives it no figure', () => {
+    const result = mileage(full(1000, 10), part(1300, 8), full(1700, 12));
+    expect(result).toMatchObject({ kmPerUnit: 35, trend: [{ id: 2 }] });
+  });
+
+  test('leaves out the stretch with a missed fill', () => {
+    const result = mileage(full(1000, 20), full(1400, 20), full(2200, 20, { missedFill: true }), full(2600, 20));
+    expect(result).toMatchObject({ kmPerUnit: 20, km: 800 });
+  });
+
+  test.each([part, full])('counts a fill with no reading (%#)', (fill) => {
+    expect(mileage(full(1000, 5), fill(null, 10), full(1600, 20)).kmPerUnit).toBe(20);
+  });
+
+  test('is an estimate for an owner who never fills up, once there are four fills', () => {
+    const fills = [1000, 1200, 1400, 1600, 1800].map((km) => part(km, 5));
+    expect(mileage(...fills)).toMatchObject({ kind: 'estimate', kmPerUnit: 40, km: 800 });
+    expect([3, 4].map((count) => mileage(...fills.slice(0, count)).kind)).toEqual(['none', 'estimate']);
+  });
+
+  test('orders two fills of one day by their odometer', () => {
+    const date = '2027-01-05';
+    expect(mileage(full(5600, 20, { date }), full(5200, 30, { date }))).toMatchObject({ km: 400, kmPerUnit: 20 });
+  });
+
+  test('never adds kilograms to litres, while cost per km covers both', () => {
+    const entries = [full(1000, 9), full(1100, 5, { fuelType: 'petrol' }), full(1200, 8, { amountInr: 700 })];
+    expect(mileageOf(GAS_CAR, log(...entries))).toMatchObject({ fuel: 'cng', kmPerUnit: 25, hasOtherFuel: true });
+    expect(perKm(GAS_CAR, ...entries)).toMatchObject({ km: 200, perKm: 6 });
+  });
+
+  test("is not fed by a trip's estimate, which cost per km does not count beside the fills either", () => {
+    const estimate = { ...tripEstimate({ date: '2027-01-03' }, CAR, 500), quantity: 5 };
+    expect(mileage(full(1000, 20), estimate, full(1400, 20)).kmPerUnit).toBe(20);
+    expect(perKm(CAR, full(1000, 20), estimate, full(1400, 20)).perKm).toBe(5);
+  });
+
+  test('leaves out a stretch whose quantity is not known', () => {
+    expect(mileage(full(1000, 20), part(1200, null), full(1400, 10), full(1800, 20)).kmPerUnit).toBe(20);
+  });
+
+  test.each([18_000, 180])('is not thrown by %d typed for 1,800', (slip) => {
+    const fills = [1000, 1400, slip, 2200, 2600].map((km) => full(km, 20));
+    expect(mileage(...fills)).toMatchObject({ kmPerUnit: 20, km: 1600 });
+  });
+
+  test('counts a top-up at the same reading with its tank', () => {
+    expect(mileage(full(1000, 20), full(1400, 18), full(1400, 2), full(1800, 20)).kmPerUnit).toBe(20);
+  });
+
+  test.each([
+    ['firstTank', []],
+    ['firstTank', [part(1000, 5)]],
+    ['reading', [full(null, 20)]],
+    ['secondTank', [full(1000, 20), part(null, 5)]],
+    ['secondTank', [full(1000, 20), full(1800, 20, { missedFill: true })]],
+    ['quantity', [full(1000, null), full(1400, null)]],
+  ])('says that it needs %s (%#)', (needs, entries) => {
+    expect(mileage(...entries)).toMatchObject({ kind: 'none', needs });
+  });
+
+  test('finds the true figure of any steady vehicle, however it is filled and logged', () => {
+    const stop = fc.record({
+      km: fc.integer({ min: 20, max: 500 }),
+      isFull: fc.boolean(),
+      isRead: fc.boolean(),
+      isLogged: fc.integer({ min: 0, max: 5 }),
+    });
+    fc.assert(
+      fc.property(fc.integer({ min: 5, max: 70 }), fc.array(stop, { maxLength: 20 }), (truth, stops) => {
+        const sure = { km: 300, isFull: true, isRead: true, isLogged: true };
+        const fills = [];
+        let [odometer, room, missedFill] = [1000, 0, false];
+        for (const { km, isFull, isRead, isLogged } of [sure, sure, ...stops, sure]) {
+          odometer += km;
+          const quantity = (room + km / truth) * (isFull ? 1 : 0.4);
+          room += km / truth - quantity;
+          if (isLogged) fills.push(part(isRead ? odometer : null, quantity, { fullTank: isFull, missedFill }));
+          missedFill = !isLogged;
+        }
+        expect(mileageOf(CAR, log(...fills).reverse()).kmPerUnit).toBeCloseTo(truth, 6);
+      }),
+    );
+  });
+});
+
+describe('cost per km', () => {
+  const added = { ...CAR, odometerKm: 1000, odometerAt: NEW_YEAR };
+
+  test('is not known from ₹2,000 of fuel and one reading, nor from two that are 10 km apart', () => {
+    expect(perKm(added, cost('fuel', 2000))).toBeNull();
+    expect(perKm(added, part(1010, 20))).toBeNull();
+  });
+
+  test('leaves out mods, insurance, and what was spent outside the readings', () => {
+    const between = [cost('toll', 300), cost('service', 500), cost('mod', 9000), cost('insurance', 12_000)];
+    const result = perKm(CAR, cost('fine', 500), full(1000, 35), ...between, full(1400, 20), cost('toll', 90));
+    expect(result).toEqual({ km: 400, perKm: 7, fuelPerKm: 5 });
+  });
+
+  test('does not count the first tank, bought just after the vehicle was added, on top of the second', () => {
+    expect(perKm(added, full(1010, 30), full(1410, 20)).perKm).toBe(5);
+  });
+
+  test('works from odometer updates alone', () => {
+    const updated = { ...CAR, firstOdometerKm: 1000, firstOdometerAt: NEW_YEAR, odometerKm: 1500, odometerAt: SPRING };
+    expect(perKm(updated, cost('fuel', 2000), cost('toll', 500))).toEqual({ km: 500, perKm: 5, fuelPerKm: 4 });
+  });
+
+  test('takes readings from services, but not from the years before anything was logged', () => {
+    const services = [
+      { date: '2025-01-01', createdAt: SPRING, odometerKm: 100 },
+      { date: '2027-03-01', createdAt: SPRING, odometerKm: 1400 },
+    ];
+    expect(costPerKm(added, { expenses: log(cost('fuel', 2000)), services })).toMatchObject({ km: 400, perKm: 5 });
+  });
+
+  test('is not lowered by a missed fill', () => {
+    expect(perKm(CAR, full(1000, 20), full(1400, 20), full(2200, 20, { missedFill: true })).perKm).toBe(5);
+  });
+
+  test("keeps to one month's readings when asked", () => {
+    const expenses = log(full(1000, 20), full(1400, 20), full(1800, 40, { date: '2027-02-01' }));
+    const inMonth = (month) => costPerKm(CAR, { expenses, services: [] }, month)?.perKm;
+    expect([undefined, '2027-01', '2027-02'].map(inMonth)).toEqual([7.5, 5, undefined]);
+  });
+
+  test('weighs the vehicles of a garage by their distance', () => {
+    const costs = [{ km: 100, perKm: 10, fuelPerKm: 6 }, null, { km: 300, perKm: 2, fuelPerKm: 2 }];
+    expect(combinedCostPerKm(costs)).toEqual({ km: 400, perKm: 4, fuelPerKm: 3 });
+    expect(combinedCostPerKm([null])).toBeNull();
+  });
+});

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { indiaDay } from '@pahiya/core/dates';
+import { monthTotals } from '@pahiya/core/expenses';
+import { odometerOf, readingsOf } from '@pahiya/core/odometer';
+import { applyOps, checkOp, odometerIn, odometerWarning, recordsOf } from '@pahiya/core/records';
+import { reminderStatus } from '@pahiya/core/reminders';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { SAMPLES } from '../../test/support/samples.js';
+
+const at = (day, time = '10:00') => new Date(`2027-${day}T${time}+05:30`).toISOString();
+
+/** One car's records as a device holds them. Each write gives the record's id and the warning that its owner saw. */
+function carAt(odometerKm) {
+  let tables = {};
+  const vehicleId = randomUUID();
+  function write(op, now) {
+    const moment = { before: tables[op.type]?.get(op.id), now, today: indiaDay(now) };
+    const after = applyOps(tables, [op.delete ? op : checkOp(op, moment).op]);
+    const warning = odometerWarning(tables, [op], () => after);
+    tables = after;
+    return { id: op.id, warning };
+  }
+  const add = (type, now, set) =>
+    write({ type, id: randomUUID(), set: { ...SAMPLES[type](), vehicleId, ...set } }, now);
+  write({ type: 'vehicle', id: vehicleId, set: { ...SAMPLES.vehicle(), odometerKm } }, at('01-01'));
+  return {
+    id: vehicleId,
+    add,
+    write,
+    fill: (now, km, date = indiaDay(now)) => add('expense', now, { category: 'fuel', date, odometerKm: km }),
+    drive: (startedAt, endedAt, distanceKm) => add('trip', endedAt, { startedAt, endedAt, distanceKm }),
+    km: () => odometerIn(tables, vehicleId).km,
+    all: (type) => recordsOf(tables[type]),
+  };
+}
+
+test('a back-dated lower reading is confirmed as an earlier one, and the odometer stays', () => {
+  const car = carAt(5000);
+  expect(car.fill(at('01-11'), 5200).warning).toBeNull();
+  const { warning } = car.fill(at('01-11', '11:00'), 5100, '2027-01-10');
+  expect(warning).toEqual({ kind: 'earlier', fromKm: 5200, toKm: 5100 });
+  expect(car.km()).toBe(5200);
+});
+
+test.each(['expense', 'vehicle'])('96,000 typed for 9,600 can be corrected on the %s, and reminders follow', (type) => {
+  const car = carAt(9000);
+  const status = () => reminderStatus({ dueOdometerKm: 10_000 }, { today: '2027-01-11', odometerKm: car.km() });
+  const slip = car.fill(at('01-11'), 96_000);
+  expect(status()).toBe('overdue');
+  const id = type === 'vehicle' ? car.id : slip.id;
+  const { warning } = car.write({ type, id, set: { odometerKm: 9600 } }, at('01-11', '10:05'));
+  expect(warning).toEqual({ kind: 'lower', fromKm: 96_000, toKm: 9600 });
+  expect([car.km(), status()]).toEqual([9600, 'due']);
+});
+
+test('a reading typed halfway through a trip leaves only the rest of the trip to add', () => {
+  const car = carAt(9000);
+  car.fill(at('01-05', '10:15'), 9010);
+  car.drive(at('01-05', '10:00'), at('01-05', '10:30'), 20);
+  expect(car.km()).toBe(9020);
+});
+
+test('ten trips of 0.4 km add 4 km, and a deleted false trip adds nothing', () => {
+  const car = carAt(9000);
+  for (let day = 10; day < 20; day += 1) car.drive(at(`01-${day}`), at(`01-${day}`, '10:05'), 0.4);
+  const { id } = car.drive(at('01-21'), at('01-22'), 2000);
+  expect(car.km()).toBe(11_004);
+  expect(car.write({ type: 'trip', id, delete: true }, at('01-23')).warning).toMatchObject({ kind: 'lower' });
+  expect(car.km()).toBe(9004);
+});
+
+test('60 km from 23:30 on 31 March to 00:30 count once, in March', () => {
+  const car = carAt(9000);
+  car.drive(at('03-31', '23:30'), at('04-01', '00:30'), 60);
+  expect([car.km(), car.all('trip')[0].date]).toEqual([9060, '2027-03-31']);
+});
+
+test("one day's readings go by the odometer, whichever was typed first", () => {
+  const car = carAt(5000);
+  car.fill(at('01-11', '20:00'), 5600);
+  car.fill(at('01-11', '20:05'), 5200);
+  expect(car.km()).toBe(5600);
+});
+
+test('a service moved from 31 March to 1 April takes its one expense along', () => {
+  const car = carAt(5000);
+  const { id } = car.add('maintenanceEvent', at('03-31'), { date: '2027-03-31', costInr: 1200 });
+  car.add('expense', at('03-31'), { category: 'service', date: '2027-03-31', amountInr: 1200, maintenanceId: id });
+  expect(monthTotals(car.all('expense'))).toEqual([{ month: '2027-03', amountInr: 1200 }]);
+  car.write({ type: 'maintenanceEvent', id, set: { date: '2027-04-01', costInr: 1500 } }, at('04-02'));
+  expect(monthTotals(car.all('expense'))).toEqual([{ month: '2027-04', amountInr: 1500 }]);
+});
+
+test('the odometer rests on the last of the ordered readings, in whatever order they arrive', () => {
+  const moments = fc
+    .tuple(fc.integer({ min: 10, max: 13 }), fc.integer({ min: 10, max: 12 }))
+    .map(([day, hour]) => at(`01-${day}`, `${hour}:00`));
+  const entry = fc
+    .record({ odometerKm: fc.option(fc.nat(5)), odometerAt: moments })
+    .map((reading) => ({ ...reading, date: indiaDay(reading.odometerAt) }));
+  const vehicles = fc.record({ odometerKm: fc.nat(5), odometerAt: fc.option(moments) });
+  fc.assert(
+    fc.property(vehicles, fc.array(entry), (vehicle, entries) => {
+      const { reading } = odometerOf(vehicle, { entries: [...entries].reverse(), trips: [] });
+      expect(reading).toEqual(readingsOf(vehicle, entries).at(-1) ?? null);
+    }),
+    { numRuns: 500 },
+  );
+});
