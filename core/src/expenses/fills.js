@@ -21,6 +21,16 @@ export function pricingOf({ amountInr, pricePerUnit = null, quantity = null }) {
   return isWorkedOut ? { pricePerUnit, quantity: null } : { pricePerUnit: null, quantity };
 }
 
+/**
+ * A fill's `quantity` and `pricePerUnit` as they are stored, and the `rate` that was paid. A given quantity comes
+ * first, then a given price, then the local one.
+ */
+export function priceFill({ amountInr, pricePerUnit, quantity }, localPrice = null) {
+  if (quantity) return { quantity, pricePerUnit: null, rate: amountInr && roundTo(amountInr / quantity, 2) };
+  const rate = pricePerUnit ?? localPrice;
+  return { quantity: quantityFor(amountInr, rate), pricePerUnit: rate, rate };
+}
+
 /** The latest fill of one fuel among a vehicle's expenses. */
 export function lastFillOf(vehicle, expenses, fuel) {
   let last;

@@ -52,9 +52,10 @@ export function costPerKm(vehicle, { expenses, services }, month = '') {
   return perKm ? { km, perKm, fuelPerKm } : null;
 }
 
-/** Several vehicles' `costPerKm` as one `{ km, perKm }`, or null if none of them has one. */
+/** Several vehicles' `costPerKm` as one, or null if none of them has one. */
 export function combinedCostPerKm(costs) {
   const known = costs.filter(Boolean);
   const km = totalOf(known, 'km');
-  return km ? { km, perKm: sumInr(known, (cost) => cost.perKm * cost.km) / km } : null;
+  const overall = (rate) => sumInr(known, (cost) => cost[rate] * cost.km) / km;
+  return km ? { km, perKm: overall('perKm'), fuelPerKm: overall('fuelPerKm') } : null;
 }

@@ -1,6 +1,7 @@
 import { odometerIn, recordsLinkedTo, recordsOf } from '@pahiya/core/records';
 import { inGarageOrder } from '@pahiya/core/vehicles';
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
 import { useAccountState } from './useAccount';
 
 // The lists are shared between screens and keep their identity until a record changes. Copy one before sorting it.
@@ -14,6 +15,16 @@ export const useLinkedRecords = (type, field, id) =>
   useAccountState(({ tables }) => recordsLinkedTo(tables[type], field, id));
 
 export const useTables = () => useAccountState(({ tables }) => tables);
+
+/** The tables for a screen that works over many records. They stand still while another screen hides it. */
+export function useFocusedTables() {
+  const isFocused = useIsFocused();
+  const seen = useRef();
+  return useAccountState(({ tables }) => {
+    if (isFocused || !seen.current) seen.current = tables;
+    return seen.current;
+  });
+}
 
 /** The garage, with the default vehicle first. */
 export function useVehicles() {

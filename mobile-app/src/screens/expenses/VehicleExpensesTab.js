@@ -1,3 +1,61 @@
-export default function VehicleExpensesTab() {
-  return null;
+import { monthOf, newestFirst } from '@pahiya/core/dates';
+import { categoryTotals, datedIn } from '@pahiya/core/expenses';
+import { sumInr } from '@pahiya/core/money';
+import { useNavigation } from '@react-navigation/native';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Figure from '../../components/Figure';
+import Row from '../../components/Row';
+import { useExpenses, useMileage } from '../../hooks/expenses/useSpending';
+import useFormat from '../../hooks/useFormat';
+import useToday from '../../hooks/useToday';
+import CategoryCard from './CategoryCard';
+import ExpenseList from './ExpenseList';
+
+/** All that one vehicle has cost. A full tank's row says what that tank gave. */
+export default function VehicleExpensesTab({ vehicle, header }) {
+  const { t } = useTranslation('expenses');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const month = monthOf(useToday());
+  const expenses = useExpenses(vehicle.id);
+  const { trend, fuel } = useMileage(vehicle);
+  const [picked, pickCategory] = useState(null);
+
+  const totals = useMemo(() => categoryTotals(expenses), [expenses]);
+  const category = totals.find((total) => total.category === picked)?.category;
+  const tanks = useMemo(() => new Map(trend.map(({ id, kmPerUnit }) => [id, kmPerUnit])), [trend]);
+  const listed = useMemo(
+    () => expenses.filter((expense) => !category || expense.category === category).sort(newestFirst),
+    [expenses, category],
+  );
+  const open = (screen) => () => navigation.navigate(screen, { vehicleId: vehicle.id });
+
+  return (
+    <ExpenseList
+      expenses={listed}
+      noteOf={({ id }) => tanks.has(id) && format.mileage(tanks.get(id), fuel)}
+      empty={<EmptyState icon={Wallet} title={t('empty.title')} message={t('empty.message')} />}
+      header={
+        <>
+          {header}
+          <Card>
+            <Row between wrap>
+              <Figure label={format.monthName(month)} value={format.inr(sumInr(datedIn(month, expenses)))} />
+              <Figure label={t('allTime')} value={format.inr(sumInr(totals))} align="flex-end" />
+            </Row>
+            <Row align="stretch">
+              <Button small grow label={t('addFuel', { context: vehicle.fuelType })} onPress={open('FuelForm')} />
+              <Button small grow kind="outline" label={t('addExpense')} onPress={open('ExpenseForm')} />
+            </Row>
+          </Card>
+          <CategoryCard totals={totals} value={category} onChange={pickCategory} />
+        </>
+      }
+    />
+  );
 }

@@ -1,3 +1,63 @@
-export default function MileageCard() {
-  return null;
+import { fuelOf } from '@pahiya/core/expenses';
+import { roundTo } from '@pahiya/core/money';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Figure from '../../components/Figure';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useMileage } from '../../hooks/expenses/useSpending';
+import useFormat from '../../hooks/useFormat';
+import { useSave } from '../../hooks/useSave';
+import MileageTrend from './MileageTrend';
+import RunningCost from './RunningCost';
+
+export default function MileageCard({ vehicle }) {
+  const { t } = useTranslation('expenses');
+  const [navigation, format, save] = [useNavigation(), useFormat(), useSave()];
+  const { kind, fuel, kmPerUnit, km, fullTanks, trend, needs, hasOtherFuel } = useMileage(vehicle);
+  const context = fuel;
+  const mileageKmpl = kind === 'none' ? null : roundTo(kmPerUnit, 1);
+  const mileage = format.mileage(mileageKmpl, fuel);
+  const suitsTrips = mileageKmpl !== null && fuel === fuelOf({}, vehicle);
+  const adopt = () =>
+    save([{ type: 'vehicle', id: vehicle.id, set: { mileageKmpl } }], { message: t('mileage.adopted', { mileage }) });
+
+  const notes = [
+    kind === 'estimate' && t('mileage.estimated', { distance: format.distance(km, 0) }),
+    needs && t(`mileage.needs.${needs}`, { context }),
+    hasOtherFuel && t('mileage.otherFuel', { fuel: t(`fuelTypes.${fuel}`) }),
+    suitsTrips && mileageKmpl === vehicle.mileageKmpl && t('mileage.inUse'),
+  ].filter(Boolean);
+
+  return (
+    <Card testID="mileage-card">
+      <Row between wrap>
+        <Figure
+          size="title"
+          label={t('mileage.title')}
+          value={mileageKmpl ? format.distanceValue(mileageKmpl, 1) : mileage}
+          unit={mileageKmpl && format.mileageUnit(fuel)}
+        />
+        {kind === 'measured' && <Badge label={t('mileage.from', { context, number: format.number(fullTanks) })} />}
+        {kind === 'estimate' && <Badge tone="due" label={t('estimate.badge')} />}
+      </Row>
+      {trend.length > 1 && <MileageTrend trend={trend} fuel={fuel} />}
+      {notes.length > 0 && <Text color="quiet">{notes.join(' ')}</Text>}
+      {suitsTrips && mileageKmpl !== vehicle.mileageKmpl && (
+        <Button small kind="outline" label={t('mileage.adopt', { mileage })} onPress={adopt} />
+      )}
+      {kind === 'none' && (
+        <Button
+          small
+          kind="outline"
+          label={t('addFuel', { context })}
+          onPress={() => navigation.navigate('FuelForm', { vehicleId: vehicle.id })}
+        />
+      )}
+      <RunningCost vehicle={vehicle} />
+    </Card>
+  );
 }

@@ -1,0 +1,53 @@
+import { addMonths } from '@pahiya/core/dates';
+import { estimatesCoveredBy } from '@pahiya/core/expenses';
+import { mileageOf } from '@pahiya/core/mileage';
+import { sumInr } from '@pahiya/core/money';
+import { recordsLinkedTo } from '@pahiya/core/records';
+import { useTranslation } from 'react-i18next';
+import { choose } from '../../components/dialogs';
+import { useAccount } from '../useAccount';
+import useFormat from '../useFormat';
+import { useSave } from '../useSave';
+
+/** What the tank that a new fill closes gave, if it closes one. */
+function tankMileage(fill, vehicle, expenses) {
+  if (!fill.fullTank || fill.odometerKm == null) return undefined;
+  const since = addMonths(fill.date, -6);
+  const recent = [...expenses.filter(({ date }) => date >= since), fill];
+  return mileageOf(vehicle, recent).trend.find(({ id }) => id === fill.id)?.kmPerUnit;
+}
+
+/** Gives `saveFill(set)` for a new fill. It first offers to replace the trip estimates that the fill pays for. */
+export default function useSaveFill() {
+  const { t } = useTranslation('expenses');
+  const [account, format, save] = [useAccount(), useFormat(), useSave()];
+
+  function askAbout(estimates) {
+    const figures = { count: estimates.length, amount: format.inr(sumInr(estimates)) };
+    return choose({
+      title: t('replace.title', figures),
+      message: t('replace.message', figures),
+      options: [
+        { value: estimates, label: t('replace.yes', figures), subtitle: t('replace.yesHint') },
+        { value: [], label: t('replace.no'), subtitle: t('replace.noHint') },
+      ],
+    });
+  }
+
+  return async (set) => {
+    const { tables } = account.state.getState();
+    const vehicle = tables.vehicle.get(set.vehicleId);
+    const expenses = recordsLinkedTo(tables.expense, 'vehicleId', set.vehicleId);
+    const estimates = estimatesCoveredBy(set, vehicle, expenses);
+    const replaced = estimates.length ? await askAbout(estimates) : [];
+    if (!replaced) return false;
+
+    const id = account.newId();
+    const mileage = tankMileage({ ...set, id, createdAt: new Date().toISOString() }, vehicle, expenses);
+    const message = mileage
+      ? t('savedWithMileage', { mileage: format.mileage(mileage, set.fuelType) })
+      : t('savedAmount', { amount: format.inr(set.amountInr) });
+    const deletions = replaced.map((estimate) => ({ type: 'expense', id: estimate.id, delete: true }));
+    return save([{ type: 'expense', id, set }, ...deletions], { message, undoable: deletions.length > 0 });
+  };
+}

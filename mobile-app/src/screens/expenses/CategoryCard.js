@@ -1,0 +1,71 @@
+import { EXPENSE_CATEGORIES } from '@pahiya/core/expenses';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Tappable from '../../components/Tappable';
+import Text from '../../components/Text';
+import useFormat from '../../hooks/useFormat';
+import { makeStyles, radius, space, TARGET, useColors } from '../../theme';
+
+/** `categoryTotals` as one bar and its legend. Tapping a category picks it, and tapping it again lets it go. */
+export default function CategoryCard({ totals, value, onChange }) {
+  const styles = useStyles();
+  const { t } = useTranslation('expenses');
+  const { series } = useColors();
+  const format = useFormat();
+  if (!totals.length) return null;
+  const paint = (category) => ({ backgroundColor: series[EXPENSE_CATEGORIES.indexOf(category)] });
+
+  return (
+    <Card style={styles.card}>
+      <View aria-hidden style={styles.bar}>
+        {totals.map(({ category, amountInr }) => (
+          <View key={category} style={[styles.part, paint(category), { flexGrow: amountInr / totals[0].amountInr }]} />
+        ))}
+      </View>
+      <Row wrap gap="none">
+        {totals.map(({ category, amountInr }) => (
+          <Tappable
+            key={category}
+            role="checkbox"
+            aria-checked={category === value}
+            testID={`total-${category}`}
+            onPress={() => onChange(category === value ? null : category)}
+            style={[styles.total, category === value && styles.picked]}
+          >
+            <View style={[styles.swatch, paint(category)]} />
+            <Row grow between wrap gap="none">
+              <Text>{t(`categories.${category}`)}</Text>
+              <Text variant="strong">{format.inr(amountInr)}</Text>
+            </Row>
+          </Tappable>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.xs },
+  bar: {
+    height: 12,
+    flexDirection: 'row',
+    gap: 2,
+    marginHorizontal: space.sm,
+    borderRadius: radius.full,
+    overflow: 'hidden',
+  },
+  part: { flexBasis: 3 },
+  total: {
+    width: '50%',
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+  },
+  picked: { backgroundColor: colors.tint },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+}));

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import Text from '../../components/Text';
+import { useCostPerKm } from '../../hooks/expenses/useSpending';
+import useFormat from '../../hooks/useFormat';
+import { formatRate } from './formatRate';
+
+/** A month's distance between readings and its cost per km, or else the `fallback` words. */
+export default function CostLine({ vehicleId, month, fallback }) {
+  const { t } = useTranslation('expenses');
+  const { distance, distanceUnit: unit, kmPerUnit } = useFormat();
+  const cost = useCostPerKm({ vehicleId, month });
+  return (
+    <Text variant="small" color="quiet">
+      {cost
+        ? t('cost.line', { distance: distance(cost.km, 0), rate: formatRate(cost.perKm * kmPerUnit), unit })
+        : (fallback ?? t('cost.noneInMonth', { unit }))}
+    </Text>
+  );
+}

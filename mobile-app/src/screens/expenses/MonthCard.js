@@ -1,0 +1,79 @@
+import { monthOf, shiftMonth } from '@pahiya/core/dates';
+import { chartMonths, monthTotals, spentIn } from '@pahiya/core/expenses';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { choose } from '../../components/dialogs';
+import Figure from '../../components/Figure';
+import HeroCard from '../../components/HeroCard';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import useFormat from '../../hooks/useFormat';
+import useToday from '../../hooks/useToday';
+import { space } from '../../theme';
+import CostLine from './CostLine';
+import MonthBars from './MonthBars';
+
+/** A month's total over a six-month chart, with the running totals for its year and for all time. */
+export default function MonthCard({ expenses, vehicleId, month, onChange }) {
+  const { t } = useTranslation('expenses');
+  const format = useFormat();
+  const totals = useMemo(() => monthTotals(expenses), [expenses]);
+  const lastMonth = [monthOf(useToday()), totals[0]?.month ?? month, month].sort().at(-1);
+  const bars = chartMonths(month, lastMonth).map((one) => ({ month: one, amountInr: spentIn(totals, one) }));
+  const spent = (period) => format.inr(spentIn(totals, period));
+  const year = month.slice(0, 4);
+
+  async function pickMonth() {
+    const pick = (title, periods, nameOf) =>
+      choose({ title, options: periods.map((value) => ({ value, label: nameOf(value), subtitle: spent(value) })) });
+    const months = [...new Set([lastMonth, ...totals.map((total) => total.month)])];
+    const years = [...new Set(months.map((one) => one.slice(0, 4)))];
+    const within = months.length > 12 ? await pick(t('pickYear'), years, String) : '';
+    if (within === undefined) return;
+    const offered = months.filter((one) => one.startsWith(within));
+    onChange((await pick(t('pickMonth'), offered, format.month)) ?? month);
+  }
+
+  return (
+    <HeroCard>
+      <Stack gap="none">
+        <Row gap="none" style={styles.steps}>
+          <Text variant="label" color="quiet" grow>
+            {format.month(month)}
+          </Text>
+          <IconButton icon={ChevronLeft} label={t('earlierMonth')} onPress={() => onChange(shiftMonth(month, -1))} />
+          <IconButton icon={CalendarDays} label={t('pickMonth')} onPress={pickMonth} />
+          <IconButton
+            icon={ChevronRight}
+            label={t('laterMonth')}
+            disabled={month === lastMonth}
+            onPress={() => onChange(shiftMonth(month, 1))}
+          />
+        </Row>
+        <Text testID="month-total" variant="figure">
+          {spent(month)}
+        </Text>
+        <CostLine vehicleId={vehicleId} month={month} />
+      </Stack>
+      {totals.length > 0 && (
+        <>
+          <MonthBars bars={bars} value={month} onChange={onChange} />
+          <Row between wrap>
+            <Figure testID="year-total" label={t('yearTotal', { year })} value={spent(year)} />
+            <Figure testID="running-total" label={t('allTime')} value={spent()} align="flex-end" />
+          </Row>
+        </>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { marginTop: -space.md, marginRight: -space.sm, marginBottom: -space.sm, zIndex: 1 },
+});

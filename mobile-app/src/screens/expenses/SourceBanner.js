@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+
+function sourceOf({ maintenanceId, buildEntryId, tripId }) {
+  if (maintenanceId) return { kind: 'service', screen: 'MaintenanceForm', id: maintenanceId };
+  if (buildEntryId) return { kind: 'build', screen: 'BuildEntryForm', id: buildEntryId };
+  return { kind: 'trip', screen: 'TripDetail', id: tripId };
+}
+
+/** Says that an expense came from a service, a build entry or a trip, and what follows from that. */
+export default function SourceBanner({ expense }) {
+  const { t } = useTranslation('expenses');
+  const navigation = useNavigation();
+  const { kind, screen, id } = sourceOf(expense);
+  // It takes this form's place, which would otherwise go on showing an amount that was changed there.
+  const open = () => navigation.replace(screen, { id });
+  return (
+    <Banner tone="link" message={t(`source.${kind}.message`)}>
+      {Boolean(id) && <Button small kind="outline" label={t(`source.${kind}.open`)} onPress={open} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,44 @@
+import { fuelOf } from '@pahiya/core/expenses';
+import { jobsOf } from '@pahiya/core/maintenance';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import useFormat from '../../hooks/useFormat';
+import { useFocusedTables } from '../../hooks/useRecords';
+
+/** Gives `wordsOf(expense)`: its `title`, a `detail` if there is more to say, and its `vehicle`'s name. */
+export default function useExpenseWords() {
+  const { t } = useTranslation('expenses');
+  const format = useFormat();
+  const { vehicle, trip, maintenanceEvent, buildEntry } = useFocusedTables();
+
+  return useMemo(() => {
+    // A search describes every expense, and looking a word up is the slow part of that.
+    const known = {};
+    const word = (key) => (known[key] ??= t(key));
+
+    function fuelTitle(expense) {
+      if (expense.isEstimate) return trip?.get(expense.tripId)?.title ?? word('estimate.title');
+      const fuel = fuelOf(expense, vehicle?.get(expense.vehicleId) ?? {});
+      if (!fuel) return null;
+      const name = word(fuel === 'electric' ? 'charging' : `fuelTypes.${fuel}`);
+      return expense.quantity ? `${name}, ${format.quantity(expense.quantity, fuel)}` : name;
+    }
+
+    function ownTitle(expense) {
+      const service = maintenanceEvent?.get(expense.maintenanceId);
+      if (service) return jobsOf(service).map((type) => word(`service:types.${type}`)).join(', ');
+      return expense.category === 'fuel' ? fuelTitle(expense) : buildEntry?.get(expense.buildEntryId)?.title;
+    }
+
+    return (expense) => {
+      const category = word(`categories.${expense.category}`);
+      const title = ownTitle(expense);
+      return {
+        category,
+        title: title || expense.note || category,
+        detail: title ? expense.note : null,
+        vehicle: vehicle?.get(expense.vehicleId)?.model,
+      };
+    };
+  }, [t, format, vehicle, trip, maintenanceEvent, buildEntry]);
+}
