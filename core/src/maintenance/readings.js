@@ -2,6 +2,8 @@ import { daysBetween } from '../dates/index.js';
 import { readingsOf } from '../odometer/index.js';
 import { odometerIn, recordsLinkedTo } from '../records/index.js';
 
+const NEAR_DAYS = 7;
+
 const ownedBy = (tables, type, vehicleId) => recordsLinkedTo(tables[type], 'vehicleId', vehicleId);
 
 /** A vehicle's typed readings, earliest first, from whole tables. */
@@ -11,14 +13,14 @@ export const readingsIn = (tables, vehicleId) =>
     ownedBy(tables, 'maintenanceEvent', vehicleId).concat(ownedBy(tables, 'expense', vehicleId)),
   );
 
-/** The odometer on a day, judged from the readings on either side of it. Null if there is none by that day. */
+/** The odometer on a day, judged from the readings on either side of it. Null if they all came much later. */
 export function estimatedKmOn(tables, vehicleId, day, today) {
   const { km, reading } = odometerIn(tables, vehicleId);
   if (!reading) return null;
   if (day >= today) return km;
   const known = [...readingsIn(tables, vehicleId), { date: today, km }];
   const index = known.findIndex(({ date }) => date > day);
-  if (index === 0) return null;
+  if (index === 0) return daysBetween(day, known[0].date) <= NEAR_DAYS ? known[0].km : null;
   const [before, after] = known.slice(index - 1);
   const part = daysBetween(before.date, day) / daysBetween(before.date, after.date);
   return Math.round(before.km + (after.km - before.km) * part);

@@ -18,7 +18,6 @@ const PAPER_MONTHS = { insurance: 12, puc: 12, registration: 60, fitness: 24, pe
 // BS-IV engines, whose PUC lasts a year, were sold everywhere from 2017.
 const FIRST_YEARLY_PUC_YEAR = 2017;
 const YEARLY_FITNESS_AGE = 8;
-export const FIRST_REGISTRATION_YEARS = 15;
 
 function paperMonths(type, { year }, day) {
   if (type === 'puc' && year && year < FIRST_YEARLY_PUC_YEAR) return 6;

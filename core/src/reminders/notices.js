@@ -42,10 +42,14 @@ const readingNotice = ({ vehicle, askOn }) => ({
  * and `capacity` is how many the device can hold for later. Gives:
  * - `show`: notices whose time has come, at most one for each reminder;
  * - `schedule`: the soonest of those still to come;
+ * - `wanted`: the ids not to cancel, past ones too, since Android may deliver them late;
  * - `handed`: the map to pass next time, so that nothing is shown twice;
  * - `nextAt`: when to plan again if nothing else changes.
  */
-export function planNotices(agenda, { now, handed, capacity }) {
+export function planNotices(agenda, { now, handed, isOn, capacity }) {
+  const told = Object.entries(handed).filter(([, at]) => at <= now);
+  if (!isOn) return { show: [], schedule: [], wanted: [], nextAt: Infinity, handed: Object.fromEntries(told) };
+
   const all = [...agenda.flatMap((item) => noticesOf(item, now)), ...readingRequests(agenda).map(readingNotice)];
   const fresh = all.filter(({ id }) => !(handed[id] <= now)).sort((a, b) => a.at - b.at);
   const ripe = fresh.filter(({ at }) => at <= now);
@@ -54,10 +58,10 @@ export function planNotices(agenda, { now, handed, capacity }) {
   const latest = new Map(ripe.filter(({ isMuted }) => !isMuted).map((notice) => [subjectOf(notice.id), notice]));
 
   const [ids, subjects] = [new Set(all.map(({ id }) => id)), new Set(all.map(({ id }) => subjectOf(id)))];
-  const told = Object.entries(handed).filter(([, at]) => at <= now);
   return {
     show: [...latest.values()],
     schedule,
+    wanted: [...all.filter(({ id, isMuted }) => handed[id] <= now && !isMuted), ...schedule].map(({ id }) => id),
     nextAt: coming[0]?.at ?? Infinity,
     handed: Object.fromEntries([
       // A reminder that is deleted or marked done can come back with Undo, and must not be told again.

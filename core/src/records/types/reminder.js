@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { day, id, moment, odometerKm, rule, text } from '../../fields/index.js';
 import { hasTarget } from '../../reminders/intervals.js';
-import { PAPER_TYPES, SERVICE_TYPES } from '../../reminders/kinds.js';
+import { isPaper, PAPER_TYPES, SERVICE_TYPES } from '../../reminders/kinds.js';
 
 export default {
   path: '/reminders',
@@ -30,5 +30,8 @@ export default {
     // A target that is set by hand no longer follows a service.
     ...(before?.maintenanceId && ('dueDate' in set || 'dueOdometerKm' in set) && { maintenanceId: null }),
   }),
-  checks: [[hasTarget, rule('required', 'A reminder needs a date, an odometer reading or both', ['dueDate'])]],
+  checks: [
+    [hasTarget, rule('required', 'A reminder needs a date, an odometer reading or both', ['dueDate'])],
+    [({ type, dueDate }) => dueDate || !isPaper(type), rule('required', 'A paper needs its expiry date', ['dueDate'])],
+  ],
 };

@@ -8,5 +8,5 @@ import useNotificationPermission from './useNotificationPermission';
 export default function useAskForNotifications() {
   const { preferences } = useServices();
   const { ask } = useNotificationPermission();
-  return async () => preferences.state.getState().notifications && ask().catch(() => false);
+  return async () => preferences.state.getState().notifications && ask();
 }

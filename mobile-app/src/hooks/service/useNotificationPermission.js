@@ -24,5 +24,5 @@ export default function useNotificationPermission() {
     return answer === 'granted';
   }
 
-  return { permission, ask, openSettings: notifications.openSettings };
+  return { permission, ask: () => ask().catch(() => false), openSettings: notifications.openSettings };
 }

@@ -1,0 +1,13 @@
+import { readingsIn } from '@pahiya/core/maintenance';
+import { expectedArrival } from '@pahiya/core/reminders';
+import { useMemo } from 'react';
+import { useTables } from '../useRecords';
+import useToday from '../useToday';
+
+/** About when a vehicle will have gone `kmLeft` further (see `expectedArrival`). Null if `kmLeft` is. */
+export default function useArrival(vehicle, kmLeft) {
+  const [tables, today] = [useTables(), useToday()];
+  const isWanted = kmLeft !== null && tables.vehicle.has(vehicle.id);
+  const readings = useMemo(() => (isWanted ? readingsIn(tables, vehicle.id) : null), [isWanted, tables, vehicle.id]);
+  return readings && expectedArrival(vehicle, readings, kmLeft, today);
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import printer from '../../services/print';
+
+/** `print({ html, name })` shares a PDF on phones and prints in the browser; `outcome` says which. */
+export default function usePrint() {
+  const { t } = useTranslation('service');
+  return {
+    outcome: printer.outcome,
+    print: (page) => printer.print(page).catch(() => toast.error(t('history.failed'))),
+  };
+}

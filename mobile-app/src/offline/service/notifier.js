@@ -1,0 +1,46 @@
+import { DAY_MS } from '@pahiya/core/dates';
+import { planNotices } from '@pahiya/core/reminders';
+import { createTurns } from '../inTurn';
+
+const KEY = 'notices';
+
+/** Keeps the device's notifications in step with one account's reminders, and remembers which it has shown. */
+export function createNotifier({ notifications, kept }) {
+  const takeTurn = createTurns();
+  let lastSchedule;
+  let timer;
+  let isCleared = false;
+
+  async function hold(messages, wanted, channelName) {
+    const schedule = JSON.stringify([messages, wanted, channelName]);
+    if (schedule === lastSchedule) return;
+    await notifications.prepare?.(channelName);
+    await notifications.schedule?.(messages, wanted);
+    lastSchedule = schedule;
+  }
+
+  async function run(request) {
+    const { agenda, isOn, messageOf, channelName } = request;
+    clearTimeout(timer);
+    if (isCleared) return;
+    const [now, handed] = [Date.now(), (await kept.read(KEY)) ?? {}];
+    const plan = planNotices(agenda, { now, handed, isOn, capacity: notifications.capacity });
+    // Noted first: after a kill, what was to be held is handed over again, but nothing is shown again.
+    if (JSON.stringify(plan.handed) !== JSON.stringify(handed)) await kept.write(KEY, plan.handed);
+    await hold(plan.schedule.map(messageOf), plan.wanted, channelName);
+    for (const notice of plan.show) await notifications.show(messageOf(notice));
+    if (plan.nextAt - now <= DAY_MS) timer = setTimeout(() => update(request), plan.nextAt - Date.now());
+  }
+
+  // A failure costs only the notifications, and the next change or launch tries again.
+  const update = (request) => takeTurn(() => run(request)).catch(() => {});
+
+  return {
+    update,
+    pause: () => takeTurn(() => clearTimeout(timer)),
+    clear() {
+      isCleared = true;
+      return takeTurn(() => notifications.clear()).catch(() => {});
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import { SERVICE_TYPES, typesFor } from '@pahiya/core/reminders';
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge';
+import ChipsField from '../../components/fields/ChipsField';
+import DateField from '../../components/fields/DateField';
+import FormField from '../../components/fields/FormField';
+import FormFold from '../../components/fields/FormFold';
+import SwitchField from '../../components/fields/SwitchField';
+import FormScreen from '../../components/FormScreen';
+import GoneScreen from '../../components/GoneScreen';
+import PhotoField from '../../components/photos/PhotoField';
+import Row from '../../components/Row';
+import VehiclePicker from '../../components/vehicles/VehiclePicker';
+import useOpenReminder from '../../hooks/service/useOpenReminder';
+import useFormat from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useRecords';
+import useToday from '../../hooks/useToday';
+import { iconOf } from '../reminders/looks';
+import WithVehicle from '../reminders/WithVehicle';
+import DeleteServiceButton from './DeleteServiceButton';
+import NextReminderFields from './NextReminderFields';
+import useMaintenanceForm from './useMaintenanceForm';
+import WorkshopField from './WorkshopField';
+
+const FOLDED = ['notes', 'receiptPhotoId'];
+
+function MaintenanceForm(subject) {
+  const { service, reminder } = subject;
+  const { t } = useTranslation('service');
+  const [{ distanceUnit }, today] = [useFormat(), useToday()];
+  const { form, values, suggest, resetHidden, remindable, isReading } = useMaintenanceForm(subject);
+  const vehicle = useRecord('vehicle', values.vehicleId) ?? subject.vehicle;
+  const jobs = typesFor(vehicle, SERVICE_TYPES, values.jobs).map((value) => ({
+    value,
+    label: t(`types.${value}`),
+    icon: iconOf(value),
+  }));
+
+  const actions = (
+    <>
+      {service || reminder ? (
+        <Badge tone="quiet" label={vehicle.model} />
+      ) : (
+        <FormField form={form} name="vehicleId" as={VehiclePicker} onChange={suggest} />
+      )}
+      {service && <DeleteServiceButton service={service} />}
+    </>
+  );
+
+  return (
+    <FormScreen form={form} title={t('visit.title')} submitLabel={t('visit.save')} actions={actions}>
+      <FormField
+        form={form}
+        name="jobs"
+        as={ChipsField}
+        required
+        label={t('fields.jobs')}
+        hint={t('fields.jobsHint')}
+        options={jobs}
+        onChange={resetHidden}
+      />
+      <FormField
+        form={form}
+        name="costInr"
+        label={t('fields.cost')}
+        prefix="₹"
+        inputMode="decimal"
+        autoFocus={Boolean(reminder)}
+      />
+      <FormField form={form} name="logAsExpense" as={SwitchField} label={t('fields.logAsExpense')} />
+      <Row align="flex-start">
+        <FormField
+          form={form}
+          name="date"
+          as={DateField}
+          label={t('fields.date')}
+          max={today}
+          onChange={suggest}
+          grow
+        />
+        <FormField
+          form={form}
+          name="odometerKm"
+          label={t('fields.odometer')}
+          hint={!isReading && values.odometerKm !== null && t('fields.estimated')}
+          unit={distanceUnit}
+          inputMode="numeric"
+          selectTextOnFocus
+          grow
+        />
+      </Row>
+      <FormField form={form} name="workshop" as={WorkshopField} label={t('fields.workshop')} />
+      {remindable.map((job) => (
+        <NextReminderFields
+          key={job}
+          {...{ form, values, job }}
+          title={job === reminder?.type ? reminder.title : null}
+          onSwitch={resetHidden}
+        />
+      ))}
+      <FormFold form={form} names={FOLDED} label={t('fields.more')} startsOpen={FOLDED.some((name) => service?.[name])}>
+        <FormField
+          form={form}
+          name="notes"
+          label={t('fields.notes')}
+          placeholder={t('fields.notesExample')}
+          multiline
+        />
+        <FormField form={form} name="receiptPhotoId" as={PhotoField} label={t('fields.receipt')} />
+      </FormFold>
+    </FormScreen>
+  );
+}
+
+export default function MaintenanceFormScreen({ route }) {
+  const { t } = useTranslation('service');
+  const { id, vehicleId, reminderId } = route.params ?? {};
+  const service = useRecord('maintenanceEvent', id);
+  const reminder = useOpenReminder(reminderId);
+  if ((id && !service) || (reminderId && !SERVICE_TYPES.includes(reminder?.type))) return <GoneScreen />;
+  return (
+    <WithVehicle id={(service ?? reminder)?.vehicleId ?? vehicleId} title={t('visit.title')}>
+      {(vehicle) => <MaintenanceForm key={id ?? reminderId} {...{ service, reminder, vehicle }} />}
+    </WithVehicle>
+  );
+}

@@ -1,0 +1,7 @@
+/** A useEntryForm form's values at this moment, for a handler that runs before the next render. */
+export const presentValues = (form) => form.valuesOf(form.api.state.values);
+
+/** Fills those of the fields that the owner has not typed in. */
+export function fillUntyped(form, values) {
+  for (const [name, value] of Object.entries(values)) if (!form.isTyped(name)) form.fill(name, value);
+}
