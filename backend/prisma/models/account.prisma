@@ -1,0 +1,5 @@
+model Purchase {
+  id        String   @id
+  userId    String   @db.Uuid
+  expiresAt DateTime @db.Timestamptz(3)
+}
