@@ -1,0 +1,3 @@
+import { purgeAccounts } from '../services/account/purge.js';
+
+export default { name: 'purgeAccounts', schedule: '41 * * * *', run: purgeAccounts };

@@ -1,0 +1,58 @@
+import { GRACE_DAYS } from '@pahiya/core/deletion';
+
+export const PAGE_WORDS = {
+  en: {
+    appName: 'Pahiya',
+    languageName: 'English',
+    title: 'Delete account',
+    intro: [
+      'You are signed out everywhere, and your profile, posts and comments vanish at once.',
+      `After ${GRACE_DAYS} days your vehicles, trips, expenses, photos and everything else are erased for good. Until then you can sign in to cancel.`,
+      'If you pay for Premium through a store, cancel it there too.',
+    ],
+    contact: 'Email or mobile number of the account',
+    sendCode: 'Send code',
+    sent: (contact) => `To check that it is you, we sent a six-digit sign-in code to ${contact}.`,
+    code: 'Code',
+    confirm: 'Delete my account',
+    startAgain: 'Start again',
+    done: 'Done. If there was an account for that email or number, it is now closed.',
+    afterwards: `It is erased ${GRACE_DAYS} days after you first asked. To keep it, sign in before then.`,
+    problems: {
+      contact: 'Enter an email such as name@example.com, or a ten-digit mobile number.',
+      invalid: 'Accounts here use email only. Enter your email.',
+      notSent: "We couldn't send the code. Try again in a moment.",
+      tooMany: 'Too many tries. Wait a little, then try again.',
+      code: 'The code has six digits.',
+      wrongCode: "That code isn't right. Check it and try again.",
+      codeExpired: 'That code no longer works. Ask for a new one.',
+    },
+  },
+  hi: {
+    appName: 'पहिया',
+    languageName: 'हिन्दी',
+    title: 'खाता मिटाएँ',
+    intro: [
+      'आप हर जगह से साइन आउट हो जाएँगे, और आपकी प्रोफ़ाइल, पोस्ट और कमेंट तुरंत दिखने बंद हो जाएँगे।',
+      `${GRACE_DAYS} दिन बाद आपकी गाड़ियाँ, ट्रिप, खर्च, फ़ोटो और बाकी सब कुछ हमेशा के लिए मिट जाएगा। तब तक आप साइन इन करके इसे रोक सकते हैं।`,
+      'प्रीमियम के पैसे किसी स्टोर से कटते हैं तो उसे वहाँ भी बंद करें।',
+    ],
+    contact: 'खाते का ईमेल या मोबाइल नंबर',
+    sendCode: 'कोड भेजें',
+    sent: (contact) => `यह पक्का करने के लिए कि यह आप ही हैं, हमने ${contact} पर छह अंकों का साइन-इन कोड भेजा है।`,
+    code: 'कोड',
+    confirm: 'मेरा खाता मिटाएँ',
+    startAgain: 'फिर से शुरू करें',
+    done: 'हो गया। अगर उस ईमेल या नंबर का कोई खाता था, तो वह अब बंद है।',
+    afterwards: `आपके पहली बार कहने के ${GRACE_DAYS} दिन बाद वह मिट जाएगा। उसे रखना हो तो उससे पहले साइन इन करें।`,
+    problems: {
+      contact: 'name@example.com जैसा ईमेल, या दस अंकों का मोबाइल नंबर लिखें।',
+      invalid: 'यहाँ खाते सिर्फ़ ईमेल से चलते हैं। अपना ईमेल लिखें।',
+      notSent: 'हम कोड नहीं भेज पाए। थोड़ी देर में फिर कोशिश करें।',
+      tooMany: 'बहुत बार कोशिश हो चुकी है। थोड़ा रुककर फिर कोशिश करें।',
+      code: 'कोड छह अंकों का होता है।',
+      wrongCode: 'यह कोड सही नहीं है। जाँचकर फिर लिखें।',
+      codeExpired: 'यह कोड अब नहीं चलेगा। नया कोड मँगाएँ।',
+    },
+  },
+};

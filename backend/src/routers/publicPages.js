@@ -1,0 +1,86 @@
+import { text } from '@pahiya/core/fields';
+import { readEmail, readPhone, readSignInCode } from '@pahiya/core/input';
+import { LEGAL_NAMES, legalTitle } from '@pahiya/core/legal';
+import express from 'express';
+import { z } from 'zod';
+import { ApiError } from '../errors.js';
+import { codePage, contactPage, donePage } from '../pages/deletionPages.js';
+import { legalPage } from '../pages/legalPage.js';
+import { PAGE_WORDS } from '../pages/words.js';
+import { requestDeletionByCode } from '../services/account/deletion.js';
+import { sendCode } from '../services/auth/signInCodes.js';
+import { publicSetup } from '../services/platform.js';
+
+const LANGUAGES = Object.keys(PAGE_WORDS);
+
+const FORM = {
+  method: 'post',
+  consumes: 'application/x-www-form-urlencoded',
+  before: () => [express.urlencoded({ limit: '10kb' })],
+  body: z.object({ contact: text(300).default(''), code: text(300).default('') }),
+};
+
+/** `render(call, language)` gives the HTML. If it is refused, `refused(language, body, problem)` gives that page. */
+const page = ({ render, refused, ...route }) => ({
+  method: 'get',
+  who: 'anyone',
+  produces: 'text/html',
+  query: z.object({ lang: z.string().optional().describe("en or hi; the browser's language by default") }),
+  ...route,
+  async handle(call) {
+    const { query, body, req, res } = call;
+    const language = LANGUAGES.includes(query.lang) ? query.lang : req.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
+    try {
+      res.send(await render(call, language));
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      res.status(error.status).send(refused(language, body, error.code));
+    }
+  },
+});
+
+const unreadable = (field) => new ApiError(400, field, `The ${field} could not be read.`);
+
+function contactIn(body) {
+  const [email, phone] = [readEmail(body.contact).value, readPhone(body.contact).value];
+  if (!email && !phone) throw unreadable('contact');
+  return email ? { email } : { phone };
+}
+
+export default [
+  ...LEGAL_NAMES.map((name) =>
+    page({
+      path: `/${name}`,
+      summary: legalTitle(name, 'en'),
+      render: ({ ctx }, language) => legalPage(name, language, publicSetup(ctx)),
+    }),
+  ),
+  page({
+    path: '/delete-account',
+    summary: 'The page for deleting an account without the app',
+    render: (call, language) => contactPage(language),
+  }),
+  page({
+    ...FORM,
+    path: '/delete-account/code',
+    summary: 'Send the code that confirms a deletion',
+    async render({ ctx, body, req }, language) {
+      await sendCode(ctx, { ...contactIn(body), language }, req.ip);
+      return codePage(language, body);
+    },
+    refused: contactPage,
+  }),
+  page({
+    ...FORM,
+    path: '/delete-account',
+    summary: 'Ask for deletion with that code',
+    async render({ ctx, body, req }, language) {
+      const [contact, code] = [contactIn(body), readSignInCode(body.code).value];
+      if (!code) throw unreadable('code');
+      await requestDeletionByCode(ctx, contact, code, req.ip);
+      return donePage(language);
+    },
+    refused: (language, body, problem) =>
+      (['code', 'wrongCode'].includes(problem) ? codePage : contactPage)(language, body, problem),
+  }),
+];
