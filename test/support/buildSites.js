@@ -20,3 +20,17 @@ export default function buildSites() {
   run('dev/app', 'expo', 'export', '-p', 'web');
   if (existsSync(folder('staff-console/index.html'))) run('staff-console', 'vite', 'build', '--logLevel', 'error');
 }
+
+/** The web app as it is released: the production entry and its service worker. */
+export const RELEASE_SITES = { app: folder('mobile-app/dist') };
+
+/** Writes the service worker for the files that are now in a build's folder. */
+export const buildServiceWorker = (site) =>
+  execFileSync(process.execPath, [folder('mobile-app/scripts/buildServiceWorker.js'), site]);
+
+/** Builds the release, for the few tests and benchmarks that need it. SKIP_BUILD=1 reuses the last one. */
+export function buildRelease() {
+  if (process.env.SKIP_BUILD) return;
+  run('mobile-app', 'expo', 'export', '-p', 'web');
+  buildServiceWorker(RELEASE_SITES.app);
+}

@@ -1,0 +1,32 @@
+/** Registers the service worker. A new release downloads whole, then waits until `update` is called or the app closes. */
+export function watchReleases(report) {
+  const { serviceWorker } = navigator;
+  // Some in-app browsers have none. The app then needs a network to open.
+  if (!serviceWorker) return;
+
+  let hasWorker = Boolean(serviceWorker.controller);
+  serviceWorker.addEventListener('controllerchange', () => {
+    // The old release's files are gone now, so every tab moves on. Only the one that asked has the app open.
+    if (hasWorker) window.location.reload();
+    hasWorker = true;
+  });
+
+  function offerWaiting({ waiting }) {
+    report({ update: waiting && hasWorker ? () => waiting.postMessage({ type: 'SKIP_WAITING' }) : null });
+  }
+
+  async function lookForRelease() {
+    const registration = await serviceWorker.register('/app/service-worker.js');
+    const follow = () => registration.installing?.addEventListener('statechange', () => offerWaiting(registration));
+    registration.onupdatefound = follow;
+    follow();
+    offerWaiting(registration);
+    await registration.update();
+  }
+
+  // With no network this fails, and the next of these moments tries again.
+  const look = () => document.visibilityState === 'visible' && lookForRelease().catch(() => {});
+  window.addEventListener('load', look);
+  window.addEventListener('online', look);
+  document.addEventListener('visibilitychange', look);
+}

@@ -1,0 +1,32 @@
+import { legalTitle } from '@pahiya/core/legal';
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../components/ListRow';
+import { useServerSetup } from '../../hooks/useSignIn';
+import ContactRow from './ContactRow';
+import SettingsGroup from './SettingsGroup';
+
+export default function AboutSettings() {
+  const { t, i18n } = useTranslation('account');
+  const navigation = useNavigation();
+  const contact = useServerSetup()?.grievanceContact;
+
+  return (
+    <SettingsGroup title={t('settings.about')}>
+      <ListRow
+        icon={ShieldCheck}
+        title={legalTitle('privacy', i18n.language)}
+        subtitle={t('settings.neverSold')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <ListRow
+        icon={FileText}
+        title={legalTitle('terms', i18n.language)}
+        onPress={() => navigation.navigate('Terms')}
+      />
+      {Boolean(contact) && <ContactRow title={t('settings.contact')} contact={contact} />}
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Images from 'lucide-react-native/icons/images';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../components/ListRow';
+import { useHasPremium } from '../../hooks/account/usePremium';
+import SettingsGroup from './SettingsGroup';
+
+const ICONS = { Sync: CloudUpload, Albums: Images, Import: FileUp, Export: FileDown, BlockedPeople: UserRoundX };
+
+export default function DataSettings() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const isPremium = useHasPremium();
+
+  function open(screen) {
+    if (screen === 'Export' && !isPremium) navigation.navigate('Premium', { limit: 'export', next: screen });
+    else navigation.navigate(screen);
+  }
+
+  return (
+    <SettingsGroup title={t('settings.data')}>
+      {Object.entries(ICONS).map(([screen, icon]) => (
+        <ListRow
+          key={screen}
+          icon={icon}
+          title={t(`settings.links.${screen}.title`)}
+          subtitle={t(`settings.links.${screen}.hint`)}
+          onPress={() => open(screen)}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,47 @@
+import { findState } from '@pahiya/core/regions';
+import { useNavigation } from '@react-navigation/native';
+import Languages from 'lucide-react-native/icons/languages';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Ruler from 'lucide-react-native/icons/ruler';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../components/ListRow';
+import { useUser } from '../../hooks/useAccount';
+import { LANGUAGES } from '../../i18n';
+import ChoiceRow from './ChoiceRow';
+import NotificationsRow from './NotificationsRow';
+import SettingsGroup from './SettingsGroup';
+
+export default function PreferenceSettings() {
+  const { t, i18n } = useTranslation('account');
+  const navigation = useNavigation();
+  const { city, state } = useUser();
+  const stateName = state && i18n.language === 'hi' ? findState(state)?.hindiName : state;
+  const device = t('settings.device');
+
+  return (
+    <SettingsGroup title={t('settings.preferences')}>
+      <ChoiceRow name="language" icon={Languages} title={t('settings.language')} labels={{ ...LANGUAGES, device }} />
+      <ChoiceRow
+        name="theme"
+        icon={SunMoon}
+        title={t('settings.theme')}
+        labels={{ light: t('settings.light'), dark: t('settings.dark'), device }}
+      />
+      <ChoiceRow
+        name="units"
+        icon={Ruler}
+        title={t('settings.units')}
+        message={t('settings.unitsHint')}
+        labels={{ km: t('settings.km'), mi: t('settings.mi'), device }}
+      />
+      <ListRow
+        icon={MapPin}
+        title={t('settings.city')}
+        subtitle={[city, stateName].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('City')}
+      />
+      <NotificationsRow />
+    </SettingsGroup>
+  );
+}

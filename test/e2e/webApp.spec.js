@@ -1,0 +1,176 @@
+// These run against the released build, which alone has the service worker and has no billing.
+import { cp, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buildRelease, buildServiceWorker, RELEASE_SITES } from '../support/buildSites.js';
+import { launchOptions, PHONE } from '../support/chromium.js';
+import { startServer } from '../support/server.js';
+import { answer, test as base, button, expect, field, signIn, text } from './fixtures.js';
+
+const BUILD_MS = 600_000;
+
+const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      buildRelease();
+      const site = await mkdtemp(path.join(tmpdir(), 'pahiya-site-'));
+      await cp(RELEASE_SITES.app, site, { recursive: true });
+      const server = await startServer({ sites: { app: site } });
+      await provide({ ...server, site });
+      await Promise.all([server.stop(), rm(site, { recursive: true })]);
+    },
+    { scope: 'worker', timeout: BUILD_MS },
+  ],
+});
+
+const readyForOffline = (page) =>
+  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+
+const comeToFront = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+const firstScript = (page) => page.locator('script[src*="/index-"]');
+
+/** Replaces the served build with one whose first script has a new name, as any change to the code would. */
+async function release(site, name) {
+  const html = await readFile(path.join(site, 'index.html'), 'utf8');
+  const [script] = /_expo\/.*?\.js/.exec(html);
+  const renamed = script.replace(/index-\w+/, `index-${name}`);
+  await rename(path.join(site, script), path.join(site, renamed));
+  await writeFile(path.join(site, 'index.html'), html.replace(script, renamed));
+  buildServiceWorker(site);
+}
+
+async function fillVehicle(page, model) {
+  await button(page, 'Add vehicle').click();
+  await field(page, 'Make').fill('Honda');
+  await field(page, 'Model').fill(model);
+}
+
+async function saveVehicle(page) {
+  await button(page, 'Save vehicle').click();
+  await button(page, 'Edit vehicle').waitFor();
+  await button(page, 'Back').click();
+}
+
+test('Chromium finds it installable, and Settings offers that', async ({ playwright, server, owner }) => {
+  // Nothing can be installed from the private windows that other tests use.
+  const context = await playwright.chromium.launchPersistentContext('', { ...launchOptions, ...PHONE });
+  const page = await context.newPage();
+  await signIn(page, server, owner, 'settings');
+  const devtools = await context.newCDPSession(page);
+  expect(await devtools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
+
+  // A browser with no window cannot show its install prompt, so this one accepts at once.
+  await button(page, 'Sign out').waitFor();
+  await page.evaluate(() => {
+    const prompt = async () => window.dispatchEvent(new Event('appinstalled'));
+    window.dispatchEvent(Object.assign(new Event('beforeinstallprompt'), { prompt }));
+  });
+  await button(page, /^Install Pahiya/).click();
+  await expect(text(page, 'Install Pahiya')).toHaveCount(0);
+  await context.close();
+});
+
+test('it opens and saves with no network, and caches nothing of the API', async ({ page, context, server, owner }) => {
+  await owner.add('vehicle');
+  await signIn(page, server, owner);
+  await expect(page.getByTestId('vehicle-card')).toHaveCount(1);
+  await readyForOffline(page);
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.close();
+
+  await context.setOffline(true);
+  const offline = await context.newPage();
+  await offline.goto(`${server.url}/app/privacy`);
+  await expect(text(offline, 'Your data is never sold.')).toBeVisible();
+  await button(offline, 'Back').click();
+  await fillVehicle(offline, 'Activa');
+  await saveVehicle(offline);
+  await expect(text(offline, '1 change waiting')).toBeVisible();
+  await offline.reload();
+  await expect(offline.getByTestId('vehicle-card')).toHaveCount(2);
+  const fonts = () => offline.evaluate(() => [...document.fonts].map(({ status }) => status));
+  await expect.poll(fonts).toEqual(['loaded', 'loaded', 'loaded']);
+
+  await context.setOffline(false);
+  await expect(text(offline, 'All backed up')).toBeVisible();
+  const cached = await offline.evaluate(async () => {
+    const lists = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
+    return lists.flat().map(({ url }) => new URL(url).pathname.split('/')[1]);
+  });
+  expect(new Set(cached)).toEqual(new Set(['app']));
+});
+
+test('a new release waits for an open form, and keeps the queued changes', async ({ page, context, server, owner }) => {
+  await signIn(page, server, owner);
+  await expect(text(page, 'Add your first vehicle')).toBeVisible();
+  await readyForOffline(page);
+  await context.route('**/sync', (route) => route.abort());
+  await fillVehicle(page, 'Acti');
+
+  await release(server.site, 'second');
+  await comeToFront(page);
+  const isWaiting = () => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
+  await expect.poll(isWaiting).toBe(true);
+  await field(page, 'Model').pressSequentially('va');
+  await expect(field(page, 'Model')).toHaveValue('Activa');
+  await expect(text(page, 'A new version is ready')).toHaveCount(0);
+
+  await saveVehicle(page);
+  await expect(firstScript(page)).not.toHaveAttribute('src', /second/);
+  await text(page, 'Update', { exact: true }).click();
+  await expect(firstScript(page)).toHaveAttribute('src', /second/);
+  await expect(text(page, '1 change waiting')).toBeVisible();
+
+  await context.unroute('**/sync');
+  await expect.poll(async () => (await owner.get('/vehicles')).body.items).toMatchObject([{ model: 'Activa' }]);
+});
+
+test('an update that was passed over waits in Settings, and brings other tabs along', async ({
+  page,
+  context,
+  server,
+  owner,
+}) => {
+  await signIn(page, server, owner, 'settings');
+  await readyForOffline(page);
+  const otherTab = await context.newPage();
+  await otherTab.goto(`${server.url}/app/`);
+  await expect(text(otherTab, 'Pahiya is open in another tab')).toBeVisible();
+
+  await release(server.site, 'third');
+  await page.reload();
+  await button(page, /^Update Pahiya/).click();
+  await expect(firstScript(page)).toHaveAttribute('src', /third/);
+  await expect(firstScript(otherTab)).toHaveAttribute('src', /third/);
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(button(page, /^Update Pahiya/)).toHaveCount(0);
+});
+
+test('it asks the browser to keep its storage, and tints the browser with its theme', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.wasAskedToKeep = true)));
+  await signIn(page, server, owner, 'settings');
+  await expect.poll(() => page.evaluate(() => window.wasAskedToKeep)).toBe(true);
+
+  await button(page, /^Theme/).click();
+  await answer(page, 'Dark');
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(20, 22, 26)');
+  await expect(page.locator('meta[name="theme-color"][media="all"]')).toHaveAttribute('content', '#14161a');
+});
+
+test("with no billing, Premium lists its benefits and shows the operator's contact", async ({
+  page,
+  server,
+  owner,
+}) => {
+  await signIn(page, server, owner, 'premium');
+  await expect(text(page, "Buying isn't available in this build")).toBeVisible();
+  await expect(text(page, 'grievance@pahiya.example')).toBeVisible();
+  await expect(page.getByRole('row', { name: 'Vehicles 2 Unlimited' })).toBeVisible();
+  await expect(button(page, /Get Premium|Restore/)).toHaveCount(0);
+});
