@@ -34,6 +34,9 @@ function readListed(cell) {
   return /^(n|no|false|0|retired|inactive)$/i.test(cell) ? { value: false } : { message: 'Write yes or no' };
 }
 
+const readWords = (cell) =>
+  cell.includes('\ufffd') ? { message: 'A letter was lost. Save the sheet as "CSV UTF-8"' } : { value: cell };
+
 const READERS = {
   priceMinInr: readPrice,
   priceMaxInr: readPrice,
@@ -54,7 +57,7 @@ const READERS = {
 function readCell(field, cell, numbers) {
   if (isBlankCell(cell)) return {};
   if (cell.length > LONGEST_CELL) return { message: 'This cell is too long' };
-  return READERS[field]?.(cell, numbers) ?? { value: cell };
+  return (READERS[field] ?? readWords)(cell, numbers);
 }
 
 const quoted = (cell) => `"${cell.length > 60 ? `${cell.slice(0, 60)}…` : cell}"`;

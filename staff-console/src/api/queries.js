@@ -2,8 +2,8 @@ import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tans
 import { api } from './client';
 import { queryClient } from './queryClient';
 
-export const useRead = (url, params, options) =>
-  useQuery({ queryKey: ['read', url, params], queryFn: () => api.get(url, params), ...options });
+export const useRead = (url, params, { responseType, ...options } = {}) =>
+  useQuery({ queryKey: ['read', url, params], queryFn: () => api.get(url, params, { responseType }), ...options });
 
 /** A list that is paged by key. Its data is every item loaded so far. */
 export const usePages = (url, params) =>
@@ -16,6 +16,6 @@ export const usePages = (url, params) =>
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
 
-/** A write. It is done once everything on the page has been read again. */
+/** A write. It is over once the page has been read again, which even a refusal may show to be out of date. */
 export const useWrite = (mutationFn) =>
-  useMutation({ mutationFn, onSuccess: () => queryClient.invalidateQueries({ queryKey: ['read'] }) });
+  useMutation({ mutationFn, onSettled: () => queryClient.invalidateQueries({ queryKey: ['read'] }) });

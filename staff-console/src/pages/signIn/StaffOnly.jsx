@@ -1,3 +1,4 @@
+import { isStaff } from '@pahiya/core/community';
 import { useSession } from '../../api/session';
 import Layout from '../../components/Layout';
 import QueryState from '../../components/QueryState';
@@ -7,7 +8,7 @@ import SignInPage from './SignInPage';
 
 function pageFor(user) {
   if (!user) return <SignInPage />;
-  if (user.role === 'platformModerator') return <Layout user={user} />;
+  if (isStaff(user)) return <Layout user={user} />;
   return (
     <Doorway
       title="This account isn't staff"

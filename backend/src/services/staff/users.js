@@ -1,0 +1,61 @@
+import { addMonths, indiaDay } from '@pahiya/core/dates';
+import { id, moment } from '@pahiya/core/fields';
+import { readEmail, readPhone } from '@pahiya/core/input';
+import { notFound } from '../../errors.js';
+import { logAction } from '../moderation/actionLog.js';
+import { keyPaging } from '../paging.js';
+import { presentAccount } from '../profile.js';
+
+export const userPaging = keyPaging({ createdAt: moment, id });
+export const deletionPaging = keyPaging({ deletionRequestedAt: moment, id }, 'asc');
+
+export const USER_GROUPS = {
+  suspended: () => ({ suspended: true }),
+  premium: (now) => ({ isPremium: true, OR: [{ premiumUntil: null }, { premiumUntil: { gt: now } }] }),
+  staff: () => ({ role: 'platformModerator' }),
+};
+
+// Staff get enough of an email or number to tell two accounts apart, and never the whole of it.
+const forStaff = (ctx, user) => ({
+  ...presentAccount(ctx, user),
+  email: user.email?.replace(/^(.).*@(.).*(\.[^.]+)$/, '$1•••@$2•••$3') ?? null,
+  phone: user.phone && `+91 ••••• ••${user.phone.slice(-3)}`,
+});
+
+/** A name or handle may be partial. An email or number must be whole, or searching would undo the mask. */
+function matching(q) {
+  const [email, phone] = [readEmail(q).value, readPhone(q).value];
+  const part = { contains: q.replace(/^@/, '').replace(/[\\%_]/g, '\\$&'), mode: 'insensitive' };
+  return { OR: [email && { email }, phone && { phone }, { handle: part }, { displayName: part }].filter(Boolean) };
+}
+
+async function pageOfUsers(ctx, paging, query, where) {
+  const rows = await ctx.db.user.findMany(paging.args(query, where));
+  return paging.page(
+    rows.map((user) => forStaff(ctx, user)),
+    query,
+  );
+}
+
+export const searchUsers = (ctx, { q, group, ...query }) =>
+  pageOfUsers(ctx, userPaging, query, { AND: [q ? matching(q) : {}, USER_GROUPS[group]?.(ctx.clock.now()) ?? {}] });
+
+export const listDeletions = (ctx, query) =>
+  pageOfUsers(ctx, deletionPaging, query, { deletionRequestedAt: { not: null } });
+
+export async function findUser(ctx, userId) {
+  const user = await ctx.db.user.findUnique({ where: { id: userId } });
+  if (!user) throw notFound('That person');
+  return forStaff(ctx, user);
+}
+
+/** A grant lasts to the end of its last day in India, or with no `months`, until it is ended. */
+export const setPremium = (ctx, staff, userId, { isPremium, months, reason }) =>
+  ctx.db.$transaction(async (db) => {
+    const lastDay = isPremium && months && addMonths(indiaDay(ctx.clock.now()), months);
+    const premiumUntil = lastDay ? new Date(`${lastDay}T23:59:59+05:30`) : null;
+    const { count } = await db.user.updateMany({ where: { id: userId }, data: { isPremium, premiumUntil } });
+    if (!count) throw notFound('That person');
+    const action = isPremium ? 'grantPremium' : 'endPremium';
+    await logAction(db, { actorId: staff.id, action, targetType: 'user', targetId: userId, reason });
+  });

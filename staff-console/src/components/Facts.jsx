@@ -1,0 +1,16 @@
+/** `facts` maps each label to its value. Those with no value are left out. */
+export default function Facts({ facts }) {
+  return (
+    <dl className="grid grid-cols-2 gap-3">
+      {Object.entries(facts).map(
+        ([label, value]) =>
+          value && (
+            <div key={label}>
+              <dt className="eyebrow">{label}</dt>
+              <dd>{value}</dd>
+            </div>
+          ),
+      )}
+    </dl>
+  );
+}

@@ -1,0 +1,5 @@
+import { Link } from 'react-router';
+
+export default function TextLink(props) {
+  return <Link className="-my-3 inline-block max-w-full py-3 font-semibold text-link hover:underline" {...props} />;
+}

@@ -1,0 +1,39 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useRead } from '../../api/queries';
+import Field from '../../components/Field';
+import Page from '../../components/Page';
+import QueryState from '../../components/QueryState';
+import useParam from '../../hooks/useParam';
+import Growth from './Growth';
+import PricesCard from './PricesCard';
+import ReportsCard from './ReportsCard';
+import SetupCard from './SetupCard';
+
+const PERIODS = { 30: 'Last 30 days', 91: 'Last 3 months', 364: 'Last year' };
+
+export default function DashboardPage() {
+  const [chosen, setDays] = useParam('days');
+  const days = Object.hasOwn(PERIODS, chosen) ? chosen : '30';
+  const query = useRead('/staff/dashboard', { days }, { placeholderData: keepPreviousData });
+
+  return (
+    <Page
+      title="Dashboard"
+      subtitle="Counts only. Owners' trips, spending and private photos stay theirs."
+      actions={<Field label="Period" options={PERIODS} value={days} onChange={setDays} />}
+    >
+      <QueryState query={query}>
+        {(figures) => (
+          <>
+            <Growth days={figures.days} growth={figures.growth} />
+            <div className="grid gap-4 sm:grid-cols-2">
+              <ReportsCard {...figures.reports} />
+              <PricesCard {...figures.prices} />
+            </div>
+            <SetupCard notSetUp={figures.notSetUp} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

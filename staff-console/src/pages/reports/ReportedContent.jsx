@@ -1,0 +1,24 @@
+import SharedPhoto from './SharedPhoto';
+
+const profileOf = ({ displayName, handle, avatarPhotoId }) => ({
+  text: `${displayName ?? ''}\n@${handle ?? ''}`,
+  photoIds: avatarPhotoId ? [avatarPhotoId] : [],
+  placeNames: [],
+});
+
+export default function ReportedContent({ item }) {
+  const { text, photoIds, placeNames } = item.content ?? profileOf(item.author);
+  return (
+    <blockquote className="flex flex-col gap-3 rounded-sm bg-page p-4">
+      <p className="text-base whitespace-pre-wrap">{text || <span className="text-quiet">No text</span>}</p>
+      {placeNames.length > 0 && <p className="text-quiet">Places in this story: {placeNames.join(', ')}</p>}
+      {photoIds.length > 0 && (
+        <div className={`grid gap-2 ${photoIds.length > 1 ? 'sm:grid-cols-2' : ''}`}>
+          {photoIds.map((id, index) => (
+            <SharedPhoto key={id} id={id} alt={`Reported photo ${index + 1}`} />
+          ))}
+        </div>
+      )}
+    </blockquote>
+  );
+}

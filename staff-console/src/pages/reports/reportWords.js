@@ -1,0 +1,30 @@
+import { DAY_MS } from '@pahiya/core/dates';
+
+export const TARGETS = { post: 'Post', comment: 'Comment', user: 'Profile' };
+
+export const REASONS = {
+  spam: 'Spam',
+  abuse: 'Abuse',
+  dangerous: 'Dangerous',
+  explicit: 'Explicit',
+  privacy: 'Private details',
+  scam: 'Scam',
+  other: 'Something else',
+};
+
+export const DECISIONS = {
+  dismiss: { label: 'Dismiss', message: 'It stays up, and its reports are closed.', isLenient: true },
+  restore: {
+    label: 'Restore',
+    message: 'Everyone can see it again, and any open reports are closed.',
+    isLenient: true,
+  },
+  hide: { label: 'Hide', message: 'Others stop seeing it. It stays in this queue until you restore or remove it.' },
+  remove: {
+    label: 'Remove',
+    message: 'Others stop seeing it, and its reports are closed. Its author may be shown your reason.',
+  },
+};
+
+/** India's IT Rules give a day to act on the gravest complaints, so an older report shows as late. */
+export const waitTone = (reportedAt) => (Date.now() - new Date(reportedAt) > DAY_MS ? 'bad' : 'due');
