@@ -5,9 +5,11 @@ import { z } from 'zod';
 import { receiveImage } from '../middleware/receiveImage.js';
 import { sendImage } from '../middleware/sendImage.js';
 import { uploadPhoto } from '../services/media/uploadPhoto.js';
-import { viewPhoto } from '../services/media/viewPhoto.js';
+import { listSharedPhotos, sharedPaging, viewPhoto } from '../services/media/viewPhotos.js';
+import { pageOf } from '../services/paging.js';
 
 const { fields, shown } = RECORD_TYPES.photo;
+const photo = z.object({ id, ownerId: id, ...fields, ...shown, updatedAt: moment });
 
 export default [
   {
@@ -16,7 +18,7 @@ export default [
     who: 'signedIn',
     summary: 'Upload the bytes of the Photo with this id (safe to repeat), or with no id, make a new Photo',
     ...receiveImage({ id: id.optional(), albumId: id.optional(), isShared: z.stringbool().optional() }),
-    reply: z.object({ id, ownerId: id, ...fields, ...shown, updatedAt: moment }),
+    reply: photo,
     status: 201,
     handle: ({ ctx, user, req, body }) => uploadPhoto(ctx, user, req.file, body),
   },
@@ -29,5 +31,14 @@ export default [
     produces: 'image/jpeg',
     handle: async ({ ctx, user, params, query, res }) =>
       sendImage(res, await viewPhoto(ctx, user, params.id, query.size)),
+  },
+  {
+    method: 'get',
+    path: '/shared-photos',
+    who: 'signedIn',
+    summary: 'The photos that a person shares, newest first',
+    query: z.object({ userId: id, ...sharedPaging.query }),
+    reply: pageOf(photo.pick({ id: true, width: true, height: true, blobUrl: true, createdAt: true })),
+    handle: ({ ctx, user, query }) => listSharedPhotos(ctx, user, query),
   },
 ];

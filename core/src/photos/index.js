@@ -1,1 +1,2 @@
+export * from './albums.js';
 export * from './sizes.js';

@@ -1,0 +1,31 @@
+import { id as idSchema, moment } from '@pahiya/core/fields';
+import { notFound } from '../../errors.js';
+import { isBlockedBetween } from '../community/blocks.js';
+import { keyPaging } from '../paging.js';
+import { openPhotoFile } from './photoFiles.js';
+
+export const sharedPaging = keyPaging({ createdAt: moment, id: idSchema });
+
+async function seesSharedOf(ctx, user, ownerId) {
+  if (!(await ctx.db.user.count({ where: { id: ownerId, deletionRequestedAt: null } }))) return false;
+  // Blocking a member of staff must not hide a reported photo from review.
+  return user.role === 'platformModerator' || !(await isBlockedBetween(ctx, user.id, ownerId));
+}
+
+/** One size of a photo as a stream. A photo that this person may not see is refused just as a missing one is. */
+export async function viewPhoto(ctx, user, id, size) {
+  const photo = await ctx.db.photo.findUnique({ where: { id } });
+  const maySee = photo?.ownerId === user.id || (photo?.isShared && (await seesSharedOf(ctx, user, photo.ownerId)));
+  const stream = maySee && (await openPhotoFile(ctx, photo, size));
+  if (!stream) throw notFound('That photo');
+  return stream;
+}
+
+export async function listSharedPhotos(ctx, user, { userId, ...query }) {
+  if (!(await seesSharedOf(ctx, user, userId))) return sharedPaging.page([], query);
+  const rows = await ctx.db.photo.findMany({
+    ...sharedPaging.args(query, { ownerId: userId, isShared: true, blobUrl: { not: null } }),
+    select: { id: true, width: true, height: true, blobUrl: true, createdAt: true },
+  });
+  return sharedPaging.page(rows, query);
+}

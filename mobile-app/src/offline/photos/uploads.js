@@ -1,0 +1,81 @@
+import { createStore } from 'zustand/vanilla';
+import { ApiFailure } from '../../api/request';
+
+const FAILURES_KEY = 'photos/failures';
+const UPLOAD_TIMEOUT_MS = 180_000;
+// Sending the same bytes again would get the same answer, so these wait for their owner.
+const FINAL_STATUSES = [400, 403, 413];
+
+/** Sends photos' bytes once sync has made their records. `state` holds `progress` (0 to 1) and `failures` by id. */
+export function openUploads(account, copies) {
+  const state = createStore(() => ({ progress: {}, failures: {} }));
+  const inFlight = new Map();
+  // Each record's `updatedAt` when its bytes went up, which stands in for `blobUrl` until a sync brings that.
+  const sent = new Map();
+  const photoOf = (id) => account.state.getState().tables.photo?.get(id);
+  const note = (part, id, value) => state.setState((now) => ({ [part]: { ...now[part], [id]: value } }));
+  const keepFailures = () => account.kept.write(FAILURES_KEY, state.getState().failures);
+  const isOnServer = ({ id, blobUrl, updatedAt }) => Boolean(blobUrl || (updatedAt && sent.get(id) === updatedAt));
+
+  /** The photos whose bytes are here and not on the server. */
+  const unsent = () => [...copies.state.getState().here].map(photoOf).filter((photo) => photo && !photo.blobUrl);
+
+  async function post({ id, updatedAt }) {
+    const form = new FormData();
+    form.append('id', id);
+    form.append('file', await copies.formPart(id));
+    const onUploadProgress = ({ progress = 0 }) => note('progress', id, progress);
+    note('progress', id, 0);
+    try {
+      const reply = await account.api.post('/media', form, { timeout: UPLOAD_TIMEOUT_MS, onUploadProgress });
+      if (!reply?.blobUrl) throw new ApiFailure({ code: 'offline' });
+      sent.set(id, updatedAt);
+    } catch (failure) {
+      note('progress', id, undefined);
+      if (FINAL_STATUSES.includes(failure.status)) {
+        note('failures', id, failure.code);
+        await keepFailures();
+      }
+      throw failure;
+    }
+  }
+
+  function send(photo) {
+    if (!inFlight.has(photo.id))
+      inFlight.set(
+        photo.id,
+        post(photo).finally(() => inFlight.delete(photo.id)),
+      );
+    return inFlight.get(photo.id);
+  }
+
+  return {
+    state,
+    unsent,
+    isOnServer,
+    send,
+    load: async () => state.setState({ failures: (await account.kept.read(FAILURES_KEY)) ?? {} }),
+
+    /** Sends all that is ready, and throws if any should be tried again. One that the server fails on stops no other. */
+    async sendAll(isWanted) {
+      let hasSent = false;
+      let passing;
+      for (const { id } of unsent()) {
+        const photo = photoOf(id);
+        // Only a record that came back from the server has `updatedAt`.
+        if (!isWanted() || !photo?.updatedAt || isOnServer(photo) || state.getState().failures[id]) continue;
+        const failure = await send(photo).catch((thrown) => thrown);
+        if (!failure) hasSent = true;
+        else if (!FINAL_STATUSES.includes(failure.status)) passing = failure;
+        if (passing?.code === 'offline') break;
+      }
+      if (hasSent) account.sync();
+      if (passing) throw passing;
+    },
+
+    forgetFailures() {
+      state.setState({ failures: {} });
+      return keepFailures();
+    },
+  };
+}

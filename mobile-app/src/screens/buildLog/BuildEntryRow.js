@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import IconButton from '../../components/IconButton';
+import PhotoStrip from '../../components/photos/PhotoStrip';
+import Row from '../../components/Row';
+import SyncMark from '../../components/SyncMark';
+import Tappable from '../../components/Tappable';
+import Text from '../../components/Text';
+import useFormat from '../../hooks/useFormat';
+import { makeStyles, radius, space, TARGET } from '../../theme';
+import useBuildEntryMenu from './useBuildEntryMenu';
+
+/** One step of a build's timeline. */
+export default function BuildEntryRow({ entry, first, last }) {
+  const styles = useStyles();
+  const { t } = useTranslation('photos');
+  const [navigation, format, openMenu] = [useNavigation(), useFormat(), useBuildEntryMenu(entry)];
+  const { id, title, date, costInr, notes, part, modId, photoIds } = entry;
+
+  return (
+    <Row testID="build-entry" align="stretch">
+      <View style={styles.rail}>
+        <View style={[styles.above, !first && styles.line]} />
+        <View style={styles.dot} />
+        {!last && <View style={[styles.below, styles.line]} />}
+      </View>
+      <Card style={styles.card}>
+        <Row gap="none" style={styles.head}>
+          <Tappable onPress={() => navigation.navigate('BuildEntryForm', { id })} style={styles.title}>
+            <Text variant="label" color="quiet">
+              {[format.day(date), costInr && format.inr(costInr)].filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="name">{title}</Text>
+          </Tappable>
+          <SyncMark id={id} />
+          <IconButton icon={EllipsisVertical} label={t('build.menu', { title })} onPress={openMenu} />
+        </Row>
+        {Boolean(notes) && <Text>{notes}</Text>}
+        <PhotoStrip ids={photoIds} />
+        {modId ? (
+          <Row>
+            <Chip
+              role="link"
+              icon={Sparkles}
+              trailingIcon={ChevronRight}
+              label={part ?? t('build.seeMod')}
+              onPress={() => navigation.navigate('ModDetail', { id: modId })}
+            />
+          </Row>
+        ) : (
+          Boolean(part) && <Badge tone="link" label={part} />
+        )}
+      </Card>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  rail: { alignItems: 'center' },
+  above: { height: space.lg },
+  below: { flex: 1 },
+  line: { width: 2, backgroundColor: colors.glow },
+  dot: { width: space.md, height: space.md, borderRadius: radius.full, backgroundColor: colors.action },
+  card: { flex: 1, gap: space.sm, marginBottom: space.md },
+  head: { marginRight: -space.sm },
+  title: { flex: 1, minHeight: TARGET },
+}));

@@ -1,0 +1,82 @@
+import { openDB } from 'idb';
+
+const STORES = ['kept', 'spare'];
+const MAX_SPARE_FILES = 1000;
+
+// An address holds its picture in memory until it is revoked, which is done once nothing holds its source.
+const addresses = new FinalizationRegistry((uri) => URL.revokeObjectURL(uri));
+let opening;
+
+function database() {
+  opening ??= openDB('pahiya-photos', 1, {
+    upgrade(db) {
+      db.createObjectStore('kept');
+      db.createObjectStore('spare').createIndex('savedAt', 'savedAt');
+    },
+    terminated: () => (opening = undefined),
+  });
+  opening.catch(() => (opening = undefined));
+  return opening;
+}
+
+const blobOf = (bytes) => new Blob([bytes], { type: 'image/jpeg' });
+
+function sourceOf(bytes) {
+  const source = { uri: URL.createObjectURL(blobOf(bytes)) };
+  addresses.register(source, source.uri);
+  return source;
+}
+
+async function putSpare(key, bytes) {
+  const db = await database();
+  await db.put('spare', { bytes, savedAt: Date.now() }, key);
+  if ((await db.count('spare')) <= MAX_SPARE_FILES) return;
+  const oldest = await db.getAllKeysFromIndex('spare', 'savedAt', null, MAX_SPARE_FILES / 10);
+  await Promise.all(oldest.map((old) => db.delete('spare', old)));
+}
+
+async function inEachStore(work) {
+  const db = await database();
+  return Promise.all(STORES.map((store) => work(db, store)));
+}
+
+// Pictures are stored as bytes, since Safari's private windows refuse to store a Blob.
+function folderOf(accountId) {
+  const keyOf = (name) => [accountId, name];
+  const everything = IDBKeyRange.bound(keyOf(''), keyOf('\uffff'));
+  const read = async (name) => (await inEachStore((db, store) => db.get(store, keyOf(name)))).find(Boolean)?.bytes;
+
+  return {
+    async list() {
+      const keys = await inEachStore((db, store) => db.getAllKeys(store, everything));
+      const [kept, spare] = keys.map((list) => list.map(([, name]) => name));
+      return { kept, spare };
+    },
+    async keep(name, blob) {
+      const bytes = await blob.arrayBuffer();
+      const { store, done } = (await database()).transaction('kept', 'readwrite', { durability: 'strict' });
+      await Promise.all([store.put({ bytes }, keyOf(name)), done]);
+    },
+    async letGo(name) {
+      await putSpare(keyOf(name), await read(name));
+      await (await database()).delete('kept', keyOf(name));
+    },
+    remove: (name) => inEachStore((db, store) => db.delete(store, keyOf(name))),
+    formPart: async (name) => blobOf(await read(name)),
+
+    async find(name) {
+      const bytes = await read(name);
+      return bytes && sourceOf(bytes);
+    },
+    async fetch(api, path, { cacheAs, signal }) {
+      const blob = await api.get(path, undefined, { responseType: 'blob', timeout: 120_000, signal });
+      const bytes = await blob.arrayBuffer();
+      // A picture that there is no room for is still shown.
+      if (cacheAs && !signal.aborted) await putSpare(keyOf(cacheAs), bytes).catch(() => {});
+      return sourceOf(bytes);
+    },
+    clear: () => inEachStore((db, store) => db.delete(store, everything)),
+  };
+}
+
+export default { folderOf };

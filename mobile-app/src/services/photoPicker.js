@@ -1,0 +1,42 @@
+import { PHOTO_SIDES, shrunkTo } from '@pahiya/core/photos';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const urisOf = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
+
+/** Opens the camera. Gives the picked files, as the library does, or null if the camera may not be used. */
+export async function takePhoto() {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  return granted ? urisOf(await ImagePicker.launchCameraAsync()) : null;
+}
+
+/** Opens the phone's own picker, which needs no permission: the app gets only what is chosen. */
+export const choosePhotos = async (most) =>
+  urisOf(await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: most > 1, selectionLimit: most }));
+
+/** What was being picked when Android closed the app to free memory. */
+export const interruptedPicks = async () => urisOf(await ImagePicker.getPendingResultAsync());
+
+/** A picked file as `{ width, height, thumb, display }`: upright JPEGs, whatever its kind and whatever its label. */
+export async function shrink(uri) {
+  const held = [];
+  const hold = (bitmap) => (held.push(bitmap), bitmap);
+
+  async function copyOf(image, side) {
+    const context = hold(ImageManipulator.manipulate(image));
+    const copy = hold(await context.resize(shrunkTo(image, side)).renderAsync());
+    return { copy, ...(await copy.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })) };
+  }
+
+  try {
+    const original = hold(await hold(ImageManipulator.manipulate(uri)).renderAsync());
+    const display = await copyOf(original, PHOTO_SIDES.display);
+    const thumb = await copyOf(display.copy, PHOTO_SIDES.thumb);
+    return { width: display.width, height: display.height, thumb: thumb.uri, display: display.uri };
+  } finally {
+    held.forEach((bitmap) => bitmap.release());
+    // This is the picker's own copy in the app's cache, and it still says where the photo was taken.
+    new File(uri).delete();
+  }
+}
