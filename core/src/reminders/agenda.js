@@ -55,12 +55,15 @@ export function agendaOf(tables, today) {
 
 export const needsAttention = ({ status }) => status === 'overdue' || status === 'due';
 
+/** The day from which a reading is too old to rely on. */
+export const staleFrom = (reading) => addDays(reading.date, READING_LASTS_DAYS);
+
 /** For each vehicle with a distance reminder: `{ vehicle, reading, askOn }`, the day to ask for a new reading. */
 export function readingRequests(agenda) {
   const byVehicle = new Map(agenda.filter(({ odometer }) => odometer).map((item) => [item.vehicleId, item]));
   return [...byVehicle.values()].map(({ vehicle, odometer: { reading } }) => ({
     vehicle,
     reading,
-    askOn: reading ? addDays(reading.date, READING_LASTS_DAYS) : localDay(vehicle.createdAt),
+    askOn: reading ? staleFrom(reading) : localDay(vehicle.createdAt),
   }));
 }

@@ -1,9 +1,9 @@
 // Which notifications a device should show, and when. A notice is `{ id, kind, at, item | vehicle }`, `at` in epoch ms.
-import { addDays, compareDates, localDay } from '../dates/index.js';
+import { addDays, localDay } from '../dates/index.js';
 import { readingRequests } from './agenda.js';
 import { DUE_WITHIN_DAYS, DUE_WITHIN_KM } from './status.js';
 
-const DAYS_FROM_DUE = [-DUE_WITHIN_DAYS, 0, 1];
+const DAY_MARKS = { soon: -DUE_WITHIN_DAYS, today: 0, passed: 1 };
 const KM_MARKS = { near: DUE_WITHIN_KM, reached: 0 };
 const MOST_KEPT_FOR_UNDO = 100;
 
@@ -12,12 +12,11 @@ const subjectOf = (noticeId) => noticeId.split('/')[0];
 
 function noticesOf(item, now) {
   const { id, dueDate, dueOdometerKm, snoozedUntil, kmLeft } = item;
-  const byDate = (dueDate ? DAYS_FROM_DUE : []).map((days) => {
-    const at = morningOf(addDays(dueDate, days));
-    // One that is shown late tells how things stand by then.
-    const kind = ['soon', 'today', 'passed'][compareDates(localDay(Math.max(at, now)), dueDate) + 1];
-    return { id: `${id}/${dueDate}/${days}`, kind, at };
-  });
+  const byDate = Object.entries(dueDate ? DAY_MARKS : {}).map(([kind, days]) => ({
+    id: `${id}/${dueDate}/${kind}`,
+    kind,
+    at: morningOf(addDays(dueDate, days)),
+  }));
   const byDistance = Object.entries(KM_MARKS)
     .filter(([, km]) => kmLeft <= km)
     .map(([kind]) => ({ id: `${id}/${dueOdometerKm}/${kind}`, kind, at: now }));
@@ -52,8 +51,11 @@ export function planNotices(agenda, { now, handed, isOn, capacity }) {
 
   const all = [...agenda.flatMap((item) => noticesOf(item, now)), ...readingRequests(agenda).map(readingNotice)];
   const fresh = all.filter(({ id }) => !(handed[id] <= now)).sort((a, b) => a.at - b.at);
-  const ripe = fresh.filter(({ at }) => at <= now);
-  const coming = fresh.filter(({ at, isMuted }) => at > now && !isMuted);
+  // A late notice would be out of date on a morning that brings another, so that one is shown early in its place.
+  const late = new Set(fresh.filter(({ at, isMuted }) => at <= now && !isMuted).map(({ id }) => subjectOf(id)));
+  const isRipe = ({ id, at }) => at <= now || (late.has(subjectOf(id)) && localDay(at) === localDay(now));
+  const ripe = fresh.filter(isRipe);
+  const coming = fresh.filter((notice) => !isRipe(notice) && !notice.isMuted);
   const schedule = coming.slice(0, capacity);
   const latest = new Map(ripe.filter(({ isMuted }) => !isMuted).map((notice) => [subjectOf(notice.id), notice]));
 
@@ -67,7 +69,8 @@ export function planNotices(agenda, { now, handed, isOn, capacity }) {
       // A reminder that is deleted or marked done can come back with Undo, and must not be told again.
       ...told.filter(([id]) => !subjects.has(subjectOf(id))).slice(-MOST_KEPT_FOR_UNDO),
       ...told.filter(([id]) => ids.has(id)),
-      ...[...ripe, ...schedule].map(({ id, at }) => [id, at]),
+      ...ripe.map(({ id }) => [id, now]),
+      ...schedule.map(({ id, at }) => [id, at]),
     ]),
   };
 }

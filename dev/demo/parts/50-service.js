@@ -18,7 +18,7 @@ const VISITS = {
   ],
   bike: [
     {
-      daysAgo: 121,
+      daysAgo: 128,
       jobs: ['oilChange'],
       reminds: ['oilChange'],
       costInr: 1450,

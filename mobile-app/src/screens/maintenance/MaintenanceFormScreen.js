@@ -1,4 +1,4 @@
-import { SERVICE_TYPES, typesFor } from '@pahiya/core/reminders';
+import { SERVICE_TYPES, staleFrom, typesFor } from '@pahiya/core/reminders';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import ChipsField from '../../components/fields/ChipsField';
@@ -13,7 +13,7 @@ import Row from '../../components/Row';
 import VehiclePicker from '../../components/vehicles/VehiclePicker';
 import useOpenReminder from '../../hooks/service/useOpenReminder';
 import useFormat from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecords';
+import { useOdometer, useRecord } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
 import { iconOf } from '../reminders/looks';
 import WithVehicle from '../reminders/WithVehicle';
@@ -30,6 +30,8 @@ function MaintenanceForm(subject) {
   const [{ distanceUnit }, today] = [useFormat(), useToday()];
   const { form, values, suggest, resetHidden, remindable, isReading } = useMaintenanceForm(subject);
   const vehicle = useRecord('vehicle', values.vehicleId) ?? subject.vehicle;
+  const reading = useOdometer(vehicle.id)?.reading;
+  const isOld = reading && staleFrom(reading) <= values.date;
   const jobs = typesFor(vehicle, SERVICE_TYPES, values.jobs).map((value) => ({
     value,
     label: t(`types.${value}`),
@@ -82,7 +84,7 @@ function MaintenanceForm(subject) {
           form={form}
           name="odometerKm"
           label={t('fields.odometer')}
-          hint={!isReading && values.odometerKm !== null && t('fields.estimated')}
+          hint={!isReading && values.odometerKm !== null && t(isOld ? 'fields.oldEstimate' : 'fields.estimated')}
           unit={distanceUnit}
           inputMode="numeric"
           selectTextOnFocus

@@ -31,18 +31,20 @@ function rowsOf(agenda, openedId) {
 export default function RemindersScreen({ navigation, route }) {
   const { t } = useTranslation('service');
   const rows = rowsOf(useAgenda(), route.params?.id);
+  const pressing = rows.filter(({ section }) => section === 'opened' || section === 'now').length;
   const hasVehicles = useVehicles().length > 0;
   const add = () => navigation.navigate('ReminderForm');
 
   const renderRow = ({ item: { item, section, isFirst }, index }) => (
     <Stack>
-      {index === 0 && <ReadingBanner />}
+      {index === 0 && pressing === 0 && <ReadingBanner />}
       {isFirst && (
         <Text role="heading" aria-level={2} variant="label" color="quiet">
           {t(`reminders.sections.${section}`)}
         </Text>
       )}
-      <ReminderCard item={item} showsActions={section === 'opened' || section === 'now'} />
+      <ReminderCard item={item} showsActions={index < pressing} />
+      {index === pressing - 1 && <ReadingBanner />}
       {index === rows.length - 1 && <NotificationBanner />}
     </Stack>
   );

@@ -1,0 +1,182 @@
+import { estimatedKmOn, jobsOf, readingOps, serviceDeletionOps, workshopsOf } from '@pahiya/core/maintenance';
+import { SERVICE_TYPES } from '@pahiya/core/reminders';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { serviceBook } from './support/serviceBook.js';
+
+const HALF_YEARLY = { everyMonths: 6, everyKm: 5000 };
+const OIL = { jobs: ['oilChange'], repeats: { oilChange: HALF_YEARLY } };
+
+describe('a service and its expense', () => {
+  test('₹1,200 on 31 March, edited to ₹1,500 on 1 April, is one expense that has moved month', () => {
+    const book = serviceBook();
+    const { id } = book.visit({ ...OIL, set: { date: '2026-03-31', costInr: 1200 }, logAsExpense: true });
+    expect(book.all('expense')).toMatchObject([{ category: 'service', amountInr: 1200, date: '2026-03-31' }]);
+    book.visit({ id, set: { date: '2026-04-01', costInr: 1500 }, logAsExpense: true });
+    expect(book.all('expense')).toMatchObject([{ amountInr: 1500, date: '2026-04-01', maintenanceId: id }]);
+  });
+
+  test('after any edits from either side there is one matching expense, or none, and no id is used twice', () => {
+    const cost = fc.integer({ min: 1, max: 9999 });
+    const step = fc.oneof(
+      fc.record({ costInr: fc.option(cost), logAsExpense: fc.boolean() }),
+      fc.record({ amountInr: fc.option(cost) }),
+    );
+    fc.assert(
+      fc.property(fc.array(step), (steps) => {
+        const book = serviceBook();
+        const { id } = book.visit({ ...OIL, set: { costInr: 1200 }, logAsExpense: true });
+        let isLogged = true;
+        for (const { costInr, logAsExpense, amountInr } of steps) {
+          const [bill] = book.all('expense');
+          if (logAsExpense !== undefined) {
+            book.visit({ id, set: { costInr }, logAsExpense });
+            isLogged = logAsExpense && costInr !== null;
+          } else if (bill) {
+            book.save([{ type: 'expense', id: bill.id, ...(amountInr ? { set: { amountInr } } : { delete: true }) }]);
+            isLogged = amountInr !== null;
+          }
+          const [service] = book.all('maintenanceEvent');
+          expect(book.all('expense')).toMatchObject(
+            isLogged ? [{ id: service.expenseId, amountInr: service.costInr }] : [],
+          );
+        }
+      }),
+    );
+  });
+});
+
+describe('a service and its reminders', () => {
+  test('every 6 months or 5,000 km, done 31 August at 15,000 and corrected to 10,500, is next 28 February or 15,500', () => {
+    const book = serviceBook();
+    const reminder = book.add('reminder', HALF_YEARLY);
+    const { id } = book.visit({ ...OIL, reminderId: reminder.id, set: { date: '2026-08-31', odometerKm: 15_000 } });
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-02-28', dueOdometerKm: 20_000 }]);
+    book.visit({ id, set: { odometerKm: 10_500 } });
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-02-28', dueOdometerKm: 15_500, maintenanceId: id }]);
+  });
+
+  test('96,000 typed for 9,600 and then corrected: the odometer and every reminder follow', () => {
+    const book = serviceBook({ odometerKm: 9000 });
+    book.add('reminder', { type: 'brakePads', dueOdometerKm: 10_000 });
+    const { id } = book.visit({ ...OIL, set: { odometerKm: 96_000 } });
+    expect(book.agenda()).toMatchObject([{ status: 'overdue' }, { dueOdometerKm: 101_000 }]);
+    book.visit({ id, set: { odometerKm: 9600 } });
+    expect(book.odometer().km).toBe(9600);
+    expect(book.agenda()).toMatchObject([{ status: 'due' }, { dueOdometerKm: 14_600 }]);
+  });
+
+  test('the next reminder follows a date corrected on the expense, until its own target is set', () => {
+    const book = serviceBook();
+    book.visit({ ...OIL, set: { costInr: 1200 }, logAsExpense: true });
+    const [[bill], [next]] = [book.all('expense'), book.agenda()];
+    book.edit('expense', bill, { date: '2026-12-01' });
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-06-01' }]);
+    book.edit('reminder', next, { dueDate: '2027-05-05' });
+    book.edit('expense', bill, { date: '2026-11-01' });
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-05-05' }]);
+  });
+
+  test('several jobs make one service and one bill, and each settles its own reminder', () => {
+    const book = serviceBook();
+    ['oilChange', 'brakePads', 'battery', 'other'].forEach((type) => book.add('reminder', { type }));
+    const jobs = ['oilChange', 'brakePads', 'other'];
+    const service = book.visit({ ...OIL, jobs, set: { odometerKm: 9000, costInr: 3000 }, logAsExpense: true });
+    expect([jobsOf(service), book.all('expense').length]).toEqual([jobs, 1]);
+    const open = Object.fromEntries(book.agenda().map(({ type, dueOdometerKm }) => [type, dueOdometerKm]));
+    expect(open).toEqual({ battery: 10_000, other: 10_000, oilChange: 14_000 });
+  });
+
+  test('old history neither settles a reminder nor adds one', () => {
+    const book = serviceBook();
+    book.visit({ ...OIL, set: { date: '2026-12-01', odometerKm: 9000 } });
+    book.add('reminder', { type: 'battery' });
+    const before = book.all('reminder');
+    book.visit({ ...OIL, jobs: ['oilChange', 'battery'], set: { date: '2026-02-01', odometerKm: 4000 } });
+    expect(book.all('reminder')).toEqual(before);
+  });
+
+  test('deleting a service takes its expense and reopens its reminder, which can be marked done again', () => {
+    const book = serviceBook({ odometerKm: 9600 });
+    book.add('reminder', HALF_YEARLY);
+    for (let round = 0; round < 2; round += 1) {
+      const set = { odometerKm: 9700, costInr: 1200 };
+      const service = book.visit({ ...OIL, set, reminderId: book.agenda()[0].id, logAsExpense: true });
+      expect(book.agenda()).toMatchObject([{ dueOdometerKm: 14_700 }]);
+      book.save(serviceDeletionOps(book.tables, service));
+      expect(book.agenda()).toMatchObject([{ dueOdometerKm: 10_000, status: 'due' }]);
+      expect(book.all('expense')).toEqual([]);
+    }
+  });
+
+  test('deleting an earlier service leaves the present reminder alone', () => {
+    const book = serviceBook();
+    const [, second] = ['2026-01-01', '2026-07-01', '2027-01-01'].map((date) => book.visit({ ...OIL, set: { date } }));
+    book.save(serviceDeletionOps(book.tables, second));
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-07-01' }]);
+  });
+
+  test('however jobs and switches are edited, each job has one open reminder at most', () => {
+    const edit = fc.record({ jobs: fc.subarray(SERVICE_TYPES, { minLength: 1 }), remind: fc.boolean() });
+    fc.assert(
+      fc.property(fc.array(edit), (edits) => {
+        const book = serviceBook();
+        book.add('reminder', { type: 'battery' });
+        const { id } = book.visit({ ...OIL, reminderId: book.add('reminder').id });
+        for (const { jobs, remind } of edits) {
+          book.visit({ id, jobs, repeats: Object.fromEntries(jobs.map((job) => [job, remind ? HALF_YEARLY : null])) });
+          const open = book.agenda().map(({ type }) => type);
+          expect(new Set(open).size).toBe(open.length);
+          expect(jobs.filter((job) => open.includes(job))).toEqual(remind ? jobs : []);
+        }
+      }),
+    );
+  });
+});
+
+describe('the odometer', () => {
+  test('an untouched prefill is no reading, but a distance reminder counts from it', () => {
+    const book = serviceBook({ odometerKm: 9000 });
+    const trip = book.add('trip', { distanceKm: 600 });
+    book.visit({ ...OIL, set: { estimatedKm: estimatedKmOn(book.tables, book.vehicleId, book.today, book.today) } });
+    expect(book.agenda()).toMatchObject([{ dueOdometerKm: 14_600 }]);
+    book.save([{ type: 'trip', id: trip.id, delete: true }]);
+    expect(book.odometer().km).toBe(9000);
+  });
+
+  test('5,200 on 11 January stays the odometer after a back-dated service at 5,100', () => {
+    const book = serviceBook({ odometerKm: 5200 }, '2027-01-11');
+    book.visit({ ...OIL, set: { date: '2027-01-10', odometerKm: 5100 } });
+    expect(book.odometer().km).toBe(5200);
+  });
+
+  test('an earlier day is estimated between its readings, and not at all long before the first', () => {
+    const book = serviceBook({ odometerKm: 2000 });
+    book.add('expense', { date: '2026-12-28', odometerKm: 1000 });
+    const days = ['2027-01-02', '2026-12-28', '2026-12-27', '2026-06-01'];
+    expect(days.map((day) => estimatedKmOn(book.tables, book.vehicleId, day, book.today))).toEqual([
+      1500,
+      1000,
+      1000,
+      null,
+    ]);
+  });
+
+  test('an update is the latest reading although another phone, with a fast clock, logged a fill and a trip', () => {
+    const book = serviceBook({ odometerKm: 9000 });
+    book.add('expense', { date: book.today, odometerKm: 9100, odometerAt: '2027-01-07T11:00:00.000Z' });
+    book.add('trip', { startedAt: '2027-01-07T11:30:00.000Z', endedAt: '2027-01-07T12:00:00.000Z' });
+    book.save(readingOps(book.tables, book.vehicleId, 9150, book.now()));
+    expect(book.odometer().km).toBe(9150);
+  });
+});
+
+test('workshops are offered once each, the latest first', () => {
+  const services = [
+    { date: '2026-01-01', workshop: 'om  motors' },
+    { date: '2026-03-01', workshop: 'Om Motors' },
+    { date: '2026-02-01', workshop: 'शिंदे गैराज' },
+    { date: '2026-04-01', workshop: null },
+  ];
+  expect(workshopsOf(services)).toEqual(['Om Motors', 'शिंदे गैराज']);
+});

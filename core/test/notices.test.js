@@ -1,0 +1,128 @@
+import { addDays, HOUR_MS } from '@pahiya/core/dates';
+import { planNotices } from '@pahiya/core/reminders';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { serviceBook } from './support/serviceBook.js';
+
+const at = (day, time = '09:00') => new Date(`${day}T${time}:00`).getTime();
+const NOON = at('2027-01-07', '12:00');
+const kindsOf = (notices) => notices.map(({ kind }) => kind);
+const addPaper = (book, dueDate) => book.add('reminder', { type: 'puc', dueDate, dueOdometerKm: null });
+
+/** Plans as a device does, carrying over what it was handed. */
+function deviceFor(book, capacity = 64) {
+  let handed = {};
+  return (now = NOON, isOn = true) => {
+    const plan = planNotices(book.agenda(), { now, handed, isOn, capacity });
+    handed = plan.handed;
+    return plan;
+  };
+}
+
+test('a date is announced a week before, on the day and the day after, at nine', () => {
+  const book = serviceBook();
+  addPaper(book, '2027-02-10');
+  expect(deviceFor(book)()).toMatchObject({
+    show: [],
+    nextAt: at('2027-02-03'),
+    schedule: [
+      { kind: 'soon', at: at('2027-02-03') },
+      { kind: 'today', at: at('2027-02-10') },
+      { kind: 'passed', at: at('2027-02-11') },
+    ],
+  });
+});
+
+test('what the phone has held is neither shown again nor cancelled once its time has come', () => {
+  const book = serviceBook();
+  addPaper(book, '2027-02-10');
+  const plan = deviceFor(book);
+  const [first] = plan().schedule;
+  expect(plan(first.at + 1)).toMatchObject({ show: [], wanted: expect.arrayContaining([first.id]) });
+});
+
+test('a browser that was closed shows one notice, about how things stand now', () => {
+  const book = serviceBook();
+  addPaper(book, '2027-02-10');
+  const plan = deviceFor(book, 0);
+  expect(plan().schedule).toEqual([]);
+  expect(kindsOf(plan(at('2027-02-20')).show)).toEqual(['passed']);
+  expect(plan(at('2027-02-21')).show).toEqual([]);
+});
+
+test('one that is shown early on the due day is not repeated at nine', () => {
+  const book = serviceBook();
+  addPaper(book, '2027-01-07');
+  const plan = deviceFor(book)(at('2027-01-07', '07:00'));
+  expect([kindsOf(plan.show), kindsOf(plan.schedule)]).toEqual([['today'], ['passed']]);
+});
+
+test('a distance fires once when it is near and once when it is reached, and again after a corrected slip', () => {
+  const book = serviceBook({ odometerKm: 9000 });
+  book.add('reminder', { dueOdometerKm: 10_000 });
+  const plan = deviceFor(book);
+  const shown = [9499, 9500, 9600, 96_000, 9700, 10_000, 10_300].map((odometerKm) => {
+    book.edit('vehicle', book.vehicle(), { odometerKm });
+    return kindsOf(plan().show);
+  });
+  expect(shown).toEqual([[], ['near'], [], ['reached'], [], ['reached'], []]);
+  expect(plan().schedule).toMatchObject([{ kind: 'reading', at: at('2027-01-21') }]);
+});
+
+test('a snooze silences everything up to one notice at its end', () => {
+  const book = serviceBook({ odometerKm: 9900 });
+  book.add('reminder', { dueOdometerKm: 10_000, dueDate: '2027-01-09', snoozedUntil: '2027-01-10' });
+  const plan = deviceFor(book);
+  const first = plan();
+  expect([first.show, kindsOf(first.schedule)]).toEqual([[], ['awake', 'reading']]);
+  expect(plan(at('2027-01-10', '10:00')).show).toEqual([]);
+});
+
+test('a reminder that comes back with Undo is not announced again', () => {
+  const book = serviceBook();
+  const { id } = addPaper(book, '2027-01-01');
+  const [plan, { tables }] = [deviceFor(book), book];
+  expect(plan().show).toHaveLength(1);
+  book.save([{ type: 'reminder', id, delete: true }]);
+  expect(plan().wanted).toEqual([]);
+  book.tables = tables;
+  expect(plan().show).toEqual([]);
+});
+
+test('switching off cancels all, and what was missed meanwhile is shown after switching on', () => {
+  const book = serviceBook();
+  addPaper(book, '2027-02-10');
+  const plan = deviceFor(book);
+  plan();
+  expect(plan(NOON, false)).toMatchObject({ schedule: [], wanted: [] });
+  expect(kindsOf(plan(at('2027-02-05')).show)).toEqual(['soon']);
+});
+
+test('only the soonest 64 are held', () => {
+  const book = serviceBook();
+  for (let index = 1; index <= 30; index += 1) addPaper(book, addDays('2027-01-07', index * 10));
+  const { schedule } = deviceFor(book)();
+  expect(schedule).toHaveLength(64);
+  expect(schedule.at(-1).at).toBe(at(addDays('2027-01-07', 220 - 7)));
+});
+
+test('whenever the app is opened, no reminder says the same thing twice and each expiry is told', () => {
+  const days = fc.array(fc.nat(40), { minLength: 1, maxLength: 5 });
+  fc.assert(
+    fc.property(days, fc.array(fc.nat(200)), fc.constantFrom(0, 2, 64), (dueIn, gaps, capacity) => {
+      const book = serviceBook();
+      dueIn.forEach((count) => addPaper(book, addDays('2027-01-07', count)));
+      const plan = deviceFor(book, capacity);
+      const fired = [];
+      let [now, held] = [NOON, []];
+      for (const hours of [0, ...gaps, 2000]) {
+        now += hours * HOUR_MS;
+        const { show, schedule } = plan(now);
+        fired.push(...held.filter((notice) => notice.at <= now), ...show);
+        held = schedule;
+      }
+      expect(new Set(fired.map(({ item, kind }) => item.id + kind)).size).toBe(fired.length);
+      expect(fired.filter(({ kind }) => kind === 'passed')).toHaveLength(dueIn.length);
+    }),
+  );
+});
