@@ -5,7 +5,7 @@ const GRACE_MS = 20_000;
 
 /** Serves an app and runs the jobs until SIGINT or SIGTERM, then lets work in progress finish. */
 export async function serve(app, ctx) {
-  const jobs = await startJobs(ctx);
+  const jobs = startJobs(ctx);
   const server = app.listen(ctx.settings.PORT);
   // Longer than the idle time of common proxies, which otherwise reuse a connection just as it closes.
   server.keepAliveTimeout = 75_000;

@@ -1,6 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run } from 'graphile-worker';
 import { loadFolder } from '../loadFolder.js';
 import { jobLogger } from '../log.js';
+
+const RESTART_MS = 5000;
 
 /** Each file here declares one job: `{ name, schedule, run(ctx) }`, with a cron schedule in UTC. */
 const JOBS = await loadFolder(new URL('./', import.meta.url));
@@ -15,8 +18,7 @@ const taskOf = (job, ctx) => async () => {
   }
 };
 
-/** Runs the jobs on their schedules. However many servers share the database, each run happens on one of them. */
-export const startJobs = (ctx) =>
+const startRunner = (ctx) =>
   run({
     pgPool: ctx.pool,
     concurrency: 1,
@@ -27,3 +29,32 @@ export const startJobs = (ctx) =>
       JOBS.map(({ name, schedule }) => ({ task: name, match: schedule, options: { maxAttempts: 8, jobKey: name } })),
     ),
   });
+
+/** Runs the jobs on their schedules. However many servers share the database, each run happens on one of them. */
+export function startJobs(ctx) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const stopped = new Promise((resolve) => signal.addEventListener('abort', resolve));
+
+  // A runner gives up when the database is away for long, so another takes its place.
+  async function keepRunning() {
+    while (!signal.aborted) {
+      try {
+        const runner = await startRunner(ctx);
+        await Promise.race([runner.promise, stopped]);
+        if (signal.aborted) await runner.stop();
+      } catch (err) {
+        ctx.log.error({ err }, 'Jobs cannot reach the database. Is DATABASE_URL right?');
+      }
+      await sleep(RESTART_MS, null, { signal }).catch(() => {});
+    }
+  }
+
+  const running = keepRunning();
+  return {
+    stop() {
+      stopping.abort();
+      return running;
+    },
+  };
+}
