@@ -5,12 +5,12 @@ export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:pos
 
 const NO_SUCH_DATABASE = '3D000';
 
-const nameOf = (url) => pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+export const nameOf = (url) => pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
 
 /** The address of another database on the same server. */
 export const siblingUrl = (name) => Object.assign(new URL(DATABASE_URL), { pathname: `/${name}` }).href;
 
-async function runOn(connectionString, statement) {
+export async function runOn(connectionString, statement) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 20_000 });
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
@@ -15,14 +16,15 @@ export async function freePort() {
 }
 
 /** Runs a server script with only the given settings, and waits for its /health. `stop` gives its exit code. */
-export async function startProcess(script, env) {
+export async function startProcess(script, env, { onLine } = {}) {
   const PORT = env.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${PORT}`;
   const child = spawn(process.execPath, [script], {
     cwd: ROOT,
     env: { ...env, PORT },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', onLine ? 'pipe' : 'ignore', 'inherit'],
   });
+  if (onLine) createInterface(child.stdout).on('line', onLine);
   const exit = once(child, 'exit');
   const stop = async (signal = 'SIGTERM') => (child.kill(signal), (await exit)[0]);
 

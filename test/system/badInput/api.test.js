@@ -1,0 +1,137 @@
+// BAD_REQUESTS sets the length of the run, and TEST_SEED its choices.
+import { randomUUID } from 'node:crypto';
+import { RECORD_TYPES } from '@pahiya/core/records';
+import { expect, onTestFinished, test } from 'vitest';
+import { startSession } from '../../../backend/src/services/auth/sessions.js';
+import { DEMO_OWNER, loadDemo } from '../../../dev/demo/index.js';
+import { createDice } from '../../support/dice.js';
+import { change } from '../../support/ops.js';
+import { startProcess } from '../../support/processes.js';
+import { SAMPLES } from '../../support/samples.js';
+import { useServer } from '../../support/useServer.js';
+import { requestMaker } from './requests.js';
+
+const REQUESTS = Number(process.env.BAD_REQUESTS ?? 1000);
+const MODELS_BY_NAME = Object.entries({
+  vehicle: /vehicle/,
+  trip: /trip/,
+  savedPlace: /place/,
+  maintenanceEvent: /maintenance|doneBy/,
+  reminder: /reminder/,
+  expense: /expense/,
+  buildEntry: /build/,
+  album: /album/,
+  photo: /photo|media/i,
+  community: /communit/,
+  comment: /comment/,
+  post: /post|target/,
+  mod: /mod|wishlist/,
+  user: /user|member|block|author/,
+});
+
+const server = useServer();
+const dice = createDice();
+
+/** A fingerprint of all that a refused request must leave alone. */
+async function fingerprint({ pool }) {
+  const counts = [
+    'Post',
+    'Comment',
+    'Community',
+    'Membership',
+    'Report',
+    'ModerationAction',
+    'Mod',
+    'FuelPrice',
+    'RecordVersion',
+  ];
+  const { rows } = await pool.query(`
+    SELECT ARRAY[${counts.map((table) => `(SELECT count(*) FROM "${table}")`)}] AS counts,
+      (SELECT md5(string_agg(u::text, '' ORDER BY u."id")) FROM "User" u) AS accounts`);
+  return rows[0];
+}
+
+test(
+  'no malformed or over-limit request gives a 500, hangs or writes in part',
+  { timeout: 120_000 + REQUESTS * 100 },
+  async () => {
+    const { ctx } = server;
+    await loadDemo(ctx);
+    const api = await startProcess('backend/src/server.js', {
+      ...server.env,
+      NODE_OPTIONS: '--max-old-space-size=256',
+    });
+    onTestFinished(() => api.stop());
+
+    let ids;
+    let accessToken;
+    async function restock() {
+      const data = { role: 'platformModerator', isPremium: true, premiumUntil: null, deletionRequestedAt: null };
+      const user = await ctx.db.user.update({ where: { email: DEMO_OWNER }, data });
+      ({ accessToken } = await startSession(ctx, user));
+      await ctx.db.rateLimit.deleteMany();
+      const idsOf = (model) =>
+        ctx.db[model].findMany({
+          select: { id: true },
+          take: 30,
+          where: model in RECORD_TYPES ? { ownerId: user.id } : {},
+        });
+      ids = await Promise.all(MODELS_BY_NAME.map(async ([model]) => (await idsOf(model)).map(({ id }) => id)));
+    }
+    const idsFor = (name) =>
+      [ids[MODELS_BY_NAME.findIndex(([, pattern]) => pattern.test(name))]].find((list) => list?.length) ?? [
+        randomUUID(),
+      ];
+    const requestFor = requestMaker(dice, idsFor);
+
+    const { paths } = (await server.signedOut.get('/openapi.json')).body;
+    const operations = Object.entries(paths).flatMap(([path, methods]) =>
+      Object.entries(methods).map(([method, rest]) => ({ ...rest, path, method })),
+    );
+
+    function nextRequest(isLate) {
+      const operation = dice.pick(operations);
+      // Deleting is left mostly to the end, so that the other requests have something to name.
+      if (operation.method === 'delete' && !isLate) return nextRequest(isLate);
+      const type = Object.keys(RECORD_TYPES).find((name) => RECORD_TYPES[name].path === operation.path);
+      const parent = type && RECORD_TYPES[type].links.find(({ cascade }) => cascade)?.field;
+      const sample = type && { ...SAMPLES[type](), ...(parent && { [parent]: dice.pick(idsFor(parent)) }) };
+      const request = requestFor({ ...operation, sample });
+      if (!type || !request.value || dice.chance(0.5)) return request;
+      const changes = [
+        change({
+          type,
+          id: dice.chance(0.5) ? randomUUID() : dice.pick(idsFor(type)),
+          set: { ...sample, ...request.value },
+        }),
+      ];
+      return { ...request, address: '/sync', body: JSON.stringify({ cursor: '999999999', changes }) };
+    }
+
+    const statuses = {};
+    const faults = [];
+    for (let count = 0; count < REQUESTS; count += 1) {
+      if (count % 100 === 0 || !accessToken) await restock();
+      const { method, address, type, body } = nextRequest(count > REQUESTS * 0.6);
+      const before = await fingerprint(ctx);
+      const headers = { authorization: `Bearer ${accessToken}`, ...(type && { 'content-type': type }) };
+      const reply = await fetch(api.url + address, {
+        method: method.toUpperCase(),
+        headers,
+        body,
+        signal: AbortSignal.timeout(30_000),
+      });
+      const text = await reply.text();
+      statuses[reply.status] = (statuses[reply.status] ?? 0) + 1;
+
+      // 503 is the clear refusal for a provider that is absent, as the mail server and the plate lookup are here.
+      const isRefusal = reply.status >= 400 || text.includes('"status":"refused"');
+      const isChanged = isRefusal && JSON.stringify(await fingerprint(ctx)) !== JSON.stringify(before);
+      if (reply.status === 500 || isChanged)
+        faults.push(`${reply.status} ${method} ${address.slice(0, 200)} ${String(body).slice(0, 400)}`);
+      if (method === 'delete' && address.startsWith('/me')) accessToken = null;
+    }
+    console.log({ requests: REQUESTS, routes: operations.length, statuses });
+    expect(faults).toEqual([]);
+  },
+);

@@ -1,0 +1,54 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { connect } from '../../../backend/src/database.js';
+import { dropDatabase } from '../../../dev/database.js';
+import { loadDemo } from '../../../dev/demo/index.js';
+import { edit, erase, make } from '../../support/ops.js';
+import { startProcess } from '../../support/processes.js';
+import { everyRow } from '../../support/everyRow.js';
+import { useServer } from '../../support/useServer.js';
+import { createDevice, noNetwork, shownOn } from '../sync/device.js';
+import { storedOn } from '../sync/serverRecords.js';
+import { restoredCopyOf } from './drill.js';
+
+const server = useServer();
+
+const withoutTimes = (records) => records.map(({ updatedAt, ...record }) => record);
+
+test('a backup restores whole, and a device that is ahead of it loses nothing', { timeout: 180_000 }, async () => {
+  await loadDemo(server.ctx);
+  const owner = await server.signUp();
+  const phone = await createDevice(server).launch(owner);
+  const save = (...ops) => phone.account.save(ops).then(phone.account.sync);
+
+  const car = make('vehicle');
+  const [corrected, mistaken] = [make('expense', { vehicleId: car.id }), make('expense', { vehicleId: car.id })];
+  await save(car, corrected, mistaken);
+  const DATABASE_URL = await restoredCopyOf(server.env.DATABASE_URL);
+  const restored = { ctx: connect({ ...server.ctx.settings, DATABASE_URL }) };
+  onTestFinished(() => restored.ctx.close().then(() => dropDatabase(DATABASE_URL)));
+  expect(await everyRow(restored.ctx)).toEqual(await everyRow(server.ctx));
+
+  const bike = make('vehicle');
+  const service = make('maintenanceEvent', { vehicleId: bike.id, costInr: 1200 });
+  await save(edit(corrected, { amountInr: 550 }), erase(mistaken));
+  await save(bike, service, make('expense', { vehicleId: bike.id, amountInr: 1200, maintenanceId: service.id }));
+  await phone.account.saveMany(Array.from({ length: 150 }, () => [make('expense', { vehicleId: bike.id })]));
+  await phone.account.sync();
+  phone.onRequest = noNetwork;
+  await save(make('expense', { vehicleId: bike.id, note: 'Typed while the server was down' }));
+  const before = shownOn(phone);
+
+  const api = await startProcess('backend/src/server.js', { ...server.env, DATABASE_URL });
+  onTestFinished(() => Promise.all([phone.kill(), api.stop()]));
+  await Object.assign(phone, { url: api.url, onRequest: (send) => send() }).account.sync();
+  expect(phone.state().changes.map(({ error, standing }) => error?.code ?? standing)).toEqual([
+    'restored',
+    'restored',
+    'held',
+  ]);
+  expect(withoutTimes(shownOn(phone))).toEqual(withoutTimes(before));
+
+  await phone.account.retry(() => true).then(phone.account.sync);
+  expect(phone.state().changes).toEqual([]);
+  expect(withoutTimes(await storedOn(restored, owner))).toEqual(withoutTimes(before));
+});
