@@ -4,16 +4,33 @@ import { compareDates, indiaDay } from '../dates/index.js';
 /** When a reading on a service or fill was taken: now if it is dated today, or else at noon on its day. */
 export const readingMoment = (date, now, today = indiaDay(now)) => (date >= today ? now : `${date}T06:30:00.000Z`);
 
+// One day's entries are often typed out of order, so within a day the odometer itself orders them.
+const asRead = (a, b) =>
+  compareDates(a.date, b.date) || a.odometerKm - b.odometerKm || compareDates(a.odometerAt, b.odometerAt);
+
+const readingOn = ({ id, odometerKm: km, odometerAt: at, date = indiaDay(at) }) => ({ id, km, at, date });
+
 /** Every typed reading of one vehicle, earliest first: `{ id, km, at, date }`. Entries are services and expenses. */
 export function readingsOf(vehicle, entries) {
   const readings = entries
     .filter((entry) => entry.odometerKm != null)
-    .map(({ id, odometerKm, odometerAt, date }) => ({ id, km: odometerKm, at: odometerAt, date }))
-    // One day's entries are often typed out of order, so within a day the odometer itself orders them.
-    .sort((a, b) => compareDates(a.date, b.date) || a.km - b.km || compareDates(a.at, b.at));
+    .sort(asRead)
+    .map(readingOn);
   if (!vehicle.odometerAt) return readings;
-  const own = { id: vehicle.id, km: vehicle.odometerKm, at: vehicle.odometerAt, date: indiaDay(vehicle.odometerAt) };
+  const own = readingOn(vehicle);
   return [...readings.filter(({ at }) => at <= own.at), own, ...readings.filter(({ at }) => at > own.at)];
+}
+
+/** The last of `readingsOf`, found in one pass because every save needs it. */
+function lastReading(vehicle, entries) {
+  let last;
+  // Entries mostly come oldest first, so from the end nearly all are dismissed by their date alone.
+  for (let index = entries.length - 1; index >= 0; index -= 1) {
+    const entry = entries[index];
+    if (entry.odometerKm == null || (last && (entry.date < last.date || asRead(entry, last) <= 0))) continue;
+    if (!vehicle.odometerAt || entry.odometerAt > vehicle.odometerAt) last = entry;
+  }
+  return last || vehicle.odometerAt ? readingOn(last ?? vehicle) : null;
 }
 
 /** The part of a trip (0 to 1) that was driven by a moment. `progress` holds pairs of seconds and metres. */
@@ -38,7 +55,7 @@ function drivenAfter(trip, at) {
 
 /** One vehicle's odometer in whole kilometres, and the reading that it rests on (null if none was typed). */
 export function odometerOf(vehicle, { entries, trips }) {
-  const reading = readingsOf(vehicle, entries).at(-1) ?? null;
+  const reading = lastReading(vehicle, entries);
   const km = trips.reduce((total, trip) => total + drivenAfter(trip, reading?.at), reading?.km ?? 0);
   return { km: Math.round(km), reading };
 }

@@ -14,27 +14,42 @@ export const idsIn = (value) => (Array.isArray(value) ? value : value ? [value] 
 
 export const recordsOf = (table) => (table ? view(table, '', () => [...table.values()]) : NONE);
 
-/** The records whose link `field` names `id`. */
-export function recordsLinkedTo(table, field, id) {
-  if (!table) return NONE;
-  const groups = view(table, field, () => {
-    const byId = new Map();
-    for (const record of table.values()) {
-      for (const linked of idsIn(record[field])) {
-        if (byId.has(linked)) byId.get(linked).push(record);
-        else byId.set(linked, [record]);
-      }
+function groupedBy(field, records) {
+  const groups = new Map();
+  let lastId;
+  let group;
+  // Neighbours mostly name the same record, which saves looking its group up again.
+  function add(id, record) {
+    if (id !== lastId) {
+      if (!groups.has(id)) groups.set(id, []);
+      group = groups.get(id);
+      lastId = id;
     }
-    return byId;
+    group.push(record);
+  }
+  records.forEach((record) => {
+    const link = record[field];
+    if (Array.isArray(link)) link.forEach((id) => add(id, record));
+    else if (link) add(link, record);
   });
-  return groups.get(id) ?? NONE;
+  return groups;
 }
+
+/** The records whose link `field` names `id`. */
+export const recordsLinkedTo = (table, field, id) =>
+  (table && view(table, field, () => groupedBy(field, recordsOf(table))).get(id)) ?? NONE;
 
 export const tableOf = (records) => new Map(records.map((record) => [record.id, record]));
 
-/** A vehicle's odometer, from whole tables. */
+const odometers = new WeakMap();
+
+/** A vehicle's odometer, from whole tables. It is worked out again only when a table that it rests on is replaced. */
 export function odometerIn(tables, vehicleId) {
-  const own = (type) => recordsLinkedTo(tables[type], 'vehicleId', vehicleId);
-  const entries = own('maintenanceEvent').concat(own('expense'));
-  return odometerOf(tables.vehicle.get(vehicleId), { entries, trips: own('trip') });
+  const vehicle = tables.vehicle.get(vehicleId);
+  const sources = [tables.maintenanceEvent, tables.expense, tables.trip];
+  if (!odometers.get(vehicle)?.sources.every((table, index) => table === sources[index])) {
+    const [services, expenses, trips] = sources.map((table) => recordsLinkedTo(table, 'vehicleId', vehicleId));
+    odometers.set(vehicle, { sources, odometer: odometerOf(vehicle, { entries: services.concat(expenses), trips }) });
+  }
+  return odometers.get(vehicle).odometer;
 }

@@ -18,7 +18,7 @@ function fill(fuelType, daysAgo, amountAt, more) {
 const fullTanks = ({ fuelType, odometerAgo }, step, last, mileage) =>
   every(step, last).map((daysAgo) => {
     const km = odometerAgo(daysAgo) - odometerAgo(daysAgo + step);
-    const given = mileage * (1.03 - daysAgo / 3000 + 0.025 * Math.sin(daysAgo * 1.7));
+    const given = mileage * (1.03 - daysAgo / 3000 + 0.025 * Math.sin(daysAgo * 1.1));
     return fill(fuelType, daysAgo, (price) => (km / given) * price, {
       fullTank: true,
       odometerKm: odometerAgo(daysAgo),

@@ -16,13 +16,18 @@ export function useMileage(vehicle) {
   return useMemo(() => mileageOf(vehicle, expenses), [vehicle, expenses]);
 }
 
-/** The cost per km of one vehicle or the whole garage, in one month or over all time. */
+/**
+ * The cost per km of one vehicle or the whole garage, in one month or over all time. When some vehicles lack the
+ * readings, `only` lists those that it covers.
+ */
 export function useCostPerKm({ vehicleId, month }) {
   const { vehicle, expense, maintenanceEvent } = useFocusedTables();
   return useMemo(() => {
     const costOf = (one) =>
       costPerKm(one, { expenses: ownedBy(one.id, expense), services: ownedBy(one.id, maintenanceEvent) }, month);
     const wanted = recordsOf(vehicle).filter(({ id }) => !vehicleId || id === vehicleId);
-    return combinedCostPerKm(wanted.map(costOf));
+    const costs = wanted.map(costOf);
+    const cost = combinedCostPerKm(costs);
+    return cost && { ...cost, only: costs.every(Boolean) ? null : wanted.filter((_, index) => costs[index]) };
   }, [vehicle, expense, maintenanceEvent, vehicleId, month]);
 }

@@ -9,10 +9,12 @@ export default function CostLine({ vehicleId, month, fallback }) {
   const { t } = useTranslation('expenses');
   const { distance, distanceUnit: unit, kmPerUnit } = useFormat();
   const cost = useCostPerKm({ vehicleId, month });
+  const figures = cost && { distance: distance(cost.km, 0), rate: formatRate(cost.perKm * kmPerUnit), unit };
+  const names = cost?.only?.map(({ model }) => model).join(', ');
   return (
     <Text variant="small" color="quiet">
       {cost
-        ? t('cost.line', { distance: distance(cost.km, 0), rate: formatRate(cost.perKm * kmPerUnit), unit })
+        ? [t('cost.line', figures), names].filter(Boolean).join(' · ')
         : (fallback ?? t('cost.noneInMonth', { unit }))}
     </Text>
   );

@@ -26,7 +26,10 @@ export default function useExpenseWords() {
 
     function ownTitle(expense) {
       const service = maintenanceEvent?.get(expense.maintenanceId);
-      if (service) return jobsOf(service).map((type) => word(`service:types.${type}`)).join(', ');
+      if (service)
+        return jobsOf(service)
+          .map((type) => word(`service:types.${type}`))
+          .join(', ');
       return expense.category === 'fuel' ? fuelTitle(expense) : buildEntry?.get(expense.buildEntryId)?.title;
     }
 
