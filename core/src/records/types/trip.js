@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { indiaDay } from '../../dates/index.js';
 import { day, id, moment, rule, text } from '../../fields/index.js';
-import { MAX_PROGRESS_MARKS, MAX_TRIP_KM, MAX_TRIP_SECONDS, TRIP_STATUSES } from '../../trips/index.js';
+import {
+  MAX_PROGRESS_MARKS,
+  MAX_TRIP_KM,
+  MAX_TRIP_PHOTOS,
+  MAX_TRIP_SECONDS,
+  TRIP_STATUSES,
+} from '../../trips/index.js';
 import vehicle from './vehicle.js';
 
 export default {
@@ -22,7 +28,7 @@ export default {
     route: text(4000).nullable(),
     progress: z.array(z.int32().min(0)).max(2 * MAX_PROGRESS_MARKS),
     pointCount: z.int32().min(0),
-    photoIds: z.array(id).max(30),
+    photoIds: z.array(id).max(MAX_TRIP_PHOTOS),
   },
   defaults: {
     status: 'active',

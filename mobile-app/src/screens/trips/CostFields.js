@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import FormField from '../../components/fields/FormField';
+import useFormat from '../../hooks/useFormat';
+
+/** The two figures that a trip's cost comes from. `price` is useFuelPrice's, for a trip that is new. */
+export default function CostFields({ form, vehicle, price, asksPrice = true, asksMileage = !vehicle.mileageKmpl }) {
+  const { t } = useTranslation('trips');
+  const format = useFormat();
+  return (
+    <>
+      {asksPrice && (
+        <FormField
+          form={form}
+          name="fuelPricePerUnit"
+          label={t(vehicle.fuelType === 'electric' ? 'fields.powerPrice' : 'fields.price')}
+          prefix="₹"
+          unit={t('fields.per', { unit: format.fuelUnit(vehicle.fuelType) })}
+          hint={price && (price.origin ?? t('fields.noPrice'))}
+          inputMode="decimal"
+        />
+      )}
+      {asksMileage && (
+        <FormField
+          form={form}
+          name="mileageKmpl"
+          label={t('fields.mileage')}
+          unit={format.mileageUnit(vehicle.fuelType)}
+          hint={!vehicle.mileageKmpl && t('fields.noMileage', { name: vehicle.model })}
+          inputMode="decimal"
+        />
+      )}
+    </>
+  );
+}

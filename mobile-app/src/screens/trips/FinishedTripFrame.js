@@ -1,0 +1,27 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import GoneScreen from '../../components/GoneScreen';
+import Screen from '../../components/Screen';
+import tripTitle from '../../hooks/trips/tripTitle';
+import { useRecord } from '../../hooks/useRecords';
+
+/** Gives a screen (`as`) the finished `trip` that the route names and its `vehicle`, or says why it cannot. */
+export default function FinishedTripFrame({ as: Content }) {
+  const { t } = useTranslation('trips');
+  const navigation = useNavigation();
+  const trip = useRecord('trip', useRoute().params.id);
+  const vehicle = useRecord('vehicle', trip?.vehicleId);
+  if (!vehicle || trip.status === 'discarded') return <GoneScreen />;
+  if (trip.status === 'completed')
+    return <Content key={trip.id} trip={trip} vehicle={vehicle} navigation={navigation} />;
+  return (
+    <Screen title={tripTitle(t, trip, vehicle)}>
+      <EmptyState icon={Hourglass} title={t('unfinished.title')} message={t('unfinished.message')}>
+        <Button kind="outline" label={t('live.open')} onPress={() => navigation.replace('TripStart')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+import useTripControls from '../../hooks/trips/useTripControls';
+
+export default function LiveControls({ recording, onSavePlace, onStop }) {
+  const { t } = useTranslation('trips');
+  const { pause, resume } = useTripControls();
+  return (
+    <>
+      <Row align="stretch" style={styles.tall}>
+        <Button grow icon={MapPinPlus} label={t('places.save')} onPress={onSavePlace} />
+      </Row>
+      <Row align="stretch" style={styles.tall}>
+        {recording.status === 'paused' ? (
+          <Button grow kind="outline" icon={Play} label={t('live.resume')} onPress={resume} />
+        ) : (
+          <Button grow kind="plain" icon={Pause} label={t('live.pause')} onPress={pause} />
+        )}
+        <Button grow kind="danger" icon={Square} label={t('live.stop')} onPress={onStop} />
+      </Row>
+    </>
+  );
+}
+
+// Tall enough for a gloved thumb.
+const styles = StyleSheet.create({ tall: { minHeight: 58 } });

@@ -1,0 +1,100 @@
+import { odometerKm } from '@pahiya/core/fields';
+import { RECORD_TYPES } from '@pahiya/core/records';
+import { manualTripOps, MAX_TRIP_KM, mileageOps } from '@pahiya/core/trips';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import DateField from '../../components/fields/DateField';
+import FormField from '../../components/fields/FormField';
+import FormScreen from '../../components/FormScreen';
+import Row from '../../components/Row';
+import SegmentedTabs from '../../components/SegmentedTabs';
+import { useNewTripForm } from '../../hooks/trips/useTripForm';
+import useFormat from '../../hooks/useFormat';
+import { useOdometer, useTables } from '../../hooks/useRecords';
+import { useNewId, useSave } from '../../hooks/useSave';
+import useToday from '../../hooks/useToday';
+import CostFields from './CostFields';
+import NewTripFrame from './NewTripFrame';
+
+const { distanceKm: tripKm } = RECORD_TYPES.trip.fields;
+// Many odometers show tenths of a kilometre.
+const reading = z.number().min(0).max(odometerKm.maxValue).nullable();
+const FIELDS = { distanceKm: tripKm.positive().nullable(), fromKm: reading, toKm: reading };
+const FIELDS_OF = { distance: ['distanceKm'], odometer: ['fromKm', 'toKm'] };
+
+function ManualTrip({ vehicle, price, frame }) {
+  const { t } = useTranslation('trips');
+  const { inputs, distance, distanceUnit } = useFormat();
+  const navigation = useNavigation();
+  const [save, newId, tables, today] = [useSave(), useNewId(), useTables(), useToday()];
+  const odometer = useOdometer(vehicle.id);
+  const [way, setWay] = useState('distance');
+
+  function check(values) {
+    const missing = FIELDS_OF[way].filter((name) => values[name] === null);
+    if (missing.length || way === 'distance')
+      return Object.fromEntries(missing.map((name) => [name, t('problems.required')]));
+    const km = values.toKm - values.fromKm;
+    return {
+      toKm: km <= 0 ? t('manual.backward') : km > MAX_TRIP_KM && t('manual.tooFar', { limit: distance(MAX_TRIP_KM) }),
+    };
+  }
+
+  const form = useNewTripForm({
+    vehicle,
+    price,
+    check,
+    initial: { distanceKm: null, fromKm: null, toKm: null, date: today },
+    fields: FIELDS,
+    inputs: { fromKm: inputs.distance, toKm: inputs.distance },
+    async onSubmit({ fromKm, toKm, ...values }, rememberPrice) {
+      const mileageKmpl = vehicle.mileageKmpl ?? values.mileageKmpl;
+      const trip = {
+        ...values,
+        id: newId(),
+        vehicleId: vehicle.id,
+        mileageKmpl,
+        readings: way === 'odometer' && { fromKm, toKm },
+      };
+      const ops = manualTripOps(tables, trip, { now: new Date().toISOString(), today });
+      if (!(await save([...ops, ...mileageOps(vehicle, mileageKmpl)]))) return;
+      if (values.date === today) await rememberPrice();
+      navigation.replace('TripSummary', { id: trip.id });
+    },
+  });
+
+  function chooseWay(chosen) {
+    if (chosen === way) return;
+    FIELDS_OF[way].forEach((name) => form.fill(name, null));
+    if (chosen === 'odometer' && odometer.reading) form.fill('fromKm', odometer.km);
+    setWay(chosen);
+  }
+  const kmField = { form, unit: distanceUnit, inputMode: 'decimal', required: true };
+
+  return (
+    <FormScreen {...frame} form={form} submitLabel={t('saveTrip')}>
+      <SegmentedTabs
+        options={Object.keys(FIELDS_OF).map((value) => ({ value, label: t(`manual.by.${value}`) }))}
+        value={way}
+        onChange={chooseWay}
+      />
+      {way === 'distance' ? (
+        <FormField {...kmField} name="distanceKm" label={t('distance')} autoFocus />
+      ) : (
+        <Row align="flex-start">
+          <FormField {...kmField} name="fromKm" label={t('manual.from')} grow />
+          <FormField {...kmField} name="toKm" label={t('manual.to')} autoFocus grow />
+        </Row>
+      )}
+      <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />
+      <CostFields form={form} vehicle={vehicle} price={price} />
+    </FormScreen>
+  );
+}
+
+export default function ManualTripScreen() {
+  const { t } = useTranslation('trips');
+  return <NewTripFrame as={ManualTrip} title={t('manual.title')} />;
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge';
+
+export default function RecordingBadge({ status, isSilent }) {
+  const { t } = useTranslation('trips');
+  if (isSilent) return <Badge tone="bad" label={t('live.noGps')} />;
+  return status === 'paused' ? <Badge tone="due" label={t('live.paused')} /> : <Badge label={t('live.recording')} />;
+}

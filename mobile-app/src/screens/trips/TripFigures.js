@@ -1,0 +1,34 @@
+import { tripCost } from '@pahiya/core/trips';
+import { useTranslation } from 'react-i18next';
+import Figure from '../../components/Figure';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import useFormat from '../../hooks/useFormat';
+import { roughInr } from './wording';
+
+/** A trip's distance, large, over its time, fuel and cost. */
+export default function TripFigures({ trip, vehicle, timeLabel, time, size = 'figure' }) {
+  const { t } = useTranslation('trips');
+  const format = useFormat();
+  const { fuelUsed, estCostInr } = tripCost(trip, vehicle);
+  const fuel =
+    fuelUsed === null
+      ? { value: format.quantity(null) }
+      : { value: format.number(fuelUsed, 2), unit: format.fuelUnit(vehicle.fuelType) };
+  return (
+    <Stack gap="sm">
+      <Figure
+        testID="trip-distance"
+        label={t('distance')}
+        value={format.distanceValue(trip.distanceKm, trip.distanceKm < 1 ? 2 : 1)}
+        unit={format.distanceUnit}
+        size={size}
+      />
+      <Row align="flex-end">
+        <Figure testID="trip-time" label={timeLabel} value={time} grow />
+        <Figure testID="trip-fuel" label={t(vehicle.fuelType === 'electric' ? 'energy' : 'fuel')} {...fuel} grow />
+        <Figure testID="trip-cost" label={t('cost')} value={roughInr(format, estCostInr)} color="highlight" grow />
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,6 @@
+import useTripKeeper from '../../hooks/trips/useTripKeeper';
+
+export default function TripHost() {
+  useTripKeeper();
+  return null;
+}
