@@ -1,13 +1,12 @@
 import Loading from './components/Loading';
 import BrokenPage from './pages/BrokenPage';
 import MissingPage from './pages/MissingPage';
-import StaffOnly from './pages/signIn/StaffOnly';
 
 const page = (path, load) => ({ path, lazy: async () => ({ Component: (await load()).default }) });
 
 export const ROUTES = [
   {
-    Component: StaffOnly,
+    ...page('/', () => import('./pages/signIn/StaffOnly')),
     ErrorBoundary: BrokenPage,
     HydrateFallback: Loading,
     children: [

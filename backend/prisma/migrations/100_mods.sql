@@ -10,7 +10,7 @@ CREATE TABLE "Mod" (
   "priceMaxInr" double precision NOT NULL,
   "fits" jsonb NOT NULL,
   "sellerLinks" jsonb NOT NULL,
-  "imageIds" uuid[] NOT NULL DEFAULT '{}',
+  "imageUrls" text[] NOT NULL DEFAULT '{}',
   "active" boolean NOT NULL DEFAULT true,
   "nameKey" text NOT NULL UNIQUE,
   "fitKeys" text[] NOT NULL,

@@ -7,7 +7,7 @@ model Mod {
   priceMaxInr Float
   fits        Json
   sellerLinks Json
-  imageIds    String[] @default([]) @db.Uuid
+  imageUrls   String[] @default([])
   active      Boolean  @default(true)
   nameKey     String   @unique
   fitKeys     String[]

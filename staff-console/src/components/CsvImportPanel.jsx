@@ -1,3 +1,4 @@
+import { MAX_SHEET_BYTES, SHEET_PROBLEMS } from '@pahiya/core/sheets';
 import { useMutation } from '@tanstack/react-query';
 import { Download, Upload } from 'lucide-react';
 import { useState } from 'react';
@@ -10,12 +11,10 @@ import FileButton from './FileButton';
 import ImportPreview from './ImportPreview';
 import Notice from './Notice';
 
-const MAX_FILE_BYTES = 10 * 2 ** 20;
-
-const post = (url, csv, params) => api.post(url, csv, { params, headers: { 'Content-Type': 'text/csv' } });
+const post = (url, csv, params) => api.post(url, csv, { params, timeout: 0, headers: { 'Content-Type': 'text/csv' } });
 
 async function previewFile(path, file) {
-  if (file.size > MAX_FILE_BYTES) throw new Error('That file is over 10 MB. Split it, and import each part.');
+  if (file.size > MAX_SHEET_BYTES) throw new Error(SHEET_PROBLEMS.tooLarge);
   const csv = await file.text();
   return { name: file.name, csv, ...(await post(`${path}/preview`, csv)) };
 }

@@ -4,14 +4,16 @@ import { modSearchWords, vehicleFitKeys } from '@pahiya/core/mods';
 import { z } from 'zod';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
-import { MOD_COLUMNS, presentMod } from './present.js';
+import { MOD_COLUMNS } from './present.js';
 
 const ORDERS = {
   newest: { column: 'createdAt', direction: 'DESC', beyond: '<' },
   priceLow: { column: 'priceMinInr', direction: 'ASC', beyond: '>' },
   priceHigh: { column: 'priceMaxInr', direction: 'DESC', beyond: '<' },
 };
-const SHOWN = MOD_COLUMNS.map((column) => `"Mod"."${column}"`).join();
+const ISO_TIME = `to_char("createdAt", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt"`;
+const SHOWN = MOD_COLUMNS.map((column) => (column === 'createdAt' ? ISO_TIME : `"${column}"`));
+const AS_JSON = `SELECT row_to_json(shown)::text FROM (SELECT ${SHOWN}) AS shown`;
 
 // PostgreSQL reuses a plan only if its LIMIT is a constant. Two sizes keep the prepared statements few.
 const rowsToRead = (limit) => (limit <= 20 ? 21 : 101);
@@ -43,11 +45,13 @@ function statementFor({ category, budgetMin, budgetMax, q, sort, cursor, limit }
   ];
   const where = (...conditions) => [...conditions, ...filters].filter(Boolean).join(' AND ');
   const page = `ORDER BY "${column}" ${direction}, "id" ${direction} LIMIT ${rowsToRead(limit)}`;
+  const select = (conditions) =>
+    `SELECT (${AS_JSON}) AS "json" FROM (SELECT * FROM "Mod" WHERE ${conditions} ${page}) AS found ${page}`;
 
   // A search is planned each time, since a rare word and a common one are best found by different indexes.
   if (words.length) {
     const conditions = where('"active"', keys && `"fitKeys" && ${keys}`, ...words);
-    return { text: `SELECT ${SHOWN} FROM "Mod" WHERE ${conditions} ${page}`, values };
+    return { text: select(conditions), values };
   }
 
   // The page is chosen from an index alone, and only its rows are read.
@@ -55,11 +59,17 @@ function statementFor({ category, budgetMin, budgetMax, q, sort, cursor, limit }
     ? `SELECT DISTINCT "${column}", "id" FROM unnest(${keys}) AS wanted,
        LATERAL (SELECT "${column}", "id" FROM "ModFit" WHERE ${where('"fitKey" = wanted')} ${page}) AS fitting ${page}`
     : `SELECT "id" FROM "Mod" WHERE ${where('"active"')} ${page}`;
-  const text = `SELECT ${SHOWN} FROM "Mod" WHERE "id" = ANY (ARRAY(SELECT "id" FROM (${chosen}) AS chosen)) ${page}`;
+  const text = select(`"id" = ANY (ARRAY(SELECT "id" FROM (${chosen}) AS chosen))`);
   return { name: hash('sha1', text), text, values };
 }
 
+/** A page of mods as JSON text. PostgreSQL writes each one, so that this hot read parses only what the cursor needs. */
 export async function browseMods(ctx, user, query) {
   const { rows } = await ctx.pool.query(statementFor(query, await vehicleToFit(ctx, user, query)));
-  return modPaging.page(rows.map(presentMod), query);
+  const mods = rows.map(({ json }) => json);
+  const { nextCursor } = modPaging.page(
+    mods.slice(query.limit - 1, query.limit + 1).map((json) => JSON.parse(json)),
+    { limit: 1 },
+  );
+  return `{"items":[${mods.slice(0, query.limit)}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

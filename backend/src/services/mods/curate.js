@@ -4,7 +4,7 @@ import { isUniqueViolation } from '../../database.js';
 import { conflict, notFound } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { keyPaging } from '../paging.js';
-import { MOD_SELECT, presentMod } from './present.js';
+import { MOD_SELECT } from './present.js';
 
 export const cataloguePaging = keyPaging({ nameKey: text(2000) }, 'asc');
 
@@ -23,7 +23,7 @@ export async function listCatalogue({ db }, { q, category, active, ...query }) {
     select: { ...MOD_SELECT, nameKey: true },
   });
   const { items, nextCursor } = cataloguePaging.page(rows, query);
-  return { items: items.map(({ nameKey, ...row }) => presentMod(row)), nextCursor };
+  return { items: items.map(({ nameKey, ...mod }) => mod), nextCursor };
 }
 
 async function writeLogged(ctx, { action, actorId, reason }, write) {
@@ -31,7 +31,7 @@ async function writeLogged(ctx, { action, actorId, reason }, write) {
     return await ctx.db.$transaction(async (db) => {
       const row = await write(db);
       await logAction(db, { actorId, action, targetType: 'mod', targetId: row.id, reason });
-      return presentMod(row);
+      return row;
     });
   } catch (error) {
     if (!isUniqueViolation(error)) throw error;
@@ -43,7 +43,7 @@ async function writeLogged(ctx, { action, actorId, reason }, write) {
 /** Changes a mod by what `changeOf(row)` gives, under its row lock, and logs `{ action, actorId, reason }`. */
 export const changeMod = (ctx, id, logged, changeOf) =>
   writeLogged(ctx, logged, async (db) => {
-    const [row] = await db.$queryRaw`SELECT "imageIds" FROM "Mod" WHERE "id" = ${id}::uuid FOR NO KEY UPDATE`;
+    const [row] = await db.$queryRaw`SELECT "imageUrls" FROM "Mod" WHERE "id" = ${id}::uuid FOR NO KEY UPDATE`;
     if (!row) throw notFound('That mod');
     return db.mod.update({ where: { id }, data: changeOf(row), select: MOD_SELECT });
   });

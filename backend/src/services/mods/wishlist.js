@@ -1,11 +1,11 @@
 import { MAX_WISHLIST_ITEMS } from '@pahiya/core/mods';
 import { conflict } from '../../errors.js';
-import { findMod, forOwners, MOD_SELECT, presentMod } from './present.js';
+import { findMod, forOwners, MOD_SELECT } from './present.js';
 
 export async function listWishlist({ db }, user) {
   const items = await db.wishlistItem.findMany({ where: { userId: user.id }, orderBy: { createdAt: 'desc' } });
   const rows = await db.mod.findMany({ where: { id: { in: items.map(({ modId }) => modId) } }, select: MOD_SELECT });
-  const mods = new Map(rows.map((row) => [row.id, forOwners(presentMod(row))]));
+  const mods = new Map(rows.map((row) => [row.id, forOwners(row)]));
   return { items: items.map((item) => ({ ...item, mod: mods.get(item.modId) })), nextCursor: null };
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@pahiya/core/dates';
 import { invalid } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 
@@ -24,9 +25,12 @@ export const previewImport = async (ctx, { plan }, csv) => summaryOf(await plan(
 export async function confirmImport(ctx, { plan, write, action, targetType }, { csv, actorId, reason }) {
   const planned = await plan(ctx, csv);
   if (!planned.rows.length) throw invalid({ '': planned.errors[0]?.message ?? 'The file has no rows.' });
-  await ctx.db.$transaction(async (db) => {
-    await write(db, planned.rows.filter(isChange), ctx);
-    await logAction(db, { actorId, action, targetType, reason });
-  });
+  await ctx.db.$transaction(
+    async (db) => {
+      await write(db, planned.rows.filter(isChange), ctx);
+      await logAction(db, { actorId, action, targetType, reason });
+    },
+    { timeout: 10 * MINUTE_MS },
+  );
   return summaryOf(planned);
 }

@@ -1,3 +1,3 @@
-import { requiredText } from '@pahiya/core/fields';
+import { reasonFields } from '@pahiya/core/community';
 
-export const reason = requiredText(300).describe('Why, for the action log');
+export const reason = reasonFields.reason.describe('Why, for the action log');

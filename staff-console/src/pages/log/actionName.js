@@ -17,6 +17,8 @@ const NAMES = {
   setModCover: 'Changed cover',
   removeModImage: 'Removed image',
   importMods: 'Imported mods',
+  editPrices: 'Edited prices',
+  readPriceFeed: 'Read the price feed',
   importPrices: 'Imported prices',
 };
 

@@ -26,5 +26,5 @@ export const DECISIONS = {
   },
 };
 
-/** India's IT Rules give a day to act on the gravest complaints, so an older report shows as late. */
+/** India's IT Rules require quick removals, so a report that has waited a day shows as late. */
 export const waitTone = (reportedAt) => (Date.now() - new Date(reportedAt) > DAY_MS ? 'bad' : 'due');
