@@ -24,7 +24,7 @@ test('saving a form in miles leaves untouched figures exactly as they were store
   for (const [round, units] of ['mi', 'km', 'mi', 'km'].entries()) {
     await act(() => services.preferences.choose({ units }));
     await press('Edit vehicle');
-    expect(await screen.findByLabelText('Odometer')).toHaveDisplayValue(units === 'mi' ? '5,966' : '9,601');
+    expect(await screen.findByLabelText('Odometer')).toHaveDisplayValue(units === 'mi' ? '5966' : '9601');
     await type('Variant', `V${round}`);
     await press('Save vehicle');
     await screen.findByText(`V${round}`);

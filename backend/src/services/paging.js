@@ -39,6 +39,7 @@ export function keyPaging(keys, direction = 'desc') {
   });
 
   return {
+    columns,
     query: {
       limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(20),
       cursor: z.string().max(1000).transform(readCursor).optional(),

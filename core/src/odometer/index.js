@@ -1,6 +1,8 @@
 // The odometer is never stored: it is the latest reading that the owner typed, plus the trips driven after it.
 import { compareDates, indiaDay } from '../dates/index.js';
 
+export const KM_PER_MILE = 1.609344;
+
 /** When a reading on a service or fill was taken: now if it is dated today, or else at noon on its day. */
 export const readingMoment = (date, now, today = indiaDay(now)) => (date >= today ? now : `${date}T06:30:00.000Z`);
 

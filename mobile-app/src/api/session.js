@@ -10,10 +10,11 @@ const signedOut = () => new ApiFailure({ code: 'unauthorized' }, 401);
 /** Who is signed in on this device. The account is kept here too, so that the app opens with no network. */
 export function createSession({ http, storage, tokens }) {
   const kept = scopedStorage(storage, 'session/');
-  const state = createStore(() => ({ user: null, hasExpired: false }));
+  const state = createStore(() => ({ user: null, setup: null, hasExpired: false }));
   const publicApi = verbsOf((config) => request(http, config));
   let held;
   let refreshing;
+  let fetchingSetup;
 
   const heldTokens = async () => (held ??= await tokens.read());
   const refreshProof = async () => ({ cookie: tokens.cookie, refreshToken: (await heldTokens())?.refreshToken });
@@ -78,8 +79,19 @@ export function createSession({ http, storage, tokens }) {
     /** Takes a newer copy of the signed-in account. */
     updateUser: async (user) => isCurrent(user.id) && setUser(user),
 
+    /** Asks, once for each launch, what the server offers and who runs it. */
+    fetchSetup() {
+      fetchingSetup ??= publicApi
+        .get('/setup')
+        .then((setup) => {
+          state.setState({ setup });
+          return kept.write('setup', setup);
+        })
+        .catch(() => (fetchingSetup = null));
+    },
+
     async load() {
-      state.setState({ user: await kept.read('user') });
+      state.setState({ user: await kept.read('user'), setup: await kept.read('setup') });
       if (await kept.read('signingOut')) sendSignOut({ cookie: tokens.cookie });
     },
 

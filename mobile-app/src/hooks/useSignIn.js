@@ -1,17 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
-/** What the server offers and who runs it, or null until that is known. It is asked again on reconnecting. */
+/** What the server offers and who runs it, or null until that is known. The last answer is kept for offline use. */
 export function useServerSetup() {
   const { session, network } = useServices();
-  const [setup, setSetup] = useState(null);
-  useEffect(() => {
-    if (setup) return undefined;
-    return network.watch((isOnline) => isOnline && session.publicApi.get('/setup').then(setSetup, () => {}));
-  }, [session, network, setup]);
-  return setup;
+  useEffect(() => network.watch((isOnline) => isOnline && session.fetchSetup()), [session, network]);
+  return useStore(session.state, ({ setup }) => setup);
 }
 
 /** A `contact` is `{ email }` or `{ phone }`. */

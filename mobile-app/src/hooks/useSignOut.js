@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { toast } from 'sonner-native';
 import { confirm } from '../components/dialogs';
 import { failureMessage } from '../i18n/messages';
@@ -32,6 +33,8 @@ export default function useSignOut() {
     try {
       await first?.();
       await account.clear().finally(session.signOut);
+      // The address would otherwise open this screen for whoever signs in next.
+      if (Platform.OS === 'web') globalThis.history.replaceState(null, '', '/app/');
     } catch (failure) {
       toast.error(failureMessage(t, failure));
     }

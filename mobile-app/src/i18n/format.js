@@ -2,14 +2,17 @@ import { DAY_MS, daysBetween, HOUR_MS, localDay, MINUTE_MS, weekdayOf } from '@p
 import { fuelUnitOf } from '@pahiya/core/fuel';
 import { readAmount, readNumber } from '@pahiya/core/input';
 import { formatInr, formatNumber } from '@pahiya/core/money';
+import { KM_PER_MILE } from '@pahiya/core/odometer';
 
-const KM_PER_MILE = 1.609344;
 const MISSING = '—';
+
+// A field's digits are not grouped, since one backspace would leave "96,000" as "96,00".
+const bare = (figure) => figure.replace(/[₹,]/g, '');
 
 /** How a form shows a stored number and reads it back. `scale` is stored units for each typed one. */
 function numberInput(decimals, { scale = 1, tidy = (value) => value, read = readNumber } = {}) {
   return {
-    show: (value) => formatNumber(value / scale, decimals),
+    show: (value) => bare(formatNumber(value / scale, decimals)),
     read(text) {
       const result = read(text);
       return result.problem ? result : { value: tidy(result.value * scale) };
@@ -73,7 +76,7 @@ export function createFormat({ t, inMiles, uses24HourClock, today }) {
     },
 
     inputs: {
-      amount: { show: (rupees) => formatInr(rupees).replace('₹', ''), read: readAmount },
+      amount: { show: (rupees) => bare(formatInr(rupees)), read: readAmount },
       number: numberInput(2),
       whole: { show: String, read: readNumber },
       odometer: numberInput(0, { scale, tidy: Math.round }),

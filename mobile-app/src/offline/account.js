@@ -71,6 +71,7 @@ export async function openAccount({ userId, storage, api, newId, now = () => new
     sync: syncer.run,
     preview: ledger.preview,
     lostWith: ledger.lostWith,
+    usedIds: ledger.usedIds,
     retry: thenSync(ledger.retry),
     discard: thenSync(ledger.discard),
     moveToVehicle: thenSync(ledger.moveToVehicle),

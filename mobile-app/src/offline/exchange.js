@@ -50,7 +50,10 @@ export function createExchange({ ledger, api, isUndoable }) {
       else if (error.code !== 'waiting') await ledger.refuse(id, error);
     }
     await ledger.receive(reply, applied);
-    if (!reply.more) applied.clear();
+    if (!reply.more) {
+      applied.clear();
+      await ledger.dropUnwanted(isUndoable);
+    }
     return reply.more;
   }
 

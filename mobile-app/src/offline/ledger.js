@@ -1,5 +1,5 @@
 import { localDay } from '@pahiya/core/dates';
-import { applyOps, checkOp, MAX_OPS_PER_CHANGE } from '@pahiya/core/records';
+import { applyOps, checkOp, isDerivedId, MAX_OPS_PER_CHANGE } from '@pahiya/core/records';
 import { createStore } from 'zustand/vanilla';
 import { packChanges, withStandings } from './batches';
 import { createTurns } from './inTurn';
@@ -39,6 +39,17 @@ export async function openLedger({ kept, newId, now }) {
 
   async function putAll(changes) {
     for (const change of changes) await outbox.put(change);
+  }
+
+  // The last goes first, so that a kill midway leaves no change naming a record that has gone.
+  async function rewrite(changes) {
+    for (const change of changes.reverse()) await (change.ops.length ? outbox.put(change) : outbox.remove([change]));
+  }
+
+  async function store(reply) {
+    const spent = reply.records.filter(({ id, deleted }) => deleted && isDerivedId(id)).map(({ id }) => id);
+    if (spent.length) await kept.write(`spent/${spent[0]}`, spent);
+    await server.store(reply, reply.more ? undefined : now().toISOString());
   }
 
   function check(ops) {
@@ -84,10 +95,18 @@ export async function openLedger({ kept, newId, now }) {
     lostWith: (changeId) => knockOnOf(changeId).filter(({ ops }) => !ops.length).length,
 
     discard: inTurn(async (changeId) => {
-      if (!find(changeId)) return;
-      const later = knockOnOf(changeId);
-      await putAll(later.filter(({ ops }) => ops.length));
-      await outbox.remove([...later.filter(({ ops }) => !ops.length), find(changeId)]);
+      if (find(changeId)) await rewrite([{ id: changeId, ops: [] }, ...knockOnOf(changeId)]);
+    }),
+
+    dropUnwanted: inTurn(async (isUndoable) => {
+      if (!outbox.changes().some(isUndoable)) await rewrite(afterDeletingRefused(outbox.changes(), server.tables()));
+    }),
+
+    /** The ids that a generated record cannot take: those in use, and generated ones that were deleted. */
+    usedIds: inTurn(async () => {
+      const spent = (await kept.entries('spent/')).flatMap(([, ids]) => ids);
+      const stored = Object.values(server.tables()).flatMap((table) => [...table.keys()]);
+      return new Set([...spent, ...stored, ...outbox.changes().flatMap(({ ops }) => ops.map(({ id }) => id))]);
     }),
 
     retry: inTurn((isWanted) =>
@@ -102,7 +121,7 @@ export async function openLedger({ kept, newId, now }) {
 
     /** Stores one page of a reply. Applied changes leave the outbox only after the last. */
     receive: inTurn(async (reply, appliedIds) => {
-      await server.store(reply, reply.more ? undefined : now().toISOString());
+      await store(reply);
       if (!reply.more) await outbox.remove(outbox.changes().filter(({ id }) => appliedIds.has(id)));
     }),
 
@@ -112,7 +131,7 @@ export async function openLedger({ kept, newId, now }) {
       const first = (outbox.changes()[0]?.order ?? 0) - lost.length;
       await putAll(lost.map((ops, index) => ({ ...changeOf(ops, first + index), error: { code: 'restored' } })));
       await server.startAgain();
-      await server.store(reply, now().toISOString());
+      await store(reply);
     }),
 
     close: () => takeTurn(() => (isClosed = true)),

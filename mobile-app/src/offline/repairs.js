@@ -1,31 +1,46 @@
 // How the outbox is rewritten when its owner fixes or discards a refused change.
 import { idsIn, isCreation, linksSetBy, withoutIds } from '@pahiya/core/records';
+import { withStandings } from './batches';
+
+const newIdsIn = (changes, serverTables) =>
+  changes.flatMap(({ ops }) => ops.filter((op) => isCreation(op) && !serverTables[op.type]?.has(op.id)).map(({ id }) => id));
 
 /**
- * What discarding a change does to later ones: ops that cannot exist without its new records go too, and other
- * links to those records are cleared. Gives the later changes that differ, each with its remaining `ops`.
+ * Changes as if some unsent records had never been made: ops that cannot exist without them go too, and other links
+ * to them are cleared. Gives the changes that differ, each with its remaining `ops`.
  */
-export function afterDiscarding(discarded, changes, serverTables) {
-  const isNew = (op) => isCreation(op) && !serverTables[op.type]?.has(op.id);
-  const gone = new Set(discarded.ops.filter(isNew).map(({ id }) => id));
+function withoutRecords(ids, changes, serverTables) {
+  const gone = new Set(ids);
   const isGone = (id) => gone.has(id);
 
   function remainderOf(op) {
     const broken = linksSetBy(op).filter(({ field }) => idsIn(op.set[field]).some(isGone));
     if (isGone(op.id) || broken.some(({ cascade }) => cascade)) {
-      if (isNew(op)) gone.add(op.id);
+      newIdsIn([{ ops: [op] }], serverTables).forEach((id) => gone.add(id));
       return [];
     }
     const cleared = broken.map(({ field }) => [field, withoutIds(op.set[field], isGone)]);
     return [cleared.length ? { ...op, set: { ...op.set, ...Object.fromEntries(cleared) } } : op];
   }
 
-  return changes
-    .filter(({ order }) => order > discarded.order)
-    .flatMap((change) => {
-      const ops = change.ops.flatMap(remainderOf);
-      return change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops }];
-    });
+  return changes.flatMap((change) => {
+    const ops = change.ops.flatMap(remainderOf);
+    return change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops, error: undefined }];
+  });
+}
+
+/** What discarding a change does to later ones. */
+export function afterDiscarding(discarded, changes, serverTables) {
+  const later = changes.filter(({ order }) => order > discarded.order);
+  return withoutRecords(newIdsIn([discarded], serverTables), later, serverTables);
+}
+
+/** A refused record that its owner went on to delete is no longer wanted, and nor is its refusal. */
+export function afterDeletingRefused(changes, serverTables) {
+  const stopped = withStandings(changes).filter(({ standing }) => standing !== 'waiting');
+  const deleted = new Set(stopped.flatMap(({ ops }) => ops.filter((op) => op.delete).map(({ id }) => id)));
+  const unwanted = newIdsIn(stopped, serverTables).filter((id) => deleted.has(id));
+  return unwanted.length ? withoutRecords(unwanted, changes, serverTables) : [];
 }
 
 function rewritten(changes, fieldsFor) {

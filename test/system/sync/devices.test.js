@@ -90,6 +90,16 @@ test('a second vehicle on each of two phones: one is kept with its records until
   expect([one.records('vehicle').length, one.records('expense').length, standings(other)]).toEqual([3, 2, []]);
 });
 
+test('deleting a refused vehicle takes its refusal and its records with it, and frees what waited beside them', async () => {
+  const { one, owner } = await twoPhones();
+  await owner.add('vehicle');
+  const third = make('vehicle');
+  const linked = { vehicleId: third.id };
+  for (const op of [third, make('expense', linked), make('album', linked), erase(third)]) await one.account.save([op]);
+  await syncAll(one);
+  expect([standings(one), (await owner.get('/albums')).body.items]).toMatchObject([[], [{ vehicleId: null }]]);
+});
+
 test('an expense for a vehicle deleted elsewhere is explained, and can move to another vehicle', async () => {
   const { one, other, car, vehicleId } = await twoPhones();
   const bike = make('vehicle');

@@ -1,47 +1,54 @@
 // Fields that the REST routes show but nothing stores. Devices work them out with the same rules from core.
 import { indiaDay } from '@pahiya/core/dates';
-import { odometerOf } from '@pahiya/core/odometer';
 import { odometerIn, recordsOf, tableOf } from '@pahiya/core/records';
 import { reminderStatus, targetsOf } from '@pahiya/core/reminders';
 import { tripCost } from '@pahiya/core/trips';
 import { inGarageOrder } from '@pahiya/core/vehicles';
-import { findRecords, recordOf } from './rows.js';
+import { queryRecords } from './queryRecords.js';
 
-/** Just enough of an owner's records to give each odometer: the last day's readings and the trips since. */
-async function odometerTables(db, vehicle) {
-  const rows = await db.$queryRaw`
-    SELECT entry.* FROM unnest(${[...vehicle.keys()]}::uuid[]) AS vehicle("id"), LATERAL (
-      (SELECT "id", "vehicleId", "date", "odometerKm", "odometerAt" FROM "Expense"
-       WHERE "vehicleId" = vehicle."id" AND "odometerKm" IS NOT NULL ORDER BY "date" DESC FETCH FIRST ROW WITH TIES)
-      UNION ALL
-      (SELECT "id", "vehicleId", "date", "odometerKm", "odometerAt" FROM "MaintenanceEvent"
-       WHERE "vehicleId" = vehicle."id" AND "odometerKm" IS NOT NULL ORDER BY "date" DESC FETCH FIRST ROW WITH TIES)
-    ) entry`;
-  const entries = rows.map((row) => recordOf('expense', row));
-  const sinceReading = recordsOf(vehicle).map((one) => {
-    const { reading } = odometerOf(one, { entries: entries.filter((entry) => entry.vehicleId === one.id), trips: [] });
-    return { vehicleId: one.id, ...(reading && { OR: [{ endedAt: { gte: reading.at } }, { endedAt: null }] }) };
-  });
-  const trips = await findRecords(db, 'trip', { where: { OR: sinceReading }, omit: { route: true, notes: true } });
-  return { vehicle, expense: tableOf(entries), trip: tableOf(trips) };
+const VEHICLES = `
+  SELECT "id", "odometerKm", "odometerAt", "mileageKmpl", "defaultAt", "createdAt" FROM "Vehicle" WHERE "ownerId" = $1`;
+
+const LAST_DAY = 'ORDER BY "date" DESC FETCH FIRST ROW WITH TIES';
+const lastReadingsIn = (table) => `(
+  SELECT "id", "date", "odometerKm", "odometerAt" FROM "${table}"
+  WHERE "vehicleId" = v."id" AND "odometerKm" IS NOT NULL ${LAST_DAY})`;
+
+// Just enough to give each odometer: the readings of the last day that has any, and the trips since.
+const ODOMETER_INPUTS = `
+  SELECT v."id" AS "vehicleId", input.* FROM "Vehicle" v, LATERAL (
+    WITH reading AS (${lastReadingsIn('Expense')} UNION ALL ${lastReadingsIn('MaintenanceEvent')} ${LAST_DAY})
+    SELECT *, NULL AS "status", NULL AS "startedAt", NULL AS "endedAt", NULL AS "distanceKm", NULL AS "progress" FROM reading
+    UNION ALL
+    SELECT "id", NULL, NULL, NULL, "status", "startedAt", "endedAt", "distanceKm", "progress" FROM "Trip"
+    WHERE "vehicleId" = v."id"
+      AND COALESCE("endedAt", "startedAt") >= GREATEST(v."odometerAt", (SELECT min("odometerAt") FROM reading), '-infinity')
+  ) input WHERE v."ownerId" = $1`;
+
+const SERVICES = 'SELECT * FROM "MaintenanceEvent" WHERE "id" = ANY($1)';
+
+async function odometers(ctx, ownerId, vehicle) {
+  const inputs = await queryRecords(ctx, ODOMETER_INPUTS, [ownerId]);
+  const [trips, readings] = [inputs.filter(({ status }) => status), inputs.filter(({ status }) => !status)];
+  const tables = { vehicle, trip: tableOf(trips), expense: tableOf(readings) };
+  return (vehicleId) => (vehicle.has(vehicleId) ? odometerIn(tables, vehicleId).km : 0);
 }
 
 const DERIVERS = {
-  async vehicle({ db }, vehicles) {
-    const tables = await odometerTables(db, vehicles);
+  async vehicle(ctx, ownerId, vehicles) {
+    const kmOf = await odometers(ctx, ownerId, vehicles);
     const [first] = inGarageOrder(recordsOf(vehicles));
-    return ({ id }) => vehicles.has(id) && { odometerKm: odometerIn(tables, id).km, isDefault: id === first.id };
+    return ({ id }) => ({ odometerKm: kmOf(id), isDefault: id === first?.id });
   },
-  trip: (ctx, vehicles) => (trip) => tripCost(trip, vehicles.get(trip.vehicleId)),
-  async reminder({ db, clock }, vehicles, reminders) {
-    const tables = await odometerTables(db, vehicles);
-    const today = indiaDay(clock.now());
+  trip: (ctx, ownerId, vehicles) => (trip) => tripCost(trip, vehicles.get(trip.vehicleId)),
+  async reminder(ctx, ownerId, vehicles, reminders) {
+    const kmOf = await odometers(ctx, ownerId, vehicles);
     const serviceIds = reminders.flatMap(({ maintenanceId }) => maintenanceId ?? []);
-    const services = tableOf(await findRecords(db, 'maintenanceEvent', { where: { id: { in: serviceIds } } }));
+    const services = tableOf(serviceIds.length ? await queryRecords(ctx, SERVICES, [serviceIds]) : []);
+    const today = indiaDay(ctx.clock.now());
     return (reminder) => {
-      if (!vehicles.has(reminder.vehicleId)) return null;
       const targets = targetsOf(reminder, services.get(reminder.maintenanceId));
-      const odometerKm = odometerIn(tables, reminder.vehicleId).km;
+      const odometerKm = kmOf(reminder.vehicleId);
       return { ...targets, status: reminderStatus({ ...reminder, ...targets }, { today, odometerKm }) };
     };
   },
@@ -49,7 +56,6 @@ const DERIVERS = {
 
 export async function withDerived(ctx, ownerId, type, records) {
   if (!DERIVERS[type] || !records.length) return records;
-  const vehicles = tableOf(await findRecords(ctx.db, 'vehicle', { where: { ownerId } }));
-  const derive = await DERIVERS[type](ctx, vehicles, records);
-  return records.map((record) => ({ ...record, ...derive(record) }));
+  const derive = await DERIVERS[type](ctx, ownerId, tableOf(await queryRecords(ctx, VEHICLES, [ownerId])), records);
+  return records.map((record) => Object.assign(record, derive(record)));
 }

@@ -1,21 +1,29 @@
-import { id as idSchema, moment } from '@pahiya/core/fields';
+import { day, id as idSchema, moment } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { withDerived } from './derived.js';
-import { findRecords, recordOf } from './rows.js';
+import { queryRecords } from './queryRecords.js';
+import { findRecords, tableName } from './rows.js';
 
 const byCreation = keyPaging({ createdAt: moment, id: idSchema });
-const byDate = keyPaging({ date: moment, createdAt: moment, id: idSchema });
+const byDate = keyPaging({ date: day, createdAt: moment, id: idSchema });
 
 export const pagingOf = (type) => (RECORD_TYPES[type].fields.date ? byDate : byCreation);
 
 export async function listRecords(ctx, user, type, { cursor, limit, ...links }) {
   const paging = pagingOf(type);
-  const rows = await ctx.db[type].findMany(paging.args({ cursor, limit }, { ...links, ownerId: user.id }));
-  const { items, nextCursor } = paging.page(rows, { limit });
-  const records = items.map((row) => recordOf(type, row));
-  return { items: await withDerived(ctx, user.id, type, records), nextCursor };
+  const values = [];
+  const bind = (value) => `$${values.push(value)}`;
+  const keys = paging.columns.map((column) => `"${column}"`);
+  const conditions = Object.entries({ ownerId: user.id, ...links }).map(([column, id]) => `"${column}" = ${bind(id)}`);
+  if (cursor) conditions.push(`(${keys}) < (${paging.columns.map((column) => bind(cursor[column]))})`);
+  const select = `
+    SELECT * FROM ${tableName(type)} WHERE ${conditions.join(' AND ')}
+    ORDER BY ${keys.map((key) => `${key} DESC`)} LIMIT ${bind(limit + 1)}`;
+
+  const { items, nextCursor } = paging.page(await queryRecords(ctx, select, values), { limit });
+  return { items: await withDerived(ctx, user.id, type, items), nextCursor };
 }
 
 /** One of an owner's records as it is stored. Someone else's is not found. */

@@ -2,6 +2,8 @@ import { day } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { Prisma } from '../../database.js';
 
+export const tableName = (model) => `"${model[0].toUpperCase()}${model.slice(1)}"`;
+
 const isDayField = (schema) => schema === day || schema?.unwrap?.() === day;
 
 /** A database row as the record that devices and the API see. */
@@ -21,7 +23,7 @@ export const findRecords = async (db, type, args) => (await db[type].findMany(ar
 
 /** Inserts or replaces whole rows in one statement, which is about ten times as fast as `createMany`. */
 export function upsertRows(db, model, rows) {
-  const table = Prisma.raw(`"${model[0].toUpperCase()}${model.slice(1)}"`);
+  const table = Prisma.raw(tableName(model));
   const assignments = Object.keys(db[model].fields)
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = EXCLUDED."${column}"`);

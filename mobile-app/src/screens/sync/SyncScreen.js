@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import List from '../../components/List';
+import UploadBanner from '../../components/photos/UploadBanner';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useSyncActions, useSyncStatus } from '../../hooks/useSyncStatus';
@@ -19,6 +20,7 @@ export default function SyncScreen() {
   const header = (
     <>
       <SyncCard />
+      <UploadBanner failuresOnly />
       {Boolean(failure) && <Banner message={t([`sync.lastTry.${failure}`, 'sync.lastTry.serverFault'])} />}
       <Button kind="outline" icon={RefreshCw} label={t('sync.now')} busy={isSyncing} onPress={sync} />
       <Text color="quiet">{t('sync.about')}</Text>

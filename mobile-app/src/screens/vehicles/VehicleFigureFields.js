@@ -37,7 +37,7 @@ export default function VehicleFigureFields({ form, vehicle }) {
           name="coverPhotoId"
           as={PhotoField}
           label={t('fields.photo')}
-          mustShare={vehicle?.isPublic}
+          offerShare={vehicle?.isPublic}
         />
       </FormFold>
     </>

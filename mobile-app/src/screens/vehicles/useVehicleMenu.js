@@ -6,7 +6,8 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '../../components/dialogs';
-import { useVehicles } from '../../hooks/useRecords';
+import useAskToShare from '../../hooks/photos/useAskToShare';
+import { useLinkedRecords, useVehicles } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 
 /** Gives a function that opens a vehicle's menu: set as default, public or private, delete. */
@@ -14,6 +15,8 @@ export default function useVehicleMenu(vehicle) {
   const { t } = useTranslation('garage');
   const navigation = useNavigation();
   const save = useSave();
+  const askToShare = useAskToShare();
+  const buildLog = useLinkedRecords('buildEntry', 'vehicleId', vehicle?.id);
   const [current] = useVehicles();
   const change = (set, message) => save([{ type: 'vehicle', id: vehicle.id, set }], { message: t(message) });
   const ask = (key, danger) =>
@@ -31,7 +34,10 @@ export default function useVehicleMenu(vehicle) {
   }
 
   async function publish() {
-    if (await ask('vehicle.publish')) await change({ isPublic: true }, 'vehicle.nowPublic');
+    if (!(await ask('vehicle.publish'))) return;
+    // Photos that the owner keeps private simply do not show.
+    await askToShare([vehicle.coverPhotoId, ...buildLog.flatMap(({ photoIds }) => photoIds)]);
+    await change({ isPublic: true }, 'vehicle.nowPublic');
   }
 
   async function erase() {
