@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@pahiya/core/dates';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useAccount, useApi, useUser } from './useAccount';
 import { useServices } from './useServices';
 
@@ -12,9 +12,16 @@ export function useAdoptUser() {
   const queryClient = useQueryClient();
   return async (user) => {
     await queryClient.cancelQueries({ queryKey: ME });
+    queryClient.setQueryData(ME, user);
     await session.updateUser(user);
     return user;
   };
+}
+
+/** Gives a function that fetches the account again. */
+export function useRefreshProfile() {
+  const queryClient = useQueryClient();
+  return useCallback(() => queryClient.invalidateQueries({ queryKey: ME }), [queryClient]);
 }
 
 export function useUpdateProfile() {
@@ -28,7 +35,7 @@ export function useFreshProfile() {
   const { session } = useServices();
   const account = useAccount();
   const { isPremium } = useUser();
-  const { data, refetch } = useQuery({ queryKey: ME, queryFn: () => account.api.get('/me'), staleTime: 5 * MINUTE_MS });
+  const { data } = useQuery({ queryKey: ME, queryFn: () => account.api.get('/me'), staleTime: 5 * MINUTE_MS });
 
   useEffect(() => {
     if (data) session.updateUser(data).catch(() => {});
@@ -38,6 +45,4 @@ export function useFreshProfile() {
     const isOverLimit = ({ error }) => error?.code === 'premiumRequired';
     if (isPremium && account.state.getState().changes.some(isOverLimit)) account.retry(isOverLimit).catch(() => {});
   }, [isPremium, account]);
-
-  return refetch;
 }

@@ -5,7 +5,7 @@ import { packChanges, withStandings } from './batches';
 import { createTurns } from './inTurn';
 import { openOutbox } from './outbox';
 import { opsLostInRestore } from './recovery';
-import { afterDiscarding, mendedBy, movedToVehicle } from './repairs';
+import { afterDeletingRefused, afterDiscarding, mendedBy, movedToVehicle } from './repairs';
 import { openServerCopy } from './serverCopy';
 
 /** One account's records on this device: the last server state, with the outbox laid over it. It knows no network. */

@@ -99,7 +99,8 @@ test('three devices lose nothing and converge, whatever fails', { timeout: 60_00
   const reached = new Set((await db.recordVersion.findMany()).map(({ id }) => id));
   const allOps = [...written.values()].flatMap(({ ops }) => ops);
   const unwanted = new Set(allOps.filter((op) => op.delete && !reached.has(op.id)).map(({ id }) => id));
-  const isUnwanted = ({ id, set = {} }) => [id, set.vehicleId, set.tripId, set.maintenanceId].some((one) => unwanted.has(one));
+  const isUnwanted = ({ id, set = {} }) =>
+    [id, set.vehicleId, set.tripId, set.maintenanceId].some((one) => unwanted.has(one));
   for (const op of allOps) if (isUnwanted(op) && !reached.has(op.id)) unwanted.add(op.id);
   const missing = [...saved].filter((id) => !accounted.has(id)).map((id) => written.get(id));
   expect(missing.filter(({ ops }) => !ops.every(isUnwanted))).toEqual([]);
