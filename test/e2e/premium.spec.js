@@ -55,6 +55,9 @@ test('a purchase whose confirmation is cut off finishes by itself after a relaun
   await answer(page, 'Pay');
   await expect(text(page, "so don't pay again")).toBeVisible();
   await expect(button(page, BUY)).toHaveCount(0);
+  await page.reload();
+  await button(page, BUY).click();
+  await expect(text(page, "so don't pay again")).toBeVisible();
   expect(await isPremium(owner)).toBe(false);
 
   await page.goto('about:blank');

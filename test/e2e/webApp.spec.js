@@ -163,6 +163,27 @@ test('it asks the browser to keep its storage, and tints the browser with its th
   await expect(page.locator('meta[name="theme-color"][media="all"]')).toHaveAttribute('content', '#14161a');
 });
 
+test("a click on a reminder's notification opens that reminder", async ({ page, context, server, owner }) => {
+  const { id: vehicleId } = await owner.add('vehicle', { odometerKm: 9000 });
+  const { id } = await owner.add('reminder', { vehicleId, dueOdometerKm: 10_000 });
+  await context.grantPermissions(['notifications']);
+  await signIn(page, server, owner);
+  await expect(text(page, 'All backed up')).toBeVisible();
+  await readyForOffline(page);
+  await owner.patch(`/vehicles/${vehicleId}`, { odometerKm: 9600 });
+  await page.reload();
+
+  const [worker] = context.serviceWorkers();
+  await expect.poll(() => worker.evaluate(async () => (await self.registration.getNotifications()).length)).toBe(1);
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    // Only a real click may bring a window to the front, so that last step is refused here.
+    const waitUntil = (opening) => opening.catch(() => {});
+    self.dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil }));
+  });
+  await expect(page).toHaveURL(`${server.url}/app/reminders?id=${id}`);
+});
+
 test("with no billing, Premium lists its benefits and shows the operator's contact", async ({
   page,
   server,

@@ -21,6 +21,11 @@ export function createPurchases({ billing, account: { api, kept } }) {
 
   return {
     async buy(offerId) {
+      // Someone who has paid and is still waiting must not pay twice.
+      const paid = (await kept.read(BUYER)) && (await billing.entitlement());
+      const earlier = paid ? await redeem(paid) : {};
+      if (earlier.user || earlier.notice === 'unconfirmed') return earlier;
+
       await kept.write(BUYER, true);
       const outcome = await billing.purchase(offerId);
       return outcome.status === 'purchased' ? redeem(outcome) : { notice: outcome.status };
