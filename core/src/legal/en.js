@@ -60,11 +60,12 @@ export default {
         'What others see',
         'People who are signed in see your profile, posts, comments, follows and communities, and the vehicles and photos that you choose to share. They never see your number plate, email, mobile number, odometer or spending, unless you put them in a post or a photo yourself.',
         'A shared trip hides the area around its start and end. Photos are stored without the location that a camera writes into them.',
-        'Our staff see reports, and your account with its email or number partly hidden.',
+        'Moderators see what is reported. Our staff can also see your account, with its email or number partly hidden.',
       ],
       [
         "Your phone's permissions",
         'Location is used only for a trip that you start, the camera and photo library only for photos that you add, and notifications only for reminders and a trip in progress. Refusing one turns off just that feature.',
+        'When you save a place, your position goes to our server, and no one else, to suggest what is nearby.',
       ],
       [
         'When data leaves us',
@@ -78,7 +79,7 @@ export default {
       [
         'Changing and deleting your data',
         'You can edit or delete any record in the app. With Premium you can export everything.',
-        `You can delete your account in Settings, or from the Delete account page of our website. You are signed out everywhere, and your profile, posts and comments vanish at once. Sign in within ${GRACE_DAYS} days to cancel. After that we erase your records and photos from our server for good. A community that you made passes to one of its members.`,
+        `You can delete your account in Settings, or from the Delete account page of our website. You are signed out everywhere, and your profile, posts and comments vanish at once. Sign in within ${GRACE_DAYS} days to cancel. After that we erase your records and photos from our server for good. A community that you made passes to one of its members, and reports that you made stay without your name.`,
         'Signing out clears your data from that phone. On any other phone, remove the app or clear its data.',
       ],
     ],
