@@ -7,3 +7,13 @@ CREATE TABLE "FuelPrice" (
   "fetchedAt" timestamptz(3) NOT NULL,
   PRIMARY KEY ("state", "city", "fuelType")
 );
+
+-- How the daily price feed last went. There is at most one row.
+CREATE TABLE "PriceFeedRun" (
+  "id" integer PRIMARY KEY,
+  "triedAt" timestamptz(3) NOT NULL,
+  "succeededAt" timestamptz(3),
+  "priceCount" integer NOT NULL DEFAULT 0,
+  "failure" text,
+  "rowErrors" text[] NOT NULL DEFAULT '{}'
+);

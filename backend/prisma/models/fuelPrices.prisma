@@ -7,3 +7,12 @@ model FuelPrice {
 
   @@id([state, city, fuelType])
 }
+
+model PriceFeedRun {
+  id          Int       @id
+  triedAt     DateTime  @db.Timestamptz(3)
+  succeededAt DateTime? @db.Timestamptz(3)
+  priceCount  Int       @default(0)
+  failure     String?
+  rowErrors   String[]  @default([])
+}

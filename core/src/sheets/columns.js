@@ -30,14 +30,16 @@ export function findColumns(cells, names) {
   return positions;
 }
 
-/** The row that names the most columns, below any title rows: `{ header, positions, body }`. */
+/** The row that names the most columns, below any title rows: `{ title, header, positions, body }`. */
 export function findTable(rows, names) {
   const found = rows.slice(0, ROWS_ABOVE_HEADER).map(({ cells }) => findColumns(cells, names));
   const counts = found.map((positions) => Object.keys(positions).length);
   const index = counts.indexOf(Math.max(...counts));
   const header = rows[index];
   const repeatsHeader = ({ cells }) => header.cells.every((cell, position) => cell === cells[position]);
-  return { header, positions: found[index], body: rows.slice(index + 1).filter((row) => !repeatsHeader(row)) };
+  const above = rows.slice(0, index).flatMap(({ cells }) => cells.filter(Boolean));
+  const body = rows.slice(index + 1).filter((row) => !repeatsHeader(row));
+  return { title: above.join(' ').slice(0, 300), header, positions: found[index], body };
 }
 
 /** A row's cells by field. A field with no column, like a cell that the row lacks, is ''. */
@@ -57,8 +59,8 @@ export function overflowTest({ header, body }) {
 }
 
 /**
- * A file with one table, as `{ rows: [{ line, values, overflows }], fields, separator }`, without its totals rows.
- * `names` is as for findColumns, and `fields` lists those that were found.
+ * A file with one table, as `{ rows: [{ line, values, overflows }], fields, separator, title }`, less totals rows.
+ * `names` is as for findColumns, `fields` lists those that were found, and `title` is the text above the header.
  * A file that cannot be read, or that lacks a `required` field, gives `{ problem, message }`.
  */
 export function readSheet(text, names, required = []) {
@@ -79,5 +81,6 @@ export function readSheet(text, names, required = []) {
       values: valuesOf(row, table.positions, Object.keys(names)),
       overflows: overflows(row),
     }));
-  return read.length ? { rows: read, fields: Object.keys(table.positions), separator } : refusal('empty');
+  if (!read.length) return refusal('empty');
+  return { rows: read, fields: Object.keys(table.positions), separator, title: table.title };
 }

@@ -1,0 +1,3 @@
+export * from './ownSheets.js';
+export * from './planImport.js';
+export * from './readLogbook.js';

@@ -1,0 +1,2 @@
+export * from './priceSheet.js';
+export * from './rules.js';

@@ -1,0 +1,125 @@
+// What holds for every importer: a file saved another way reads the same, and no damage to one can break it.
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { planImport, readLogbook } from '@pahiya/core/logbooks';
+import { checkPrice, readPriceSheet } from '@pahiya/core/prices';
+import { checkOp, tableOf } from '@pahiya/core/records';
+import { readRows } from '@pahiya/core/sheets';
+import { DRIVVO, FUELIO, FUELLY, SPREADSHEET } from '../../test/support/logbooks.js';
+
+const LOGBOOKS = [FUELIO, DRIVVO, FUELLY, SPREADSHEET];
+const PRICES = 'State,City,Petrol,Diesel,Date\nMaharashtra,Bombay,111.2,98,25/12/2026\nKerala,,107.5,96.4,25/12/2026\n';
+const MONTHS = 'Jan Feb Mar'.split(' ');
+const [vehicleId, now, today] = ['0b6c1c1e-52c4-4a56-9d0e-3f1f6f0f7a11', '2027-01-07T06:00:00.000Z', '2027-01-07'];
+
+const DATE_SPELLINGS = [
+  (year, month, day) => `${day}/${month}/${year}`,
+  (year, month, day) => `${Number(month)}/${Number(day)}/${year.slice(2)}`,
+  (year, month, day) => `${day}.${month}.${year}`,
+  (year, month, day) => `${day}-${MONTHS[month - 1]}-${year.slice(2)}`,
+  (year, month, day) => `${MONTHS[month - 1]} ${Number(day)}, ${year}`,
+  (year, month, day) => `${year}/${month}/${day}`,
+];
+
+const savings = fc.record({
+  delimiter: fc.constantFrom(',', ';', '\t'),
+  newline: fc.constantFrom('\n', '\r\n', '\r'),
+  quotes: fc.boolean(),
+  start: fc.constantFrom('', '\ufeff'),
+  casing: fc.constantFrom('toString', 'toUpperCase', 'toLowerCase'),
+  spell: fc.constantFrom(...DATE_SPELLINGS),
+  hasDecimalCommas: fc.boolean(),
+  isPadded: fc.boolean(),
+});
+
+function savedAgain(text, { start, casing, spell, hasDecimalCommas, isPadded, ...dialect }) {
+  const swapMarks = (cell) => cell.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+  const respell = (cell) =>
+    (hasDecimalCommas && dialect.delimiter === ';' && /^[\d.,]+$/.test(cell) ? swapMarks(cell) : cell)
+      .replace(/^(\d\d)\/(\d\d)\/(\d{4})/, '$3-$2-$1')
+      .replace(/^(\d{4})-(\d\d)-(\d\d)/, (_, ...parts) => spell(...parts));
+  const rows = readRows(text).rows.map(({ cells }) => [
+    ...cells.map(respell),
+    ...Array(isPadded ? 24 - cells.length : 0).fill(''),
+  ]);
+  return start + Papa.unparse(rows, dialect)[casing]();
+}
+
+function figuresIn(text) {
+  const { expenses, maintenance, skipped, questions } = readLogbook(text);
+  const entries = [...expenses, ...maintenance].map(({ line, note, notes, workshop, ...figures }) => figures);
+  return { entries, questions, skipped: skipped.map(({ reason }) => reason) };
+}
+
+test('a logbook saved with other separators, line ends, case, dates and decimals reads the same', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...LOGBOOKS), savings, (text, saving) => {
+      expect(figuresIn(savedAgain(text, saving))).toEqual(figuresIn(text));
+    }),
+    { numRuns: 200 },
+  );
+});
+
+const damage = fc.record({
+  at: fc.nat(),
+  cut: fc.constantFrom(0, 0, 1, 3, 40, 400),
+  put: fc.oneof(
+    fc.constantFrom(
+      '',
+      '"',
+      ',',
+      ';',
+      '\n',
+      '\0',
+      '\ud800',
+      '-',
+      '1e99',
+      '9'.repeat(30),
+      'x'.repeat(3000),
+      '\n##Service\n',
+      '\n"## Log"\n',
+      '\n#constructor\n',
+      '__proto__',
+    ),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  ),
+});
+
+const damaged = fc
+  .tuple(fc.constantFrom(...LOGBOOKS, PRICES), fc.array(damage, { minLength: 1, maxLength: 6 }))
+  .map(([file, edits]) =>
+    edits.reduce(
+      (text, { at, cut, put }) => text.slice(0, at % file.length) + put + text.slice((at % file.length) + cut),
+      file,
+    ),
+  );
+
+test('whatever is read from a damaged logbook can be saved', () => {
+  const tables = { vehicle: tableOf([{ id: vehicleId }]) };
+  fc.assert(
+    fc.property(damaged, (text) => {
+      const { groups, skipped } = planImport(readLogbook(text), { tables, vehicleId, usedIds: new Set(), now, today });
+      expect(groups.flat().flatMap((op) => checkOp(op, { now, today }).issues ?? [])).toEqual([]);
+      expect(skipped.filter(({ line, reason }) => !(line > 0 && reason))).toEqual([]);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('whatever is read from a damaged price table is in range', () => {
+  fc.assert(
+    fc.property(damaged, (text) => {
+      const { rows, errors } = readPriceSheet(text, { today });
+      expect(rows.length + errors.length).toBeGreaterThan(0);
+      expect(rows.filter(({ fuelType, pricePerUnit }) => checkPrice(fuelType, pricePerUnit).error)).toEqual([]);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test.each(['"', '"a', ',"', ', ', '1,', '1/', ' ', '9', '"",\n"'])('a megabyte of %j is refused', (piece) => {
+  const text = `Date,Amount\n${piece.repeat(1e6 / piece.length)}`;
+  expect(readLogbook(text).expenses).toEqual([]);
+  expect(readPriceSheet(text, { today }).rows).toEqual([]);
+});

@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+import { readPriceSheet } from '@pahiya/core/prices';
+
+const read = (text) => readPriceSheet(text, { today: '2027-01-07' });
+const pricesIn = (text) =>
+  read(text).rows.map(({ state, city, fuelType, pricePerUnit, date }) =>
+    [state, city, fuelType, pricePerUnit, date].join(),
+  );
+
+test.each([
+  ['a column for each fuel', 'State,City,Petrol,Diesel,CNG,Date\nMaharashtra,Mumbai,111.2,98,0,2027-01-05\nGoa,,,,,'],
+  [
+    'a row for each fuel',
+    'state,city,fuelType,pricePerUnit,date\nMH,Mumbai,petrol,111.2,5 Jan 2027\nMH,Mumbai,HSD,98,5 Jan 2027',
+  ],
+  [
+    'a BOM, semicolons, a title, capitals, ₹ and an old name',
+    '\ufeffRates;;;\r\n;;;\r\nCITY;PETROL (₹/L);DIESEL PRICE;AS ON\r\nBOMBAY;₹ 111,20;Rs. 98/-;05/01/2027\r\n',
+  ],
+  ['its date in the title', 'Fuel prices as on 05-01-2027\nCity,Petrol,Diesel\nMumbai,111.20,98.00'],
+  ['several days', 'City,Petrol,Diesel,Date\nMumbai,111.2,98,05/01/2027\nBombay,110,97,04/01/2027'],
+])('a table with %s', (_, text) => {
+  expect(pricesIn(text)).toEqual([
+    'Maharashtra,Mumbai,petrol,111.2,2027-01-05',
+    'Maharashtra,Mumbai,diesel,98,2027-01-05',
+  ]);
+  expect(read(text).errors).toEqual([]);
+});
+
+test("a row with no city is its state's, and a town that we do not list is marked", () => {
+  expect(read('State,City,CNG\nOrissa,,90\n,Goa,91\nKerala,Chinnagramam,92').rows).toMatchObject([
+    { state: 'Odisha', city: '', date: '2027-01-07' },
+    { state: 'Goa', city: '' },
+    { state: 'Kerala', city: 'Chinnagramam', isListed: false },
+  ]);
+});
+
+test.each([
+  ['Goa,,petrol,1.17,', 'Petrol at ₹1.17 looks like a mistake. It must be ₹60 to ₹200 a litre.'],
+  ['Goa,,LPG,903,', 'LPG at ₹903 looks like a mistake'],
+  ['Goa,,CNG,90 L,', 'CNG is priced by the kg.'],
+  ['Goa,,petrol,ask,', '"ask" is not a price'],
+  ['Goa,,petrol,,', 'The row has no price.'],
+  ['Goa,,kerosene,70,', '"kerosene" is not a fuel'],
+  ['Gondor,,petrol,100,', '"Gondor" is not a state'],
+  ['Delhi,دہلی,petrol,100,', 'in English or Hindi'],
+  [',Aurangabad,petrol,100,', 'Give its state.'],
+  ['Goa,,petrol,100,31/02/2026', 'is not a date'],
+  ['Goa,,petrol,100,01/07/2027', 'is in the future'],
+  ['Goa,,petrol,100,50,05/01/2027', 'more cells than the header'],
+])('%s is refused by itself', (row, message) => {
+  const { rows, errors } = read(`State,City,Fuel,Price,Date\nKerala,,diesel,96,\n${row}`);
+  expect([rows.length, errors]).toEqual([1, [{ line: 3, message: expect.stringContaining(message) }]]);
+});
+
+test('two prices for one place and day are both refused', () => {
+  const message = 'Petrol in Chennai has different prices on lines 2 and 3.';
+  expect(read('City,Petrol\nChennai,108\nMadras,109')).toEqual({
+    rows: [],
+    errors: [2, 3].map((line) => ({ line, message })),
+  });
+});
+
+test.each(['', '<html>Sign in</html>', 'City,Notes\nPune,x', 'State,Petrol\nGoa,'])('%j is refused whole', (text) => {
+  expect(read(text)).toEqual({ rows: [], errors: [{ line: null, message: expect.any(String) }] });
+});

@@ -1,0 +1,79 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { sumInr } from '@pahiya/core/money';
+import { DRIVVO } from '../../test/support/logbooks';
+import { press, record, renderApp } from './support/renderApp';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+function offerFile(content) {
+  const copy = new File(Paths.cache, 'picked.csv');
+  copy.write(content);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name: 'drivvo.csv', uri: copy.uri }] });
+  return copy;
+}
+
+const serverSends = (content) =>
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, file) => {
+    if (content instanceof Error) throw content;
+    file.write(content);
+    return file;
+  });
+
+test('a logbook is imported with no network, and its copy is not left behind', async () => {
+  const { stored } = await renderApp({ path: 'import', records: [record('vehicle')] });
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await press('Choose a file');
+  const copy = offerFile(DRIVVO);
+  await press('Choose a file');
+  await press('Import 5 entries');
+
+  await screen.findByText('5 entries added to your Swift');
+  expect(sumInr(await stored('expense'))).toBe(5040.5);
+  expect(await stored('maintenanceEvent')).toMatchObject([{ costInr: 900, expenseId: expect.any(String) }]);
+  expect(copy.exists).toBe(false);
+});
+
+test('a full disk stops an import with a message, and it can be tried again', async () => {
+  const { services, stored } = await renderApp({ path: 'import', records: [record('vehicle')] });
+  offerFile(DRIVVO);
+  await press('Choose a file');
+  await screen.findByText('From Drivvo');
+  jest.spyOn(services.storage, 'write').mockRejectedValueOnce(new Error('Full'));
+  await press('Import 5 entries');
+  await screen.findByText(/storage may be full/);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Import 5 entries' })).toBeEnabled());
+  await press('Import 5 entries');
+  await screen.findByText('5 entries added to your Swift');
+  expect(await stored('expense')).toHaveLength(5);
+});
+
+test('an export is downloaded as its owner, shared, and saved to a chosen folder', async () => {
+  await renderApp({ path: 'export', user: { isPremium: true } });
+  const download = serverSends('PK the zip');
+  await press('Export my data');
+  await press('Share');
+  const [url, file, { headers }] = download.mock.lastCall;
+  expect([url, headers]).toEqual([expect.stringMatching(/\/me\/export$/), { Authorization: 'Bearer access' }]);
+  expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'application/zip' }));
+
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(Paths.document);
+  await press('Save to a folder');
+  await screen.findByText('Saved');
+  expect(await new File(Paths.document, file.name).text()).toBe('PK the zip');
+});
+
+test.each([
+  [/needs Premium/, new Error('Unable to download a file: response has status: 403')],
+  [/server had a problem/, new Error('Unable to download a file: response has status 502')],
+  [/You're offline/, '<html>Sign in to Wi-Fi</html>'],
+])('a failed export says %s and leaves no file', async (message, reply) => {
+  await renderApp({ path: 'export', user: { isPremium: true } });
+  serverSends(reply);
+  await press('Export my data');
+  await screen.findByText(message);
+  expect(new Directory(Paths.cache, 'export').exists).toBe(false);
+});
