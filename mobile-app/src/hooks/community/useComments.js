@@ -1,0 +1,27 @@
+import { useApi } from '../useAccount';
+import useCommunityCache from './useCommunityCache';
+import usePagedList from './usePagedList';
+import { usePatchPost } from './usePosts';
+
+export const useComments = (postId) =>
+  usePagedList('comments', `/posts/${postId}/comments`, { limit: 100 }, { staleTime: 0 });
+
+export function useCommentActions(postId) {
+  const api = useApi();
+  const cache = useCommunityCache();
+  const patchPost = usePatchPost();
+  const url = `/posts/${postId}`;
+
+  // The comment is dealt with by now. If the new count does not arrive, the next read brings it.
+  const recount = () =>
+    api.get(url).then(
+      (post) => patchPost(postId, post),
+      () => {},
+    );
+  const catchUp = () => Promise.all([cache.refresh('comments'), recount()]);
+
+  return {
+    add: (comment) => api.post(`${url}/comments`, comment).then(catchUp),
+    remove: (id) => api.delete(`${url}/comments/${id}`).then(catchUp),
+  };
+}

@@ -1,0 +1,45 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useApi } from '../useAccount';
+import useCommunityCache, { keyOf } from './useCommunityCache';
+import usePagedList from './usePagedList';
+
+/** `filter` may hold `q` and `joined`. */
+export const useCommunities = (filter) =>
+  usePagedList('communities', '/communities', filter, { placeholderData: keepPreviousData });
+
+export const useMyCommunities = () => useCommunities({ joined: true, limit: 100 });
+
+export const useSuggestedCommunities = () =>
+  usePagedList('communities', '/communities/suggested', null, { staleTime: 0 });
+
+export const useMembers = (id) =>
+  usePagedList('members', `/communities/${id}/members`, null, { idOf: ({ userId }) => userId, staleTime: 0 });
+
+export function useCommunity(id) {
+  const api = useApi();
+  return useQuery({
+    queryKey: keyOf('community', id),
+    queryFn: () => api.get(`/communities/${id}`),
+    enabled: Boolean(id),
+  });
+}
+
+export function useCommunityActions() {
+  const api = useApi();
+  const cache = useCommunityCache();
+
+  async function catchUp(community) {
+    if (community) cache.editOne('community', community.id, community);
+    await cache.refresh('community', 'communities', 'members', 'posts');
+    return community;
+  }
+
+  return {
+    create: (fields) => api.post('/communities', fields).then(catchUp),
+    update: (id, fields) => api.patch(`/communities/${id}`, fields).then(catchUp),
+    join: (id) => api.post(`/communities/${id}/members`).then(catchUp),
+    leave: (id) => api.delete(`/communities/${id}/members`).then(catchUp),
+    appoint: ({ communityId, userId }, role) =>
+      api.patch(`/communities/${communityId}/members/${userId}`, { role }).then(catchUp),
+  };
+}

@@ -1,0 +1,50 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import usePhotosOnServer from '../photos/usePhotosOnServer';
+import { useApi } from '../useAccount';
+import { useUpdateProfile } from '../useProfile';
+import useCommunityCache, { keyOf } from './useCommunityCache';
+import usePagedList from './usePagedList';
+
+export function usePublicProfile(id) {
+  const api = useApi();
+  return useQuery({ queryKey: keyOf('profile', id), queryFn: () => api.get(`/users/${id}`), staleTime: 0 });
+}
+
+export const usePublicBuildLog = (ownerId, vehicleId) =>
+  usePagedList('buildLog', `/users/${ownerId}/vehicles/${vehicleId}/build-entries`, null, { staleTime: 0 });
+
+export const usePeopleSearch = (q) => usePagedList('people', '/users', { q }, { placeholderData: keepPreviousData });
+
+/** `side` is 'followers' or 'following'. */
+export const useFollows = (id, side) => usePagedList('people', `/users/${id}/${side}`, null, { staleTime: 0 });
+
+export const useBlockedPeople = () => usePagedList('people', '/me/blocks');
+
+export function usePeopleActions() {
+  const api = useApi();
+  const cache = useCommunityCache();
+  return {
+    async setFollowing(id, isFollowing) {
+      await api[isFollowing ? 'post' : 'delete'](`/users/${id}/followers`);
+      cache.editLists('people', (people) => people.map((one) => (one.id === id ? { ...one, isFollowing } : one)));
+      cache.editOne('profile', id, (profile) => profile && { ...profile, isFollowing });
+      cache.refresh('profile', 'posts');
+    },
+    async setBlocked(id, isBlocked) {
+      await api[isBlocked ? 'post' : 'delete'](`/users/${id}/blocks`);
+      cache.refresh();
+    },
+  };
+}
+
+/** Gives `(fields)`, which changes how the signed-in person appears to others. */
+export function useEditPublicProfile() {
+  const updateProfile = useUpdateProfile();
+  const putPhotosOnServer = usePhotosOnServer();
+  const cache = useCommunityCache();
+  return async (fields) => {
+    if (fields.avatarPhotoId) await putPhotosOnServer([fields.avatarPhotoId]);
+    await updateProfile(fields);
+    cache.refresh();
+  };
+}

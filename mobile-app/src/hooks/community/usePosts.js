@@ -1,0 +1,58 @@
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useApi } from '../useAccount';
+import useCommunityCache, { keyOf } from './useCommunityCache';
+import usePagedList from './usePagedList';
+
+const LIKE = keyOf('like');
+
+export const useFeed = () => usePagedList('posts', '/feed');
+
+/** The posts of `{ authorId }` or `{ communityId }`. */
+export const usePostsOf = (filter) => usePagedList('posts', '/posts', filter);
+
+export function usePost(id) {
+  const api = useApi();
+  return useQuery({ queryKey: keyOf('post', id), queryFn: () => api.get(`/posts/${id}`), staleTime: 0 });
+}
+
+/** Gives `(id, fields)`, which changes a post wherever it shows. */
+export function usePatchPost() {
+  const cache = useCommunityCache();
+  return (id, fields) => {
+    const patched = (post) => (post?.id === id ? { ...post, ...fields } : post);
+    cache.editOne('post', id, patched);
+    cache.editLists('posts', (posts) => posts.map(patched));
+  };
+}
+
+/** A post's likes with the last tap laid over them while it is on its way, so one that fails simply falls away. */
+export function useLike(post) {
+  const api = useApi();
+  const patchPost = usePatchPost();
+  const { mutateAsync } = useMutation({
+    mutationKey: [...LIKE, post.id],
+    scope: { id: post.id },
+    mutationFn: ({ id, isLiked }) => api[isLiked ? 'post' : 'delete'](`/posts/${id}/likes`),
+    onSuccess: (likes, { id }) => patchPost(id, likes),
+  });
+  const taps = useMutationState({
+    filters: { mutationKey: LIKE, status: 'pending' },
+    select: ({ state }) => state.variables,
+  });
+  const { isLiked } = taps.filter(({ id }) => id === post.id).at(-1) ?? post;
+  return {
+    isLiked,
+    likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked),
+    toggle: () => mutateAsync({ id: post.id, isLiked: !isLiked }),
+  };
+}
+
+export function useDeletePost() {
+  const api = useApi();
+  const cache = useCommunityCache();
+  return async (id) => {
+    await api.delete(`/posts/${id}`);
+    cache.editLists('posts', (posts) => posts.filter((post) => post.id !== id));
+    cache.refresh('profile', 'moderation');
+  };
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import useAttempt from '../../hooks/community/useAttempt';
+import { useCommunityActions } from '../../hooks/community/useCommunities';
+import useFormat from '../../hooks/useFormat';
+import CommunityMark from './CommunityMark';
+import describeCommunity from './describeCommunity';
+import JoinButton from './JoinButton';
+import useAsk from './useAsk';
+
+export default function CommunityCard({ community }) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const [format, ask, attempt] = [useFormat(), useAsk(), useAttempt()];
+  const { leave } = useCommunityActions();
+  const { id, name, description, myRole, memberCount } = community;
+
+  async function askToLeave() {
+    const isLast = memberCount === 1;
+    if (!(await ask('quit', { name, context: isLast ? 'last' : myRole }))) return;
+    if ((await attempt(leave(id), t('quit.done', { name }))) && isLast) navigation.goBack();
+  }
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <CommunityMark community={community} size={64} />
+        <Stack gap="xs" grow>
+          <Text variant="strong">{describeCommunity(t, format, community)}</Text>
+          {Boolean(description) && <Text color="quiet">{description}</Text>}
+        </Stack>
+      </Row>
+      {myRole ? (
+        <Row between>
+          <Badge label={t(`youAre.${myRole}`)} />
+          <Button kind="link" label={t('quit.action')} onPress={askToLeave} />
+        </Row>
+      ) : (
+        <JoinButton community={community} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+import Users from 'lucide-react-native/icons/users';
+import IconTile from '../../components/IconTile';
+import VehicleArt from '../../components/vehicles/VehicleArt';
+
+export default function CommunityMark({ community, size }) {
+  if (!community.vehicleType) return <IconTile icon={Users} size={size} />;
+  return <VehicleArt type={community.vehicleType} style={{ width: size, height: size, padding: 2 }} />;
+}

@@ -1,0 +1,77 @@
+import { isStaff, moderates } from '@pahiya/core/community';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import SegmentedTabs from '../../components/SegmentedTabs';
+import { useCommunity } from '../../hooks/community/useCommunities';
+import { usePostsOf } from '../../hooks/community/usePosts';
+import { useUser } from '../../hooks/useAccount';
+import ReportsTab from '../moderation/ReportsTab';
+import PostList from '../posts/PostList';
+import CommunityCard from './CommunityCard';
+import ComposeButton from './ComposeButton';
+import MembersTab from './MembersTab';
+import RulesTab from './RulesTab';
+import UnloadedScreen, { isLoaded } from './UnloadedScreen';
+
+function PostsTab({ community, header }) {
+  const { t } = useTranslation('community');
+  const empty = (
+    <EmptyState
+      icon={Newspaper}
+      title={t('noPosts')}
+      message={t(community.myRole ? 'page.postFirst' : 'page.joinFirst')}
+    />
+  );
+  return <PostList list={usePostsOf({ communityId: community.id })} header={header} empty={empty} />;
+}
+
+const TABS = { posts: PostsTab, members: MembersTab, rules: RulesTab, reports: ReportsTab };
+
+export default function CommunityPageScreen({ navigation, route }) {
+  const { t } = useTranslation('community');
+  const user = useUser();
+  const query = useCommunity(route.params.id);
+  if (!isLoaded(query)) return <UnloadedScreen title={t('tabs.Community')} query={query} />;
+
+  const community = query.data;
+  const { id, name, myRole } = community;
+  const mayModerate = !user.suspended && (moderates(myRole) || isStaff(user));
+  const mayEdit = !user.suspended && (myRole === 'owner' || isStaff(user));
+  const views = Object.keys(TABS).filter((one) => one !== 'reports' || mayModerate);
+  const view = views.includes(route.params.view) ? route.params.view : 'posts';
+  const Tab = TABS[view];
+
+  const header = (
+    <>
+      <CommunityCard community={community} />
+      <SegmentedTabs
+        options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
+        value={view}
+        onChange={(next) => navigation.setParams({ view: next })}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={name}
+      scrolls={false}
+      actions={
+        mayEdit && (
+          <IconButton
+            icon={Settings}
+            label={t('form.edit')}
+            onPress={() => navigation.navigate('CommunityForm', { id })}
+          />
+        )
+      }
+      floating={myRole && view === 'posts' && <ComposeButton communityId={id} />}
+    >
+      <Tab community={community} header={header} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { vehicleName } from '@pahiya/core/vehicles';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Badge from '../../components/Badge';
+import Chip from '../../components/Chip';
+import PhotoStrip from '../../components/photos/PhotoStrip';
+import Row from '../../components/Row';
+import Tappable from '../../components/Tappable';
+import Text from '../../components/Text';
+import { space } from '../../theme';
+import StoryCard from './StoryCard';
+import StoryRoute from './StoryRoute';
+
+const LINES_IN_LISTS = 8;
+
+/** What a post says and shows. In a list it is cut short and `onOpen` leads to the whole of it. */
+export default function PostBody({ post, storyRef, onOpen }) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const { author, kind, text, photoIds, vehicle, story } = post;
+  const Frame = onOpen ? Tappable : View;
+  const showsVehicle = vehicle && !(story && onOpen);
+
+  return (
+    <>
+      {Boolean(text || story) && (
+        <Frame style={styles.words} {...(onOpen && { role: 'link', onPress: onOpen })}>
+          {Boolean(text) && (
+            <Text selectable={!onOpen} numberOfLines={onOpen && LINES_IN_LISTS}>
+              {text}
+            </Text>
+          )}
+          {story && <StoryCard ref={storyRef} story={story} vehicle={vehicle} />}
+        </Frame>
+      )}
+      {story && !onOpen && <StoryRoute story={story} />}
+      <PhotoStrip ids={photoIds} />
+      {(showsVehicle || kind === 'build') && (
+        <Row wrap>
+          {kind === 'build' && <Badge tone="link" label={t('kinds.build')} />}
+          {showsVehicle && (
+            <Chip
+              label={vehicleName(vehicle)}
+              onPress={() => navigation.navigate('PublicVehicle', { ownerId: author.id, id: vehicle.id })}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ words: { gap: space.sm } });

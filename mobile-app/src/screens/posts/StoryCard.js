@@ -1,0 +1,42 @@
+import { decodeRoute } from '@pahiya/core/trips';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Figure from '../../components/Figure';
+import HeroCard from '../../components/HeroCard';
+import RouteDrawing from '../../components/trips/RouteDrawing';
+import useFormat from '../../hooks/useFormat';
+import { radius, space } from '../../theme';
+
+/** A shared trip's figures and line. `ref` is the view that goes to other apps as a picture. */
+export default function StoryCard({ story, vehicle, ref }) {
+  const { t } = useTranslation('community');
+  const format = useFormat();
+  const { distanceKm, movingSeconds, route, places } = story;
+  const lines = useMemo(() => decodeRoute(route), [route]);
+  const facts = [
+    movingSeconds && format.duration(movingSeconds),
+    places.length && t('story.places', { count: places.length }),
+    vehicle?.model,
+  ];
+
+  return (
+    <View ref={ref} collapsable={false}>
+      <HeroCard style={styles.card}>
+        <Figure
+          grow
+          size={distanceKm ? 'figure' : 'heading'}
+          label={t('kinds.tripStory')}
+          value={distanceKm ? format.distance(distanceKm) : t('story.short')}
+          note={facts.filter(Boolean).join(' · ')}
+        />
+        {lines.length > 0 && <RouteDrawing thumbnail lines={lines} places={places} style={styles.route} />}
+      </HeroCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, borderRadius: radius.md },
+  route: { width: 96, height: 96 },
+});

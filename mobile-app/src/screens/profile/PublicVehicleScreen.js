@@ -1,0 +1,81 @@
+import { vehicleName } from '@pahiya/core/vehicles';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Card from '../../components/Card';
+import Figure from '../../components/Figure';
+import ListRow from '../../components/ListRow';
+import PhotoStrip from '../../components/photos/PhotoStrip';
+import VehicleCover from '../../components/photos/VehicleCover';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
+import Text from '../../components/Text';
+import { usePublicBuildLog, usePublicProfile } from '../../hooks/community/usePeople';
+import useFormat from '../../hooks/useFormat';
+import PagedList from '../community/PagedList';
+import UnloadedScreen, { isLoaded } from '../community/UnloadedScreen';
+import Byline from '../posts/Byline';
+
+export default function PublicVehicleScreen({ route }) {
+  const { t } = useTranslation('community');
+  const format = useFormat();
+  const { ownerId, id } = route.params;
+  const query = usePublicProfile(ownerId);
+  const buildLog = usePublicBuildLog(ownerId, id);
+  const vehicle = isLoaded(query) && query.data.vehicles.find((one) => one.id === id);
+  if (!vehicle) return <UnloadedScreen title={t('compose.vehicle')} query={query} />;
+
+  const { variant, year, fuelType, bhp, torqueNm, mileageKmpl } = vehicle;
+  const specs = {
+    variant,
+    year,
+    fuel: t(`fuelTypes.${fuelType}`),
+    bhp: bhp && `${format.number(bhp, 1)} ${t('units.bhp')}`,
+    torque: torqueNm && `${format.number(torqueNm, 1)} ${t('units.nm')}`,
+    mileage: mileageKmpl && format.mileage(mileageKmpl, fuelType),
+  };
+
+  const header = (
+    <>
+      <VehicleCover vehicle={vehicle} size="display" style={styles.cover} />
+      <Card>
+        <Byline author={query.data} note={query.data.displayName} />
+        <Row wrap align="flex-start">
+          {Object.entries(specs).map(
+            ([name, value]) =>
+              Boolean(value) && (
+                <Figure key={name} label={t(`garage:fields.${name}`)} value={value} style={styles.spec} />
+              ),
+          )}
+        </Row>
+      </Card>
+      <SectionTitle title={t('profile.buildLog')} />
+    </>
+  );
+
+  const show = (entry) => (
+    <Card>
+      <ListRow
+        icon={Wrench}
+        title={entry.title}
+        subtitle={[format.fullDate(entry.date), entry.part].filter(Boolean).join(' · ')}
+      />
+      {Boolean(entry.notes) && <Text>{entry.notes}</Text>}
+      <PhotoStrip ids={entry.photoIds} />
+    </Card>
+  );
+
+  return (
+    <Screen title={vehicleName(vehicle)} scrolls={false}>
+      <PagedList
+        list={buildLog}
+        header={header}
+        show={show}
+        empty={<Text color="quiet">{t('profile.noBuildLog')}</Text>}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { height: 180 }, spec: { flexGrow: 1, flexBasis: '30%', minWidth: 96 } });

@@ -1,0 +1,65 @@
+import { act, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { RefreshControl } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { press, record, renderApp, type } from './support/renderApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+const POST = {
+  id: '0b7c1d52-3f0a-4c55-9a53-6f1f0d6b7a11',
+  author: { id: '7d0e6c1a-52f4-4b0c-8c3e-2a9b5d4f6e22', handle: 'ghat_runner', displayName: 'Ghat Runner' },
+  kind: 'tripStory',
+  text: 'Fog all the way up',
+  status: 'visible',
+  photoIds: [],
+  story: { distanceKm: 132, movingSeconds: 11_100, route: '_p~iF~ps|U_ulLnnqC', places: [] },
+  likeCount: 4,
+  commentCount: 0,
+  isLiked: false,
+  createdAt: '2027-01-01T05:00:00.000Z',
+};
+
+const page = (...items) => ({ items, nextCursor: null });
+
+test('pulling the feed down refreshes it, and a story card goes to other apps as a file', async () => {
+  const feed = jest.fn(() => page(POST));
+  await renderApp({ path: 'community', replies: { 'GET /feed': feed } });
+  expect(await screen.findByText('132 km')).toBeOnTheScreen();
+
+  feed.mockReturnValue(page({ ...POST, likeCount: 9 }));
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(await screen.findByLabelText('Like, 9')).toBeOnTheScreen();
+
+  await press('Send to other apps');
+  expect(captureRef).toHaveBeenCalledWith({ current: expect.anything() }, { format: 'png', result: 'tmpfile' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/card.png', expect.objectContaining({ mimeType: 'image/png' }));
+});
+
+test('with no network the feed says so, and a post stays as a draft', async () => {
+  await renderApp({ path: 'community' });
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  await press('New post');
+  await type('Your post', 'Kept for later');
+  await press('Post');
+  expect(await screen.findByText(/Try again when you have a connection/)).toBeOnTheScreen();
+  await press('Back');
+  await press('New post');
+  expect(await screen.findByLabelText('Your post')).toHaveDisplayValue('Kept for later');
+});
+
+test('a post is not sent ahead of the vehicle that it names', async () => {
+  const [car, publish] = [record('vehicle'), jest.fn(() => POST)];
+  await renderApp({ path: `compose?vehicleId=${car.id}`, records: [car], replies: { 'POST /posts': publish } });
+  await type('Your post', 'Just brought it home');
+  await press('Post');
+  expect(await screen.findByText(/Try again when you have a connection/)).toBeOnTheScreen();
+  expect(publish).not.toHaveBeenCalled();
+});
+
+test('a suspended owner reads the feed, is told why, and is offered no way to post', async () => {
+  await renderApp({ path: 'community', user: { suspended: true }, replies: { 'GET /feed': () => page(POST) } });
+  expect(await screen.findByText(POST.text)).toBeOnTheScreen();
+  expect(screen.getByText(/Your account is suspended/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('New post')).toBeNull();
+});
