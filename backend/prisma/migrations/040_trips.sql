@@ -22,7 +22,6 @@ CREATE TABLE "Trip" (
   "updatedAt" timestamptz(3) NOT NULL
 );
 CREATE INDEX ON "Trip" ("ownerId", "date", "createdAt", "id");
-CREATE INDEX ON "Trip" ("vehicleId", "endedAt");
 
 CREATE TABLE "TripTrack" (
   "tripId" uuid PRIMARY KEY REFERENCES "Trip" ON DELETE CASCADE,

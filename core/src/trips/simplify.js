@@ -1,3 +1,6 @@
+// A long span is only sampled, so the work depends on the limit and not on the length of the trip.
+const SAMPLES_PER_SPAN = 200;
+
 /**
  * At most `limit` of some items, in order: Douglas-Peucker, splitting the worst span first.
  * `errorOf(from, to, index)` is how far an item lies from the line between two others. `pinned` indexes always stay.
@@ -7,7 +10,8 @@ export function simplify(items, { limit, tolerance, errorOf, pinned = [] }) {
 
   function spanOf(from, to) {
     const span = { from, to, error: 0, worst: from };
-    for (let index = from + 1; index < to; index += 1) {
+    const stride = Math.ceil((to - from) / SAMPLES_PER_SPAN);
+    for (let index = from + stride; index < to; index += stride) {
       const error = errorOf(from, to, index);
       if (error <= span.error) continue;
       span.error = error;

@@ -9,12 +9,15 @@ let wakeLock;
 const position = (options) =>
   new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, options));
 
-const releaseScreen = () => wakeLock?.then((lock) => lock?.release());
+function releaseScreen() {
+  wakeLock?.then((lock) => lock?.release());
+  wakeLock = undefined;
+}
 
 // A hidden page loses its lock, so it is taken again on return. A browser that is saving power may refuse it.
 function holdScreen() {
   releaseScreen();
-  wakeLock = document.hidden ? undefined : navigator.wakeLock?.request('screen').catch(() => null);
+  if (!document.hidden) wakeLock = navigator.wakeLock?.request('screen').catch(() => null);
 }
 
 async function access() {

@@ -20,7 +20,7 @@ function layOut(lines, places, frame) {
   const positions = [...lines.flat(), ...places];
   if (!positions.length || !frame) return null;
   const fit = fitRoute(positions, frame, Math.min(40, 0.15 * Math.min(frame.width, frame.height)));
-  return { ...fit, route: fit.pathOf(lines), bridges: fit.pathOf(bridgesOf(lines)) };
+  return { ...fit, positions, route: fit.pathOf(lines), bridges: fit.pathOf(bridgesOf(lines)) };
 }
 
 /**
@@ -71,7 +71,7 @@ export default function RouteDrawing({ lines, places = NONE, marker, thumbnail, 
       )}
       {drawn && !thumbnail && (
         <>
-          <PlaceLabels places={places} pixelOf={drawn.pixelOf} width={frame.width} />
+          <PlaceLabels places={places} drawn={drawn} frame={frame} />
           <ScaleBar metresPerPixel={drawn.metresPerPixel} />
         </>
       )}

@@ -12,7 +12,7 @@ export default function useLocationAccess() {
   const { location } = useServices();
   const queryClient = useQueryClient();
   const { data: access } = useQuery({ queryKey: ACCESS, queryFn: () => location.access(), staleTime: 0 });
-  const sayFailed = () => void toast.error(t('errors.noSettings'));
+  const sayFailed = () => void toast.error(t('errors.unknown'));
 
   async function request() {
     const answer = await location.requestAccess();

@@ -15,12 +15,13 @@ import { trackStore } from './trackStore';
 
 const IDLE = { recording: null, meter: EMPTY_METER, heardAt: 0, isStorageFull: false };
 
-const step = (meter, point) => withShortTrail(stepMeter(meter, point));
+const advanced = (meter, points) => withShortTrail(points.reduce(stepMeter, meter));
 
 /**
  * Records one trip at a time. It needs no screen and no open account: fixes that wake a killed app find their trip
  * in storage. `state` holds whose trip it is (`userId`), the `recording` (its `status` is 'active', 'paused' or, in
- * storage only, 'stopped'), its `meter`, when a fix was last believed (`heardAt`), and `isStorageFull`.
+ * storage only, 'stopped'), its `meter`, when a fix was last believed (`heardAt`), `isStorageFull`, and the trip
+ * that was stopped last (`stoppedTripId`).
  */
 export function createRecorder({ storage, location }) {
   const device = scopedStorage(storage, 'recorder/');
@@ -41,7 +42,7 @@ export function createRecorder({ storage, location }) {
     const track = recording && (await storeOf(userId).openTrack(recording.tripId));
     if (recording?.tripId !== current()?.tripId) unwritten = [];
     append = track?.append;
-    const meter = [...(track?.stored ?? []), ...unwritten].reduce(step, EMPTY_METER);
+    const meter = advanced(EMPTY_METER, (track?.stored ?? []).concat(unwritten));
     state.setState({ userId, recording, meter, heardAt: Date.now(), isStorageFull: unwritten.length > 0 });
   }
 
@@ -50,7 +51,7 @@ export function createRecorder({ storage, location }) {
     const given = fixes.filter(isPackable).map((fix) => ({ ...fix, segment: recording.segment }));
     // Measured as they will be read back, so that the live figures and the final ones agree.
     const points = unpackPoints(packPoints(given));
-    const meter = points.reduce(step, before);
+    const meter = advanced(before, points);
     unwritten = unwritten.concat(points);
     state.setState({ meter, ...(positionOf(meter) !== positionOf(before) && { heardAt: Date.now() }) });
   }
@@ -78,7 +79,11 @@ export function createRecorder({ storage, location }) {
 
   async function keep(recording) {
     await storeOf().putRecording(recording);
-    state.setState(recording.status === 'stopped' ? IDLE : { recording, heardAt: Date.now() });
+    state.setState(
+      recording.status === 'stopped'
+        ? { ...IDLE, stoppedTripId: recording.tripId }
+        : { recording, heardAt: Date.now() },
+    );
   }
 
   async function run(recording, notice) {

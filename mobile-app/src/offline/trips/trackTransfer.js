@@ -43,11 +43,11 @@ export async function sweepTracks(account, liveTripId) {
 }
 
 /** A trip's points: from this device, or else fetched once and kept. None if no phone has sent them yet. */
-export async function loadTrack(account, { id, storedPoints }) {
+export async function loadTrack(account, { id, storedPoints }, signal) {
   const store = trackStore(account.kept);
   if (await store.isWhole(id)) return store.points(id);
   if (!storedPoints) return [];
-  const points = unpackPoints((await account.api.get(pointsUrl(id), undefined, SLOW_LINK)).packed);
+  const points = unpackPoints((await account.api.get(pointsUrl(id), undefined, { ...SLOW_LINK, signal })).packed);
   if (!points) throw new ApiFailure({ code: 'offline' });
   // With no room to keep them, they are simply fetched again next time.
   await store.cache(id, points).catch(() => {});

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import GoneScreen from '../../components/GoneScreen';
+import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
 import tripTitle from '../../hooks/trips/tripTitle';
+import { useRecorderState } from '../../hooks/trips/useRecording';
 import { useRecord } from '../../hooks/useRecords';
 
 /** Gives a screen (`as`) the finished `trip` that the route names and its `vehicle`, or says why it cannot. */
@@ -14,14 +16,19 @@ export default function FinishedTripFrame({ as: Content }) {
   const navigation = useNavigation();
   const trip = useRecord('trip', useRoute().params.id);
   const vehicle = useRecord('vehicle', trip?.vehicleId);
+  const stoppedTripId = useRecorderState((state) => state.stoppedTripId);
   if (!vehicle || trip.status === 'discarded') return <GoneScreen />;
   if (trip.status === 'completed')
     return <Content key={trip.id} trip={trip} vehicle={vehicle} navigation={navigation} />;
   return (
     <Screen title={tripTitle(t, trip, vehicle)}>
-      <EmptyState icon={Hourglass} title={t('unfinished.title')} message={t('unfinished.message')}>
-        <Button kind="outline" label={t('live.open')} onPress={() => navigation.replace('TripStart')} />
-      </EmptyState>
+      {trip.id === stoppedTripId ? (
+        <EmptyState art={<Loading />} title={t('finishing.title')} message={t('finishing.message')} />
+      ) : (
+        <EmptyState icon={Hourglass} title={t('unfinished.title')} message={t('unfinished.message')}>
+          <Button kind="outline" label={t('live.open')} onPress={() => navigation.replace('TripStart')} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }

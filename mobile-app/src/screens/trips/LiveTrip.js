@@ -63,7 +63,7 @@ export default function LiveTrip({ trip, recording, onStop }) {
             vehicle={vehicle}
             timeLabel={t('time')}
             time={stopwatch(seconds)}
-            size="giant"
+            isLive
           />
           <LiveControls
             recording={recording}

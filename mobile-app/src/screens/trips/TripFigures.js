@@ -7,10 +7,11 @@ import useFormat from '../../hooks/useFormat';
 import { roughInr } from './wording';
 
 /** A trip's distance, large, over its time, fuel and cost. */
-export default function TripFigures({ trip, vehicle, timeLabel, time, size = 'figure' }) {
+export default function TripFigures({ trip, vehicle, timeLabel, time, isLive }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const { fuelUsed, estCostInr } = tripCost(trip, vehicle);
+  const distance = trip.distanceKm / format.kmPerUnit;
   const fuel =
     fuelUsed === null
       ? { value: format.quantity(null) }
@@ -20,9 +21,9 @@ export default function TripFigures({ trip, vehicle, timeLabel, time, size = 'fi
       <Figure
         testID="trip-distance"
         label={t('distance')}
-        value={format.distanceValue(trip.distanceKm, trip.distanceKm < 1 ? 2 : 1)}
+        value={format.number(distance, distance < 1 ? 2 : 1, { padded: isLive })}
         unit={format.distanceUnit}
-        size={size}
+        size={isLive ? 'giant' : 'figure'}
       />
       <Row align="flex-end">
         <Figure testID="trip-time" label={timeLabel} value={time} grow />

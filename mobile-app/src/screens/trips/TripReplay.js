@@ -1,5 +1,4 @@
 import { decodeRoute, phoneClockFor, pointAlong } from '@pahiya/core/trips';
-import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo } from 'react';
@@ -10,17 +9,17 @@ import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import Scrubber from '../../components/trips/Scrubber';
 import TripMap from '../../components/trips/TripMap';
 import useReplay from '../../hooks/trips/useReplay';
 import useFormat from '../../hooks/useFormat';
-import { BORDER, makeStyles, space, TARGET, useColors } from '../../theme';
+import { BORDER, makeStyles, space } from '../../theme';
 
 /** A trip's map, with play and a scrubber once its points are here. Until then it shows the trip's simplified line. */
 export default function TripReplay({ trip, track, places }) {
   const styles = useStyles();
   const { t } = useTranslation('trips');
   const format = useFormat();
-  const colors = useColors();
   const { share, isPlaying, toggle, seek } = useReplay();
   const trail = track.data?.trail;
   const lines = useMemo(() => track.data?.lines ?? decodeRoute(trip.route), [track.data, trip.route]);
@@ -39,16 +38,7 @@ export default function TripReplay({ trip, track, places }) {
             label={t(isPlaying ? 'replay.pause' : 'replay.play')}
             onPress={toggle}
           />
-          <Slider
-            accessibilityLabel={t('replay.scrub')}
-            value={share ?? 0}
-            tapToSeek
-            onValueChange={seek}
-            minimumTrackTintColor={colors.action}
-            maximumTrackTintColor={colors.fieldBorder}
-            thumbTintColor={colors.action}
-            style={styles.scrubber}
-          />
+          <Scrubber label={t('replay.scrub')} value={share ?? 0} onChange={seek} />
           <Stack testID="replay-place" gap="none" align="flex-end" style={styles.place}>
             <Text variant="tag">{format.distance(trip.distanceKm * share)}</Text>
             <Text variant="small" color="quiet">
@@ -79,6 +69,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.hairline,
   },
   excuse: { paddingLeft: space.md },
-  scrubber: { flex: 1, height: TARGET },
   place: { minWidth: 64 },
 }));

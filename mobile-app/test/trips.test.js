@@ -1,0 +1,110 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { startActivityAsync } from 'expo-intent-launcher';
+import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
+import { drive, moved, ORIGIN } from '../../test/support/tracks';
+import { deliver, nativeFix } from './support/gps';
+import { press, record, renderApp, type } from './support/renderApp';
+
+const openTripStart = (services) =>
+  renderApp({ path: 'trip-start', records: [record('vehicle', { fuelType: 'electric', mileageKmpl: 8 })], services });
+
+async function driveFourKm(services) {
+  const app = await openTripStart(services);
+  await type('Electricity price', '10');
+  await press('Start trip');
+  await screen.findByText('Finding your position…');
+  const road = drive({ km: 4, from: { ...ORIGIN, ts: Date.now() } });
+  await act(() => deliver(road));
+  return { ...app, end: road.at(-1) };
+}
+
+test('location is explained, then asked for; each kind of refusal offers settings and manual entry', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const { stored } = await openTripStart();
+  await screen.findByText("We'll ask for your location");
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  const rough = Platform.select({
+    android: { android: { accuracy: 'coarse' } },
+    ios: { ios: { accuracy: 'reduced' } },
+  });
+  for (const [reply, words] of [
+    [{ status: 'granted' }, "Your phone's location is off"],
+    [{ status: 'granted', ...rough }, 'Location is only approximate'],
+    [{ status: 'denied' }, "Location isn't allowed"],
+  ]) {
+    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(reply);
+    await press('Start trip');
+    await screen.findByText(words);
+  }
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+
+  await press('Enter a trip manually');
+  await type('Distance', '12.5');
+  await press('Save trip');
+  await screen.findByText('1.56 kWh');
+  expect(await stored('trip')).toMatchObject([{ isManual: true, distanceKm: 12.5 }]);
+});
+
+test('a killed app restarts its updates, shows the gap, and on Android offers the battery settings', async () => {
+  const { services, end } = await driveFourKm();
+  screen.unmount();
+  Location.startLocationUpdatesAsync.mockClear();
+
+  const { stored } = await renderApp({ services: { storage: services.storage } });
+  await press('Open the trip in progress');
+  await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1));
+  await act(() => deliver(drive({ km: 4, from: moved(end, { seconds: 9 * 3600 }) })));
+  await screen.findByText(/^No GPS for 9 h 00/);
+  if (Platform.OS === 'android') {
+    await press('Battery settings');
+    expect(startActivityAsync).toHaveBeenCalledWith('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS');
+  } else expect(screen.queryByText('Battery settings')).toBeNull();
+
+  await press('Stop');
+  await press('End trip');
+  await screen.findByText('Trip saved');
+  expect(screen.getByText('₹10')).toBeOnTheScreen();
+  expect(await stored('trip')).toMatchObject([
+    { distanceKm: 8, movingSeconds: expect.closeTo(800, -1), pointCount: 802 },
+  ]);
+
+  await press('Done');
+  fireEvent.press(await screen.findByTestId('trip-card'));
+  fireEvent(await screen.findByLabelText('Position along the route'), 'valueChange', 0.25);
+  expect(screen.getByTestId('replay-place')).toHaveTextContent(/^2 km/);
+});
+
+test("Trip Live uses Google's map with a key and a signal, and the drawing without", async () => {
+  const config = jest.replaceProperty(Constants, 'expoConfig', { extra: { hasMapKey: { [Platform.OS]: true } } });
+  const listeners = [];
+  await driveFourKm({ network: { watch: (listener) => (listeners.push(listener), listener(true), () => {}) } });
+  expect(screen.getByLabelText("The trip's route")).toHaveProp('provider', 'google');
+  await act(async () => listeners.forEach((listener) => listener(false)));
+  expect(screen.getByLabelText("The trip's route")).toHaveProp('role', 'img');
+  config.restore();
+});
+
+test('Trip Live says when fixes stop, and a place saved during a pause is where the phone is now', async () => {
+  const { services, stored, end } = await driveFourKm();
+  await act(async () => services.recorder.state.setState({ heardAt: Date.now() - 60_000 }));
+  await screen.findByText('No GPS signal');
+
+  await press('Pause');
+  await screen.findByText('Resume');
+  const viewpoint = moved(end, { north: 700 });
+  Location.getCurrentPositionAsync.mockResolvedValueOnce(nativeFix(viewpoint));
+  await press('Save place');
+  await screen.findByText(/^No suggestions just now/);
+  await press('Scenic', 'radio');
+  await type('Name', 'Sunset point');
+  await press('Save');
+  await waitFor(async () =>
+    expect(await stored('savedPlace')).toMatchObject([{ category: 'scenic', lat: viewpoint.lat }]),
+  );
+});
