@@ -1,7 +1,7 @@
 /** `facts` maps each label to its value. Those with no value are left out. */
 export default function Facts({ facts }) {
   return (
-    <dl className="grid grid-cols-2 gap-3">
+    <dl className="grid grid-cols-[repeat(auto-fit,minmax(10rem,1fr))] gap-3">
       {Object.entries(facts).map(
         ([label, value]) =>
           value && (

@@ -10,7 +10,7 @@ const CHANGES = {
   refused: { label: 'With errors', tone: 'bad' },
 };
 
-const LINE = { title: 'Line', show: ({ line }) => line };
+const LINE = { title: 'From', show: ({ line }) => `Line\u00a0${line}` };
 const CHANGE = {
   title: 'Effect',
   show: ({ change }) => <Badge tone={CHANGES[change].tone}>{CHANGES[change].label}</Badge>,

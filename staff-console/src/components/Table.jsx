@@ -1,5 +1,5 @@
 // On a narrow screen each row is a stack: its first cell, then the others, each after its column's title.
-const ROW = 'border-t border-hairline max-sm:flex max-sm:flex-col max-sm:gap-1 max-sm:py-3';
+const ROW = 'border-t border-hairline max-sm:flex max-sm:flex-col max-sm:gap-1 max-sm:py-3 max-sm:first:border-t-0';
 const CELL = 'sm:px-3 sm:py-2 sm:first:pl-0 sm:last:pr-0';
 
 const alignOf = ({ end }) => (end ? 'sm:text-right sm:whitespace-nowrap' : 'text-left');

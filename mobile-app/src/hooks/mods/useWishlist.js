@@ -31,6 +31,10 @@ export function useWish(mod, vehicleId = null) {
         ? api.put(`/wishlist/${wish.mod.id}`, { vehicleId: wish.vehicleId })
         : api.delete(`/wishlist/${wish.mod.id}`),
     onSuccess(_, { isWished, ...item }) {
+      const action = { label: t('undo'), onClick: () => mutate({ ...item, isWished: true }) };
+      if (isWished) toast.dismiss(item.mod.id);
+      else toast.success(t('wishlist.removed'), { id: item.mod.id, action });
+
       const others = (items) => items.filter((one) => one.mod.id !== item.mod.id);
       const patched = queryClient.setQueryData(
         WISHLIST,

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MOD_CATEGORIES } from '@pahiya/core/mods';
@@ -8,8 +9,14 @@ import { makeStyles, space, TARGET } from '../../theme';
 export default function CategoryTabs({ value, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation('mods');
+  const track = useRef(null);
+  // A link or a reload can start on a category that is out of sight.
+  const reveal = ({ nativeEvent }) =>
+    track.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 3 * TARGET), animated: false });
+
   return (
     <ScrollView
+      ref={track}
       horizontal
       role="tablist"
       keyboardShouldPersistTaps="handled"
@@ -24,6 +31,7 @@ export default function CategoryTabs({ value, onChange }) {
             key={name}
             role="tab"
             aria-selected={isActive}
+            onLayout={(event) => isActive && reveal(event)}
             onPress={() => onChange(category)}
             style={styles.tab}
           >

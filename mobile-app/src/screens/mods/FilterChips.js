@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { MOD_SORTS } from '@pahiya/core/mods';
 import Chip from '../../components/Chip';
 import { choose } from '../../components/dialogs';
-import Row from '../../components/Row';
+import { space } from '../../theme';
 import { budgetLabel } from './budgetLabel';
 import BudgetSheet from './BudgetSheet';
 import FitChip from './FitChip';
@@ -30,25 +30,36 @@ export default function FilterChips({ filters: { vehicle, sort = USUAL_SORT, bud
   }
 
   return (
-    <Row wrap style={styles.chips}>
-      <FitChip vehicle={vehicle} onChange={(vehicleId) => onChange({ vehicleId })} />
-      <Chip
-        selected={Boolean(budget)}
-        label={budget ?? t('budget.title')}
-        trailingIcon={ChevronDown}
-        onPress={() => setAskingBudget(true)}
-      />
-      <Chip
-        selected={isSorted}
-        label={t(isSorted ? `sort.${sort}` : 'sort.title')}
-        trailingIcon={ChevronDown}
-        onPress={pickSort}
-      />
+    <>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.track}
+        contentContainerStyle={styles.chips}
+      >
+        <FitChip vehicle={vehicle} onChange={(vehicleId) => onChange({ vehicleId })} />
+        <Chip
+          selected={Boolean(budget)}
+          label={budget ?? t('budget.title')}
+          trailingIcon={ChevronDown}
+          onPress={() => setAskingBudget(true)}
+        />
+        <Chip
+          selected={isSorted}
+          label={t(isSorted ? `sort.${sort}` : 'sort.title')}
+          trailingIcon={ChevronDown}
+          onPress={pickSort}
+        />
+      </ScrollView>
       {isAskingBudget && (
         <BudgetSheet {...{ budgetMin, budgetMax }} onChoose={chooseBudget} onClose={() => setAskingBudget(false)} />
       )}
-    </Row>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  track: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+});

@@ -8,6 +8,7 @@ import QueryState from '../../components/QueryState';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import { useMods } from '../../hooks/mods/useMods';
+import useBusy from '../../hooks/useBusy';
 import { failureMessage } from '../../i18n/messages';
 import { space } from '../../theme';
 import ModCard from './ModCard';
@@ -21,7 +22,8 @@ export default function ModGrid({ filters, empty }) {
   const { t } = useTranslation('mods');
   const query = useMods(filters);
   const rows = useMemo(() => inPairs(query.data ?? []), [query.data]);
-  const canLoadMore = query.hasNextPage && !query.isFetchingNextPage;
+  const [isRefreshing, refresh] = useBusy(query.refetch);
+  const canLoadMore = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
 
   const footer = query.isFetchingNextPage ? (
     <Loading />
@@ -39,7 +41,9 @@ export default function ModGrid({ filters, empty }) {
       empty={<QueryState query={query}>{empty}</QueryState>}
       ListFooterComponent={footer}
       ListFooterComponentStyle={{ paddingTop: space.md }}
-      onEndReached={() => canLoadMore && !query.isFetchNextPageError && query.fetchNextPage()}
+      onEndReached={() => canLoadMore && query.fetchNextPage()}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
       onEndReachedThreshold={1}
       renderItem={({ item: { pair } }) => (
         <Row gap="md" align="stretch">

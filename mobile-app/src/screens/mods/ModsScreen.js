@@ -9,6 +9,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import SearchField from '../../components/fields/SearchField';
 import IconButton from '../../components/IconButton';
+import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import useModFilters, { ANY_VEHICLE } from '../../hooks/mods/useModFilters';
@@ -26,7 +27,7 @@ export default function ModsScreen({ navigation }) {
   const [chosen, change] = useModFilters();
   const [typed, setTyped] = useState(null);
   const filters = { ...chosen, q: useSettled(typed?.trim() || undefined) };
-  const isCatalogueEmpty = useMods({ limit: 1 }).data?.length === 0;
+  const anyMod = useMods({ limit: 1 });
   const isSearching = typed !== null;
   const wishlist = (
     <IconButton icon={Heart} label={t('wishlist.title')} onPress={() => navigation.navigate('Wishlist')} />
@@ -37,7 +38,7 @@ export default function ModsScreen({ navigation }) {
     change({ vehicleId: ANY_VEHICLE, category: undefined, budgetMin: undefined, budgetMax: undefined });
   }
 
-  if (isCatalogueEmpty) {
+  if (anyMod.data?.length === 0) {
     return (
       <Screen title={t('tabs.Mods')} actions={wishlist}>
         <EmptyCatalogue vehicle={filters.vehicle} />
@@ -64,14 +65,16 @@ export default function ModsScreen({ navigation }) {
 
   return (
     <Screen title={t('tabs.Mods')} actions={actions} scrolls={false}>
-      <Stack gap="sm" style={styles.filters}>
-        {isSearching && <SearchField autoFocus label={t('searchMods')} value={typed} onChange={setTyped} />}
-        <FilterChips filters={filters} onChange={change} />
-      </Stack>
+      {isSearching && (
+        <Stack style={styles.search}>
+          <SearchField autoFocus label={t('searchMods')} value={typed} onChange={setTyped} />
+        </Stack>
+      )}
+      <FilterChips filters={filters} onChange={change} />
       <CategoryTabs value={filters.category} onChange={(category) => change({ category })} />
-      <ModGrid key={JSON.stringify(filters)} filters={filters} empty={noMatches} />
+      <ModGrid key={JSON.stringify(filters)} filters={filters} empty={anyMod.isPending ? <Loading /> : noMatches} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

@@ -46,7 +46,8 @@ export default function Growth({ days, growth }) {
           <XAxis {...AXIS} dataKey="day" tickFormatter={formatShortDate} minTickGap={32} />
           <YAxis {...AXIS} width="auto" allowDecimals={false} tickFormatter={(count) => formatNumber(count)} />
           <Tooltip
-            cursor={{ fill: 'var(--color-tint)' }}
+            cursor={{ fill: 'var(--color-page)', stroke: 'none' }}
+            separator=": "
             contentStyle={TOOLTIP}
             itemStyle={{ color: 'var(--color-link)' }}
             formatter={(count) => formatNumber(count)}
