@@ -58,6 +58,10 @@ test('the bill survives when the second phone marks it done with no cost', async
   const id = await first.visit(done);
   await second.visit({ ...done, set: { ...done.set, costInr: null } });
   expect(await listOf(owner, '/expenses')).toMatchObject([{ amountInr: 1200, maintenanceId: id }]);
+
+  await (await phoneOf(owner)).visit({ id, set: { notes: 'Filter too' }, logAsExpense: true });
+  const [bill] = await listOf(owner, '/expenses');
+  expect(await listOf(owner, '/maintenance')).toMatchObject([{ costInr: 1200, expenseId: bill.id }]);
 });
 
 test('two offline phones that renew one paper make one expense and one next reminder', async () => {

@@ -16,6 +16,16 @@ describe('a service and its expense', () => {
     expect(book.all('expense')).toMatchObject([{ amountInr: 1500, date: '2026-04-01', maintenanceId: id }]);
   });
 
+  test("the expense's note follows the workshop until the owner writes their own", () => {
+    const book = serviceBook();
+    const { id } = book.visit({ ...OIL, set: { costInr: 1200, workshop: 'Om Motrs' }, logAsExpense: true });
+    book.visit({ id, set: { workshop: 'Om Motors' }, logAsExpense: true });
+    expect(book.all('expense')).toMatchObject([{ note: 'Om Motors' }]);
+    book.edit('expense', book.all('expense')[0], { note: 'Paid by UPI' });
+    book.visit({ id, set: { workshop: null }, logAsExpense: true });
+    expect(book.all('expense')).toMatchObject([{ note: 'Paid by UPI' }]);
+  });
+
   test('after any edits from either side there is one matching expense, or none, and no id is used twice', () => {
     const cost = fc.integer({ min: 1, max: 9999 });
     const step = fc.oneof(

@@ -22,8 +22,12 @@ function billOps(tables, service, isWanted, idOfNew) {
   if (!isWanted || !costInr) return bill ? [erase('expense', bill)] : [];
   const shared = { vehicleId, date, amountInr: costInr, maintenanceId: id };
   if (!bill) return write('expense', idOfNew(), { ...shared, category: 'service', note: workshop });
-  // A pair that two phones saved differently is joined again. A joined pair is kept in step by applyOps.
-  return service.expenseId === bill.id ? [] : write('expense', bill.id, shared);
+  const isOwnNote = bill.note !== tables.maintenanceEvent.get(id).workshop;
+  return [
+    ...write('expense', bill.id, isOwnNote ? {} : { note: workshop }, bill),
+    // A pair that two phones saved differently is joined again. A joined pair is kept in step by applyOps.
+    ...write('expense', bill.id, service.expenseId === bill.id ? {} : shared),
+  ];
 }
 
 function followUpOps(tables, service, job, { reminderId, repeats }, { now, newId }) {
@@ -74,6 +78,9 @@ export function serviceOps(tables, visit, { now, today, newId }) {
   if (!before && set.odometerKm != null && set.date >= today) {
     set.odometerAt = latestReadingMoment(tables, set.vehicleId, now);
   }
+  // Another phone may have saved the same service with no cost. Its bill still says what it was.
+  const billed = billOf(tables, id)?.amountInr;
+  if (billed && !('costInr' in set)) set.costInr = billed;
   const service = { ...before, ...set, id };
   const jobs = jobsOf(service);
   const dropped = before ? jobsOf(before).filter((job) => !jobs.includes(job)) : [];

@@ -76,7 +76,7 @@ export function historyDocument(history, wording) {
   const name = `service-history-${vehicle.plate ?? vehicle.model}-${today}`.replace(/\W+/g, '-');
   const head = [
     '<meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">',
-    say('title', `${wording.t('history.title')} · ${vehicleName(vehicle)}`),
+    say('title', `${wording.t('service:history.title')} · ${vehicleName(vehicle)}`),
     wrap('style', HISTORY_STYLES),
   ];
   const body = [heading, summary, outlook, visits, footnotes].map((part) => part(history, wording));

@@ -1,0 +1,126 @@
+import { addDays, localDay } from '@pahiya/core/dates';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { centre } from './support/notificationCentre';
+import { press, record, renderApp, type } from './support/renderApp';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const today = localDay(Date.now());
+const car = record('vehicle', { odometerKm: 9000, plate: 'MH12AB1234' });
+const paperIn = (days) =>
+  record('reminder', { vehicleId: car.id, type: 'insurance', dueDate: addDays(today, days), dueOdometerKm: null });
+const held = () => [...centre.held.values()];
+const holds = (count) => waitFor(() => expect(held()).toHaveLength(count));
+
+test('the first reminder asks for permission and is scheduled; a change of language or a deletion reschedules', async () => {
+  const { services } = await renderApp({ records: [car], path: 'reminders' });
+  await press('Add reminder');
+  expect(centre.prompts).toBe(0);
+  await press('Save reminder');
+  await holds(4);
+  expect(centre.prompts).toBe(1);
+  expect(Object.keys(centre.channels)).toEqual(Platform.OS === 'android' ? ['reminders'] : []);
+  expect(held()[0]).toMatchObject({
+    content: { title: 'How far has your Swift gone?' },
+    trigger: { channelId: 'reminders', timestamp: new Date(`${addDays(today, 14)}T09:00:00`).getTime() },
+  });
+
+  await act(() => services.preferences.choose({ language: 'hi' }));
+  await waitFor(() => expect(held()[3].content.title).toBe('जनरल सर्विस · Swift'));
+  await act(() => services.preferences.choose({ language: 'en', notifications: false }));
+  await holds(0);
+  await act(() => services.preferences.choose({ notifications: true }));
+  await holds(4);
+
+  await press(/General service/);
+  await press('Delete');
+  await holds(0);
+});
+
+test('a refusal costs only the notifications', async () => {
+  centre.answer = 'denied';
+  const { stored } = await renderApp({ records: [car], path: 'reminders' });
+  await press('Add reminder');
+  await type('Due at odometer', '9400');
+  await press('Save reminder');
+  await screen.findByText('Open settings');
+  expect(screen.getByText('Due')).toBeOnTheScreen();
+  expect(await stored('reminder')).toHaveLength(1);
+  expect([...held(), ...centre.shown]).toEqual([]);
+});
+
+test('a distance notifies at once when it is reached, and a tap leads to Mark done', async () => {
+  centre.status = 'granted';
+  const reminder = record('reminder', { vehicleId: car.id, everyKm: 5000 });
+  const { stored } = await renderApp({ records: [car, reminder], path: `odometer/${car.id}` });
+  await type('Odometer', '10,020');
+  await press('Save reading');
+  await waitFor(() => expect(centre.shown).toHaveLength(1));
+  expect(centre.shown[0].trigger).toEqual(
+    Platform.OS === 'android' ? { type: 'channel', channelId: 'reminders' } : null,
+  );
+  expect(await centre.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+
+  await act(async () => centre.tap(centre.shown[0]));
+  await press('Mark done');
+  await type('Cost', '1200');
+  await press('Save service');
+  await screen.findByText(/at 15,020 km, around/);
+  expect(await stored('expense')).toMatchObject([{ category: 'service', amountInr: 1200 }]);
+  expect(centre.shown).toHaveLength(1);
+});
+
+test('a tap that launches the app opens its reminder, once', async () => {
+  const paper = paperIn(90);
+  centre.tap({ content: { data: { path: `/app/reminders?id=${paper.id}` } } });
+  await renderApp({ records: [car, paper] });
+  await screen.findByText('From your notification');
+  expect(screen.getByRole('button', { name: 'Renewed' })).toBeOnTheScreen();
+  expect(centre.lastResponse).toBeNull();
+});
+
+test('no more than 64 are held, and signing out takes them all away', async () => {
+  centre.status = 'granted';
+  const papers = Array.from({ length: 30 }, (_, index) => paperIn(index * 20 - 5));
+  await renderApp({ records: [car, ...papers], path: 'settings' });
+  await holds(64);
+  await waitFor(() => expect(centre.shown).toHaveLength(1));
+  await press('Sign out');
+  await press(/^Sign out/);
+  await screen.findByText('Send code');
+  expect([...held(), ...centre.shown]).toEqual([]);
+});
+
+test('the history is shared as an A4 PDF under a telling name, and a failure is shown', async () => {
+  printToFileAsync.mockImplementation(async () => {
+    const file = new File(Paths.cache, 'printed.pdf');
+    file.create();
+    return { uri: file.uri };
+  });
+  const service = record('maintenanceEvent', { vehicleId: car.id, costInr: 1200 });
+  await renderApp({ records: [car, service], path: `service-history/${car.id}` });
+  await press('Share PDF');
+  await press('Include costs', 'switch');
+  await press('Share PDF');
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  expect(printToFileAsync.mock.calls).toMatchObject([
+    [{ html: expect.not.stringContaining('₹'), width: 595, height: 842 }],
+    [{ html: expect.stringContaining('₹1,200') }],
+  ]);
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect([new File(uri).name, new File(uri).exists, mimeType]).toEqual([
+    `service-history-MH12AB1234-${today}.pdf`,
+    true,
+    'application/pdf',
+  ]);
+
+  printToFileAsync.mockRejectedValue(new Error('No space left'));
+  await press('Share PDF');
+  expect(await screen.findByText(/Couldn't make the PDF/)).toBeOnTheScreen();
+});
