@@ -22,7 +22,7 @@ export default {
       document.title = title;
       frame.remove();
     }
-    for (const event of ['pointerdown', 'keydown']) {
+    for (const event of ['click', 'keydown']) {
       window.addEventListener(event, tidy, { capture: true, signal: back.signal });
     }
   },

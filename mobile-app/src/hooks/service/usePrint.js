@@ -1,6 +1,14 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import printer from '../../services/print';
+import { useAccount } from '../useAccount';
+
+/** Has signing out delete the PDFs that were made. */
+export function usePrintCleanup() {
+  const account = useAccount();
+  useEffect(() => account.onClear(() => printer.clear?.()), [account]);
+}
 
 /** `print({ html, name })` shares a PDF on phones and prints in the browser; `outcome` says which. */
 export default function usePrint() {

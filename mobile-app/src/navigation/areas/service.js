@@ -1,14 +1,14 @@
 import MaintenanceFormScreen from '../../screens/maintenance/MaintenanceFormScreen';
 import OdometerFormScreen from '../../screens/maintenance/OdometerFormScreen';
 import ServiceHistoryScreen from '../../screens/maintenance/ServiceHistoryScreen';
-import NoticeHost from '../../screens/reminders/NoticeHost';
 import PapersScreen from '../../screens/reminders/PapersScreen';
 import ReminderFormScreen from '../../screens/reminders/ReminderFormScreen';
 import RemindersScreen from '../../screens/reminders/RemindersScreen';
 import RenewalFormScreen from '../../screens/reminders/RenewalFormScreen';
+import ServiceHost from '../../screens/reminders/ServiceHost';
 
 export default {
-  Host: NoticeHost,
+  Host: ServiceHost,
   screens: {
     MaintenanceForm: { component: MaintenanceFormScreen, path: 'service-form' },
     ServiceHistory: { component: ServiceHistoryScreen, path: 'service-history/:vehicleId' },

@@ -1,7 +1,9 @@
 import { useLinkTo } from '@react-navigation/native';
 import useNotices from '../../hooks/service/useNotices';
+import { usePrintCleanup } from '../../hooks/service/usePrint';
 
-export default function NoticeHost() {
+export default function ServiceHost() {
   useNotices(useLinkTo());
+  usePrintCleanup();
   return null;
 }
