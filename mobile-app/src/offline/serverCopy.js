@@ -6,55 +6,48 @@ const BUCKET_CHARACTERS = 80_000;
 const UNSYNCED = { format: FORMAT, cursor: 0, syncedAt: null };
 
 const sizeOf = (value) => JSON.stringify(value).length + 1;
+const measured = (bucket) => (bucket.size ??= sizeOf(bucket.records));
 
 export async function openServerCopy(kept) {
   let position = (await kept.read('position')) ?? UNSYNCED;
   if (position.format > FORMAT) throw new Error('These records were stored by a newer version of Pahiya');
 
   let tables = {};
-  const lastBuckets = new Map();
-  const homes = new Map();
+  let buckets = {};
   const unsaved = new Set();
 
-  function addBucket(type, number) {
-    const bucket = { type, number, ids: new Set(), size: undefined };
-    lastBuckets.set(type, bucket);
+  function addBucket(type, number, records = []) {
+    const bucket = { type, number, records, size: undefined };
+    (buckets[type] ??= []).push(bucket);
     return bucket;
   }
 
-  const contentsOf = ({ type, ids }) => [...ids].map((id) => tables[type].get(id));
-  const measured = (bucket) => (bucket.size ??= sizeOf(contentsOf(bucket)));
-
-  function take(id) {
-    const home = homes.get(id);
-    if (!home) return undefined;
-    home.size = measured(home) - sizeOf(tables[home.type].get(id));
-    home.ids.delete(id);
-    homes.delete(id);
+  // Searching for a changed record's bucket costs far less than indexing every record at each launch.
+  function take(type, id) {
+    const record = tables[type].get(id);
+    if (!record) return undefined;
+    const home = buckets[type].find(({ records }) => records.includes(record));
+    home.size = measured(home) - sizeOf(record);
+    home.records.splice(home.records.indexOf(record), 1);
     unsaved.add(home);
     return home;
   }
 
-  function put(bucket, record) {
-    tables[bucket.type].set(record.id, record);
-    bucket.ids.add(record.id);
-    homes.set(record.id, bucket);
-  }
-
   function place({ type, id, data }) {
-    const home = take(id);
+    const home = take(type, id);
     if (!data) {
       tables[type].delete(id);
       return;
     }
     const record = { ...data, id };
     const size = sizeOf(record);
-    const last = lastBuckets.get(type);
+    const last = buckets[type]?.at(-1);
     const bucket =
       [home, last].find((one) => one && measured(one) + size <= BUCKET_CHARACTERS) ??
       addBucket(type, (last?.number ?? 0) + 1);
     bucket.size = measured(bucket) + size;
-    put(bucket, record);
+    bucket.records.push(record);
+    tables[type].set(id, record);
     unsaved.add(bucket);
   }
 
@@ -62,13 +55,13 @@ export async function openServerCopy(kept) {
   if (position.cursor === 0) await kept.clear('records/');
   const stored = (await kept.entries('records/')).map(([name, records]) => [...name.split('/').slice(1), records]);
   for (const [type, number, records] of stored.sort((a, b) => a[1] - b[1])) {
-    tables[type] ??= new Map();
-    const bucket = addBucket(type, Number(number));
-    for (const record of records) {
+    const table = (tables[type] ??= new Map());
+    records.forEach((record) => {
       // A kill while a record moved to a later bucket leaves it in both.
-      take(record.id);
-      put(bucket, record);
-    }
+      if (table.has(record.id)) take(type, record.id);
+      table.set(record.id, record);
+    });
+    addBucket(type, Number(number), records);
   }
 
   return {
@@ -77,12 +70,13 @@ export async function openServerCopy(kept) {
 
     /** Stores a reply: its records, then its cursor, so that a kill in between repeats work and loses none. */
     async store({ records, cursor }, syncedAt = position.syncedAt) {
-      if (position.cursor === 0 && !homes.size) await kept.clear('records/');
+      if (position.cursor === 0 && !Object.keys(buckets).length) await kept.clear('records/');
       if (records.length) tables = { ...tables };
       for (const type of new Set(records.map((record) => record.type))) tables[type] = new Map(tables[type]);
       records.forEach(place);
-      for (const bucket of unsaved) {
-        await kept.write(`records/${bucket.type}/${bucket.number}`, contentsOf(bucket));
+      // Later buckets go first, so that a record that moved is in its new one before it leaves the old.
+      for (const bucket of [...unsaved].sort((a, b) => b.number - a.number)) {
+        await kept.write(`records/${bucket.type}/${bucket.number}`, bucket.records);
         unsaved.delete(bucket);
       }
       const reached = { format: FORMAT, cursor, syncedAt };
@@ -94,7 +88,8 @@ export async function openServerCopy(kept) {
       await kept.write('position', UNSYNCED);
       position = UNSYNCED;
       tables = {};
-      [lastBuckets, homes, unsaved].forEach((collection) => collection.clear());
+      buckets = {};
+      unsaved.clear();
     },
   };
 }
