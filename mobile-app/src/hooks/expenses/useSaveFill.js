@@ -17,7 +17,7 @@ function tankMileage(fill, vehicle, expenses) {
   return mileageOf(vehicle, recent).trend.find(({ id }) => id === fill.id)?.kmPerUnit;
 }
 
-/** Gives `saveFill(set)` for a new fill. It first offers to replace the trip estimates that the fill pays for. */
+/** Gives `saveFill(id, set)` for a new fill. It first offers to replace the trip estimates that the fill pays for. */
 export default function useSaveFill() {
   const { t } = useTranslation('expenses');
   const [account, format, save] = [useAccount(), useFormat(), useSave()];
@@ -34,7 +34,7 @@ export default function useSaveFill() {
     });
   }
 
-  return async (set) => {
+  return async (id, set) => {
     const { tables } = account.state.getState();
     const vehicle = tables.vehicle.get(set.vehicleId);
     const expenses = recordsLinkedTo(tables.expense, 'vehicleId', set.vehicleId);
@@ -42,7 +42,6 @@ export default function useSaveFill() {
     const replaced = estimates.length ? await askAbout(estimates) : [];
     if (!replaced) return false;
 
-    const id = account.newId();
     const mileage = tankMileage({ ...set, id, createdAt: new Date().toISOString() }, vehicle, expenses);
     const message = mileage
       ? t('savedWithMileage', { mileage: format.mileage(mileage, set.fuelType) })

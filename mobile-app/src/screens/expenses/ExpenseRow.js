@@ -7,7 +7,7 @@ import Stack from '../../components/Stack';
 import SyncMark from '../../components/SyncMark';
 import Text from '../../components/Text';
 import useFormat from '../../hooks/useFormat';
-import { CATEGORY_ICONS } from './categories';
+import { iconOf } from './categories';
 
 /** `notes` follow the date under the title. Empty ones are left out. */
 export default function ExpenseRow({ expense, title, notes }) {
@@ -17,7 +17,7 @@ export default function ExpenseRow({ expense, title, notes }) {
   return (
     <ListRow
       testID="expense-row"
-      icon={CATEGORY_ICONS[expense.category] ?? CATEGORY_ICONS.other}
+      icon={iconOf(expense)}
       title={title}
       subtitle={[format.day(expense.date), ...notes].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('ExpenseForm', { id: expense.id })}

@@ -7,6 +7,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Wrench from 'lucide-react-native/icons/wrench';
+import Zap from 'lucide-react-native/icons/zap';
 
 export const CATEGORY_ICONS = {
   fuel: Fuel,
@@ -19,3 +20,6 @@ export const CATEGORY_ICONS = {
   mod: Sparkles,
   other: ReceiptIndianRupee,
 };
+
+export const iconOf = ({ category, fuelType }) =>
+  fuelType === 'electric' ? Zap : (CATEGORY_ICONS[category] ?? CATEGORY_ICONS.other);

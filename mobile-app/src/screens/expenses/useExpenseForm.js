@@ -39,6 +39,7 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
     const switches = { fullTank: Boolean(last?.fullTank), missedFill: Boolean(start.missedFill) };
     const plain = Object.fromEntries(NAMES.map((name) => [name, start[name]]));
     return {
+      id: expense?.id ?? account.newId(),
       initial: { ...plain, ...switches, ...pricingOf(start), fuelType },
       wasAsked: Boolean(last && !last.quantity),
     };
@@ -55,6 +56,7 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
       odometerKm: inputs.odometer,
     },
     async onSubmit(values, changed) {
+      if (vehicle.id !== values.vehicleId) throw Object.assign(new Error('No such vehicle'), { code: 'vehicleGone' });
       const fill = isFill({ ...expense, ...values }) && priceFill(values, local?.pricePerUnit);
       if (fill && !fields.quantity.safeParse(fill.quantity).success) return { amountInr: t('problems.tooMuchFuel') };
       const priced = fill && { fuelType: values.fuelType, quantity: fill.quantity, pricePerUnit: fill.pricePerUnit };
@@ -64,18 +66,19 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
     },
   });
   const values = useFormValues(form);
+  const vehicle = vehicleWith(values.vehicleId);
   const price = useFuelPrice(values.fuelType);
   const local = expense ? null : price;
 
   function add(given, priced) {
-    if (priced) return saveFill({ ...given, ...priced });
-    const op = { type: 'expense', id: account.newId(), set: { ...given, ...NOT_A_FILL } };
+    if (priced) return saveFill(opened.id, { ...given, ...priced });
+    const op = { type: 'expense', id: opened.id, set: { ...given, ...NOT_A_FILL } };
     return save([op], { message: t('savedAmount', { amount: inr(given.amountInr) }) });
   }
 
   function update(changed, priced) {
     const follows = priced ? REPRICING.some((name) => name in changed) && priced : changed.category && NOT_A_FILL;
-    return save([{ type: 'expense', id: expense.id, set: { ...changed, ...follows } }], { message: t('saved') });
+    return save([{ type: 'expense', id: opened.id, set: { ...changed, ...follows } }], { message: t('saved') });
   }
 
   /** A price typed for today is the newest there is. Where none is known, any fill's will do. */
@@ -86,12 +89,12 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
 
   /** A price, a quantity and the habit of filling up all belong to one fuel of one vehicle. */
   function follow(vehicle, fuel) {
-    if (fuel !== values.fuelType) ['pricePerUnit', 'quantity'].forEach((name) => form.fill(name, null));
+    const known = fuel === opened.initial.fuelType ? opened.initial : {};
+    if (fuel !== values.fuelType) ['pricePerUnit', 'quantity'].forEach((name) => form.fill(name, known[name]));
     form.fill('fuelType', fuel);
     if (!expense && !form.isTyped('fullTank')) form.fill('fullTank', Boolean(lastFill(vehicle, fuel)?.fullTank));
   }
 
-  const vehicle = vehicleWith(values.vehicleId);
   return {
     form,
     values,

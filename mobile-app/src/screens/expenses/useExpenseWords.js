@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import useFormat from '../../hooks/useFormat';
 import { useFocusedTables } from '../../hooks/useRecords';
 
-/** Gives `wordsOf(expense)`: its `title`, a `detail` if there is more to say, and its `vehicle`'s name. */
+/** Gives `wordsOf(expense)`: its `category`, its `title`, a `detail` if there is more to say, and its `vehicle`. */
 export default function useExpenseWords() {
   const { t } = useTranslation('expenses');
   const format = useFormat();

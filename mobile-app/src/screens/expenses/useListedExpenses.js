@@ -20,8 +20,12 @@ function useSearchTexts(expenses, isWanted) {
 /** A word is looked for in an expense's text. A number also finds that amount, with any paise, or that year. */
 function finderOf(word) {
   const { value } = readAmount(word);
-  return ({ amountInr, date }, text) =>
-    [amountInr, Math.floor(amountInr), Number(date.slice(0, 4))].includes(value) || matchesQuery(word, text);
+  // Years of expenses repeat the same few texts.
+  const verdicts = new Map();
+  return ({ amountInr, date }, text) => {
+    if (!verdicts.has(text)) verdicts.set(text, matchesQuery(word, text));
+    return verdicts.get(text) || [amountInr, Math.floor(amountInr), Number(date.slice(0, 4))].includes(value);
+  };
 }
 
 /**

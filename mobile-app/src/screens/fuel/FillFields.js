@@ -14,6 +14,8 @@ export default function FillFields({ form, values, vehicle, onFuelChange, dateFi
   const odometer = useOdometer(vehicle.id);
   const ofFuel = { context: values.fuelType };
   const fuels = [...new Set([...fuelsBoughtBy(vehicle.fuelType), values.fuelType])];
+  const lastKm = isNew ? odometer?.km : 0;
+  const furtherKm = lastKm ? values.odometerKm - lastKm : 0;
   const lacksReading = values.fullTank && values.odometerKm === null;
 
   return (
@@ -33,8 +35,9 @@ export default function FillFields({ form, values, vehicle, onFuelChange, dateFi
           name="odometerKm"
           label={t('fields.odometer')}
           unit={format.distanceUnit}
-          // Only a hint: a figure that the owner did not type is not a reading.
-          placeholder={isNew && odometer?.km ? format.distanceValue(odometer.km, 0) : undefined}
+          // Only a placeholder: a figure that the owner did not type is not a reading.
+          placeholder={lastKm ? format.distanceValue(lastKm, 0) : undefined}
+          hint={furtherKm > 0 && `+${format.distance(furtherKm, 0)}`}
           inputMode="numeric"
           grow
         />
