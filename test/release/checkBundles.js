@@ -5,12 +5,14 @@ import path from 'node:path';
 import { ROOT } from '../support/processes.js';
 
 const NOT_FOR_RELEASE = /(^|\/)(dev|test)\//;
+// Hermes has no compiler for Linux on Arm.
+const BYTECODE = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
 const app = path.join(ROOT, 'mobile-app');
 const output = mkdtempSync(path.join(app, '.expo-check-'));
 
 try {
-  execFileSync('npx', ['expo', 'export', '-p', 'all', '--no-bytecode', '--source-maps', '--output-dir', output], {
+  execFileSync('npx', ['expo', 'export', '-p', 'all', ...BYTECODE, '--source-maps', '--output-dir', output], {
     cwd: app,
     encoding: 'utf8',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -15,10 +15,11 @@ export const answer = (page, name) => button(page.getByRole('dialog'), name).cli
 /** Opens the app at a path under /app/ and signs in by email, with the code from the inbox. */
 export async function signIn(page, server, { email }, path = '') {
   await page.goto(`${server.url}/app/${path}`);
-  await tab(page, 'Email').click();
-  await field(page, 'Email').fill(email);
-  await button(page, 'Send code').click();
-  await field(page, 'Code').waitFor();
-  await field(page, 'Code').fill(server.inbox.codeFor(email));
-  await field(page, 'Code').waitFor({ state: 'detached' });
+  const code = field(page, /^(Code|कोड)$/);
+  await tab(page, /^(Email|ईमेल)$/).click();
+  await field(page, /^(Email|ईमेल)$/).fill(email);
+  await button(page, /^(Send code|कोड भेजें)$/).click();
+  await code.waitFor();
+  await code.fill(server.inbox.codeFor(email));
+  await code.waitFor({ state: 'detached' });
 }

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen } from '@testing-library/react-native';
+import { tourOf } from '../../test/support/tour';
+import { SCREENS, TABS } from '../src/navigation/areas';
+import { record, renderApp, USER } from './support/renderApp';
+
+const vehicle = record('vehicle', { odometerKm: 9600, mileageKmpl: 18, plate: 'MH12AB1234' });
+const own = (type, set) => record(type, { vehicleId: vehicle.id, ...set });
+const [trip, album] = [own('trip'), own('album')];
+const records = [
+  vehicle,
+  trip,
+  album,
+  record('savedPlace', { tripId: trip.id }),
+  record('photo', { albumId: album.id }),
+  own('reminder', { type: 'insurance', dueDate: '2027-11-03', dueOdometerKm: null }),
+  ...['expense', 'maintenanceEvent', 'buildEntry'].map((type) => own(type)),
+];
+const tour = tourOf({
+  ...Object.fromEntries(records.map(({ type, id }) => [type, id])),
+  user: USER.id,
+  mod: randomUUID(),
+  post: randomUUID(),
+  community: randomUUID(),
+});
+const components = Object.fromEntries([...TABS, ...SCREENS].map(({ name, component }) => [name, component]));
+
+test('the tour has every screen', () => {
+  expect(Object.keys(components).filter((name) => !(name in tour))).toEqual([]);
+});
+
+test.each(Object.entries(tour))('%s mounts with no network', async (name, path) => {
+  await renderApp({ records, path });
+  await act(async () => {});
+  expect(screen.UNSAFE_getAllByType(components[name.split(' ')[0]])).toHaveLength(1);
+});

@@ -1,0 +1,68 @@
+/** The address of every screen, given the id of one record of each kind. A test keeps the list whole. */
+export const tourOf = (ids) => ({
+  Garage: '',
+  VehicleForm: 'vehicle-form',
+  VehicleDetail: `vehicles/${ids.vehicle}`,
+  ...Object.fromEntries(
+    ['build', 'maintenance', 'expenses', 'albums'].map((tab) => [
+      `VehicleDetail ${tab}`,
+      `vehicles/${ids.vehicle}?tab=${tab}`,
+    ]),
+  ),
+  Sync: 'sync',
+
+  Trips: 'trips',
+  TripStart: 'trip-start',
+  TripLive: 'trip-live',
+  ManualTrip: 'manual-trip',
+  TripDetail: `trips/${ids.trip}`,
+  TripSummary: `trips/${ids.trip}/summary`,
+  TripForm: `trips/${ids.trip}/edit`,
+  SavedPlaces: 'places',
+  PlaceForm: `places/${ids.savedPlace}`,
+
+  Expenses: 'expenses',
+  FuelForm: 'fuel-form',
+  ExpenseForm: 'expense-form',
+
+  MaintenanceForm: 'service-form',
+  ServiceHistory: `service-history/${ids.vehicle}`,
+  OdometerForm: `odometer/${ids.vehicle}`,
+  Reminders: 'reminders',
+  ReminderForm: 'reminder-form',
+  Papers: 'papers',
+  RenewalForm: `renewal/${ids.reminder}`,
+
+  Albums: 'albums',
+  Album: `albums/${ids.album}`,
+  AlbumForm: 'album-form',
+  PhotoViewer: `photos/${ids.photo}`,
+  BuildEntryForm: 'build-entry',
+
+  Mods: 'mods',
+  ModDetail: `mods/${ids.mod}`,
+  Wishlist: 'wishlist',
+
+  Community: 'community',
+  CommunitySearch: 'community-search',
+  CommunityPage: `communities/${ids.community}`,
+  CommunityForm: 'community-form',
+  DecisionLog: `communities/${ids.community}/decisions`,
+  Decision: `moderate/post/${ids.post}/remove`,
+  Compose: 'compose',
+  Post: `posts/${ids.post}`,
+  Profile: `people/${ids.user}`,
+  Follows: `people/${ids.user}/followers`,
+  PublicVehicle: `people/${ids.user}/vehicles/${ids.vehicle}`,
+  EditProfile: 'edit-profile',
+  BlockedPeople: 'blocked-people',
+
+  Premium: 'premium',
+  Settings: 'settings',
+  City: 'settings/city',
+  DeleteAccount: 'settings/delete-account',
+  Terms: 'terms',
+  Privacy: 'privacy',
+  Import: 'import',
+  Export: 'export',
+});
