@@ -1,4 +1,4 @@
-import { findMake, findModel, MAKES, MODELS } from '../catalogue/index.js';
+import { findMake, findModel, modelKey, MODELS } from '../catalogue/index.js';
 import { plainText } from '../input/index.js';
 import { VEHICLE_TYPES } from '../vehicles/index.js';
 
@@ -13,6 +13,18 @@ const EVERYTHING = /^(all|any|universal|\*)( vehicles?| makes?| models?)?$/i;
 
 const theOnly = (values) => (new Set(values).size === 1 ? values[0] : undefined);
 
+let makesByModel;
+
+function makesOfModel(text) {
+  if (!makesByModel) {
+    makesByModel = new Map();
+    for (const { make, names } of MODELS) {
+      for (const name of names) makesByModel.set(modelKey(null, name), [...makesOfModel(name), make]);
+    }
+  }
+  return makesByModel.get(modelKey(null, text)) ?? [];
+}
+
 /** "Maruti Swift", "Honda" or "Activa": without slashes, only listed names can be told apart. */
 function splitListed(text) {
   const words = text.split(' ');
@@ -21,7 +33,7 @@ function splitListed(text) {
     const model = words.slice(count).join(' ');
     if (make && (!model || findModel(make, model))) return { make, model };
   }
-  const make = theOnly(MAKES.filter((one) => findModel(one, text)));
+  const make = theOnly(makesOfModel(text));
   return make && { make, model: text };
 }
 

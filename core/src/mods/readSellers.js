@@ -2,7 +2,7 @@ import { sellerHost } from './sellers.js';
 
 // A link may hold a semicolon or a comma of its own, so one ends a seller only when another link follows it.
 const NEXT_SELLER = /[;|\n](?=[^;|\n]{0,100}:\/\/)/;
-const COMMA_AFTER_LINK = /(:\/\/\S+),\s/g;
+const COMMA_AFTER_LINK = /(:\/\/\S{1,1000}),\s/g;
 const LINK = /\b[a-z]{1,10}:\/\//i;
 
 /** A cell such as "Parts Bazaar https://…; Moto Mart https://…". A link with no name is named after its site. */
