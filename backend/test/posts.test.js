@@ -79,6 +79,22 @@ test('only their authors delete posts and comments, and the count follows', asyn
   await author.get(`/posts/${post.id}`).expect(404);
 });
 
+test('deleting a post while people act on it gives them a refusal, never a fault', async () => {
+  const [author, ...fans] = await crowdOf(server, 7);
+  const post = await addPost(author);
+  const path = `/posts/${post.id}`;
+  const comments = await Promise.all(fans.map((fan) => addComment(fan, post)));
+  const requests = fans.flatMap((fan, n) => [
+    fan.post(`${path}/likes`),
+    fan.delete(`${path}/likes`),
+    fan.post(`${path}/comments`, { text: 'Late' }),
+    fan.delete(`${path}/comments/${comments[n].id}`),
+    fan.post('/reports', { targetType: 'post', targetId: post.id, reason: 'spam' }),
+    ...(n === 2 ? [author.delete(path).expect(204)] : []),
+  ]);
+  for (const { status } of await Promise.all(requests)) expect([200, 201, 204, 404]).toContain(status);
+});
+
 test('a private photo cannot be posted, and one that is unshared leaves its posts at once', async () => {
   const [author, reader] = await crowdOf(server, 2);
   const photo = await addPhoto(author);

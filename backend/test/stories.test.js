@@ -36,6 +36,15 @@ test('others get exactly the preview: no ends, no places near them, and figures 
   expect(story.movingSeconds).toBeCloseTo(story.distanceKm * 100, -2);
 });
 
+test('a shared place follows its renaming, and leaves the story if it is moved or deleted', async () => {
+  const trip = await drive([0, 0], [10, 0]);
+  const places = [3, 4, 5].map((north) => author.add('savedPlace', { tripId: trip.id, ...fromHome(north) }));
+  const [renamed, moved, deleted] = (await Promise.all(places)).map(({ id }) => `/saved-places/${id}`);
+  const post = await share(trip);
+  await Promise.all([author.patch(renamed, { name: 'Tea stop' }), author.patch(moved, HOME), author.delete(deleted)]);
+  expect((await storyIn(post)).places).toMatchObject([{ name: 'Tea stop' }]);
+});
+
 test('trips from one home share one zone, even when they are previewed at once', async () => {
   const trips = [await drive([0, 0], [5, 0]), await drive([0.1, 0], [5, 0]), await drive([-0.1, 0], [5, 0])];
   const stories = await Promise.all(trips.map(preview));

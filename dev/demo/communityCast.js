@@ -2,7 +2,7 @@
 
 export const PEOPLE = {
   rider: {
-    displayName: 'Demo Rider',
+    displayName: 'Rider (demo)',
     vehicle: {
       type: 'bike',
       make: 'Royal Enfield',
@@ -15,15 +15,15 @@ export const PEOPLE = {
     build: { title: 'Panniers and a taller screen', notes: 'Much less wind on the highway.' },
   },
   driver: {
-    displayName: 'Demo Auto Driver',
+    displayName: 'Auto driver (demo)',
     vehicle: { type: 'autoRickshaw', make: 'Bajaj', model: 'RE', fuelType: 'cng', year: 2020, mileageKmpl: 36 },
     build: { title: 'New hood and seat covers' },
   },
   tourer: {
-    displayName: 'Demo Tourer',
+    displayName: 'Tourer (demo)',
     vehicle: { type: 'car', make: 'Tata', model: 'Nexon', fuelType: 'diesel', year: 2022 },
   },
-  spammer: { displayName: 'Demo Spammer' },
+  spammer: { displayName: 'Spammer (demo)' },
 };
 
 /** The first of each one's members is its owner. */

@@ -107,6 +107,15 @@ CREATE TABLE "TripStory" (
 );
 CREATE INDEX ON "TripStory" ("ownerId");
 
+-- A place was checked against the zones where it stood then, so one that moves leaves the story.
+CREATE FUNCTION drop_moved_place() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE "TripStory" SET "placeIds" = array_remove("placeIds", OLD."id") WHERE "tripId" = OLD."tripId";
+  RETURN NULL;
+END $$;
+CREATE TRIGGER drop_moved_place AFTER UPDATE ON "SavedPlace"
+FOR EACH ROW WHEN ((OLD."lat", OLD."lng") <> (NEW."lat", NEW."lng")) EXECUTE FUNCTION drop_moved_place();
+
 -- "subjectId" is the person reported, or the author of what was. A report of a comment also names its post.
 CREATE TABLE "Report" (
   "id" uuid PRIMARY KEY DEFAULT gen_random_uuid(),

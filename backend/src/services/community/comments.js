@@ -5,6 +5,7 @@ import { keyPaging } from '../paging.js';
 import { spend } from '../rateLimit.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
+import { lockPost } from './postLock.js';
 import { getPost } from './postViews.js';
 import { isReadableBy, pageBy, personOf, select, sql } from './sql.js';
 
@@ -34,14 +35,16 @@ export async function listComments(ctx, viewer, postId, query) {
 export async function createComment(ctx, user, postId, { id = randomUUID(), text }) {
   await getPost(ctx, user, postId);
   await spend(ctx, LIMITS.comments, user.id);
-  const own = { id, postId, authorId: user.id };
-  await linked(ctx.db.comment.createMany({ data: { ...own, text, createdAt: ctx.clock.now() }, skipDuplicates: true }));
-  if (!(await ctx.db.comment.count({ where: own }))) throw conflict('exists', 'That id is already in use.');
-  return getComment(ctx, user, id);
+  const data = { id, postId, text, authorId: user.id, createdAt: ctx.clock.now() };
+  await linked(ctx.db.comment.createMany({ data, skipDuplicates: true }));
+  const comment = await getComment(ctx, user, id);
+  if (comment.authorId !== user.id || comment.postId !== postId) throw conflict('exists', 'That id is already in use.');
+  return comment;
 }
 
 export async function deleteComment(ctx, user, postId, id) {
-  const { count } = await ctx.db.comment.deleteMany({ where: { id, postId, authorId: user.id } });
+  const where = { id, postId, authorId: user.id };
+  const [, { count }] = await ctx.db.$transaction([lockPost(ctx.db, postId), ctx.db.comment.deleteMany({ where })]);
   if (count) return;
   const comment = await getComment(ctx, user, id);
   throw comment.postId === postId ? forbidden('Only its author may delete a comment.') : notFound('That comment');

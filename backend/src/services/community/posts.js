@@ -5,6 +5,7 @@ import { ownRecord } from '../records/read.js';
 import { getCommunity } from './communityViews.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
+import { lockPost } from './postLock.js';
 import { getPost } from './postViews.js';
 import { publishStory } from './stories.js';
 
@@ -44,7 +45,7 @@ export async function setLiked(ctx, user, postId, isLiked) {
   await getPost(ctx, user, postId);
   const like = { postId, userId: user.id };
   if (isLiked) await linked(ctx.db.like.createMany({ data: like, skipDuplicates: true }));
-  else await ctx.db.like.deleteMany({ where: like });
+  else await ctx.db.$transaction([lockPost(ctx.db, postId), ctx.db.like.deleteMany({ where: like })]);
   const { likeCount } = await getPost(ctx, user, postId);
   return { isLiked, likeCount };
 }

@@ -3,6 +3,7 @@ import { Prisma } from '../../database.js';
 
 export const { sql, raw } = Prisma;
 
+const LIMIT_STEP = 20;
 const statementNames = new Map();
 
 /** Rows from a prepared statement: planning these queries takes longer than running them. */
@@ -16,7 +17,8 @@ export const andIf = (wanted, condition) => (wanted ? sql`AND ${condition}` : Pr
 
 /**
  * The end of a query that is paged by key: its bound, order and limit. `columns` maps each key of the cursor to its
- * column. The limit is written out, since PostgreSQL would otherwise plan the statement afresh on every run.
+ * column. The limit is written out, since PostgreSQL would otherwise plan the statement afresh on every run, and
+ * rounded up, so that there are only a few statements to keep.
  */
 export function pageBy(columns, { cursor, limit }, direction = 'DESC') {
   const names = Object.values(columns);
@@ -25,7 +27,7 @@ export function pageBy(columns, { cursor, limit }, direction = 'DESC') {
     sql`(${raw(names.join())}) ${raw(direction === 'DESC' ? '<' : '>')}
       (${Prisma.join(Object.keys(columns).map((key) => cursor[key]))})`;
   const order = names.map((name) => `${name} ${direction}`).join();
-  return sql`${andIf(cursor, bound)} ${raw(`ORDER BY ${order} LIMIT ${Number(limit) + 1}`)}`;
+  return sql`${andIf(cursor, bound)} ${raw(`ORDER BY ${order} LIMIT ${Math.ceil(limit / LIMIT_STEP) * LIMIT_STEP + 1}`)}`;
 }
 
 /** The person in `column` has not asked for their account to be deleted. */

@@ -25,9 +25,9 @@ const zonesCovering = (ctx, ownerId, ends) =>
     return zones;
   });
 
-async function storyOf(ctx, ownerId, tripId) {
+async function storyOf(ctx, ownerId, tripId, { isPublished } = {}) {
   const trip = await ownRecord(ctx.db, ownerId, 'trip', tripId);
-  if (trip.status !== 'completed') throw invalid({ tripId: 'Finish the trip first' });
+  if (trip.status !== 'completed' && !isPublished) throw invalid({ tripId: 'Finish the trip first' });
   const track = await trackOf(ctx, tripId);
   if (trip.pointCount && !track.length) throw conflict('tripNotSynced', 'The route of this trip has not arrived yet.');
   // With no line to measure along, a typed distance leads no one anywhere.
@@ -58,8 +58,8 @@ export async function previewStory(ctx, user, tripId) {
   return storyOf(ctx, user.id, tripId);
 }
 
-async function keepStory(ctx, ownerId, tripId) {
-  const { places, ...figures } = await storyOf(ctx, ownerId, tripId);
+async function keepStory(ctx, ownerId, tripId, options) {
+  const { places, ...figures } = await storyOf(ctx, ownerId, tripId, options);
   const story = { tripId, ownerId, ...figures, placeIds: places.map(({ id }) => id) };
   await linked(ctx.db.tripStory.upsert({ where: { tripId }, create: story, update: story }));
 }
@@ -70,7 +70,7 @@ export async function publishStory(ctx, { id: ownerId }, tripId) {
   const zones = await ctx.db.privacyZone.findMany({ where: { ownerId } });
   const where = { ownerId, tripId: { not: tripId }, route: { not: null } };
   for (const earlier of await ctx.db.tripStory.findMany({ where })) {
-    if (decodeRoute(earlier.route).some((line) => touchesZone(zones, line)))
-      await keepStory(ctx, ownerId, earlier.tripId);
+    const isExposed = decodeRoute(earlier.route).some((line) => touchesZone(zones, line));
+    if (isExposed) await keepStory(ctx, ownerId, earlier.tripId, { isPublished: true });
   }
 }

@@ -1,7 +1,7 @@
 import { isStaff, MODERATION_ACTIONS } from '@pahiya/core/community';
 import { ApiError, conflict, forbidden, invalid, notFound } from '../../errors.js';
+import { lockPost } from '../community/postLock.js';
 import { logAction } from './actionLog.js';
-import { lockPost } from './reports.js';
 import { scopeOf } from './scope.js';
 
 const closeReports = (db, { targetType, targetId }, status) =>

@@ -3,6 +3,7 @@ import { invalid } from '../../errors.js';
 import { getComment } from '../community/comments.js';
 import { LIMITS } from '../community/limits.js';
 import { linked } from '../community/linked.js';
+import { lockPost } from '../community/postLock.js';
 import { getPost } from '../community/postViews.js';
 import { spend } from '../rateLimit.js';
 
@@ -16,9 +17,6 @@ const LINKS_OF = {
   user: (ctx, user, id) => ({ subjectId: id }),
 };
 
-/** Reports and decisions about one post and its comments take turns. */
-export const lockPost = (db, id) => db.$executeRaw`SELECT FROM "Post" WHERE "id" = ${id}::uuid FOR NO KEY UPDATE`;
-
 async function hideIfMuchReported(db, postId) {
   const [{ count, reason }] = await db.$queryRaw`
     SELECT count(*)::int, mode() WITHIN GROUP (ORDER BY "reason") AS "reason" FROM "Report"
@@ -30,6 +28,12 @@ async function hideIfMuchReported(db, postId) {
   });
 }
 
+const reportBy = (db, user, { targetType, targetId }) =>
+  db.report.findFirst({
+    where: { targetType, targetId, reporterId: user.id },
+    omit: { subjectId: true, postId: true, commentId: true },
+  });
+
 async function openReport(ctx, user, { targetType, targetId, reason }) {
   const links = await LINKS_OF[targetType](ctx, user, targetId);
   if (links.subjectId === user.id) throw invalid({ targetId: 'You cannot report yourself' });
@@ -39,17 +43,11 @@ async function openReport(ctx, user, { targetType, targetId, reason }) {
     if (targetType === 'post') await lockPost(db, targetId);
     await db.report.createMany({ data, skipDuplicates: true });
     if (targetType === 'post') await hideIfMuchReported(db, targetId);
+    return reportBy(db, user, data);
   }
-  await linked(ctx.db.$transaction(store));
+  return linked(ctx.db.$transaction(store));
 }
 
 /** A person reports a thing once. A repeat gives their first report, whatever became of it, and opens nothing. */
-export async function createReport(ctx, user, report) {
-  const own = () =>
-    ctx.db.report.findFirst({
-      where: { targetType: report.targetType, targetId: report.targetId, reporterId: user.id },
-      omit: { subjectId: true, postId: true, commentId: true },
-    });
-  if (!(await own())) await openReport(ctx, user, report);
-  return own();
-}
+export const createReport = async (ctx, user, report) =>
+  (await reportBy(ctx.db, user, report)) ?? openReport(ctx, user, report);

@@ -21,6 +21,7 @@ export function useCommunity(id) {
     queryKey: keyOf('community', id),
     queryFn: () => api.get(`/communities/${id}`),
     enabled: Boolean(id),
+    staleTime: 0,
   });
 }
 

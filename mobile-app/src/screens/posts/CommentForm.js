@@ -25,7 +25,7 @@ export default function CommentForm({ draft, onSend }) {
   return (
     <>
       {Boolean(form.refusal) && <Banner tone="bad" message={form.refusal.message} />}
-      <Row align="flex-start">
+      <Row>
         <FormField
           form={form}
           name="text"

@@ -2,6 +2,7 @@ import { hasContent, MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_KINDS, postFields } 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 import ChipsField from '../../components/fields/ChipsField';
 import FormField from '../../components/fields/FormField';
@@ -38,13 +39,9 @@ const postFrom = ({ tripId, vehicleId, photoIds, ...values }, tables) => ({
 export default function ComposeForm({ draft, initial, opensPost }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const [tables, format, ask, askToShare, publish] = [
-    useTables(),
-    useFormat(),
-    useAsk(),
-    useAskToShare(),
-    usePublishPost(),
-  ];
+  const [tables, format, ask] = [useTables(), useFormat(), useAsk()];
+  const askToShare = useAskToShare();
+  const publish = usePublishPost();
 
   const form = useEntryForm({
     namespace: 'community',
@@ -105,6 +102,7 @@ export default function ComposeForm({ draft, initial, opensPost }) {
         form={form}
         name="text"
         multiline
+        style={styles.text}
         autoFocus={!opensPost}
         label={t('compose.text')}
         placeholder={t(`compose.prompts.${post.kind}`)}
@@ -128,3 +126,5 @@ export default function ComposeForm({ draft, initial, opensPost }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ text: { minHeight: 140 } });

@@ -8,6 +8,7 @@ import PhotoStrip from '../../components/photos/PhotoStrip';
 import Row from '../../components/Row';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
+import VehicleArt from '../../components/vehicles/VehicleArt';
 import { space } from '../../theme';
 import StoryCard from './StoryCard';
 import StoryRoute from './StoryRoute';
@@ -36,6 +37,7 @@ export default function PostBody({ post, storyRef, onOpen }) {
       )}
       {story && !onOpen && <StoryRoute story={story} />}
       <PhotoStrip ids={photoIds} />
+      {kind === 'build' && vehicle && !photoIds.length && <VehicleArt type={vehicle.type} style={styles.art} />}
       {(showsVehicle || kind === 'build') && (
         <Row wrap>
           {kind === 'build' && <Badge tone="link" label={t('kinds.build')} />}
@@ -51,4 +53,4 @@ export default function PostBody({ post, storyRef, onOpen }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { gap: space.sm } });
+const styles = StyleSheet.create({ words: { gap: space.sm }, art: { height: 168 } });

@@ -1,7 +1,7 @@
 import { decodeRoute } from '@pahiya/core/trips';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Figure from '../../components/Figure';
 import HeroCard from '../../components/HeroCard';
 import RouteDrawing from '../../components/trips/RouteDrawing';
@@ -12,6 +12,7 @@ import { radius, space } from '../../theme';
 export default function StoryCard({ story, vehicle, ref }) {
   const { t } = useTranslation('community');
   const format = useFormat();
+  const figureSize = useWindowDimensions().width < 360 ? 'title' : 'figure';
   const { distanceKm, movingSeconds, route, places } = story;
   const lines = useMemo(() => decodeRoute(route), [route]);
   const facts = [
@@ -25,7 +26,7 @@ export default function StoryCard({ story, vehicle, ref }) {
       <HeroCard style={styles.card}>
         <Figure
           grow
-          size={distanceKm ? 'figure' : 'heading'}
+          size={distanceKm ? figureSize : 'heading'}
           label={t('kinds.tripStory')}
           value={distanceKm ? format.distance(distanceKm) : t('story.short')}
           note={facts.filter(Boolean).join(' · ')}
