@@ -147,6 +147,9 @@ describe('a spreadsheet', () => {
       'fuel 470.5,fuel 1025',
     ],
     ['semicolons and thousands', 'Date;Toll\n15/1/26;1,200', 'toll 1200'],
+    ['figures that are not money', 'Date,Amount,Litres,Tyre pressure,Fuel left\n15/1/26,500,5,32,2', 'fuel 500'],
+    ['kinds under any name', 'Date,What,Amount\n15/1/26,Indian Oil,500\n16/1/26,PUC,100', 'fuel 500,other 100'],
+    ['a count of things', 'Date,Item,Qty,Amount\n15/1/26,Toll,2,100\n16/1/26,Petrol,5,520', 'toll 100,fuel 520'],
     ['a category of its own', 'Date,Type,Cost\n15/1/26,Puja,51', 'other 51'],
   ])('with %s needs no question', (_, text, expected) => {
     expect([spent(text).join(), asks(text)]).toEqual([expected, []]);
@@ -155,6 +158,9 @@ describe('a spreadsheet', () => {
   test.each([
     ['dateOrder', 'monthFirst', 'Date,Toll\n01/02/2026,50', { date: '2026-01-02' }],
     ['amountColumn', 2, 'Date,Slip,Diya,Litres\n15/1/26,7781,520,5', { amountInr: 520 }],
+    ['amountColumn', 3, 'Date,Litres,Cost,Total\n15/1/26,5,104,520', { amountInr: 520 }],
+    ['amountColumn', 2, 'Date,Fuel,Cost,Note\n15/1/26,40,60,diesel', { amountInr: 60 }],
+    ['priceIs', 'total', 'Date,Amount (L),Price\n15/1/26,5,520', { amountInr: 520, quantity: 5 }],
     ['priceIs', 'perUnit', 'Date,Litres,Price\n15/1/26,5,104', { amountInr: 520 }],
     ['decimalMark', 'comma', 'Date;Toll\n15/1/26;1.200', { amountInr: 1200 }],
     ['category', 'parking', 'Date,Amount\n15/1/26,20', { category: 'parking' }],

@@ -21,7 +21,8 @@ test('staff import prices, and an owner finds theirs in the app', async ({ page,
   await expect(desk.getByRole('row', { name: /Pune.*₹112.40.*₹97.00/ })).toBeVisible();
 
   await owner.add('vehicle');
-  await signIn(page, server, owner, 'fuel-form');
+  await Promise.all([page.waitForResponse('**/fuel-prices?*'), signIn(page, server, owner)]);
+  await button(page, 'Fuel').click();
   await expect(text(page, /₹112.40.*Pune, as of today/)).toBeVisible();
 });
 

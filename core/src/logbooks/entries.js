@@ -5,6 +5,7 @@ import { sumInr } from '../money/index.js';
 import { RECORD_TYPES } from '../records/index.js';
 import { jobsNamedIn, joinNotes } from './words.js';
 
+const SHOWN_CELLS = 5;
 const SHOWN_CHARACTERS = 80;
 const REASONS = { odometerKm: 'badOdometer', quantity: 'badQuantity', costInr: 'amountTooBig' };
 const SAYS_NOTHING_MORE =
@@ -34,7 +35,10 @@ function serviceOf(rows) {
   const [type = drafts[0].usualJob ?? 'other', ...otherTypes] = new Set(named);
   const { date, odometerKm } = rows[0].figures;
   return {
-    ...{ type, otherTypes, date, odometerKm },
+    type,
+    otherTypes,
+    date,
+    odometerKm,
     costInr: sumInr(rows, ({ figures }) => figures.amountInr) || null,
     workshop: clipped(joinNotes(drafts.map(({ workshop }) => workshop)), 100),
     notes: clipped(joinNotes([joinNotes(drafts.map(labelOf), ', '), ...drafts.map(({ note }) => note)]), 2000),
@@ -67,7 +71,7 @@ export function entriesOf(rows) {
 
   function skip(visit, reason, value = '') {
     for (const { draft } of visit) {
-      const text = clipped(draft.row.cells.filter(Boolean).join(', '), SHOWN_CHARACTERS);
+      const text = clipped(draft.row.cells.filter(Boolean).slice(0, SHOWN_CELLS).join(' · '), SHOWN_CHARACTERS);
       skipped.push({ line: draft.row.line, reason, value: clipped(String(value), SHOWN_CHARACTERS), text });
       const wasBought = /[1-9]/.test(`${draft.quantity}${draft.amount}`) && reason !== 'total';
       if (draft.category === 'fuel' && wasBought) fuelsWithGap.add(draft.fuelType);

@@ -7,7 +7,7 @@ const JOB_WORDS = Object.entries({
   tyreRotation: /rotat|रोटेशन|rodízio|rotaci/i,
   brakePads: /brake ?(pad|shoe|repl)|\bbrakes\b|ब्रेक|pastilh|pastill|колодки/i,
   battery: /batter|बैटरी|bater[ií]a|аккумулятор/i,
-  generalService: /\bservic(e|ing)\b|tune.?up|सर्विस|revisão|tagliando/i,
+  generalService: /\bservic(es?|ing)\b|tune.?up|सर्विस|revisão|tagliando/i,
 });
 
 const CATEGORY_WORDS = Object.entries({
@@ -23,6 +23,7 @@ const CATEGORY_WORDS = Object.entries({
   other: /^others?\b|\bmisc|\bpuc\b|pollution|\btax\b|registration|permit|fitness|\bemi\b|अन्य/i,
 });
 
+const FUEL_SELLERS = /indian ?oil|\b(iocl|hpcl|bpcl|nayara)\b/i;
 const YES = /^(y|yes|true|1([.,]0*)?|full( tank)?|x|[✓✔]\ufe0f?|haa?n?|हाँ|हां|फुल|s[ií]m?|sì|ja|oui|tak|да)\.?$/i;
 
 const spaced = (text) => text.slice(0, 300).normalize('NFKC').replace(/_/g, ' ');
@@ -35,8 +36,10 @@ export const jobsNamedIn = (text) => JOB_WORDS.filter(([, words]) => words.test(
 /** The expense category that a text names, if any. */
 export function categoryNamedIn(text) {
   if (!text) return undefined;
-  // "Petrol after the toll" is petrol.
-  const subject = spaced(text).replace(/\b(before|after|near|at|on the way)\b.*/i, '');
+  // "Petrol after the toll" is petrol, and so is "Indian Oil".
+  const subject = spaced(text)
+    .replace(FUEL_SELLERS, 'fuel')
+    .replace(/\b(before|after|near|at|on the way)\b.*/i, '');
   const named = CATEGORY_WORDS.find(([, words]) => words.test(subject))?.[0];
   return named ?? (readCellFuel(subject) ? 'fuel' : jobsNamedIn(subject).length ? 'service' : undefined);
 }

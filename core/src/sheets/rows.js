@@ -3,6 +3,8 @@ import { withoutFormulaGuard } from './formulaGuard.js';
 
 export const MAX_SHEET_BYTES = 10 * 1024 * 1024;
 const MAX_ROWS = 100_000;
+// Blank lines count too, up to a few more than a spreadsheet can hold.
+const MAX_LINES = 1_100_000;
 const MAX_COLUMNS = 200;
 const SEPARATORS = [',', ';', '\t', '|'];
 // eslint-disable-next-line no-control-regex
@@ -68,6 +70,7 @@ export function readRows(fileText) {
 
   const rows = [];
   let line = 1;
+  const isTooLong = () => rows.length > MAX_ROWS || line > MAX_LINES;
   Papa.parse(mendQuotes(body, separator), {
     delimiter: separator,
     newline: '\n',
@@ -75,9 +78,9 @@ export function readRows(fileText) {
       const cells = data.slice(0, MAX_COLUMNS).map((cell) => withoutFormulaGuard(cell.trim()));
       if (!isFiller(cells)) rows.push({ line, cells });
       line += data.join('').split('\n').length;
-      if (rows.length > MAX_ROWS) parser.abort();
+      if (isTooLong()) parser.abort();
     },
   });
-  if (rows.length > MAX_ROWS) return { problem: 'tooManyRows' };
+  if (isTooLong()) return { problem: 'tooManyRows' };
   return rows.length ? { rows, separator } : { problem: 'empty' };
 }

@@ -115,7 +115,7 @@ export default function readFuelio(rows) {
     const ofVehicle = (own) => own.map((draft) => ({ distanceUnit, vehicle: vehicle.name, ...draft }));
     switch (section.name) {
       case 'vehicle':
-        vehicle = recordsIn(section)[0] ?? {};
+        vehicle = recordsIn(section).at(-1) ?? {};
         distanceUnit = codeOf(vehicle.distanceUnit) === 1 ? 'mile' : 'km';
         return [];
       case 'costcategories':
