@@ -1,5 +1,6 @@
 import { PHOTO_SIDES, shrunkTo } from '@pahiya/core/photos';
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -30,8 +31,10 @@ export async function shrink(uri) {
   }
 
   try {
-    const original = hold(await hold(ImageManipulator.manipulate(uri)).renderAsync());
-    const display = await copyOf(original, PHOTO_SIDES.display);
+    // Decoded whole, a 50-megapixel photo would take 200 MB, which a cheap phone does not have.
+    const decoded = hold(await Image.loadAsync(uri, { maxWidth: PHOTO_SIDES.display, maxHeight: PHOTO_SIDES.display }));
+    const upright = hold(await hold(ImageManipulator.manipulate(decoded)).renderAsync());
+    const display = await copyOf(upright, PHOTO_SIDES.display);
     const thumb = await copyOf(display.copy, PHOTO_SIDES.thumb);
     return { width: display.width, height: display.height, thumb: thumb.uri, display: display.uri };
   } finally {

@@ -21,7 +21,7 @@ export default function PhotoAllowance({ count }) {
         unit={t('albums.ofLimit', { limit: format.number(limit) })}
         note={t('albums.promise')}
       />
-      <ProgressBar value={count / limit} label={t('albums.yourPhotos')} />
+      <ProgressBar value={Math.ceil((100 * count) / limit) / 100} label={t('albums.yourPhotos')} />
     </HeroCard>
   );
 }
