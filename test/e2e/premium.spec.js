@@ -115,3 +115,19 @@ test('when premium lapses, every vehicle stays and can be edited; only adding is
   await button(page, 'Add vehicle').click();
   await expect(text(page, 'The free plan holds 2 vehicles')).toBeVisible();
 });
+
+test('premium that staff have just granted is noticed, and leads back to Export', async ({ page, server, owner }) => {
+  const isRead = page.waitForResponse('**/me');
+  await signIn(page, server, owner, 'export');
+  await isRead;
+  await button(page, /Premium/).click();
+  await expect(text(page, 'Export comes with Premium')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await server.ctx.db.user.update({ where: { id: owner.id }, data: { isPremium: true } });
+  await button(page, /Premium/).click();
+  await expect(button(page, /Premium/)).toHaveCount(0);
+  await expect(page).toHaveURL(/\/app\/export$/);
+  await button(page, 'Back').click();
+  await expect(text(page, 'Add your first vehicle')).toBeVisible();
+});

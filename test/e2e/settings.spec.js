@@ -80,3 +80,23 @@ test('the privacy notice and the terms open before sign-in, offline, and as publ
   await page.getByRole('link', { name: 'हिन्दी' }).click();
   await expect(text(page, 'आपका डेटा कभी बेचा नहीं जाता।')).toBeVisible();
 });
+
+test('each link opens its screen, and Back returns to Settings', async ({ page, server, owner }) => {
+  const paths = {
+    'Test Owner': 'edit-profile',
+    Premium: 'premium',
+    Backup: 'sync',
+    Albums: 'albums',
+    Import: 'import',
+    Export: 'export',
+    'Blocked people': 'blocked-people',
+    'Terms of use': 'terms',
+  };
+  await signIn(page, server, owner, 'settings');
+  for (const [label, path] of Object.entries(paths)) {
+    await button(page, new RegExp(`^${label}`)).click();
+    await expect(page).toHaveURL(`${server.url}/app/${path}`);
+    await page.goBack();
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  }
+});

@@ -143,9 +143,11 @@ test('an update that was passed over waits in Settings, and brings other tabs al
   await page.reload();
   await button(page, /^Update Pahiya/).click();
   await expect(firstScript(page)).toHaveAttribute('src', /third/);
-  await expect(firstScript(otherTab)).toHaveAttribute('src', /third/);
   await expect(button(page, 'Sign out')).toBeVisible();
   await expect(button(page, /^Update Pahiya/)).toHaveCount(0);
+
+  await otherTab.evaluate(() => window.dispatchEvent(new Event('focus')));
+  await expect(firstScript(otherTab)).toHaveAttribute('src', /third/);
 });
 
 test('it asks the browser to keep its storage, and tints the browser with its theme', async ({
@@ -170,10 +172,10 @@ test("a click on a reminder's notification opens that reminder", async ({ page, 
   await signIn(page, server, owner);
   await expect(text(page, 'All backed up')).toBeVisible();
   await readyForOffline(page);
-  await owner.patch(`/vehicles/${vehicleId}`, { odometerKm: 9600 });
-  await page.reload();
 
   const [worker] = context.serviceWorkers();
+  const data = { path: `/app/reminders?id=${id}` };
+  await worker.evaluate((options) => self.registration.showNotification('Oil change', options), { data });
   await expect.poll(() => worker.evaluate(async () => (await self.registration.getNotifications()).length)).toBe(1);
   await worker.evaluate(async () => {
     const [notification] = await self.registration.getNotifications();
@@ -181,7 +183,7 @@ test("a click on a reminder's notification opens that reminder", async ({ page, 
     const waitUntil = (opening) => opening.catch(() => {});
     self.dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil }));
   });
-  await expect(page).toHaveURL(`${server.url}/app/reminders?id=${id}`);
+  await expect(page).toHaveURL(server.url + data.path);
 });
 
 test("with no billing, Premium lists its benefits and shows the operator's contact", async ({

@@ -5,14 +5,22 @@ export function watchReleases(report) {
   if (!serviceWorker) return;
 
   let hasWorker = Boolean(serviceWorker.controller);
+  let hasAsked = false;
+  const reload = () => window.location.reload();
+
   serviceWorker.addEventListener('controllerchange', () => {
-    // The old release's files are gone now, so every tab moves on. Only the one that asked has the app open.
-    if (hasWorker) window.location.reload();
+    if (hasAsked) reload();
+    // The old release's files are gone, so other tabs move on too: later, or one could take the store from the first.
+    else if (hasWorker) window.addEventListener('focus', reload);
     hasWorker = true;
   });
 
   function offerWaiting({ waiting }) {
-    report({ update: waiting && hasWorker ? () => waiting.postMessage({ type: 'SKIP_WAITING' }) : null });
+    function update() {
+      hasAsked = true;
+      waiting.postMessage({ type: 'SKIP_WAITING' });
+    }
+    report({ update: waiting && hasWorker ? update : null });
   }
 
   async function lookForRelease() {

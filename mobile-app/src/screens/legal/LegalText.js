@@ -5,13 +5,13 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useServerSetup } from '../../hooks/useSignIn';
 
-/** `name` is 'terms' or 'privacy'. */
+/** `name` is 'terms' or 'privacy'. The text takes focus, so that a keyboard can scroll it. */
 export default function LegalText({ name }) {
   const { i18n } = useTranslation();
   const { summary, sections, updated } = legalDocument(name, i18n.language, useServerSetup());
 
   return (
-    <Stack gap="lg">
+    <Stack gap="lg" tabIndex={0}>
       <Banner tone="good" message={summary} />
       {sections.map(({ heading, paragraphs }) => (
         <Stack key={heading} gap="sm">

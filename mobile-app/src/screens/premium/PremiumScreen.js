@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useHasPremium, useOffers } from '../../hooks/account/usePremium';
+import { useRefreshProfile } from '../../hooks/useProfile';
 import Checkout from './Checkout';
 import NoBillingNotice from './NoBillingNotice';
 import OfferList from './OfferList';
@@ -29,6 +30,10 @@ export default function PremiumScreen({ navigation, route: { params = {} } }) {
   const offer = offers?.data?.find(({ id }) => id === chosenId) ?? offers?.data?.[0];
   const isOnSale = Boolean(offers) && offers.data?.length !== 0;
   useReturnAfterUpgrade(navigation, params, isPremium);
+
+  // Staff may have granted premium a moment ago.
+  const refreshProfile = useRefreshProfile();
+  useEffect(() => void refreshProfile(), [refreshProfile]);
 
   return (
     <Screen title={t('premium.title')} footer={!isPremium && offers && <Checkout offer={offer} />}>

@@ -6,7 +6,6 @@ import Images from 'lucide-react-native/icons/images';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
-import { useHasPremium } from '../../hooks/account/usePremium';
 import SettingsGroup from './SettingsGroup';
 
 const ICONS = { Sync: CloudUpload, Albums: Images, Import: FileUp, Export: FileDown, BlockedPeople: UserRoundX };
@@ -14,12 +13,6 @@ const ICONS = { Sync: CloudUpload, Albums: Images, Import: FileUp, Export: FileD
 export default function DataSettings() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const isPremium = useHasPremium();
-
-  function open(screen) {
-    if (screen === 'Export' && !isPremium) navigation.navigate('Premium', { limit: 'export', next: screen });
-    else navigation.navigate(screen);
-  }
 
   return (
     <SettingsGroup title={t('settings.data')}>
@@ -29,7 +22,7 @@ export default function DataSettings() {
           icon={icon}
           title={t(`settings.links.${screen}.title`)}
           subtitle={t(`settings.links.${screen}.hint`)}
-          onPress={() => open(screen)}
+          onPress={() => navigation.navigate(screen)}
         />
       ))}
     </SettingsGroup>
