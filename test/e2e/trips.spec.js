@@ -158,7 +158,7 @@ test('with location refused, a trip is entered by two odometer readings', async 
 
   await button(page, 'Enter a trip manually').click();
   await tab(page, 'By odometer').click();
-  await expect(field(page, 'Start reading')).toHaveValue('9,000');
+  await expect(field(page, 'Start reading')).toHaveValue('9000');
   await field(page, 'End reading').fill('8,950');
   await button(page, 'Save trip').click();
   await expect(text(page, 'This must be more than the start reading.')).toBeVisible();

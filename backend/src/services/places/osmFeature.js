@@ -31,11 +31,13 @@ function nameOf(tags, category) {
   return nameSchema.safeParse(String(name).normalize().replace(/\s+/g, ' ').slice(0, nameSchema.maxLength)).data;
 }
 
+const degreesIn = (value) => (typeof value === 'string' && value.trim() ? Number(value) : value);
+
 function positionsIn(coordinates) {
   if (!Array.isArray(coordinates)) return [];
   return Array.isArray(coordinates[0])
     ? coordinates.flatMap(positionsIn)
-    : [{ lng: coordinates[0], lat: coordinates[1] }];
+    : [{ lng: degreesIn(coordinates[0]), lat: degreesIn(coordinates[1]) }];
 }
 
 /** "way/123", from osmium's attributes or Overpass's id. Without either, the name and the spot identify a place. */
