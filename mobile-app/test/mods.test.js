@@ -50,6 +50,7 @@ test('Mods filters by a vehicle that has not synced, and by a budget as it is ty
       make: 'enfield',
       model: 'classic350',
       budgetMax: 5000,
+      cursor: null,
     }),
   );
 });

@@ -34,7 +34,6 @@ export default function FilterChips({ filters: { vehicle, sort = USUAL_SORT, bud
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
         style={styles.track}
         contentContainerStyle={styles.chips}
       >
