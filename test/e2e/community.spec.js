@@ -97,7 +97,8 @@ test('a trip story is previewed as others will see it, and its card goes out as 
   const trip = await addRecordedTrip(owner, vehicle.id, driveThrough([0, 0], [10, 0], [10, 10]));
   await owner.add('savedPlace', { tripId: trip.id, name: 'Corner shop', ...fromHome(0.2) });
   await owner.add('savedPlace', { tripId: trip.id, name: 'Hilltop dhaba', ...fromHome(10) });
-  await signIn(page, server, owner, `compose?tripId=${trip.id}`);
+  await signIn(page, server, owner, `trips/${trip.id}`);
+  await button(page, 'Share as story').click();
   const preview = page.getByRole('article', { name: 'What others will see' });
   await expect(preview).toContainText('Hilltop dhaba');
   await expect(preview).not.toContainText(/Corner shop|20 km|Swift/);

@@ -1,5 +1,5 @@
-import { addCommunity, addPost, crowdOf, follow, join, report } from '../support/community.js';
-import { addPhoto } from '../support/photos.js';
+import { addCommunity, addPost, crowdOf, follow, itemsOf, join, report } from '../support/community.js';
+import { addPhoto, jpeg, pickPhotos } from '../support/photos.js';
 import { answer, button, expect, field, signIn, tab, test, text } from './fixtures.js';
 
 test('Acceptance 10: Auto-hide on reports', async ({ page, anotherPhone, server, owner }) => {
@@ -59,9 +59,28 @@ test('Acceptance 11: Private photo, across the feed and profiles', async ({ page
   for (const { blobUrl } of [photo, kept]) await reader.get(blobUrl).expect(404);
 });
 
+test('a photo added while offline goes up before its post does', async ({ page, server, owner }) => {
+  await signIn(page, server, owner, 'compose');
+  await button(page, 'Add photos').click();
+  await page.context().setOffline(true);
+  await pickPhotos(page, [await jpeg()]);
+  await answer(page, 'Share photo');
+  await button(page, 'Post').click();
+  await expect(page.getByRole('alert').filter({ hasText: "You're offline" })).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Post').click();
+  await expect(text(page, 'Posted')).toBeVisible();
+  const reader = await server.signUp();
+  const [{ photoIds }] = await itemsOf(reader, `/posts?authorId=${owner.id}`);
+  await reader.get(`/media/${photoIds[0]}`).expect(200);
+});
+
 test('my profile changes, unless the handle is taken', async ({ page, server, owner }) => {
   await signIn(page, server, owner, `people/${owner.id}`);
   await button(page, 'Edit profile').click();
+  await button(page, 'Add photo').click();
+  await pickPhotos(page, [await jpeg()]);
+  await answer(page, 'Share photo');
   await field(page, 'Your name').fill('Sunday Rider');
   await field(page, 'Handle').fill((await server.signUp()).handle);
   await button(page, 'Save').click();
@@ -70,4 +89,6 @@ test('my profile changes, unless the handle is taken', async ({ page, server, ow
   await button(page, 'Save').click();
   await expect(text(page, `@${owner.handle}_2`)).toBeVisible();
   await expect(text(page, 'Sunday Rider')).toBeVisible();
+  const reader = await server.signUp();
+  await reader.get((await reader.get(`/users/${owner.id}`)).body.avatarUrl).expect(200);
 });

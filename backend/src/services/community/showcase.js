@@ -25,7 +25,7 @@ export async function listBuildLog(ctx, viewer, ownerId, vehicleId, query) {
   const rows = await select(
     ctx,
     sql`
-    SELECT b."id", b."vehicleId", b."title", b."notes", to_char(b."date", 'YYYY-MM-DD') AS "date", b."modId", b."part",
+    SELECT b."id", b."vehicleId", b."title", b."notes", b."date", b."modId", b."part",
       ${sharedPhotos('b."photoIds"')} AS "photoIds", b."createdAt"
     FROM "BuildEntry" b WHERE b."vehicleId" = ${vehicleId}
     ${pageBy({ date: 'b."date"', createdAt: 'b."createdAt"', id: 'b."id"' }, query)}`,

@@ -1,16 +1,12 @@
 // Who may see what, as SQL. Every read of other people's data is built from these parts.
 import { Prisma } from '../../database.js';
+import { queryRecords } from '../records/queryRecords.js';
 
 export const { sql, raw } = Prisma;
 
 const LIMIT_STEP = 20;
-const statementNames = new Map();
 
-/** Rows from a prepared statement: planning these queries takes longer than running them. */
-export async function select({ pool }, { text, values }) {
-  if (!statementNames.has(text)) statementNames.set(text, `community${statementNames.size}`);
-  return (await pool.query({ name: statementNames.get(text), text, values })).rows;
-}
+export const select = (ctx, { text, values }) => queryRecords(ctx, text, values);
 
 /** `AND condition` when `wanted` holds, and otherwise nothing. */
 export const andIf = (wanted, condition) => (wanted ? sql`AND ${condition}` : Prisma.empty);
@@ -52,7 +48,8 @@ export const sharedPhoto = (column) =>
 
 /** Those of the photos in `column` that are shared now, in their order. */
 export const sharedPhotos = (column) =>
-  raw(`to_json(ARRAY(SELECT shown."id" FROM "Photo" shown WHERE shown."id" = ANY (${column}) AND shown."isShared"
+  raw(`to_json(ARRAY(SELECT shown."id" FROM "Photo" shown
+    WHERE ${column} <> '{}' AND shown."id" = ANY (${column}) AND shown."isShared"
     ORDER BY array_position(${column}, shown."id")))`);
 
 /** All that others see of the User `u`. */
