@@ -32,6 +32,12 @@ test('Acceptance 11: private photo', async ({ page, server, owner, anotherPhone 
     await expect.poll(async () => (await photosOf(owner))[0].isShared).toBe(isSeen);
     await other.goto(`${server.url}/app/photos/${id}`);
     await expect(isSeen ? shownPhotos(other, id) : text(other, 'It may be private or deleted')).toBeVisible();
+    await other.goto(`${server.url}/app/people/${owner.id}`);
+    await expect(text(other, 'Maruti Suzuki Swift')).toBeVisible();
+    await expect(shownPhotos(other)).toHaveCount(isSeen ? 2 : 0);
+    await text(other, 'Maruti Suzuki Swift').click();
+    await expect(text(other, 'New seat covers')).toBeVisible();
+    await expect(shownPhotos(other)).toHaveCount(isSeen ? 2 : 0);
     expect(await picturesOnDisk(other)).toEqual([]);
   }
 

@@ -42,6 +42,7 @@ async function inEachStore(work) {
 
 // Pictures are stored as bytes, since Safari's private windows refuse to store a Blob.
 function folderOf(accountId) {
+  let isCleared = false;
   const keyOf = (name) => [accountId, name];
   const everything = IDBKeyRange.bound(keyOf(''), keyOf('\uffff'));
   const read = async (name) => (await inEachStore((db, store) => db.get(store, keyOf(name)))).find(Boolean)?.bytes;
@@ -72,10 +73,13 @@ function folderOf(accountId) {
       const blob = await api.get(path, undefined, { responseType: 'blob', timeout: 120_000, signal });
       const bytes = await blob.arrayBuffer();
       // A picture that there is no room for is still shown.
-      if (cacheAs && !signal.aborted) await putSpare(keyOf(cacheAs), bytes).catch(() => {});
+      if (cacheAs && !isCleared) await putSpare(keyOf(cacheAs), bytes).catch(() => {});
       return sourceOf(bytes);
     },
-    clear: () => inEachStore((db, store) => db.delete(store, everything)),
+    clear() {
+      isCleared = true;
+      return inEachStore((db, store) => db.delete(store, everything));
+    },
   };
 }
 

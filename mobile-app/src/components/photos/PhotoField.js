@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { toast } from 'sonner-native';
 import useAskToShare from '../../hooks/photos/useAskToShare';
 import usePhotoChanges, { deleteOps } from '../../hooks/photos/usePhotoChanges';
 import useViewPhotos from '../../hooks/photos/useViewPhotos';
@@ -32,12 +33,10 @@ export default function PhotoField({ value, onChange, max = 10, mustShare, offer
   const ids = idsIn(value);
   const action = t(isMany ? 'field.addMany' : ids.length ? 'field.change' : 'field.add');
 
-  // A photo that was added here and then turned down would only use up the plan's room.
-  const drop = (unwanted) => save(deleteOps(unwanted.filter((id) => addedHere.current.delete(id))));
-
   function change(next) {
     onChange(isMany ? next : (next[0] ?? null));
-    drop(ids.filter((id) => !next.includes(id)));
+    // A photo that was added here and then taken out would only use up the plan's room.
+    save(deleteOps(ids.filter((id) => !next.includes(id) && addedHere.current.delete(id))));
   }
 
   function open() {
@@ -51,7 +50,7 @@ export default function PhotoField({ value, onChange, max = 10, mustShare, offer
     // An iPhone opens a second sheet only once the first has gone.
     await new Promise(requestAnimationFrame);
     const isShared = (mustShare || offerShare) && (await askToShare(picked));
-    if (mustShare && !isShared) drop(picked);
+    if (mustShare && !isShared) toast.info(t('field.keptPrivate'));
     else if (picked.length) change(isMany ? [...ids, ...picked] : picked);
   }
 

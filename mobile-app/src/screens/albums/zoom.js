@@ -1,7 +1,7 @@
 // A view is `{ scale, x, y }`: how far a photo is enlarged, and how far its centre is from that of its frame.
 
 export const WHOLE = { scale: 1, x: 0, y: 0 };
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 
 export function within(value, least, most) {
   'worklet';
