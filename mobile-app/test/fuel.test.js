@@ -1,3 +1,4 @@
+import { localDay } from '@pahiya/core/dates';
 import { screen } from '@testing-library/react-native';
 import { press, record, renderApp, type } from './support/renderApp';
 
@@ -83,7 +84,8 @@ test.each([
 
 test('a fill can leave an estimate in place, and cancelling the question saves nothing', async () => {
   const car = record('vehicle');
-  const estimate = record('expense', { vehicleId: car.id, category: 'fuel', isEstimate: true });
+  const today = localDay(Date.now());
+  const estimate = record('expense', { vehicleId: car.id, category: 'fuel', isEstimate: true, date: today });
   const { stored } = await renderApp({ records: [car, estimate], path: 'fuel-form' });
   await press('₹500');
   await press('Save ₹500');
