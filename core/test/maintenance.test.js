@@ -97,6 +97,16 @@ describe('a service and its reminders', () => {
     expect(open).toEqual({ battery: 10_000, other: 10_000, oilChange: 14_000 });
   });
 
+  test('Mark done never overwrites a service: not one saved for another job, nor that of a reopened reminder', () => {
+    const book = serviceBook();
+    const reminder = book.add('reminder');
+    book.visit({ jobs: ['battery'], reminderId: reminder.id });
+    book.visit({ ...OIL, reminderId: reminder.id });
+    book.edit('reminder', reminder, { doneAt: null });
+    book.visit({ ...OIL, reminderId: reminder.id });
+    expect(book.all('maintenanceEvent').map(({ type }) => type)).toEqual(['battery', 'oilChange', 'oilChange']);
+  });
+
   test('old history neither settles a reminder nor adds one', () => {
     const book = serviceBook();
     book.visit({ ...OIL, set: { date: '2026-12-01', odometerKm: 9000 } });

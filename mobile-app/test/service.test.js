@@ -4,6 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import printer from '../src/services/print';
 import { centre } from './support/notificationCentre';
 import { press, record, renderApp, type } from './support/renderApp';
 
@@ -123,4 +124,7 @@ test('the history is shared as an A4 PDF under a telling name, and a failure is 
   printToFileAsync.mockRejectedValue(new Error('No space left'));
   await press('Share PDF');
   expect(await screen.findByText(/Couldn't make the PDF/)).toBeOnTheScreen();
+
+  printer.clear();
+  expect(new File(uri).exists).toBe(false);
 });

@@ -113,6 +113,30 @@ test('several jobs and a receipt are one visit, and an untouched odometer is kep
     .toMatchObject([{ odometerKm: null, estimatedKm: 8000, receiptPhotoId: expect.any(String) }]);
 });
 
+test("the form follows the chosen vehicle, and a slip in a reminder that is switched off doesn't block it", async ({
+  page,
+  server,
+  owner,
+}) => {
+  await owner.add('vehicle', { odometerKm: 9600 });
+  const auto = await owner.add('vehicle', { type: 'autoRickshaw', make: 'Bajaj', model: 'RE' });
+  await signIn(page, server, owner, 'service-form');
+  await page.getByRole('checkbox', { name: 'Oil change' }).click();
+  await button(page, 'Vehicle: Swift').click();
+  await answer(page, 'Bajaj RE');
+  await expect(field(page, 'Odometer')).toHaveValue('');
+  await field(page, 'Odometer').fill('१,००,०००');
+  await expect(text(page, 'Next: at 1,05,000 km')).toBeVisible();
+
+  await field(page, 'Or every').fill('50,00');
+  await button(page, 'Save service').click();
+  await expect(text(page, 'A comma is out of place')).toBeVisible();
+  await toggle(page, 'Remind me: Oil change').click();
+  await button(page, 'Save service').click();
+  await expect.poll(() => listOf(owner, '/maintenance')).toMatchObject([{ vehicleId: auto.id, odometerKm: 100_000 }]);
+  expect(await openReminders(owner)).toEqual([]);
+});
+
 test('two offline phones mark one reminder done', async ({ page, anotherPhone, server, owner }) => {
   const { id: vehicleId } = await owner.add('vehicle', { odometerKm: 9600 });
   await owner.add('reminder', { vehicleId, ...HALF_YEARLY });

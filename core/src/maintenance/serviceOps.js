@@ -64,6 +64,15 @@ function undoneJobOps(tables, service, job) {
   return [...after.filter(({ doneAt }) => !doneAt).map((one) => erase('reminder', one)), ...reopened];
 }
 
+/** The id that every phone gives the service which marks a reminder done. Null if a visit is not that service. */
+function sharedIdOf(tables, { reminderId, jobs }) {
+  const reminder = tables.reminder?.get(reminderId);
+  if (!reminder || !jobs.includes(reminder.type)) return null;
+  const id = derivedId(reminderId, 'service');
+  const isSpent = !reminder.doneAt && tables.maintenanceEvent?.has(id);
+  return isSpent ? null : id;
+}
+
 /**
  * The one change that saves a workshop visit, with its expense and its reminders. A visit has:
  * - `id` if it is an edit, or `reminderId` if it marks that reminder done;
@@ -73,7 +82,7 @@ function undoneJobOps(tables, service, job) {
  */
 export function serviceOps(tables, visit, { now, today, newId }) {
   const before = tables.maintenanceEvent?.get(visit.id);
-  const id = visit.id ?? (visit.reminderId ? derivedId(visit.reminderId, 'service') : newId());
+  const id = visit.id ?? sharedIdOf(tables, visit) ?? newId();
   const set = { ...visit.set, ...(visit.jobs && { type: visit.jobs[0], otherTypes: visit.jobs.slice(1) }) };
   if (!before && set.odometerKm != null && set.date >= today) {
     set.odometerAt = latestReadingMoment(tables, set.vehicleId, now);

@@ -28,7 +28,7 @@ function MaintenanceForm(subject) {
   const { service, reminder } = subject;
   const { t } = useTranslation('service');
   const [{ distanceUnit }, today] = [useFormat(), useToday()];
-  const { form, values, suggest, resetHidden, remindable, isReading } = useMaintenanceForm(subject);
+  const { form, values, suggest, suggestRepeats, remindable, isReading } = useMaintenanceForm(subject);
   const vehicle = useRecord('vehicle', values.vehicleId) ?? subject.vehicle;
   const reading = useOdometer(vehicle.id)?.reading;
   const isOld = reading && staleFrom(reading) <= values.date;
@@ -59,7 +59,7 @@ function MaintenanceForm(subject) {
         label={t('fields.jobs')}
         hint={t('fields.jobsHint')}
         options={jobs}
-        onChange={resetHidden}
+        onChange={suggestRepeats}
       />
       <FormField
         form={form}
@@ -88,6 +88,7 @@ function MaintenanceForm(subject) {
           unit={distanceUnit}
           inputMode="numeric"
           selectTextOnFocus
+          onChange={suggestRepeats}
           grow
         />
       </Row>
@@ -97,7 +98,7 @@ function MaintenanceForm(subject) {
           key={job}
           {...{ form, values, job }}
           title={job === reminder?.type ? reminder.title : null}
-          onSwitch={resetHidden}
+          onSwitch={suggestRepeats}
         />
       ))}
       <FormFold form={form} names={FOLDED} label={t('fields.more')} startsOpen={FOLDED.some((name) => service?.[name])}>

@@ -1,6 +1,6 @@
 import { billOf, estimatedKmOn, followUpOf, jobsOf, serviceOps } from '@pahiya/core/maintenance';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { hasTarget, serviceKm } from '@pahiya/core/reminders';
+import { hasTarget, SERVICE_TYPES, serviceKm } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useTables } from '../../hooks/useRecords';
 import { useNewId, useSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import { fillUntyped, presentValues } from '../reminders/prefill';
-import { forEveryJob, intervalIn, namesFor, nextTargets, suggestedRepeat } from './repeatFields';
+import { forEveryJob, intervalIn, named, namesFor, nextTargets, suggestedRepeat } from './repeatFields';
 
 const PLAIN_NAMES = ['vehicleId', 'date', 'costInr', 'workshop', 'notes', 'receiptPhotoId'];
 const { everyMonths, everyKm, dueOdometerKm } = RECORD_TYPES.reminder.fields;
@@ -89,29 +89,29 @@ export default function useMaintenanceForm({ service, reminder, vehicle }) {
     onSubmit,
   });
 
-  /** Puts hidden interval fields back, so that a slip in one cannot hold the form up unseen. */
-  function resetHidden() {
+  /** After a change to the jobs, the odometer or a reminder's switch. */
+  function suggestRepeats() {
     const values = presentValues(form);
+    if (!tables.vehicle.has(values.vehicleId)) return;
     const shown = remindable(values).filter((job) => intervalIn(values, job));
-    const hidden = forEveryJob((job) => {
+    for (const job of SERVICE_TYPES) {
       const { remind, ...interval } = repeatFor(values, job);
-      return shown.includes(job) ? {} : interval;
-    });
-    Object.entries(hidden).forEach(([name, value]) => form.fill(name, value));
+      fillUntyped(form, named(job, { remind, ...interval }));
+      // A slip in a field that is now hidden must not hold the form up unseen.
+      const hidden = shown.includes(job) ? [] : Object.entries(named(job, interval));
+      hidden.filter(([name]) => form.isTyped(name) && values[name] === null).forEach((field) => form.fill(...field));
+    }
   }
 
-  /** After the vehicle or the date has changed. */
+  /** After a change to the vehicle or the date. */
   function suggest() {
     const { vehicleId, date } = presentValues(form);
-    if (!isReading()) form.fill('odometerKm', estimatedKmOn(tables, vehicleId, date, today) ?? service?.estimatedKm);
-    const values = presentValues(form);
-    fillUntyped(
-      form,
-      forEveryJob((job) => repeatFor(values, job)),
-    );
-    resetHidden();
+    if (!isReading() && tables.vehicle.has(vehicleId)) {
+      form.fill('odometerKm', estimatedKmOn(tables, vehicleId, date, today) ?? service?.estimatedKm);
+    }
+    suggestRepeats();
   }
 
   const values = useFormValues(form);
-  return { form, values, suggest, resetHidden, remindable: remindable(values), isReading: isReading() };
+  return { form, values, suggest, suggestRepeats, remindable: remindable(values), isReading: isReading() };
 }

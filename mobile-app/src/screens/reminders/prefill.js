@@ -3,5 +3,8 @@ export const presentValues = (form) => form.valuesOf(form.api.state.values);
 
 /** Fills those of the fields that the owner has not typed in. */
 export function fillUntyped(form, values) {
-  for (const [name, value] of Object.entries(values)) if (!form.isTyped(name)) form.fill(name, value);
+  const present = presentValues(form);
+  for (const [name, value] of Object.entries(values)) {
+    if (value !== present[name] && !form.isTyped(name)) form.fill(name, value);
+  }
 }

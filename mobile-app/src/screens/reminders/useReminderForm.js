@@ -68,7 +68,7 @@ export default function useReminderForm({ item, ...start }) {
     /** After the vehicle or the type has changed. */
     suggest() {
       const values = presentValues(form);
-      fillUntyped(form, suggestionsFor(values));
+      if (tables.vehicle.has(values.vehicleId)) fillUntyped(form, suggestionsFor(values));
       if (isPaper(values.type)) ['dueOdometerKm', 'everyKm'].forEach((name) => form.fill(name, null));
       if (values.type !== 'other') form.fill('title', null);
     },
