@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { indiaDay } from '@pahiya/core/dates';
 import { serviceOps } from '@pahiya/core/maintenance';
-import { applyOps, checkOp } from '@pahiya/core/records';
+import { checkOp } from '@pahiya/core/records';
 import { renewalOps } from '@pahiya/core/reminders';
 import { expect, test } from 'vitest';
 import { useServer } from '../../test/support/useServer.js';
@@ -15,8 +15,8 @@ const openReminders = async (owner) => (await listOf(owner, '/reminders')).filte
 /** A phone that has pulled everything once, and sends what is worked out from those records. */
 async function phoneOf(owner) {
   const { records } = (await owner.post('/sync', { cursor: 0, changes: [] })).body;
-  const pulled = records.filter(({ data }) => data).map(({ type, id, data }) => ({ type, id, set: data }));
-  const tables = applyOps({}, pulled);
+  const tables = {};
+  for (const { type, id, data } of records) if (data) (tables[type] ??= new Map()).set(id, { ...data, id });
 
   async function send(given) {
     const ops = given.map((op) =>
