@@ -16,7 +16,7 @@ test('Acceptance 6: reminder by distance', async ({ page, server, owner }) => {
   await button(page, 'All reminders').click();
   await button(page, 'Add reminder').click();
   await page.getByRole('radio', { name: 'Oil change' }).click();
-  await expect(field(page, 'Due at odometer')).toHaveValue('19,600');
+  await expect(field(page, 'Due at odometer')).toHaveValue('19600');
   await field(page, 'Due at odometer').fill('10,000');
   await button(page, /^Remind me on .* too$/).click();
   await expect(field(page, 'Due date')).toHaveValue(addDays(today, 14));

@@ -1,6 +1,5 @@
 import { SERVICE_TYPES, staleFrom, typesFor } from '@pahiya/core/reminders';
 import { useTranslation } from 'react-i18next';
-import Badge from '../../components/Badge';
 import ChipsField from '../../components/fields/ChipsField';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
@@ -10,6 +9,7 @@ import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import PhotoField from '../../components/photos/PhotoField';
 import Row from '../../components/Row';
+import Text from '../../components/Text';
 import VehiclePicker from '../../components/vehicles/VehiclePicker';
 import useOpenReminder from '../../hooks/service/useOpenReminder';
 import useFormat from '../../hooks/useFormat';
@@ -41,7 +41,9 @@ function MaintenanceForm(subject) {
   const actions = (
     <>
       {service || reminder ? (
-        <Badge tone="quiet" label={vehicle.model} />
+        <Text variant="strong" color="quiet" numberOfLines={1}>
+          {vehicle.model}
+        </Text>
       ) : (
         <FormField form={form} name="vehicleId" as={VehiclePicker} onChange={suggest} />
       )}
