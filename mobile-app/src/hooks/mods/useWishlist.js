@@ -26,6 +26,8 @@ export function useWish(mod, vehicleId = null) {
   const { mutate } = useMutation({
     mutationKey: WISHLIST,
     scope: { id: 'wishlist' },
+    // Nothing reads a finished wish, so it need not be kept for the usual five minutes.
+    gcTime: 500,
     mutationFn: (wish) =>
       wish.isWished
         ? api.put(`/wishlist/${wish.mod.id}`, { vehicleId: wish.vehicleId })
