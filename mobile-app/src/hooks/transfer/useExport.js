@@ -3,6 +3,7 @@ import { exportFileName } from '@pahiya/core/logbooks';
 import exportFile from '../../services/exportFile';
 import shareFile from '../../services/shareFile';
 import { useAccount } from '../useAccount';
+import { useRefreshProfile } from '../useProfile';
 import useToday from '../useToday';
 
 /**
@@ -11,6 +12,7 @@ import useToday from '../useToday';
  */
 export default function useExport() {
   const account = useAccount();
+  const refreshProfile = useRefreshProfile();
   const name = exportFileName(useToday());
   const [state, setState] = useState({ step: 'idle' });
   const running = useRef(null);
@@ -24,6 +26,7 @@ export default function useExport() {
     const show = (next) => signal.aborted || setState(next);
     show({ step: 'syncing' });
     await account.sync();
+    if (signal.aborted) return;
     const { changes, uploads } = account.state.getState();
     const isIncomplete = changes.length > 0 || Object.values(uploads).some(Boolean);
     try {
@@ -34,6 +37,7 @@ export default function useExport() {
       show({ step: 'ready', file });
       if (!exportFile.saveCopy) await share(file);
     } catch (failure) {
+      if (failure.code === 'premiumRequired') refreshProfile();
       show({ step: 'idle', failure });
     }
   }
