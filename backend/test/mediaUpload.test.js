@@ -125,3 +125,12 @@ test('the limit of 3 albums holds under parallel requests', async () => {
   const replies = await Promise.all(Array.from({ length: 6 }, () => owner.post('/albums', { name: 'Rides' })));
   expect(replies.map(({ status }) => status).sort()).toEqual([201, 201, 201, 403, 403, 403]);
 });
+
+test('photos that arrive at once each keep their own pixels', async () => {
+  const greys = [0, 32, 64, 96, 128, 160, 192, 224];
+  async function roundTrip(grey) {
+    const { body } = await upload(owner, await jpeg(900, 600, { r: grey, g: grey, b: grey })).expect(201);
+    return (await pixelAt(await fetchImage(body.blobUrl), 800, 500))[0];
+  }
+  expect(await Promise.all(greys.map(roundTrip))).toEqual(greys);
+});

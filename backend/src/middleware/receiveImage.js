@@ -4,14 +4,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { finished } from 'node:stream';
 import { callbackify } from 'node:util';
-import { MAX_PHOTO_MB } from '@pahiya/core/photos';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '@pahiya/core/photos';
 import multer from 'multer';
 import { z } from 'zod';
 import { ApiError, invalid } from '../errors.js';
 
-const MAX_BYTES = MAX_PHOTO_MB * 2 ** 20;
 // Some clients hear no reply until they have sent everything, so a body up to this size is read out before refusing.
-const MAX_HEARD_OUT_BYTES = 4 * MAX_BYTES;
+const MAX_HEARD_OUT_BYTES = 4 * MAX_PHOTO_BYTES;
 
 const tooLarge = () => new ApiError(413, 'tooLarge', `A photo can be at most ${MAX_PHOTO_MB} MB.`);
 const malformed = () => invalid({ file: 'Send one photo as the multipart field "file"' });
@@ -23,13 +22,12 @@ async function spool(req, { stream }) {
   finished(req.res, () => file.close().catch(() => {}));
   await unlink(name);
   await file.writeFile(stream);
-  const { size } = await file.stat();
-  return { read: async (length = size) => (await file.read(Buffer.alloc(length), { position: 0 })).buffer };
+  return { read: async (room) => room.subarray(0, (await file.read(room, { position: 0 })).bytesRead) };
 }
 
 const parse = multer({
   storage: { _handleFile: callbackify(spool), _removeFile: (req, file, done) => done(null) },
-  limits: { fileSize: MAX_BYTES, files: 1, fields: 10, fieldSize: 1000 },
+  limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1000 },
 }).single('file');
 
 function receive(req, res, next) {

@@ -1,4 +1,5 @@
 export const MAX_PHOTO_MB = 15;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;
 export const MAX_PHOTO_MEGAPIXELS = 50;
 
 /** The longest side, in pixels, of each size that a photo is kept in. */

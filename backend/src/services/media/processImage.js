@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDES } from '@pahiya/core/photos';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, PHOTO_SIDES } from '@pahiya/core/photos';
 import sharp from 'sharp';
 import { ApiError, invalid } from '../../errors.js';
 
@@ -8,12 +8,13 @@ const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 // No upload is decoded twice, so sharp's cache would only hold memory.
 sharp.cache(false);
 
-// Two images are in memory at a time, however many are being uploaded.
-const lanes = [Promise.resolve(), Promise.resolve()];
+// Uploads take turns in two buffers, so memory stays level however many arrive.
+const lanes = [0, 1].map(() => ({ room: Buffer.alloc(MAX_PHOTO_BYTES), last: Promise.resolve() }));
 
 function inLane(work) {
-  const result = lanes.shift().then(work);
-  lanes.push(result.catch(() => {}));
+  const { room, last } = lanes.shift();
+  const result = last.then(() => work(room));
+  lanes.push({ room, last: result.catch(() => {}) });
   return result;
 }
 
@@ -40,16 +41,16 @@ async function convert(bytes) {
   return { width: info.width, height: info.height, thumb, display };
 }
 
-/** Bytes that are already in memory, in the shape of an uploaded file. */
-export const uploadOf = (buffer) => ({ read: async (length) => buffer.subarray(0, length) });
+/** Bytes that are already in memory, as an uploaded file: `read(room)` fills a buffer and gives the part used. */
+export const uploadOf = (buffer) => ({ read: async (room) => room.subarray(0, buffer.copy(room)) });
 
 /**
  * Judges an uploaded file by its content, and gives `{ width, height, thumb, display }`: two upright JPEGs with no
  * metadata. Anything else is refused with its cause.
  */
 export async function processImage(upload) {
-  if (!SIGNATURES.test((await upload.read(12)).toString('hex'))) {
+  if (!SIGNATURES.test((await upload.read(Buffer.alloc(12))).toString('hex'))) {
     throw invalid({ file: 'This is not a JPEG, PNG or WebP photo. Save HEIC and other kinds as JPEG first' });
   }
-  return inLane(async () => convert(await upload.read()));
+  return inLane(async (room) => convert(await upload.read(room)));
 }
