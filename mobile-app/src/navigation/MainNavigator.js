@@ -11,6 +11,7 @@ import { useFuelPrices } from '../hooks/useFuelPrice';
 import { useFreshProfile } from '../hooks/useProfile';
 import { useColors, useScheme } from '../theme';
 import { AREAS, SCREENS, TABS } from './areas';
+import { STACK_PROPS } from './coveredScreens';
 import { takeFirstStop } from './firstStop';
 import TabNavigator from './TabNavigator';
 
@@ -59,7 +60,7 @@ export default function MainNavigator() {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator {...STACK_PROPS}>
         {(gate ? [gate] : [{ name: 'Tabs', component: TabNavigator }, ...SCREENS]).map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+function HiddenWhenCovered({ children }) {
+  return <View style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</View>;
+}
+
+/**
+ * Under an opaque screen the stack sets `display: none`. A list there measures its rows as having no height, and goes
+ * on to draw all of them. So covered screens stay laid out, as on a phone, and are only made invisible.
+ */
+export const STACK_PROPS = {
+  screenOptions: { headerShown: false, presentation: 'transparentModal' },
+  screenLayout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+};
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, covered: { visibility: 'hidden' } });
