@@ -17,28 +17,38 @@ export const STATES = rowsOf(stateRows).map(([name, codes, hindiName, ...otherNa
 
 const statesByCode = new Map(STATES.flatMap((state) => state.plateCodes.map((code) => [code, state])));
 const namesOf = ({ name, hindiName, otherNames }) => [name, hindiName, ...otherNames].filter(Boolean);
-const isNamed = (place, text) =>
-  namesOf(place).some((name) => searchKey(name) === searchKey(text.replace(/&/g, 'and')));
+const keyOf = (name) => searchKey(name.replace(/&/g, 'and'));
+
+function indexOf(places) {
+  const byName = new Map();
+  for (const place of places) {
+    for (const key of namesOf(place).map(keyOf)) byName.set(key, [...(byName.get(key) ?? []), place]);
+  }
+  return { search: nameSearch(places, namesOf), named: (text) => byName.get(keyOf(text)) ?? [] };
+}
 
 export const stateOfPlateCode = (code) => statesByCode.get(code);
 
-export const searchStates = nameSearch(STATES, namesOf);
+const states = indexOf(STATES);
+
+export const searchStates = states.search;
 
 /** The state with this name, former name, Hindi name or plate code. */
-export const findState = (text) =>
-  stateOfPlateCode(text.trim().toUpperCase()) ?? STATES.find((state) => isNamed(state, text));
+export const findState = (text) => stateOfPlateCode(text.trim().toUpperCase()) ?? states.named(text)[0];
 
-let citySearch;
+let cityIndex;
 
-/** Cities by name, former name or Hindi name, the largest first. The table is read on first use. */
-export function searchCities(query, limit) {
-  citySearch ??= nameSearch(
+// The table is read on first use, so that launching the app does not pay for it.
+const cities = () =>
+  (cityIndex ??= indexOf(
     rowsOf(cityRows).map(([name, code, ...otherNames]) => ({ name, otherNames, state: stateOfPlateCode(code).name })),
-    namesOf,
-  );
-  return citySearch(query, limit);
-}
+  ));
+
+/** Cities by name, former name or Hindi name, the largest first. */
+export const searchCities = (query, limit) => cities().search(query, limit);
 
 /** The listed city with exactly this name or former name, within a state if one is given. */
 export const findCity = (text, state) =>
-  searchCities(text, 20).find((city) => isNamed(city, text) && (!state || city.state === state));
+  cities()
+    .named(text)
+    .find((city) => !state || city.state === state);
