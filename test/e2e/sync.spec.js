@@ -1,0 +1,99 @@
+import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
+
+async function addFuel(page, amount) {
+  await button(page, 'Fuel').click();
+  await field(page, 'Amount').fill(amount);
+  await button(page, /^Save ₹/).click();
+}
+
+test.beforeAll(({ server }) =>
+  server.ctx.db.fuelPrice.createMany({
+    data: { state: 'Sikkim', city: '', fuelType: 'petrol', pricePerUnit: 100, fetchedAt: new Date() },
+    skipDuplicates: true,
+  }),
+);
+
+test.beforeEach(async ({ owner }) => {
+  await owner.patch('/me', { state: 'Sikkim', city: 'Gangtok' });
+});
+
+test('the Sync screen explains an expense whose vehicle was deleted elsewhere, and moves it', async ({
+  page,
+  context,
+  server,
+  owner,
+}) => {
+  const [car, bike] = [await owner.add('vehicle'), await owner.add('vehicle', { make: 'Honda', model: 'Activa' })];
+  await signIn(page, server, owner);
+  await expect(text(page, 'All backed up')).toBeVisible();
+  await button(page, 'Fuel').click();
+  await expect(text(page, 'Sikkim')).toBeVisible();
+  await button(page, 'Back').click();
+  await context.setOffline(true);
+  await addFuel(page, '320');
+  await button(page, /1 change waiting/).click();
+  await expect(text(page, "You're offline. We'll keep trying.")).toBeVisible();
+
+  await owner.delete(`/vehicles/${car.id}`);
+  await context.setOffline(false);
+  await expect(text(page, 'was deleted on another phone')).toBeVisible();
+  await expect(text(page, /^₹320 ·/)).toBeVisible();
+  await button(page, 'Move to another vehicle').click();
+  await answer(page, 'Honda Activa');
+  await expect(text(page, 'All backed up')).toBeVisible();
+  expect((await owner.get('/expenses')).body.items).toMatchObject([{ vehicleId: bike.id, amountInr: 320 }]);
+});
+
+test('a vehicle that the free limit refuses is marked on its card, and can be discarded', async ({
+  page,
+  context,
+  server,
+  owner,
+}) => {
+  await owner.add('vehicle');
+  await signIn(page, server, owner);
+  await expect(text(page, 'All backed up')).toBeVisible();
+  await context.setOffline(true);
+  await owner.add('vehicle');
+  await button(page, 'Add vehicle').click();
+  await field(page, 'Make').fill('tvs');
+  await field(page, 'Model').fill('jupiter');
+  await button(page, 'Save vehicle').click();
+  await expect(page.getByRole('heading', { name: 'TVS Jupiter' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await context.setOffline(false);
+  await expect(page.getByTestId('vehicle-card').getByRole('img', { name: /Not backed up/ })).toHaveCount(1);
+  await button(page, /1 change needs you/).click();
+  await expect(button(page, 'See Premium')).toBeVisible();
+  await button(page, 'Discard').click();
+  await answer(page, 'Discard');
+  await expect(text(page, 'All backed up')).toBeVisible();
+  await expect(page.getByTestId('vehicle-card')).toHaveCount(2);
+});
+
+test('an entry made as the sign-in ends is sent after signing in again', async ({ page, server, owner }) => {
+  await owner.add('vehicle');
+  await signIn(page, server, owner);
+  await button(page, 'Fuel').click();
+  await expect(text(page, 'Sikkim')).toBeVisible();
+  await button(page, 'Back').click();
+  await owner.delete('/me/sessions');
+  await addFuel(page, '500');
+  await expect(text(page, 'Everything you saved is still on this phone.')).toBeVisible();
+
+  await signIn(page, server, owner);
+  await expect.poll(() => server.ctx.db.expense.count({ where: { ownerId: owner.id } })).toBe(1);
+});
+
+test('one tab owns the store, and another can take over', async ({ page, context, server, owner }) => {
+  await owner.add('vehicle');
+  await signIn(page, server, owner);
+  const second = await context.newPage();
+  await second.goto(`${server.url}/app/`);
+  await button(second, 'Use it here').click();
+  await expect(second.getByTestId('vehicle-card')).toBeVisible();
+  await expect(text(page, 'Pahiya is open in another tab')).toBeVisible();
+  await button(page, 'Use it here').click();
+  await expect(text(page, 'All backed up')).toBeVisible();
+});
