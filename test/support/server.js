@@ -36,7 +36,7 @@ export async function createTestDatabase() {
 export async function startServer({ env: extra, real = [], sites } = {}) {
   const env = {
     ...DEV_SETTINGS,
-    DATABASE_URL: await createTestDatabase(),
+    DATABASE_URL: extra?.DATABASE_URL ?? (await createTestDatabase()),
     MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'pahiya-media-')),
     ...extra,
   };

@@ -10,7 +10,7 @@ export default function ProgressBar({ value, label, color = 'action' }) {
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.hairline }]}
+      style={[styles.bar, { backgroundColor: colors.track }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>

@@ -39,8 +39,7 @@ export default function useOpenAccount(userId) {
     );
     opening.then(setOutcome);
     return () => {
-      opening.then((outcome) => outcome.account?.close());
-      queryClient.clear();
+      opening.then((outcome) => outcome.account?.close()).then(() => queryClient.clear());
     };
   }, [userId, storage, newId, session, queryClient]);
 

@@ -6,6 +6,7 @@ const shared = {
   fieldBorder: '#8f8d88',
   artwork: '#fff1e4',
   knob: '#ffffff',
+  track: 'rgba(143, 141, 136, 0.25)',
   scrim: 'rgba(10, 11, 13, 0.6)',
   glow: 'rgba(255, 122, 26, 0.35)',
   welcome: ['#1a1c20', '#3a2a10', '#7a3d0a'],

@@ -39,7 +39,7 @@ export default function PlateLookupField({ lookup, value, error, onChange, ...in
 
   return (
     <>
-      <FieldFrame label={t('fields.plate')} error={problem}>
+      <FieldFrame label={t('fields.plate')} hint={!value && t('lookup.hint')} error={problem}>
         <Row align="stretch">
           <TextField
             unlabelled
