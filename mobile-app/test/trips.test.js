@@ -7,6 +7,11 @@ import { drive, moved, ORIGIN } from '../../test/support/tracks';
 import { deliver, nativeFix } from './support/gps';
 import { press, record, renderApp, type } from './support/renderApp';
 
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { extra: { hasMapKey: {} } } } };
+});
+
 const openTripStart = (services) =>
   renderApp({ path: 'trip-start', records: [record('vehicle', { fuelType: 'electric', mileageKmpl: 8 })], services });
 
@@ -61,6 +66,7 @@ test('a killed app restarts its updates, shows the gap, and on Android offers th
   await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1));
   await act(() => deliver(drive({ km: 4, from: moved(end, { seconds: 9 * 3600 }) })));
   await screen.findByText(/^No GPS for 9 h 00/);
+  expect(screen.getByLabelText("The trip's route")).toHaveProp('role', 'img');
   if (Platform.OS === 'android') {
     await press('Battery settings');
     expect(startActivityAsync).toHaveBeenCalledWith('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS');
@@ -81,7 +87,7 @@ test('a killed app restarts its updates, shows the gap, and on Android offers th
 });
 
 test("Trip Live uses Google's map with a key and a signal, and the drawing without", async () => {
-  const config = jest.replaceProperty(Constants, 'expoConfig', { extra: { hasMapKey: { [Platform.OS]: true } } });
+  const config = jest.replaceProperty(Constants.expoConfig.extra, 'hasMapKey', { [Platform.OS]: true });
   const listeners = [];
   await driveFourKm({ network: { watch: (listener) => (listeners.push(listener), listener(true), () => {}) } });
   expect(screen.getByLabelText("The trip's route")).toHaveProp('provider', 'google');

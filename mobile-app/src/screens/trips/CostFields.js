@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import FormField from '../../components/fields/FormField';
+import { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 
 /** The two figures that a trip's cost comes from. `price` is useFuelPrice's, for a trip that is new. */
 export default function CostFields({ form, vehicle, price, asksPrice = true, asksMileage = !vehicle.mileageKmpl }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
+  const { fuelPricePerUnit } = useFormValues(form);
+  const isOwnPrice = fuelPricePerUnit && fuelPricePerUnit !== price?.pricePerUnit;
   return (
     <>
       {asksPrice && (
@@ -15,7 +18,7 @@ export default function CostFields({ form, vehicle, price, asksPrice = true, ask
           label={t(vehicle.fuelType === 'electric' ? 'fields.powerPrice' : 'fields.price')}
           prefix="₹"
           unit={t('fields.per', { unit: format.fuelUnit(vehicle.fuelType) })}
-          hint={price && (price.origin ?? t('fields.noPrice'))}
+          hint={price && (isOwnPrice ? t('price.yours') : (price.origin ?? t('fields.noPrice')))}
           inputMode="decimal"
         />
       )}

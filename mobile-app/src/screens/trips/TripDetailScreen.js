@@ -15,6 +15,7 @@ import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
 import { PLACE_ICONS } from '../../components/trips/placeIcons';
 import tripTitle from '../../hooks/trips/tripTitle';
+import useMissingCost from '../../hooks/trips/useMissingCost';
 import useTrack from '../../hooks/trips/useTrack';
 import { useLinkedRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -30,6 +31,7 @@ import { dotted } from './wording';
 function TripDetail({ trip, vehicle, navigation }) {
   const { t } = useTranslation('trips');
   const save = useSave();
+  const missing = useMissingCost(trip, vehicle);
   const track = useTrack(trip);
   const saved = useLinkedRecords('savedPlace', 'tripId', trip.id);
   const places = useMemo(() => [...saved].sort((a, b) => compareDates(a.createdAt, b.createdAt)), [saved]);
@@ -59,7 +61,7 @@ function TripDetail({ trip, vehicle, navigation }) {
       <TripHero trip={trip} vehicle={vehicle} />
       {!trip.isManual && !trip.pointCount && !trip.distanceKm && <Banner tone="quiet" message={t('noFigures')} />}
       {track.data && <GapBanner gaps={track.data.gaps} />}
-      <CostPrompt trip={trip} vehicle={vehicle} />
+      {missing && <CostPrompt missing={missing} vehicle={vehicle} />}
       {Boolean(trip.notes) && (
         <Card>
           <Text selectable>{trip.notes}</Text>

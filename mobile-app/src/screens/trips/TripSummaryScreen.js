@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import FormScreen from '../../components/FormScreen';
 import RouteDrawing from '../../components/trips/RouteDrawing';
+import useMissingCost from '../../hooks/trips/useMissingCost';
 import { useTripForm } from '../../hooks/trips/useTripForm';
 import { useLinkedRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -17,6 +18,7 @@ import TripHero from './TripHero';
 function TripSummary({ trip, vehicle, navigation }) {
   const { t } = useTranslation('trips');
   const save = useSave();
+  const missing = useMissingCost(trip, vehicle);
   const places = useLinkedRecords('savedPlace', 'tripId', trip.id);
   const lines = useMemo(() => decodeRoute(trip.route), [trip.route]);
   const nextStep = useRef(null);
@@ -25,6 +27,10 @@ function TripSummary({ trip, vehicle, navigation }) {
   const form = useTripForm({
     initial: { title, notes, photoIds },
     async onSubmit(_, set) {
+      if (missing?.form.isDirty(missing.form.api.state.values)) {
+        await missing.form.submit();
+        if (!missing.form.api.state.isValid) return;
+      }
       if (!(await save([{ type: 'trip', id: trip.id, set }]))) return;
       navigation.popTo('Tabs', { screen: 'Trips' });
       nextStep.current?.();
@@ -42,7 +48,7 @@ function TripSummary({ trip, vehicle, navigation }) {
       <TripHero trip={trip} vehicle={vehicle}>
         <RouteDrawing thumbnail lines={lines} places={places} style={styles.route} />
       </TripHero>
-      <CostPrompt trip={trip} vehicle={vehicle} />
+      {missing && <CostPrompt missing={missing} vehicle={vehicle} />}
       <TripActions trip={trip} onShare={saveThen} />
       <StoryFields form={form} trip={trip} vehicle={vehicle} />
     </FormScreen>

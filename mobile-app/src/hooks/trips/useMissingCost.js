@@ -1,0 +1,25 @@
+import { mileageOps } from '@pahiya/core/trips';
+import { useTranslation } from 'react-i18next';
+import { useFuelPrice } from '../useFuelPrice';
+import { useSave } from '../useSave';
+import { useTripForm } from './useTripForm';
+
+/** `{ form, asksPrice, asksMileage }` for whichever of the two a trip lacks, or null if it has both. */
+export default function useMissingCost(trip, vehicle) {
+  const { t } = useTranslation();
+  const save = useSave();
+  const price = useFuelPrice(vehicle.fuelType);
+  const asksMileage = !(trip.mileageKmpl ?? vehicle.mileageKmpl);
+  const asksPrice = !trip.fuelPricePerUnit;
+  const firstField = asksPrice ? 'fuelPricePerUnit' : 'mileageKmpl';
+
+  const form = useTripForm({
+    initial: { fuelPricePerUnit: null, mileageKmpl: null },
+    check: (values) => ({ [firstField]: !values.fuelPricePerUnit && !values.mileageKmpl && t('problems.required') }),
+    async onSubmit(_, set) {
+      if (set.fuelPricePerUnit && !price.pricePerUnit) await price.remember(set.fuelPricePerUnit);
+      await save([{ type: 'trip', id: trip.id, set }, ...mileageOps(vehicle, set.mileageKmpl)]);
+    },
+  });
+  return asksPrice || asksMileage ? { form, asksPrice, asksMileage } : null;
+}
