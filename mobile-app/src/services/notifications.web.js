@@ -8,7 +8,7 @@ const standingOf = (permission) => STANDINGS[permission] ?? 'refused';
 const tell = (path) => listeners.forEach((listener) => listener(path));
 
 async function activeWorker() {
-  const registration = await navigator.serviceWorker?.getRegistration();
+  const registration = await navigator.serviceWorker?.getRegistration('/app/');
   return registration?.active ? registration : null;
 }
 
