@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { beforeEach, expect, test } from 'vitest';
 import { addComment, addCommunity, addPost, crowdOf, itemsOf, join, report } from '../../test/support/community.js';
+import { addPhoto } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
 
 const server = useServer();
@@ -82,6 +83,16 @@ test('a moderator acts only in their own community, and staff have the last word
   await decide(staff, 'remove').expect(204);
   await decide(moderator, 'restore').expect(403);
   await decide(staff, 'restore').expect(204);
+});
+
+test("a post's photos leave the profile when staff remove it, but not when a community does", async () => {
+  const photo = await addPhoto(author, { isShared: true });
+  const pictured = await addPost(author, { communityId: community.id, photoIds: [photo.id] });
+  await decide(moderator, 'remove', pictured).expect(204);
+  await readers[0].get(photo.blobUrl).expect(200);
+  await decide(staff, 'remove', pictured).expect(204);
+  await readers[0].get(photo.blobUrl).expect(404);
+  await author.get(photo.blobUrl).expect(200);
 });
 
 test('the queue is oldest first, with comments for their community and people for staff alone', async () => {

@@ -1,6 +1,7 @@
 import { isStaff, MODERATION_ACTIONS } from '@pahiya/core/community';
 import { ApiError, conflict, forbidden, invalid, notFound } from '../../errors.js';
 import { lockPost } from '../community/postLock.js';
+import { applyChange } from '../records/applyChange.js';
 import { logAction } from './actionLog.js';
 import { scopeOf } from './scope.js';
 
@@ -42,14 +43,24 @@ async function decideOnPerson(db, user, { targetId, action }) {
   return null;
 }
 
+// Shared photos also show on their owner's profile, which only staff have a say over.
+async function unsharePhotosOf(ctx, postId) {
+  const { authorId, photoIds = [] } = (await ctx.db.post.findUnique({ where: { id: postId } })) ?? {};
+  const ops = photoIds.map((id) => ({ type: 'photo', id, set: { isShared: false } }));
+  if (ops.length) await applyChange(ctx, authorId, { ops });
+}
+
 /** Carries out `{ targetType, targetId, action, reason }`, settles the target's reports and logs it. */
-export const moderate = (ctx, user, decision) =>
-  ctx.db.$transaction(async (db) => {
+export async function moderate(ctx, user, decision) {
+  const { action, targetType, targetId } = decision;
+  if (isStaff(user) && action === 'remove' && targetType === 'post') await unsharePhotosOf(ctx, targetId);
+  await ctx.db.$transaction(async (db) => {
     const decide = decision.targetType === 'user' ? decideOnPerson : decideOnContent;
     const communityId = await decide(db, user, decision);
     await closeReports(db, decision, MODERATION_ACTIONS[decision.action].reports);
     await logAction(db, { ...decision, actorId: user.id, communityId });
   });
+}
 
 export async function setSuspended(ctx, staff, userId, { suspended, reason }) {
   if (userId === staff.id) throw invalid({ id: 'You cannot suspend yourself' });
