@@ -26,6 +26,8 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: own('assets/wheel.png'),
         backgroundColor: ORANGE,
       },
+      // expo-task-manager schedules persisted jobs, and does not declare the permission that they need.
+      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
     },
     web: { favicon: own('assets/logo.png'), output: 'single' },

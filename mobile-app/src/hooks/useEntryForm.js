@@ -15,7 +15,7 @@ const mapValues = (object, map) =>
  * - `inputs`: `{ show, read }` for fields that are typed as text but stored otherwise (see `format.inputs`).
  * - `check(values)`: messages by field name, for rules across fields.
  * - `onSubmit(values, changed)`: `changed` holds only what the owner touched. It may return messages by field name.
- *   What it throws is shown above the form's button, and nothing typed is lost.
+ *   What it throws is shown above the form's button, or for a conflict at its field, and nothing typed is lost.
  * - `namespace`: where to look first for the words of `problems.*` and `errors.*`.
  */
 export default function useEntryForm({ initial, fields = {}, inputs = {}, check, onSubmit, namespace }) {
@@ -65,7 +65,9 @@ export default function useEntryForm({ initial, fields = {}, inputs = {}, check,
         const messages = await onSubmit(values, changed);
         if (messages) setRefusal({ shown, messages });
       } catch (failure) {
-        setRefusal({ message: failureMessage(t, failure) });
+        const message = failureMessage(t, failure);
+        const field = failure.status === 409 && Object.keys(failure.fields ?? {}).find((name) => name in shown);
+        setRefusal(field ? { shown, messages: { [field]: message } } : { message });
       }
     },
   });

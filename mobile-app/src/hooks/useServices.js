@@ -6,9 +6,6 @@ export const Services = createContext(null);
 /** What the entry file handed in. For hooks: screens use the hooks built on it. */
 export const useServices = () => useContext(Services);
 
-/** The signed-in account, or null. */
-export const useSessionUser = () => useStore(useServices().session.state, ({ user }) => user);
-
 /** `[value, choose]` for one of this device's preferences: language, theme, units or notifications. */
 export function usePreference(name) {
   const { preferences } = useServices();

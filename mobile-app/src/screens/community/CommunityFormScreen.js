@@ -30,11 +30,7 @@ function CommunityForm({ community: { id, name, vehicleType, make, model, descri
     initial: { name, vehicleType, make, model, description, rules },
     fields: communityFields,
     check: (values) => ({ make: values.model && !values.make && t('form.makeNeeded') }),
-    onSubmit: (values, changed) =>
-      store(values, changed).catch((failure) => {
-        if (failure.code !== 'nameTaken') throw failure;
-        return { name: t('errors.nameTaken') };
-      }),
+    onSubmit: store,
   });
 
   return (

@@ -13,6 +13,7 @@ import { useUpdateProfile } from '../../hooks/useProfile';
 import useSignOut from '../../hooks/useSignOut';
 import { openAfterGate } from '../../navigation/firstStop';
 import LegalLinks from '../legal/LegalLinks';
+import NameFields from './NameFields';
 import PlaceFields from './PlaceFields';
 
 export default function OnboardingScreen() {
@@ -28,13 +29,7 @@ export default function OnboardingScreen() {
     check: ({ acceptTerms }) => ({ acceptTerms: !acceptTerms && t('onboarding.termsNeeded') }),
     async onSubmit(values) {
       openAfterGate(next.current);
-      try {
-        await updateProfile(values);
-        return null;
-      } catch (failure) {
-        if (failure.code !== 'handleTaken') throw failure;
-        return { handle: t('errors.handleTaken') };
-      }
+      await updateProfile(values);
     },
   });
 
@@ -55,23 +50,10 @@ export default function OnboardingScreen() {
         </>
       }
     >
-      <FormField
+      <NameFields
         form={form}
-        name="displayName"
-        label={t('profile.name')}
         autoFocus
-        autoComplete="name"
-        autoCapitalize="words"
         onChange={(name) => form.isTyped('handle') || form.fill('handle', suggestHandle(name, id))}
-      />
-      <FormField
-        form={form}
-        name="handle"
-        label={t('profile.handle')}
-        hint={t('profile.handleHint')}
-        prefix="@"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       <PlaceFields form={form} />
       <FormField

@@ -7,6 +7,7 @@ import { useEditPublicProfile } from '../../hooks/community/usePeople';
 import { useUser } from '../../hooks/useAccount';
 import useEntryForm from '../../hooks/useEntryForm';
 import { useRecord } from '../../hooks/useRecords';
+import NameFields from '../onboarding/NameFields';
 
 export default function EditProfileScreen({ navigation }) {
   const { t } = useTranslation('community');
@@ -16,35 +17,13 @@ export default function EditProfileScreen({ navigation }) {
   const form = useEntryForm({
     initial: { displayName, handle, avatarPhotoId: useRecord('photo', avatarPhotoId)?.isShared ? avatarPhotoId : null },
     fields: profileSchema.shape,
-    onSubmit: (values, changed) =>
-      editProfile(changed).then(
-        () => navigation.goBack(),
-        (failure) => {
-          if (failure.code !== 'handleTaken') throw failure;
-          return { handle: t('errors.handleTaken') };
-        },
-      ),
+    onSubmit: (values, changed) => editProfile(changed).then(() => navigation.goBack()),
   });
 
   return (
     <FormScreen form={form} title={t('profile.edit')} submitLabel={t('save')}>
       <FormField form={form} name="avatarPhotoId" as={PhotoField} label={t('profile.photo')} mustShare />
-      <FormField
-        form={form}
-        name="displayName"
-        label={t('garage:profile.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <FormField
-        form={form}
-        name="handle"
-        label={t('garage:profile.handle')}
-        hint={t('garage:profile.handleHint')}
-        prefix="@"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <NameFields form={form} />
     </FormScreen>
   );
 }
