@@ -1,3 +1,4 @@
+import { vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import Text from '../../components/Text';
 import { useCostPerKm } from '../../hooks/expenses/useSpending';
@@ -10,11 +11,11 @@ export default function CostLine({ vehicleId, month, fallback }) {
   const { distance, distanceUnit: unit, kmPerUnit } = useFormat();
   const cost = useCostPerKm({ vehicleId, month });
   const figures = cost && { distance: distance(cost.km, 0), rate: formatRate(cost.perKm * kmPerUnit), unit };
-  const names = cost?.only?.map(({ model }) => model).join(', ');
+  const names = cost?.only?.map(vehicleName).join(', ');
   return (
     <Text variant="small" color="quiet">
       {cost
-        ? [t('cost.line', figures), names].filter(Boolean).join(' · ')
+        ? [names, t('cost.line', figures)].filter(Boolean).join(': ')
         : (fallback ?? t('cost.noneInMonth', { unit }))}
     </Text>
   );

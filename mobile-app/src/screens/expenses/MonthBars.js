@@ -18,7 +18,7 @@ export default function MonthBars({ bars, value, onChange }) {
       {bars.map(({ month, amountInr }) => (
         <Tappable
           key={month}
-          aria-label={`${format.month(month)}: ${format.inr(amountInr)}`}
+          aria-label={`${format.shortMonth(month)} ${month.slice(0, 4)}: ${format.inr(amountInr)}`}
           onPress={() => onChange(month)}
           style={styles.column}
         >
