@@ -66,7 +66,7 @@ export default function MonthCard({ expenses, vehicleId, month, onChange }) {
           <MonthBars bars={bars} value={month} onChange={onChange} />
           <Row between wrap>
             <Figure testID="year-total" label={t('yearTotal', { year })} value={spent(year)} />
-            <Figure testID="running-total" label={t('allTime')} value={spent()} align="flex-end" />
+            <Figure testID="running-total" label={t('allTime')} value={spent()} />
           </Row>
         </>
       )}

@@ -46,7 +46,7 @@ export default function VehicleExpensesTab({ vehicle, header }) {
           <Card>
             <Row between wrap>
               <Figure label={format.monthName(month)} value={format.inr(sumInr(datedIn(month, expenses)))} />
-              <Figure label={t('allTime')} value={format.inr(sumInr(totals))} align="flex-end" />
+              <Figure label={t('allTime')} value={format.inr(sumInr(totals))} />
             </Row>
             <Row align="stretch">
               <Button small grow label={t('addFuel', { context: vehicle.fuelType })} onPress={open('FuelForm')} />
