@@ -57,7 +57,7 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   header: { minHeight: 64, paddingLeft: space.lg, paddingRight: space.md },
   withBack: { paddingLeft: space.xs },
-  actions: { maxWidth: '55%' },
+  actions: { maxWidth: '45%' },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.xxl },
   clear: { paddingBottom: FLOATING_CLEARANCE },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.lg },

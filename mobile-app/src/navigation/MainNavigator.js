@@ -1,9 +1,4 @@
-import {
-  DefaultTheme,
-  getPathFromState,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useUser } from '../hooks/useAccount';
@@ -21,8 +16,6 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
 
 const linking = {
   prefixes: ['pahiya://'],
-  // The Garage's address needs its slash, or it falls outside the service worker's scope.
-  getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app(?=\?|$)/, '/app/'),
   config: { path: 'app', initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
 };
 

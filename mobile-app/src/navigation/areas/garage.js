@@ -7,7 +7,7 @@ import VehicleDetailScreen from '../../screens/vehicles/VehicleDetailScreen';
 import VehicleFormScreen from '../../screens/vehicles/VehicleFormScreen';
 
 export default {
-  tab: { name: 'Garage', component: GarageScreen, path: '', icon: Warehouse },
+  tab: { name: 'Garage', component: GarageScreen, path: 'garage', icon: Warehouse },
   gate: { name: 'Onboarding', component: OnboardingScreen, when: (user) => !isOnboarded(user) },
   screens: {
     VehicleForm: { component: VehicleFormScreen, path: 'vehicle-form' },
