@@ -76,7 +76,7 @@ async function* tripFiles(ctx, ownerId) {
   for await (const trips of recordPages(ctx, ownerId, 'trip')) {
     const saved = await ctx.db.savedPlace.findMany({ where: { tripId: { in: trips.map(({ id }) => id) } } });
     for (const trip of trips) {
-      const points = await trackOf(ctx, trip.id);
+      const points = trip.storedPoints ? await trackOf(ctx, trip.id) : [];
       if (points.length) yield { name: `json/trip-points/${trip.id}.json`, content: JSON.stringify(points) };
       const [lines, places] = [linesOfTrip(trip, points), saved.filter(({ tripId }) => tripId === trip.id)];
       if (!lines.length && !places.length) continue;
