@@ -2,25 +2,22 @@
 import { cp, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { buildRelease, buildServiceWorker, RELEASE_SITES } from '../support/buildSites.js';
+import { buildServiceWorker, RELEASE_SITES } from '../support/buildSites.js';
 import { launchOptions, PHONE } from '../support/chromium.js';
 import { startServer } from '../support/server.js';
 import { answer, test as base, button, expect, field, signIn, text } from './fixtures.js';
-
-const BUILD_MS = 600_000;
 
 const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      buildRelease();
       const site = await mkdtemp(path.join(tmpdir(), 'pahiya-site-'));
       await cp(RELEASE_SITES.app, site, { recursive: true });
       const server = await startServer({ sites: { app: site } });
       await provide({ ...server, site });
       await Promise.all([server.stop(), rm(site, { recursive: true })]);
     },
-    { scope: 'worker', timeout: BUILD_MS },
+    { scope: 'worker' },
   ],
 });
 
