@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@pahiya/core/dates';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { addComment, addPost, crowdOf, follow, itemsOf } from '../../test/support/community.js';
+import { addComment, addCommunity, addPost, crowdOf, follow, itemsOf, join } from '../../test/support/community.js';
 import { callerAt } from '../../test/support/people.js';
 import { addPhoto, storedFiles } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
@@ -42,6 +42,29 @@ test('asking signs out every device and hides the person at once; cancelling bri
   expect(await seenByFriend()).toEqual(Array(5).fill(false));
   expect((await back.delete('/me/deletion').expect(200)).body.deletionRequestedAt).toBeNull();
   expect(await seenByFriend()).toEqual(Array(5).fill(true));
+});
+
+test('a person leaves the like, comment and member counts when they ask, and returns if they cancel', async () => {
+  const [owner, friend] = await crowdOf(server, 2);
+  const community = await addCommunity(friend);
+  const post = await addPost(friend, { communityId: community.id });
+  await join(owner, community);
+  for (const person of [owner, friend]) {
+    await person.post(`/posts/${post.id}/likes`);
+    await addComment(person, post);
+  }
+  const rude = { targetType: 'comment', targetId: (await addComment(owner, post)).id };
+  await friend.post('/moderation/actions', { ...rude, action: 'remove', reason: 'Rude' });
+  async function counts() {
+    const [{ likeCount, commentCount }] = await itemsOf(friend, '/feed');
+    const [{ memberCount }] = await itemsOf(friend, '/communities?joined=true');
+    return [likeCount, commentCount, memberCount];
+  }
+
+  await owner.delete('/me');
+  expect(await counts()).toEqual([1, 1, 1]);
+  await (await signInAgain(owner)).delete('/me/deletion');
+  expect(await counts()).toEqual([2, 2, 2]);
 });
 
 test('an account that is kept in its last hour is never erased', async () => {

@@ -4,7 +4,8 @@ import { searchKey } from '@pahiya/core/input';
 import { z } from 'zod';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
-import { andIf, pageBy, select, sql } from './sql.js';
+import { MEMBER_COUNT } from './counts.js';
+import { andIf, pageBy, raw, select, sql } from './sql.js';
 
 const SUGGESTIONS = 6;
 
@@ -18,7 +19,7 @@ const selectCommunities = (ctx, viewer, rest) =>
     ctx,
     sql`
     SELECT c."id", c."name", c."vehicleType", c."make", c."model", c."description", c."rules", c."creatorId",
-      c."memberCount", c."createdAt", m."role" AS "myRole"
+      ${raw(MEMBER_COUNT)} AS "memberCount", c."createdAt", m."role" AS "myRole"
     FROM "Community" c LEFT JOIN "Membership" m ON m."communityId" = c."id" AND m."userId" = ${viewer.id} ${rest}`,
   );
 
@@ -39,7 +40,7 @@ export async function listCommunities(ctx, viewer, { q, vehicleType, joined, ...
     WHERE true ${andIf(q, matches(q ?? ''))}
     ${andIf(vehicleType, sql`c."vehicleType" = ${vehicleType}`)}
     ${andIf(joined !== undefined, sql`(m."role" IS NOT NULL) = ${joined}`)}
-    ${pageBy({ memberCount: 'c."memberCount"', id: 'c."id"' }, query)}`;
+    ${pageBy({ memberCount: MEMBER_COUNT, id: 'c."id"' }, query)}`;
   return communityPaging.page(await selectCommunities(ctx, viewer, rest), query);
 }
 
@@ -51,7 +52,7 @@ export async function suggestCommunities(ctx, viewer) {
     AND (c."vehicleType" IS NULL OR c."vehicleType" = ANY (${vehicles.map(({ type }) => type)}))`;
   const rest = sql`
     WHERE m."role" IS NULL ${andIf(vehicles.length, fits)}
-    ORDER BY (c."modelKey" = ANY (${keys})) IS NOT TRUE, c."vehicleType" IS NULL, c."memberCount" DESC, c."id"
+    ORDER BY (c."modelKey" = ANY (${keys})) IS NOT TRUE, c."vehicleType" IS NULL, "memberCount" DESC, c."id"
     LIMIT ${SUGGESTIONS}`;
   return { items: await selectCommunities(ctx, viewer, rest), nextCursor: null };
 }

@@ -2,7 +2,8 @@ import { isStaff } from '@pahiya/core/community';
 import { id, moment } from '@pahiya/core/fields';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
-import { andIf, communityOf, isReadableBy, objectOf, pageBy, personOf, select, sharedPhotos, sql } from './sql.js';
+import { COMMENT_COUNT, LIKE_COUNT } from './counts.js';
+import { andIf, communityOf, isReadableBy, objectOf, pageBy, personOf, raw, select, sharedPhotos, sql } from './sql.js';
 
 export const newestPaging = keyPaging({ createdAt: moment, id });
 
@@ -20,8 +21,9 @@ export async function selectPosts(ctx, viewer, rest) {
   const rows = await select(
     ctx,
     sql`
-    SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."likeCount",
-      p."commentCount", p."status", p."statusBy", p."statusReason", p."createdAt",
+    SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."status",
+      p."statusBy", p."statusReason", p."createdAt",
+      ${raw(LIKE_COUNT)} AS "likeCount", ${raw(COMMENT_COUNT)} AS "commentCount",
       ${sharedPhotos('p."photoIds"')} AS "photoIds", ${personOf('p."authorId"')} AS "author",
       ${communityOf('p."communityId"')} AS "community", ${PUBLIC_VEHICLE} AS "vehicle", ${STORY} AS "story",
       EXISTS (SELECT FROM "Like" WHERE "postId" = p."id" AND "userId" = ${viewer.id} OFFSET 0) AS "isLiked",
