@@ -1,8 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { MAX_MOD_IMAGES } from '@pahiya/core/mods';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { addMod, modFields, STAFF } from '../../test/support/mods.js';
 import { jpeg, storedFiles } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
+import { planModImport } from '../src/services/mods/importMods.js';
 
 const server = useServer();
 let staff;
@@ -94,6 +96,14 @@ describe('importing', () => {
     await staff.put(`/staff/mods/${id}/listing`, { active: false, reason: 'Unsafe' });
     await confirm(FILE);
     expect((await staff.get(`/staff/mods/${id}`)).body).toMatchObject({ ...kept, active: false, priceMinInr: 1800 });
+  });
+
+  test('other work goes on while a file is being read', async () => {
+    const pool = { query: vi.fn((...query) => server.ctx.pool.query(...query)) };
+    const plan = planModImport({ pool }, FILE);
+    await setImmediate();
+    expect(pool.query).not.toHaveBeenCalled();
+    expect((await plan).rows).toHaveLength(2);
   });
 
   test('an empty, wrong or oversized file is refused with its cause', async () => {

@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { modNameKey, readModSheet } from '@pahiya/core/mods';
+import { modNameKey } from '@pahiya/core/mods';
+import { readInWorker } from '../staff/readInWorker.js';
 import { withKeys } from './curate.js';
 
 const UNSTATED = { description: '', sellerLinks: [], active: true };
-const BATCH = 2000;
+// Other requests wait while a batch's search keys are worked out.
+const BATCH = 250;
 
 function changeTo(stored, mod) {
   if (!stored) return 'added';
@@ -12,7 +14,7 @@ function changeTo(stored, mod) {
 
 /** What a file would do to the catalogue. A row updates the mod of the same name, or else adds one. */
 export async function planModImport({ pool }, csv) {
-  const { rows, errors } = readModSheet(csv);
+  const { rows, errors } = await readInWorker('mods', csv);
   const keys = rows.map(({ mod }) => modNameKey(mod.name));
   const found = await pool.query(
     `SELECT "nameKey", "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks", "active"

@@ -1,8 +1,8 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { text } from '@pahiya/core/fields';
-import { readPriceSheet } from '@pahiya/core/prices';
 import { conflict } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
+import { readInWorker } from '../staff/readInWorker.js';
 import { againstTable, morningOf, writePrices } from './load.js';
 
 const LAST_RUN = { id: 1 };
@@ -25,7 +25,7 @@ async function loadFeed({ db, priceFeed }, now) {
   if (error) return { failure: failureOf(error), rowErrors: [] };
 
   const days = { today: indiaDay(now), undated: indiaDay(Math.min(changedAt ?? now, now)) };
-  const { rows, errors } = readPriceSheet(csv, days);
+  const { rows, errors } = await readInWorker('prices', csv, days);
   if (errors[0]?.line === null) return { failure: errors[0].message, rowErrors: [] };
 
   const rowErrors = errors

@@ -1,5 +1,6 @@
 import { indiaDay } from '@pahiya/core/dates';
-import { PRICED_FUELS, priceKey, readPriceSheet } from '@pahiya/core/prices';
+import { PRICED_FUELS, priceKey } from '@pahiya/core/prices';
+import { readInWorker } from '../staff/readInWorker.js';
 
 /** When a day's prices were set: at 06:00 in India. */
 export const morningOf = (date, now) => new Date(Math.min(now, Date.parse(`${date}T06:00:00+05:30`)));
@@ -38,7 +39,7 @@ export const writePrices = (db, prices) => db.$executeRaw`
 export async function planPriceImport({ db, clock }, csv) {
   const now = clock.now();
   const today = indiaDay(now);
-  const { rows, errors } = readPriceSheet(csv, { today });
+  const { rows, errors } = await readInWorker('prices', csv, { today });
   const planned = await againstTable(
     db,
     rows.map((row) => ({ ...row, fetchedAt: row.date === today ? now : morningOf(row.date, now) })),
