@@ -2,6 +2,12 @@ const path = require('node:path');
 
 const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, EAS_PROJECT_ID, APP_ID = 'app.pahiya' } = process.env;
 
+// A release with no address could never sign in, and phones refuse plain http.
+const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_API_URL = '' } = process.env;
+if (EAS_BUILD_PROFILE !== 'development' && !EXPO_PUBLIC_API_URL.startsWith('https://')) {
+  throw new Error("Set EXPO_PUBLIC_API_URL to the API's https:// address in this profile's EAS environment.");
+}
+
 const PAGE = '#f6f4ef';
 const DARK_PAGE = '#14161a';
 const ORANGE = '#ff7a1a';
@@ -17,7 +23,12 @@ module.exports = ({ projectRoot }) => {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: own('assets/icon.png'),
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      // The share sheet's Save Image needs this.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Pahiya saves a trip story to your photos when you ask it to.' },
+    },
     android: {
       package: APP_ID,
       allowBackup: false,
@@ -51,7 +62,8 @@ module.exports = ({ projectRoot }) => {
           locationWhenInUsePermission: 'Pahiya uses your location to record a trip that you start.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // expo-location links the motion sensors, and the App Store refuses a build that says nothing of them.
+          motionUsagePermission: 'Pahiya does not read your motion or fitness activity.',
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
         },
