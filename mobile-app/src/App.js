@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Platform, useColorScheme, View } from 'react-native';
+import { Appearance, Platform, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import DialogHost from './components/DialogHost';
@@ -46,6 +46,11 @@ export default function App({ services }) {
     i18n.changeLanguage(languageFor(language));
     if (Platform.OS === 'web') document.documentElement.lang = i18n.language;
   }, [language]);
+
+  // The phone draws the keyboard, the calendar and its navigation buttons, and must know the theme to match it.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(theme === 'device' ? 'unspecified' : theme);
+  }, [theme]);
 
   return (
     <Services value={services}>

@@ -7,14 +7,22 @@ import Icon from './Icon';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
+import useAnnouncement from './useAnnouncement';
 
 const ICONS = { good: CircleCheck, due: CircleAlert, bad: CircleAlert, link: Info, quiet: Info };
 
 /** A message on its tone's tint, with any buttons under it as `children`. */
 export default function Banner({ tone = 'due', icon = ICONS[tone], title, message, children }) {
   const ground = { backgroundColor: useColors()[TINT_OF[tone]] };
+  const isAlert = tone === 'bad';
+  useAnnouncement(isAlert && (message || title));
   return (
-    <Stack role={tone === 'bad' ? 'alert' : 'status'} aria-live="polite" gap="sm" style={[styles.banner, ground]}>
+    <Stack
+      role={isAlert ? 'alert' : 'status'}
+      aria-live={isAlert ? undefined : 'polite'}
+      gap="sm"
+      style={[styles.banner, ground]}
+    >
       <Row gap="md" align="flex-start">
         <Icon icon={icon} color={tone} />
         <Stack gap="none" grow>

@@ -7,8 +7,11 @@ export default function ProgressBar({ value, label, color = 'action' }) {
   const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors.track }]}
     >

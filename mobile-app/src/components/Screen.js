@@ -1,9 +1,10 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../theme';
+import FieldScroll from './fields/FieldScroll';
 import { FLOATING_CLEARANCE } from './FloatingButton';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -35,12 +36,7 @@ export default function Screen({ title, leading, actions, footer, floating, scro
         </Row>
         <View style={styles.fill}>
           {scrolls ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, floating && styles.clear]}
-            >
-              {children}
-            </ScrollView>
+            <FieldScroll contentContainerStyle={[styles.content, floating && styles.clear]}>{children}</FieldScroll>
           ) : (
             children
           )}

@@ -1,7 +1,10 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, makeStyles, radius, space } from '../theme';
+import FieldScroll from './fields/FieldScroll';
+import { useSheetTurn } from './sheetTurns';
 import Text from './Text';
 
 /** A panel over the foot of the screen, shown while it is mounted. Back, Escape and a tap outside call `onClose`. */
@@ -9,12 +12,18 @@ export default function Sheet({ title, onClose, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const hasTurn = useSheetTurn();
+  // KeyboardAvoidingView knows nothing of a keyboard that was open before it.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+  if (!hasTurn) return null;
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable role="button" aria-label={t('close')} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScroll
           style={styles.sheet}
           contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}
         >
@@ -22,7 +31,7 @@ export default function Sheet({ title, onClose, children }) {
             {title}
           </Text>
           {children}
-        </ScrollView>
+        </FieldScroll>
       </KeyboardAvoidingView>
     </Modal>
   );

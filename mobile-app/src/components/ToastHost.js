@@ -1,13 +1,18 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { makeStyles, radius, space, TARGET, TYPE, useScheme } from '../theme';
 
+const UNDER_HEADER = 60;
+
 export default function ToastHost() {
   const styles = useStyles();
+  // Given an offset, the library leaves the status bar out of account.
+  const { top } = useSafeAreaInsets();
   return (
     <Toaster
       theme={useScheme()}
       position="top-center"
-      offset={60}
+      offset={top + UNDER_HEADER}
       duration={2500}
       visibleToasts={2}
       toastOptions={styles}

@@ -1,5 +1,6 @@
 // The app's own dialogs, since Alert.alert does nothing in a browser. DialogHost draws them, one at a time.
 import { createStore } from 'zustand/vanilla';
+import { afterClosing } from './sheetTurns';
 
 export const dialogQueue = createStore(() => ({ dialogs: [] }));
 
@@ -7,7 +8,7 @@ const open = (dialog) =>
   new Promise((resolve) => {
     function answer(value) {
       dialogQueue.setState(({ dialogs }) => ({ dialogs: dialogs.filter((one) => one.answer !== answer) }));
-      resolve(value);
+      afterClosing(() => resolve(value));
     }
     dialogQueue.setState(({ dialogs }) => ({ dialogs: [...dialogs, { ...dialog, answer }] }));
   });

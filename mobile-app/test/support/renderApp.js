@@ -5,6 +5,8 @@ import { Linking } from 'react-native';
 import { memoryStorage } from '../../../test/support/memoryStorage';
 import App from '../../src/App';
 import { assemble } from '../../src/assemble';
+import { dialogQueue } from '../../src/components/dialogs';
+import { afterClosing } from '../../src/components/sheetTurns';
 import '../../src/navigation/SignedInApp';
 import { openLedger } from '../../src/offline/ledger';
 import { accountStorage } from '../../src/offline/scopedStorage';
@@ -71,7 +73,9 @@ export async function renderApp({ path = '', records = [], replies = {}, user, s
 
 export async function press(name, role = 'button') {
   const control = (await screen.findAllByRole(role, { name })).at(-1);
+  const isAnswer = dialogQueue.getState().dialogs.length > 0;
   await act(async () => void fireEvent.press(control));
+  if (isAnswer) await act(() => new Promise(afterClosing));
 }
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,8 +1,10 @@
 import Stack from '../Stack';
 import Text from '../Text';
+import useAnnouncement from '../useAnnouncement';
 
 /** A control's label above it, and its error or hint below. */
 export default function FieldFrame({ label, required, hint, error, grow, children }) {
+  useAnnouncement(error && [label, error].filter(Boolean).join(': '));
   return (
     <Stack gap="xs" grow={grow}>
       {Boolean(label) && (

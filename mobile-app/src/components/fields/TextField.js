@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
+import { FollowField } from './FieldScroll';
 import useFieldStyles from './useFieldStyles';
 
 /** Takes TextInput's props, such as `inputMode="decimal"`. `unlabelled` keeps the label for screen readers only. */
@@ -26,7 +27,10 @@ export default function TextField({
 }) {
   const styles = useFieldStyles();
   const colors = useColors();
+  const follow = useContext(FollowField);
+  const box = useRef(null);
   const [isFocused, setFocused] = useState(false);
+  useEffect(() => (isFocused ? follow?.(box.current) : undefined), [isFocused, follow]);
   const focusTo = (focused, tell) => () => {
     setFocused(focused);
     tell?.();
@@ -34,7 +38,7 @@ export default function TextField({
 
   return (
     <FieldFrame label={unlabelled ? null : label} required={required} hint={hint} error={error} grow={grow}>
-      <View style={[styles.box, isFocused && styles.focused, error && styles.refused]}>
+      <View ref={box} style={[styles.box, isFocused && styles.focused, error && styles.refused]}>
         {icon && <Icon icon={icon} color="quiet" />}
         {Boolean(prefix) && (
           <Text variant="lead" color="quiet">

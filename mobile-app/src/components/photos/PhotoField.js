@@ -47,8 +47,6 @@ export default function PhotoField({ value, onChange, max = 10, mustShare, offer
   async function take(picked, { areNew } = {}) {
     setPicking(false);
     if (areNew) picked.forEach((id) => addedHere.current.add(id));
-    // An iPhone opens a second sheet only once the first has gone.
-    await new Promise(requestAnimationFrame);
     const isShared = (mustShare || offerShare) && (await askToShare(picked));
     if (mustShare && !isShared) toast.info(t('field.keptPrivate'));
     else if (picked.length) change(isMany ? [...ids, ...picked] : picked);

@@ -1,4 +1,5 @@
 import { isCollection } from '@pahiya/core/photos';
+import { useIsFocused } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Lock from 'lucide-react-native/icons/lock';
@@ -13,6 +14,7 @@ import Loading from '../../components/Loading';
 import AddPhotoButtons from '../../components/photos/AddPhotoButtons';
 import PhotoGrid from '../../components/photos/PhotoGrid';
 import Screen from '../../components/Screen';
+import useBackButton from '../../components/useBackButton';
 import useAskToShare from '../../hooks/photos/useAskToShare';
 import { usePhotosIn } from '../../hooks/photos/usePhotos';
 import { useRecord } from '../../hooks/useRecords';
@@ -29,11 +31,12 @@ export default function AlbumScreen({ navigation, route }) {
   const [album, photos, isFirstPull] = [useRecord('album', albumId), usePhotosIn(albumId), useIsFirstPull()];
   const [openMenu, askToShare, { setShared }] = [useAlbumMenu(album, photos), useAskToShare(), usePhotoActions()];
   const [selection, setSelection] = useState(null);
+  const stopSelecting = () => setSelection(null);
+  useBackButton(useIsFocused() && Boolean(selection), stopSelecting);
   if (!album && !isCollection(albumId)) return <GoneScreen />;
 
   const selected = selection && photos.map(({ id }) => id).filter((id) => selection.has(id));
   const select = (some) => setSelection(new Set(some.map(({ id }) => id)));
-  const stopSelecting = () => setSelection(null);
 
   function toggle(id) {
     const next = new Set(selection);

@@ -1,5 +1,4 @@
 import { id as idSchema } from '@pahiya/core/fields';
-import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -7,6 +6,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import GoneScreen from '../../components/GoneScreen';
 import IconButton from '../../components/IconButton';
+import LightStatusBar from '../../components/LightStatusBar';
 import Screen from '../../components/Screen';
 import { usePhotosIn } from '../../hooks/photos/usePhotos';
 import { useRecord } from '../../hooks/useRecords';
@@ -42,7 +42,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
 
   return (
     <Scheme value="dark">
-      <StatusBar style="light" />
+      <LightStatusBar />
       <Screen
         title={ids.length > 1 ? t('viewer.place', { place: index + 1, total: ids.length }) : t('viewer.title')}
         scrolls={false}

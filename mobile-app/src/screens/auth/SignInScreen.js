@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FieldScroll from '../../components/fields/FieldScroll';
 import Stack from '../../components/Stack';
+import useBackButton from '../../components/useBackButton';
 import { space } from '../../theme';
 import LegalLinks from '../legal/LegalLinks';
 import CodeStep from './CodeStep';
@@ -12,6 +14,8 @@ export default function SignInScreen() {
   const { bottom } = useSafeAreaInsets();
   const [contact, setContact] = useState({});
   const [isSent, setSent] = useState(false);
+  const changeContact = () => setSent(false);
+  useBackButton(isSent, changeContact);
 
   function onSent(sentTo) {
     setContact(sentTo);
@@ -20,20 +24,17 @@ export default function SignInScreen() {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.sm }]}
-      >
+      <FieldScroll contentContainerStyle={[styles.content, { paddingBottom: bottom + space.sm }]}>
         <WelcomeBand isCompact={isSent} />
         <Stack gap="lg" style={styles.form}>
           {isSent ? (
-            <CodeStep contact={contact} onBack={() => setSent(false)} />
+            <CodeStep contact={contact} onBack={changeContact} />
           ) : (
             <ContactStep last={contact} onSent={onSent} />
           )}
         </Stack>
         <LegalLinks />
-      </ScrollView>
+      </FieldScroll>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,5 @@
 import { linesOf, positionOf } from '@pahiya/core/trips';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Badge from '../../components/Badge';
 import Chip from '../../components/Chip';
+import LightStatusBar from '../../components/LightStatusBar';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
@@ -28,7 +28,6 @@ export default function LiveTrip({ trip, recording, onStop }) {
   const { t } = useTranslation('trips');
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { needsOpenPage } = useLocationAccess();
   const vehicle = useRecord('vehicle', trip.vehicleId);
   const places = useLinkedRecords('savedPlace', 'tripId', trip.id);
@@ -39,7 +38,7 @@ export default function LiveTrip({ trip, recording, onStop }) {
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <ScrollView aria-hidden={isSavingPlace} contentContainerStyle={[styles.content, { paddingTop: top }]}>
         <Row between style={styles.header}>
           <Chip
