@@ -1,6 +1,18 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// The whole app runs on real timers and tests wait for what it shows, so changes outside act() are expected.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// react-query waits minutes to drop what is unused, even from a cleared cache, and Jest would wait with it.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
