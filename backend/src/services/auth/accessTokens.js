@@ -2,7 +2,9 @@ import { jwtVerify, SignJWT } from 'jose';
 import { unauthorized } from '../../errors.js';
 
 const ACCESS_SECONDS = 900;
+const MOST_REMEMBERED = 10_000;
 const keys = new WeakMap();
+const verified = new Map();
 
 function keyOf({ settings }) {
   if (!keys.has(settings)) {
@@ -25,18 +27,27 @@ export async function issueAccessToken(ctx, session) {
     .sign(await keyOf(ctx));
 }
 
+// Checking a signature costs as much as a small query, so one that was good is remembered until its token expires.
+async function claimsOf(ctx, token) {
+  const currentDate = ctx.clock.now();
+  if (verified.get(token)?.exp > currentDate / 1000) return verified.get(token);
+  const { payload } = await jwtVerify(token, await keyOf(ctx), { algorithms: ['HS256'], currentDate }).catch(() => {
+    throw unauthorized();
+  });
+  if (verified.size >= MOST_REMEMBERED) verified.clear();
+  verified.set(token, payload);
+  return payload;
+}
+
 /** The caller's account, read afresh so that a sign-out, a suspension or a new role counts at once. */
 export async function authenticate(ctx, header) {
   const token = /^Bearer (\S+)$/i.exec(header ?? '')?.[1];
   if (!token) throw unauthorized('Sign in first.');
-  const options = { algorithms: ['HS256'], currentDate: ctx.clock.now() };
-  const { payload } = await jwtVerify(token, await keyOf(ctx), options).catch(() => {
-    throw unauthorized();
-  });
+  const { sid } = await claimsOf(ctx, token);
   const { rows } = await ctx.pool.query({
     name: 'authenticate',
     text: 'SELECT to_json(u) AS user FROM "Session" s JOIN "User" u ON u."id" = s."userId" WHERE s."id" = $1',
-    values: [payload.sid],
+    values: [sid],
   });
   if (!rows.length) throw unauthorized();
   const [{ user }] = rows;

@@ -1,71 +1,62 @@
-import { hash } from 'node:crypto';
 import { id, moment } from '@pahiya/core/fields';
 import { modSearchWords, vehicleFitKeys } from '@pahiya/core/mods';
 import { z } from 'zod';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
+import { andIf, ownColumns, pageBy, raw, select, sql } from '../sql.js';
 import { MOD_COLUMNS } from './present.js';
 
 const ORDERS = {
-  newest: { column: 'createdAt', direction: 'DESC', beyond: '<' },
-  priceLow: { column: 'priceMinInr', direction: 'ASC', beyond: '>' },
-  priceHigh: { column: 'priceMaxInr', direction: 'DESC', beyond: '<' },
+  newest: { column: 'createdAt', direction: 'DESC' },
+  priceLow: { column: 'priceMinInr', direction: 'ASC' },
+  priceHigh: { column: 'priceMaxInr', direction: 'DESC' },
 };
 const ISO_TIME = `to_char("createdAt", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt"`;
 const SHOWN = MOD_COLUMNS.map((column) => (column === 'createdAt' ? ISO_TIME : `"${column}"`));
-const AS_JSON = `SELECT row_to_json(shown)::text FROM (SELECT ${SHOWN}) AS shown`;
-
-// PostgreSQL reuses a plan only if its LIMIT is a constant. Two sizes keep the prepared statements few.
-const rowsToRead = (limit) => (limit <= 20 ? 21 : 101);
+const AS_JSON = raw(`SELECT row_to_json(shown)::text FROM (SELECT ${SHOWN}) AS shown`);
 
 export const modPaging = keyPaging({ createdAt: moment, priceMinInr: z.number(), priceMaxInr: z.number(), id });
 
-async function vehicleToFit({ pool }, user, { vehicleId, vehicleType, make, model }) {
+async function vehicleToFit(ctx, user, { vehicleId, vehicleType, make, model }) {
   if (!vehicleId) return vehicleType && { type: vehicleType, make, model };
-  const { rows } = await pool.query({
-    name: 'vehicleToFit',
-    text: 'SELECT "type", "make", "model" FROM "Vehicle" WHERE "id" = $1 AND "ownerId" = $2',
-    values: [vehicleId, user.id],
-  });
-  if (!rows.length) throw notFound('That vehicle');
-  return rows[0];
+  const [vehicle] = await select(
+    ctx,
+    sql`SELECT "type", "make", "model" FROM "Vehicle" WHERE "id" = ${vehicleId} AND "ownerId" = ${user.id}`,
+  );
+  if (!vehicle) throw notFound('That vehicle');
+  return vehicle;
 }
 
-function statementFor({ category, budgetMin, budgetMax, q, sort, cursor, limit }, vehicle) {
-  const { column, direction, beyond } = ORDERS[sort];
-  const values = [];
-  const bind = (value) => `$${values.push(value)}`;
-  const keys = vehicle && `${bind(vehicleFitKeys(vehicle))}::text[]`;
-  const words = modSearchWords(q).map((word) => `"searchText" LIKE ${bind(`%${word}%`)}`);
-  const filters = [
-    category && `"category" = ${bind(category)}`,
-    budgetMin !== undefined && `"priceMaxInr" >= ${bind(budgetMin)}`,
-    budgetMax !== undefined && `"priceMinInr" <= ${bind(budgetMax)}`,
-    cursor && `("${column}", "id") ${beyond} (${bind(cursor[column])}, ${bind(cursor.id)})`,
-  ];
-  const where = (...conditions) => [...conditions, ...filters].filter(Boolean).join(' AND ');
-  const page = `ORDER BY "${column}" ${direction}, "id" ${direction} LIMIT ${rowsToRead(limit)}`;
-  const select = (conditions) =>
-    `SELECT (${AS_JSON}) AS "json" FROM (SELECT * FROM "Mod" WHERE ${conditions} ${page}) AS found ${page}`;
+async function findMods(ctx, { category, budgetMin, budgetMax, q, sort, cursor, limit }, vehicle) {
+  const { column, direction } = ORDERS[sort];
+  const pageFrom = (after) => pageBy(ownColumns([column, 'id']), { cursor: after, limit }, direction);
+  const keys = vehicle && sql`${vehicleFitKeys(vehicle)}::text[]`;
+  const filtered = sql`
+    ${andIf(category, sql`"category" = ${category}`)} ${andIf(budgetMin, sql`"priceMaxInr" >= ${budgetMin}`)}
+    ${andIf(budgetMax !== undefined, sql`"priceMinInr" <= ${budgetMax}`)} ${pageFrom(cursor)}`;
+  const asJson = (where) =>
+    sql`SELECT (${AS_JSON}) AS "json" FROM (SELECT * FROM "Mod" WHERE ${where}) AS found ${pageFrom()}`;
 
   // A search is planned each time, since a rare word and a common one are best found by different indexes.
+  const words = modSearchWords(q);
   if (words.length) {
-    const conditions = where('"active"', keys && `"fitKeys" && ${keys}`, ...words);
-    return { text: select(conditions), values };
+    const matches = words.reduce((all, word) => sql`${all} AND "searchText" LIKE ${`%${word}%`}`, sql`"active"`);
+    const { text, values } = asJson(sql`${matches} ${andIf(keys, sql`"fitKeys" && ${keys}`)} ${filtered}`);
+    return (await ctx.pool.query(text, values)).rows;
   }
 
   // The page is chosen from an index alone, and only its rows are read.
+  const sorted = raw(`"${column}", "id"`);
   const chosen = keys
-    ? `SELECT DISTINCT "${column}", "id" FROM unnest(${keys}) AS wanted,
-       LATERAL (SELECT "${column}", "id" FROM "ModFit" WHERE ${where('"fitKey" = wanted')} ${page}) AS fitting ${page}`
-    : `SELECT "id" FROM "Mod" WHERE ${where('"active"')} ${page}`;
-  const text = select(`"id" = ANY (ARRAY(SELECT "id" FROM (${chosen}) AS chosen))`);
-  return { name: hash('sha1', text), text, values };
+    ? sql`SELECT DISTINCT ${sorted} FROM unnest(${keys}) AS wanted,
+        LATERAL (SELECT ${sorted} FROM "ModFit" WHERE "fitKey" = wanted ${filtered}) AS fitting ${pageFrom()}`
+    : sql`SELECT "id" FROM "Mod" WHERE "active" ${filtered}`;
+  return select(ctx, asJson(sql`"id" = ANY (ARRAY(SELECT "id" FROM (${chosen}) AS chosen))`));
 }
 
 /** A page of mods as JSON text. PostgreSQL writes each one, so that this hot read parses only what the cursor needs. */
 export async function browseMods(ctx, user, query) {
-  const { rows } = await ctx.pool.query(statementFor(query, await vehicleToFit(ctx, user, query)));
+  const rows = await findMods(ctx, query, await vehicleToFit(ctx, user, query));
   const mods = rows.map(({ json }) => json);
   const { nextCursor } = modPaging.page(
     mods.slice(query.limit - 1, query.limit + 1).map((json) => JSON.parse(json)),

@@ -2,8 +2,8 @@ import { day, id as idSchema, moment } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
+import { ownColumns, pageBy, raw, select, sql } from '../sql.js';
 import { withDerived } from './derived.js';
-import { queryRecords } from './queryRecords.js';
 import { findRecords, tableName } from './rows.js';
 
 const byCreation = keyPaging({ createdAt: moment, id: idSchema });
@@ -13,16 +13,13 @@ export const pagingOf = (type) => (RECORD_TYPES[type].fields.date ? byDate : byC
 
 export async function listRecords(ctx, user, type, { cursor, limit, ...links }) {
   const paging = pagingOf(type);
-  const values = [];
-  const bind = (value) => `$${values.push(value)}`;
-  const keys = paging.columns.map((column) => `"${column}"`);
-  const conditions = Object.entries({ ownerId: user.id, ...links }).map(([column, id]) => `"${column}" = ${bind(id)}`);
-  if (cursor) conditions.push(`(${keys}) < (${paging.columns.map((column) => bind(cursor[column]))})`);
-  const select = `
-    SELECT * FROM ${tableName(type)} WHERE ${conditions.join(' AND ')}
-    ORDER BY ${keys.map((key) => `${key} DESC`)} LIMIT ${bind(limit + 1)}`;
-
-  const { items, nextCursor } = paging.page(await queryRecords(ctx, select, values), { limit });
+  const conditions = Object.entries(links).reduce(
+    (all, [column, id]) => sql`${all} AND ${raw(`"${column}"`)} = ${id}`,
+    sql`"ownerId" = ${user.id}`,
+  );
+  const page = pageBy(ownColumns(paging.columns), { cursor, limit });
+  const rows = await select(ctx, sql`SELECT * FROM ${raw(tableName(type))} WHERE ${conditions} ${page}`);
+  const { items, nextCursor } = paging.page(rows, { limit });
   return { items: await withDerived(ctx, user.id, type, items), nextCursor };
 }
 
