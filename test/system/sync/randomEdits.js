@@ -11,6 +11,8 @@ export function randomEdit(device, { pick, below, chance }) {
   const words = () => `शब्द ${below(1e6)} `.repeat(1 + below(30)).trim();
   const vehicleId = any('vehicle')?.id;
   if (!vehicleId || chance(0.02)) return [make('vehicle', { odometerKm: below(50_000) })];
+  // A garage that only grew would make a long run slow without testing anything more.
+  if (device.records('vehicle').length > 5 && chance(0.05)) return [erase(target('vehicle'))];
 
   function service(id = make('maintenanceEvent').id) {
     const costInr = amount();
