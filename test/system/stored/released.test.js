@@ -1,0 +1,50 @@
+// Each folder here is what one released format stored: a plain pg_dump, the media folder and a phone's storage, with
+// what the API and the app showed then. A sample is never edited. A new format adds a folder.
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { readMeter } from '@pahiya/core/trips';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { startSession } from '../../../backend/src/services/auth/sessions.js';
+import { runOn } from '../../../dev/database.js';
+import { createRecorder } from '../../../mobile-app/src/offline/trips/recorder.js';
+import { callerAt } from '../../support/people.js';
+import { createTestDatabase } from '../../support/server.js';
+import { handFedLocation } from '../../support/tracks.js';
+import { useServer } from '../../support/useServer.js';
+import { createDevice, noNetwork, shownOn } from '../sync/device.js';
+import { storedOn } from '../sync/serverRecords.js';
+
+describe.each(readdirSync(import.meta.dirname).filter((name) => name.startsWith('format-')))('%s', (format) => {
+  const folder = `${import.meta.dirname}/${format}`;
+  const read = (file) => readFileSync(`${folder}/${file}`, 'utf8');
+  const { replies, shown, recordedKm } = JSON.parse(read('expected.json'));
+  const owner = replies['/me'];
+
+  const server = useServer(async () => {
+    const DATABASE_URL = await createTestDatabase();
+    await runOn(DATABASE_URL, read('database.sql'));
+    return { env: { DATABASE_URL } };
+  });
+
+  test('the database and its photos open whole once migrated', async () => {
+    cpSync(`${folder}/media`, server.env.MEDIA_DIR, { recursive: true });
+    const api = callerAt(server.url, (await startSession(server.ctx, owner)).accessToken);
+    for (const [path, reply] of Object.entries(replies)) expect((await api.get(path)).body).toMatchObject(reply);
+    await api.get(replies['/photos'].items[0].blobUrl).expect(200).expect('Content-Type', 'image/jpeg');
+  });
+
+  test("a phone's storage opens with no network, resumes its trip, and sends what was waiting", async () => {
+    const phone = Object.assign(createDevice(server), { onRequest: noNetwork });
+    onTestFinished(phone.kill);
+    for (const [key, value] of Object.entries(JSON.parse(read('device.json')))) await phone.disk.write(key, value);
+    expect(shownOn(await phone.launch(owner))).toMatchObject(shown);
+
+    const recorder = createRecorder({ storage: phone.disk, location: handFedLocation() });
+    await recorder.open(owner.id);
+    expect(readMeter(recorder.state.getState().meter).distanceKm).toBeCloseTo(recordedKm, 1);
+
+    // A sample holds no tokens, so the first sync ends the sign-in and the second follows a new one.
+    await Object.assign(phone, { onRequest: (send) => send() }).account.sync();
+    await (await phone.launch(owner)).account.sync();
+    expect(await storedOn(server, owner)).toMatchObject(shown.map(({ updatedAt, ...record }) => record));
+  });
+});
