@@ -1,5 +1,5 @@
 import { addCommunity, addPost, crowdOf, follow, itemsOf, join, report } from '../support/community.js';
-import { addPhoto, jpeg, pickPhotos } from '../support/photos.js';
+import { addPhoto, jpeg, pickPhotos, shownPhotos } from '../support/photos.js';
 import { answer, button, expect, field, signIn, tab, test, text } from './fixtures.js';
 
 test('Acceptance 10: Auto-hide on reports', async ({ page, anotherPhone, server, owner }) => {
@@ -57,6 +57,19 @@ test('Acceptance 11: Private photo, across the feed and profiles', async ({ page
     await expect(other.getByTestId(/^photo-/)).toHaveCount(0);
   }
   for (const { blobUrl } of [photo, kept]) await reader.get(blobUrl).expect(404);
+});
+
+test('a photo that I make private leaves the profile and posts that I have open', async ({ page, server, owner }) => {
+  await addPost(owner, { photoIds: [(await addPhoto(owner, { isShared: true })).id] });
+  await signIn(page, server, owner, `people/${owner.id}`);
+  await expect(shownPhotos(page)).toHaveCount(2);
+  await button(page, 'Albums').click();
+  await button(page, /^All photos/).click();
+  await page.getByRole('switch', { name: 'Shared with the community' }).click();
+  await page.goBack();
+  await page.goBack();
+  await expect(text(page, 'Out for a ride')).toBeVisible();
+  await expect(shownPhotos(page)).toHaveCount(0);
 });
 
 test('a photo added while offline goes up before its post does', async ({ page, server, owner }) => {

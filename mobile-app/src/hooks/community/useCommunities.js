@@ -1,7 +1,8 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useApi } from '../useAccount';
-import useCommunityCache, { keyOf } from './useCommunityCache';
+import useCommunityCache from './useCommunityCache';
 import usePagedList from './usePagedList';
+import useSubject from './useSubject';
 
 /** `filter` may hold `q` and `joined`. */
 export const useCommunities = (filter) =>
@@ -15,15 +16,7 @@ export const useSuggestedCommunities = () =>
 export const useMembers = (id) =>
   usePagedList('members', `/communities/${id}/members`, null, { idOf: ({ userId }) => userId, staleTime: 0 });
 
-export function useCommunity(id) {
-  const api = useApi();
-  return useQuery({
-    queryKey: keyOf('community', id),
-    queryFn: () => api.get(`/communities/${id}`),
-    enabled: Boolean(id),
-    staleTime: 0,
-  });
-}
+export const useCommunity = (id) => useSubject('community', '/communities', id);
 
 export function useCommunityActions() {
   const api = useApi();

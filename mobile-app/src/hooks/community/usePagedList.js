@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useApi } from '../useAccount';
 import { keyOf } from './useCommunityCache';
+import useRereadOnReturn from './useRereadOnReturn';
 
 const firstPageOf = (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 
@@ -10,7 +9,6 @@ const firstPageOf = (data) => data && { pages: data.pages.slice(0, 1), pageParam
 export default function usePagedList(kind, url, params, { idOf = ({ id }) => id, ...options } = {}) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const navigation = useNavigation();
   const queryKey = keyOf(kind, url, params);
   const query = useInfiniteQuery({
     queryKey,
@@ -19,9 +17,7 @@ export default function usePagedList(kind, url, params, { idOf = ({ id }) => id,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     ...options,
   });
-
-  const { isStale, refetch } = query;
-  useEffect(() => navigation.addListener('focus', () => isStale && refetch()), [navigation, isStale, refetch]);
+  useRereadOnReturn(query);
 
   // A community can move between two pages as its member count changes.
   const byId = new Map(query.data?.pages.flatMap(({ items }) => items.map((item) => [idOf(item), item])));
@@ -32,7 +28,7 @@ export default function usePagedList(kind, url, params, { idOf = ({ id }) => id,
     loadMore: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
     refresh() {
       queryClient.setQueryData(queryKey, firstPageOf);
-      return refetch();
+      return query.refetch();
     },
   };
 }

@@ -1,14 +1,12 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import usePhotosOnServer from '../photos/usePhotosOnServer';
 import { useApi } from '../useAccount';
 import { useUpdateProfile } from '../useProfile';
-import useCommunityCache, { keyOf } from './useCommunityCache';
+import useCommunityCache from './useCommunityCache';
 import usePagedList from './usePagedList';
+import useSubject from './useSubject';
 
-export function usePublicProfile(id) {
-  const api = useApi();
-  return useQuery({ queryKey: keyOf('profile', id), queryFn: () => api.get(`/users/${id}`), staleTime: 0 });
-}
+export const usePublicProfile = (id) => useSubject('profile', '/users', id);
 
 export const usePublicBuildLog = (ownerId, vehicleId) =>
   usePagedList('buildLog', `/users/${ownerId}/vehicles/${vehicleId}/build-entries`, null, { staleTime: 0 });

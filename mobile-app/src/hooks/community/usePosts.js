@@ -1,7 +1,8 @@
-import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useApi } from '../useAccount';
 import useCommunityCache, { keyOf } from './useCommunityCache';
 import usePagedList from './usePagedList';
+import useSubject from './useSubject';
 
 const LIKE = keyOf('like');
 
@@ -10,10 +11,7 @@ export const useFeed = () => usePagedList('posts', '/feed');
 /** The posts of `{ authorId }` or `{ communityId }`. */
 export const usePostsOf = (filter) => usePagedList('posts', '/posts', filter);
 
-export function usePost(id) {
-  const api = useApi();
-  return useQuery({ queryKey: keyOf('post', id), queryFn: () => api.get(`/posts/${id}`), staleTime: 0 });
-}
+export const usePost = (id) => useSubject('post', '/posts', id);
 
 /** Gives `(id, fields)`, which changes a post wherever it shows. */
 export function usePatchPost() {

@@ -1,11 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { keyOf } from '../community/useCommunityCache';
 import { useApi } from '../useAccount';
 
 /** The ids of the photos that a person shares, the latest first. */
 export default function useSharedPhotos(userId) {
   const api = useApi();
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['sharedPhotos', userId],
+    queryKey: keyOf('sharedPhotos', userId),
     queryFn: ({ pageParam }) => api.get('/shared-photos', { userId, cursor: pageParam }),
     initialPageParam: undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,

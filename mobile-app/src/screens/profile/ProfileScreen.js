@@ -9,6 +9,7 @@ import IconButton from '../../components/IconButton';
 import SharedPhotos from '../../components/photos/SharedPhotos';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
+import useCommunityCache from '../../hooks/community/useCommunityCache';
 import { usePublicProfile } from '../../hooks/community/usePeople';
 import { usePostsOf } from '../../hooks/community/usePosts';
 import { useUser } from '../../hooks/useAccount';
@@ -25,6 +26,7 @@ export default function ProfileScreen({ navigation, route }) {
   const isOwn = useUser().id === id;
   const query = usePublicProfile(id);
   const posts = usePostsOf({ authorId: id });
+  const cache = useCommunityCache();
   const safetyActions = useSafetyActions();
 
   const ownLinks = isOwn && (
@@ -55,7 +57,7 @@ export default function ProfileScreen({ navigation, route }) {
       floating={isOwn && <ComposeButton />}
     >
       <PostList
-        list={{ ...posts, refresh: () => Promise.all([query.refetch(), posts.refresh()]) }}
+        list={{ ...posts, refresh: () => Promise.all([cache.refresh('profile', 'sharedPhotos'), posts.refresh()]) }}
         header={header}
         empty={
           <EmptyState
