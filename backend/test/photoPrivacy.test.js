@@ -114,3 +114,13 @@ test('a shared photo is hidden by a block either way, except from staff, and by 
   await server.ctx.db.user.update({ where: { id: owner.id }, data: { deletionRequestedAt: server.clock.now() } });
   expect(await isSeenBy(await server.signUp())).toBe(false);
 });
+
+test('a suspended person cannot show a photo to anyone but staff, until they are reinstated', async () => {
+  const staff = await server.signUp({ role: 'platformModerator' });
+  const suspend = (suspended) => staff.put(`/users/${owner.id}/suspension`, { suspended, reason: 'Explicit photos' });
+  await suspend(true);
+  await share(true);
+  expect(await Promise.all([other, owner, staff].map(isSeenBy))).toEqual([false, true, true]);
+  await suspend(false);
+  expect(await isSeenBy(other)).toBe(true);
+});

@@ -30,7 +30,7 @@ export default {
         'What you post',
         'You own what you add. You let us store it, and show others what you choose to share. Share only what you have the right to.',
         "Post no abuse, threats, hate, sexual content, spam, scams or dangerous stunts, nobody else's private details, and nothing unlawful. Do not pretend to be someone else.",
-        'Moderators can hide or remove what breaks these rules, and a post that several people report is hidden until it is reviewed. We can suspend an account: it can still read and use its garage, but not post.',
+        'Moderators can hide or remove what breaks these rules, and a post that several people report is hidden until it is reviewed. We can suspend an account: it can still read and use its garage, but not post or show photos.',
       ],
       [
         'Mods and sellers',

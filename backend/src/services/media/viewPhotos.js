@@ -1,3 +1,4 @@
+import { isStaff } from '@pahiya/core/community';
 import { id as idSchema, moment } from '@pahiya/core/fields';
 import { notFound } from '../../errors.js';
 import { isBlockedBetween } from '../community/blocks.js';
@@ -7,9 +8,11 @@ import { openPhotoFile } from './photoFiles.js';
 export const sharedPaging = keyPaging({ createdAt: moment, id: idSchema });
 
 async function seesSharedOf(ctx, user, ownerId) {
-  if (!(await ctx.db.user.count({ where: { id: ownerId, deletionRequestedAt: null } }))) return false;
-  // Blocking a member of staff must not hide a reported photo from review.
-  return user.role === 'platformModerator' || !(await isBlockedBetween(ctx, user.id, ownerId));
+  const owner = await ctx.db.user.findUnique({ where: { id: ownerId, deletionRequestedAt: null } });
+  if (!owner) return false;
+  // Neither a block nor a suspension may hide a reported photo from review.
+  if (isStaff(user) || user.id === ownerId) return true;
+  return !owner.suspended && !(await isBlockedBetween(ctx, user.id, ownerId));
 }
 
 /** One size of a photo as a stream. A photo that this person may not see is refused just as a missing one is. */

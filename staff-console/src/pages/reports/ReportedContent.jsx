@@ -1,13 +1,21 @@
+import { useRead } from '../../api/queries';
 import SharedPhoto from './SharedPhoto';
 
-const profileOf = ({ displayName, handle, avatarPhotoId }) => ({
+const LATEST_PHOTOS = 12;
+
+const profileOf = ({ displayName, handle, avatarPhotoId }, shared = []) => ({
   text: `${displayName ?? ''}\n@${handle ?? ''}`,
-  photoIds: avatarPhotoId ? [avatarPhotoId] : [],
+  photoIds: [...new Set([avatarPhotoId, ...shared.map(({ id }) => id)])].filter(Boolean),
   placeNames: [],
 });
 
 export default function ReportedContent({ item }) {
-  const { text, photoIds, placeNames } = item.content ?? profileOf(item.author);
+  const shared = useRead(
+    '/shared-photos',
+    { userId: item.author.id, limit: LATEST_PHOTOS },
+    { enabled: !item.content },
+  );
+  const { text, photoIds, placeNames } = item.content ?? profileOf(item.author, shared.data?.items);
   return (
     <blockquote className="flex flex-col gap-3 rounded-sm bg-page p-4">
       <p className="text-base whitespace-pre-wrap">{text || <span className="text-quiet">No text</span>}</p>

@@ -10,7 +10,11 @@ export default function SuspensionButton({ person: { id, displayName, suspended 
       key={label}
       label={`${label} account`}
       title={`${label} ${displayName ?? 'this account'}?`}
-      message={suspended ? 'They can post again.' : 'They can still read and use their garage, but cannot post.'}
+      message={
+        suspended
+          ? 'They can post again, and their shared photos show again.'
+          : 'They can still read and use their garage, but cannot post, and their shared photos are hidden.'
+      }
       action={label}
       danger={!suspended}
       reasons={suspended ? ['Appeal accepted'] : ['Repeated spam', 'Abuse', 'Scam']}
