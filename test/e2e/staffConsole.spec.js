@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { accessibilityFaults } from '../support/accessibility.js';
 import { addPost, follow, report } from '../support/community.js';
 import { addMod, STAFF } from '../support/mods.js';
 import { addPhoto, jpeg } from '../support/photos.js';
@@ -127,7 +128,9 @@ test.describe('staff', () => {
     owner,
   }) => {
     await report(await server.signUp(), owner, 'user');
+    await addPhoto(owner, { isShared: true });
     await link(desk, 'Reports').click();
+    await expectDrawn(desk, 'Reported photo 1');
     await button(desk, 'Dismiss').click();
     await giveReason(desk, 'Dismiss', 'Breaks no rule');
     await expect(text(desk, 'No open reports')).toBeVisible();
@@ -146,6 +149,30 @@ test.describe('staff', () => {
       await giveReason(desk, action, 'Asked by support');
       expect((await owner.get('/me')).body).toMatchObject(effect);
     }
+  });
+
+  test('find every page, and the dialog of an action, accessible', async ({ server, owner }) => {
+    const [mod, post] = [await addMod(staff), await addPost(owner)];
+    await report(await server.signUp(), post);
+    await server.signUp({ deletionRequestedAt: new Date() });
+    await staff
+      .post('/staff/fuel-prices/import?reason=Today')
+      .type('text/csv')
+      .send('City,Petrol\nPune,104')
+      .expect(200);
+
+    const catalogue = ['', '/import', '/new', `/${mod.id}`].map((path) => `catalogue${path}`);
+    for (const path of ['', 'users', 'deletions', 'log', 'prices', 'missing', ...catalogue, 'reports']) {
+      await desk.goto(`${server.url}/console/${path}`, { waitUntil: 'networkidle' });
+      await desk.getByRole('main').waitFor();
+      expect.soft(await accessibilityFaults(desk), path).toEqual([]);
+    }
+    await button(desk, 'Remove').click();
+    expect.soft(await accessibilityFaults(desk), 'dialog').toEqual([]);
+    await answer(desk, 'Cancel');
+    await button(desk, 'Sign out').click();
+    await button(desk, 'Send code').waitFor();
+    expect(await accessibilityFaults(desk), 'sign-in').toEqual([]);
   });
 
   test('stay signed in through an expired token and a reload, until they sign out', async ({ server }) => {

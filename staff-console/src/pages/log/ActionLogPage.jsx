@@ -13,7 +13,7 @@ import Target from './Target';
 const COLUMNS = [
   { title: 'Action', show: ({ action }) => <strong className="font-semibold">{actionName(action)}</strong> },
   { title: 'About', show: (entry) => <Target entry={entry} /> },
-  { title: 'Reason', show: ({ reason }) => reason },
+  { title: 'Reason', show: ({ reason }) => <p className="wrap-anywhere sm:min-w-32">{reason}</p> },
   { title: 'By', show: (entry) => <Actor entry={entry} /> },
   { title: 'When', end: true, show: ({ createdAt }) => formatMoment(createdAt) },
 ];

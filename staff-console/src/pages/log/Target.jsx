@@ -17,8 +17,8 @@ export default function Target({ entry }) {
   if (targetType === 'mod') return <ModLink id={targetId} />;
   if (!author) return WITH_NOTHING_TO_SHOW[targetType] ?? community?.name;
   return (
-    <div className="flex items-center justify-between gap-3 max-sm:flex-wrap">
-      <div className="min-w-0 wrap-anywhere">
+    <div className="flex flex-wrap items-center gap-x-3 gap-y-1">
+      <div className="min-w-0 flex-1 basis-48 wrap-anywhere sm:min-w-48">
         {content && `${TARGETS[targetType]} by `}
         <PersonLink person={author} />
         {community && ` in ${community.name}`}
