@@ -23,5 +23,5 @@ export const readAmount = (text) =>
   readNumber(
     plainText(text)
       .replace(/^(-?)\s*(₹|rs\.?|inr|रु\.?|रू\.?)\s*/i, '$1')
-      .replace(/(\/[-=]|₹|rs\.?|inr|rupees?|रुपये|रु\.?)$/i, ''),
+      .replace(/(\/[-=]|₹|rs\.?|inr|rupees?|र[ुू]प(ये|ए|या)|रु\.?)$/i, ''),
   );
