@@ -168,3 +168,28 @@ describe('cost per km', () => {
     expect(combinedCostPerKm([null])).toBeNull();
   });
 });
+
+describe('a stretch that no tank could have covered', () => {
+  const SCOOTER = { type: 'bike', fuelType: 'petrol' };
+
+  test.each([
+    ['months with nothing logged', [9000, 9100, 9200, 10_700, 10_800, 10_900]],
+    ['a digit missing from the first reading', [900, 9100, 9200, 9300, 9400]],
+    ['a digit too many in the last', [9000, 9100, 9200, 9300, 94_000]],
+  ])('is left out: %s', (_, readings) => {
+    for (const fill of [part, full]) {
+      const fills = readings.map((km) => fill(km, 2));
+      expect(mileageOf(SCOOTER, log(...fills)).kmPerUnit).toBe(50);
+      expect(perKm(SCOOTER, ...fills).fuelPerKm).toBe(2);
+    }
+  });
+
+  test('is not confused with a small top-up before a long ride', () => {
+    const fills = [part(1000, 2), part(1100, 6), part(1150, 0.5), part(1425, 2), part(1525, 2)];
+    expect(mileageOf(SCOOTER, log(...fills))).toMatchObject({ km: 525, kmPerUnit: 50 });
+  });
+});
+
+test('a cost of under a paisa a km is no figure', () => {
+  expect(perKm(CAR, part(9000, 2), part(90_000, 2))).toBeNull();
+});

@@ -6,6 +6,7 @@ import { hasReading, inDrivenOrder, readingStretches, tankStretches, totalOf } f
 
 /** Over less than this, one purchase would swamp the figure. */
 export const MIN_COST_KM = 100;
+const PAISA = 0.01;
 
 const readingsOn = ({ firstOdometerKm, firstOdometerAt, odometerKm, odometerAt }) =>
   [
@@ -26,8 +27,8 @@ function betweenReadings(entries) {
 function fuelPerKmOf(vehicle, entries, km) {
   const fills = entries.filter(isFill);
   const main = fuelOf({}, vehicle);
-  const tanks = tankStretches(fills, (fill) => fuelOf(fill, vehicle) === main);
-  const loose = readingStretches(fills);
+  const tanks = tankStretches(vehicle, fills, (fill) => fuelOf(fill, vehicle) === main);
+  const loose = readingStretches(vehicle, fills);
   const stretches = totalOf(tanks, 'km') * 2 >= totalOf(loose, 'km') ? tanks : loose;
   const covered = totalOf(stretches, 'km');
   if (covered >= MIN_COST_KM) return sumInr(stretches, ({ burnt }) => sumInr(burnt)) / covered;
@@ -49,7 +50,7 @@ export function costPerKm(vehicle, { expenses, services }, month = '') {
   if (km < MIN_COST_KM) return null;
   const fuelPerKm = fuelPerKmOf(vehicle, entries, km);
   const perKm = fuelPerKm + sumInr(entries.filter(({ category }) => category !== 'fuel')) / km;
-  return perKm ? { km, perKm, fuelPerKm } : null;
+  return perKm >= PAISA ? { km, perKm, fuelPerKm } : null;
 }
 
 /** Several vehicles' `costPerKm` as one, or null if none of them has one. */

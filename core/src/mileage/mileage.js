@@ -46,14 +46,14 @@ export function mileageOf(vehicle, expenses) {
   const fuel = fills.some((fill) => fuelOf(fill, vehicle) === main) ? main : fuelOf(fills.at(-1) ?? {}, vehicle);
   const isOfFuel = (fill) => fuelOf(fill, vehicle) === fuel;
 
-  const tanks = measured(tankStretches(fills, isOfFuel), isOfFuel).filter(isPlausible);
+  const tanks = measured(tankStretches(vehicle, fills, isOfFuel), isOfFuel).filter(isPlausible);
   if (tanks.length) {
     const fullTanks = new Set(tanks.flatMap(({ from, to }) => [from, to])).size;
     const trend = tanks.map(({ to, kmPerUnit }) => ({ id: to.id, date: to.date, kmPerUnit }));
     return { kind: 'measured', fuel, fullTanks, trend, ...overall(tanks, isOfFuel) };
   }
 
-  const stretches = measured(readingStretches(fills), isOfFuel);
+  const stretches = measured(readingStretches(vehicle, fills), isOfFuel);
   const estimate = overall(stretches, isOfFuel);
   const hasEstimate = totalOf(stretches, 'fills') >= FILLS_FOR_ESTIMATE && isPlausible(estimate);
   const unmeasured = { fuel, trend: [], needs: needOf(fills.filter(isOfFuel)) };

@@ -1,4 +1,8 @@
 import { compareDates, newestFirst } from '../dates/index.js';
+import { sumInr } from '../money/index.js';
+
+/** About the furthest that a tankful goes. */
+const TANK_RANGE_KM = { car: 900, bike: 500, autoRickshaw: 300 };
 
 export const hasReading = (entry) => entry.odometerKm != null;
 
@@ -35,20 +39,34 @@ const stretchOf = (run, burnt) => ({
   burnt,
 });
 
+/** Without the stretches that are far too long for what was bought: a spell with nothing logged, or a slip. */
+function withoutGaps(stretches, vehicle) {
+  const rates = stretches
+    .map(({ km, burnt }) => km / sumInr(burnt))
+    .filter(Boolean)
+    .sort((a, b) => a - b);
+  const usualKmPerRupee = rates[Math.floor((rates.length - 1) / 2)] ?? 0;
+  const rangeKm = TANK_RANGE_KM[vehicle.type] ?? TANK_RANGE_KM.car;
+  return stretches.filter(({ km, burnt }) => km <= 2 * usualKmPerRupee * sumInr(burnt) + rangeKm);
+}
+
 /** From each full tank of one fuel to the next. What went in after the first is exactly what was `burnt`. */
-export function tankStretches(fills, isOfFuel) {
+export function tankStretches(vehicle, fills, isOfFuel) {
   const isFull = (fill) => Boolean(fill?.fullTank) && hasReading(fill) && isOfFuel(fill);
   // A tank that was topped up on the spot was not full before.
   const isMark = (fill, next) => isFull(fill) && !(isFull(next) && next.odometerKm === fill.odometerKm);
-  return runsBetween(fills, isMark)
+  const stretches = runsBetween(fills, isMark)
     .map((run) => stretchOf(run, run.slice(1)))
     .filter(({ km }) => km > 0);
+  return withoutGaps(stretches, vehicle);
 }
 
 /** From each fill with a reading to the next, taking each fill to last until the next. True only in the long run. */
-export const readingStretches = (fills) =>
-  runsBetween(fills, hasReading)
+export function readingStretches(vehicle, fills) {
+  const stretches = runsBetween(fills, hasReading)
     .map((run) => stretchOf(run, run.slice(0, -1)))
     .filter(({ km }) => km >= 0);
+  return withoutGaps(stretches, vehicle);
+}
 
 export const totalOf = (items, field) => items.reduce((total, item) => total + (item[field] ?? 0), 0);

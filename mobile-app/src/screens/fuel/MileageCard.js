@@ -28,6 +28,7 @@ export default function MileageCard({ vehicle }) {
   const notes = [
     kind === 'estimate' && t('mileage.estimated', { distance: format.distance(km, 0) }),
     needs && t(`mileage.needs.${needs}`, { context }),
+    kind === 'none' && needs === 'firstTank' && t('mileage.orEstimate', { context }),
     hasOtherFuel && t('mileage.otherFuel', { fuel: t(`fuelTypes.${fuel}`) }),
     suitsTrips && mileageKmpl === vehicle.mileageKmpl && t('mileage.inUse'),
   ].filter(Boolean);
