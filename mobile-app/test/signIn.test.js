@@ -43,3 +43,12 @@ test('a new owner signs in by phone, is onboarded, and has tokens only in the se
   });
   expect((await storage.read(await storage.keys(''))).join()).not.toContain('the-refresh-token');
 });
+
+test('a code that came before the app was restarted can be typed without asking for another', async () => {
+  const replies = { 'GET /setup': () => ({ phoneSignIn: true }), 'POST /auth/otp': jest.fn() };
+  await renderApp({ user: null, replies });
+  await type('Mobile number', '9876543210');
+  await press('I already have a code');
+  expect(await screen.findByText(/\+91 98765 43210/)).toBeOnTheScreen();
+  expect(replies['POST /auth/otp']).not.toHaveBeenCalled();
+});

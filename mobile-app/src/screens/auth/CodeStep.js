@@ -45,7 +45,9 @@ export default function CodeStep({ contact, onBack }) {
 
   return (
     <>
-      <Text variant="lead">{t('sentTo', { address: contact.email ?? contact.phone })}</Text>
+      <Text variant="lead">
+        {t('sentTo', { address: contact.email ?? contact.phone.replace(/(\d{5})(\d{5})$/, '\u00a0$1\u00a0$2') })}
+      </Text>
       <TextField
         autoFocus
         label={t('code')}

@@ -30,9 +30,9 @@ export default function ContactStep({ last, onSent }) {
   const [typed, setTyped] = useState({ email: last.email ?? '', phone: last.phone?.slice(3) ?? '' });
   const [fault, setFault] = useState(null);
   const way = chosenWay ?? (offersPhone ? 'phone' : 'email');
+  const { value, problem } = WAYS[way].read(typed[way]);
 
   const [isSending, send] = useBusy(async () => {
-    const { value, problem } = WAYS[way].read(typed[way]);
     setFault(problem ? { problem } : null);
     if (value) await sendCode({ [way]: value }).then(() => onSent({ [way]: value }), setFault);
   });
@@ -64,6 +64,8 @@ export default function ContactStep({ last, onSent }) {
         {...WAYS[way].input}
       />
       <Button label={t('sendCode')} busy={isSending} onPress={send} />
+      {/* A phone that is short of memory may restart the app while its owner is reading the code. */}
+      {Boolean(value) && <Button kind="link" label={t('haveOne')} onPress={() => onSent({ [way]: value })} />}
       <Row style={styles.assurance}>
         <Icon icon={Lock} color="quiet" size={14} />
         <Text variant="small" color="quiet">
