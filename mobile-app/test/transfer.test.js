@@ -37,6 +37,13 @@ test('a logbook is imported with no network, and its copy is not left behind', a
   expect(copy.exists).toBe(false);
 });
 
+test("a file whose readings are above the odometer may be another vehicle's", async () => {
+  await renderApp({ path: 'import', records: [record('vehicle', { odometerKm: 900 })] });
+  offerFile(DRIVVO);
+  await press('Choose a file');
+  expect(await screen.findByText(/reading of 1,600 km, above the latest one of 900 km/)).toBeOnTheScreen();
+});
+
 test('a full disk stops an import with a message, and it can be tried again', async () => {
   const { services, stored } = await renderApp({ path: 'import', records: [record('vehicle')] });
   offerFile(DRIVVO);

@@ -54,7 +54,7 @@ const billFor = ({ date, costInr, workshop }) => ({ date, category: 'service', a
  * - `groups`: lists of ops that belong together;
  * - the new `expenses` (the services' bills among them) and `services`, and how many entries are `alreadyThere`;
  * - `skipped`: the logbook's, and rows dated after `today`, whose readings would hold the odometer still;
- * - `odometer`: `{ fromKm, toKm }`.
+ * - `odometer`: `{ fromKm, toKm }`, and `highestKm`, the highest new reading.
  */
 export function planImport(logbook, { tables, vehicleId, usedIds, now, today }) {
   const isAhead = ({ date }) => date > today && logbook.format !== 'pahiya';
@@ -111,6 +111,7 @@ export function planImport(logbook, { tables, vehicleId, usedIds, now, today }) 
       (a, b) => a.line - b.line,
     ),
     odometer: { fromKm: kmWith([]), toKm: kmWith(added) },
+    highestKm: added.reduce((highest, { odometerKm }) => Math.max(highest, odometerKm ?? 0), 0),
   };
 }
 

@@ -46,7 +46,7 @@ export default function ExportScreen() {
   return (
     <Screen title={t('export.title')} footer={isIdle ? action : null}>
       {isIdle ? <Text color="quiet">{t('export.about')}</Text> : <ExportCard exporting={exporting} />}
-      {exporting.failure && <Banner tone="bad" message={failureMessage(t, exporting.failure)} />}
+      {isPremium && exporting.failure && <Banner tone="bad" message={failureMessage(t, exporting.failure)} />}
       {!isPremium && <Banner tone="link" icon={Crown} message={t('export.needsPremium')} />}
       {isPremium && isIdle && !isOnline && !exporting.failure && (
         <Banner tone="quiet" icon={WifiOff} title={t('offline.title')} message={t('offline.message')} />

@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
 import Text from '../../components/Text';
 import VehiclePicker from '../../components/vehicles/VehiclePicker';
+import useFormat from '../../hooks/useFormat';
 import { counted } from './counted';
 import ImportQuestion from './ImportQuestion';
 import ImportTotals from './ImportTotals';
@@ -14,6 +15,7 @@ import SkippedRows from './SkippedRows';
 
 export default function ImportPreview({ importing: { file, logbook, plan, choose, answer }, vehicle, onVehicle }) {
   const { t } = useTranslation('transfer');
+  const format = useFormat();
   const isForeign = ({ fuelType }) => fuelType && !fuelsBoughtBy(vehicle.fuelType).includes(fuelType);
   const foreignFuel = plan?.expenses.find(isForeign)?.fuelType;
   const hasNew = plan?.groups.length > 0;
@@ -46,6 +48,14 @@ export default function ImportPreview({ importing: { file, logbook, plan, choose
       ))}
       {Boolean(foreignFuel) && (
         <Banner message={t('import.otherFuel', { fuel: t(`fuelTypes.${foreignFuel}`), vehicle: vehicle.model })} />
+      )}
+      {hasNew && plan.highestKm > plan.odometer.toKm && (
+        <Banner
+          message={t('import.higherReading', {
+            highest: format.distance(plan.highestKm, 0),
+            latest: format.distance(plan.odometer.toKm, 0),
+          })}
+        />
       )}
       {plan?.alreadyThere > 0 && (
         <Banner
