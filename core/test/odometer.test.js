@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { indiaDay } from '@pahiya/core/dates';
 import { monthTotals } from '@pahiya/core/expenses';
-import { odometerOf, readingsOf } from '@pahiya/core/odometer';
+import { isUnlikelyReading, odometerOf, readingsOf } from '@pahiya/core/odometer';
 import { applyOps, checkOp, odometerIn, odometerWarning, recordsOf } from '@pahiya/core/records';
 import { reminderStatus } from '@pahiya/core/reminders';
 import fc from 'fast-check';
@@ -107,4 +107,23 @@ test('the odometer rests on the last of the ordered readings, in whatever order 
     }),
     { numRuns: 500 },
   );
+});
+
+test.each([
+  ['a week of commuting', 9600, '2027-01-17', false],
+  ['a long tour', 11_500, '2027-01-17', false],
+  ['no reading', null, '2027-01-17', false],
+  ['a digit too many', 96_000, '2027-04-17', true],
+  ['an earlier, lower reading', 9300, '2027-01-03', false],
+  ['an earlier reading above a later one', 9500, '2027-01-03', true],
+])('after 9,400 km on 10 January, %s is doubted or not', (_, odometerKm, date, isDoubted) => {
+  expect(isUnlikelyReading({ odometerKm, date }, { km: 9400, reading: { date: '2027-01-10' } }, '2027-05-01')).toBe(
+    isDoubted,
+  );
+  expect(isUnlikelyReading({ odometerKm, date }, { km: 0, reading: null }, date)).toBe(false);
+});
+
+test("today's reading is not an earlier one on a phone whose day is behind India's", () => {
+  const odometer = { km: 9400, reading: { date: '2027-01-10' } };
+  expect(isUnlikelyReading({ odometerKm: 9600, date: '2027-01-09' }, odometer, '2027-01-09')).toBe(false);
 });

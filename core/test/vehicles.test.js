@@ -1,4 +1,13 @@
-import { findMake, makeKey, modelKey, MODELS, searchMakes, searchModels } from '@pahiya/core/catalogue';
+import {
+  findMake,
+  findModel,
+  isElectricOnly,
+  makeKey,
+  modelKey,
+  MODELS,
+  searchMakes,
+  searchModels,
+} from '@pahiya/core/catalogue';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { findState, searchCities, searchStates } from '@pahiya/core/regions';
 import {
@@ -177,4 +186,17 @@ test('there is one default vehicle: the last one chosen, or else the oldest', ()
       { ...young, defaultAt: '2026' },
     ])[0].id,
   ).toBe('a');
+});
+
+test.each([
+  ['TVS', 'iQube', true],
+  ['Ather', '450X', true],
+  ['Tata', 'Nexon EV', true],
+  ['Piaggio', 'Ape E-City', true],
+  ['Tata', 'Nexon', false],
+  ['Bajaj', 'Chetak', false],
+  ['Mercedes-Benz', 'E-Class', false],
+  ['Royal Enfield', 'Bullet Electra', false],
+])('that a %s %s is always electric is %s', (make, model, isElectric) => {
+  expect(isElectricOnly(findModel(make, model))).toBe(isElectric);
 });

@@ -22,17 +22,17 @@ async function saveAmount(amount) {
 
 test('with no price a charge still saves, the price is asked for once, and an answer is remembered', async () => {
   const { stored } = await renderApp({ records: [record('vehicle', { fuelType: 'electric' })] });
-  await press('Fuel');
+  await press('Charge');
   await screen.findByText(/Type it once/);
   await saveAmount('100');
 
-  await press('Fuel');
+  await press('Charge');
   expect(screen.queryByText(/Type it once/)).toBeNull();
   await press(/No price or quantity/);
   await type('Price per kWh', '8');
   await saveAmount('200');
 
-  await press('Fuel');
+  await press('Charge');
   await screen.findByText(/₹8.00 per kWh · Your price/);
   await saveAmount('400');
   expect((await stored('expense')).map(({ quantity }) => quantity)).toEqual([null, 25, 50]);

@@ -102,7 +102,9 @@ test('Trip Live says when fixes stop, and a place saved during a pause is where 
   await screen.findByText('No GPS signal');
 
   await press('Pause');
-  await screen.findByText('Resume');
+  // The second half of a double tap.
+  await press('Resume');
+  await screen.findByRole('button', { name: 'Resume', disabled: false });
   const viewpoint = moved(end, { north: 700 });
   Location.getCurrentPositionAsync.mockResolvedValueOnce(nativeFix(viewpoint));
   await press('Save place');

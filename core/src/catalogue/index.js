@@ -5,6 +5,7 @@ import bikes from './bikes.js';
 import cars from './cars.js';
 import { OTHER_MAKE_NAMES } from './makes.js';
 
+export { isElectricOnly } from './electric.js';
 export { BUILDERS } from './makes.js';
 
 const COMPANY_WORDS = /\b(motors?|motorcycles?|auto|cars|electric|energy|india|ltd|limited|pvt|company)\b/gi;

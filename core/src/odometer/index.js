@@ -1,7 +1,9 @@
 // The odometer is never stored: it is the latest reading that the owner typed, plus the trips driven after it.
-import { compareDates, indiaDay } from '../dates/index.js';
+import { compareDates, daysBetween, indiaDay } from '../dates/index.js';
 
 export const KM_PER_MILE = 1.609344;
+const LONGEST_RUN_KM = 1000;
+const BUSIEST_DAY_KM = 250;
 
 /** When a reading on a service or fill was taken: now if it is dated today, or else at noon on its day. */
 export const readingMoment = (date, now, today = indiaDay(now)) => (date >= today ? now : `${date}T06:30:00.000Z`);
@@ -60,4 +62,11 @@ export function odometerOf(vehicle, { entries, trips }) {
   const reading = lastReading(vehicle, entries);
   const km = trips.reduce((total, trip) => total + drivenAfter(trip, reading?.at), reading?.km ?? 0);
   return { km: Math.round(km), reading };
+}
+
+/** Whether a reading on a day is further on from an `odometerOf` than the vehicle is likely to have gone by then. */
+export function isUnlikelyReading({ odometerKm, date }, { km, reading }, today) {
+  if (!reading) return false;
+  if (date < reading.date && date < today) return odometerKm > km;
+  return odometerKm > km + LONGEST_RUN_KM + Math.max(0, daysBetween(reading.date, date)) * BUSIEST_DAY_KM;
 }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import GoneScreen from '../../components/GoneScreen';
-import Screen from '../../components/Screen';
-import NoVehicles from '../../components/vehicles/NoVehicles';
 import { useRecord, useVehicles } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
+import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 import ExpenseForm from './ExpenseForm';
 
 /** Adds an expense, or opens any by its id. `fuelOnly` leaves out the choice of category. */
@@ -23,12 +22,6 @@ export default function ExpenseFormScreen({ navigation, route: { params = {} }, 
   }
 
   if (params.id && !expense) return isDeleting ? null : <GoneScreen />;
-  if (!vehicles.length) {
-    return (
-      <Screen title={t(fuelOnly ? 'addFuel' : 'addExpense')}>
-        <NoVehicles />
-      </Screen>
-    );
-  }
+  if (!vehicles.length) return <NoVehiclesScreen title={t(fuelOnly ? 'addFuel' : 'addExpense')} />;
   return <ExpenseForm key={params.id} {...{ expense, fuelOnly }} vehicleId={params.vehicleId} onDelete={erase} />;
 }

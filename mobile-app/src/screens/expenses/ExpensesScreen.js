@@ -10,11 +10,11 @@ import FloatingButton from '../../components/FloatingButton';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
-import NoVehicles from '../../components/vehicles/NoVehicles';
 import VehiclePicker from '../../components/vehicles/VehiclePicker';
 import { useExpenses } from '../../hooks/expenses/useSpending';
 import { useVehicles } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
+import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 import CategoryCard from './CategoryCard';
 import ExpenseList from './ExpenseList';
 import ExpenseSearch from './ExpenseSearch';
@@ -37,13 +37,7 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
   const { listed, isFound } = useListedExpenses(expenses, { month, category, query });
   const isSearching = query !== null;
 
-  if (!vehicles.length) {
-    return (
-      <Screen title={t('tabs.Expenses')}>
-        <NoVehicles />
-      </Screen>
-    );
-  }
+  if (!vehicles.length) return <NoVehiclesScreen title={t('tabs.Expenses')} />;
 
   const showMonth = (next) => navigation.setParams({ month: next === thisMonth ? undefined : next });
   const showVehicle = (id) => navigation.setParams({ vehicleId: id ?? undefined });

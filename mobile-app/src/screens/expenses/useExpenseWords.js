@@ -17,10 +17,11 @@ export default function useExpenseWords() {
     const word = (key) => (known[key] ??= t(key));
 
     function fuelTitle(expense) {
-      if (expense.isEstimate) return trip?.get(expense.tripId)?.title ?? word('estimate.title');
       const fuel = fuelOf(expense, vehicle?.get(expense.vehicleId) ?? {});
+      const isCharge = fuel === 'electric';
+      if (expense.isEstimate) return trip?.get(expense.tripId)?.title ?? word(isCharge ? 'charging' : 'estimate.title');
       if (!fuel) return null;
-      const name = word(fuel === 'electric' ? 'charging' : `fuelTypes.${fuel}`);
+      const name = word(isCharge ? 'charging' : `fuelTypes.${fuel}`);
       return expense.quantity ? `${name}, ${format.quantity(expense.quantity, fuel)}` : name;
     }
 

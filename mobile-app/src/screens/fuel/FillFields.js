@@ -6,6 +6,7 @@ import Row from '../../components/Row';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer } from '../../hooks/useRecords';
+import ReadingDoubt from '../vehicles/ReadingDoubt';
 
 /** Which fuel, the odometer beside the `dateField`, and whether the tank was filled. */
 export default function FillFields({ form, values, vehicle, onFuelChange, dateField, isNew }) {
@@ -43,6 +44,7 @@ export default function FillFields({ form, values, vehicle, onFuelChange, dateFi
         />
         {dateField}
       </Row>
+      <ReadingDoubt {...values} />
       <FormField
         form={form}
         name="fullTank"

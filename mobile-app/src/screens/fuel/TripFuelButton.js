@@ -1,7 +1,6 @@
 import { fillsAround, tripEstimate } from '@pahiya/core/expenses';
 import { tripCost } from '@pahiya/core/trips';
 import { useNavigation } from '@react-navigation/native';
-import Fuel from 'lucide-react-native/icons/fuel';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { confirm } from '../../components/dialogs';
@@ -10,6 +9,7 @@ import RowCard from '../../components/RowCard';
 import useFormat from '../../hooks/useFormat';
 import { useLinkedRecords, useRecord } from '../../hooks/useRecords';
 import { useNewId, useSave } from '../../hooks/useSave';
+import { iconOf } from '../expenses/categories';
 
 /** Adds a trip's estimated fuel to the expenses, once. A trip with no estimate opens the fuel form instead. */
 export default function TripFuelButton({ trip }) {
@@ -19,6 +19,8 @@ export default function TripFuelButton({ trip }) {
   const expenses = useLinkedRecords('expense', 'vehicleId', trip.vehicleId);
   const added = useLinkedRecords('expense', 'tripId', trip.id).find(({ category }) => category === 'fuel');
   const { estCostInr } = tripCost(trip, vehicle);
+  const icon = iconOf({ category: 'fuel', fuelType: vehicle?.fuelType });
+  const ofFuel = { context: vehicle?.fuelType };
 
   function acceptDespite(fills) {
     const [{ amountInr, date }] = fills;
@@ -44,15 +46,22 @@ export default function TripFuelButton({ trip }) {
     return (
       <RowCard>
         <ListRow
-          icon={Fuel}
+          icon={icon}
           tone="good"
           title={t('estimate.added', { amount: format.inr(added.amountInr) })}
-          subtitle={added.isEstimate && t('estimate.addedHint')}
+          subtitle={added.isEstimate && t('estimate.addedHint', ofFuel)}
           onPress={() => navigation.navigate('ExpenseForm', { id: added.id })}
         />
       </RowCard>
     );
   }
   const openForm = () => navigation.navigate('FuelForm', { vehicleId: trip.vehicleId });
-  return <Button kind="outline" icon={Fuel} label={t('estimate.add')} onPress={estCostInr ? addEstimate : openForm} />;
+  return (
+    <Button
+      kind="outline"
+      icon={icon}
+      label={t('estimate.add', ofFuel)}
+      onPress={estCostInr ? addEstimate : openForm}
+    />
+  );
 }

@@ -17,6 +17,7 @@ import { useOdometer, useRecord } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
 import { iconOf } from '../reminders/looks';
 import WithVehicle from '../reminders/WithVehicle';
+import ReadingDoubt from '../vehicles/ReadingDoubt';
 import DeleteServiceButton from './DeleteServiceButton';
 import NextReminderFields from './NextReminderFields';
 import useMaintenanceForm from './useMaintenanceForm';
@@ -94,6 +95,7 @@ function MaintenanceForm(subject) {
           grow
         />
       </Row>
+      <ReadingDoubt {...values} />
       <FormField form={form} name="workshop" as={WorkshopField} label={t('fields.workshop')} />
       {remindable.map((job) => (
         <NextReminderFields

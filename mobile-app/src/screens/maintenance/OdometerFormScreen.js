@@ -6,11 +6,12 @@ import FormField from '../../components/fields/FormField';
 import Figure from '../../components/Figure';
 import FormScreen from '../../components/FormScreen';
 import HeroCard from '../../components/HeroCard';
-import useEntryForm from '../../hooks/useEntryForm';
+import useEntryForm, { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer, useTables } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import WithVehicle from '../reminders/WithVehicle';
+import ReadingDoubt from '../vehicles/ReadingDoubt';
 
 function OdometerForm({ navigation, vehicle }) {
   const { t } = useTranslation('service');
@@ -27,6 +28,7 @@ function OdometerForm({ navigation, vehicle }) {
     },
   });
 
+  const typed = useFormValues(form);
   const last = reading && { km: format.distance(reading.km, 0), date: format.date(reading.date) };
   return (
     <FormScreen form={form} title={t('reading.title')} submitLabel={t('reading.save')}>
@@ -50,6 +52,7 @@ function OdometerForm({ navigation, vehicle }) {
         selectTextOnFocus
         onSubmitEditing={form.submit}
       />
+      <ReadingDoubt {...typed} vehicleId={vehicle.id} />
     </FormScreen>
   );
 }

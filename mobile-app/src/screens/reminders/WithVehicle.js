@@ -1,16 +1,11 @@
 import GoneScreen from '../../components/GoneScreen';
-import Screen from '../../components/Screen';
-import NoVehicles from '../../components/vehicles/NoVehicles';
 import { useVehicles } from '../../hooks/useRecords';
+import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 
 /** Draws `children(vehicle)` for the vehicle named, or else the default one; or says that there is none. */
 export default function WithVehicle({ id, title, children }) {
   const vehicle = useVehicles().find((one) => !id || one.id === id);
   if (vehicle) return children(vehicle);
   if (id) return <GoneScreen />;
-  return (
-    <Screen title={title}>
-      <NoVehicles />
-    </Screen>
-  );
+  return <NoVehiclesScreen title={title} />;
 }

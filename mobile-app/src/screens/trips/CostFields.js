@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import FormField from '../../components/fields/FormField';
 import { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
+import MileageOffer from './MileageOffer';
 
 /** The two figures that a trip's cost comes from. `price` is useFuelPrice's, for a trip that is new. */
 export default function CostFields({ form, vehicle, price, asksPrice = true, asksMileage = !vehicle.mileageKmpl }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
-  const { fuelPricePerUnit } = useFormValues(form);
+  const { fuelPricePerUnit, mileageKmpl } = useFormValues(form);
   const isOwnPrice = fuelPricePerUnit && fuelPricePerUnit !== price?.pricePerUnit;
   return (
     <>
@@ -31,6 +32,9 @@ export default function CostFields({ form, vehicle, price, asksPrice = true, ask
           hint={!vehicle.mileageKmpl && t('fields.noMileage', { name: vehicle.model })}
           inputMode="decimal"
         />
+      )}
+      {asksMileage && !mileageKmpl && (
+        <MileageOffer vehicle={vehicle} onTake={(real) => form.fill('mileageKmpl', real)} />
       )}
     </>
   );

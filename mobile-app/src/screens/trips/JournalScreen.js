@@ -20,12 +20,12 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
-import NoVehicles from '../../components/vehicles/NoVehicles';
 import VehiclePicker from '../../components/vehicles/VehiclePicker';
 import { useJournal } from '../../hooks/trips/useJournal';
 import useFormat from '../../hooks/useFormat';
 import { useVehicles } from '../../hooks/useRecords';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
+import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 import TripCard from './TripCard';
 import { dotted } from './wording';
 
@@ -55,13 +55,7 @@ export default function JournalScreen({ navigation }) {
   const isSearching = query !== null;
   const open = (screen) => () => navigation.navigate(screen, vehicleId && { vehicleId });
 
-  if (!vehicles.length) {
-    return (
-      <Screen title={t('journal.title')}>
-        <NoVehicles />
-      </Screen>
-    );
-  }
+  if (!vehicles.length) return <NoVehiclesScreen title={t('journal.title')} />;
 
   const header = (
     <>
@@ -72,7 +66,10 @@ export default function JournalScreen({ navigation }) {
           <Figure
             label={t('journal.year')}
             value={format.distance(totals.distanceKm)}
-            note={dotted(t('journal.trips', { count: totals.trips }), t('journal.places', { count: totals.places }))}
+            note={dotted(
+              t('journal.trips', { count: totals.trips }),
+              totals.places > 0 && t('journal.places', { count: totals.places }),
+            )}
             size="figure"
           />
           <Button icon={Navigation} label={t('start.action')} onPress={open('TripStart')} />

@@ -8,6 +8,10 @@ import Button from '../../components/Button';
 import Row from '../../components/Row';
 import useTripControls from '../../hooks/trips/useTripControls';
 
+// One button pauses and resumes, so it rests after a tap: a double tap would otherwise undo itself.
+const REST_MS = 500;
+const withRest = (action) => () => Promise.all([action(), new Promise((resolve) => setTimeout(resolve, REST_MS))]);
+
 export default function LiveControls({ recording, onSavePlace, onStop }) {
   const { t } = useTranslation('trips');
   const { pause, resume } = useTripControls();
@@ -18,9 +22,9 @@ export default function LiveControls({ recording, onSavePlace, onStop }) {
       </Row>
       <Row align="stretch" style={styles.tall}>
         {recording.status === 'paused' ? (
-          <Button grow kind="outline" icon={Play} label={t('live.resume')} onPress={resume} />
+          <Button grow kind="outline" icon={Play} label={t('live.resume')} onPress={withRest(resume)} />
         ) : (
-          <Button grow kind="plain" icon={Pause} label={t('live.pause')} onPress={pause} />
+          <Button grow kind="plain" icon={Pause} label={t('live.pause')} onPress={withRest(pause)} />
         )}
         <Button grow kind="danger" icon={Square} label={t('live.stop')} onPress={onStop} />
       </Row>

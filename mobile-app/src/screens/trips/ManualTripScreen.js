@@ -11,10 +11,12 @@ import FormScreen from '../../components/FormScreen';
 import Row from '../../components/Row';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import { useNewTripForm } from '../../hooks/trips/useTripForm';
+import { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer, useTables } from '../../hooks/useRecords';
 import { useNewId, useSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
+import ReadingDoubt from '../vehicles/ReadingDoubt';
 import CostFields from './CostFields';
 import NewTripFrame from './NewTripFrame';
 
@@ -26,7 +28,7 @@ const FIELDS_OF = { distance: ['distanceKm'], odometer: ['fromKm', 'toKm'] };
 
 function ManualTrip({ vehicle, price, frame }) {
   const { t } = useTranslation('trips');
-  const { inputs, distance, distanceUnit } = useFormat();
+  const { inputs, distance, distanceUnit, kmPerUnit } = useFormat();
   const navigation = useNavigation();
   const [save, newId, tables, today] = [useSave(), useNewId(), useTables(), useToday()];
   const odometer = useOdometer(vehicle.id);
@@ -68,9 +70,10 @@ function ManualTrip({ vehicle, price, frame }) {
   function chooseWay(chosen) {
     if (chosen === way) return;
     FIELDS_OF[way].forEach((name) => form.fill(name, null));
-    if (chosen === 'odometer' && odometer.reading) form.fill('fromKm', odometer.km);
+    if (chosen === 'odometer' && odometer.reading) form.fill('fromKm', Math.round(odometer.km / kmPerUnit) * kmPerUnit);
     setWay(chosen);
   }
+  const typed = useFormValues(form);
   const kmField = { form, unit: distanceUnit, inputMode: 'decimal', required: true };
 
   return (
@@ -89,6 +92,7 @@ function ManualTrip({ vehicle, price, frame }) {
         </Row>
       )}
       <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />
+      <ReadingDoubt vehicleId={vehicle.id} odometerKm={typed.toKm} date={typed.date} />
       <CostFields form={form} vehicle={vehicle} price={price} />
     </FormScreen>
   );

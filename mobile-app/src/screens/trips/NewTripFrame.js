@@ -1,10 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import Loading from '../../components/Loading';
-import Screen from '../../components/Screen';
-import NoVehicles from '../../components/vehicles/NoVehicles';
 import VehiclePicker from '../../components/vehicles/VehiclePicker';
 import { useFuelPrice } from '../../hooks/useFuelPrice';
 import { useVehicles } from '../../hooks/useRecords';
+import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 
 function WithPrice({ as: Form, title, vehicle }) {
   const navigation = useNavigation();
@@ -19,9 +18,5 @@ export default function NewTripFrame(props) {
   const vehicles = useVehicles();
   const vehicle = vehicles.find(({ id }) => id === params?.vehicleId) ?? vehicles[0];
   if (vehicle) return <WithPrice vehicle={vehicle} {...props} />;
-  return (
-    <Screen title={props.title}>
-      <NoVehicles />
-    </Screen>
-  );
+  return <NoVehiclesScreen title={props.title} />;
 }

@@ -12,7 +12,7 @@ function preferring(type, search) {
 }
 
 /** A form's `make` and `model`: free text, with suggestions. `onPickModel` hears of `{ make, model, type }`. */
-export default function MakeModelFields({ form, type, required, onPickModel }) {
+export default function MakeModelFields({ form, type, required, onChange, onPickModel }) {
   const { t } = useTranslation('garage');
   const make = useFormState(form, ({ values }) => values.make?.trim());
 
@@ -30,7 +30,7 @@ export default function MakeModelFields({ form, type, required, onPickModel }) {
     onPickModel?.(listed);
   }
 
-  const shared = { form, required, as: SuggestField };
+  const shared = { form, required, onChange, as: SuggestField };
   return (
     <>
       <FormField {...shared} name="make" label={t('fields.make')} suggest={suggestMakes} />

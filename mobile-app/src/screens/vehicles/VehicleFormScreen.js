@@ -1,4 +1,4 @@
-import { findMake, findModel } from '@pahiya/core/catalogue';
+import { findMake, findModel, isElectricOnly } from '@pahiya/core/catalogue';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { PAPER_TYPES, paperReminderOps, typesFor } from '@pahiya/core/reminders';
 import { LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
@@ -86,6 +86,18 @@ function VehicleForm({ navigation, vehicle }) {
     .filter((type) => expiries[type])
     .map((type) => t('lookup.until', { paper: t(`service:types.${type}`), date: fullDate(expiries[type]) }));
 
+  function followModel(listed) {
+    form.fill('type', listed.type);
+    const isFuelKnown = vehicle || lookup.data || form.isTyped('fuelType');
+    if (!isFuelKnown) form.fill('fuelType', isElectricOnly(listed) ? 'electric' : BLANK.fuelType);
+  }
+
+  function followTyping() {
+    const { make, model, type } = form.api.state.values;
+    const listed = !vehicle && findModel(make, model ?? '');
+    if (listed && (listed.type === type || !form.isTyped('type'))) followModel(listed);
+  }
+
   return (
     <FormScreen form={form} title={t(vehicle ? 'editVehicle' : 'addVehicle')} submitLabel={t('saveVehicle')}>
       <FormField form={form} name="plate" as={PlateLookupField} lookup={lookup} autoFocus={!vehicle} />
@@ -93,7 +105,7 @@ function VehicleForm({ navigation, vehicle }) {
         <FormField form={form} name="remind" as={SwitchField} label={t('lookup.remind')} hint={offered.join(' · ')} />
       )}
       <FormField form={form} name="type" as={VehicleTypeField} />
-      <MakeModelFields form={form} type={shown.type} required onPickModel={({ type }) => form.fill('type', type)} />
+      <MakeModelFields form={form} type={shown.type} required onChange={followTyping} onPickModel={followModel} />
       <VehicleFigureFields form={form} vehicle={vehicle} />
     </FormScreen>
   );
