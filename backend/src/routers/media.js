@@ -5,7 +5,8 @@ import { z } from 'zod';
 import { receiveImage } from '../middleware/receiveImage.js';
 import { sendImage } from '../middleware/sendImage.js';
 import { uploadPhoto } from '../services/media/uploadPhoto.js';
-import { listSharedPhotos, sharedPaging, viewPhoto } from '../services/media/viewPhotos.js';
+import { listSharedPhotos, viewPhoto } from '../services/media/viewPhotos.js';
+import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
 
 const { fields, shown } = RECORD_TYPES.photo;
@@ -37,7 +38,7 @@ export default [
     path: '/shared-photos',
     who: 'signedIn',
     summary: 'The photos that a person shares, newest first',
-    query: z.object({ userId: id, ...sharedPaging.query }),
+    query: z.object({ userId: id, ...newestPaging.query }),
     reply: pageOf(photo.pick({ id: true, width: true, height: true, blobUrl: true, createdAt: true })),
     handle: ({ ctx, user, query }) => listSharedPhotos(ctx, user, query),
   },

@@ -1,10 +1,10 @@
 import { MODERATION_ACTIONS, reasonFields, REPORT_REASONS, REPORT_TARGETS } from '@pahiya/core/community';
 import { id, moment } from '@pahiya/core/fields';
 import { z } from 'zod';
-import { newestPaging } from '../services/community/postViews.js';
 import { moderate, setSuspended } from '../services/moderation/actions.js';
 import { listActions, listQueue, queuePaging } from '../services/moderation/queue.js';
 import { createReport } from '../services/moderation/reports.js';
+import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
 import { comment, communityName, person } from './replies/community.js';
 

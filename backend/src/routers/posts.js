@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { commentPaging, createComment, deleteComment, listComments } from '../services/community/comments.js';
 import { listFeed } from '../services/community/feed.js';
 import { createPost, deletePost, setLiked } from '../services/community/posts.js';
-import { getPost, listPosts, newestPaging } from '../services/community/postViews.js';
+import { getPost, listPosts } from '../services/community/postViews.js';
 import { previewStory } from '../services/community/stories.js';
+import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
 import { comment, post, story } from './replies/community.js';
 

@@ -1,6 +1,7 @@
 import { userSchema } from '@pahiya/core/accounts';
 import { day, moment, text } from '@pahiya/core/fields';
 import { z } from 'zod';
+import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
 import { COUNTED_TABLES, dashboard, SETUP_STEPS } from '../services/staff/dashboard.js';
 import { reason } from '../services/staff/reason.js';
@@ -11,7 +12,6 @@ import {
   searchUsers,
   setPremium,
   USER_GROUPS,
-  userPaging,
 } from '../services/staff/users.js';
 
 export default [
@@ -38,7 +38,7 @@ export default [
     query: z.object({
       q: text(254).optional().describe('Part of a name or handle, or a whole email or number'),
       group: z.enum(Object.keys(USER_GROUPS)).optional(),
-      ...userPaging.query,
+      ...newestPaging.query,
     }),
     reply: pageOf(userSchema),
     handle: ({ ctx, query }) => searchUsers(ctx, query),

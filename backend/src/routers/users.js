@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { block, listBlocked, unblock } from '../services/community/blocks.js';
 import { follow, listFollowers, listFollowing, unfollow } from '../services/community/follows.js';
 import { getProfile, searchPaging, searchPeople } from '../services/community/people.js';
-import { newestPaging } from '../services/community/postViews.js';
 import { buildLogPaging, listBuildLog, listPublicVehicles } from '../services/community/showcase.js';
+import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
 import { person, publicBuildEntry, publicVehicle } from './replies/community.js';
 

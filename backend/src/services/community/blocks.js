@@ -1,6 +1,6 @@
 import { invalid } from '../../errors.js';
+import { newestPaging } from '../newestPaging.js';
 import { linked } from './linked.js';
-import { newestPaging } from './postViews.js';
 import { isStaying, pageBy, select, sql } from './sql.js';
 
 const eitherWay = (from, to, a, b) => ({

@@ -1,4 +1,5 @@
-import { newestPaging, selectPosts } from './postViews.js';
+import { newestPaging } from '../newestPaging.js';
+import { selectPosts } from './postViews.js';
 import { isOpenTo, isReadableBy, isShownTo, pageBy, sql } from './sql.js';
 
 /**

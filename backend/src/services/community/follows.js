@@ -1,9 +1,9 @@
 import { invalid } from '../../errors.js';
+import { newestPaging } from '../newestPaging.js';
 import { spend } from '../rateLimit.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
 import { getPerson, listedPerson, requireHandle } from './people.js';
-import { newestPaging } from './postViews.js';
 import { isShownTo, pageBy, raw, select, sql } from './sql.js';
 
 export async function follow(ctx, user, followeeId) {

@@ -1,11 +1,8 @@
 import { isStaff } from '@pahiya/core/community';
-import { id, moment } from '@pahiya/core/fields';
 import { notFound } from '../../errors.js';
-import { keyPaging } from '../paging.js';
+import { newestPaging } from '../newestPaging.js';
 import { COMMENT_COUNT, LIKE_COUNT } from './counts.js';
 import { andIf, communityOf, isReadableBy, objectOf, pageBy, personOf, raw, select, sharedPhotos, sql } from './sql.js';
-
-export const newestPaging = keyPaging({ createdAt: moment, id });
 
 const PUBLIC_VEHICLE = objectOf(sql`
   SELECT v."id", v."type", v."make", v."model" FROM "Vehicle" v WHERE v."id" = p."vehicleId" AND v."isPublic"`);

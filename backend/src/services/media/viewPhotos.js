@@ -1,11 +1,8 @@
 import { isStaff } from '@pahiya/core/community';
-import { id as idSchema, moment } from '@pahiya/core/fields';
 import { notFound } from '../../errors.js';
 import { isBlockedBetween } from '../community/blocks.js';
-import { keyPaging } from '../paging.js';
+import { newestPaging } from '../newestPaging.js';
 import { openPhotoFile } from './photoFiles.js';
-
-export const sharedPaging = keyPaging({ createdAt: moment, id: idSchema });
 
 async function seesSharedOf(ctx, user, ownerId) {
   const owner = await ctx.db.user.findUnique({ where: { id: ownerId, deletionRequestedAt: null } });
@@ -25,10 +22,10 @@ export async function viewPhoto(ctx, user, id, size) {
 }
 
 export async function listSharedPhotos(ctx, user, { userId, ...query }) {
-  if (!(await seesSharedOf(ctx, user, userId))) return sharedPaging.page([], query);
+  if (!(await seesSharedOf(ctx, user, userId))) return newestPaging.page([], query);
   const rows = await ctx.db.photo.findMany({
-    ...sharedPaging.args(query, { ownerId: userId, isShared: true, blobUrl: { not: null } }),
+    ...newestPaging.args(query, { ownerId: userId, isShared: true, blobUrl: { not: null } }),
     select: { id: true, width: true, height: true, blobUrl: true, createdAt: true },
   });
-  return sharedPaging.page(rows, query);
+  return newestPaging.page(rows, query);
 }

@@ -1,5 +1,4 @@
 import { id, moment } from '@pahiya/core/fields';
-import { newestPaging } from '../community/postViews.js';
 import {
   andIf,
   communityOf,
@@ -13,6 +12,7 @@ import {
   sharedPhotos,
   sql,
 } from '../community/sql.js';
+import { newestPaging } from '../newestPaging.js';
 import { keyPaging } from '../paging.js';
 import { scopeOf } from './scope.js';
 

@@ -3,10 +3,10 @@ import { id, moment } from '@pahiya/core/fields';
 import { readEmail, readPhone } from '@pahiya/core/input';
 import { notFound } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
+import { newestPaging } from '../newestPaging.js';
 import { keyPaging } from '../paging.js';
 import { presentAccount } from '../profile.js';
 
-export const userPaging = keyPaging({ createdAt: moment, id });
 export const deletionPaging = keyPaging({ deletionRequestedAt: moment, id }, 'asc');
 
 export const USER_GROUPS = {
@@ -38,7 +38,7 @@ async function pageOfUsers(ctx, paging, query, where) {
 }
 
 export const searchUsers = (ctx, { q, group, ...query }) =>
-  pageOfUsers(ctx, userPaging, query, { AND: [q ? matching(q) : {}, USER_GROUPS[group]?.(ctx.clock.now()) ?? {}] });
+  pageOfUsers(ctx, newestPaging, query, { AND: [q ? matching(q) : {}, USER_GROUPS[group]?.(ctx.clock.now()) ?? {}] });
 
 export const listDeletions = (ctx, query) =>
   pageOfUsers(ctx, deletionPaging, query, { deletionRequestedAt: { not: null } });
