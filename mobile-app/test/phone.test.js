@@ -89,6 +89,14 @@ test('a field that the keyboard covers is scrolled above it, with room for its e
   expect(scroll.instance.scrollTo).toHaveBeenCalledWith({ y: 208 });
 });
 
+test('a refused form scrolls to a control that takes no typing', async () => {
+  await renderApp({ user: { termsAcceptedAt: null } });
+  const scroll = screen.UNSAFE_getByType(ScrollView);
+  View.prototype.measureLayout.mockImplementationOnce((_, tell) => tell(0, 500, 358, 80));
+  await press('Add my vehicle');
+  await waitFor(() => expect(scroll.instance.scrollTo).toHaveBeenLastCalledWith({ y: 472 }));
+});
+
 test('a sheet puts away a keyboard that would cover it', async () => {
   await renderApp(signedOut);
   await keyboard('keyboardDidShow');

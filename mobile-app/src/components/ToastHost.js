@@ -14,7 +14,7 @@ export default function ToastHost() {
       position="top-center"
       offset={top + UNDER_HEADER}
       duration={2500}
-      visibleToasts={2}
+      visibleToasts={1}
       toastOptions={styles}
     />
   );

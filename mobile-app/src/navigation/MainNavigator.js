@@ -41,7 +41,8 @@ export default function MainNavigator() {
   function onReady() {
     setReadyFor(stage);
     const firstStop = !gate && takeFirstStop();
-    if (firstStop) container.navigate(firstStop);
+    // In a browser the Garage must be in the history first, or Back would leave the site.
+    if (firstStop) setTimeout(() => container.navigate(firstStop));
   }
 
   return (

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { Linking } from 'react-native';
+import { toast } from 'sonner-native';
 import { memoryStorage } from '../../../test/support/memoryStorage';
 import App from '../../src/App';
 import { assemble } from '../../src/assemble';
@@ -11,6 +12,9 @@ import '../../src/navigation/SignedInApp';
 import { openLedger } from '../../src/offline/ledger';
 import { accountStorage } from '../../src/offline/scopedStorage';
 import { deviceServices } from '../../src/services/deviceServices';
+
+// Toasts and their timers outlive the app that showed them.
+afterEach(() => void toast.dismiss());
 
 export const USER = {
   id: '6a1f4a52-0c0e-4d0b-8f57-0d4a3c1b2e90',

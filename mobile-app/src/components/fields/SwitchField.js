@@ -2,9 +2,9 @@ import RowCard from '../RowCard';
 import FieldFrame from './FieldFrame';
 import SwitchRow from './SwitchRow';
 
-export default function SwitchField({ error, ...props }) {
+export default function SwitchField({ ref, error, ...props }) {
   return (
-    <FieldFrame error={error}>
+    <FieldFrame ref={ref} error={error}>
       <RowCard>
         <SwitchRow {...props} />
       </RowCard>

@@ -4,7 +4,7 @@ import { useColors } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
-import { FollowField } from './FieldScroll';
+import { Scroller } from './FieldScroll';
 import useFieldStyles from './useFieldStyles';
 
 /** Takes TextInput's props, such as `inputMode="decimal"`. `unlabelled` keeps the label for screen readers only. */
@@ -27,10 +27,10 @@ export default function TextField({
 }) {
   const styles = useFieldStyles();
   const colors = useColors();
-  const follow = useContext(FollowField);
+  const scroller = useContext(Scroller);
   const box = useRef(null);
   const [isFocused, setFocused] = useState(false);
-  useEffect(() => (isFocused ? follow?.(box.current) : undefined), [isFocused, follow]);
+  useEffect(() => (isFocused ? scroller?.follow(box.current) : undefined), [isFocused, scroller]);
   const focusTo = (focused, tell) => () => {
     setFocused(focused);
     tell?.();

@@ -9,7 +9,7 @@ export default function Avatar({ user, size = 40 }) {
   const styles = useStyles();
   const { handle, displayName, avatarPhotoId } = user;
   const isUnshared = useRecord('photo', avatarPhotoId)?.isShared === false;
-  const [letter] = (displayName || handle || '·').toUpperCase();
+  const [letter] = /[\p{L}\p{N}]/u.exec([displayName, handle].join('').toUpperCase()) ?? '·';
   const initial = (
     <Text variant="name" color="link" allowFontScaling={false} style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}>
       {letter}

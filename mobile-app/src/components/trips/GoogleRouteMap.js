@@ -2,13 +2,14 @@ import { boundsOf, bridgesOf } from '@pahiya/core/trips';
 import Scan from 'lucide-react-native/icons/scan';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { space, useColors, useScheme } from '../../theme';
 import Chip from '../Chip';
 
 const SMALLEST_VIEW_DEGREES = 0.005;
-const DASHES = [6, 10];
+// On iOS dashes are measured in metres, so a long gap would be thousands too small to see. There it is plain grey.
+const DASHES = Platform.select({ android: [6, 10] });
 
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { Pressable, TextInput } from 'react-native';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
+import useAnnouncement from '../../components/useAnnouncement';
 import { makeStyles, TYPE, useColors } from '../../theme';
 
 // An input cannot take the width of its text, and the ₹ must stay beside the digits, so the width is reckoned in ems.
@@ -13,6 +14,7 @@ export default function AmountField({ ref, label, value, onChange, error, autoFo
   const colors = useColors();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
+  useAnnouncement(error && `${label}: ${error}`);
   const ems = emsOf(value || '0');
   const variant = ems < 4 ? 'giant' : ems < 6.8 ? 'figure' : 'title';
 

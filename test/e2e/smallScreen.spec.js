@@ -1,0 +1,28 @@
+import { button, expect, field, signIn, test, text } from './fixtures.js';
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+test('onboarding scrolls to the terms that it needs, and Back from the first form is the Garage', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, server, { email: 'small@pahiya.example' });
+  await field(page, 'Your name').fill('@ravi');
+  await field(page, 'City or town').fill('bangalore');
+  await button(page, 'Bengaluru, Karnataka').click();
+  await button(page, 'Add my vehicle').click();
+  await expect(text(page, 'Turn this on to use Pahiya.')).toBeInViewport();
+
+  await page.getByRole('switch').click();
+  await button(page, 'Add my vehicle').click();
+  await expect(field(page, 'Make')).toBeVisible();
+  await page.goBack();
+  await expect(text(page, 'Add your first vehicle')).toBeVisible();
+  await expect(button(page, 'Profile and settings')).toHaveText('R');
+});
+
+test("a title of one long word leaves the header's buttons in view", async ({ page, server, owner }) => {
+  const { id } = await owner.add('album', { name: 'W'.repeat(32) });
+  await signIn(page, server, owner, `albums/${id}`);
+  await expect(button(page, 'More')).toBeInViewport({ ratio: 1 });
+});
