@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useFormState } from '../hooks/useEntryForm';
 import { confirm } from './dialogs';
 import SubmitButton from './fields/SubmitButton';
@@ -20,6 +22,14 @@ export default function FormScreen({ form, submitLabel, ...props }) {
     };
     if (form.api.state.isSubmitting || (await confirm({ ...question, danger: true }))) navigation.dispatch(data.action);
   });
+
+  // A reload or a closed tab never reaches the navigator, so the browser asks.
+  useEffect(() => {
+    if (!isDirty || Platform.OS !== 'web') return undefined;
+    const ask = (event) => event.preventDefault();
+    globalThis.addEventListener('beforeunload', ask);
+    return () => globalThis.removeEventListener('beforeunload', ask);
+  }, [isDirty]);
 
   return <Screen footer={<SubmitButton form={form} label={submitLabel} />} {...props} />;
 }

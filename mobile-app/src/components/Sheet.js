@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, makeStyles, radius, space } from '../theme';
 import FieldScroll from './fields/FieldScroll';
 import { useSheetTurn } from './sheetTurns';
+import TapGuard from './TapGuard';
 import Text from './Text';
 
 /** A panel over the foot of the screen, shown while it is mounted. Back, Escape and a tap outside call `onClose`. */
@@ -32,6 +33,7 @@ export default function Sheet({ title, onClose, children }) {
           </Text>
           {children}
         </FieldScroll>
+        <TapGuard key={title} />
       </KeyboardAvoidingView>
     </Modal>
   );
