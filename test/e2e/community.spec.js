@@ -60,6 +60,27 @@ test('a like shows at once and rolls back when it fails, and offline the feed sa
   await expect(page.getByRole('status').filter({ has: button(page, 'Try again') })).toContainText("You're offline");
 });
 
+test('a post that has lost its trip says so, and one found to be deleted leaves the feed', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const trip = await owner.add('trip', { vehicleId: (await owner.add('vehicle')).id });
+  await addPost(owner, { text: null, tripId: trip.id });
+  await owner.delete(`/trips/${trip.id}`);
+  const posts = [await addPost(owner), await addPost(owner)];
+  await signIn(page, server, owner, 'community');
+  await expect(text(page, 'has since been deleted')).toBeVisible();
+
+  for (const { id } of posts) await owner.delete(`/posts/${id}`);
+  await button(page, 'Like, 0').first().click();
+  await expect(text(page, 'Out for a ride')).toHaveCount(1);
+  await text(page, 'Out for a ride').click();
+  await expect(text(page, 'It may have been deleted')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('article')).toHaveCount(1);
+});
+
 test('the feed scrolls on to its oldest post, and a refresh brings the newest', async ({ page, server, owner }) => {
   for (let n = 1; n <= 45; n += 1) await addPost(owner, { text: `Note ${n}.` });
   await signIn(page, server, owner, 'community');

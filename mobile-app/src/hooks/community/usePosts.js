@@ -1,4 +1,5 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useApi } from '../useAccount';
 import useCommunityCache, { keyOf } from './useCommunityCache';
 import usePagedList from './usePagedList';
@@ -6,12 +7,25 @@ import useSubject from './useSubject';
 
 const LIKE = keyOf('like');
 
+const drop = (cache, id) => cache.editLists('posts', (posts) => posts.filter((post) => post.id !== id));
+
 export const useFeed = () => usePagedList('posts', '/feed');
 
 /** The posts of `{ authorId }` or `{ communityId }`. */
 export const usePostsOf = (filter) => usePagedList('posts', '/posts', filter);
 
-export const usePost = (id) => useSubject('post', '/posts', id);
+/** Gives `(id, failure)`, which takes a post out of every list if the failure says that it has gone. */
+export function useDropIfGone() {
+  const cache = useCommunityCache();
+  return (id, failure) => failure?.status === 404 && drop(cache, id);
+}
+
+export function usePost(id) {
+  const query = useSubject('post', '/posts', id);
+  const dropIfGone = useEffectEvent(useDropIfGone());
+  useEffect(() => void dropIfGone(id, query.error), [id, query.error]);
+  return query;
+}
 
 /** Gives `(id, fields)`, which changes a post wherever it shows. */
 export function usePatchPost() {
@@ -27,11 +41,13 @@ export function usePatchPost() {
 export function useLike(post) {
   const api = useApi();
   const patchPost = usePatchPost();
+  const dropIfGone = useDropIfGone();
   const { mutateAsync } = useMutation({
     mutationKey: [...LIKE, post.id],
     scope: { id: post.id },
     mutationFn: ({ id, isLiked }) => api[isLiked ? 'post' : 'delete'](`/posts/${id}/likes`),
     onSuccess: (likes, { id }) => patchPost(id, likes),
+    onError: (failure, { id }) => dropIfGone(id, failure),
   });
   const taps = useMutationState({
     filters: { mutationKey: LIKE, status: 'pending' },
@@ -50,7 +66,7 @@ export function useDeletePost() {
   const cache = useCommunityCache();
   return async (id) => {
     await api.delete(`/posts/${id}`);
-    cache.editLists('posts', (posts) => posts.filter((post) => post.id !== id));
+    drop(cache, id);
     cache.refresh('profile', 'moderation');
   };
 }

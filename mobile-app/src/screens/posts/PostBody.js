@@ -1,3 +1,4 @@
+import { hasContent } from '@pahiya/core/community';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ export default function PostBody({ post, storyRef, onOpen }) {
 
   return (
     <>
+      {!hasContent(post) && <Text color="quiet">{t('post.emptied')}</Text>}
       {Boolean(text || story) && (
         <Frame style={styles.words} {...(onOpen && { role: 'link', onPress: onOpen })}>
           {Boolean(text) && (
