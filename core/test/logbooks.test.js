@@ -212,3 +212,13 @@ test.each([
 ])('a file is refused as %s', (problem, text) => {
   expect(readLogbook(text)).toEqual({ problem, expenses: [], maintenance: [], skipped: [], questions: [] });
 });
+
+test.each([
+  ['तारीख,रुपए,किलो', 'cng'],
+  ['तारीख,पैसे,यूनिट', 'electric'],
+])('a sheet headed %s holds fills of %s', (header, fuelType) => {
+  expect(readLogbook(`${header}\n१५/०१/२०२६,३६०,४`)).toMatchObject({
+    expenses: [{ date: '2026-01-15', category: 'fuel', fuelType, amountInr: 360, quantity: 4 }],
+    questions: [],
+  });
+});

@@ -10,8 +10,8 @@ const hasFigure = (cell) => /[1-9१-९]/.test(cell);
 /** The fuel that a quantity's title names, or that alone is sold by its unit. "Litres/kg" says nothing. */
 function fuelMeasuredIn(title) {
   if (/\/| or /.test(title)) return null;
-  if (/kwh/i.test(title)) return 'electric';
-  return readCellFuel(title) ?? (/kg/i.test(title) ? 'cng' : null);
+  if (/kwh|यूनिट/i.test(title)) return 'electric';
+  return readCellFuel(title) ?? (/kg|किलो/i.test(title) ? 'cng' : null);
 }
 
 /** What a sheet as a whole says of rows that do not say it themselves. */

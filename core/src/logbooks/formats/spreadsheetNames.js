@@ -19,6 +19,8 @@ export const COLUMNS = {
     new RegExp(`^${FUEL}?(qty|quantity|volume|vol|units)$`),
     new RegExp(`^${FUEL}(filled|consumed)$`),
     'लीटर',
+    'किलो',
+    'यूनिट',
     'मात्रा',
   ],
   amount: [
@@ -28,10 +30,11 @@ export const COLUMNS = {
     'राशि',
     'रकम',
     'खर्च',
-    'रुपये',
+    /^र[ुू]प(ये|ए|या)$/,
+    'पैसे',
     'kharcha',
   ],
-  price: [new RegExp(`^${FUEL}?price(${RUPEES})?$`), 'कीमत'],
+  price: [new RegExp(`^${FUEL}?price(${RUPEES})?$`), 'कीमत', 'दाम'],
   odometer: [
     /^(current)?odo/,
     /^(kms?|meter|metre|speedometer)?reading(kms?)?$/,
