@@ -1,6 +1,6 @@
 // SCREENSHOTS names a folder in which to keep a picture of each screen.
-import axe from 'axe-core';
 import { DEMO_OWNER, loadDemo } from '../../dev/demo/index.js';
+import { accessibilityFaults } from '../support/accessibility.js';
 import { demoIds } from '../support/demoIds.js';
 import { startServer } from '../support/server.js';
 import { tourOf } from '../support/tour.js';
@@ -69,15 +69,7 @@ function watchRequests(page) {
   };
 }
 
-async function faultsOn(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
-  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  return [
-    ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-    ...(await page.evaluate(layoutFaults)),
-  ];
-}
+const faultsOn = async (page) => [...(await accessibilityFaults(page)), ...(await page.evaluate(layoutFaults))];
 
 for (const [visit, [prepare, phone]] of Object.entries(VISITS)) {
   test(`every screen of the production build is accessible and in bounds: ${visit}`, async ({ anotherPhone }) => {

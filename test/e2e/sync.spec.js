@@ -1,4 +1,4 @@
-import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
+import { addVehicle, answer, button, expect, field, signIn, test, text } from './fixtures.js';
 
 async function addFuel(page, amount) {
   await button(page, 'Fuel').click();
@@ -55,10 +55,7 @@ test('a vehicle that the free limit refuses is marked on its card, and can be di
   await expect(text(page, 'All backed up')).toBeVisible();
   await context.setOffline(true);
   await owner.add('vehicle');
-  await button(page, 'Add vehicle').click();
-  await field(page, 'Make').fill('tvs');
-  await field(page, 'Model').fill('jupiter');
-  await button(page, 'Save vehicle').click();
+  await addVehicle(page, 'tvs', 'jupiter');
   await expect(page.getByRole('heading', { name: 'TVS Jupiter' })).toBeVisible();
   await button(page, 'Back').click();
 

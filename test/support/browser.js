@@ -23,3 +23,10 @@ export async function signIn(page, server, { email }, path = '') {
   await code.fill(server.inbox.codeFor(email));
   await code.waitFor({ state: 'detached' });
 }
+
+export async function addVehicle(page, make, model) {
+  await button(page, 'Add vehicle').click();
+  await field(page, 'Make').fill(make);
+  await field(page, 'Model').fill(model);
+  await button(page, 'Save vehicle').click();
+}
