@@ -4,7 +4,9 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { haversineKm } from '@pahiya/core/trips';
+import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { DAMAGE_RUNS, damaged } from '../../test/support/damage.js';
 import { createDice } from '../../test/support/dice.js';
 import { ROOT } from '../../test/support/processes.js';
 import { moved, ORIGIN } from '../../test/support/tracks.js';
@@ -29,6 +31,22 @@ const nearby = async (person) =>
   (await person.get(`/places/nearby?lat=${ORIGIN.lat}&lng=${ORIGIN.lng}`).expect(200)).body.items;
 
 describe('loading places', () => {
+  test('a damaged file loads or is refused as JSON, and never fails in the database', async () => {
+    const outline = [[pairAt(0, 0), pairAt(0, 9), pairAt(9, 9)]];
+    const file = collection([
+      node(1, { amenity: 'fuel', name: 'HP' }),
+      feature({ '@id': 'way/2', tourism: 'hotel', name: 'Ganga' }, 'Polygon', outline),
+    ]);
+    const property = fc.asyncProperty(damaged(file), async (text) => {
+      const outcome = await loadPlaces(server.ctx, Readable.from([Buffer.from(text)])).then(
+        () => 'Loaded',
+        ({ message }) => message,
+      );
+      expect(outcome).toMatch(/^(Loaded|Parser |Top-level object should be an array)/);
+    });
+    await fc.assert(property, DAMAGE_RUNS);
+  });
+
   test.each([
     [
       { amenity: 'fuel', operator: 'HP' },

@@ -3,13 +3,17 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { planImport, readLogbook } from '@pahiya/core/logbooks';
+import { checkMod, readModSheet } from '@pahiya/core/mods';
 import { checkPrice, readPriceSheet } from '@pahiya/core/prices';
 import { checkOp, tableOf } from '@pahiya/core/records';
 import { readRows } from '@pahiya/core/sheets';
+import { DAMAGE_RUNS, damaged } from '../../test/support/damage.js';
 import { DRIVVO, FUELIO, FUELLY, SPREADSHEET } from '../../test/support/logbooks.js';
 
 const LOGBOOKS = [FUELIO, DRIVVO, FUELLY, SPREADSHEET];
 const PRICES = 'State,City,Petrol,Diesel,Date\nMaharashtra,Bombay,111.2,98,25/12/2026\nKerala,,107.5,96.4,25/12/2026\n';
+const MODS =
+  'Name,Category,Lowest price,Highest price,Fits,Sellers\nFog lamps,Lighting,1800,6500,Bike,Shop https://shop.example/fog\nSeat cover,Seat covers,900,2400,Car,\n';
 const MONTHS = 'Jan Feb Mar'.split(' ');
 const [vehicleId, now, today] = ['0b6c1c1e-52c4-4a56-9d0e-3f1f6f0f7a11', '2027-01-07T06:00:00.000Z', '2027-01-07'];
 
@@ -61,65 +65,42 @@ test('a logbook saved with other separators, line ends, case, dates and decimals
   );
 });
 
-const damage = fc.record({
-  at: fc.nat(),
-  cut: fc.constantFrom(0, 0, 1, 3, 40, 400),
-  put: fc.oneof(
-    fc.constantFrom(
-      '',
-      '"',
-      ',',
-      ';',
-      '\n',
-      '\0',
-      '\ud800',
-      '-',
-      '1e99',
-      '9'.repeat(30),
-      'x'.repeat(3000),
-      '\n##Service\n',
-      '\n"## Log"\n',
-      '\n#constructor\n',
-      '__proto__',
-    ),
-    fc.string({ unit: 'binary', maxLength: 4 }),
-  ),
-});
-
-const damaged = fc
-  .tuple(fc.constantFrom(...LOGBOOKS, PRICES), fc.array(damage, { minLength: 1, maxLength: 6 }))
-  .map(([file, edits]) =>
-    edits.reduce(
-      (text, { at, cut, put }) => text.slice(0, at % file.length) + put + text.slice((at % file.length) + cut),
-      file,
-    ),
-  );
-
 test('whatever is read from a damaged logbook can be saved', () => {
   const tables = { vehicle: tableOf([{ id: vehicleId }]) };
   fc.assert(
-    fc.property(damaged, (text) => {
+    fc.property(damaged(...LOGBOOKS, PRICES), (text) => {
       const { groups, skipped } = planImport(readLogbook(text), { tables, vehicleId, usedIds: new Set(), now, today });
       expect(groups.flat().flatMap((op) => checkOp(op, { now, today }).issues ?? [])).toEqual([]);
       expect(skipped.filter(({ line, reason }) => !(line > 0 && reason))).toEqual([]);
     }),
-    { numRuns: 500 },
+    DAMAGE_RUNS,
   );
 });
 
 test('whatever is read from a damaged price table is in range', () => {
   fc.assert(
-    fc.property(damaged, (text) => {
+    fc.property(damaged(PRICES, SPREADSHEET), (text) => {
       const { rows, errors } = readPriceSheet(text, { today });
       expect(rows.length + errors.length).toBeGreaterThan(0);
       expect(rows.filter(({ fuelType, pricePerUnit }) => checkPrice(fuelType, pricePerUnit).error)).toEqual([]);
     }),
-    { numRuns: 500 },
+    DAMAGE_RUNS,
+  );
+});
+
+test('whatever is read from a damaged catalogue is a valid mod', () => {
+  fc.assert(
+    fc.property(damaged(MODS), (text) => {
+      const { rows, errors } = readModSheet(text);
+      expect(rows.length + errors.length).toBeGreaterThan(0);
+      expect(rows.filter(({ mod }) => !checkMod(mod).success)).toEqual([]);
+    }),
+    DAMAGE_RUNS,
   );
 });
 
 test.each(['"', '"a', ',"', ', ', '1,', '1/', ' ', '9', '"",\n"'])('a megabyte of %j is refused', (piece) => {
   const text = `Date,Amount\n${piece.repeat(1e6 / piece.length)}`;
   expect(readLogbook(text).expenses).toEqual([]);
-  expect(readPriceSheet(text, { today }).rows).toEqual([]);
+  expect([readPriceSheet(text, { today }).rows, readModSheet(text).rows]).toEqual([[], []]);
 });
