@@ -18,4 +18,9 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(projectFor), testTimeout: 180_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['android', 'ios'].map(projectFor),
+  testTimeout: 180_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
+};

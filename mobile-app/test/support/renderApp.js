@@ -15,6 +15,8 @@ import { deviceServices } from '../../src/services/deviceServices';
 
 // Toasts and their timers outlive the app that showed them.
 afterEach(() => void toast.dismiss());
+// The last toast and form each keep a timer for 300 ms more, which is most of the time that a worker has to exit.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 300)));
 
 export const USER = {
   id: '6a1f4a52-0c0e-4d0b-8f57-0d4a3c1b2e90',
