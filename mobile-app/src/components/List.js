@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { FLOATING_CLEARANCE } from './FloatingButton';
+import ListCell from './ListCell';
 import Stack from './Stack';
 
 const Gap = () => <View style={styles.gap} />;
@@ -13,6 +14,7 @@ export default function List({ header, empty, joined, ...props }) {
   return (
     <FlashList
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={styles.content}

@@ -1,8 +1,11 @@
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { makeStyles, radius, space, TARGET, TYPE, useScheme } from '../theme';
 
 const UNDER_HEADER = 60;
+// The library's own animations are worklets, which a browser cannot run.
+const FADES = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 export default function ToastHost() {
   const styles = useStyles();
@@ -13,6 +16,7 @@ export default function ToastHost() {
       theme={useScheme()}
       position="top-center"
       offset={top + UNDER_HEADER}
+      animation={FADES}
       duration={2500}
       visibleToasts={1}
       toastOptions={styles}

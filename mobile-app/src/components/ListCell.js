@@ -1,0 +1,12 @@
+import { useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+/** A List's row. A browser reports layout late, and FlashList throws if it hears of a row that has gone meanwhile. */
+export default function ListCell({ onLayout, index: _, ...props }) {
+  const current = useRef(null);
+  useLayoutEffect(() => {
+    current.current = onLayout;
+    return () => void (current.current = null);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => current.current?.(event)} />;
+}
