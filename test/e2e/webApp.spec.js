@@ -87,8 +87,8 @@ test('it opens and saves with no network, and caches nothing of the API', async 
   await expect(text(offline, '1 change waiting')).toBeVisible();
   await offline.reload();
   await expect(offline.getByTestId('vehicle-card')).toHaveCount(2);
-  // Without its last slash the address would be outside the service worker's scope.
-  await expect(offline).toHaveURL(`${server.url}/app/`);
+  // A bare /app would be outside the service worker's scope.
+  await expect(offline).toHaveURL(`${server.url}/app/garage`);
   await offline.reload();
   const fonts = () => offline.evaluate(() => [...document.fonts].map(({ status }) => status));
   await expect.poll(fonts).toEqual(['loaded', 'loaded', 'loaded']);
