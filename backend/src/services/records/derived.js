@@ -27,6 +27,8 @@ const ODOMETER_INPUTS = `
 
 const SERVICES = 'SELECT * FROM "MaintenanceEvent" WHERE "id" = ANY($1)';
 
+const vehiclesOf = async (ctx, ownerId) => tableOf(await queryRecords(ctx, VEHICLES, [ownerId]));
+
 async function odometers(ctx, ownerId, vehicle) {
   const inputs = await queryRecords(ctx, ODOMETER_INPUTS, [ownerId]);
   const [trips, readings] = [inputs.filter(({ status }) => status), inputs.filter(({ status }) => !status)];
@@ -35,14 +37,18 @@ async function odometers(ctx, ownerId, vehicle) {
 }
 
 const DERIVERS = {
-  async vehicle(ctx, ownerId, vehicles) {
+  async vehicle(ctx, ownerId) {
+    const vehicles = await vehiclesOf(ctx, ownerId);
     const kmOf = await odometers(ctx, ownerId, vehicles);
     const [first] = inGarageOrder(recordsOf(vehicles));
     return ({ id }) => ({ odometerKm: kmOf(id), isDefault: id === first?.id });
   },
-  trip: (ctx, ownerId, vehicles) => (trip) => tripCost(trip, vehicles.get(trip.vehicleId)),
-  async reminder(ctx, ownerId, vehicles, reminders) {
-    const kmOf = await odometers(ctx, ownerId, vehicles);
+  async trip(ctx, ownerId, trips) {
+    const vehicles = trips.every(({ mileageKmpl }) => mileageKmpl) ? null : await vehiclesOf(ctx, ownerId);
+    return (trip) => tripCost(trip, vehicles?.get(trip.vehicleId));
+  },
+  async reminder(ctx, ownerId, reminders) {
+    const kmOf = await odometers(ctx, ownerId, await vehiclesOf(ctx, ownerId));
     const serviceIds = reminders.flatMap(({ maintenanceId }) => maintenanceId ?? []);
     const services = tableOf(serviceIds.length ? await queryRecords(ctx, SERVICES, [serviceIds]) : []);
     const today = indiaDay(ctx.clock.now());
