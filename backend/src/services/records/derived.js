@@ -62,6 +62,6 @@ const DERIVERS = {
 
 export async function withDerived(ctx, ownerId, type, records) {
   if (!DERIVERS[type] || !records.length) return records;
-  const derive = await DERIVERS[type](ctx, ownerId, tableOf(await queryRecords(ctx, VEHICLES, [ownerId])), records);
+  const derive = await DERIVERS[type](ctx, ownerId, records);
   return records.map((record) => Object.assign(record, derive(record)));
 }
