@@ -54,3 +54,9 @@ test('a deleted vehicle comes back with Undo, and the server never hears of it',
   await expect(text(page, 'All backed up')).toBeVisible();
   await owner.get(`/vehicles/${id}`).expect(200);
 });
+
+test("all five of a vehicle's tabs are in view at 320 px", async ({ server, owner, anotherPhone }) => {
+  const page = await anotherPhone({ viewport: { width: 320, height: 640 } });
+  await signIn(page, server, owner, `vehicles/${(await owner.add('vehicle')).id}?tab=maintenance`);
+  await expect(page.getByRole('tab', { name: 'Albums' })).toBeInViewport({ ratio: 1 });
+});

@@ -1,20 +1,13 @@
-import { ScrollView } from 'react-native';
-import { makeStyles, radius, space, TARGET } from '../theme';
+import { View } from 'react-native';
+import { makeStyles, radius, TARGET } from '../theme';
 import Tappable from './Tappable';
 import Text from './Text';
 
-/** `options` are `{ value, label }`. They scroll sideways when they do not fit. */
+/** `options` are `{ value, label }`. They wrap when they do not fit, so that none is hidden. */
 export default function SegmentedTabs({ options, value, onChange }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.track}
-      contentContainerStyle={styles.tabs}
-    >
+    <View role="tablist" style={styles.track}>
       {options.map((option) => {
         const isActive = option.value === value;
         return (
@@ -31,21 +24,19 @@ export default function SegmentedTabs({ options, value, onChange }) {
           </Tappable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  track: { flexGrow: 0, flexShrink: 0, borderRadius: radius.md, backgroundColor: colors.hairline },
-  tabs: { flexGrow: 1 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md, backgroundColor: colors.hairline },
   tab: {
     flexGrow: 1,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
     borderRadius: radius.md,
-    borderWidth: space.xs,
+    borderWidth: 2,
     borderColor: colors.hairline,
   },
   active: { backgroundColor: colors.card },
