@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './test/support/chromium.js';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   globalSetup: './test/support/buildSites.js',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: { ...PHONE, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },

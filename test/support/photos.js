@@ -29,5 +29,6 @@ export async function pickPhotos(page, contents, from = 'Gallery') {
 }
 
 /** In the browser: the photos that are drawn, or the one with this id. */
+// While one picture replaces another, a tile holds both, the newer one last.
 export const shownPhotos = (page, id = '') =>
-  page.locator(`[data-expoimage][data-testid^="photo-${id}"] img`).filter({ visible: true });
+  page.locator(`[data-expoimage][data-testid^="photo-${id}"] > :last-child img`).filter({ visible: true });
