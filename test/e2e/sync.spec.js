@@ -14,7 +14,7 @@ test.beforeAll(({ server }) =>
 );
 
 test.beforeEach(async ({ owner }) => {
-  await owner.patch('/me', { state: 'Sikkim', city: 'Gangtok' });
+  await owner.patch('/me', { state: 'Sikkim', city: 'Unlisted Town' });
 });
 
 test('the Sync screen explains an expense whose vehicle was deleted elsewhere, and moves it', async ({
