@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { linksTo, RECORD_TYPES } from '@pahiya/core/records';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { addCommunity, addPost, join, report } from '../../test/support/community.js';
 import { addPhoto, jpeg, upload } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
 
@@ -20,6 +21,31 @@ async function isSeenBy(person) {
   const { items } = (await person.get(`/shared-photos?userId=${owner.id}`).expect(200)).body;
   expect([thumb.status, display.status]).toEqual(items.length ? [200, 200] : [404, 404]);
   return items.length > 0;
+}
+
+/** Shares the photo as an avatar, a cover, and in a build log and a post. Gives the paths that then name it. */
+async function showEverywhere() {
+  await share(true);
+  const vehicle = await owner.add('vehicle', { isPublic: true, coverPhotoId: photo.id });
+  await owner.add('buildEntry', { vehicleId: vehicle.id, photoIds: [photo.id] });
+  await owner.patch('/me', { avatarPhotoId: photo.id }).expect(200);
+  const fields = { kind: 'build', text: 'Look', vehicleId: vehicle.id, photoIds: [photo.id] };
+  const { body: post } = await owner.post('/posts', fields).expect(201);
+  await owner.post(`/posts/${post.id}/comments`, { text: 'Thanks' }).expect(201);
+  await other.post(`/users/${owner.id}/followers`);
+  return [
+    '/feed',
+    `/posts/${post.id}`,
+    `/posts/${post.id}/comments`,
+    `/users/${owner.id}`,
+    `/users/${other.id}/following`,
+    `/users/${owner.id}/vehicles/${vehicle.id}/build-entries`,
+  ];
+}
+
+async function namingIt(paths, person) {
+  const replies = await Promise.all(paths.map((path) => person.get(path).expect(200)));
+  return paths.filter((_, index) => replies[index].text.includes(photo.id));
 }
 
 describe('Acceptance 11: private photo', () => {
@@ -75,30 +101,10 @@ describe('Acceptance 11: private photo', () => {
   });
 
   test('once unshared it goes at once from the avatar, the cover, the build log and posts', async () => {
-    await share(true);
-    const vehicle = await owner.add('vehicle', { isPublic: true, coverPhotoId: photo.id });
-    await owner.add('buildEntry', { vehicleId: vehicle.id, photoIds: [photo.id] });
-    await owner.patch('/me', { avatarPhotoId: photo.id }).expect(200);
-    const fields = { kind: 'build', text: 'Look', vehicleId: vehicle.id, photoIds: [photo.id] };
-    const { body: post } = await owner.post('/posts', fields).expect(201);
-    await owner.post(`/posts/${post.id}/comments`, { text: 'Thanks' }).expect(201);
-    await other.post(`/users/${owner.id}/followers`);
-
-    const paths = [
-      '/feed',
-      `/posts/${post.id}`,
-      `/posts/${post.id}/comments`,
-      `/users/${owner.id}`,
-      `/users/${other.id}/following`,
-      `/users/${owner.id}/vehicles/${vehicle.id}/build-entries`,
-    ];
-    async function pathsNamingIt() {
-      const replies = await Promise.all(paths.map((path) => other.get(path).expect(200)));
-      return paths.filter((_, index) => replies[index].text.includes(photo.id));
-    }
-    expect([await isSeenBy(other), await pathsNamingIt()]).toEqual([true, paths]);
+    const paths = await showEverywhere();
+    expect([await isSeenBy(other), await namingIt(paths, other)]).toEqual([true, paths]);
     await share(false);
-    expect([await isSeenBy(other), await pathsNamingIt()]).toEqual([false, []]);
+    expect([await isSeenBy(other), await namingIt(paths, other)]).toEqual([false, []]);
     expect((await owner.get('/me')).body.avatarUrl).toBeNull();
   });
 });
@@ -123,4 +129,34 @@ test('a suspended person cannot show a photo to anyone but staff, until they are
   expect(await Promise.all([other, owner, staff].map(isSeenBy))).toEqual([false, true, true]);
   await suspend(false);
   expect(await isSeenBy(other)).toBe(true);
+});
+
+test("a suspended person's photo is named only to those who are given it", async () => {
+  const paths = await showEverywhere();
+  await server.ctx.db.user.update({ where: { id: owner.id }, data: { suspended: true } });
+  expect([await namingIt(paths, other), await namingIt(paths, owner)]).toEqual([[], paths]);
+});
+
+test('a shared photo is named nowhere until its bytes arrive', async () => {
+  photo = await owner.add('photo');
+  const paths = await showEverywhere();
+  expect(await namingIt(paths, other)).toEqual([]);
+  await upload(owner, await jpeg(), { id: photo.id }).expect(201);
+  expect(await namingIt(paths, other)).toEqual(paths);
+});
+
+test('blocking a moderator does not hide a photo from them while it is reported', async () => {
+  await share(true);
+  const community = await addCommunity(other);
+  const member = await server.signUp();
+  for (const person of [owner, member]) await join(person, community);
+  const post = await addPost(owner, { communityId: community.id, photoIds: [photo.id] });
+  await report(member, post);
+  for (const { id } of [other, member]) await owner.post(`/users/${id}/blocks`);
+  expect((await other.get('/moderation/queue')).body.items).toMatchObject([{ content: { photoIds: [photo.id] } }]);
+  expect(await Promise.all([other, member].map(isSeenBy))).toEqual([true, false]);
+
+  const decision = { targetType: 'post', targetId: post.id, action: 'dismiss', reason: 'Breaks no rule' };
+  await other.post('/moderation/actions', decision).expect(204);
+  expect(await isSeenBy(other)).toBe(false);
 });

@@ -1,10 +1,11 @@
 import { userSchema } from '@pahiya/core/accounts';
+import { photoPath } from '@pahiya/core/photos';
 import { hasPremium } from '@pahiya/core/plans';
 import { findCity } from '@pahiya/core/regions';
 import { isUniqueViolation } from '../database.js';
 import { conflict, invalid, notFound } from '../errors.js';
 
-export const avatarUrlOf = ({ avatarPhotoId }) => avatarPhotoId && `/media/${avatarPhotoId}`;
+export const avatarUrlOf = ({ avatarPhotoId }) => avatarPhotoId && photoPath(avatarPhotoId);
 
 /** An account as its owner sees it. */
 export const presentAccount = ({ clock }, user) => ({

@@ -3,23 +3,13 @@ import { newestPaging } from '../newestPaging.js';
 import { linked } from './linked.js';
 import { isStaying, pageBy, select, sql } from './sql.js';
 
-const eitherWay = (from, to, a, b) => ({
-  OR: [
-    { [from]: a, [to]: b },
-    { [from]: b, [to]: a },
-  ],
-});
-
-/** Whether either of two people has blocked the other. */
-export const isBlockedBetween = async ({ db }, a, b) =>
-  (await db.block.count({ where: eitherWay('blockerId', 'blockedId', a, b) })) > 0;
-
 /** Hides two people from each other, and ends any following between them. */
 export async function block({ db, clock }, user, blockedId) {
   if (blockedId === user.id) throw invalid({ id: 'You cannot block yourself' });
+  const both = { in: [user.id, blockedId] };
   const writes = [
     db.block.createMany({ data: { blockerId: user.id, blockedId, createdAt: clock.now() }, skipDuplicates: true }),
-    db.follow.deleteMany({ where: eitherWay('followerId', 'followeeId', user.id, blockedId) }),
+    db.follow.deleteMany({ where: { followerId: both, followeeId: both } }),
   ];
   await linked(db.$transaction(writes));
 }

@@ -14,7 +14,7 @@ export const commentPaging = keyPaging({ createdAt: moment, id: idSchema }, 'asc
 const selectComments = (ctx, viewer, rest) =>
   select(
     ctx,
-    sql`SELECT c.*, ${personOf('c."authorId"')} AS "author" FROM "Comment" c WHERE ${isReadableBy(viewer, 'c')} ${rest}`,
+    sql`SELECT c.*, ${personOf(viewer, 'c."authorId"')} AS "author" FROM "Comment" c WHERE ${isReadableBy(viewer, 'c')} ${rest}`,
   );
 
 /** A comment that the viewer may read, on a post that they may read. */

@@ -15,7 +15,7 @@ export async function listMembers(ctx, viewer, communityId, query) {
   const rows = await select(
     ctx,
     sql`
-    SELECT m.*, ${personOf('m."userId"')} AS "user"
+    SELECT m.*, ${personOf(viewer, 'm."userId"')} AS "user"
     FROM (SELECT *, array_position('{owner,moderator,member}', "role") AS "rank" FROM "Membership") m
     WHERE m."communityId" = ${communityId} AND ${isShownTo(viewer, 'm."userId"')}
     ${pageBy({ rank: 'm."rank"', joinedAt: 'm."joinedAt"', userId: 'm."userId"' }, query, 'ASC')}`,

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { forbidden, notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { avatarUrlOf } from '../profile.js';
-import { isOpenTo, isShownTo, pageBy, PERSON, select, sql } from './sql.js';
+import { isOpenTo, isShownTo, pageBy, personColumns, select, sql } from './sql.js';
 
 export const searchPaging = keyPaging({ rank: z.int32(), handle: text(20) }, 'asc');
 
@@ -15,11 +15,11 @@ export function requireHandle(user) {
 }
 
 /** The User `u` in a list of people. */
-export const listedPerson = (viewer) => sql`${PERSON},
+export const listedPerson = (viewer) => sql`${personColumns(viewer)},
   EXISTS (SELECT FROM "Follow" WHERE "followerId" = ${viewer.id} AND "followeeId" = u."id") AS "isFollowing"`;
 
 /** Someone whom the viewer may see. Anyone else is not found. */
-export async function getPerson(ctx, viewer, id, columns = PERSON) {
+export async function getPerson(ctx, viewer, id, columns = personColumns(viewer)) {
   const [person] = await select(
     ctx,
     sql`SELECT ${columns} FROM "User" u WHERE u."id" = ${id} AND u."handle" IS NOT NULL AND ${isShownTo(viewer, 'u."id"')}`,

@@ -21,7 +21,7 @@ export async function selectPosts(ctx, viewer, rest) {
     SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."status",
       p."statusBy", p."statusReason", p."createdAt",
       ${raw(LIKE_COUNT)} AS "likeCount", ${raw(COMMENT_COUNT)} AS "commentCount",
-      ${sharedPhotos('p."photoIds"')} AS "photoIds", ${personOf('p."authorId"')} AS "author",
+      ${sharedPhotos(viewer, 'p."photoIds"')} AS "photoIds", ${personOf(viewer, 'p."authorId"')} AS "author",
       ${communityOf('p."communityId"')} AS "community", ${PUBLIC_VEHICLE} AS "vehicle", ${STORY} AS "story",
       EXISTS (SELECT FROM "Like" WHERE "postId" = p."id" AND "userId" = ${viewer.id} OFFSET 0) AS "isLiked",
       p."communityId" = ANY (ARRAY(

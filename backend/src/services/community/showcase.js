@@ -14,7 +14,7 @@ export async function listPublicVehicles(ctx, viewer, ownerId, vehicleId) {
     ctx,
     sql`
     SELECT v."id", v."ownerId", v."type", v."make", v."model", v."variant", v."fuelType", v."year", v."bhp",
-      v."torqueNm", v."mileageKmpl", ${sharedPhoto('v."coverPhotoId"')} AS "coverPhotoId"
+      v."torqueNm", v."mileageKmpl", ${sharedPhoto(viewer, 'v."coverPhotoId"')} AS "coverPhotoId"
     FROM "Vehicle" v WHERE v."ownerId" = ${ownerId} AND v."isPublic" ${andIf(vehicleId, sql`v."id" = ${vehicleId}`)}
     ORDER BY v."createdAt", v."id"`,
   );
@@ -26,7 +26,7 @@ export async function listBuildLog(ctx, viewer, ownerId, vehicleId, query) {
     ctx,
     sql`
     SELECT b."id", b."vehicleId", b."title", b."notes", b."date", b."modId", b."part",
-      ${sharedPhotos('b."photoIds"')} AS "photoIds", b."createdAt"
+      ${sharedPhotos(viewer, 'b."photoIds"')} AS "photoIds", b."createdAt"
     FROM "BuildEntry" b WHERE b."vehicleId" = ${vehicleId}
     ${pageBy({ date: 'b."date"', createdAt: 'b."createdAt"', id: 'b."id"' }, query)}`,
   );

@@ -1,31 +1,25 @@
-import { isStaff } from '@pahiya/core/community';
 import { notFound } from '../../errors.js';
-import { isBlockedBetween } from '../community/blocks.js';
+import { isSharedWith, ownColumns, pageBy, select, sql } from '../community/sql.js';
 import { newestPaging } from '../newestPaging.js';
 import { openPhotoFile } from './photoFiles.js';
 
-async function seesSharedOf(ctx, user, ownerId) {
-  const owner = await ctx.db.user.findUnique({ where: { id: ownerId, deletionRequestedAt: null } });
-  if (!owner) return false;
-  // Neither a block nor a suspension may hide a reported photo from review.
-  if (isStaff(user) || user.id === ownerId) return true;
-  return !owner.suspended && !(await isBlockedBetween(ctx, user.id, ownerId));
-}
-
 /** One size of a photo as a stream. A photo that this person may not see is refused just as a missing one is. */
 export async function viewPhoto(ctx, user, id, size) {
-  const photo = await ctx.db.photo.findUnique({ where: { id } });
-  const maySee = photo?.ownerId === user.id || (photo?.isShared && (await seesSharedOf(ctx, user, photo.ownerId)));
-  const stream = maySee && (await openPhotoFile(ctx, photo, size));
+  const [photo] = await select(
+    ctx,
+    sql`SELECT "id" FROM "Photo" shown WHERE "id" = ${id} AND ("ownerId" = ${user.id} OR ${isSharedWith(user)})`,
+  );
+  const stream = photo && (await openPhotoFile(ctx, photo, size));
   if (!stream) throw notFound('That photo');
   return stream;
 }
 
 export async function listSharedPhotos(ctx, user, { userId, ...query }) {
-  if (!(await seesSharedOf(ctx, user, userId))) return newestPaging.page([], query);
-  const rows = await ctx.db.photo.findMany({
-    ...newestPaging.args(query, { ownerId: userId, isShared: true, blobUrl: { not: null } }),
-    select: { id: true, width: true, height: true, blobUrl: true, createdAt: true },
-  });
+  const rows = await select(
+    ctx,
+    sql`
+    SELECT "id", "width", "height", "blobUrl", "createdAt" FROM "Photo" shown
+    WHERE "ownerId" = ${userId} AND ${isSharedWith(user)} ${pageBy(ownColumns(newestPaging.columns), query)}`,
+  );
   return newestPaging.page(rows, query);
 }

@@ -5,7 +5,7 @@ import {
   isStaying,
   objectOf,
   pageBy,
-  PERSON,
+  personColumns,
   personOf,
   raw,
   select,
@@ -27,16 +27,19 @@ const JOIN_TARGET = sql`
     FROM "Comment" WHERE item."targetType" = 'comment' AND "id" = item."targetId"
   ) target ON ${isStaying('target."authorId"')}`;
 
-const CONTENT = objectOf(sql`
-  SELECT target."postId", target."text", ${sharedPhotos('target."photoIds"')} AS "photoIds", target."status",
+const contentFor = (viewer) =>
+  objectOf(sql`
+  SELECT target."postId", target."text", ${sharedPhotos(viewer, 'target."photoIds"')} AS "photoIds", target."status",
     target."statusBy", target."createdAt", ARRAY(
       SELECT place."name" FROM "Post" p JOIN "TripStory" s USING ("tripId")
       JOIN "SavedPlace" place ON place."id" = ANY (s."placeIds")
       WHERE item."targetType" = 'post' AND p."id" = target."postId") AS "placeNames"
   WHERE target."postId" IS NOT NULL`);
 
-const authorOf = (column) =>
-  objectOf(sql`SELECT ${PERSON}, u."suspended" FROM "User" u WHERE u."id" = ${raw(column)} AND ${isStaying('u."id"')}`);
+const authorOf = (viewer, column) =>
+  objectOf(
+    sql`SELECT ${personColumns(viewer)}, u."suspended" FROM "User" u WHERE u."id" = ${raw(column)} AND ${isStaying('u."id"')}`,
+  );
 
 /** Everything with open reports, the longest wait first. */
 export async function listQueue(ctx, user, { communityId, targetType, ...query }) {
@@ -57,8 +60,8 @@ export async function listQueue(ctx, user, { communityId, targetType, ...query }
       FROM reasons GROUP BY 1, 2, 3, 4
     )
     SELECT item."targetType", item."targetId", item."reportedAt", item."reportCount", item."reasons",
-      ${authorOf('item."subjectId"')} AS "author", ${communityOf('item."communityId"')} AS "community",
-      ${CONTENT} AS "content"
+      ${authorOf(user, 'item."subjectId"')} AS "author", ${communityOf('item."communityId"')} AS "community",
+      ${contentFor(user)} AS "content"
     FROM item ${JOIN_TARGET}
     WHERE true ${pageBy({ reportedAt: 'item."reportedAt"', targetId: 'item."targetId"' }, query, 'ASC')}`,
   );
@@ -73,8 +76,8 @@ export async function listActions(ctx, user, { communityId, targetId, ...query }
     ctx,
     sql`
     SELECT item."id", item."action", item."targetType", item."targetId", item."reason", item."createdAt",
-      ${personOf('item."actorId"')} AS "actor", ${authorOf(subject)} AS "author",
-      ${communityOf('item."communityId"')} AS "community", ${CONTENT} AS "content"
+      ${personOf(user, 'item."actorId"')} AS "actor", ${authorOf(user, subject)} AS "author",
+      ${communityOf('item."communityId"')} AS "community", ${contentFor(user)} AS "content"
     FROM "ModerationAction" item ${JOIN_TARGET}
     WHERE true ${andIf(scope, sql`item."communityId" = ANY (${scope})`)}
     ${andIf(targetId, sql`item."targetId" = ${targetId}`)}
