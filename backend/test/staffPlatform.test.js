@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, addMonths, indiaDay } from '@pahiya/core/dates';
 import { beforeEach, expect, test } from 'vitest';
+import { addPost } from '../../test/support/community.js';
 import { addMod, STAFF } from '../../test/support/mods.js';
 import { addPhoto } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
+import mergeDayCounts from '../src/jobs/mergeDayCounts.js';
 import { ROUTES } from '../src/routers/index.js';
 
 const server = useServer({ real: ['sms', 'registration'], env: { GRIEVANCE_CONTACT: '' } });
@@ -108,4 +110,33 @@ test("the dashboard counts by India's days, and shows what is waiting or not set
     prices: { count: 1, newestAt: fetchedAt },
     notSetUp: ['sms', 'lookup', 'priceFeed', 'places', 'grievanceContact'],
   });
+});
+
+test("the dashboard's counts follow edits and cascading deletions, before and after they are merged", async () => {
+  const noonAgo = (days) => `${addDays(indiaDay(new Date()), -days)}T12:00:00+05:30`;
+  const [earlier, later] = [noonAgo(9), noonAgo(5)];
+  async function counts() {
+    const { days, growth } = await read('/staff/dashboard');
+    const tripsOn = (moment) => growth.trips.added[days.indexOf(indiaDay(moment))];
+    return { totals: Object.values(growth).map(({ total }) => total), trips: [earlier, later].map(tripsOn) };
+  }
+  async function expectCounts(expected) {
+    expect(await counts()).toEqual(expected);
+    await mergeDayCounts.run(server.ctx);
+    expect(await counts()).toEqual(expected);
+  }
+
+  const [car, bike] = [await owner.add('vehicle'), await owner.add('vehicle')];
+  const [trip] = await Promise.all(
+    [car, bike, bike].map(({ id }) => owner.add('trip', { vehicleId: id, createdAt: later })),
+  );
+  await addPost(owner);
+  await owner.patch(`/trips/${trip.id}`, { title: 'Ghat run' }).expect(200);
+  await expectCounts({ totals: [2, 2, 3, 1], trips: [0, 3] });
+  await owner.patch(`/trips/${trip.id}`, { createdAt: earlier }).expect(200);
+  await owner.delete(`/vehicles/${bike.id}`).expect(204);
+  await expectCounts({ totals: [2, 1, 1, 1], trips: [1, 0] });
+  await server.ctx.db.user.delete({ where: { id: owner.id } });
+  await expectCounts({ totals: [1, 0, 0, 0], trips: [0, 0] });
+  expect(await server.ctx.db.dayCount.count()).toBe(1);
 });

@@ -3,7 +3,8 @@ import { day, moment, text } from '@pahiya/core/fields';
 import { z } from 'zod';
 import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
-import { COUNTED_TABLES, dashboard, SETUP_STEPS } from '../services/staff/dashboard.js';
+import { dashboard, SETUP_STEPS } from '../services/staff/dashboard.js';
+import { COUNTED_TABLES } from '../services/staff/growth.js';
 import { reason } from '../services/staff/reason.js';
 import {
   deletionPaging,
