@@ -190,6 +190,87 @@ describe('a stretch that no tank could have covered', () => {
   });
 });
 
+describe('a tank that is out of line with the others', () => {
+  const tanksAt = (...readings) => readings.map((km) => full(km, 20));
+
+  test('is left out of mileage and cost per km, and listed, when a fill was never logged', () => {
+    const fills = tanksAt(1000, 1400, 2200, 2600);
+    expect(mileage(...fills)).toMatchObject({
+      kmPerUnit: 20,
+      km: 800,
+      trend: [{ id: 1 }, { id: 3 }],
+      leftOut: [{ id: 2, kmPerUnit: 40 }],
+    });
+    expect(perKm(CAR, ...fills).fuelPerKm).toBe(5);
+  });
+
+  test.each([
+    ['months with nothing logged', tanksAt(1000, 1400, 1800, 9000)],
+    ['200 litres typed for 20', [...tanksAt(1000, 1400, 1800), full(2200, 200)]],
+  ])('is listed too after %s', (_, fills) => {
+    expect(mileage(...fills)).toMatchObject({ kmPerUnit: 20, leftOut: [{ id: 3 }] });
+  });
+
+  test.each([
+    ['a part-fill was marked as full', [full(1800, 10), full(2200, 30)]],
+    ['2,100 was typed for 1,800', tanksAt(2100, 2200)],
+  ])('still counts when the next makes up for it, as when %s', (_, pair) => {
+    const result = mileage(...tanksAt(1000, 1400), ...pair, ...tanksAt(2600, 3000));
+    expect(result).toMatchObject({ kmPerUnit: 20, km: 2000, leftOut: [] });
+  });
+
+  test('still counts when a city car gives double on a tour', () => {
+    const days = [0, 14, 28, 30, 44];
+    const fills = tanksAt(1000, 1180, 1360, 1720, 1900).map((fill, index) => ({
+      ...fill,
+      date: addDays('2027-01-02', days[index]),
+    }));
+    expect(mileage(...fills).trend.map((tank) => tank.kmPerUnit)).toEqual([9, 9, 18, 9]);
+  });
+
+  test('is left out of CNG mileage but not of cost per km when petrol drove half of it', () => {
+    const fills = [...tanksAt(1000, 1400, 1800), part(null, 36, { fuelType: 'petrol' }), full(2600, 20)];
+    expect(mileageOf(GAS_CAR, log(...fills))).toMatchObject({ kmPerUnit: 20, hasOtherFuel: false });
+    expect(perKm(GAS_CAR, ...fills).fuelPerKm).toBe(6);
+  });
+
+  test('does not arise from a full tank that was logged twice', () => {
+    expect(mileage(...tanksAt(1000, 1400, 1400, 1800))).toMatchObject({ kmPerUnit: 20, km: 800, leftOut: [] });
+  });
+
+  test('is exactly the tank with an unlogged fill, among city and highway tanks of any size', () => {
+    const percent = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
+    const tankOf = (economy, days, unlogged = fc.constant(0)) =>
+      fc.record({ economy, unlogged, size: percent(70, 100), days: fc.integer(days) });
+    const city = tankOf(percent(92, 108), { min: 10, max: 14 });
+    const unusual = fc.oneof(
+      tankOf(percent(120, 160), { min: 1, max: 14 }),
+      tankOf(percent(160, 220), { min: 0, max: 2 }),
+      tankOf(percent(92, 108), { min: 20, max: 40 }, percent(110, 200)),
+    );
+    const spells = fc.array(
+      fc.tuple(city, city, unusual).chain((tanks) => fc.shuffledSubarray(tanks, { minLength: 3 })),
+      { minLength: 1, maxLength: 12 },
+    );
+    fc.assert(
+      fc.property(fc.integer({ min: 8, max: 60 }), spells, (usual, driven) => {
+        const fills = [full(1000, 10, { date: '2027-01-02' })];
+        const [honest, flattered] = [{ km: 0, quantity: 0 }, []];
+        for (const { economy, unlogged, size, days } of driven.flat()) {
+          const [last, quantity] = [fills.at(-1), (400 * size) / usual];
+          const km = Math.round(400 * size * economy * (1 + unlogged));
+          if (unlogged) flattered.push(fills.length);
+          else Object.assign(honest, { km: honest.km + km, quantity: honest.quantity + quantity });
+          fills.push(full(last.odometerKm + km, quantity, { date: addDays(last.date, days) }));
+        }
+        const { kmPerUnit, leftOut } = mileage(...fills);
+        expect(leftOut.map(({ id }) => id)).toEqual(flattered);
+        expect(kmPerUnit).toBeCloseTo(honest.km / honest.quantity, 6);
+      }),
+    );
+  });
+});
+
 test('a cost of under a paisa a km is no figure', () => {
   expect(perKm(CAR, part(9000, 2), part(90_000, 2))).toBeNull();
 });

@@ -2,7 +2,16 @@
 import { indiaDay } from '../dates/index.js';
 import { datedIn, fuelOf, isFill, isRunningCost } from '../expenses/index.js';
 import { sumInr } from '../money/index.js';
-import { hasReading, inDrivenOrder, readingStretches, tankStretches, totalOf } from './stretches.js';
+import { outOfLine } from './outOfLine.js';
+import {
+  hasReading,
+  inDrivenOrder,
+  measured,
+  readingStretches,
+  tankStretches,
+  totalOf,
+  withoutGaps,
+} from './stretches.js';
 
 /** Over less than this, one purchase would swamp the figure. */
 export const MIN_COST_KM = 100;
@@ -23,13 +32,20 @@ function betweenReadings(entries) {
   return entries.slice(begun.at(-1) ?? marks[0], marks.at(-1) + 1);
 }
 
+/** Without the tanks that seem to lack a fill. One that went far on a second fuel has paid for that distance. */
+function fullyPaid(tanks, isMain) {
+  const odd = outOfLine(measured(tanks, isMain));
+  return tanks.filter(({ to, burnt }) => !odd.has(to) || !burnt.every(isMain));
+}
+
 /** Fuel is bought ahead of its use, so it is measured from fill to fill wherever the fills have readings. */
 function fuelPerKmOf(vehicle, entries, km) {
   const fills = entries.filter(isFill);
   const main = fuelOf({}, vehicle);
-  const tanks = tankStretches(vehicle, fills, (fill) => fuelOf(fill, vehicle) === main);
-  const loose = readingStretches(vehicle, fills);
-  const stretches = totalOf(tanks, 'km') * 2 >= totalOf(loose, 'km') ? tanks : loose;
+  const isMain = (fill) => fuelOf(fill, vehicle) === main;
+  const tanks = withoutGaps(tankStretches(fills, isMain), vehicle);
+  const loose = withoutGaps(readingStretches(fills), vehicle);
+  const stretches = totalOf(tanks, 'km') * 2 >= totalOf(loose, 'km') ? fullyPaid(tanks, isMain) : loose;
   const covered = totalOf(stretches, 'km');
   if (covered >= MIN_COST_KM) return sumInr(stretches, ({ burnt }) => sumInr(burnt)) / covered;
 

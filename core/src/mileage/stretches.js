@@ -40,7 +40,7 @@ const stretchOf = (run, burnt) => ({
 });
 
 /** Without the stretches that are far too long for what was bought: a spell with nothing logged, or a slip. */
-function withoutGaps(stretches, vehicle) {
+export function withoutGaps(stretches, vehicle) {
   const rates = stretches
     .map(({ km, burnt }) => km / sumInr(burnt))
     .filter(Boolean)
@@ -51,22 +51,31 @@ function withoutGaps(stretches, vehicle) {
 }
 
 /** From each full tank of one fuel to the next. What went in after the first is exactly what was `burnt`. */
-export function tankStretches(vehicle, fills, isOfFuel) {
+export function tankStretches(fills, isOfFuel) {
   const isFull = (fill) => Boolean(fill?.fullTank) && hasReading(fill) && isOfFuel(fill);
-  // A tank that was topped up on the spot was not full before.
-  const isMark = (fill, next) => isFull(fill) && !(isFull(next) && next.odometerKm === fill.odometerKm);
-  const stretches = runsBetween(fills, isMark)
+  const isOneStop = (fill, next) => isFull(fill) && isFull(next) && next.odometerKm === fill.odometerKm;
+  // A tank that was topped up on the spot was not full before. The same amount again is one fill, logged twice.
+  const isMark = (fill, next) => isFull(fill) && !isOneStop(fill, next);
+  const isTwin = (fill, index) => isOneStop(fills[index - 1], fill) && fills[index - 1].amountInr === fill.amountInr;
+  const distinct = fills.filter((fill, index) => !isTwin(fill, index));
+  return runsBetween(distinct, isMark)
     .map((run) => stretchOf(run, run.slice(1)))
     .filter(({ km }) => km > 0);
-  return withoutGaps(stretches, vehicle);
 }
 
 /** From each fill with a reading to the next, taking each fill to last until the next. True only in the long run. */
-export function readingStretches(vehicle, fills) {
-  const stretches = runsBetween(fills, hasReading)
+export const readingStretches = (fills) =>
+  runsBetween(fills, hasReading)
     .map((run) => stretchOf(run, run.slice(0, -1)))
     .filter(({ km }) => km >= 0);
-  return withoutGaps(stretches, vehicle);
-}
 
 export const totalOf = (items, field) => items.reduce((total, item) => total + (item[field] ?? 0), 0);
+
+/** The stretches in which every fill of the fuel has a quantity, each with that `quantity` and its `kmPerUnit`. */
+export const measured = (stretches, isOfFuel) =>
+  stretches.flatMap((stretch) => {
+    const own = stretch.burnt.filter(isOfFuel);
+    if (own.some((fill) => !fill.quantity)) return [];
+    const quantity = totalOf(own, 'quantity');
+    return { ...stretch, fills: own.length, quantity, kmPerUnit: stretch.km / quantity };
+  });

@@ -9,12 +9,13 @@ import { useAccount } from '../useAccount';
 import useFormat from '../useFormat';
 import { useSave } from '../useSave';
 
-/** What the tank that a new fill closes gave, if it closes one. */
-function tankMileage(fill, vehicle, expenses) {
+/** The tank that a new fill closes, if it closes one: its `kmPerUnit`, and whether it `isLeftOut`. */
+function tankClosedBy(fill, vehicle, expenses) {
   if (!fill.fullTank || fill.odometerKm == null) return undefined;
-  const since = addMonths(fill.date, -6);
-  const recent = [...expenses.filter(({ date }) => date >= since), fill];
-  return mileageOf(vehicle, recent).trend.find(({ id }) => id === fill.id)?.kmPerUnit;
+  const since = addMonths(fill.date, -18);
+  const { trend, leftOut } = mileageOf(vehicle, [...expenses.filter(({ date }) => date >= since), fill]);
+  const tank = [...trend, ...leftOut].find(({ id }) => id === fill.id);
+  return tank && { ...tank, isLeftOut: leftOut.includes(tank) };
 }
 
 /** Gives `saveFill(id, set)` for a new fill. It first offers to replace the trip estimates that the fill pays for. */
@@ -42,9 +43,11 @@ export default function useSaveFill() {
     const replaced = estimates.length ? await askAbout(estimates) : [];
     if (!replaced) return false;
 
-    const mileage = tankMileage({ ...set, id, createdAt: new Date().toISOString() }, vehicle, expenses);
-    const message = mileage
-      ? t('savedWithMileage', { mileage: format.mileage(mileage, set.fuelType) })
+    const tank = tankClosedBy({ ...set, id, createdAt: new Date().toISOString() }, vehicle, expenses);
+    const message = tank
+      ? t(tank.isLeftOut ? 'savedLeftOut' : 'savedWithMileage', {
+          mileage: format.mileage(tank.kmPerUnit, set.fuelType),
+        })
       : t('savedAmount', { amount: format.inr(set.amountInr) });
     const deletions = replaced.map((estimate) => ({ type: 'expense', id: estimate.id, delete: true }));
     return save([{ type: 'expense', id, set }, ...deletions], { message, undoable: deletions.length > 0 });

@@ -16,14 +16,14 @@ import useToday from '../../hooks/useToday';
 import CategoryCard from './CategoryCard';
 import ExpenseList from './ExpenseList';
 
-/** All that one vehicle has cost. A full tank's row says what that tank gave. */
+/** All that one vehicle has cost. A full tank's row says what that tank gave, or that it was left out. */
 export default function VehicleExpensesTab({ vehicle, header }) {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
   const format = useFormat();
   const month = monthOf(useToday());
   const expenses = useExpenses(vehicle.id);
-  const { trend, fuel } = useMileage(vehicle);
+  const { trend, leftOut, fuel } = useMileage(vehicle);
   const [picked, pickCategory] = useState(null);
 
   const totals = useMemo(() => categoryTotals(expenses), [expenses]);
@@ -35,10 +35,15 @@ export default function VehicleExpensesTab({ vehicle, header }) {
   );
   const open = (screen) => () => navigation.navigate(screen, { vehicleId: vehicle.id });
 
+  function noteOf({ id }) {
+    if (tanks.has(id)) return format.mileage(tanks.get(id), fuel);
+    return leftOut.some((tank) => tank.id === id) && t('mileage.notCounted');
+  }
+
   return (
     <ExpenseList
       expenses={listed}
-      noteOf={({ id }) => tanks.has(id) && format.mileage(tanks.get(id), fuel)}
+      noteOf={noteOf}
       empty={<EmptyState icon={Wallet} title={t('empty.title')} message={t('empty.message')} />}
       header={
         <>

@@ -17,7 +17,7 @@ import RunningCost from './RunningCost';
 export default function MileageCard({ vehicle }) {
   const { t } = useTranslation('expenses');
   const [navigation, format, save] = [useNavigation(), useFormat(), useSave()];
-  const { kind, fuel, kmPerUnit, km, fullTanks, trend, needs, hasOtherFuel } = useMileage(vehicle);
+  const { kind, fuel, kmPerUnit, km, fullTanks, trend, leftOut, needs, hasOtherFuel } = useMileage(vehicle);
   const context = fuel;
   const mileageKmpl = kind === 'none' ? null : roundTo(kmPerUnit, 1);
   const mileage = format.mileage(mileageKmpl, fuel);
@@ -29,6 +29,12 @@ export default function MileageCard({ vehicle }) {
     kind === 'estimate' && t('mileage.estimated', { distance: format.distance(km, 0) }),
     needs && t(`mileage.needs.${needs}`, { context }),
     kind === 'none' && needs === 'firstTank' && t('mileage.orEstimate', { context }),
+    leftOut.length > 0 &&
+      t('mileage.leftOut', {
+        count: leftOut.length,
+        date: format.date(leftOut.at(-1).date),
+        mileage: format.mileage(leftOut.at(-1).kmPerUnit, fuel),
+      }),
     hasOtherFuel && t('mileage.otherFuel', { fuel: t(`fuelTypes.${fuel}`) }),
     suitsTrips && mileageKmpl === vehicle.mileageKmpl && t('mileage.inUse'),
   ].filter(Boolean);
