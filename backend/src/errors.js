@@ -27,3 +27,6 @@ export const forbidden = (message = 'You may not do this.') => new ApiError(403,
 export const notFound = (what = 'That', details) => new ApiError(404, 'notFound', `${what} was not found.`, details);
 
 export const conflict = (code, message, details) => new ApiError(409, code, message, details);
+
+/** A stream failed only because whoever was downloading it has left. */
+export const isReaderGone = ({ code }) => ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'].includes(code);

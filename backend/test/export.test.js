@@ -5,6 +5,7 @@ import { planImport, readLogbook } from '@pahiya/core/logbooks';
 import { sumInr } from '@pahiya/core/money';
 import { RECORD_TYPES, tableOf } from '@pahiya/core/records';
 import { packPoints } from '@pahiya/core/trips';
+import { addRecordedTrip, driveThrough } from '../../test/support/community.js';
 import { FUELIO, longSpreadsheet } from '../../test/support/logbooks.js';
 import { addPhoto } from '../../test/support/photos.js';
 import { unzip } from '../../test/support/unzip.js';
@@ -133,6 +134,15 @@ test('a history of several pages comes out whole', async () => {
   const { json, text } = await exportOf(owner);
   expect(new Set(json('expenses').map(({ id }) => id)).size).toBe(1100);
   expect(readLogbook(text('csv/expenses.csv')).expenses).toHaveLength(1100);
+});
+
+test('a trip of several slices comes out whole', async () => {
+  const owner = await ownerWithCar();
+  const points = driveThrough([0, 0], [450, 0]);
+  const trip = await addRecordedTrip(owner, owner.vehicleId, points);
+  const { json, named, text } = await exportOf(owner);
+  expect(json(`trip-points/${trip.id}`).map(({ ts }) => ts)).toEqual(points.map(({ ts }) => ts));
+  expect(text(named(/\.gpx$/)[0]).match(/<trkpt /g)).toHaveLength(points.length);
 });
 
 describe('the stream', () => {

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { cutTrack, isInZone, isWellCovered, touchesZone, zoneOver } from '@pahiya/core/community';
 import { roundTo } from '@pahiya/core/money';
-import { acceptedPoints, decodeRoute, encodeRoute, measureTrack } from '@pahiya/core/trips';
+import { decodeRoute, encodeRoute, readMeter, trailOf } from '@pahiya/core/trips';
 import { conflict, invalid } from '../../errors.js';
 import { spend } from '../rateLimit.js';
 import { ownRecord } from '../records/read.js';
-import { trackOf } from '../trips/tracks.js';
+import { meterInTurns, trackOf } from '../trips/tracks.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
 
@@ -33,12 +33,12 @@ async function storyOf(ctx, ownerId, tripId, { isPublished } = {}) {
   // With no line to measure along, a typed distance leads no one anywhere.
   if (!track.length) return { ...NO_LINE, distanceKm: Math.round(trip.distanceKm) || null };
 
-  const points = acceptedPoints(track);
+  const points = trailOf(await meterInTurns(track));
   if (!points.length) return NO_LINE;
   const zones = await zonesCovering(ctx, ownerId, [points[0], points.at(-1)]);
   const line = cutTrack(zones, points);
   if (!line.length) return NO_LINE;
-  const { distanceKm, movingSeconds } = measureTrack(line);
+  const { distanceKm, movingSeconds } = readMeter(await meterInTurns(line));
   const places = await ctx.db.savedPlace.findMany({
     where: { tripId },
     select: { id: true, category: true, name: true, lat: true, lng: true },

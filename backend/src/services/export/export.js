@@ -2,14 +2,15 @@ import { indiaDay } from '@pahiya/core/dates';
 import { exportFileName, OWN_SHEETS } from '@pahiya/core/logbooks';
 import { hasPremium } from '@pahiya/core/plans';
 import { sheetLines, writeSheet } from '@pahiya/core/sheets';
-import { acceptedPoints, decodeRoute } from '@pahiya/core/trips';
+import { decodeRoute, trailOf } from '@pahiya/core/trips';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { ApiError } from '../../errors.js';
+import { inTurns } from '../inTurns.js';
 import { openPhotoFile } from '../media/photoFiles.js';
 import { spend } from '../rateLimit.js';
-import { trackOf } from '../trips/tracks.js';
+import { meterInTurns, trackOf } from '../trips/tracks.js';
 import { gpxOf } from './gpx.js';
-import { jsonFiles } from './jsonFiles.js';
+import { jsonFiles, jsonList } from './jsonFiles.js';
 import { recordPages } from './pages.js';
 import { writeZip } from './zip.js';
 
@@ -63,9 +64,9 @@ async function* csvFiles(ctx, ownerId) {
 }
 
 /** A trip whose points never reached the server still has its simplified line. */
-function linesOfTrip(trip, points) {
+async function linesOfTrip(trip, points) {
   const lines = [];
-  for (const point of acceptedPoints(points)) {
+  for (const point of trailOf(await meterInTurns(points))) {
     if (lines.length && lines.at(-1)[0].segment === point.segment) lines.at(-1).push(point);
     else lines.push([point]);
   }
@@ -77,10 +78,10 @@ async function* tripFiles(ctx, ownerId) {
     const saved = await ctx.db.savedPlace.findMany({ where: { tripId: { in: trips.map(({ id }) => id) } } });
     for (const trip of trips) {
       const points = trip.storedPoints ? await trackOf(ctx, trip.id) : [];
-      if (points.length) yield { name: `json/trip-points/${trip.id}.json`, content: JSON.stringify(points) };
-      const [lines, places] = [linesOfTrip(trip, points), saved.filter(({ tripId }) => tripId === trip.id)];
+      if (points.length) yield { name: `json/trip-points/${trip.id}.json`, content: jsonList(inTurns(points)) };
+      const [lines, places] = [await linesOfTrip(trip, points), saved.filter(({ tripId }) => tripId === trip.id)];
       if (!lines.length && !places.length) continue;
-      yield { name: `trips/${slugOf(trip.date, trip.title, trip.id)}.gpx`, content: gpxOf(trip, lines, places) };
+      yield { name: `trips/${slugOf(trip.date, trip.title, trip.id)}.gpx`, content: await gpxOf(trip, lines, places) };
     }
   }
 }

@@ -1,6 +1,5 @@
 import { escapeHtml } from '@pahiya/core/html';
-
-const POINTS_PER_CHUNK = 1000;
+import { inTurns } from '../inTurns.js';
 
 // XML has no way to write these two characters.
 const element = (name, text) => (text ? `<${name}>${escapeHtml(text.replace(/[\ufffe\uffff]/g, ''))}</${name}>` : '');
@@ -12,21 +11,18 @@ const waypoint = (place) =>
 const trackPoint = (point) =>
   `<trkpt ${position(point)}>${element('time', point.ts && new Date(point.ts).toISOString())}</trkpt>\n`;
 
-/** GPX 1.1, in pieces. `lines` are lists of points, one for each stretch between pauses. */
-export function* gpxOf(trip, lines, places) {
-  yield '<?xml version="1.0" encoding="UTF-8"?>\n';
-  yield '<gpx version="1.1" creator="Pahiya" xmlns="http://www.topografix.com/GPX/1/1">\n';
-  yield* places.map(waypoint);
-  yield `<trk>${element('name', trip.title || trip.date)}${element('desc', trip.notes)}\n`;
-  for (const points of lines) {
-    yield '<trkseg>\n';
-    for (let start = 0; start < points.length; start += POINTS_PER_CHUNK) {
-      yield points
-        .slice(start, start + POINTS_PER_CHUNK)
-        .map(trackPoint)
-        .join('');
-    }
-    yield '</trkseg>\n';
+/** GPX 1.1. `lines` are lists of points, one for each stretch between pauses. */
+export async function gpxOf(trip, lines, places) {
+  const parts = [
+    '<?xml version="1.0" encoding="UTF-8"?>\n',
+    '<gpx version="1.1" creator="Pahiya" xmlns="http://www.topografix.com/GPX/1/1">\n',
+    ...places.map(waypoint),
+    `<trk>${element('name', trip.title || trip.date)}${element('desc', trip.notes)}\n`,
+  ];
+  for (const line of lines) {
+    parts.push('<trkseg>\n');
+    for await (const points of inTurns(line)) parts.push(points.map(trackPoint).join(''));
+    parts.push('</trkseg>\n');
   }
-  yield '</trk>\n</gpx>\n';
+  return `${parts.join('')}</trk>\n</gpx>\n`;
 }

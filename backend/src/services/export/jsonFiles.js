@@ -42,7 +42,7 @@ async function* labelled(db, pages, { field, model, column, where }) {
   }
 }
 
-async function* jsonList(pages) {
+export async function* jsonList(pages) {
   let before = '';
   yield '[';
   for await (const rows of pages) {

@@ -1,32 +1,24 @@
 // Everything is read a page at a time, and no connection is held between pages.
 import { id } from '@pahiya/core/fields';
 import { keyPaging } from '../paging.js';
-import { withDerived } from '../records/derived.js';
-import { pagingOf } from '../records/read.js';
-import { recordOf } from '../records/rows.js';
+import { listRecords } from '../records/read.js';
 
 const PAGE_ROWS = 500;
 
-async function* pagesBy(paging, model, { where, ...args }) {
+async function* pagesOf(list) {
   let cursor;
   do {
-    const rows = await model.findMany({ ...paging.args({ cursor, limit: PAGE_ROWS }, where), ...args });
-    cursor = rows[PAGE_ROWS];
-    if (rows.length) yield rows;
+    const { items, nextCursor } = await list({ cursor, limit: PAGE_ROWS });
+    cursor = nextCursor && items.at(-1);
+    if (items.length) yield items;
   } while (cursor);
 }
 
 /** A table's rows that match `args`, by the id column that tells them apart. */
-export const rowPages = (model, key, args) => pagesBy(keyPaging({ [key]: id }, 'asc'), model, args);
+export function rowPages(model, key, { where, ...args }) {
+  const paging = keyPaging({ [key]: id }, 'asc');
+  return pagesOf(async (query) => paging.page(await model.findMany({ ...paging.args(query, where), ...args }), query));
+}
 
 /** An owner's records of one type as the API shows them, newest first. */
-export async function* recordPages(ctx, ownerId, type) {
-  for await (const rows of pagesBy(pagingOf(type), ctx.db[type], { where: { ownerId }, omit: { ownerId: true } })) {
-    yield withDerived(
-      ctx,
-      ownerId,
-      type,
-      rows.map((row) => recordOf(type, row)),
-    );
-  }
-}
+export const recordPages = (ctx, ownerId, type) => pagesOf((query) => listRecords(ctx, { id: ownerId }, type, query));

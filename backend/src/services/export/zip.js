@@ -2,8 +2,22 @@ import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ZipArchive } from 'archiver';
+import { isReaderGone } from '../../errors.js';
 
-const READER_LEFT = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+const BLOCK_BYTES = 65_536;
+
+// The archiver writes each field of a header by itself, and each would otherwise be a chunk on the wire.
+async function* inBlocks(chunks) {
+  let [block, bytes] = [[], 0];
+  for await (const chunk of chunks) {
+    block.push(chunk);
+    bytes += chunk.length;
+    if (bytes < BLOCK_BYTES) continue;
+    yield Buffer.concat(block);
+    [block, bytes] = [[], 0];
+  }
+  yield Buffer.concat(block);
+}
 
 /**
  * Streams `files`, an async iterable of `{ name, content, isCompressed? }`, to `out`. A file is opened only once the
@@ -12,17 +26,21 @@ const READER_LEFT = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
  */
 export async function writeZip(files, out) {
   const zip = new ZipArchive();
-  const sent = pipeline(zip, out);
+  const sent = pipeline(zip, inBlocks, out);
+
+  function streamOf(content) {
+    const stream = content instanceof Readable ? content : Readable.from(content, { objectMode: false });
+    return stream.on('error', (error) => zip.destroy(error));
+  }
 
   async function fill() {
     for await (const { name, content, isCompressed } of files) {
-      const source = content instanceof Readable ? content : Readable.from(content, { objectMode: false });
-      source.on('error', (error) => zip.destroy(error));
+      const source = typeof content === 'string' ? content : streamOf(content);
       try {
         if (zip.destroyed) return;
         await once(zip.append(source, { name, store: isCompressed }), 'entry');
       } finally {
-        source.destroy();
+        source.destroy?.();
       }
     }
     await zip.finalize();
@@ -30,6 +48,6 @@ export async function writeZip(files, out) {
 
   fill().catch((error) => zip.destroy(error));
   await sent.catch((error) => {
-    if (!READER_LEFT.includes(error.code)) throw error;
+    if (!isReaderGone(error)) throw error;
   });
 }

@@ -1,5 +1,6 @@
-import { MAX_TRIP_POINTS, unpackPoints } from '@pahiya/core/trips';
+import { EMPTY_METER, MAX_TRIP_POINTS, stepMeter, unpackPoints } from '@pahiya/core/trips';
 import { ApiError, invalid, notFound } from '../../errors.js';
+import { inTurns } from '../inTurns.js';
 import { applyChange } from '../records/applyChange.js';
 import { ownRecord } from '../records/read.js';
 
@@ -34,4 +35,11 @@ export async function ownTrack({ db }, user, tripId) {
 export async function trackOf({ db }, tripId) {
   const track = await db.tripTrack.findUnique({ where: { tripId } });
   return track ? unpackPoints(track.packed) : [];
+}
+
+/** The meter after all of a trip's points. The longest trip takes half a second, so others are answered meanwhile. */
+export async function meterInTurns(points) {
+  let meter = EMPTY_METER;
+  for await (const slice of inTurns(points)) meter = slice.reduce(stepMeter, meter);
+  return meter;
 }
