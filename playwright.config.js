@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './test/support/buildSites.js',
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  fullyParallel: true,
   workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -10,22 +10,21 @@ export * from '../support/browser.js';
 const isOurs = (message) => message.type() === 'error' && !message.text().startsWith('Failed to load resource');
 
 export const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, provide) => {
-      const server = await startServer({ sites: TEST_SITES });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+  sites: [TEST_SITES, { option: true }],
+
+  /** Each test has its own server and database, so that no test meets another's prices, mods or posts. */
+  async server({ sites }, provide) {
+    const server = await startServer({ sites });
+    await provide(server);
+    await server.stop();
+  },
 
   /** A new account that has finished onboarding, and its API. */
   owner: async ({ server }, provide) => provide(await server.signUp()),
 
   /** Fails a test during which a watched browser threw or logged an error. */
   watchErrors: [
-    async ({ context, server }, provide) => {
+    async ({ context }, provide) => {
       const errors = [];
       const watch = (watched) =>
         watched
@@ -33,7 +32,6 @@ export const test = base.extend({
           .on('console', (message) => isOurs(message) && errors.push(message.text()));
       watch(context);
       await provide(watch);
-      server.clock.reset();
       expect(errors).toEqual([]);
     },
     { auto: true },

@@ -6,16 +6,11 @@ async function addFuel(page, amount) {
   await button(page, /^Save ₹/).click();
 }
 
-test.beforeAll(({ server }) =>
-  server.ctx.db.fuelPrice.createMany({
-    data: { state: 'Sikkim', city: '', fuelType: 'petrol', pricePerUnit: 100, fetchedAt: new Date() },
-    skipDuplicates: true,
+test.beforeEach(({ server }) =>
+  server.ctx.db.fuelPrice.create({
+    data: { state: 'Maharashtra', city: '', fuelType: 'petrol', pricePerUnit: 100, fetchedAt: new Date() },
   }),
 );
-
-test.beforeEach(async ({ owner }) => {
-  await owner.patch('/me', { state: 'Sikkim', city: 'Unlisted Town' });
-});
 
 test('the Sync screen explains an expense whose vehicle was deleted elsewhere, and moves it', async ({
   page,
@@ -27,7 +22,7 @@ test('the Sync screen explains an expense whose vehicle was deleted elsewhere, a
   await signIn(page, server, owner);
   await expect(text(page, 'All backed up')).toBeVisible();
   await button(page, 'Fuel').click();
-  await expect(text(page, 'Sikkim')).toBeVisible();
+  await expect(text(page, 'Maharashtra')).toBeVisible();
   await button(page, 'Back').click();
   await context.setOffline(true);
   await addFuel(page, '320');
@@ -73,7 +68,7 @@ test('an entry made as the sign-in ends is sent after signing in again', async (
   await owner.add('vehicle');
   await signIn(page, server, owner);
   await button(page, 'Fuel').click();
-  await expect(text(page, 'Sikkim')).toBeVisible();
+  await expect(text(page, 'Maharashtra')).toBeVisible();
   await button(page, 'Back').click();
   await owner.delete('/me/sessions');
   await addFuel(page, '500');

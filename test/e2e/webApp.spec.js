@@ -4,21 +4,16 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildServiceWorker, RELEASE_SITES } from '../support/buildSites.js';
 import { launchOptions, PHONE } from '../support/chromium.js';
-import { startServer } from '../support/server.js';
-import { answer, test as base, button, expect, field, signIn, text } from './fixtures.js';
+import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
 
-const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, provide) => {
-      const site = await mkdtemp(path.join(tmpdir(), 'pahiya-site-'));
-      await cp(RELEASE_SITES.app, site, { recursive: true });
-      const server = await startServer({ sites: { app: site } });
-      await provide({ ...server, site });
-      await Promise.all([server.stop(), rm(site, { recursive: true })]);
-    },
-    { scope: 'worker' },
-  ],
+test.use({
+  // eslint-disable-next-line no-empty-pattern
+  async sites({}, provide) {
+    const app = await mkdtemp(path.join(tmpdir(), 'pahiya-site-'));
+    await cp(RELEASE_SITES.app, app, { recursive: true });
+    await provide({ app });
+    await rm(app, { recursive: true });
+  },
 });
 
 const readyForOffline = (page) =>
@@ -102,14 +97,20 @@ test('it opens and saves with no network, and caches nothing of the API', async 
   expect(new Set(cached)).toEqual(new Set(['app']));
 });
 
-test('a new release waits for an open form, and keeps the queued changes', async ({ page, context, server, owner }) => {
+test('a new release waits for an open form, and keeps the queued changes', async ({
+  page,
+  context,
+  server,
+  sites,
+  owner,
+}) => {
   await signIn(page, server, owner);
   await expect(text(page, 'Add your first vehicle')).toBeVisible();
   await readyForOffline(page);
   await context.route('**/sync', (route) => route.abort());
   await fillVehicle(page, 'Acti');
 
-  await release(server.site, 'second');
+  await release(sites.app, 'second');
   await comeToFront(page);
   const isWaiting = () => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
   await expect.poll(isWaiting).toBe(true);
@@ -131,6 +132,7 @@ test('an update that was passed over waits in Settings, and brings other tabs al
   page,
   context,
   server,
+  sites,
   owner,
 }) => {
   await signIn(page, server, owner, 'settings');
@@ -139,7 +141,7 @@ test('an update that was passed over waits in Settings, and brings other tabs al
   await otherTab.goto(`${server.url}/app/`);
   await expect(text(otherTab, 'Pahiya is open in another tab')).toBeVisible();
 
-  await release(server.site, 'third');
+  await release(sites.app, 'third');
   await page.reload();
   await button(page, /^Update Pahiya/).click();
   await expect(firstScript(page)).toHaveAttribute('src', /third/);

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import express from 'express';
 import { createAdapters } from '../../backend/src/adapters/index.js';
 import { createContext } from '../../backend/src/context.js';
@@ -61,6 +62,8 @@ export async function startServer({ env: extra, real = [], sites } = {}) {
     signUp: (account) => signUp(server, account),
     async stop() {
       listener.close().closeAllConnections();
+      // A request whose browser has gone may still be in its transaction.
+      while (ctx.pool.idleCount < ctx.pool.totalCount) await setTimeout(10);
       await ctx.close();
       await Promise.all([dropDatabase(env.DATABASE_URL), rm(env.MEDIA_DIR, { recursive: true, force: true })]);
     },
