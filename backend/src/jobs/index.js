@@ -5,7 +5,10 @@ import { jobLogger } from '../log.js';
 
 const RESTART_MS = 5000;
 
-/** Each file here declares one job: `{ name, schedule, run(ctx) }`, with a cron schedule in UTC. */
+/**
+ * Each file here declares one job: `{ name, schedule, backfillPeriod?, run(ctx) }`, with a cron schedule in UTC.
+ * A run that fell due in the last `backfillPeriod` ms, while no server was up, is made up when one starts.
+ */
 const JOBS = await loadFolder(new URL('./', import.meta.url));
 
 const taskOf = (job, ctx) => async () => {
@@ -26,7 +29,11 @@ const startRunner = (ctx) =>
     logger: jobLogger(ctx.log),
     taskList: Object.fromEntries(JOBS.map((job) => [job.name, taskOf(job, ctx)])),
     parsedCronItems: parseCronItems(
-      JOBS.map(({ name, schedule }) => ({ task: name, match: schedule, options: { maxAttempts: 8, jobKey: name } })),
+      JOBS.map(({ name, schedule, backfillPeriod }) => ({
+        task: name,
+        match: schedule,
+        options: { maxAttempts: 8, jobKey: name, backfillPeriod },
+      })),
     ),
   });
 

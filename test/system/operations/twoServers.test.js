@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS, HOUR_MS } from '@pahiya/core/dates';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { change, make } from '../../support/ops.js';
@@ -12,6 +13,10 @@ const logged = [];
 const SOON = { timeout: 240_000 };
 let apis;
 
+const runsOf = (job) => logged.filter((line) => line.includes(job)).length;
+const priceMornings = () => Math.floor((Date.now() - HOUR_MS) / DAY_MS);
+const firstMorning = priceMornings();
+
 const startApi = (env) =>
   startProcess(
     'backend/src/server.js',
@@ -20,6 +25,9 @@ const startApi = (env) =>
   );
 
 beforeAll(async () => {
+  await server.ctx.pool.query(`
+    INSERT INTO graphile_worker._private_known_crontabs (identifier, known_since)
+    VALUES ('readFuelPrices', now() - interval '3 days')`);
   apis = await Promise.all([startApi(), startApi()]);
 });
 afterAll(() => Promise.all(apis.map((api) => api.stop('SIGKILL'))));
@@ -109,7 +117,7 @@ test(
 
 test('after an outage, a job still runs, and on one server only', SOON, async () => {
   const { pool } = server.ctx;
-  const runs = () => logged.filter((line) => line.includes('forgetExpired')).length;
+  const runs = () => runsOf('forgetExpired');
   const queued = async () =>
     (await pool.query("SELECT FROM graphile_worker.jobs WHERE task_identifier = 'forgetExpired'")).rowCount;
   await interruptDatabase(server.env.DATABASE_URL);
@@ -118,6 +126,10 @@ test('after an outage, a job still runs, and on one server only', SOON, async ()
   await pool.query("SELECT graphile_worker.add_job('forgetExpired', job_key := 'forgetExpired')");
   await expect.poll(queued, SOON).toBe(0);
   await expect.poll(runs).toBe(before + 1);
+});
+
+test('a scheduled run that every server found to be due happened once', () => {
+  expect(runsOf('readFuelPrices')).toBeOneOf([1, 1 + priceMornings() - firstMorning]);
 });
 
 test('the logs hold no token, address or id', () => {
