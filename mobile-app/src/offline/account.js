@@ -32,7 +32,7 @@ export async function openAccount({ userId, storage, api, newId, now = () => new
   const syncer = createRetrier(async () => {
     state.setState({ isSyncing: true });
     try {
-      await exchange();
+      await exchange().finally(ledger.catchUp);
       state.setState({ isSyncing: false, failure: null });
     } catch (error) {
       state.setState({ isSyncing: false, failure: error.name === 'ApiFailure' ? error.code : 'storage' });

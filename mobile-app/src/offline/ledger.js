@@ -1,5 +1,5 @@
 import { localDay } from '@pahiya/core/dates';
-import { applyOps, checkOp, isDerivedId, MAX_OPS_PER_CHANGE } from '@pahiya/core/records';
+import { applyOps, checkOp, isDerivedId, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { createStore } from 'zustand/vanilla';
 import { packChanges, withStandings } from './batches';
 import { createTurns } from './inTurn';
@@ -14,6 +14,7 @@ export async function openLedger({ kept, newId, now }) {
   const state = createStore(() => ({}));
   const takeTurn = createTurns();
   let shown = {};
+  let isBehind = false;
   let isClosed = false;
 
   function publish(tables) {
@@ -123,6 +124,17 @@ export async function openLedger({ kept, newId, now }) {
     receive: inTurn(async (reply, appliedIds) => {
       await store(reply);
       if (!reply.more) await outbox.remove(outbox.changes().filter(({ id }) => appliedIds.has(id)));
+      // Laying a long outbox over the records anew after each reply would make sending it take quadratic time.
+      if (outbox.changes().reduce((count, { ops }) => count + ops.length, 0) > MAX_OPS_PER_REQUEST) {
+        isBehind = true;
+        publish(state.getState().tables);
+      }
+    }),
+
+    /** Shows the replies that came while the outbox was long. */
+    catchUp: inTurn(async () => {
+      if (isBehind) shown = {};
+      isBehind = false;
     }),
 
     /** Takes the whole state of a restored server. What it lacks goes to the head of the outbox, to be offered. */

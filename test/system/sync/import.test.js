@@ -1,6 +1,7 @@
 import { planImport, readLogbook, undoImport } from '@pahiya/core/logbooks';
 import { expect, onTestFinished, test } from 'vitest';
 import { longSpreadsheet } from '../../support/logbooks.js';
+import { make } from '../../support/ops.js';
 import { useServer } from '../../support/useServer.js';
 import { createDevice, noNetwork } from './device.js';
 
@@ -14,6 +15,7 @@ async function ownerWithCar() {
   const sync = (phone) => Object.assign(phone, { onRequest: (send) => send() }).account.sync();
   return {
     owner,
+    vehicleId,
 
     async offlinePhone() {
       const phone = await createDevice(server).launch(owner);
@@ -71,4 +73,19 @@ test('deleted rows import again, before they were sent and on a phone that never
   const fresh = await offlinePhone();
   await importOn(fresh);
   await expectAfterSync([fresh], ROWS);
+});
+
+test("a long backlog that loses the network midway still shows all its rows, and another phone's edit", async () => {
+  const { owner, vehicleId, offlinePhone, expectAfterSync } = await ownerWithCar();
+  const phone = await offlinePhone();
+  await phone.account.saveMany(Array.from({ length: 1200 }, () => [make('expense', { vehicleId })]));
+  await phone.account.sync();
+  await owner.patch(`/vehicles/${vehicleId}`, { variant: 'ZXi' });
+
+  phone.onRequest = (send) => ((phone.onRequest = noNetwork), send());
+  await phone.account.sync();
+  expect(phone.state().changes).toHaveLength(7);
+  expect(phone.records('expense')).toHaveLength(1200);
+  expect(phone.records('vehicle')).toMatchObject([{ variant: 'ZXi' }]);
+  await expectAfterSync([phone], 1200);
 });
