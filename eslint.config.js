@@ -57,6 +57,15 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+  {
+    files: ['{core,mobile-app}/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes, which runs the app on phones, lacks it. Sort a copy.' },
+      ],
+    },
+  },
   layer(['*/src/**', 'mobile-app/index.js']),
   layer(['core/src/**'], '^(node:|react|expo)', 'Core is pure: no I/O and no React.'),
   layer(['backend/src/routers/**'], 'prisma|^pg$|/(database\\.js|adapters/)', 'Routers call services.'),
