@@ -2,16 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { toast } from 'sonner-native';
 import { confirm } from '../components/dialogs';
-import { failureMessage } from '../i18n/messages';
+import { failureMessage, unsentWords } from '../i18n/messages';
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
-
-/** "3 changes, 1 trip route and 2 photos" that have not reached the server, or an empty string. */
-export const unsentWords = (t, { changes, uploads }) =>
-  Object.entries({ changes: changes.length, ...uploads })
-    .filter(([, count]) => count > 0)
-    .map(([kind, count]) => t(`garage:sync.unsent.${kind}`, { count }))
-    .join(', ');
 
 /**
  * Gives `signOut({ first })`. It warns about anything unsent, runs `first` (such as ending every session),

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { useAccount, useAccountState } from './useAccount';
 
 const marksByOutbox = new WeakMap();
@@ -24,7 +26,13 @@ export function useSyncStatus() {
   return { changes, refused, uploads, unsent, syncedAt, isSyncing, failure };
 }
 
+/** What an owner can do with the outbox. A write that fails is shown, and leaves the change where it was. */
 export function useSyncActions() {
+  const { t } = useTranslation();
   const { sync, retry, discard, lostWith, moveToVehicle } = useAccount();
-  return { sync, retry, discard, lostWith, moveToVehicle };
+  const attempt =
+    (write) =>
+    (...input) =>
+      write(...input).catch(() => toast.error(t('errors.storage')));
+  return { sync, lostWith, retry: attempt(retry), discard: attempt(discard), moveToVehicle: attempt(moveToVehicle) };
 }

@@ -20,3 +20,10 @@ export function issueMessage(t, issue, value, show = (limit) => formatNumber(lim
   }
   return t(issue.expected === 'int' ? 'problems.wholeNumber' : 'problems.invalid');
 }
+
+/** "3 changes, 1 trip route and 2 photos" that have not reached the server, or an empty string. */
+export const unsentWords = (t, { changes, uploads }) =>
+  Object.entries({ changes: changes.length, ...uploads })
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`garage:sync.unsent.${kind}`, { count }))
+    .join(', ');

@@ -1,7 +1,6 @@
 import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import Button from '../../components/Button';
 import { choose, confirm } from '../../components/dialogs';
 import Row from '../../components/Row';
@@ -25,7 +24,6 @@ export default function RefusalActions({ change }) {
   const [tables, vehicles] = [useTables(), useVehicles()];
   const { code, limit, parent } = change.error;
   const editable = code === 'invalid' && change.ops.find(({ type, id }) => EDITORS[type] && tables[type]?.has(id));
-  const attempt = (work) => () => work().catch(() => toast.error(t('errors.storage')));
 
   async function move() {
     const options = vehicles.map((vehicle) => ({ value: vehicle.id, label: vehicleName(vehicle) }));
@@ -46,9 +44,7 @@ export default function RefusalActions({ change }) {
       {code === 'premiumRequired' && (
         <Button small label={t('sync.seePremium')} onPress={() => navigation.navigate('Premium', { limit })} />
       )}
-      {parent?.type === 'vehicle' && vehicles.length > 0 && (
-        <Button small label={t('sync.move')} onPress={attempt(move)} />
-      )}
+      {parent?.type === 'vehicle' && vehicles.length > 0 && <Button small label={t('sync.move')} onPress={move} />}
       {editable && (
         <Button
           small
@@ -57,14 +53,8 @@ export default function RefusalActions({ change }) {
         />
       )}
       <Row>
-        <Button
-          small
-          grow
-          kind="outline"
-          label={t('tryAgain')}
-          onPress={attempt(() => retry(({ id }) => id === change.id))}
-        />
-        <Button small grow kind="danger" label={t('sync.discard.action')} onPress={attempt(askToDiscard)} />
+        <Button small grow kind="outline" label={t('tryAgain')} onPress={() => retry(({ id }) => id === change.id)} />
+        <Button small grow kind="danger" label={t('sync.discard.action')} onPress={askToDiscard} />
       </Row>
     </>
   );

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
 import useFormat from '../../hooks/useFormat';
-import { unsentWords } from '../../hooks/useSignOut';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { unsentWords } from '../../i18n/messages';
 
 function summaryOf(status, t, format) {
   const { refused, unsent, failure, syncedAt } = status;
