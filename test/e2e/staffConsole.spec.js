@@ -77,6 +77,10 @@ test.describe('staff', () => {
   test('edit and retire a mod, and are asked before losing an edit', async ({ owner }) => {
     const { id } = await addMod(staff, { name: 'Gel pad' });
     await link(desk, 'Catalogue').click();
+    await field(desk, 'Search').fill('exhaust');
+    await expect(text(desk, 'No mods match')).toBeVisible();
+    await link(desk, 'Catalogue').click();
+    await expect(field(desk, 'Search')).toHaveValue('');
     await link(desk, 'Gel pad').click();
     await field(desk, 'Highest price (₹)').fill('3,000');
     await link(desk, 'Users').click();

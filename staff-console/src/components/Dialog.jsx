@@ -17,7 +17,7 @@ export default function Dialog({ title, onClose, children }) {
       ref={dialog}
       aria-labelledby={titleId}
       onClose={onClose}
-      className="m-auto w-md max-w-[calc(100%-2rem)] flex-col gap-4 rounded-lg bg-card p-6 text-ink backdrop:bg-ink/60 open:flex"
+      className="m-auto w-md max-w-[calc(100%-2rem)] scroll-pb-40 flex-col gap-4 rounded-lg bg-card p-6 text-ink backdrop:bg-ink/60 open:flex"
     >
       <h2 id={titleId} className="text-lg">
         {title}

@@ -54,8 +54,12 @@ export default function ReasonDialog({ title, message, action, danger, reasons =
             ))}
           </div>
         )}
-        {write.error && <Notice>{write.error.message}</Notice>}
-        <div className="flex flex-wrap justify-end gap-2">
+        <div className="sticky -bottom-6 -my-4 flex flex-wrap justify-end gap-2 bg-card py-4">
+          {write.error && (
+            <div className="mb-2 w-full">
+              <Notice>{write.error.message}</Notice>
+            </div>
+          )}
           <Button kind="plain" onClick={onClose}>
             Cancel
           </Button>

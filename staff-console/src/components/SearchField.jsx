@@ -3,8 +3,8 @@ import Field from './Field';
 
 const PAUSE_MS = 300;
 
-/** Calls `onSearch` once typing pauses. */
-export default function SearchField({ initial = '', onSearch, ...props }) {
+/** Calls `onSearch` once typing pauses. Out of focus it shows `value`, the search in force, which Back can change. */
+export default function SearchField({ value = '', onSearch, ...props }) {
   const [typed, setTyped] = useState(null);
   const search = useEffectEvent(() => onSearch(typed.trim()));
 
@@ -13,5 +13,20 @@ export default function SearchField({ initial = '', onSearch, ...props }) {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  return <Field label="Search" type="search" maxLength={80} value={typed ?? initial} onChange={setTyped} {...props} />;
+  function leave() {
+    if (typed !== null && typed.trim() !== value) onSearch(typed.trim());
+    setTyped(null);
+  }
+
+  return (
+    <Field
+      label="Search"
+      type="search"
+      maxLength={80}
+      value={typed ?? value}
+      onChange={setTyped}
+      onBlur={leave}
+      {...props}
+    />
+  );
 }

@@ -69,7 +69,7 @@ export default function CataloguePage() {
     <Page title="Catalogue" subtitle="The parts that owners find in the Mods tab." actions={ACTIONS}>
       <Card>
         <div className="grid grid-cols-2 gap-3 sm:grid-cols-4">
-          <SearchField className="col-span-2" placeholder="Name, make or model" initial={q} onSearch={setQ} />
+          <SearchField className="col-span-2" placeholder="Name, make or model" value={q} onSearch={setQ} />
           <Field
             label="Category"
             options={{ '': 'Any', ...CATEGORY_OPTIONS }}

@@ -55,7 +55,7 @@ export default function PriceList({ onEdit }) {
 
   return (
     <Card title="Prices by place">
-      <SearchField placeholder="City or state" className="max-w-sm" onSearch={setQ} />
+      <SearchField placeholder="City or state" className="max-w-sm" value={q} onSearch={setQ} />
       <QueryState query={places} empty={<EmptyState icon={Fuel} {...empty} />}>
         {(rows) => (
           <Table label="Prices" columns={columns} rows={rows} keyOf={({ state, city }) => `${state}/${city}`} />

@@ -3,7 +3,7 @@ import { useRead } from '../../api/queries';
 
 /** A photo that its owner shares. It is fetched with the bearer, which an img cannot send. */
 export default function SharedPhoto({ id, alt }) {
-  const { data, error } = useRead(`/media/${id}`, undefined, { responseType: 'blob', refetchOnWindowFocus: false });
+  const { data, error } = useRead(`/media/${id}`, undefined, { responseType: 'blob', staleTime: 'static' });
 
   const show = useCallback(
     (image) => {

@@ -46,7 +46,12 @@ export default function UsersPage() {
   const list = (
     <>
       <div className="flex flex-wrap gap-2 pb-2">
-        <SearchField className="grow-9 basis-56" placeholder="Name, handle, email or mobile" onSearch={search} />
+        <SearchField
+          className="grow-9 basis-56"
+          placeholder="Name, handle, email or mobile"
+          value={q}
+          onSearch={search}
+        />
         <Field className="grow" label="Show" options={GROUPS} value={group ?? ''} onChange={setGroup} />
       </div>
       <QueryState query={query} empty={NO_ONE}>
