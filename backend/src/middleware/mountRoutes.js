@@ -1,9 +1,9 @@
-import { isOnboarded } from '@pahiya/core/accounts';
 import { id } from '@pahiya/core/fields';
 import express from 'express';
 import { z } from 'zod';
 import { ApiError, forbidden, invalidIssues, notFound } from '../errors.js';
 import { authenticate } from '../services/auth/accessTokens.js';
+import { requireHandle } from '../services/community/people.js';
 
 const readJson = express.json({ limit: '2mb' });
 
@@ -23,7 +23,7 @@ const AUDIENCES = {
   signedIn: requireActive,
   member(user) {
     requireMember(user);
-    if (!isOnboarded(user)) throw forbidden('Choose a handle and accept the terms first.');
+    requireHandle(user);
   },
   staff(user) {
     requireMember(user);
