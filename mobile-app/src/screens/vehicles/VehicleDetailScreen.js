@@ -78,4 +78,4 @@ export default function VehicleDetailScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: '100%', height: 170 } });
+const styles = StyleSheet.create({ cover: { width: '100%', aspectRatio: 2.1 } });
