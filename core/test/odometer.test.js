@@ -54,6 +54,15 @@ test.each(['expense', 'vehicle'])('96,000 typed for 9,600 can be corrected on th
   expect([car.km(), status()]).toEqual([9600, 'due']);
 });
 
+test('2,340 typed for 23,400 and corrected is not kept as the first reading, from which cost per km counts', () => {
+  const car = carAt(2340);
+  const read = (odometerKm, day) => car.write({ type: 'vehicle', id: car.id, set: { odometerKm } }, at(day));
+  read(23_400, '01-03');
+  expect(car.all('vehicle')).toMatchObject([{ firstOdometerKm: null }]);
+  read(23_700, '01-17');
+  expect(car.all('vehicle')).toMatchObject([{ firstOdometerKm: 23_400, firstOdometerAt: at('01-03') }]);
+});
+
 test('a reading typed halfway through a trip leaves only the rest of the trip to add', () => {
   const car = carAt(9000);
   car.fill(at('01-05', '10:15'), 9010);
@@ -126,4 +135,9 @@ test.each([
 test("today's reading is not an earlier one on a phone whose day is behind India's", () => {
   const odometer = { km: 9400, reading: { date: '2027-01-10' } };
   expect(isUnlikelyReading({ odometerKm: 9600, date: '2027-01-09' }, odometer, '2027-01-09')).toBe(false);
+});
+
+test('an odometer that cannot even be compared with a number is refused', () => {
+  const op = { type: 'vehicle', id: randomUUID(), set: { ...SAMPLES.vehicle(), odometerKm: { toString: 1 } } };
+  expect(checkOp(op, { now: at('01-01'), today: '2027-01-01' }).issues).toMatchObject([{ path: ['odometerKm'] }]);
 });

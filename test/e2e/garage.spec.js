@@ -33,6 +33,8 @@ test('a lower odometer asks first, and leaving an edited form asks too', async (
   const { id } = await owner.add('vehicle', { odometerKm: 96_000 });
   await signIn(page, server, owner, `vehicles/${id}`);
   await button(page, 'Edit vehicle').click();
+  await field(page, 'Odometer').fill('960000');
+  await expect(text(page, 'Is 9,60,000 km right?')).toBeVisible();
   await field(page, 'Odometer').fill('9600');
   await page.goBack();
   await answer(page, 'Keep editing');

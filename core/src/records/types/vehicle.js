@@ -1,12 +1,16 @@
 import { z } from 'zod';
 import { id, moment, odometerKm, requiredText, text, typed } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
+import { isUnlikelyReading, odometerOf } from '../../odometer/index.js';
 import { readPlate, VEHICLE_TYPES } from '../../vehicles/index.js';
 
 /** A new reading replaces the last, but cost per km needs two, so the earliest sound one is kept beside it. */
-function keepFirstReading(set, before) {
+function keepFirstReading(km, before, today) {
   const hasSoundFirst = before?.firstOdometerAt && before.firstOdometerKm <= before.odometerKm;
-  if (!before?.odometerAt || !('odometerKm' in set) || hasSoundFirst) return {};
+  if (!before?.odometerAt || km === undefined || hasSoundFirst) return {};
+  // One of the two is a slip, and the owner could never correct it once it was kept.
+  if (isUnlikelyReading({ odometerKm: km, date: today }, odometerOf(before, { entries: [], trips: [] }), today))
+    return {};
   return { firstOdometerKm: before.odometerKm, firstOdometerAt: before.odometerAt };
 }
 
@@ -34,9 +38,12 @@ export default {
   defaults: { odometerKm: 0, isPublic: false },
   shown: { isDefault: z.boolean() },
   links: { coverPhotoId: { to: 'photo' } },
-  prepare: (set, { before, now }) => ({
-    ...((before ? 'odometerKm' in set : set.odometerKm > 0) && { odometerAt: now }),
-    ...keepFirstReading(set, before),
-    ...(set.isDefault === true && { defaultAt: now }),
-  }),
+  prepare(set, { before, now, today }) {
+    const km = odometerKm.safeParse(set.odometerKm).data;
+    return {
+      ...((before ? km !== undefined : km > 0) && { odometerAt: now }),
+      ...keepFirstReading(km, before, today),
+      ...(set.isDefault === true && { defaultAt: now }),
+    };
+  },
 };

@@ -5,14 +5,15 @@ import FormField from '../../components/fields/FormField';
 import FormFold from '../../components/fields/FormFold';
 import PhotoField from '../../components/photos/PhotoField';
 import Row from '../../components/Row';
-import { useFormState } from '../../hooks/useEntryForm';
+import { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
+import ReadingDoubt from './ReadingDoubt';
 
 /** The Vehicle Form from the variant down. */
 export default function VehicleFigureFields({ form, vehicle }) {
   const { t } = useTranslation('garage');
   const { distanceUnit, mileageUnit } = useFormat();
-  const fuelType = useFormState(form, ({ values }) => values.fuelType);
+  const { fuelType, odometerKm } = useFormValues(form);
   const fuels = FUEL_TYPES.map((value) => ({ value, label: t(`fuelTypes.${value}`) }));
   const half = { form, grow: true, inputMode: 'decimal' };
 
@@ -27,6 +28,7 @@ export default function VehicleFigureFields({ form, vehicle }) {
         <FormField {...half} name="odometerKm" label={t('fields.odometer')} unit={distanceUnit} />
         <FormField {...half} name="mileageKmpl" label={t('fields.mileage')} unit={mileageUnit(fuelType)} />
       </Row>
+      <ReadingDoubt vehicleId={vehicle?.id} odometerKm={odometerKm} />
       <FormFold form={form} names={['bhp', 'torqueNm']} label={t('fields.more')} startsOpen={Boolean(vehicle)}>
         <Row align="flex-start">
           <FormField {...half} name="bhp" label={t('fields.bhp')} unit={t('units.bhp')} />
