@@ -17,6 +17,7 @@ import {
   packForUpload,
   packPoints,
   pointAlong,
+  redatedTiming,
   tripCost,
   unpackPoints,
   yearTotals,
@@ -138,6 +139,19 @@ describe('a manual trip', () => {
     own.record(drive({ km: 50 }));
     own.type(hoursOn(3), { date, readings: { fromKm: 9000, toKm: 9020 } });
     expect(own.odometer()).toBe(9070);
+  });
+
+  test.each([
+    ['by two readings', { readings: { fromKm: 9000, toKm: 9052 } }, null],
+    ['before a fill today', { distanceKm: 52 }, 9052],
+    ['from before the last reading', { distanceKm: 52, date: '2026-12-05' }, null],
+  ])('%s, it counts once when its date is corrected to today', (_, fields, filledAtKm) => {
+    const own = garage(hoursOn(-72));
+    own.type(hoursOn(1), { date: '2027-01-04', ...fields });
+    if (filledAtKm) own.fill(hoursOn(2), filledAtKm);
+    const [[trip], clock] = [recordsOf(own.tables.trip), clockAt(hoursOn(3))];
+    own.save(hoursOn(3), edit({ type: 'trip', id: trip.id }, redatedTiming(own.tables, trip, clock.today, clock)));
+    expect(own.odometer()).toBe(9052);
   });
 });
 

@@ -147,7 +147,8 @@ test("the browser's own GPS records through a reload and a pause, with the scree
 });
 
 test('with location refused, a trip is entered by two odometer readings', async ({ page, context, server, owner }) => {
-  await owner.add('vehicle', { odometerKm: 9000, mileageKmpl: 20 });
+  await owner.add('vehicle', { odometerKm: 700 });
+  const { id } = await owner.add('vehicle', { make: 'Honda', model: 'Activa', odometerKm: 9000, mileageKmpl: 20 });
   await context.grantPermissions([]);
   await signIn(page, server, owner, 'trip-start');
   await button(page, 'Start trip').click();
@@ -158,6 +159,9 @@ test('with location refused, a trip is entered by two odometer readings', async 
 
   await button(page, 'Enter a trip manually').click();
   await tab(page, 'By odometer').click();
+  await expect(field(page, 'Start reading')).toHaveValue('700');
+  await button(page, 'Vehicle: Swift').click();
+  await answer(page, 'Honda Activa');
   await expect(field(page, 'Start reading')).toHaveValue('9000');
   await field(page, 'End reading').fill('8,950');
   await button(page, 'Save trip').click();
@@ -166,7 +170,7 @@ test('with location refused, a trip is entered by two odometer readings', async 
   await field(page, 'End reading').fill('९०५२');
   await button(page, 'Save trip').click();
   await expect(figure(page, 'distance')).toContainText('42 km');
-  await expect.poll(() => listed(owner, '/vehicles')).toMatchObject([{ odometerKm: 9052 }]);
+  await expect.poll(async () => (await owner.get(`/vehicles/${id}`)).body.odometerKm).toBe(9052);
 
   await field(page, 'Fuel price').fill('10,5');
   await button(page, 'Done').click();

@@ -6,7 +6,17 @@ const shifted = (moment, ms) => new Date(Date.parse(moment) + ms).toISOString();
 const at = (moment) => ({ startedAt: moment, endedAt: moment });
 
 /** A typed trip has a day but no time. Today's is timed now, so that it comes after every reading typed so far. */
-export const manualTiming = (date, { now, today }) => at(readingMoment(date, now, today));
+const manualTiming = (date, { now, today }) => at(readingMoment(date, now, today));
+
+/** The timing of a typed trip whose date is corrected. The last reading, if it included the trip, still does. */
+export function redatedTiming(tables, { vehicleId, endedAt }, date, clock) {
+  const timing = manualTiming(date, clock);
+  const { reading } = odometerIn(tables, vehicleId);
+  const wouldPass = endedAt < reading?.at && reading.at <= timing.endedAt;
+  // Only a day after a reading that is not the trip's own end says that it was driven later.
+  const staysBefore = wouldPass && (date <= reading.date || reading.at === shifted(endedAt, 1));
+  return staysBefore ? at(shifted(reading.at, -1)) : timing;
+}
 
 /** A mileage typed for a trip also goes to a vehicle that has none. */
 export const mileageOps = (vehicle, mileageKmpl) =>

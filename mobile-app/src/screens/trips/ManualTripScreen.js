@@ -2,7 +2,7 @@ import { odometerKm } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { manualTripOps, MAX_TRIP_KM, mileageOps } from '@pahiya/core/trips';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import DateField from '../../components/fields/DateField';
@@ -70,9 +70,18 @@ function ManualTrip({ vehicle, price, frame }) {
   function chooseWay(chosen) {
     if (chosen === way) return;
     FIELDS_OF[way].forEach((name) => form.fill(name, null));
-    if (chosen === 'odometer' && odometer.reading) form.fill('fromKm', Math.round(odometer.km / kmPerUnit) * kmPerUnit);
     setWay(chosen);
   }
+
+  const offerStart = useEffectEvent(
+    () =>
+      form.isTyped('fromKm') ||
+      form.fill('fromKm', odometer.reading && Math.round(odometer.km / kmPerUnit) * kmPerUnit),
+  );
+  useEffect(() => {
+    if (way === 'odometer') offerStart();
+  }, [way, vehicle.id]);
+
   const typed = useFormValues(form);
   const kmField = { form, unit: distanceUnit, inputMode: 'decimal', required: true };
 

@@ -1,10 +1,11 @@
-import { manualTiming, mileageOps } from '@pahiya/core/trips';
+import { mileageOps, redatedTiming } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
 import { useTripForm } from '../../hooks/trips/useTripForm';
 import useFormat from '../../hooks/useFormat';
+import { useTables } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import CostFields from './CostFields';
@@ -16,14 +17,14 @@ const NAMES = ['title', 'notes', 'photoIds', 'date', 'distanceKm', 'fuelPricePer
 function TripForm({ trip, vehicle, navigation }) {
   const { t } = useTranslation('trips');
   const { distanceUnit } = useFormat();
-  const [save, today] = [useSave(), useToday()];
+  const [save, tables, today] = [useSave(), useTables(), useToday()];
 
   const form = useTripForm({
     initial: Object.fromEntries(NAMES.map((name) => [name, trip[name]])),
     async onSubmit(_, changed) {
       const set = {
         ...changed,
-        ...(changed.date && manualTiming(changed.date, { now: new Date().toISOString(), today })),
+        ...(changed.date && redatedTiming(tables, trip, changed.date, { now: new Date().toISOString(), today })),
       };
       if (await save([{ type: 'trip', id: trip.id, set }, ...mileageOps(vehicle, set.mileageKmpl)]))
         navigation.goBack();
