@@ -2,6 +2,7 @@ import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,7 +73,7 @@ function TripStart({ vehicle, price, frame }) {
           message={t('start.elsewhere.message', { when: format.ago(elsewhere[0].startedAt) })}
         />
       )}
-      {location.isRefused && <AccessNotice location={location} />}
+      <AccessNotice location={location} />
       <Card style={styles.vehicle}>
         <VehicleCover vehicle={vehicle} size="thumb" style={styles.cover} />
         <Stack gap="xs" grow>
@@ -86,7 +87,13 @@ function TripStart({ vehicle, price, frame }) {
         </Stack>
       </Card>
       <CostFields form={form} vehicle={vehicle} price={price} />
-      {!location.isRefused && <AccessNotice location={location} />}
+      {!location.isRefused && (
+        <Banner
+          tone="quiet"
+          icon={Smartphone}
+          message={t(location.needsOpenPage ? 'start.keepOpen' : 'start.pocket')}
+        />
+      )}
     </Screen>
   );
 }
