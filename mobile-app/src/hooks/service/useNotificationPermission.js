@@ -12,7 +12,6 @@ export default function useNotificationPermission() {
   const { data: permission } = useQuery({
     queryKey,
     queryFn: () => notifications.permission(),
-    networkMode: 'always',
     refetchOnWindowFocus: 'always',
   });
 
