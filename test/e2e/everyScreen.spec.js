@@ -1,6 +1,6 @@
 // SCREENSHOTS names a folder in which to keep a picture of each screen.
 import { DEMO_OWNER, loadDemo } from '../../dev/demo/index.js';
-import { accessibilityFaults } from '../support/accessibility.js';
+import { accessibilityFaults, smallTargets } from '../support/accessibility.js';
 import { demoIds } from '../support/demoIds.js';
 import { startServer } from '../support/server.js';
 import { tourOf } from '../support/tour.js';
@@ -69,7 +69,11 @@ function watchRequests(page) {
   };
 }
 
-const faultsOn = async (page) => [...(await accessibilityFaults(page)), ...(await page.evaluate(layoutFaults))];
+const faultsOn = async (page) => [
+  ...(await accessibilityFaults(page)),
+  ...(await smallTargets(page)),
+  ...(await page.evaluate(layoutFaults)),
+];
 
 for (const [visit, [prepare, phone]] of Object.entries(VISITS)) {
   test(`every screen of the production build is accessible and in bounds: ${visit}`, async ({ anotherPhone }) => {
