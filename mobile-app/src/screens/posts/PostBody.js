@@ -10,7 +10,7 @@ import Row from '../../components/Row';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
 import VehicleArt from '../../components/vehicles/VehicleArt';
-import { space } from '../../theme';
+import { space, TARGET } from '../../theme';
 import StoryCard from './StoryCard';
 import StoryRoute from './StoryRoute';
 
@@ -55,4 +55,7 @@ export default function PostBody({ post, storyRef, onOpen }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { gap: space.sm }, art: { height: 168 } });
+const styles = StyleSheet.create({
+  words: { minHeight: TARGET, justifyContent: 'center', gap: space.sm },
+  art: { height: 168 },
+});
