@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { createDice } from '../../test/support/dice.js';
 import { drive, moved, ORIGIN, parked } from '../../test/support/tracks.js';
 import {
-  acceptedPoints,
   bridgesOf,
   elapsedSeconds,
   EMPTY_METER,
@@ -15,6 +14,7 @@ import {
   meterOf,
   readMeter,
   stepMeter,
+  trailOf,
   withShortTrail,
 } from '../src/trips/index.js';
 
@@ -109,7 +109,7 @@ describe('fixes that are dropped', () => {
         moved(ORIGIN, { east: -east * every, seconds: index - repeats }),
       );
       const points = drive({ km: 3, every });
-      expect(acceptedPoints([...stale, ...points])).toEqual(acceptedPoints(points));
+      expect(trailOf(meterOf([...stale, ...points]))).toEqual(trailOf(meterOf(points)));
     });
     fc.assert(property, { examples });
   });
@@ -181,7 +181,7 @@ test('whatever arrives, the counted points run forward in time at no more than 2
   });
   fc.assert(
     fc.property(fc.array(hop, { maxLength: 80, size: 'max' }), (hops) => {
-      const trail = acceptedPoints(hops.reduce((fixes, next) => [...fixes, moved(fixes.at(-1), next)], [ORIGIN]));
+      const trail = trailOf(meterOf(hops.reduce((fixes, next) => [...fixes, moved(fixes.at(-1), next)], [ORIGIN])));
       trail.slice(1).forEach((to, index) => {
         const kmph = ((to.metres - trail[index].metres) / (to.ts - trail[index].ts)) * 3600;
         expect(to.ts).toBeGreaterThan(trail[index].ts);

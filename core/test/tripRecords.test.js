@@ -5,7 +5,6 @@ import { drive, moved, ORIGIN, parked } from '../../test/support/tracks.js';
 import { indiaDay } from '../src/dates/index.js';
 import { applyOps, checkOp, odometerIn, recordsOf } from '../src/records/index.js';
 import {
-  acceptedPoints,
   decodeRoute,
   encodeRoute,
   finishedTrip,
@@ -14,10 +13,12 @@ import {
   manualTripOps,
   MAX_TRIP_POINTS,
   measureTrack,
+  meterOf,
   packForUpload,
   packPoints,
   pointAlong,
   redatedTiming,
+  trailOf,
   tripCost,
   unpackPoints,
   yearTotals,
@@ -199,10 +200,10 @@ describe('routes and packed points', () => {
 
   test('a replay is halfway along the road at half the distance', () => {
     const points = drive({ km: 10 });
-    const trail = acceptedPoints(points);
+    const trail = trailOf(meterOf(points));
     const misses = [0, 0.5, 1].map((share) => haversineKm(pointAlong(trail, share), points[share * 1000]));
     expect(Math.max(...misses)).toBeLessThan(0.002);
-    expect(pointAlong(acceptedPoints([ORIGIN]), 0.5)).toMatchObject({ lat: ORIGIN.lat, ts: ORIGIN.ts });
+    expect(pointAlong(trailOf(meterOf([ORIGIN])), 0.5)).toMatchObject({ lat: ORIGIN.lat, ts: ORIGIN.ts });
   });
 
   test('any points come back as they were packed', () => {

@@ -68,6 +68,7 @@ export function readMeter({ tally }) {
 }
 
 /** The points that were counted, each with the `metres` driven by then. */
+/** The points that pass the filters. A stop leaves only the point of arrival. */
 export const trailOf = ({ tally }) => unlinked(settled(tally).trail);
 
 /** The newest fix that was believed, or null. */
@@ -77,6 +78,3 @@ export const positionOf = ({ tally }) => tally.last;
 export const gapsOf = ({ tally }) => unlinked(tally.gap);
 
 export const measureTrack = (points) => readMeter(meterOf(points));
-
-/** The points that pass the filters. A stop leaves only the point of arrival. */
-export const acceptedPoints = (points) => trailOf(meterOf(points));
