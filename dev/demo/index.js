@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, indiaDay } from '@pahiya/core/dates';
+import { addDays, DAY_MS, localDay } from '@pahiya/core/dates';
 import { derivedId, MAX_OPS_PER_CHANGE } from '@pahiya/core/records';
 import { loadFolder } from '../../backend/src/loadFolder.js';
 import { applyChange } from '../../backend/src/services/records/applyChange.js';
@@ -10,7 +10,7 @@ export const HISTORY_DAYS = 183;
 
 function demoKit(ctx) {
   const now = ctx.clock.now();
-  const dayAgo = (days) => addDays(indiaDay(now), -days);
+  const dayAgo = (days) => addDays(localDay(now), -days);
   const kit = {
     dayAgo,
     /** A time of day in India, some days back, and never in the future. */
