@@ -116,3 +116,23 @@ test('Trip Live says when fixes stop, and a place saved during a pause is where 
     expect(await stored('savedPlace')).toMatchObject([{ category: 'scenic', lat: viewpoint.lat }]),
   );
 });
+
+test.each([
+  ['as it was added', 200, 40],
+  ['that the owner changed', 150, 150],
+])('a trip moved to another vehicle takes its estimate along, with an amount %s', async (_, amountInr, expected) => {
+  const [car, scooter] = [record('vehicle'), record('vehicle', { make: 'Honda', model: 'Activa', mileageKmpl: 50 })];
+  const figures = { distanceKm: 20, mileageKmpl: 10, fuelPricePerUnit: 100, isManual: false };
+  const trip = record('trip', { vehicleId: car.id, ...figures });
+  const ofTrip = { vehicleId: car.id, tripId: trip.id, category: 'fuel', fuelType: 'petrol' };
+  const records = [car, scooter, trip, record('expense', { ...ofTrip, isEstimate: true, amountInr })];
+  const { stored } = await renderApp({ records, path: `trips/${trip.id}/edit` });
+  await press(/Swift/);
+  await press('Honda Activa');
+  expect(screen.getByLabelText('Mileage')).toHaveDisplayValue('50');
+  await press('Save trip');
+  await press(/^Yes, make it/);
+
+  await waitFor(async () => expect(await stored('trip')).toMatchObject([{ vehicleId: scooter.id, mileageKmpl: 50 }]));
+  expect(await stored('expense')).toMatchObject([{ vehicleId: scooter.id, amountInr: expected }]);
+});

@@ -1,5 +1,8 @@
-// A trip's estimate and a fill can stand for the same fuel. These find such pairs, so that the owner can be told.
+// The expense that stands for a trip's estimated fuel, and the fills that may have paid for the same fuel.
 import { addDays, newestFirst } from '../dates/index.js';
+import { amount } from '../fields/index.js';
+import { recordsLinkedTo } from '../records/tables.js';
+import { tripCost } from '../trips/cost.js';
 import { fuelOf, isFill, lastFillOf } from './fills.js';
 
 const TANK_LASTS_DAYS = 45;
@@ -14,6 +17,19 @@ export const tripEstimate = (trip, vehicle, amountInr) => ({
   isEstimate: true,
   amountInr,
 });
+
+/** The ops that keep a trip's estimate in step with a correction (`set`). What the owner changed on it stays. */
+export function estimateCorrections(tables, trip, set) {
+  const [before, after] = [trip, { ...trip, ...set }].map((version) => {
+    const vehicle = tables.vehicle.get(version.vehicleId);
+    return tripEstimate(version, vehicle, amount.safeParse(tripCost(version, vehicle).estCostInr).data);
+  });
+  const changed = Object.entries(after).filter(([name, value]) => value && value !== before[name]);
+  return recordsLinkedTo(tables.expense, 'tripId', trip.id).flatMap((expense) => {
+    const followed = changed.filter(([name]) => expense.isEstimate && expense[name] === before[name]);
+    return followed.length ? [{ type: 'expense', id: expense.id, set: Object.fromEntries(followed) }] : [];
+  });
+}
 
 /** The fills that may already have paid for a trip, newest first: those in the weeks before it, and the next one. */
 export function fillsAround(trip, expenses) {

@@ -1,9 +1,12 @@
+import { estimateCorrections } from '@pahiya/core/expenses';
 import { mileageOps, redatedTiming } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
+import VehiclePicker from '../../components/vehicles/VehiclePicker';
 import { useTripForm } from '../../hooks/trips/useTripForm';
+import { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useTables } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -12,9 +15,9 @@ import CostFields from './CostFields';
 import FinishedTripFrame from './FinishedTripFrame';
 import StoryFields from './StoryFields';
 
-const NAMES = ['title', 'notes', 'photoIds', 'date', 'distanceKm', 'fuelPricePerUnit', 'mileageKmpl'];
+const NAMES = ['vehicleId', 'title', 'notes', 'photoIds', 'date', 'distanceKm', 'fuelPricePerUnit', 'mileageKmpl'];
 
-function TripForm({ trip, vehicle, navigation }) {
+function TripForm({ trip, vehicle: savedVehicle, navigation }) {
   const { t } = useTranslation('trips');
   const { distanceUnit } = useFormat();
   const [save, tables, today] = [useSave(), useTables(), useToday()];
@@ -26,13 +29,25 @@ function TripForm({ trip, vehicle, navigation }) {
         ...changed,
         ...(changed.date && redatedTiming(tables, trip, changed.date, { now: new Date().toISOString(), today })),
       };
-      if (await save([{ type: 'trip', id: trip.id, set }, ...mileageOps(vehicle, set.mileageKmpl)]))
-        navigation.goBack();
+      const following = [...mileageOps(vehicle, set.mileageKmpl), ...estimateCorrections(tables, trip, set)];
+      if (await save([{ type: 'trip', id: trip.id, set }, ...following])) navigation.goBack();
     },
   });
+  const vehicle = tables.vehicle.get(useFormState(form, ({ values }) => values.vehicleId)) ?? savedVehicle;
+
+  function takeFiguresOf(vehicleId) {
+    const { fuelType, mileageKmpl } = tables.vehicle.get(vehicleId);
+    form.fill('mileageKmpl', vehicleId === trip.vehicleId ? trip.mileageKmpl : mileageKmpl);
+    form.fill('fuelPricePerUnit', fuelType === savedVehicle.fuelType ? trip.fuelPricePerUnit : null);
+  }
+
+  // A typed trip may have left its end reading on its vehicle, so it stays there.
+  const picker = !trip.isManual && (
+    <FormField form={form} name="vehicleId" as={VehiclePicker} onChange={takeFiguresOf} />
+  );
 
   return (
-    <FormScreen form={form} title={t('editTrip')} submitLabel={t('saveTrip')}>
+    <FormScreen form={form} title={t('editTrip')} actions={picker} submitLabel={t('saveTrip')}>
       <StoryFields form={form} trip={trip} vehicle={vehicle} />
       <FormField
         form={form}
