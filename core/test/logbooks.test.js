@@ -140,6 +140,8 @@ describe('a spreadsheet', () => {
     ['a rate and no amount', 'Date,Qty,₹/L\n15/1/26,5,104.5', 'fuel 522.5'],
     ['litres under the name of the fuel', 'Date,Petrol,Amount\n15/1/26,5,520', 'fuel 520'],
     ['Hindi', 'तारीख,विवरण,रकम\n१५/१/२०२६,पेट्रोल,५००\n16/1/2026,चालान,1000', 'fuel 500,fine 1000'],
+    ["a driver's words", 'तारीख,विवरण,खर्चा\n15/1/26,गैस,300', 'fuel 300'],
+    ['a column for gas', 'तारीख,गैस,पार्किंग\n15/1/26,300,20', 'fuel 300,parking 20'],
     ['only remarks', 'Date,Rs,Remarks\n15/1/26,500,petrol after the toll\n16/1/26,200,FASTag', 'fuel 500,toll 200'],
     [
       'commas for both decimals and thousands',

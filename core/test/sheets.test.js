@@ -106,6 +106,11 @@ describe('dates', () => {
     ),
   )('%s is 5 January 2026', (cell) => expect(readCellDay(cell)).toBe('2026-01-05'));
 
+  test.each([
+    ['मंगलवार, 7 अप्रॆल 2026', '2026-04-07'],
+    ['शनि. 4-जुलाइ.-26', '2026-07-04'],
+  ])('%s, as LibreOffice writes it in Hindi, is %s', (cell, day) => expect(readCellDay(cell)).toBe(day));
+
   test.each(['31/02/2026', '5 Jan', '470', 'Total', '5/1/026'])('%s is no day', (cell) =>
     expect(readCellDay(cell)).toBeNull(),
   );

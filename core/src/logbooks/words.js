@@ -19,7 +19,7 @@ const CATEGORY_WORDS = Object.entries({
   mod: /accessor|\bmods?\b|modif|tuning|seat cover|acess[oó]rio|тюнинг/i,
   service:
     /maint|repair|workshop|mechanic|puncture|\bt[yi]res?\b|\boil\b|brake|clutch|filter|align|spare|मरम्मत|पंचर|पंक्चर|टायर/i,
-  fuel: /\b(re)?fuel|\bgas\b|fill.?up|ईंधन|तेल/i,
+  fuel: /\b(re)?fuel|\bgas\b|fill.?up|ईंधन|तेल|गैस/i,
   other: /^others?\b|\bmisc|\bpuc\b|pollution|\btax\b|registration|permit|fitness|\bemi\b|अन्य/i,
 });
 

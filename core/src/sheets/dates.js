@@ -6,10 +6,10 @@ const MONTHS = [
   'jan(uary)?|जन(वरी)?',
   'feb(ruary)?|फ\u093c?र(वरी)?',
   'mar(ch)?|मार्च',
-  'apr(il)?|अप्रैल',
+  'apr(il)?|अप्र(ै|े|ॆ)ल',
   'may|मई',
   'june?|जून',
-  'july?|जुल(ाई)?',
+  'july?|जुल(ाई|ाइ)?',
   'aug(ust)?|अग(स्त)?',
   'sep(t|tember)?|सित(ंबर|म्बर)?',
   'oct(ober)?|अक्[टत]ू(बर)?',
@@ -17,7 +17,7 @@ const MONTHS = [
   'dec(ember)?|दिस(ंबर|म्बर)?',
 ].map((names) => new RegExp(`^(${names})$`, 'i'));
 
-const WEEKDAY = /\(?\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?/i;
+const WEEKDAY = /\(?(\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(सोम|मंगल|बुध|गुरु|गुरू|शुक्र|शनि|रवि)(वार)?)\)?/i;
 const TIME = /(t|\s+(at\s+)?)\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]\.?m\.?)?\s*(ist)?$/i;
 const ZONED = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 const SPREADSHEET_EPOCH = '1899-12-30';

@@ -29,7 +29,7 @@ export const COLUMNS = {
     new RegExp(`^(total|paid|spent|spend|expenses?|debit|charges?|bill)?(${RUPEES})?$`),
     'राशि',
     'रकम',
-    'खर्च',
+    /^खर्चा?$/,
     /^र[ुू]प(ये|ए|या)$/,
     'पैसे',
     'kharcha',
@@ -70,7 +70,7 @@ export const COLUMNS = {
 const KINDS = [
   `${FUEL}|charging|tolls?(tax)?|fastag|parking|(car)?wash(ing)?|fines?|challans?|insurance|accessories`,
   'services?|servicing|maintenance|repairs?|puncture|spares?|misc(ellaneous)?|others?',
-  'पेट्रोल|डीजल|सीएनजी|टोल|पार्किंग|धुलाई|चालान|बीमा|सर्विस|मरम्मत|अन्य',
+  'ईंधन|पेट्रोल|डीजल|सीएनजी|गैस|टोल|पार्किंग|धुलाई|चालान|बीमा|सर्विस|मरम्मत|अन्य',
 ].join('|');
 
 /** A column that holds the amounts of one kind of spending, such as "Toll (Rs)". "Tyre pressure" is not one. */
