@@ -30,7 +30,10 @@ test('a new owner signs in by phone, is onboarded, and has tokens only in the se
   await type('Code', '१२३ ४५६');
 
   await type('Your name', 'New Owner');
+  await type('City or town', 'Kota');
+  expect(screen.getByLabelText('State')).toHaveDisplayValue('Rajasthan');
   await type('City or town', 'Small Town');
+  expect(screen.getByLabelText('State')).toHaveDisplayValue('');
   await type('State', 'orissa');
   await press(/18 or over/, 'switch');
   await press('Add my vehicle');

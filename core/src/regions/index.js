@@ -52,3 +52,16 @@ export const findCity = (text, state) =>
   cities()
     .named(text)
     .find((city) => !state || city.state === state);
+
+// Found without the index, which is too slow to build while a fuel form opens.
+function hindiCityName(city, state) {
+  const start = cityRows.indexOf(`\n${city}|${state.plateCodes[0]}|`);
+  if (start < 0) return undefined;
+  return /[\u0900-\u097f][^|]*/.exec(cityRows.slice(start, cityRows.indexOf('\n', start + 1)))?.[0];
+}
+
+/** A stored `city` and `state` as a language writes them. A name that the tables lack in it stays as it is. */
+export function placeIn(language, { city, state }) {
+  const known = language === 'hi' && state && findState(state);
+  return known ? { city: hindiCityName(city, known) ?? city, state: known.hindiName } : { city, state };
+}

@@ -1,4 +1,5 @@
 import { profileSchema } from '@pahiya/core/accounts';
+import { placeIn } from '@pahiya/core/regions';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import FormScreen from '../../components/FormScreen';
@@ -8,12 +9,12 @@ import { useUpdateProfile } from '../../hooks/useProfile';
 import PlaceFields from '../onboarding/PlaceFields';
 
 export default function CityScreen({ navigation }) {
-  const { t } = useTranslation('account');
-  const { city, state } = useUser();
+  const { t, i18n } = useTranslation('account');
+  const user = useUser();
   const updateProfile = useUpdateProfile();
 
   const form = useEntryForm({
-    initial: { city, state },
+    initial: placeIn(i18n.language, user),
     fields: profileSchema.shape,
     async onSubmit(place) {
       await updateProfile(place);

@@ -1,4 +1,4 @@
-import { findState } from '@pahiya/core/regions';
+import { placeIn } from '@pahiya/core/regions';
 import { useNavigation } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,8 +15,7 @@ import SettingsGroup from './SettingsGroup';
 export default function PreferenceSettings() {
   const { t, i18n } = useTranslation('account');
   const navigation = useNavigation();
-  const { city, state } = useUser();
-  const stateName = state && i18n.language === 'hi' ? findState(state)?.hindiName : state;
+  const { city, state } = placeIn(i18n.language, useUser());
   const device = t('settings.device');
 
   return (
@@ -38,7 +37,7 @@ export default function PreferenceSettings() {
       <ListRow
         icon={MapPin}
         title={t('settings.city')}
-        subtitle={[city, stateName].filter(Boolean).join(', ')}
+        subtitle={[city, state].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('City')}
       />
       <NotificationsRow />

@@ -1,0 +1,30 @@
+import { findCity, findState, placeIn, searchCities } from '@pahiya/core/regions';
+import { expect, test } from 'vitest';
+
+test.each([
+  ['hi', 'Lucknow', 'Uttar Pradesh', 'लखनऊ', 'उत्तर प्रदेश'],
+  ['hi', 'Mumbai', 'Maharashtra', 'मुंबई', 'महाराष्ट्र'],
+  ['hi', 'Kallakurichi', 'Tamil Nadu', 'Kallakurichi', 'तमिलनाडु'],
+  ['hi', null, 'Goa', null, 'गोवा'],
+  ['en', 'Lucknow', 'Uttar Pradesh', 'Lucknow', 'Uttar Pradesh'],
+])('in %s, %s in %s is shown as %s in %s', (language, city, state, ...shown) => {
+  expect(Object.values(placeIn(language, { city, state }))).toEqual(shown);
+});
+
+test('every city that has a Hindi name is shown by it, and that leads back to the stored name', () => {
+  const isHindi = (name) => /\p{Script=Devanagari}/u.test(name);
+  for (const { name, state } of searchCities('', Infinity).filter(({ otherNames }) => otherNames.some(isHindi))) {
+    const shown = placeIn('hi', { city: name, state });
+    expect(shown.city).toSatisfy(isHindi);
+    expect(findCity(shown.city, findState(shown.state).name)).toMatchObject({ name, state });
+  }
+});
+
+test.each(['Gorakhpur', 'गोरखपुर'])('%s is the city in Uttar Pradesh before the village in Haryana', (name) => {
+  expect(findCity(name).state).toBe('Uttar Pradesh');
+});
+
+test('no town is listed twice in one state', () => {
+  const places = searchCities('', Infinity).map(({ name, state }) => `${name}, ${state}`);
+  expect(new Set(places).size).toBe(places.length);
+});
