@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
-import { readPriceSheet } from '@pahiya/core/prices';
+import { describe, expect, test } from 'vitest';
+import { currentPrice, readPriceSheet, withArrivals } from '@pahiya/core/prices';
+import { tableOf } from '@pahiya/core/records';
 
 const read = (text) => readPriceSheet(text, { today: '2027-01-07' });
 const pricesIn = (text) =>
@@ -63,4 +64,47 @@ test('two prices for one place and day are both refused', () => {
 
 test.each(['', '<html>Sign in</html>', 'City,Notes\nPune,x', 'State,Petrol\nGoa,'])('%j is refused whole', (text) => {
   expect(read(text)).toEqual({ rows: [], errors: [{ line: null, message: expect.any(String) }] });
+});
+
+describe('the price that a form starts from', () => {
+  const dayOf = (day) => `2027-01-0${day}`;
+  const at = (day, hour) => new Date(2027, 0, day, hour).toISOString();
+  const entry = (day, more) => ({ id: day, vehicleId: 'auto', date: dayOf(day), createdAt: at(day, 12), ...more });
+  const fill = (day, pricePerUnit, more) => entry(day, { category: 'fuel', pricePerUnit, ...more });
+  const listing = (day, pricePerUnit, city) => ({ fuelType: 'cng', pricePerUnit, city, fetchedAt: at(day, 6) });
+
+  function priceFrom({ fills = [], trips = [], listed, fuel = 'cng' }) {
+    const vehicle = tableOf([{ id: 'auto', fuelType: 'cng' }]);
+    const tables = { vehicle, expense: tableOf(fills), trip: tableOf(trips) };
+    return currentPrice(fuel, { listed, tables, today: dayOf(7) });
+  }
+
+  test('is that of the latest fill or trip on the fuel, dated from when it was first typed', () => {
+    const backDated = fill(2, 70, { createdAt: at(7, 9) });
+    const fills = [fill(1, 90), backDated, fill(5, 90), fill(6, 100, { fuelType: 'petrol' })];
+    const trips = [entry(3, { fuelPricePerUnit: 90 }), entry(7, { fuelPricePerUnit: null })];
+    expect(priceFrom({ fills, trips })).toEqual({ pricePerUnit: 90, date: dayOf(3) });
+    expect(priceFrom({ fills, trips, fuel: 'petrol' })).toEqual({ pricePerUnit: 100, date: dayOf(6) });
+  });
+
+  test('is the listed one, unless another was typed since', () => {
+    const listed = listing(4, 95, 'Lucknow');
+    expect(priceFrom({ listed, fills: [fill(3, 90)] })).toMatchObject({ city: 'Lucknow', date: dayOf(4) });
+    expect(priceFrom({ listed, fills: [fill(4, 90), fill(5, 95)] }).city).toBe('Lucknow');
+    expect(priceFrom({ listed, fills: [fill(4, 90)] })).toEqual({ pricePerUnit: 90, date: dayOf(4) });
+  });
+
+  test("is the new city's after a move, though entries since its date carry the old city's", () => {
+    const before = withArrivals(null, [listing(1, 95, 'Lucknow')], at(2, 9));
+    const moved = withArrivals(before, [listing(1, 92, 'Kanpur')], at(4, 9));
+    const { cng: listed } = withArrivals(moved, [listing(1, 92, 'Kanpur')], at(6, 9));
+    expect(priceFrom({ listed, fills: [fill(3, 95)] }).city).toBe('Kanpur');
+    expect(priceFrom({ listed, fills: [fill(3, 95), fill(5, 93)] }).pricePerUnit).toBe(93);
+  });
+
+  test('is otherwise what a recent fill paid, if that is believable', () => {
+    const bought = (day, quantity, more) => fill(day, null, { amountInr: 300, quantity, ...more });
+    expect(priceFrom({ fills: [bought(2, 3.2), bought(3, 32)] })).toEqual({ pricePerUnit: 93.75, date: dayOf(2) });
+    expect(priceFrom({ fills: [bought(2, 6, { date: '2019-05-01' })] })).toBeNull();
+  });
 });

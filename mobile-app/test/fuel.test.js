@@ -38,6 +38,22 @@ test('with no price a charge still saves, the price is asked for once, and an an
   expect((await stored('expense')).map(({ quantity }) => quantity)).toEqual([null, 25, 50]);
 });
 
+test('a price typed on another phone is offered, and an unlikely one is questioned before it is saved', async () => {
+  const auto = record('vehicle', { fuelType: 'cng' });
+  const earlier = { category: 'fuel', amountInr: 190, pricePerUnit: 95, quantity: 2, date: '2025-03-01' };
+  const { stored } = await renderApp({ records: [auto, record('expense', { vehicleId: auto.id, ...earlier })] });
+  await press('Fuel');
+  await press(/₹95.00 per kg · Your price, as of 1 Mar 2025/);
+  await type('Price per kg', '9.6');
+  await type('Amount', '288');
+  await press('Save ₹288');
+  await screen.findByText('₹9.60 per kg?');
+  await press('Correct it');
+  await type('Price per kg', '96');
+  await saveAmount('288');
+  expect((await stored('expense')).map(({ quantity }) => quantity)).toEqual([2, 3]);
+});
+
 test('each fuel has its own price, and "Filled the tank" is remembered for each vehicle', async () => {
   const auto = record('vehicle', { model: 'RE', fuelType: 'cng', isDefault: true });
   const { stored } = await renderApp({

@@ -37,6 +37,7 @@ test('a second full tank gives the real mileage, which trips can then use', asyn
 
   await button(card, 'Add fuel').click();
   await field(page, 'Amount').fill('2300');
+  await text(page, '23 L at ₹100.00 · Your price').click();
   await field(page, 'Quantity').fill('23');
   await field(page, 'Odometer').fill('1400');
   await button(page, 'Save ₹2,300').click();

@@ -12,9 +12,3 @@ export function localPrices(rows, city) {
   const cityLast = [...rows.filter((row) => !row.city), ...rows.filter((row) => row.city && row.city === city)];
   return [...new Map(cityLast.map((row) => [row.fuelType, row])).values()];
 }
-
-/** The listed price, unless the owner has typed one since. Null when there is neither. */
-export function currentPrice(listed, typed) {
-  if (typed && (!listed || typed.fetchedAt > listed.fetchedAt)) return { ...typed, source: 'typed' };
-  return listed ? { ...listed, source: listed.city ? 'city' : 'state' } : null;
-}

@@ -1,2 +1,3 @@
+export * from './currentPrice.js';
 export * from './priceSheet.js';
 export * from './rules.js';

@@ -1,9 +1,11 @@
 import { fuelOf, isFill, lastFillOf, priceFill, pricingOf } from '@pahiya/core/expenses';
 import { fuelsBoughtBy } from '@pahiya/core/fuel';
+import { checkPrice } from '@pahiya/core/prices';
 import { RECORD_TYPES, recordsLinkedTo } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirm } from '../../components/dialogs';
 import useSaveFill from '../../hooks/expenses/useSaveFill';
 import { useAccount } from '../../hooks/useAccount';
 import useEntryForm, { useFormValues } from '../../hooks/useEntryForm';
@@ -12,6 +14,7 @@ import { useFuelPrice } from '../../hooks/useFuelPrice';
 import { useVehicles } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
+import { formatRate } from './formatRate';
 
 const { fields } = RECORD_TYPES.expense;
 const NOT_A_FILL = { fuelType: null, quantity: null, pricePerUnit: null, fullTank: false, missedFill: false };
@@ -24,7 +27,7 @@ const REPRICING = ['amountInr', 'pricePerUnit', 'quantity', 'category'];
  */
 export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
   const { t } = useTranslation('expenses');
-  const { inputs, inr } = useFormat();
+  const { inputs, inr, fuelUnit } = useFormat();
   const [navigation, account, vehicles, today] = [useNavigation(), useAccount(), useVehicles(), useToday()];
   const [save, saveFill] = [useSave(), useSaveFill()];
   const vehicleWith = (id) => vehicles.find((one) => one.id === id) ?? vehicles[0];
@@ -59,9 +62,10 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
       if (vehicle.id !== values.vehicleId) throw Object.assign(new Error('No such vehicle'), { code: 'vehicleGone' });
       const fill = isFill({ ...expense, ...values }) && priceFill(values, local?.pricePerUnit);
       if (fill && !fields.quantity.safeParse(fill.quantity).success) return { amountInr: t('problems.tooMuchFuel') };
+      const isTyped = (values.pricePerUnit || values.quantity) && REPRICING.some((name) => name in changed);
+      if (fill && isTyped && !(await acceptRate(fill.rate, values.fuelType))) return undefined;
       const priced = fill && { fuelType: values.fuelType, quantity: fill.quantity, pricePerUnit: fill.pricePerUnit };
       if (!(await (expense ? update(changed, priced) : add(values, priced)))) return undefined;
-      if (fill && local) rememberPrice(values, fill.rate);
       return navigation.goBack();
     },
   });
@@ -69,6 +73,18 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
   const vehicle = vehicleWith(values.vehicleId);
   const price = useFuelPrice(values.fuelType);
   const local = expense ? null : price;
+
+  /** A slip such as 9.5 for 95 would spoil this fill's quantity, and the next fills would start from it. */
+  function acceptRate(rate, fuel) {
+    if (checkPrice(fuel, rate).value) return true;
+    const words = (part) => t(`pricing.doubt.${part}`, { rate: formatRate(rate), unit: fuelUnit(fuel) });
+    return confirm({
+      title: words('title'),
+      message: words('message'),
+      action: words('action'),
+      cancel: words('cancel'),
+    });
+  }
 
   function add(given, priced) {
     if (priced) return saveFill(opened.id, { ...given, ...priced });
@@ -79,12 +95,6 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
   function update(changed, priced) {
     const follows = priced ? REPRICING.some((name) => name in changed) && priced : changed.category && NOT_A_FILL;
     return save([{ type: 'expense', id: opened.id, set: { ...changed, ...follows } }], { message: t('saved') });
-  }
-
-  /** A price typed for today is the newest there is. Where none is known, any fill's will do. */
-  function rememberPrice({ pricePerUnit, date }, rate) {
-    const isNews = !local.pricePerUnit || (pricePerUnit && date === today);
-    if (rate && isNews && fields.pricePerUnit.safeParse(rate).success) local.remember(rate);
   }
 
   /** A price, a quantity and the habit of filling up all belong to one fuel of one vehicle. */

@@ -56,7 +56,7 @@ export default function MileageTrend({ trend, fuel }) {
       <Row between>
         {[tanks[0], tanks.at(-1)].map(({ id, date, kmPerUnit }, index) => (
           <Text key={id} variant="small" color="quiet" align={index ? 'right' : 'left'}>
-            {`${format.day(date)} · ${format.mileage(kmPerUnit, fuel)}`}
+            {`${format.mileage(kmPerUnit, fuel)}\n${format.day(date)}`}
           </Text>
         ))}
       </Row>
