@@ -72,10 +72,10 @@ test('a wish shows at once, and is taken back with its reason if the server refu
   let answer;
   await open(`mods/${MOD.id}`, { [`PUT /wishlist/${MOD.id}`]: () => new Promise((resolve) => (answer = resolve)) });
   await press('Add to wishlist');
-  await screen.findByText('Take off wishlist');
+  await screen.findByLabelText('Take off wishlist');
 
   answer({ status: 409, error: { code: 'wishlistFull' } });
-  expect(await screen.findByText('Add to wishlist')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Add to wishlist')).toBeOnTheScreen();
   expect(await screen.findByText(/Your wishlist is full/)).toBeOnTheScreen();
 });
 

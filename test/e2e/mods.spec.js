@@ -96,7 +96,7 @@ test('an owner wishes for mods, opens a seller, and logs one with its expense', 
   await button(page, /^Slip-on exhaust/).click();
   await expect(text(page, 'Loud exhausts draw fines')).toBeVisible();
   await button(page, 'Add to wishlist').click();
-  const [shop] = await Promise.all([context.waitForEvent('page'), button(page, 'Buy from Moto Mart').click()]);
+  const [shop] = await Promise.all([context.waitForEvent('page'), button(page, 'Buy').click()]);
   await expect(shop).toHaveURL('https://moto.example/exhaust');
   await shop.close();
 
@@ -118,16 +118,44 @@ test('an owner wishes for mods, opens a seller, and logs one with its expense', 
   await itemsAt('/expenses').toMatchObject([{ category: 'mod', amountInr: 8500 }]);
 });
 
-test('a build entry links a mod that fits its vehicle', async ({ page, server, owner }) => {
+test('with two cars, a card names the one that it fits, and the wishlist totals each', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await owner.add('vehicle');
+  await owner.add('vehicle', { make: 'Tata', model: 'Nexon' });
+  await addMod(staff, { name: 'Roof rails', fits: [{ vehicleType: 'car', make: 'Tata' }] });
+  await addMod(staff, { ...EXHAUST, fits: [{ vehicleType: 'car' }] });
+  await signIn(page, server, owner, 'mods?vehicleId=any');
+  await expect(button(page, /^Roof rails/)).toContainText('Fits your Nexon');
+  await button(page, 'Add Roof rails to wishlist').click();
+  await button(page, 'Add Slip-on exhaust to wishlist').click();
+  await button(page, 'Wishlist').click();
+  for (const total of ['₹4,400 – ₹14,400', 'Swift₹3,500 – ₹12,000', 'Nexon₹900 – ₹2,400'])
+    await expect(text(page, total)).toBeVisible();
+});
+
+test('a build entry links a mod that fits its vehicle, and is named after the last one picked', async ({
+  page,
+  server,
+  owner,
+}) => {
   await owner.add('vehicle', BIKE);
   const { id } = await addMod(staff, EXHAUST);
+  await addMod(staff, { name: 'Gel pad' });
   await signIn(page, server, owner, 'mods?category=audio');
   await button(page, 'Log your own part').click();
+  await button(page, 'Link a mod from the catalogue').click();
+  await answer(page, /^Gel pad/);
+  await button(page, 'Unlink this mod').click();
   await button(page, 'Link a mod from the catalogue').click();
   await field(page, 'Search mods').fill('silencer');
   await answer(page, /^Slip-on exhaust/);
   await button(page, 'Save entry').click();
-  await expect.poll(async () => (await owner.get('/build-entries')).body.items).toMatchObject([{ modId: id }]);
+  await expect
+    .poll(async () => (await owner.get('/build-entries')).body.items)
+    .toMatchObject([{ modId: id, title: EXHAUST.name, part: EXHAUST.name }]);
 });
 
 test('an empty catalogue shows the nine categories with their cautions', async ({ page, server, owner }) => {

@@ -21,7 +21,8 @@ export default function BuildEntryForm({ entry, start }) {
   const field = (name) => ({ form, name, label: t(`build.fields.${name}`) });
 
   function nameAfter(mod) {
-    for (const name of ['title', 'part']) if (!form.api.getFieldValue(name)) form.fill(name, mod.name);
+    const isOwnersWord = entry ? (name) => form.api.getFieldValue(name) : form.isTyped;
+    for (const name of ['title', 'part']) if (!isOwnersWord(name)) form.fill(name, mod.name);
   }
 
   return (

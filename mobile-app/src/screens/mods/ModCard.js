@@ -10,14 +10,15 @@ import { makeStyles, radius, space } from '../../theme';
 import ModPicture from './ModPicture';
 import WishButton from './WishButton';
 
-function badgeFor(t, mod, fitted) {
+/** `candidates` are the vehicles that the list is for. Among two of one type, "your car" would not say which. */
+function badgeFor(t, mod, fitted, candidates) {
   if (!fitted) {
     const types = new Set(mod.fits.map(({ vehicleType }) => t(`vehicleTypes.${vehicleType}`)));
     return { tone: 'quiet', label: [...types].join(' · ') };
   }
-  return oftenDrawsFines(mod.category)
-    ? { tone: 'due', label: t('checkRules') }
-    : { label: t(`fitsYour.${fitted.type}`) };
+  if (oftenDrawsFines(mod.category)) return { tone: 'due', label: t('checkRules') };
+  const hasSeveral = candidates.filter(({ type }) => type === fitted.type).length > 1;
+  return { label: t(`fitsYour.${hasSeveral ? 'model' : fitted.type}`, { model: fitted.model }) };
 }
 
 export default function ModCard({ mod, vehicle }) {
@@ -40,7 +41,7 @@ export default function ModCard({ mod, vehicle }) {
             {formatPriceRange(mod)}
           </Text>
         </View>
-        <Badge {...badgeFor(t, mod, fitted)} />
+        <Badge {...badgeFor(t, mod, fitted, vehicle ? [vehicle] : vehicles)} />
       </Card>
       <View style={styles.wish}>
         {mod.imageUrls.length > 0 && <View style={styles.disc} />}

@@ -10,6 +10,7 @@ import ModGallery from './ModGallery';
 import ModSummary from './ModSummary';
 import OfflineNote from './OfflineNote';
 import SellerLinks from './SellerLinks';
+import WishButton from './WishButton';
 
 export default function ModDetailScreen({ route: { params } }) {
   const { t } = useTranslation('mods');
@@ -28,7 +29,11 @@ export default function ModDetailScreen({ route: { params } }) {
   const fitted = vehicles.filter((one) => fitsVehicle(mod, one));
   const vehicle = vehicles.find(({ id }) => id === params.vehicleId) ?? fitted[0];
   return (
-    <Screen title={t(`categories.${mod.category}`)} footer={<ModActions mod={mod} vehicle={vehicle} />}>
+    <Screen
+      title={t(`categories.${mod.category}`)}
+      actions={<WishButton isAlone mod={mod} vehicleId={vehicle?.id} />}
+      footer={<ModActions mod={mod} vehicle={vehicle} />}
+    >
       <OfflineNote />
       <ModGallery mod={mod} />
       <ModSummary mod={mod} fitted={fitted} />

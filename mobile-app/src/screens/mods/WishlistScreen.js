@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { formatPriceRange, totalPriceRange } from '@pahiya/core/mods';
@@ -9,12 +10,44 @@ import QueryState from '../../components/QueryState';
 import Row from '../../components/Row';
 import RowCard from '../../components/RowCard';
 import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
 import Stack from '../../components/Stack';
+import Text from '../../components/Text';
 import { useWishlist } from '../../hooks/mods/useWishlist';
 import { useVehicles } from '../../hooks/useRecords';
 import ModRow from './ModRow';
 import OfflineNote from './OfflineNote';
 import WishButton from './WishButton';
+
+function VehicleWishes({ vehicle, wishes, hasTotal }) {
+  const { t } = useTranslation('mods');
+  const navigation = useNavigation();
+  const total = totalPriceRange(wishes.map(({ mod }) => mod));
+  return (
+    <>
+      <SectionTitle title={vehicle?.model ?? t('fit.any')}>
+        {hasTotal && total.count > 0 && (
+          <Text variant="strong" color="quiet">
+            {formatPriceRange(total)}
+          </Text>
+        )}
+      </SectionTitle>
+      <RowCard>
+        {wishes.map(({ mod, vehicleId }) => (
+          <Row key={mod.id} gap="none">
+            <Stack grow>
+              <ModRow
+                mod={mod}
+                onPress={() => navigation.navigate('ModDetail', { id: mod.id, ...(vehicleId && { vehicleId }) })}
+              />
+            </Stack>
+            <WishButton mod={mod} vehicleId={vehicleId} />
+          </Row>
+        ))}
+      </RowCard>
+    </>
+  );
+}
 
 export default function WishlistScreen({ navigation }) {
   const { t } = useTranslation('mods');
@@ -22,6 +55,10 @@ export default function WishlistScreen({ navigation }) {
   const vehicles = useVehicles();
   const items = query.data ?? [];
   const { count, ...total } = totalPriceRange(items.map(({ mod }) => mod));
+  const vehicleOf = ({ vehicleId }) => vehicles.find(({ id }) => id === vehicleId);
+  const groups = [...vehicles, undefined]
+    .map((vehicle) => ({ vehicle, wishes: items.filter((item) => vehicleOf(item) === vehicle) }))
+    .filter(({ wishes }) => wishes.length);
 
   if (!items.length) {
     return (
@@ -46,20 +83,9 @@ export default function WishlistScreen({ navigation }) {
           note={t('wishlist.note')}
         />
       </HeroCard>
-      <RowCard>
-        {items.map(({ mod, vehicleId }) => (
-          <Row key={mod.id} gap="none">
-            <Stack grow>
-              <ModRow
-                mod={mod}
-                note={vehicles.find(({ id }) => id === vehicleId)?.model}
-                onPress={() => navigation.navigate('ModDetail', { id: mod.id, ...(vehicleId && { vehicleId }) })}
-              />
-            </Stack>
-            <WishButton mod={mod} vehicleId={vehicleId} />
-          </Row>
-        ))}
-      </RowCard>
+      {groups.map(({ vehicle, wishes }) => (
+        <VehicleWishes key={vehicle?.id ?? 'any'} vehicle={vehicle} wishes={wishes} hasTotal={groups.length > 1} />
+      ))}
     </Screen>
   );
 }
