@@ -216,3 +216,14 @@ test('a fourth album and a 201st photo open Premium', async ({ page, server, own
   await expect(page).toHaveURL(/premium\?limit=photo/);
   await expect.poll(() => uploadedOf(owner)).toHaveLength(1);
 });
+
+test('a photo made private among the shared ones stays open in the viewer', async ({ page, server, owner }) => {
+  const { id } = await addPhoto(owner, { isShared: true });
+  await signIn(page, server, owner, 'albums');
+  await button(page, /^Shared photos/).click();
+  await button(page, 'Photo 1 of 1').click();
+  await expect(text(page, 'Anyone on Pahiya can see it')).toBeVisible();
+  await shareSwitch(page).click();
+  await expect(text(page, 'Private: only you can see it')).toBeVisible();
+  await expect(shownPhotos(page, id)).toBeVisible();
+});
