@@ -17,12 +17,26 @@ import useFormat from '../../hooks/useFormat';
 import { makeStyles, radius, space, TARGET } from '../../theme';
 import useBuildEntryMenu from './useBuildEntryMenu';
 
-/** One step of a build's timeline. */
-export default function BuildEntryRow({ entry, first, last }) {
+function OwnerControls({ entry }) {
+  const { t } = useTranslation('photos');
+  const openMenu = useBuildEntryMenu(entry);
+  return (
+    <>
+      <SyncMark id={entry.id} />
+      <IconButton icon={EllipsisVertical} label={t('build.menu', { title: entry.title })} onPress={openMenu} />
+    </>
+  );
+}
+
+/** One step of a build's timeline, in its owner's garage, where it `isEditable`, or on a public vehicle. */
+export default function BuildEntryRow({ entry, isEditable, first, last }) {
   const styles = useStyles();
   const { t } = useTranslation('photos');
-  const [navigation, format, openMenu] = [useNavigation(), useFormat(), useBuildEntryMenu(entry)];
-  const { id, title, date, costInr, notes, part, modId, photoIds } = entry;
+  const [navigation, format] = [useNavigation(), useFormat()];
+  const { id, title, date, costInr, notes, modId, photoIds } = entry;
+  const part = entry.part === title ? null : entry.part;
+  const Heading = isEditable ? Tappable : View;
+  const edit = () => navigation.navigate('BuildEntryForm', { id });
 
   return (
     <Row testID="build-entry" align="stretch">
@@ -33,14 +47,13 @@ export default function BuildEntryRow({ entry, first, last }) {
       </View>
       <Card style={styles.card}>
         <Row gap="none" style={styles.head}>
-          <Tappable onPress={() => navigation.navigate('BuildEntryForm', { id })} style={styles.title}>
+          <Heading style={styles.title} {...(isEditable && { onPress: edit })}>
             <Text variant="label" color="quiet">
               {[format.day(date), costInr && format.inr(costInr)].filter(Boolean).join(' · ')}
             </Text>
             <Text variant="name">{title}</Text>
-          </Tappable>
-          <SyncMark id={id} />
-          <IconButton icon={EllipsisVertical} label={t('build.menu', { title })} onPress={openMenu} />
+          </Heading>
+          {isEditable && <OwnerControls entry={entry} />}
         </Row>
         {Boolean(notes) && <Text>{notes}</Text>}
         <PhotoStrip ids={photoIds} />

@@ -51,7 +51,7 @@ export default function VehicleBuildLogTab({ vehicle, header }) {
       }
       data={entries}
       renderItem={({ item, index }) => (
-        <BuildEntryRow entry={item} first={index === 0} last={index === entries.length - 1} />
+        <BuildEntryRow isEditable entry={item} first={index === 0} last={index === entries.length - 1} />
       )}
       empty={
         <EmptyState icon={Hammer} title={t('build.empty.title')} message={t('build.empty.message')}>

@@ -1,11 +1,8 @@
 import { vehicleName } from '@pahiya/core/vehicles';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import Figure from '../../components/Figure';
-import ListRow from '../../components/ListRow';
-import PhotoStrip from '../../components/photos/PhotoStrip';
 import VehicleCover from '../../components/photos/VehicleCover';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -13,6 +10,7 @@ import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
 import { usePublicBuildLog, usePublicProfile } from '../../hooks/community/usePeople';
 import useFormat from '../../hooks/useFormat';
+import BuildEntryRow from '../buildLog/BuildEntryRow';
 import PagedList from '../community/PagedList';
 import UnloadedScreen, { isLoaded } from '../community/UnloadedScreen';
 import Byline from '../posts/Byline';
@@ -45,7 +43,12 @@ export default function PublicVehicleScreen({ route }) {
           {Object.entries(specs).map(
             ([name, value]) =>
               Boolean(value) && (
-                <Figure key={name} label={t(`garage:fields.${name}`)} value={value} style={styles.spec} />
+                <Figure
+                  key={name}
+                  label={t(`garage:fields.${name}`)}
+                  value={value}
+                  style={name === 'variant' ? styles.variant : styles.spec}
+                />
               ),
           )}
         </Row>
@@ -54,17 +57,8 @@ export default function PublicVehicleScreen({ route }) {
     </>
   );
 
-  const show = (entry) => (
-    <Card>
-      <ListRow
-        icon={Wrench}
-        title={entry.title}
-        subtitle={[format.fullDate(entry.date), entry.part].filter(Boolean).join(' · ')}
-      />
-      {Boolean(entry.notes) && <Text>{entry.notes}</Text>}
-      <PhotoStrip ids={entry.photoIds} />
-    </Card>
-  );
+  const { items } = buildLog;
+  const show = (entry) => <BuildEntryRow entry={entry} first={entry === items[0]} last={entry === items.at(-1)} />;
 
   return (
     <Screen title={vehicleName(vehicle)} scrolls={false}>
@@ -72,10 +66,11 @@ export default function PublicVehicleScreen({ route }) {
         list={buildLog}
         header={header}
         show={show}
+        ItemSeparatorComponent={null}
         empty={<Text color="quiet">{t('profile.noBuildLog')}</Text>}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ cover: { height: 180 }, spec: { flexGrow: 1, flexBasis: '30%', minWidth: 96 } });
+const styles = StyleSheet.create({ cover: { height: 180 }, variant: { width: '100%' }, spec: { minWidth: '30%' } });
