@@ -1,4 +1,5 @@
 import {
+  addComment,
   addCommunity,
   addPost,
   addRecordedTrip,
@@ -58,6 +59,33 @@ test('a like shows at once and rolls back when it fails, and offline the feed sa
   await expect(button(page, 'Like, 0')).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByRole('status').filter({ has: button(page, 'Try again') })).toContainText("You're offline");
+});
+
+test('a post in the feed opens offline, and the feed learns its new counts', async ({ page, server, owner }) => {
+  const post = await addPost(owner);
+  await signIn(page, server, owner, 'community');
+  await button(page, 'Comments, 0').waitFor();
+  await addComment(await server.signUp(), post);
+  await page.context().setOffline(true);
+  await button(page, 'Comments, 0').click();
+  await expect(button(page, 'Send')).toBeDisabled();
+  await expect(text(page, post.text)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(button(page, 'Comments, 1')).toBeVisible();
+  await page.goBack();
+  await expect(tab(page, 'Feed')).toBeVisible();
+  await expect(button(page, 'Comments, 1')).toBeVisible();
+});
+
+test('a comment takes no more words while it is on its way', async ({ page, server, owner }) => {
+  await signIn(page, server, owner, `posts/${(await addPost(owner)).id}`);
+  const held = new Promise((hold) => void page.route('**/comments', hold));
+  await field(page, 'Add a comment').fill('Which tyres?');
+  await button(page, 'Send').click();
+  await expect(field(page, 'Add a comment')).not.toBeEditable();
+  await (await held).abort();
+  await expect(field(page, 'Add a comment')).toBeEditable();
+  await expect(field(page, 'Add a comment')).toHaveValue('Which tyres?');
 });
 
 test('a post that has lost its trip says so, and one found to be deleted leaves the feed', async ({

@@ -22,13 +22,15 @@ test('Acceptance 10: Auto-hide on reports', async ({ page, anotherPhone, server,
   await expect(text(authorPhone, 'Several people reported it: Spam or adverts')).toBeVisible();
 
   const moderatorPhone = await anotherPhone();
-  await signIn(moderatorPhone, server, moderator, `communities/${community.id}`);
-  await tab(moderatorPhone, 'Reports').click();
+  await signIn(moderatorPhone, server, moderator, 'community?view=communities');
+  await text(moderatorPhone, 'Reports (1)').click();
+  await tab(moderatorPhone, 'Reports (1)').click();
   await expect(moderatorPhone.getByRole('article')).toContainText(/Hidden.*Cheap parts here.*3 reports/);
   await button(moderatorPhone, 'Restore').click();
   await button(moderatorPhone, 'Within the rules').click();
   await button(moderatorPhone, 'Restore').click();
   await expect(text(moderatorPhone, 'All clear')).toBeVisible();
+  await expect(tab(moderatorPhone, 'Reports')).toBeVisible();
   await button(moderatorPhone, 'Past decisions').click();
   await expect(text(moderatorPhone, 'Within the rules')).toBeVisible();
   await page.reload();

@@ -13,6 +13,12 @@ export default function useCommunityCache() {
         predicate: ({ queryKey }) => !kinds.length || kinds.includes(queryKey[1]),
       }),
 
+    findInLists: (kind, id) =>
+      queryClient
+        .getQueriesData({ queryKey: keyOf(kind) })
+        .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
+        .find((item) => item.id === id),
+
     editOne: (kind, id, edit) => queryClient.setQueryData(keyOf(kind, id), edit),
 
     /** Changes each loaded page of every list of a kind. */

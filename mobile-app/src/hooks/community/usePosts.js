@@ -9,6 +9,8 @@ const LIKE = keyOf('like');
 
 const drop = (cache, id) => cache.editLists('posts', (posts) => posts.filter((post) => post.id !== id));
 
+const patching = (id, fields) => (post) => (post?.id === id ? { ...post, ...fields } : post);
+
 export const useFeed = () => usePagedList('posts', '/feed');
 
 /** The posts of `{ authorId }` or `{ communityId }`. */
@@ -20,10 +22,15 @@ export function useDropIfGone() {
   return (id, failure) => failure?.status === 404 && drop(cache, id);
 }
 
+/** One post. If a list holds it, it shows at once, and what the server then says of it reaches the lists too. */
 export function usePost(id) {
-  const query = useSubject('post', '/posts', id);
+  const cache = useCommunityCache();
+  const query = useSubject('post', '/posts', id, { initialData: () => cache.findInLists('posts', id) });
+  const fresh = query.isFetchedAfterMount && query.isSuccess && query.data;
   const dropIfGone = useEffectEvent(useDropIfGone());
+  const relist = useEffectEvent((post) => cache.editLists('posts', (posts) => posts.map(patching(post.id, post))));
   useEffect(() => void dropIfGone(id, query.error), [id, query.error]);
+  useEffect(() => void (fresh && relist(fresh)), [fresh]);
   return query;
 }
 
@@ -31,7 +38,7 @@ export function usePost(id) {
 export function usePatchPost() {
   const cache = useCommunityCache();
   return (id, fields) => {
-    const patched = (post) => (post?.id === id ? { ...post, ...fields } : post);
+    const patched = patching(id, fields);
     cache.editOne('post', id, patched);
     cache.editLists('posts', (posts) => posts.map(patched));
   };

@@ -29,7 +29,7 @@ export default function CommunityCard({ community }) {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align={description ? 'flex-start' : 'center'}>
         <CommunityMark community={community} size={64} />
         <Stack gap="xs" grow>
           <Text variant="strong">{describeCommunity(t, format, community)}</Text>

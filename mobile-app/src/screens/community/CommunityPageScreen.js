@@ -1,4 +1,4 @@
-import { isStaff, moderates } from '@pahiya/core/community';
+import { isStaff } from '@pahiya/core/community';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import { useCommunity } from '../../hooks/community/useCommunities';
+import { useModerating } from '../../hooks/community/useModeration';
 import { usePostsOf } from '../../hooks/community/usePosts';
 import { useUser } from '../../hooks/useAccount';
 import ReportsTab from '../moderation/ReportsTab';
@@ -26,30 +27,27 @@ function PostsTab({ community, header }) {
       message={t(community.myRole ? 'page.postFirst' : 'page.joinFirst')}
     />
   );
-  return <PostList list={usePostsOf({ communityId: community.id })} header={header} empty={empty} />;
+  return <PostList isInCommunity list={usePostsOf({ communityId: community.id })} header={header} empty={empty} />;
 }
 
 const TABS = { posts: PostsTab, members: MembersTab, rules: RulesTab, reports: ReportsTab };
 
-export default function CommunityPageScreen({ navigation, route }) {
+function CommunityPage({ navigation, route, community }) {
   const { t } = useTranslation('community');
   const user = useUser();
-  const query = useCommunity(route.params.id);
-  if (!isLoaded(query)) return <UnloadedScreen title={t('tabs.Community')} query={query} />;
-
-  const community = query.data;
   const { id, name, myRole } = community;
-  const mayModerate = !user.suspended && (moderates(myRole) || isStaff(user));
+  const { mayModerate, waiting } = useModerating(community);
   const mayEdit = !user.suspended && (myRole === 'owner' || isStaff(user));
   const views = Object.keys(TABS).filter((one) => one !== 'reports' || mayModerate);
   const view = views.includes(route.params.view) ? route.params.view : 'posts';
   const Tab = TABS[view];
+  const labelOf = (one) => (one === 'reports' && waiting ? t('review.waiting', { waiting }) : t(`views.${one}`));
 
   const header = (
     <>
       <CommunityCard community={community} />
       <SegmentedTabs
-        options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
+        options={views.map((value) => ({ value, label: labelOf(value) }))}
         value={view}
         onChange={(next) => navigation.setParams({ view: next })}
       />
@@ -74,4 +72,11 @@ export default function CommunityPageScreen({ navigation, route }) {
       <Tab community={community} header={header} />
     </Screen>
   );
+}
+
+export default function CommunityPageScreen(props) {
+  const { t } = useTranslation('community');
+  const query = useCommunity(props.route.params.id);
+  if (!isLoaded(query)) return <UnloadedScreen title={t('tabs.Community')} query={query} />;
+  return <CommunityPage community={query.data} {...props} />;
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
+import { useModerating } from '../../hooks/community/useModeration';
 import useFormat from '../../hooks/useFormat';
 import CommunityMark from './CommunityMark';
 import describeCommunity from './describeCommunity';
@@ -12,6 +14,8 @@ export default function CommunityRow({ community }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const format = useFormat();
+  const { waiting } = useModerating(community);
+  const reports = waiting ? <Badge tone="due" label={t('review.waiting', { waiting })} /> : undefined;
   return (
     <Row>
       <Stack grow>
@@ -19,7 +23,7 @@ export default function CommunityRow({ community }) {
           leading={<CommunityMark community={community} size={48} />}
           title={community.name}
           subtitle={describeCommunity(t, format, community)}
-          trailing={community.myRole ? undefined : null}
+          trailing={community.myRole ? reports : null}
           onPress={() => navigation.navigate('CommunityPage', { id: community.id })}
         />
       </Stack>

@@ -1,5 +1,6 @@
 import { MODERATION_ACTIONS, reasonFields } from '@pahiya/core/community';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 import Chip from '../../components/Chip';
 import FormField from '../../components/fields/FormField';
@@ -8,7 +9,7 @@ import GoneScreen from '../../components/GoneScreen';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useModerationActions } from '../../hooks/community/useModeration';
-import useEntryForm from '../../hooks/useEntryForm';
+import useEntryForm, { useFormValues } from '../../hooks/useEntryForm';
 
 const READY_REASONS = {
   visible: ['decide.withinRules', 'decide.mistake'],
@@ -31,18 +32,26 @@ export default function DecisionScreen({ navigation, route }) {
       navigation.goBack();
     },
   });
+  const { reason: given } = useFormValues(form);
   const ready = READY_REASONS[MODERATION_ACTIONS[action]?.status];
   if (!ready) return <GoneScreen />;
 
   return (
     <FormScreen form={form} title={t(`decide.${action}.title`)} submitLabel={t(`decide.${action}.action`)}>
       <Text color="quiet">{t(`decide.${action}.message`)}</Text>
-      <Row wrap>
+      <Row wrap style={styles.ready}>
         {ready.map((key) => (
-          <Chip key={key} label={t(key)} onPress={() => form.api.setFieldValue('reason', t(key))} />
+          <Chip
+            key={key}
+            selected={given === t(key)}
+            label={t(key)}
+            onPress={() => form.api.setFieldValue('reason', t(key))}
+          />
         ))}
       </Row>
       <FormField form={form} name="reason" label={t('decide.reason')} required multiline />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ ready: { rowGap: 0 } });

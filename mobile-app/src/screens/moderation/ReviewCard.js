@@ -1,9 +1,11 @@
 import { isStaff } from '@pahiya/core/community';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
 import PhotoStrip from '../../components/photos/PhotoStrip';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -28,7 +30,14 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
   return (
     <Card role="article">
       <Byline author={author} note={`${t(`review.${targetType}`)} · ${format.ago(content.createdAt)}`}>
-        {content.status !== 'visible' && (
+        {content.status === 'visible' ? (
+          <IconButton
+            icon={ChevronRight}
+            color="quiet"
+            label={t('review.seePost')}
+            onPress={() => navigation.navigate('Post', { id: content.postId })}
+          />
+        ) : (
           <Badge tone={content.status === 'hidden' ? 'due' : 'bad'} label={t(`review.${content.status}`)} />
         )}
       </Byline>

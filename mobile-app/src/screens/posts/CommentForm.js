@@ -1,13 +1,13 @@
 import { commentFields } from '@pahiya/core/community';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import FormField from '../../components/fields/FormField';
 import Row from '../../components/Row';
 import { useKeptIn } from '../../hooks/community/useDraft';
-import useEntryForm from '../../hooks/useEntryForm';
-import { TARGET } from '../../theme';
+import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
+import { space, TARGET } from '../../theme';
 
 export default function CommentForm({ draft, onSend }) {
   const { t } = useTranslation('community');
@@ -21,25 +21,36 @@ export default function CommentForm({ draft, onSend }) {
     },
   });
   useKeptIn(draft, form);
+  const isSending = useFormState(form, ({ isSubmitting }) => isSubmitting);
+  const isBlank = useFormState(form, ({ values }) => !values.text?.trim());
 
   return (
     <>
       {Boolean(form.refusal) && <Banner tone="bad" message={form.refusal.message} />}
-      <Row>
+      <Row align="flex-end">
         <FormField
           form={form}
           name="text"
           grow
           unlabelled
           multiline
+          readOnly={isSending}
           label={t('comments.write')}
           placeholder={t('comments.write')}
           style={styles.text}
         />
-        <Button small label={t('comments.send')} onPress={form.submit} />
+        <Button label={t('comments.send')} disabled={isBlank} onPress={form.submit} />
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ text: { minHeight: TARGET, maxHeight: 120 } });
+const styles = StyleSheet.create({
+  // A phone's field grows with its text by itself. A browser's has to be told to.
+  text: {
+    minHeight: TARGET,
+    maxHeight: 120,
+    paddingVertical: space.md + 2,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+});

@@ -1,6 +1,8 @@
 import { hasContent } from '@pahiya/core/community';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Hammer from 'lucide-react-native/icons/hammer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
@@ -22,6 +24,7 @@ export default function PostBody({ post, storyRef, onOpen }) {
   const navigation = useNavigation();
   const { author, kind, text, photoIds, vehicle, story } = post;
   const Frame = onOpen ? Tappable : View;
+  const isBuild = kind === 'build';
   const showsVehicle = vehicle && !(story && onOpen);
 
   return (
@@ -35,20 +38,20 @@ export default function PostBody({ post, storyRef, onOpen }) {
             </Text>
           )}
           {story && <StoryCard ref={storyRef} story={story} vehicle={vehicle} />}
+          {isBuild && vehicle && !photoIds.length && <VehicleArt type={vehicle.type} style={styles.art} />}
         </Frame>
       )}
       {story && !onOpen && <StoryRoute story={story} />}
       <PhotoStrip ids={photoIds} />
-      {kind === 'build' && vehicle && !photoIds.length && <VehicleArt type={vehicle.type} style={styles.art} />}
-      {(showsVehicle || kind === 'build') && (
-        <Row wrap>
-          {kind === 'build' && <Badge tone="link" label={t('kinds.build')} />}
-          {showsVehicle && (
-            <Chip
-              label={vehicleName(vehicle)}
-              onPress={() => navigation.navigate('PublicVehicle', { ownerId: author.id, id: vehicle.id })}
-            />
-          )}
+      {isBuild && !vehicle && <Badge tone="link" label={t('kinds.build')} />}
+      {showsVehicle && (
+        <Row>
+          <Chip
+            icon={isBuild ? Hammer : undefined}
+            trailingIcon={ChevronRight}
+            label={isBuild ? t('post.buildLogOf', { name: vehicle.model }) : vehicleName(vehicle)}
+            onPress={() => navigation.navigate('PublicVehicle', { ownerId: author.id, id: vehicle.id })}
+          />
         </Row>
       )}
     </>

@@ -20,23 +20,24 @@ import PostBody from './PostBody';
 import StatusBanner from './StatusBanner';
 import useContentMenu from './useContentMenu';
 
-/** A post in a list, or with `onGone`, whole on its own screen, which is left once the post is deleted or blocked. */
-export default function PostCard({ post, onGone }) {
+/**
+ * A post in a list, or with `onGone` and `onComments`, whole on its own screen, which is left once the post is deleted
+ * or blocked. One that `isInCommunity` is on that community's page, and so does not name it.
+ */
+export default function PostCard({ post, isInCommunity, onGone, onComments }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const [format, attempt, deletePost] = [useFormat(), useAttempt(), useDeletePost()];
   const { isLiked, likeCount, toggle } = useLike(post);
   const [storyRef, shareStory] = useShareCard();
   const openMenu = useContentMenu('post', { post, erase: deletePost, onGone });
+  const community = isInCommunity ? null : post.community;
   const open = () => navigation.navigate('Post', { id: post.id });
 
   return (
     <Card role="article" style={styles.card}>
-      <Byline
-        author={post.author}
-        note={[post.community?.name, format.ago(post.createdAt)].filter(Boolean).join(' · ')}
-      >
-        <IconButton icon={Ellipsis} label={t('menu.post')} onPress={() => openMenu(post)} />
+      <Byline author={post.author} note={[community?.name, format.ago(post.createdAt)].filter(Boolean).join(' · ')}>
+        <IconButton icon={Ellipsis} label={t('menu.post')} onPress={() => openMenu({ ...post, community })} />
       </Byline>
       <StatusBanner content={post} />
       <PostBody post={post} storyRef={storyRef} onOpen={onGone ? undefined : open} />
@@ -48,7 +49,12 @@ export default function PostCard({ post, onGone }) {
           isOn={isLiked}
           onPress={() => attempt(toggle())}
         />
-        <CountButton icon={MessageCircle} label={t('comments.title')} count={post.commentCount} onPress={open} />
+        <CountButton
+          icon={MessageCircle}
+          label={t('comments.title')}
+          count={post.commentCount}
+          onPress={onComments ?? open}
+        />
         <Stack grow />
         {post.story && <IconButton icon={Share2} color="quiet" label={t('story.send')} onPress={shareStory} />}
       </Row>

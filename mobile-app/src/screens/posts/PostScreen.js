@@ -32,10 +32,11 @@ function Thread({ post, comments }) {
   const openMenu = useContentMenu('comment', { post, erase: remove });
   const draft = useDraft(`comment/${post.id}`);
   const list = useRef(null);
+  const showLatest = () => list.current?.scrollToEnd({ animated: true });
 
   async function send(comment) {
     await add(comment);
-    requestAnimationFrame(() => list.current?.scrollToEnd({ animated: true }));
+    requestAnimationFrame(showLatest);
   }
 
   const show = (comment) => (
@@ -50,7 +51,7 @@ function Thread({ post, comments }) {
 
   const header = (
     <>
-      <PostCard post={post} onGone={navigation.goBack} />
+      <PostCard post={post} onGone={navigation.goBack} onComments={showLatest} />
       <SectionTitle title={t('comments.title')} />
     </>
   );
