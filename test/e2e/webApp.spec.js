@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildServiceWorker, RELEASE_SITES } from '../support/buildSites.js';
 import { launchOptions, PHONE } from '../support/chromium.js';
-import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
+import { addVehicle, answer, button, expect, field, signIn, test, text } from './fixtures.js';
 
 test.use({
   // eslint-disable-next-line no-empty-pattern
@@ -198,4 +198,14 @@ test("with no billing, Premium lists its benefits and shows the operator's conta
   await expect(text(page, 'grievance@pahiya.example')).toBeVisible();
   await expect(page.getByRole('row', { name: 'Vehicles 2 Unlimited' })).toBeVisible();
   await expect(button(page, /Get Premium|Restore/)).toHaveCount(0);
+});
+
+test('a browser that lacks every optional feature still saves and backs up', async ({ page, server, owner }) => {
+  await page.addInitScript(() => {
+    for (const name of ['storage', 'serviceWorker', 'wakeLock', 'share', 'canShare']) delete Navigator.prototype[name];
+    delete window.Notification;
+  });
+  await signIn(page, server, owner);
+  await addVehicle(page, 'Honda', 'Activa');
+  await expect.poll(async () => (await owner.get('/vehicles')).body.items).toMatchObject([{ model: 'Activa' }]);
 });

@@ -12,5 +12,6 @@ export function startWebApp({ preferences }) {
   watchInstall(state.setState);
   watchReleases(state.setState);
   preferences.state.subscribe(({ theme }) => tintBrowser(theme));
-  return { state, keepStorage: () => navigator.storage.persist() };
+  // Some WebKit browsers have no storage manager.
+  return { state, keepStorage: () => navigator.storage?.persist() };
 }
