@@ -56,5 +56,5 @@ export function useFuelPrice(fuelType) {
     return t(date === today ? 'price.asOfToday' : 'price.asOf', { place, date: format.date(date) });
   }
 
-  return { isPending, pricePerUnit: price?.pricePerUnit ?? null, origin: price && originOf(price), remember() {} };
+  return { isPending, pricePerUnit: price?.pricePerUnit ?? null, origin: price && originOf(price) };
 }

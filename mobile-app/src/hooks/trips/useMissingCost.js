@@ -1,6 +1,5 @@
 import { mileageOps } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
-import { useFuelPrice } from '../useFuelPrice';
 import { useSave } from '../useSave';
 import { useTripForm } from './useTripForm';
 
@@ -8,7 +7,6 @@ import { useTripForm } from './useTripForm';
 export default function useMissingCost(trip, vehicle) {
   const { t } = useTranslation();
   const save = useSave();
-  const price = useFuelPrice(vehicle.fuelType);
   const asksMileage = !(trip.mileageKmpl ?? vehicle.mileageKmpl);
   const asksPrice = !trip.fuelPricePerUnit;
   const firstField = asksPrice ? 'fuelPricePerUnit' : 'mileageKmpl';
@@ -17,7 +15,6 @@ export default function useMissingCost(trip, vehicle) {
     initial: { fuelPricePerUnit: null, mileageKmpl: null },
     check: (values) => ({ [firstField]: !values.fuelPricePerUnit && !values.mileageKmpl && t('problems.required') }),
     async onSubmit(_, set) {
-      if (set.fuelPricePerUnit && !price.pricePerUnit) await price.remember(set.fuelPricePerUnit);
       await save([{ type: 'trip', id: trip.id, set }, ...mileageOps(vehicle, set.mileageKmpl)]);
     },
   });

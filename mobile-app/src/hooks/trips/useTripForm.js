@@ -15,17 +15,13 @@ export function useTripForm({ fields, inputs, ...options }) {
 
 /**
  * The form of a trip that is new. It has the vehicle's mileage and the local `price`, which may arrive late but never
- * replaces a typed one. `onSubmit(values, rememberPrice)` calls the latter to keep a typed price for next time.
+ * replaces a typed one.
  */
-export function useNewTripForm({ vehicle, price, initial, onSubmit, ...options }) {
+export function useNewTripForm({ vehicle, price, initial, ...options }) {
   const { pricePerUnit } = price;
   const form = useTripForm({
     ...options,
     initial: { ...initial, fuelPricePerUnit: pricePerUnit, mileageKmpl: vehicle.mileageKmpl },
-    onSubmit(values) {
-      const typed = values.fuelPricePerUnit;
-      return onSubmit(values, () => typed && typed !== pricePerUnit && price.remember(typed));
-    },
   });
 
   const fillPrice = useEffectEvent(() => form.fill('fuelPricePerUnit', pricePerUnit));

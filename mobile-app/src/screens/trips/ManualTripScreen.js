@@ -51,7 +51,7 @@ function ManualTrip({ vehicle, price, frame }) {
     initial: { distanceKm: null, fromKm: null, toKm: null, date: today },
     fields: FIELDS,
     inputs: { fromKm: inputs.distance, toKm: inputs.distance },
-    async onSubmit({ fromKm, toKm, ...values }, rememberPrice) {
+    async onSubmit({ fromKm, toKm, ...values }) {
       const mileageKmpl = vehicle.mileageKmpl ?? values.mileageKmpl;
       const trip = {
         ...values,
@@ -62,7 +62,6 @@ function ManualTrip({ vehicle, price, frame }) {
       };
       const ops = manualTripOps(tables, trip, { now: new Date().toISOString(), today });
       if (!(await save([...ops, ...mileageOps(vehicle, mileageKmpl)]))) return;
-      if (values.date === today) await rememberPrice();
       navigation.replace('TripSummary', { id: trip.id });
     },
   });

@@ -38,8 +38,7 @@ function TripStart({ vehicle, price, frame }) {
   const form = useNewTripForm({
     vehicle,
     price,
-    async onSubmit(values, rememberPrice) {
-      await rememberPrice();
+    async onSubmit(values) {
       if (await location.request()) await controls.start(vehicle, values);
     },
   });
