@@ -1,8 +1,8 @@
 // SCREENSHOTS names a folder in which to keep a picture of each screen.
 import { DEMO_OWNER, loadDemo } from '../../dev/demo/index.js';
 import { accessibilityFaults, smallTargets } from '../support/accessibility.js';
+import { RELEASE_SITES } from '../support/buildSites.js';
 import { demoIds } from '../support/demoIds.js';
-import { startServer } from '../support/server.js';
 import { tourOf } from '../support/tour.js';
 import { expect, signIn, test } from './fixtures.js';
 
@@ -28,7 +28,7 @@ const VISITS = {
   'empty-dark-390': [newOwner(false), { colorScheme: 'dark' }],
 };
 
-test.describe.configure({ mode: 'parallel' });
+test.use({ sites: RELEASE_SITES });
 
 /** Runs in the page: words that should never show, and text that runs off the screen where nothing scrolls sideways. */
 function layoutFaults() {
@@ -76,33 +76,31 @@ const faultsOn = async (page) => [
 ];
 
 for (const [visit, [prepare, phone]] of Object.entries(VISITS)) {
-  test(`every screen of the production build is accessible and in bounds: ${visit}`, async ({ anotherPhone }) => {
+  test(`every screen of the production build is accessible and in bounds: ${visit}`, async ({
+    server,
+    anotherPhone,
+  }) => {
     test.setTimeout(900_000);
-    const server = await startServer();
     const faults = [];
-    try {
-      const [owner, ids] = await prepare(server);
-      const page = await anotherPhone({ ...phone, serviceWorkers: 'block' });
-      const untilQuiet = watchRequests(page);
-      const look = async (name) => {
-        await page.getByRole('button').first().waitFor();
-        await untilQuiet();
-        if (process.env.SCREENSHOTS)
-          await page.screenshot({ path: `${process.env.SCREENSHOTS}/${visit}/${name.replace(' ', '-')}.png` });
-        faults.push(...(await faultsOn(page)).map((fault) => `${name}: ${fault}`));
-      };
+    const [owner, ids] = await prepare(server);
+    const page = await anotherPhone({ ...phone, serviceWorkers: 'block' });
+    const untilQuiet = watchRequests(page);
+    const look = async (name) => {
+      await page.getByRole('button').first().waitFor();
+      await untilQuiet();
+      if (process.env.SCREENSHOTS)
+        await page.screenshot({ path: `${process.env.SCREENSHOTS}/${visit}/${name.replace(' ', '-')}.png` });
+      faults.push(...(await faultsOn(page)).map((fault) => `${name}: ${fault}`));
+    };
 
-      await page.goto(`${server.url}/app/`);
-      await look('SignIn');
-      await signIn(page, server, owner);
-      for (const [name, path] of Object.entries(tourOf(ids))) {
-        await page.goto(`${server.url}/app/${path}`);
-        await look(name);
-      }
-      await page.close();
-    } finally {
-      await server.stop();
+    await page.goto(`${server.url}/app/`);
+    await look('SignIn');
+    await signIn(page, server, owner);
+    for (const [name, path] of Object.entries(tourOf(ids))) {
+      await page.goto(`${server.url}/app/${path}`);
+      await look(name);
     }
+    await page.close();
     expect(faults).toEqual([]);
   });
 }

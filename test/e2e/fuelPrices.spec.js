@@ -1,9 +1,6 @@
 import { chooseCsv, DESK, giveReason, signInToConsole } from '../support/staffConsole.js';
 import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
 
-test.beforeEach(({ server }) => server.ctx.db.fuelPrice.deleteMany());
-test.afterEach(({ server }) => server.ctx.db.fuelPrice.deleteMany());
-
 async function openPrices(server, anotherPhone) {
   const desk = await anotherPhone(DESK);
   await signInToConsole(desk, server, await server.signUp({ role: 'platformModerator' }), 'prices');

@@ -14,7 +14,6 @@ const EXHAUST = {
 let staff;
 
 test.beforeEach(async ({ server }) => {
-  await server.ctx.db.mod.deleteMany();
   staff = await server.signUp(STAFF);
 });
 

@@ -15,13 +15,9 @@ test.describe('staff', () => {
   let desk;
 
   test.beforeEach(async ({ server, anotherPhone }) => {
-    await server.ctx.db.mod.deleteMany();
-    await server.ctx.db.report.deleteMany();
     [staff, desk] = [await server.signUp(STAFF), await anotherPhone(DESK)];
     await signInToConsole(desk, server, staff);
   });
-
-  test.afterEach(({ server }) => server.ctx.db.fuelPrice.deleteMany());
 
   test('add a mod and import prices, and an owner finds both in the app', async ({ page, server, owner }) => {
     await link(desk, 'Add mods').click();
