@@ -11,6 +11,7 @@ import ScaleBar from './ScaleBar';
 const NONE = [];
 const THUMBNAIL = { width: 100, height: 100 };
 const GRID = 56;
+const CLEAR_OF_SCALE = 40;
 
 const ticks = (length) => Array.from({ length: Math.floor(length / GRID) }, (_, index) => (index + 1) * GRID);
 const gridOf = ({ width, height }) =>
@@ -19,7 +20,8 @@ const gridOf = ({ width, height }) =>
 function layOut(lines, places, frame) {
   const positions = [...lines.flat(), ...places];
   if (!positions.length || !frame) return null;
-  const fit = fitRoute(positions, frame, Math.min(40, 0.15 * Math.min(frame.width, frame.height)));
+  const margin = frame === THUMBNAIL ? 15 : Math.min(CLEAR_OF_SCALE, Math.min(frame.width, frame.height) / 4);
+  const fit = fitRoute(positions, frame, margin);
   return { ...fit, positions, route: fit.pathOf(lines), bridges: fit.pathOf(bridgesOf(lines)) };
 }
 
