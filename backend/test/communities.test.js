@@ -42,6 +42,16 @@ test('an edit changes only what it names', async () => {
   expect(body).toEqual({ ...community, rules: 'Wear a helmet' });
 });
 
+test("staff's edit of someone else's community is logged, and its owner's is not", async () => {
+  const [owner, staff] = [await server.signUp(), await server.signUp({ role: 'platformModerator' })];
+  const { id, name } = await addCommunity(owner);
+  await owner.patch(`/communities/${id}`, { description: 'Street races' }).expect(200);
+  await staff.patch(`/communities/${id}`, { name, description: 'Track days' }).expect(200);
+  expect((await staff.get(`/moderation/actions?targetId=${id}`)).body.items).toMatchObject([
+    { action: 'editCommunity', actor: { id: staff.id }, reason: `Changed description of ${name}` },
+  ]);
+});
+
 test('joining and leaving at once, with repeats, keeps the count, and members page in order', async () => {
   const [owner, ...people] = await crowdOf(server, 9);
   const community = await addCommunity(owner);

@@ -3,6 +3,7 @@ import { isStaff } from '@pahiya/core/community';
 import { searchKey } from '@pahiya/core/input';
 import { isUniqueViolation } from '../../database.js';
 import { conflict, forbidden, invalid } from '../../errors.js';
+import { logAction } from '../moderation/actionLog.js';
 import { spend } from '../rateLimit.js';
 import { getCommunity, vehicleKey } from './communityViews.js';
 import { LIMITS } from './limits.js';
@@ -43,7 +44,16 @@ export async function createCommunity(ctx, user, fields) {
 
 export async function updateCommunity(ctx, user, id, fields) {
   const community = await getCommunity(ctx, user, id);
-  if (community.myRole !== 'owner' && !isStaff(user)) throw forbidden('Only its owner may change a community.');
-  await ctx.db.community.updateMany({ where: { id }, data: rowOf({ ...community, ...fields }) }).catch(refuseTakenName);
+  const isOwner = community.myRole === 'owner';
+  if (!isOwner && !isStaff(user)) throw forbidden('Only its owner may change a community.');
+  const data = rowOf({ ...community, ...fields });
+  const changed = Object.keys(fields).filter((name) => data[name] !== community[name]);
+  async function edit(db) {
+    await db.community.updateMany({ where: { id }, data });
+    if (isOwner || !changed.length) return;
+    const reason = `Changed ${changed.join(', ')} of ${community.name}`;
+    await logAction(db, { actorId: user.id, action: 'editCommunity', targetType: 'community', targetId: id, reason });
+  }
+  await ctx.db.$transaction(edit).catch(refuseTakenName);
   return getCommunity(ctx, user, id);
 }

@@ -5,6 +5,7 @@ import ModLink from './ModLink';
 
 const WITH_NOTHING_TO_SHOW = {
   catalogue: 'The catalogue',
+  community: 'A community',
   fuelPrices: 'Fuel prices',
   user: 'A deleted account',
   post: 'A deleted post',

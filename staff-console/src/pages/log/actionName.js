@@ -9,6 +9,7 @@ const NAMES = {
   endPremium: 'Ended Premium',
   grantStaff: 'Made staff',
   revokeStaff: 'Ended staff role',
+  editCommunity: 'Edited community',
   createMod: 'Added mod',
   editMod: 'Edited mod',
   retireMod: 'Retired mod',
