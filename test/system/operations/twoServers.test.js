@@ -14,6 +14,8 @@ const SOON = { timeout: 240_000 };
 let apis;
 
 const runsOf = (job) => logged.filter((line) => line.includes(job)).length;
+const queued = async (job) =>
+  (await server.ctx.pool.query('SELECT FROM graphile_worker.jobs WHERE task_identifier = $1', [job])).rowCount;
 const priceMornings = () => Math.floor((Date.now() - HOUR_MS) / DAY_MS);
 const firstMorning = priceMornings();
 
@@ -31,6 +33,12 @@ beforeAll(async () => {
   apis = await Promise.all([startApi(), startApi()]);
 });
 afterAll(() => Promise.all(apis.map((api) => api.stop('SIGKILL'))));
+
+// This comes before any kill, which would leave the job locked to the dead server for hours.
+test('a scheduled run that was missed is made up at the start', SOON, async () => {
+  await expect.poll(() => runsOf('readFuelPrices'), SOON).toBeGreaterThan(0);
+  await expect.poll(() => queued('readFuelPrices'), SOON).toBe(0);
+});
 
 test("a per-IP limit is shared by both servers, and follows the proxy's word and not the client's", async () => {
   const guess = (api, forwardedFor) =>
@@ -118,14 +126,12 @@ test(
 test('after an outage, a job still runs, and on one server only', SOON, async () => {
   const { pool } = server.ctx;
   const runs = () => runsOf('forgetExpired');
-  const queued = async () =>
-    (await pool.query("SELECT FROM graphile_worker.jobs WHERE task_identifier = 'forgetExpired'")).rowCount;
   await interruptDatabase(server.env.DATABASE_URL);
-  await expect.poll(queued, SOON).toBe(0);
+  await expect.poll(() => queued('forgetExpired'), SOON).toBe(0);
   const before = runs();
   await pool.query("SELECT graphile_worker.add_job('forgetExpired', job_key := 'forgetExpired')");
-  await expect.poll(queued, SOON).toBe(0);
-  await expect.poll(runs).toBe(before + 1);
+  await expect.poll(() => queued('forgetExpired'), SOON).toBe(0);
+  await expect.poll(runs, SOON).toBe(before + 1);
 });
 
 test('a scheduled run that every server found to be due happened once', () => {
