@@ -105,3 +105,50 @@ test("a fuel price is the city's, or else the state's", async () => {
   expect(await pricesIn({ state: 'Karnataka', city: 'Small Town' })).toEqual({ petrol: 112, diesel: 99 });
   expect(await pricesIn({ state: 'Goa', city: 'Panaji' })).toEqual({});
 });
+
+test('a vehicle that is read and sent back keeps its odometer, and takes a changed one as read now', async () => {
+  const owner = await server.signUp();
+  const { id } = await owner.add('vehicle', { odometerKm: 9000 });
+  await owner.add('trip', { vehicleId: id, distanceKm: 200 });
+  const sendBack = async (fields) =>
+    (await owner.patch(`/vehicles/${id}`, { ...(await owner.get(`/vehicles/${id}`)).body, ...fields })).body;
+  expect(await sendBack({})).toMatchObject({ odometerKm: 9200 });
+  expect(await sendBack({ variant: 'ZXi' })).toMatchObject({ variant: 'ZXi', odometerKm: 9200 });
+  expect(await sendBack({ odometerKm: 9250 })).toMatchObject({ odometerKm: 9250 });
+});
+
+test("a trip's date and its start follow from each other", async () => {
+  const owner = await server.signUp();
+  const { id: vehicleId } = await owner.add('vehicle', { odometerKm: 9000 });
+  const { id } = await owner.add('trip', { vehicleId, date: '2026-03-02', distanceKm: 300 });
+  expect((await owner.get(`/vehicles/${vehicleId}`)).body.odometerKm).toBe(9000);
+  expect((await owner.patch(`/trips/${id}`, { startedAt: '2026-03-31T19:00:00Z' })).body.date).toBe('2026-04-01');
+});
+
+test("a reminder's status is brought about or refused, never ignored", async () => {
+  const owner = await server.signUp();
+  const { id } = await owner.add('reminder', { vehicleId: (await owner.add('vehicle')).id, status: 'upcoming' });
+  const patch = async (fields) => (await owner.patch(`/reminders/${id}`, fields)).body;
+  expect((await patch({ status: 'junk' })).error.fields).toHaveProperty('status');
+  expect((await patch({ status: 'snoozed' })).error.fields).toHaveProperty('snoozedUntil');
+  for (const fields of [{ status: 'snoozed', snoozedUntil: '2099-01-01' }, { status: 'done' }, { status: 'upcoming' }])
+    expect(await patch(fields)).toMatchObject(fields);
+});
+
+test('the description of the API names the fields that a new record needs', async () => {
+  const { paths } = (await server.signedOut.get('/openapi.json')).body;
+  const needs = (path) => paths[path].post.requestBody.content['application/json'].schema.required;
+  expect(needs('/expenses')).toEqual(['vehicleId', 'category', 'amountInr', 'date']);
+  expect(needs('/trips')).toEqual(['vehicleId']);
+});
+
+test('a reading with a mistyped year is refused', async () => {
+  const owner = await server.signUp();
+  const fields = { ...SAMPLES.expense(), vehicleId: (await owner.add('vehicle')).id, odometerKm: 500 };
+  const { id } = await owner.add('expense', fields);
+  const replies = [
+    owner.post('/expenses', { ...fields, date: '2072-01-07' }),
+    owner.patch(`/expenses/${id}`, { date: '2072-01-07' }),
+  ];
+  for (const reply of replies) expect((await reply.expect(400)).body.error.fields).toHaveProperty('date');
+});

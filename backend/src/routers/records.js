@@ -1,12 +1,20 @@
+import { indiaDay } from '@pahiya/core/dates';
 import { id, moment } from '@pahiya/core/fields';
-import { RECORD_TYPES } from '@pahiya/core/records';
+import { checkOp, RECORD_TYPES } from '@pahiya/core/records';
 import { z } from 'zod';
 import { pageOf } from '../services/paging.js';
 import { getRecord, listRecords, pagingOf } from '../services/records/read.js';
 import { createRecord, deleteRecord, updateRecord } from '../services/records/write.js';
 
 // The body is described field by field, but checked whole by the same service that checks synced changes.
-const described = (fields) => z.looseObject({}).meta(z.toJSONSchema(z.object(fields).partial(), { io: 'input' }));
+const described = (fields, required) =>
+  z.looseObject({}).meta({ ...z.toJSONSchema(z.object(fields).partial(), { io: 'input' }), required });
+
+/** The fields that a new record is refused without. */
+function requiredOf(type) {
+  const now = new Date().toISOString();
+  return checkOp({ type, set: {} }, { now, today: indiaDay(now) }).issues.map(({ path }) => path[0]);
+}
 
 function routesFor([type, { path, fields, shown, links }]) {
   const reply = z.object({ id, ownerId: id, ...fields, ...shown, updatedAt: moment });
@@ -25,7 +33,7 @@ function routesFor([type, { path, fields, shown, links }]) {
       method: 'post',
       path,
       summary: `Add one ${type}`,
-      body: described({ id, ...fields }),
+      body: described({ id, ...fields }, requiredOf(type)),
       reply,
       status: 201,
       handle: ({ ctx, user, body }) => createRecord(ctx, user, type, body),

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { addDays, indiaDay } from '@pahiya/core/dates';
+import { day } from '@pahiya/core/fields';
+import { RECORD_TYPES } from '@pahiya/core/records';
 import { OPEN_TRIP_STATUSES } from '@pahiya/core/trips';
-import { conflict } from '../../errors.js';
+import { conflict, invalid } from '../../errors.js';
 import { wellFormed } from './admitOps.js';
 import { applyChange } from './applyChange.js';
 import { getRecord, ownRecord } from './read.js';
@@ -12,7 +16,30 @@ async function refuseSecondTrip(db, ownerId, { type, id }, status) {
   if (open) throw conflict('tripActive', 'End the trip in progress first.', { tripId: open.id });
 }
 
+/** A reminder's status is worked out, so one that cannot be brought about is refused. */
+function checkReminderStatus(type, { status, snoozedUntil }) {
+  if (type !== 'reminder' || status === undefined) return;
+  const { error } = RECORD_TYPES.reminder.shown.status.safeParse(status);
+  if (error) throw invalid({ status: error.issues[0].message });
+  if (status === 'snoozed' && !snoozedUntil) throw invalid({ snoozedUntil: 'A snooze needs the day that it ends' });
+}
+
+/** A reading with a mistyped year would outrank every real one until then. */
+function checkReadingDate({ clock }, { odometerKm, date }) {
+  const isFarOff = day.safeParse(date).data > addDays(indiaDay(clock.now()), 365);
+  if (odometerKm != null && isFarOff) throw invalid({ date: 'A reading cannot be dated more than a year ahead' });
+}
+
+/** What a body changes. A record that is read and sent back holds figures that were worked out, and must not be stored. */
+function changesIn(body, shown) {
+  const isSame = (name) => isDeepStrictEqual(body[name], shown[name]);
+  const isEcho = (name) => isSame(name) && (name !== 'odometerKm' || isSame('odometerAt'));
+  return Object.fromEntries(Object.entries(body).filter(([name]) => !isEcho(name)));
+}
+
 export async function createRecord(ctx, user, type, { id = randomUUID(), ...set }) {
+  checkReminderStatus(type, set);
+  checkReadingDate(ctx, set);
   const [op] = wellFormed([{ type, id, set }]);
   async function guard(db) {
     const isTaken = await db.recordVersion.count({ where: { id: op.id, ownerId: user.id } });
@@ -23,7 +50,11 @@ export async function createRecord(ctx, user, type, { id = randomUUID(), ...set 
   return getRecord(ctx, user, type, op.id);
 }
 
-export async function updateRecord(ctx, user, type, id, set) {
+export async function updateRecord(ctx, user, type, id, body) {
+  const shown = await getRecord(ctx, user, type, id);
+  const set = changesIn(body, shown);
+  checkReminderStatus(type, { snoozedUntil: body.snoozedUntil, ...set });
+  checkReadingDate(ctx, { odometerKm: shown.odometerKm, ...set });
   async function guard(db) {
     await ownRecord(db, user.id, type, id);
     await refuseSecondTrip(db, user.id, { type, id }, set.status);

@@ -27,6 +27,7 @@ export default {
   },
   prepare: (set, { before, now }) => ({
     ...(set.status === 'done' && !before?.doneAt && { doneAt: now }),
+    ...(set.status === 'upcoming' && { doneAt: null, doneById: null, snoozedUntil: null }),
     // A target that is set by hand no longer follows a service.
     ...(before?.maintenanceId && ('dueDate' in set || 'dueOdometerKm' in set) && { maintenanceId: null }),
   }),
