@@ -1,5 +1,5 @@
 import { localDay } from '@pahiya/core/dates';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { press, record, renderApp, type } from './support/renderApp';
 
 const pricesOf = (prices) => ({
@@ -128,4 +128,29 @@ test('an owner who never fills up sees an estimate, marked as one', async () => 
   );
   await renderApp({ records: [bike, ...fills], path: `vehicles/${bike.id}` });
   expect(await screen.findByTestId('mileage-card')).toHaveTextContent(/40 km\/LEstimate.*Cost per km₹2.50/);
+});
+
+test('a fill that becomes a toll still shows its reading, which can be cleared', async () => {
+  const car = record('vehicle');
+  const fill = record('expense', { vehicleId: car.id, category: 'fuel', date: '2026-05-01', odometerKm: 54_100 });
+  const { stored } = await renderApp({ records: [car, fill], path: `expense-form?id=${fill.id}` });
+  await press(/^Note/);
+  await press('Toll', 'radio');
+  expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('54100');
+  await type('Odometer', '');
+  await press(/^Save/);
+  await press(/^Yes, make it/);
+  await waitFor(async () => expect(await stored('expense')).toMatchObject([{ category: 'toll', odometerKm: null }]));
+});
+
+test("a service's bill stays with its vehicle, whose reminders and odometer rest on that service", async () => {
+  const car = record('vehicle');
+  const service = record('maintenanceEvent', { vehicleId: car.id, costInr: 100 });
+  const bill = record('expense', { vehicleId: car.id, category: 'service', maintenanceId: service.id });
+  await renderApp({
+    records: [car, record('vehicle', { model: 'Alto' }), service, bill],
+    path: `expense-form?id=${bill.id}`,
+  });
+  expect(await screen.findByText('Swift')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Swift/ })).toBeNull();
 });

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useVehicles } from '../../hooks/useRecords';
 import Chip from '../Chip';
 import { choose } from '../dialogs';
+import Text from '../Text';
 
-/** A pill that picks one of the owner's vehicles by id. With `noneLabel`, null is on offer too. */
-export default function VehiclePicker({ value, onChange, noneLabel }) {
+/** A pill that picks one of the owner's vehicles by id, or null too with `noneLabel`. One that `isFixed` only names it. */
+export default function VehiclePicker({ value, onChange, noneLabel, isFixed }) {
   const { t } = useTranslation();
   const vehicles = useVehicles();
   const label = vehicles.find(({ id }) => id === value)?.model ?? noneLabel ?? t('pickVehicle');
@@ -22,5 +23,12 @@ export default function VehiclePicker({ value, onChange, noneLabel }) {
     if (chosen !== undefined) onChange(chosen);
   }
 
+  if (isFixed) {
+    return (
+      <Text variant="strong" color="quiet" numberOfLines={1}>
+        {label}
+      </Text>
+    );
+  }
   return <Chip aria-label={t('vehicleIs', { name: label })} label={label} trailingIcon={ChevronDown} onPress={pick} />;
 }

@@ -53,7 +53,15 @@ export default function ExpenseForm({ expense, vehicleId, fuelOnly, onDelete }) 
       form={form}
       title={t(`${expense ? 'edit' : 'add'}${wasFuel ? 'Fuel' : 'Expense'}`, ofFuel)}
       submitLabel={values.amountInr ? t('saveAmount', { amount: format.inr(values.amountInr) }) : t('save')}
-      actions={<FormField form={form} name="vehicleId" as={VehiclePicker} onChange={entry.onVehicleChange} />}
+      actions={
+        <FormField
+          form={form}
+          name="vehicleId"
+          as={VehiclePicker}
+          isFixed={Boolean(expense?.maintenanceId)}
+          onChange={entry.onVehicleChange}
+        />
+      }
     >
       <FormField form={form} name="amountInr" as={AmountField} label={t('fields.amount')} autoFocus={!expense}>
         {isFuel && <FillPricing {...entry} />}
@@ -68,6 +76,15 @@ export default function ExpenseForm({ expense, vehicleId, fuelOnly, onDelete }) 
       )}
       {!wasFuel && category}
       {isFuel ? <FillFields {...entry} dateField={date} isNew={!expense} /> : date}
+      {!isFuel && expense?.odometerKm != null && (
+        <FormField
+          form={form}
+          name="odometerKm"
+          label={t('fields.odometer')}
+          unit={format.distanceUnit}
+          inputMode="decimal"
+        />
+      )}
       <FormFold
         form={form}
         names={FOLDED}

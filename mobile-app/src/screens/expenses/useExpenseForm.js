@@ -120,7 +120,8 @@ export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
     // Fields that the category hides must not keep half-typed values.
     onCategoryChange(category) {
       if (category === 'fuel') return;
-      ['odometerKm', 'pricePerUnit', 'quantity'].forEach((name) => form.fill(name, opened.initial[name]));
+      ['pricePerUnit', 'quantity'].forEach((name) => form.fill(name, opened.initial[name]));
+      if (opened.initial.odometerKm == null) form.fill('odometerKm', null);
     },
   };
 }

@@ -9,7 +9,6 @@ import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import PhotoField from '../../components/photos/PhotoField';
 import Row from '../../components/Row';
-import Text from '../../components/Text';
 import VehiclePicker from '../../components/vehicles/VehiclePicker';
 import useOpenReminder from '../../hooks/service/useOpenReminder';
 import useFormat from '../../hooks/useFormat';
@@ -41,13 +40,13 @@ function MaintenanceForm(subject) {
 
   const actions = (
     <>
-      {service || reminder ? (
-        <Text variant="strong" color="quiet" numberOfLines={1}>
-          {vehicle.model}
-        </Text>
-      ) : (
-        <FormField form={form} name="vehicleId" as={VehiclePicker} onChange={suggest} />
-      )}
+      <FormField
+        form={form}
+        name="vehicleId"
+        as={VehiclePicker}
+        isFixed={Boolean(service || reminder)}
+        onChange={suggest}
+      />
       {service && <DeleteServiceButton service={service} />}
     </>
   );
