@@ -136,3 +136,15 @@ test.each([
   await waitFor(async () => expect(await stored('trip')).toMatchObject([{ vehicleId: scooter.id, mileageKmpl: 50 }]));
   expect(await stored('expense')).toMatchObject([{ vehicleId: scooter.id, amountInr: expected }]);
 });
+
+test('fitting a gas kit asks for a new mileage, and leaves an old trip in litres', async () => {
+  const car = record('vehicle', { mileageKmpl: 20 });
+  const trip = record('trip', { vehicleId: car.id, distanceKm: 100, mileageKmpl: 20, fuelType: 'petrol' });
+  const listen = jest.spyOn(Linking, 'addEventListener');
+  const { stored } = await renderApp({ records: [car, trip], path: `vehicle-form?id=${car.id}` });
+  await press('CNG', 'radio');
+  await press('Save vehicle');
+  await waitFor(async () => expect(await stored('vehicle')).toMatchObject([{ fuelType: 'cng', mileageKmpl: null }]));
+  await act(async () => listen.mock.lastCall[1]({ url: `pahiya://app/trips/${trip.id}` }));
+  expect(await screen.findByTestId('trip-fuel')).toHaveTextContent('Fuel5 L');
+});

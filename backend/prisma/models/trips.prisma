@@ -9,6 +9,7 @@ model Trip {
   distanceKm       Float
   movingSeconds    Int
   fuelPricePerUnit Float?
+  fuelType         String?
   mileageKmpl      Float?
   title            String?
   notes            String?

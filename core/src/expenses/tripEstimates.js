@@ -13,7 +13,7 @@ export const tripEstimate = (trip, vehicle, amountInr) => ({
   tripId: trip.id,
   date: trip.date,
   category: 'fuel',
-  fuelType: fuelOf({}, vehicle),
+  fuelType: fuelOf(trip, vehicle),
   isEstimate: true,
   amountInr,
 });

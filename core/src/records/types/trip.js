@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { indiaDay } from '../../dates/index.js';
 import { day, id, moment, rule, text } from '../../fields/index.js';
+import { readingMoment } from '../../odometer/index.js';
 import {
   MAX_PROGRESS_MARKS,
   MAX_TRIP_KM,
@@ -21,6 +22,8 @@ export default {
     distanceKm: z.number().min(0).max(MAX_TRIP_KM),
     movingSeconds: z.int().min(0).max(MAX_TRIP_SECONDS),
     fuelPricePerUnit: z.number().positive().max(1000).nullable(),
+    // What its vehicle ran on at the time, so that fitting a gas kit does not turn old litres into kilograms.
+    fuelType: vehicle.fields.fuelType.nullable(),
     mileageKmpl: vehicle.fields.mileageKmpl,
     title: text(100).nullable(),
     notes: text(4000).nullable(),
@@ -43,9 +46,10 @@ export default {
   shown: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable(), storedPoints: z.int().nullable() },
   links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' } },
   prepare(set, { before, now, today }) {
-    if (before) return {};
     const startedAt = moment.safeParse(set.startedAt).data;
-    return startedAt ? { date: indiaDay(startedAt) } : { startedAt: now, date: today };
+    const date = startedAt ? indiaDay(startedAt) : (day.safeParse(set.date).data ?? today);
+    if (!before) return { date, startedAt: readingMoment(date, now, today) };
+    return startedAt && date !== indiaDay(before.startedAt) ? { date } : {};
   },
   checks: [
     [

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSave } from '../useSave';
 import { useTripForm } from './useTripForm';
 
-/** `{ form, asksPrice, asksMileage }` for whichever of the two a trip lacks, or null if it has both. */
+/** `{ form, trip, asksPrice, asksMileage }` for whichever of the two a trip lacks, or null if it has both. */
 export default function useMissingCost(trip, vehicle) {
   const { t } = useTranslation();
   const save = useSave();
@@ -18,5 +18,5 @@ export default function useMissingCost(trip, vehicle) {
       await save([{ type: 'trip', id: trip.id, set }, ...mileageOps(vehicle, set.mileageKmpl)]);
     },
   });
-  return asksPrice || asksMileage ? { form, asksPrice, asksMileage } : null;
+  return asksPrice || asksMileage ? { form, trip, asksPrice, asksMileage } : null;
 }

@@ -26,7 +26,12 @@ export default function useTripControls() {
   async function start(vehicle, { fuelPricePerUnit, mileageKmpl }) {
     const id = account.newId();
     if (!(await worked(recorder.start({ userId: account.id, tripId: id, notice: recordingNotice() })))) return false;
-    const set = { vehicleId: vehicle.id, fuelPricePerUnit, mileageKmpl: vehicle.mileageKmpl ?? mileageKmpl };
+    const set = {
+      vehicleId: vehicle.id,
+      fuelType: vehicle.fuelType,
+      fuelPricePerUnit,
+      mileageKmpl: vehicle.mileageKmpl ?? mileageKmpl,
+    };
     const isSaved = await save([{ type: 'trip', id, set }, ...mileageOps(vehicle, mileageKmpl)]);
     if (!isSaved) await stop({ keepShort: false });
     return isSaved;

@@ -5,10 +5,18 @@ import useFormat from '../../hooks/useFormat';
 import MileageOffer from './MileageOffer';
 
 /** The two figures that a trip's cost comes from. `price` is useFuelPrice's, for a trip that is new. */
-export default function CostFields({ form, vehicle, price, asksPrice = true, asksMileage = !vehicle.mileageKmpl }) {
+export default function CostFields({
+  form,
+  vehicle,
+  trip,
+  price,
+  asksPrice = true,
+  asksMileage = !vehicle.mileageKmpl,
+}) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const { fuelPricePerUnit, mileageKmpl } = useFormValues(form);
+  const fuelType = trip?.fuelType ?? vehicle.fuelType;
   const isOwnPrice = fuelPricePerUnit && fuelPricePerUnit !== price?.pricePerUnit;
   return (
     <>
@@ -16,9 +24,9 @@ export default function CostFields({ form, vehicle, price, asksPrice = true, ask
         <FormField
           form={form}
           name="fuelPricePerUnit"
-          label={t(vehicle.fuelType === 'electric' ? 'fields.powerPrice' : 'fields.price')}
+          label={t(fuelType === 'electric' ? 'fields.powerPrice' : 'fields.price')}
           prefix="₹"
-          unit={t('fields.per', { unit: format.fuelUnit(vehicle.fuelType) })}
+          unit={t('fields.per', { unit: format.fuelUnit(fuelType) })}
           hint={price && (isOwnPrice ? t('price.yours') : (price.origin ?? t('fields.noPrice')))}
           inputMode="decimal"
         />
@@ -28,7 +36,7 @@ export default function CostFields({ form, vehicle, price, asksPrice = true, ask
           form={form}
           name="mileageKmpl"
           label={t('fields.mileage')}
-          unit={format.mileageUnit(vehicle.fuelType)}
+          unit={format.mileageUnit(fuelType)}
           hint={!vehicle.mileageKmpl && t('fields.noMileage', { name: vehicle.model })}
           inputMode="decimal"
         />

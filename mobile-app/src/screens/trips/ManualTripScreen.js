@@ -57,6 +57,7 @@ function ManualTrip({ vehicle, price, frame }) {
         ...values,
         id: newId(),
         vehicleId: vehicle.id,
+        fuelType: vehicle.fuelType,
         mileageKmpl,
         readings: way === 'odometer' && { fromKm, toKm },
       };

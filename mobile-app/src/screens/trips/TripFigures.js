@@ -11,11 +11,12 @@ export default function TripFigures({ trip, vehicle, timeLabel, time, isLive }) 
   const { t } = useTranslation('trips');
   const format = useFormat();
   const { fuelUsed, estCostInr } = tripCost(trip, vehicle);
+  const fuelType = trip.fuelType ?? vehicle.fuelType;
   const distance = trip.distanceKm / format.kmPerUnit;
   const fuel =
     fuelUsed === null
       ? { value: format.quantity(null) }
-      : { value: format.number(fuelUsed, 2), unit: format.fuelUnit(vehicle.fuelType) };
+      : { value: format.number(fuelUsed, 2), unit: format.fuelUnit(fuelType) };
   // A finished trip shows its paise where they fit, to match the expense that it can become.
   const cost = isLive || estCostInr >= 1000 ? roughInr(format, estCostInr) : format.inr(estCostInr);
   return (
@@ -29,7 +30,7 @@ export default function TripFigures({ trip, vehicle, timeLabel, time, isLive }) 
       />
       <Row align="flex-end">
         <Figure testID="trip-time" label={timeLabel} value={time} grow />
-        <Figure testID="trip-fuel" label={t(vehicle.fuelType === 'electric' ? 'energy' : 'fuel')} {...fuel} grow />
+        <Figure testID="trip-fuel" label={t(fuelType === 'electric' ? 'energy' : 'fuel')} {...fuel} grow />
         <Figure testID="trip-cost" label={t('cost')} value={cost} color="highlight" grow />
       </Row>
     </Stack>

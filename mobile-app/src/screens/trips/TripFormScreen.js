@@ -1,5 +1,5 @@
 import { estimateCorrections } from '@pahiya/core/expenses';
-import { mileageOps, redatedTiming } from '@pahiya/core/trips';
+import { endReadingOps, mileageOps, redatedTiming } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
@@ -24,12 +24,17 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
 
   const form = useTripForm({
     initial: Object.fromEntries(NAMES.map((name) => [name, trip[name]])),
-    async onSubmit(_, changed) {
+    async onSubmit({ distanceKm }, changed) {
       const set = {
         ...changed,
+        ...(changed.vehicleId && { fuelType: vehicle.fuelType }),
         ...(changed.date && redatedTiming(tables, trip, changed.date, { now: new Date().toISOString(), today })),
       };
-      const following = [...mileageOps(vehicle, set.mileageKmpl), ...estimateCorrections(tables, trip, set)];
+      const following = [
+        ...mileageOps(vehicle, set.mileageKmpl),
+        ...endReadingOps(vehicle, trip, distanceKm),
+        ...estimateCorrections(tables, trip, set),
+      ];
       if (await save([{ type: 'trip', id: trip.id, set }, ...following])) navigation.goBack();
     },
   });
@@ -59,7 +64,7 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
         required
       />
       {trip.isManual && <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />}
-      <CostFields form={form} vehicle={vehicle} asksMileage />
+      <CostFields form={form} vehicle={vehicle} trip={vehicle.id === trip.vehicleId ? trip : undefined} asksMileage />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { FUEL_TYPES } from '@pahiya/core/fuel';
+import { FUEL_TYPES, fuelUnitOf } from '@pahiya/core/fuel';
 import { useTranslation } from 'react-i18next';
 import ChipsField from '../../components/fields/ChipsField';
 import FormField from '../../components/fields/FormField';
@@ -17,13 +17,27 @@ export default function VehicleFigureFields({ form, vehicle }) {
   const fuels = FUEL_TYPES.map((value) => ({ value, label: t(`fuelTypes.${value}`) }));
   const half = { form, grow: true, inputMode: 'decimal' };
 
+  /** A saved km/L says nothing of km/kg. */
+  function followFuel(chosen) {
+    if (!vehicle || form.isTyped('mileageKmpl')) return;
+    form.fill('mileageKmpl', fuelUnitOf(chosen) === fuelUnitOf(vehicle.fuelType) ? vehicle.mileageKmpl : null);
+  }
+
   return (
     <>
       <Row align="flex-start">
         <FormField {...half} name="variant" label={t('fields.variant')} inputMode="text" autoCorrect={false} />
         <FormField {...half} name="year" label={t('fields.year')} inputMode="numeric" />
       </Row>
-      <FormField form={form} name="fuelType" as={ChipsField} label={t('fields.fuel')} options={fuels} required />
+      <FormField
+        form={form}
+        name="fuelType"
+        as={ChipsField}
+        label={t('fields.fuel')}
+        options={fuels}
+        onChange={followFuel}
+        required
+      />
       <Row align="flex-start">
         <FormField {...half} name="odometerKm" label={t('fields.odometer')} unit={distanceUnit} />
         <FormField {...half} name="mileageKmpl" label={t('fields.mileage')} unit={mileageUnit(fuelType)} />
