@@ -66,6 +66,22 @@ describe('a service and its reminders', () => {
     expect(book.agenda()).toMatchObject([{ dueDate: '2027-02-28', dueOdometerKm: 15_500, maintenanceId: id }]);
   });
 
+  test('a date corrected to before an earlier service gives that one its reminder back', () => {
+    const book = serviceBook();
+    book.visit({ ...OIL, set: { date: '2026-12-01' } });
+    const { id } = book.visit({ ...OIL, set: { date: '2027-01-05' } });
+    book.visit({ id, set: { date: '2026-03-01' } });
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-06-01' }]);
+  });
+
+  test('a date corrected from last year settles the reminder that it had passed over', () => {
+    const book = serviceBook();
+    book.visit({ ...OIL, set: { date: '2026-05-01' } });
+    const { id } = book.visit({ ...OIL, set: { date: '2026-01-05' } });
+    book.visit({ ...OIL, id, set: { date: '2027-01-05' } });
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-07-05' }]);
+  });
+
   test('96,000 typed for 9,600 and then corrected: the odometer and every reminder follow', () => {
     const book = serviceBook({ odometerKm: 9000 });
     book.add('reminder', { type: 'brakePads', dueOdometerKm: 10_000 });

@@ -8,6 +8,13 @@ export const jobsOf = ({ type, otherTypes = [] }) => [...new Set([type, ...other
 /** The reminders that count from a service. */
 export const remindersAfter = (tables, serviceId) => recordsLinkedTo(tables.reminder, 'maintenanceId', serviceId);
 
+/** Whether the same job has been done since a visit. Two jobs of type 'other' have nothing to do with each other. */
+export const isOvertaken = (tables, { id, vehicleId, date }, job) =>
+  job !== 'other' &&
+  recordsLinkedTo(tables.maintenanceEvent, 'vehicleId', vehicleId).some(
+    (other) => other.id !== id && other.date > date && jobsOf(other).includes(job),
+  );
+
 /**
  * How one job of a visit (`{ id?, vehicleId, date, reminderId? }`) bears on reminders:
  * - `closes`: the open reminders that it settles;
@@ -18,23 +25,19 @@ export function followUpOf(tables, { id, vehicleId, date, reminderId }, job) {
   const saved = tables.maintenanceEvent?.get(id);
   const own = remindersAfter(tables, id).filter(({ type }) => type === job);
   const next = own.find(({ doneAt }) => !doneAt) ?? null;
-  // Two jobs of type 'other' have nothing to do with each other.
-  const isOneKind = job !== 'other';
   const open = recordsLinkedTo(tables.reminder, 'vehicleId', vehicleId).filter(
-    (one) => one.type === job && !one.doneAt && !own.includes(one) && (isOneKind || one.id === reminderId),
+    (one) => one.type === job && !one.doneAt && !own.includes(one) && (job !== 'other' || one.id === reminderId),
   );
   const chosen = open.filter((one) => one.id === reminderId);
   if (chosen.length) return { closes: chosen, next, canRemind: true };
 
-  const isOvertaken =
-    isOneKind &&
-    recordsLinkedTo(tables.maintenanceEvent, 'vehicleId', vehicleId).some(
-      (other) => other.id !== id && other.date > date && jobsOf(other).includes(job),
-    );
+  const isLatest = !isOvertaken(tables, { id, vehicleId, date }, job);
   const startOf = (one) => tables.maintenanceEvent?.get(one.maintenanceId)?.date ?? localDay(one.createdAt);
   const isNewJob = !saved || !jobsOf(saved).includes(job);
-  const closes = isNewJob && !isOvertaken ? open.filter((one) => startOf(one) <= date) : [];
-  const isFirst = !isOvertaken && !open.length && !own.length;
+  // A saved job settles only what it would have settled, had its date been right from the start.
+  const wasPassedOver = (one) => saved.date < startOf(one) && one.createdAt <= saved.createdAt;
+  const closes = open.filter((one) => isLatest && startOf(one) <= date && (isNewJob || wasPassedOver(one)));
+  const isFirst = isLatest && !open.length && !own.length;
   return { closes, next, canRemind: Boolean(next) || closes.length > 0 || isFirst };
 }
 

@@ -1,6 +1,6 @@
 import { derivedId, recordsLinkedTo } from '../records/index.js';
 import { serviceKm, targetsAfter } from '../reminders/index.js';
-import { followUpOf, jobsOf, remindersAfter } from './jobs.js';
+import { followUpOf, isOvertaken, jobsOf, remindersAfter } from './jobs.js';
 import { latestReadingMoment } from './readings.js';
 
 const erase = (type, { id }) => ({ type, id, delete: true });
@@ -91,7 +91,9 @@ export function serviceOps(tables, visit, { now, today, newId }) {
   const billed = billOf(tables, id)?.amountInr;
   if (billed && !('costInr' in set)) set.costInr = billed;
   const service = { ...before, ...set, id };
-  const jobs = jobsOf(service);
+  // A corrected date can make a job old history, which no reminder counts from.
+  const fellBehind = (job) => before && isOvertaken(tables, service, job) && !isOvertaken(tables, before, job);
+  const jobs = jobsOf(service).filter((job) => !fellBehind(job));
   const dropped = before ? jobsOf(before).filter((job) => !jobs.includes(job)) : [];
   // A deleted id can never be used again, so an expense that is switched on later takes a new one.
   const idOfNewBill = () => (before ? newId() : derivedId(id, 'expense'));

@@ -56,7 +56,10 @@ export default function useMaintenanceForm({ service, reminder, vehicle }) {
 
   async function onSubmit(values, changed) {
     const isKept = (job) =>
-      service && initial.jobs.includes(job) && !Object.values(namesFor(job)).some((name) => name in changed);
+      service &&
+      initial.jobs.includes(job) &&
+      !Object.values(namesFor(job)).some((name) => name in changed) &&
+      !followUpOf(tables, visitOf(values), job).closes.length;
     const kilometres = isReading()
       ? { odometerKm: values.odometerKm, estimatedKm: null }
       : { estimatedKm: values.odometerKm };
