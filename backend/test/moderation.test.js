@@ -158,3 +158,20 @@ test('the operator grants and revokes the staff role by email or number', { time
   await person.get('/moderation/queue').expect(403);
   await expect(run('grant', 'nobody@pahiya.example')).rejects.toThrow('No account has nobody@pahiya.example');
 });
+
+test('no one but staff clears reports about their own post', async () => {
+  post = await addPost(moderator, { communityId: community.id });
+  await allReport();
+  expect((await decide(moderator, 'restore').expect(403)).body.error.code).toBe('ownContent');
+  expect(await queueOf(staff)).toMatchObject([{ targetId: post.id, content: { status: 'hidden' } }]);
+});
+
+test('a moderator who blocks the owner is still in the list of members, to be demoted', async () => {
+  const members = `/communities/${community.id}/members`;
+  const isListed = async () => (await itemsOf(moderator, members)).some(({ userId }) => userId === author.id);
+  await moderator.patch(`${members}/${author.id}`, { role: 'moderator' });
+  await server.ctx.db.block.create({ data: { blockerId: author.id, blockedId: moderator.id, createdAt: new Date() } });
+  expect(await isListed()).toBe(true);
+  await moderator.patch(`${members}/${author.id}`, { role: 'member' });
+  expect(await isListed()).toBe(false);
+});

@@ -4,20 +4,22 @@ import { conflict, forbidden, notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { getCommunity } from './communityViews.js';
 import { requireHandle } from './people.js';
-import { isShownTo, pageBy, personOf, select, sql } from './sql.js';
+import { isShownTo, isStaying, pageBy, personOf, select, sql } from './sql.js';
 import { lockCommunity, removeMember } from './succession.js';
 
 export const memberPaging = keyPaging({ rank: z.int32(), joinedAt: moment, userId: id }, 'asc');
 
 /** The owner, then moderators, then members, each by how long they have belonged. */
 export async function listMembers(ctx, viewer, communityId, query) {
-  await getCommunity(ctx, viewer, communityId);
+  const { myRole } = await getCommunity(ctx, viewer, communityId);
+  // A moderator must not be able to keep the role by blocking the owner.
+  const isAppointed = sql`${myRole === 'owner'} AND m."role" = 'moderator' AND ${isStaying('m."userId"')}`;
   const rows = await select(
     ctx,
     sql`
     SELECT m.*, ${personOf(viewer, 'm."userId"')} AS "user"
     FROM (SELECT *, array_position('{owner,moderator,member}', "role") AS "rank" FROM "Membership") m
-    WHERE m."communityId" = ${communityId} AND ${isShownTo(viewer, 'm."userId"')}
+    WHERE m."communityId" = ${communityId} AND (${isShownTo(viewer, 'm."userId"')} OR ${isAppointed})
     ${pageBy({ rank: 'm."rank"', joinedAt: 'm."joinedAt"', userId: 'm."userId"' }, query, 'ASC')}`,
   );
   return memberPaging.page(rows, query);

@@ -26,6 +26,7 @@ async function decideOnContent(db, user, decision) {
     await scopeOf(db, user, communityId);
     if (content.statusBy === 'staff')
       throw new ApiError(403, 'staffDecided', 'Only staff may change what staff decided.');
+    if (content.authorId === user.id) throw new ApiError(403, 'ownContent', 'Someone else decides on what you wrote.');
   }
   if (action === 'dismiss' && content.status === 'removed') throw conflict('decided', 'That was already removed.');
 

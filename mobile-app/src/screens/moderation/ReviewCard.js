@@ -27,6 +27,7 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
     );
 
   const words = [content.text, ...content.placeNames].filter(Boolean).join('\n');
+  const refusal = content.statusBy === 'staff' ? 'staffDecided' : author.id === user.id && 'ownContent';
   return (
     <Card role="article">
       <Byline author={author} note={`${t(`review.${targetType}`)} · ${format.ago(content.createdAt)}`}>
@@ -44,9 +45,9 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
       {Boolean(words) && <Text>{words}</Text>}
       <PhotoStrip ids={content.photoIds} />
       {children}
-      {content.statusBy === 'staff' && !isStaff(user) ? (
+      {refusal && !isStaff(user) ? (
         <Text variant="small" color="quiet">
-          {t('errors.staffDecided')}
+          {t(`errors.${refusal}`)}
         </Text>
       ) : (
         actions.length > 0 && (
