@@ -94,3 +94,14 @@ test('a row dated in the future is left out', () => {
   const { groups, skipped } = garage().plan('Date,Toll\n15/01/2026,50\n15/01/2062,50');
   expect([groups.length, skipped]).toEqual([1, [{ line: 3, reason: 'future', value: '2062-01-15' }]]);
 });
+
+test('of two equal rows one is corrected, and neither the old file nor a new export adds anything', () => {
+  const own = garage();
+  const tolls = (...amounts) =>
+    ['Date,Category,Amount', ...amounts.map((amount) => `2026-03-20,Toll,${amount}`)].join('\n');
+  own.save(own.plan(tolls(100, 100)).groups);
+  own.add('expense', { amountInr: 150 }, own.all('expense')[0].id);
+  expect(own.plan(tolls(100, 100)).groups).toEqual([]);
+  expect(own.plan(tolls(150, 100)).groups).toEqual([]);
+  expect(own.plan(tolls(100, 100, 150)).expenses).toMatchObject([{ amountInr: 150 }]);
+});

@@ -42,8 +42,13 @@ function missingEntries(type, entries, { tables, vehicleId, usedIds }) {
   const known = new Set(identified.map(({ id }) => id));
   const others = recordsLinkedTo(tables[type], 'vehicleId', vehicleId).filter(({ id }) => !known.has(id));
   const take = poolOf(type, others);
+  // Of two equal rows the first may have been edited since. Its id then names the second, and it is another row now.
+  const isEdited = (entry) => isLive(entry.id) && IDENTITY[type](tables[type].get(entry.id)) !== IDENTITY[type](entry);
+  const edited = identified.filter((entry) => isEdited(entry) && take(entry)).map(({ id }) => tables[type].get(id));
+  const takeEdited = poolOf(type, edited);
   return identified
-    .filter((entry) => !isLive(entry.id) && !take(entry, ({ odometerKm }) => odometerKm === entry.odometerKm))
+    .filter((entry) => !isLive(entry.id) && !takeEdited(entry))
+    .filter((entry) => !take(entry, ({ odometerKm }) => odometerKm === entry.odometerKm))
     .filter((entry) => !take(entry, ({ odometerKm }) => odometerKm == null || entry.odometerKm == null));
 }
 
