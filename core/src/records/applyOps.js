@@ -46,6 +46,9 @@ function remove(draft, type, ids) {
   }
 }
 
+const isRepeatOf = (record, set) =>
+  Object.keys(set).every((name) => name === 'createdAt' || set[name] === record[name]);
+
 /** Copies shared fields to the record on the other end of a link: a service and its expense are one bill. */
 function share(draft, { type, id, set }, { field, to, shares }) {
   const record = draft.get(type, id);
@@ -61,7 +64,10 @@ function share(draft, { type, id, set }, { field, to, shares }) {
     if (isNewPair) draft.patch(type, id, { [field]: null });
     else remove(draft, to, [partner.id]);
   } else if (changed.length || isNewPair) {
-    if (isNewPair && draft.get(type, partner[back])) draft.patch(type, partner[back], { [field]: null });
+    const displaced = isNewPair && draft.get(type, partner[back]);
+    if (displaced) draft.patch(type, displaced.id, { [field]: null });
+    // Two phones that each logged the same cost have made one bill twice.
+    if (displaced && isCreation({ set }) && isRepeatOf(displaced, set)) remove(draft, type, [displaced.id]);
     const copies = changed.map(([own, theirs]) => [theirs, record[own]]);
     draft.patch(to, partner.id, { ...Object.fromEntries(copies), [back]: id });
   }

@@ -52,7 +52,7 @@ export function createExchange({ ledger, api, isUndoable }) {
     await ledger.receive(reply, applied);
     if (!reply.more) {
       applied.clear();
-      await ledger.dropUnwanted(isUndoable);
+      await ledger.settleStopped(isUndoable);
     }
     return reply.more;
   }

@@ -7,6 +7,7 @@ import { openOutbox } from './outbox';
 import { opsLostInRestore } from './recovery';
 import { afterDeletingRefused, afterDiscarding, mendedBy, movedToVehicle } from './repairs';
 import { openServerCopy } from './serverCopy';
+import { withdrawals } from './withdrawals';
 
 /** One account's records on this device: the last server state, with the outbox laid over it. It knows no network. */
 export async function openLedger({ kept, newId, now }) {
@@ -72,6 +73,12 @@ export async function openLedger({ kept, newId, now }) {
   const find = (changeId) => outbox.changes().find(({ id }) => id === changeId);
   const knockOnOf = (changeId) => afterDiscarding(find(changeId), outbox.changes(), server.tables());
 
+  function putFirst(ops, marks) {
+    const packed = packChanges(ops.map((op) => [op]));
+    const first = (outbox.changes()[0]?.order ?? 0) - packed.length;
+    return putAll(packed.map((own, index) => ({ ...changeOf(own, first + index), ...marks })));
+  }
+
   publish();
   return {
     state,
@@ -99,8 +106,11 @@ export async function openLedger({ kept, newId, now }) {
       if (find(changeId)) await rewrite([{ id: changeId, ops: [] }, ...knockOnOf(changeId)]);
     }),
 
-    dropUnwanted: inTurn(async (isUndoable) => {
-      if (!outbox.changes().some(isUndoable)) await rewrite(afterDeletingRefused(outbox.changes(), server.tables()));
+    /** Drops refused records that were since deleted, and lets what makes something private go ahead of a refusal. */
+    settleStopped: inTurn(async (isUndoable) => {
+      if (outbox.changes().some(isUndoable)) return;
+      await rewrite(afterDeletingRefused(outbox.changes(), server.tables()));
+      await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), { isWithdrawal: true });
     }),
 
     /** The ids that a generated record cannot take: those in use, and generated ones that were deleted. */
@@ -139,9 +149,7 @@ export async function openLedger({ kept, newId, now }) {
 
     /** Takes the whole state of a restored server. What it lacks goes to the head of the outbox, to be offered. */
     receiveRestored: inTurn(async (reply) => {
-      const lost = packChanges(opsLostInRestore(server.tables(), reply.records).map((op) => [op]));
-      const first = (outbox.changes()[0]?.order ?? 0) - lost.length;
-      await putAll(lost.map((ops, index) => ({ ...changeOf(ops, first + index), error: { code: 'restored' } })));
+      await putFirst(opsLostInRestore(server.tables(), reply.records), { error: { code: 'restored' } });
       await server.startAgain();
       await store(reply);
     }),

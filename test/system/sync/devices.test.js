@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildEntryOps } from '@pahiya/core/buildLog';
 import { odometerIn } from '@pahiya/core/records';
 import { inGarageOrder } from '@pahiya/core/vehicles';
 import { expect, onTestFinished, test } from 'vitest';
@@ -168,4 +169,31 @@ test('a store that cannot be read is a failure, never an empty garage', async ()
   one.disk.read = (keys) =>
     keys.some((key) => key.includes('/records/')) ? Promise.reject(new Error('I/O error')) : read(keys);
   await expect(one.launch(owner)).rejects.toThrow('I/O error');
+});
+
+test.each([
+  ['made private', (photo) => edit(photo, { isShared: false })],
+  ['deleted', erase],
+])('a shared photo that is %s behind a refused change is hidden from others at once', async (_, opFor) => {
+  const { one, owner } = await twoPhones();
+  const [photo, album] = [make('photo', { isShared: true }), make('album')];
+  for (const op of [photo, album, edit(photo, { albumId: album.id }), opFor(photo)]) await one.account.save([op]);
+  for (let count = 0; count < 3; count += 1) await owner.add('album');
+  await syncAll(one);
+  expect(standings(one)).toEqual(['premiumRequired', 'held', 'held']);
+  expect((await owner.get(`/photos/${photo.id}`)).body).toMatchObject({ isShared: false, albumId: null });
+});
+
+test('two offline phones that log the same cost of one build entry make one expense', async () => {
+  const { one, other, owner, vehicleId } = await twoPhones();
+  const { id } = await owner.add('buildEntry', { vehicleId });
+  await syncAll(one, other);
+  for (const phone of [one, other]) {
+    phone.onRequest = noNetwork;
+    const cost = { id, set: { costInr: 4500 }, logAsExpense: true };
+    await phone.account.save(buildEntryOps(phone.state().tables, cost, randomUUID));
+  }
+  await syncAll(one, other, one);
+  for (const phone of [one, other])
+    expect(phone.records('expense')).toMatchObject([{ id: phone.records('buildEntry')[0].expenseId, amountInr: 4500 }]);
 });

@@ -1,0 +1,17 @@
+import { withStandings } from './batches';
+
+const SHOWN_TO_OTHERS_BY = { photo: 'isShared', vehicle: 'isPublic' };
+
+/**
+ * Making something private must not wait behind a refused change. These ops hide what the server still shows to others,
+ * though a change that is stopped has made it private, or deleted it, in the device's `tables`.
+ */
+export function withdrawals(changes, serverTables, tables) {
+  const tried = new Set(changes.flatMap(({ isWithdrawal, ops }) => (isWithdrawal ? ops.map(({ id }) => id) : [])));
+  const stopped = withStandings(changes).flatMap(({ standing, ops }) => (standing === 'waiting' ? [] : ops));
+  return [...new Map(stopped.map(({ id, type }) => [id, type]))].flatMap(([id, type]) => {
+    const field = SHOWN_TO_OTHERS_BY[type];
+    const isExposed = field && serverTables[type]?.get(id)?.[field] && !tables[type]?.get(id)?.[field];
+    return isExposed && !tried.has(id) ? [{ type, id, set: { [field]: false } }] : [];
+  });
+}
