@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -10,11 +11,26 @@ const NO_BARRELS = {
 };
 
 /** Imports run one way. Each layer names what it may not reach. */
-const layer = (files, regex, message) => ({
+const layer = (files, ...patterns) => ({
   files,
-  rules: {
-    'no-restricted-imports': ['error', { patterns: [NO_DEV_CODE, NO_BARRELS, ...(regex ? [{ regex, message }] : [])] }],
-  },
+  rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV_CODE, NO_BARRELS, ...patterns] }] },
+});
+
+const never = (regex, message) => ({ regex, message });
+
+const THROUGH_HOOKS = never('^(axios|idb)$|async-storage|^(\\.\\./)+(api|offline|services)/', 'Screens use hooks.');
+
+// A folder of screens may import only from those after it, so that no circle can form. Unlisted folders come last.
+const SCREEN_ORDER = ['garage', 'community', 'transfer', 'trips', 'photos', 'service', 'expenses'];
+
+const screenLayers = readdirSync(new URL('mobile-app/src/screens', import.meta.url)).map((folder) => {
+  const place = SCREEN_ORDER.indexOf(folder);
+  const barred = place < 0 ? '[a-zA-Z]+' : SCREEN_ORDER.slice(0, place + 1).join('|');
+  return layer(
+    [`mobile-app/src/screens/${folder}/**`],
+    THROUGH_HOOKS,
+    never(`^\\.\\./(${barred})/`, 'Move what two folders of screens share into components/.'),
+  );
 });
 
 export default [
@@ -67,20 +83,32 @@ export default [
     },
   },
   layer(['*/src/**', 'mobile-app/index.js']),
-  layer(['core/src/**'], '^(node:|react|expo)', 'Core is pure: no I/O and no React.'),
-  layer(['backend/src/routers/**'], 'prisma|^pg$|/(database\\.js|adapters/)', 'Routers call services.'),
-  layer(['backend/src/{services,adapters}/**'], '/(routers|middleware)/', 'Services know nothing of HTTP routes.'),
+  layer(['core/src/**'], never('^(node:|react|expo)', 'Core is pure: no I/O and no React.')),
+  layer(['backend/src/routers/**'], never('prisma|^pg$|/(database\\.js|adapters/)', 'Routers call services.')),
   layer(
-    ['mobile-app/src/{screens,components}/**'],
-    '^(axios|idb)$|async-storage|^(\\.\\./)+(api|offline|services)/',
-    'Screens use hooks.',
+    ['backend/src/{services,adapters}/**'],
+    never('/(routers|middleware)/', 'Services know nothing of HTTP routes.'),
   ),
-  layer(['mobile-app/src/hooks/**'], '/screens/', 'Hooks know nothing of screens.'),
+  layer(['mobile-app/src/components/**'], THROUGH_HOOKS, never('/screens/', 'Components know nothing of screens.')),
+  ...screenLayers,
+  layer(['mobile-app/src/hooks/**'], never('/screens/', 'Hooks know nothing of screens.')),
   layer(
-    ['mobile-app/src/{api,offline,services}/**'],
-    '/(screens|components|hooks)/',
-    'This layer knows nothing of the UI.',
+    ['mobile-app/src/{api,libs,offline,services}/**'],
+    never('/(screens|components|hooks)/', 'This layer knows nothing of the UI.'),
   ),
+  {
+    files: ['mobile-app/src/{screens,components}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(ExportDefaultDeclaration, ExportNamedDeclaration) > FunctionDeclaration[id.name=/^use[A-Z]/]',
+          message: 'A hook that another file uses lives in hooks/, in the folder of its feature.',
+        },
+      ],
+    },
+  },
   {
     files: ['backend/src/routers/**'],
     rules: {

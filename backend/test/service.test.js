@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { indiaDay } from '@pahiya/core/dates';
-import { serviceOps } from '@pahiya/core/maintenance';
 import { checkOp } from '@pahiya/core/records';
-import { renewalOps } from '@pahiya/core/reminders';
+import { renewalOps, serviceOps } from '@pahiya/core/service';
 import { expect, test } from 'vitest';
 import { useServer } from '../../test/support/useServer.js';
 

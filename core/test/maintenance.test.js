@@ -1,5 +1,11 @@
-import { estimatedKmOn, jobsOf, readingOps, serviceDeletionOps, workshopsOf } from '@pahiya/core/maintenance';
-import { SERVICE_TYPES } from '@pahiya/core/reminders';
+import {
+  estimatedKmOn,
+  jobsOf,
+  readingOps,
+  SERVICE_TYPES,
+  serviceDeletionOps,
+  workshopsOf,
+} from '@pahiya/core/service';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';

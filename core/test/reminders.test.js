@@ -1,17 +1,18 @@
 import { addDays } from '@pahiya/core/dates';
-import { readingOps, readingsIn } from '@pahiya/core/maintenance';
 import {
   expectedArrival,
   PAPER_TYPES,
   paperReminderOps,
+  readingOps,
   readingRequests,
+  readingsIn,
   reminderStatus,
   renewalOps,
   renewedUntil,
   SERVICE_TYPES,
   suggestedInterval,
   typesFor,
-} from '@pahiya/core/reminders';
+} from '@pahiya/core/service';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';

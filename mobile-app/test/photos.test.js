@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { keptInFrame, WHOLE, zoomedAt } from '../src/screens/albums/zoom';
+import { keptInFrame, WHOLE, zoomedAt } from '../src/libs/photos/zoom';
 import { pictureAt, pictureFile, standInForCodecs } from './support/camera';
 import { press, record, renderApp, type } from './support/renderApp';
 

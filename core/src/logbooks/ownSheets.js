@@ -1,4 +1,4 @@
-import { jobsOf } from '../maintenance/index.js';
+import { jobsOf } from '../service/index.js';
 
 const ABBREVIATIONS = /\b(cng|lpg|puc)\b/gi;
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { serviceOps } from '@pahiya/core/maintenance';
 import { applyOps, checkOp, odometerIn, recordsOf } from '@pahiya/core/records';
-import { agendaOf } from '@pahiya/core/reminders';
+import { agendaOf, serviceOps } from '@pahiya/core/service';
 import { SAMPLES } from '../../../test/support/samples.js';
 
 /** One vehicle's records, changed by checked ops. Like the server, it refuses an id that was ever deleted. */

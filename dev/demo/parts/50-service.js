@@ -1,5 +1,4 @@
-import { serviceOps } from '@pahiya/core/maintenance';
-import { paperReminderOps, suggestedInterval } from '@pahiya/core/reminders';
+import { paperReminderOps, serviceOps, suggestedInterval } from '@pahiya/core/service';
 
 // `reminds` lists the jobs whose next reminder counts from that visit.
 const VISITS = {

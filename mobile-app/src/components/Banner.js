@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { radius, space, TINT_OF, useColors } from '../theme';
 import Icon from './Icon';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
-import useAnnouncement from './useAnnouncement';
 
 const ICONS = { good: CircleCheck, due: CircleAlert, bad: CircleAlert, link: Info, quiet: Info };
 

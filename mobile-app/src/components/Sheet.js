@@ -2,11 +2,11 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetTurn } from '../hooks/useSheetTurn';
 import { COLUMN_WIDTH, makeStyles, radius, space } from '../theme';
-import FieldScroll from './fields/FieldScroll';
-import { useSheetTurn } from './sheetTurns';
 import TapGuard from './TapGuard';
 import Text from './Text';
+import FieldScroll from './fields/FieldScroll';
 
 /** A panel over the foot of the screen, shown while it is mounted. Back, Escape and a tap outside call `onClose`. */
 export default function Sheet({ title, onClose, children }) {

@@ -1,6 +1,6 @@
 // The app's own dialogs, since Alert.alert does nothing in a browser. DialogHost draws them, one at a time.
 import { createStore } from 'zustand/vanilla';
-import { afterClosing } from './sheetTurns';
+import { afterClosing } from '../hooks/useSheetTurn';
 
 export const dialogQueue = createStore(() => ({ dialogs: [] }));
 

@@ -7,7 +7,7 @@ import { memoryStorage } from '../../../test/support/memoryStorage';
 import App from '../../src/App';
 import { assemble } from '../../src/assemble';
 import { dialogQueue } from '../../src/components/dialogs';
-import { afterClosing } from '../../src/components/sheetTurns';
+import { afterClosing } from '../../src/hooks/useSheetTurn';
 import '../../src/navigation/SignedInApp';
 import { openLedger } from '../../src/offline/ledger';
 import { accountStorage } from '../../src/offline/scopedStorage';

@@ -1,6 +1,6 @@
 import { EXPENSE_CATEGORIES } from '../../expenses/index.js';
 import { searchKey } from '../../input/index.js';
-import { SERVICE_TYPES } from '../../reminders/index.js';
+import { SERVICE_TYPES } from '../../service/index.js';
 import { findTable, overflowTest, readCellFuel, valuesOf } from '../../sheets/index.js';
 import { OWN_SHEETS } from '../ownSheets.js';
 import { categoryNamedIn, isYes } from '../words.js';

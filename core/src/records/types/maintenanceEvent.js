@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { amount, id, odometerKm, text } from '../../fields/index.js';
-import { SERVICE_TYPES } from '../../reminders/kinds.js';
+import { SERVICE_TYPES } from '../../service/kinds.js';
 import { readingFields, stampReading } from './odometerEntry.js';
 
 export default {

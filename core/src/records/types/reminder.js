@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { day, id, moment, odometerKm, rule, text } from '../../fields/index.js';
-import { hasTarget } from '../../reminders/intervals.js';
-import { isPaper, PAPER_TYPES, SERVICE_TYPES } from '../../reminders/kinds.js';
+import { hasTarget } from '../../service/intervals.js';
+import { isPaper, PAPER_TYPES, SERVICE_TYPES } from '../../service/kinds.js';
 
 export default {
   path: '/reminders',

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useFieldStyles from '../../hooks/useFieldStyles';
 import useFormat from '../../hooks/useFormat';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -9,7 +10,6 @@ import Row from '../Row';
 import Text from '../Text';
 import DayPicker from './DayPicker';
 import FieldFrame from './FieldFrame';
-import useFieldStyles from './useFieldStyles';
 
 /** A calendar day, from the platform's own picker. `min` and `max` are days too. */
 export default function DateField({ value, onChange, min, max, clearable, ...frame }) {

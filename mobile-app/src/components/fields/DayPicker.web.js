@@ -1,8 +1,8 @@
 import { isDay } from '@pahiya/core/dates';
 import { useState } from 'react';
 import { View } from 'react-native';
+import useFieldStyles from '../../hooks/useFieldStyles';
 import { useScheme } from '../../theme';
-import useFieldStyles from './useFieldStyles';
 
 // The browser's own date input lies unseen over the field, and takes its taps and keys.
 const COVER = {

@@ -1,7 +1,7 @@
 import { useContext, useImperativeHandle, useRef } from 'react';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import Stack from '../Stack';
 import Text from '../Text';
-import useAnnouncement from '../useAnnouncement';
 import { Scroller } from './FieldScroll';
 
 /** A control's label above it, and its error or hint below. Its `ref` has a `focus()` that scrolls to it. */

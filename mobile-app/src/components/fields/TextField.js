@@ -1,11 +1,11 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import useFieldStyles from '../../hooks/useFieldStyles';
 import { useColors } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import FieldFrame from './FieldFrame';
 import { Scroller } from './FieldScroll';
-import useFieldStyles from './useFieldStyles';
 
 /** Takes TextInput's props, such as `inputMode="decimal"`. `unlabelled` keeps the label for screen readers only. */
 export default function TextField({

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radius } from '../../theme';
-import VehicleArt from '../vehicles/VehicleArt';
+import VehicleArt from '../garage/VehicleArt';
 import Photo from './Photo';
 
 /** A vehicle's cover photo, or the drawing of its type. */

@@ -1,4 +1,4 @@
-import { agendaOf } from '@pahiya/core/reminders';
+import { agendaOf } from '@pahiya/core/service';
 import { useTables } from '../useRecords';
 import useToday from '../useToday';
 

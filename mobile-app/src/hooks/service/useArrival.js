@@ -1,5 +1,4 @@
-import { readingsIn } from '@pahiya/core/maintenance';
-import { expectedArrival } from '@pahiya/core/reminders';
+import { expectedArrival, readingsIn } from '@pahiya/core/service';
 import { useMemo } from 'react';
 import { useTables } from '../useRecords';
 import useToday from '../useToday';

@@ -1,4 +1,4 @@
-import { PAPER_TYPES, typesFor } from '@pahiya/core/reminders';
+import { PAPER_TYPES, typesFor } from '@pahiya/core/service';
 import useAgenda from './useAgenda';
 
 /** A vehicle's `papers` from the agenda, in a fixed order, and the types that it needs but is `missing`. */

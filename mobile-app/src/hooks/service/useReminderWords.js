@@ -1,4 +1,4 @@
-import { isPaper } from '@pahiya/core/reminders';
+import { isPaper } from '@pahiya/core/service';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../useFormat';

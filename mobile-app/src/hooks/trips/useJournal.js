@@ -4,9 +4,9 @@ import { recordsLinkedTo, recordsOf } from '@pahiya/core/records';
 import { journalRows, yearTotals } from '@pahiya/core/trips';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import tripTitle from '../../libs/trips/tripTitle';
 import { useAccountState } from '../useAccount';
 import useToday from '../useToday';
-import tripTitle from './tripTitle';
 
 const useTable = (type) => useAccountState(({ tables }) => tables[type]);
 

@@ -1,10 +1,10 @@
-import PremiumScreen from '../../screens/premium/PremiumScreen';
-import AccountHost from '../../screens/settings/AccountHost';
-import CityScreen from '../../screens/settings/CityScreen';
-import DeleteAccountScreen from '../../screens/settings/DeleteAccountScreen';
-import DeletionPendingScreen from '../../screens/settings/DeletionPendingScreen';
-import LegalScreen from '../../screens/settings/LegalScreen';
-import SettingsScreen from '../../screens/settings/SettingsScreen';
+import AccountHost from '../../screens/account/AccountHost';
+import CityScreen from '../../screens/account/CityScreen';
+import DeleteAccountScreen from '../../screens/account/DeleteAccountScreen';
+import DeletionPendingScreen from '../../screens/account/DeletionPendingScreen';
+import LegalScreen from '../../screens/account/LegalScreen';
+import PremiumScreen from '../../screens/account/PremiumScreen';
+import SettingsScreen from '../../screens/account/SettingsScreen';
 
 export default {
   Host: AccountHost,

@@ -1,17 +1,17 @@
 import Users from 'lucide-react-native/icons/users';
+import BlockedPeopleScreen from '../../screens/community/BlockedPeopleScreen';
 import CommunityFormScreen from '../../screens/community/CommunityFormScreen';
 import CommunityPageScreen from '../../screens/community/CommunityPageScreen';
 import CommunityScreen from '../../screens/community/CommunityScreen';
 import CommunitySearchScreen from '../../screens/community/CommunitySearchScreen';
-import DecisionLogScreen from '../../screens/moderation/DecisionLogScreen';
-import DecisionScreen from '../../screens/moderation/DecisionScreen';
-import ComposeScreen from '../../screens/posts/ComposeScreen';
-import PostScreen from '../../screens/posts/PostScreen';
-import BlockedPeopleScreen from '../../screens/profile/BlockedPeopleScreen';
-import EditProfileScreen from '../../screens/profile/EditProfileScreen';
-import FollowsScreen from '../../screens/profile/FollowsScreen';
-import ProfileScreen from '../../screens/profile/ProfileScreen';
-import PublicVehicleScreen from '../../screens/profile/PublicVehicleScreen';
+import ComposeScreen from '../../screens/community/ComposeScreen';
+import DecisionLogScreen from '../../screens/community/DecisionLogScreen';
+import DecisionScreen from '../../screens/community/DecisionScreen';
+import EditProfileScreen from '../../screens/community/EditProfileScreen';
+import FollowsScreen from '../../screens/community/FollowsScreen';
+import PostScreen from '../../screens/community/PostScreen';
+import ProfileScreen from '../../screens/community/ProfileScreen';
+import PublicVehicleScreen from '../../screens/community/PublicVehicleScreen';
 
 export default {
   tab: { name: 'Community', component: CommunityScreen, path: 'community', icon: Users },

@@ -1,10 +1,10 @@
 import { isOnboarded } from '@pahiya/core/accounts';
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import OnboardingScreen from '../../screens/account/OnboardingScreen';
 import GarageScreen from '../../screens/garage/GarageScreen';
-import OnboardingScreen from '../../screens/onboarding/OnboardingScreen';
+import VehicleDetailScreen from '../../screens/garage/VehicleDetailScreen';
+import VehicleFormScreen from '../../screens/garage/VehicleFormScreen';
 import SyncScreen from '../../screens/sync/SyncScreen';
-import VehicleDetailScreen from '../../screens/vehicles/VehicleDetailScreen';
-import VehicleFormScreen from '../../screens/vehicles/VehicleFormScreen';
 
 export default {
   tab: { name: 'Garage', component: GarageScreen, path: 'garage', icon: Warehouse },

@@ -1,9 +1,9 @@
 import PhotosHost from '../../components/photos/PhotosHost';
-import AlbumFormScreen from '../../screens/albums/AlbumFormScreen';
-import AlbumScreen from '../../screens/albums/AlbumScreen';
-import AlbumsScreen from '../../screens/albums/AlbumsScreen';
-import PhotoViewerScreen from '../../screens/albums/PhotoViewerScreen';
-import BuildEntryFormScreen from '../../screens/buildLog/BuildEntryFormScreen';
+import AlbumFormScreen from '../../screens/photos/AlbumFormScreen';
+import AlbumScreen from '../../screens/photos/AlbumScreen';
+import AlbumsScreen from '../../screens/photos/AlbumsScreen';
+import BuildEntryFormScreen from '../../screens/photos/BuildEntryFormScreen';
+import PhotoViewerScreen from '../../screens/photos/PhotoViewerScreen';
 
 export default {
   Host: PhotosHost,

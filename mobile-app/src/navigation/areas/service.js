@@ -1,11 +1,11 @@
-import MaintenanceFormScreen from '../../screens/maintenance/MaintenanceFormScreen';
-import OdometerFormScreen from '../../screens/maintenance/OdometerFormScreen';
-import ServiceHistoryScreen from '../../screens/maintenance/ServiceHistoryScreen';
-import PapersScreen from '../../screens/reminders/PapersScreen';
-import ReminderFormScreen from '../../screens/reminders/ReminderFormScreen';
-import RemindersScreen from '../../screens/reminders/RemindersScreen';
-import RenewalFormScreen from '../../screens/reminders/RenewalFormScreen';
-import ServiceHost from '../../screens/reminders/ServiceHost';
+import MaintenanceFormScreen from '../../screens/service/MaintenanceFormScreen';
+import OdometerFormScreen from '../../screens/service/OdometerFormScreen';
+import PapersScreen from '../../screens/service/PapersScreen';
+import ReminderFormScreen from '../../screens/service/ReminderFormScreen';
+import RemindersScreen from '../../screens/service/RemindersScreen';
+import RenewalFormScreen from '../../screens/service/RenewalFormScreen';
+import ServiceHistoryScreen from '../../screens/service/ServiceHistoryScreen';
+import ServiceHost from '../../screens/service/ServiceHost';
 
 export default {
   Host: ServiceHost,

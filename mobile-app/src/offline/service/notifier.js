@@ -1,5 +1,5 @@
 import { DAY_MS } from '@pahiya/core/dates';
-import { planNotices } from '@pahiya/core/reminders';
+import { planNotices } from '@pahiya/core/service';
 import { createTurns } from '../inTurn';
 
 const KEY = 'notices';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import FieldScroll from '../../components/fields/FieldScroll';
 import Stack from '../../components/Stack';
-import useBackButton from '../../components/useBackButton';
+import LegalLinks from '../../components/account/LegalLinks';
+import FieldScroll from '../../components/fields/FieldScroll';
+import useBackButton from '../../hooks/useBackButton';
 import { space } from '../../theme';
-import LegalLinks from '../legal/LegalLinks';
 import CodeStep from './CodeStep';
 import ContactStep from './ContactStep';
 import WelcomeBand from './WelcomeBand';

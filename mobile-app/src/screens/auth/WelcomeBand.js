@@ -9,7 +9,7 @@ import Logo from '../../components/Logo';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import VehicleArt from '../../components/vehicles/VehicleArt';
+import VehicleArt from '../../components/garage/VehicleArt';
 import { usePreference } from '../../hooks/useServices';
 import { LANGUAGES } from '../../i18n';
 import { radius, Scheme, space, useColors } from '../../theme';

@@ -6,13 +6,13 @@ import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import useAsk from '../../hooks/community/useAsk';
 import useAttempt from '../../hooks/community/useAttempt';
 import { useCommunityActions } from '../../hooks/community/useCommunities';
 import useFormat from '../../hooks/useFormat';
 import CommunityMark from './CommunityMark';
-import describeCommunity from './describeCommunity';
 import JoinButton from './JoinButton';
-import useAsk from './useAsk';
+import describeCommunity from './describeCommunity';
 
 export default function CommunityCard({ community }) {
   const { t } = useTranslation('community');

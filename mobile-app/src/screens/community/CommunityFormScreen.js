@@ -2,13 +2,13 @@ import { communityFields } from '@pahiya/core/community';
 import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import FormScreen from '../../components/FormScreen';
 import ChipsField from '../../components/fields/ChipsField';
 import FormField from '../../components/fields/FormField';
-import FormScreen from '../../components/FormScreen';
+import MakeModelFields from '../../components/garage/MakeModelFields';
 import { useCommunity, useCommunityActions } from '../../hooks/community/useCommunities';
 import useEntryForm, { useFormValues } from '../../hooks/useEntryForm';
 import { useVehicles } from '../../hooks/useRecords';
-import MakeModelFields from '../vehicles/MakeModelFields';
 import SuspendedBanner from './SuspendedBanner';
 import UnloadedScreen, { isLoaded } from './UnloadedScreen';
 

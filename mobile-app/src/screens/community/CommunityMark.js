@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import IconTile from '../../components/IconTile';
-import VehicleArt from '../../components/vehicles/VehicleArt';
+import VehicleArt from '../../components/garage/VehicleArt';
 
 export default function CommunityMark({ community, size }) {
   if (!community.vehicleType) return <IconTile icon={Users} size={size} />;

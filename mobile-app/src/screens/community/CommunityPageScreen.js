@@ -10,11 +10,11 @@ import { useCommunity } from '../../hooks/community/useCommunities';
 import { useModerating } from '../../hooks/community/useModeration';
 import { usePostsOf } from '../../hooks/community/usePosts';
 import { useUser } from '../../hooks/useAccount';
-import ReportsTab from '../moderation/ReportsTab';
-import PostList from '../posts/PostList';
 import CommunityCard from './CommunityCard';
 import ComposeButton from './ComposeButton';
 import MembersTab from './MembersTab';
+import PostList from './PostList';
+import ReportsTab from './ReportsTab';
 import RulesTab from './RulesTab';
 import UnloadedScreen, { isLoaded } from './UnloadedScreen';
 

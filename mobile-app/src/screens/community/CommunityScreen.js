@@ -9,10 +9,10 @@ import SegmentedTabs from '../../components/SegmentedTabs';
 import { useFeed } from '../../hooks/community/usePosts';
 import useBusy from '../../hooks/useBusy';
 import { space } from '../../theme';
-import PostList from '../posts/PostList';
 import CommunityDirectory from './CommunityDirectory';
 import ComposeButton from './ComposeButton';
 import EmptyFeed from './EmptyFeed';
+import PostList from './PostList';
 import SuspendedBanner from './SuspendedBanner';
 
 const VIEWS = ['feed', 'communities'];

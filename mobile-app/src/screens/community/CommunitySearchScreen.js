@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import SearchField from '../../components/fields/SearchField';
 import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import Stack from '../../components/Stack';
+import SearchField from '../../components/fields/SearchField';
 import { useCommunities } from '../../hooks/community/useCommunities';
 import { usePeopleSearch } from '../../hooks/community/usePeople';
 import useSettled from '../../hooks/useSettled';
 import { space } from '../../theme';
-import PeopleList from '../profile/PeopleList';
 import CommunityRow from './CommunityRow';
 import PagedList from './PagedList';
+import PeopleList from './PeopleList';
 
 const VIEWS = ['communities', 'people'];
 

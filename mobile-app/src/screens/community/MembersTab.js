@@ -2,13 +2,13 @@ import { MEMBER_ROLES, moderates } from '@pahiya/core/community';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
-import { choose } from '../../components/dialogs';
 import IconButton from '../../components/IconButton';
+import { choose } from '../../components/dialogs';
+import useAsk from '../../hooks/community/useAsk';
 import useAttempt from '../../hooks/community/useAttempt';
 import { useCommunityActions, useMembers } from '../../hooks/community/useCommunities';
-import PersonRow from '../profile/PersonRow';
 import PagedList from './PagedList';
-import useAsk from './useAsk';
+import PersonRow from './PersonRow';
 
 export default function MembersTab({ community, header }) {
   const { t } = useTranslation('community');

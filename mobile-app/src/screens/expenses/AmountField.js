@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { Pressable, TextInput } from 'react-native';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
-import useAnnouncement from '../../components/useAnnouncement';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { makeStyles, TYPE, useColors } from '../../theme';
 
 // An input cannot take the width of its text, and the ₹ must stay beside the digits, so the width is reckoned in ems.

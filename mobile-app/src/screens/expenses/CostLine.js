@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Text from '../../components/Text';
 import { useCostPerKm } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
-import { formatRate } from './formatRate';
+import { formatRate } from '../../libs/expenses/formatRate';
 
 /** A month's distance between readings and its cost per km, or else the `fallback` words. */
 export default function CostLine({ vehicleId, month, fallback }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import GoneScreen from '../../components/GoneScreen';
+import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
 import { useRecord, useVehicles } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
-import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 import ExpenseForm from './ExpenseForm';
 
 /** Adds an expense, or opens any by its id. `fuelOnly` leaves out the choice of category. */

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import CardSlice from '../../components/CardSlice';
 import List from '../../components/List';
 import Text from '../../components/Text';
+import useExpenseWords from '../../hooks/expenses/useExpenseWords';
 import useFormat from '../../hooks/useFormat';
 import { space } from '../../theme';
 import ExpenseRow from './ExpenseRow';
-import useExpenseWords from './useExpenseWords';
 
 /**
  * Sorted expenses, one card a month. Each card is headed by its month, unless that is `namedMonth`, which the screen

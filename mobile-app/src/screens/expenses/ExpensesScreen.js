@@ -10,17 +10,17 @@ import FloatingButton from '../../components/FloatingButton';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
-import VehiclePicker from '../../components/vehicles/VehiclePicker';
+import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
+import VehiclePicker from '../../components/garage/VehiclePicker';
+import useListedExpenses from '../../hooks/expenses/useListedExpenses';
 import { useExpenses } from '../../hooks/expenses/useSpending';
 import { useVehicles } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
-import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 import CategoryCard from './CategoryCard';
 import ExpenseList from './ExpenseList';
 import ExpenseSearch from './ExpenseSearch';
 import MonthCard from './MonthCard';
 import NoExpenses from './NoExpenses';
-import useListedExpenses from './useListedExpenses';
 
 export default function ExpensesScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation('expenses');

@@ -2,13 +2,13 @@ import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
-import VehicleCover from '../../components/photos/VehicleCover';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import SyncMark from '../../components/SyncMark';
 import Text from '../../components/Text';
-import Plate from '../../components/vehicles/Plate';
-import NextReminderBadge from '../reminders/NextReminderBadge';
+import Plate from '../../components/garage/Plate';
+import VehicleCover from '../../components/photos/VehicleCover';
+import NextReminderBadge from '../service/NextReminderBadge';
 
 export default function VehicleCard({ vehicle }) {
   const navigation = useNavigation();

@@ -1,12 +1,12 @@
+import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import SectionTitle from '../../components/SectionTitle';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import VehicleArt from '../../components/vehicles/VehicleArt';
+import VehicleArt from '../../components/garage/VehicleArt';
 import { space } from '../../theme';
 
 function nameOf(t, { vehicleType, make, model }) {

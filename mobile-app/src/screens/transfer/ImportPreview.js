@@ -1,17 +1,17 @@
+import { fuelsBoughtBy } from '@pahiya/core/fuel';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
-import { fuelsBoughtBy } from '@pahiya/core/fuel';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
 import Text from '../../components/Text';
-import VehiclePicker from '../../components/vehicles/VehiclePicker';
+import VehiclePicker from '../../components/garage/VehiclePicker';
 import useFormat from '../../hooks/useFormat';
-import { counted } from './counted';
 import ImportQuestion from './ImportQuestion';
 import ImportTotals from './ImportTotals';
 import SkippedRows from './SkippedRows';
+import { counted } from './counted';
 
 export default function ImportPreview({ importing: { file, logbook, plan, choose, answer }, vehicle, onVehicle }) {
   const { t } = useTranslation('transfer');

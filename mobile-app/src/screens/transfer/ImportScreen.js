@@ -2,18 +2,18 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import Button from '../../components/Button';
-import { confirm } from '../../components/dialogs';
 import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
-import NoVehicles from '../../components/vehicles/NoVehicles';
+import { confirm } from '../../components/dialogs';
+import NoVehicles from '../../components/garage/NoVehicles';
 import useImport from '../../hooks/transfer/useImport';
 import useFormat from '../../hooks/useFormat';
 import { useVehicles } from '../../hooks/useRecords';
-import { counted } from './counted';
 import ImportDone from './ImportDone';
 import ImportPreview from './ImportPreview';
 import ImportProgress from './ImportProgress';
 import ImportSources from './ImportSources';
+import { counted } from './counted';
 
 export default function ImportScreen({ route, navigation }) {
   const { t } = useTranslation('transfer');

@@ -6,9 +6,9 @@ import EmptyState from '../../components/EmptyState';
 import GoneScreen from '../../components/GoneScreen';
 import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
-import tripTitle from '../../hooks/trips/tripTitle';
 import { useRecorderState } from '../../hooks/trips/useRecording';
 import { useRecord } from '../../hooks/useRecords';
+import tripTitle from '../../libs/trips/tripTitle';
 
 /** Gives a screen (`as`) the finished `trip` that the route names and its `vehicle`, or says why it cannot. */
 export default function FinishedTripFrame({ as: Content }) {

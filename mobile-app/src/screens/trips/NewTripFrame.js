@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import Loading from '../../components/Loading';
-import VehiclePicker from '../../components/vehicles/VehiclePicker';
+import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
+import VehiclePicker from '../../components/garage/VehiclePicker';
 import { useFuelPrice } from '../../hooks/useFuelPrice';
 import { useVehicles } from '../../hooks/useRecords';
-import NoVehiclesScreen from '../vehicles/NoVehiclesScreen';
 
 function WithPrice({ as: Form, title, vehicle }) {
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { MAX_TRIP_PHOTOS } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
 import FormField from '../../components/fields/FormField';
 import PhotoField from '../../components/photos/PhotoField';
-import tripTitle from '../../hooks/trips/tripTitle';
+import tripTitle from '../../libs/trips/tripTitle';
 
 export default function StoryFields({ form, trip, vehicle }) {
   const { t } = useTranslation('trips');

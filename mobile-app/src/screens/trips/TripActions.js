@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import TripFuelButton from '../fuel/TripFuelButton';
+import TripFuelButton from '../expenses/TripFuelButton';
 
 /** `onShare(open)` may do something first, such as saving what was typed. */
 export default function TripActions({ trip, onShare = (open) => open() }) {

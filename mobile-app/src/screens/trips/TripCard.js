@@ -12,9 +12,9 @@ import Stack from '../../components/Stack';
 import SyncMark from '../../components/SyncMark';
 import Text from '../../components/Text';
 import RouteDrawing from '../../components/trips/RouteDrawing';
-import tripTitle from '../../hooks/trips/tripTitle';
 import useFormat from '../../hooks/useFormat';
 import { useLinkedRecords, useRecord } from '../../hooks/useRecords';
+import tripTitle from '../../libs/trips/tripTitle';
 import { makeStyles, radius, space } from '../../theme';
 import { dotted, roughInr } from './wording';
 

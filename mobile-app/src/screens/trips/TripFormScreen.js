@@ -1,10 +1,10 @@
 import { estimateCorrections } from '@pahiya/core/expenses';
 import { endReadingOps, mileageOps, redatedTiming } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
+import FormScreen from '../../components/FormScreen';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
-import FormScreen from '../../components/FormScreen';
-import VehiclePicker from '../../components/vehicles/VehiclePicker';
+import VehiclePicker from '../../components/garage/VehiclePicker';
 import { useTripForm } from '../../hooks/trips/useTripForm';
 import { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';

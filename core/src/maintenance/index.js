@@ -1,3 +1,0 @@
-export * from './jobs.js';
-export * from './readings.js';
-export * from './serviceOps.js';

@@ -1,0 +1,59 @@
+import { addDays } from '@pahiya/core/dates';
+import { isPaper } from '@pahiya/core/service';
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { choose, showMenu } from '../../components/dialogs';
+import useFormat from '../useFormat';
+import { useSave } from '../useSave';
+import useToday from '../useToday';
+import useReminderWords from './useReminderWords';
+
+const SNOOZE_DAYS = [1, 3, 7, 30];
+
+/** What can be done with a reminder: `settle` and `snooze` (each `{ label, run }`), and menus of the rest or of all. */
+export default function useReminderActions(item) {
+  const { t } = useTranslation('service');
+  const [navigation, save, format, today] = [useNavigation(), useSave(), useFormat(), useToday()];
+  const title = `${useReminderWords().name(item)} · ${item.vehicle.model}`;
+  const { id } = item;
+  const snoozeUntil = (snoozedUntil, message) => save([{ type: 'reminder', id, set: { snoozedUntil } }], { message });
+
+  async function askSnooze() {
+    const options = SNOOZE_DAYS.map((days) => {
+      const value = addDays(today, days);
+      return { value, label: t('span.days', { count: days }), subtitle: format.weekdayDate(value) };
+    });
+    const until = await choose({ title: t('snooze.title'), options });
+    if (until) await snoozeUntil(until, t('snooze.done', { date: format.date(until) }));
+  }
+
+  const settle = isPaper(item.type)
+    ? { label: t('actions.renewed'), icon: Check, run: () => navigation.navigate('RenewalForm', { id }) }
+    : {
+        label: t('actions.markDone'),
+        icon: Check,
+        run: () => navigation.navigate('MaintenanceForm', { reminderId: id }),
+      };
+  const snooze =
+    item.status === 'snoozed'
+      ? { label: t('actions.endSnooze'), icon: BellRing, run: () => snoozeUntil(null) }
+      : { label: t('actions.snooze'), icon: AlarmClock, run: askSnooze };
+  const erase = () =>
+    save([{ type: 'reminder', id, delete: true }], { message: t('reminders.deleted'), undoable: true });
+  const rest = [
+    { label: t('edit'), icon: Pencil, run: () => navigation.navigate('ReminderForm', { id }) },
+    { label: t('delete'), icon: Trash, danger: true, run: erase },
+  ];
+
+  return {
+    settle,
+    snooze,
+    showRest: () => showMenu(title, rest),
+    showAll: () => showMenu(title, [settle, snooze, ...rest]),
+  };
+}

@@ -1,0 +1,130 @@
+import { hasContent, MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_KINDS, postFields } from '@pahiya/core/community';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { toast } from 'sonner-native';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import ChipsField from '../../components/fields/ChipsField';
+import FormField from '../../components/fields/FormField';
+import SubmitButton from '../../components/fields/SubmitButton';
+import PhotoField from '../../components/photos/PhotoField';
+import useAsk from '../../hooks/community/useAsk';
+import { useKeptIn } from '../../hooks/community/useDraft';
+import { usePublishPost } from '../../hooks/community/usePublishing';
+import useAskToShare from '../../hooks/photos/useAskToShare';
+import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
+import useFormat from '../../hooks/useFormat';
+import { useTables } from '../../hooks/useRecords';
+import AudienceField from './AudienceField';
+import LinkedVehicleField from './LinkedVehicleField';
+import PostPreview from './PostPreview';
+import PrivateVehicleBanner from './PrivateVehicleBanner';
+import SuspendedBanner from './SuspendedBanner';
+import TripField from './TripField';
+
+const COUNT_FROM = MAX_POST_LENGTH - 200;
+
+/** A draft can outlive the records that it names. */
+const postFrom = ({ tripId, vehicleId, photoIds, ...values }, tables) => ({
+  ...values,
+  tripId: values.kind === 'tripStory' && tables.trip?.has(tripId) ? tripId : null,
+  vehicleId: tables.vehicle?.has(vehicleId) ? vehicleId : null,
+  photoIds: photoIds.filter((id) => tables.photo?.has(id)),
+});
+
+/** With `opensPost`, posting leads on to the post, since the screen behind has no list to show it in. */
+export default function ComposeForm({ draft, initial, opensPost }) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const [tables, format, ask] = [useTables(), useFormat(), useAsk()];
+  const askToShare = useAskToShare();
+  const publish = usePublishPost();
+
+  const form = useEntryForm({
+    namespace: 'community',
+    initial,
+    fields: postFields,
+    check(values) {
+      const post = postFrom(values, tables);
+      if (post.kind === 'tripStory' && !post.tripId) return { tripId: t('compose.tripNeeded') };
+      return { text: !hasContent(post) && t('problems.emptyPost') };
+    },
+    async onSubmit(values) {
+      const post = postFrom(values, tables);
+      if (!(await askToShare(post.photoIds))) return { photoIds: t('compose.photosPrivate') };
+      await draft.keep(values);
+      const { id } = await publish({ id: draft.idFor(post), ...post });
+      toast.success(t('compose.done'));
+      if (navigation.isFocused())
+        navigation.dispatch(opensPost ? StackActions.replace('Post', { id }) : StackActions.pop());
+      return draft.forget();
+    },
+  });
+  useKeptIn(draft, form);
+  const post = postFrom(
+    useFormState(form, ({ values }) => values),
+    tables,
+  );
+  const length = post.text?.length ?? 0;
+
+  async function discard() {
+    if (!(await ask('discard'))) return;
+    navigation.goBack();
+    await draft.forget();
+  }
+
+  return (
+    <Screen
+      title={t('compose.title')}
+      actions={hasContent(post) && <IconButton icon={Trash} label={t('discard.action')} onPress={discard} />}
+      footer={<SubmitButton form={form} label={t('compose.submit')} />}
+    >
+      <SuspendedBanner />
+      <FormField
+        form={form}
+        name="kind"
+        as={ChipsField}
+        label={t('compose.kind')}
+        options={POST_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+      />
+      {post.kind === 'tripStory' && (
+        <FormField
+          form={form}
+          name="tripId"
+          as={TripField}
+          onChange={(id) => form.api.setFieldValue('vehicleId', tables.trip.get(id).vehicleId)}
+        />
+      )}
+      <FormField
+        form={form}
+        name="text"
+        multiline
+        style={styles.text}
+        autoFocus={!opensPost}
+        label={t('compose.text')}
+        placeholder={t(`compose.prompts.${post.kind}`)}
+        hint={length > COUNT_FROM && `${format.number(length)} / ${format.number(MAX_POST_LENGTH)}`}
+      />
+      <Row gap="md" align="flex-start">
+        <FormField form={form} name="communityId" as={AudienceField} />
+        <FormField form={form} name="vehicleId" as={LinkedVehicleField} />
+      </Row>
+      <PrivateVehicleBanner vehicleId={post.vehicleId} />
+      <FormField
+        form={form}
+        name="photoIds"
+        as={PhotoField}
+        value={post.photoIds}
+        label={t('compose.photos')}
+        max={MAX_POST_PHOTOS}
+        mustShare
+      />
+      {hasContent(post) && <PostPreview post={post} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 140 } });

@@ -1,0 +1,13 @@
+import FollowButton from './FollowButton';
+import PagedList from './PagedList';
+import PersonRow from './PersonRow';
+
+const show = (person) => (
+  <PersonRow person={person}>
+    <FollowButton kind="outline" person={person} />
+  </PersonRow>
+);
+
+export default function PeopleList(props) {
+  return <PagedList joined show={show} {...props} />;
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import useAttempt from '../../hooks/community/useAttempt';
+import useContentMenu from '../../hooks/community/useContentMenu';
+import { useDeletePost, useLike } from '../../hooks/community/usePosts';
+import useShareCard from '../../hooks/community/useShareCard';
+import useFormat from '../../hooks/useFormat';
+import { space } from '../../theme';
+import Byline from './Byline';
+import CountButton from './CountButton';
+import PostBody from './PostBody';
+import StatusBanner from './StatusBanner';
+
+/**
+ * A post in a list, or with `onGone` and `onComments`, whole on its own screen, which is left once the post is deleted
+ * or blocked. One that `isInCommunity` is on that community's page, and so does not name it.
+ */
+export default function PostCard({ post, isInCommunity, onGone, onComments }) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const [format, attempt, deletePost] = [useFormat(), useAttempt(), useDeletePost()];
+  const { isLiked, likeCount, toggle } = useLike(post);
+  const [storyRef, shareStory] = useShareCard();
+  const openMenu = useContentMenu('post', { post, erase: deletePost, onGone });
+  const community = isInCommunity ? null : post.community;
+  const open = () => navigation.navigate('Post', { id: post.id });
+
+  return (
+    <Card role="article" style={styles.card}>
+      <Byline author={post.author} note={[community?.name, format.ago(post.createdAt)].filter(Boolean).join(' · ')}>
+        <IconButton icon={Ellipsis} label={t('menu.post')} onPress={() => openMenu({ ...post, community })} />
+      </Byline>
+      <StatusBanner content={post} />
+      <PostBody post={post} storyRef={storyRef} onOpen={onGone ? undefined : open} />
+      <Row>
+        <CountButton
+          icon={Heart}
+          label={t(isLiked ? 'post.unlike' : 'post.like')}
+          count={likeCount}
+          isOn={isLiked}
+          onPress={() => attempt(toggle())}
+        />
+        <CountButton
+          icon={MessageCircle}
+          label={t('comments.title')}
+          count={post.commentCount}
+          onPress={onComments ?? open}
+        />
+        <Stack grow />
+        {post.story && <IconButton icon={Share2} color="quiet" label={t('story.send')} onPress={shareStory} />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.sm, paddingBottom: space.xs } });

@@ -1,0 +1,5 @@
+import ExpenseFormScreen from './ExpenseFormScreen';
+
+export default function FuelFormScreen(props) {
+  return <ExpenseFormScreen {...props} fuelOnly />;
+}

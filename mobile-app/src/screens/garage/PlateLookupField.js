@@ -1,0 +1,82 @@
+import { formatPlate, hasUnknownStateCode, readPlate } from '@pahiya/core/vehicles';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+import { confirm } from '../../components/dialogs';
+import FieldFrame from '../../components/fields/FieldFrame';
+import TextField from '../../components/fields/TextField';
+import { TYPE } from '../../theme';
+
+/** The plate, with "Look up" beside it and the outcome of `lookup` (from usePlateLookup) below. */
+export default function PlateLookupField({ lookup, value, error, onChange, ...input }) {
+  const { t } = useTranslation('garage');
+  const [hasAsked, setAsked] = useState(false);
+  const plate = readPlate(value ?? '');
+  const problem = error ?? (hasAsked && plate.problem && t('problems.plate'));
+
+  function type(text) {
+    setAsked(false);
+    lookup.reset();
+    onChange(text);
+  }
+
+  async function lookUp() {
+    setAsked(true);
+    if (!plate.value || lookup.isPending) return;
+    Keyboard.dismiss();
+    const code = plate.value.slice(0, 2);
+    const doubt = {
+      title: t('lookup.doubt.title', { code }),
+      message: t('lookup.doubt.message'),
+      action: t('lookup.doubt.action'),
+    };
+    if (!hasUnknownStateCode(plate.value) || (await confirm(doubt))) lookup.mutate(plate.value);
+  }
+
+  return (
+    <>
+      <FieldFrame label={t('fields.plate')} hint={!value && t('lookup.hint')} error={problem}>
+        <Row align="stretch">
+          <TextField
+            unlabelled
+            grow
+            label={t('fields.plate')}
+            value={value}
+            onChange={type}
+            onSubmitEditing={lookUp}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="search"
+            style={styles.plate}
+            {...input}
+          />
+          <Button kind="outline" icon={Search} label={t('lookup.action')} busy={lookup.isPending} onPress={lookUp} />
+        </Row>
+      </FieldFrame>
+      {Boolean(problem && plate.suggestion) && (
+        <Button
+          small
+          kind="outline"
+          label={t('lookup.use', { plate: formatPlate(plate.suggestion) })}
+          onPress={() => type(formatPlate(plate.suggestion))}
+        />
+      )}
+      {lookup.data && (
+        <Banner
+          tone="good"
+          title={t('lookup.found')}
+          message={t(lookup.data.kept.length ? 'lookup.kept' : 'lookup.check')}
+        />
+      )}
+      {lookup.error && (
+        <Banner title={t('lookup.failed')} message={t(`lookup.causes.${lookup.error.code}`, { defaultValue: '' })} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ plate: { ...TYPE.name, lineHeight: undefined, letterSpacing: 0.5 } });

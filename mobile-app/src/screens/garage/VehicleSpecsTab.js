@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Figure from '../../components/Figure';
+import List from '../../components/List';
+import Row from '../../components/Row';
+import useFormat from '../../hooks/useFormat';
+import { useOdometer } from '../../hooks/useRecords';
+import MileageCard from '../expenses/MileageCard';
+import VehiclePapersCard from '../service/VehiclePapersCard';
+
+const NO_ROWS = [];
+
+export default function VehicleSpecsTab({ vehicle, header }) {
+  const { t } = useTranslation('garage');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const odometer = useOdometer(vehicle.id);
+  const { bhp, torqueNm, mileageKmpl, fuelType, year, variant } = vehicle;
+
+  const specs = {
+    odometer: [odometer && format.distanceValue(odometer.km, 0), format.distanceUnit],
+    bhp: [bhp && format.number(bhp, 1), t('units.bhp')],
+    torque: [torqueNm && format.number(torqueNm, 1), t('units.nm')],
+    mileage: [mileageKmpl && format.distanceValue(mileageKmpl, 1), format.mileageUnit(fuelType)],
+    fuel: [t(`fuelTypes.${fuelType}`)],
+    year: [year],
+    ...(variant && { variant: [variant] }),
+  };
+
+  const content = (
+    <>
+      {header}
+      <Card>
+        <Row wrap align="flex-start">
+          {Object.entries(specs).map(([name, [value, unit]]) => (
+            <Figure
+              key={name}
+              testID={`spec-${name}`}
+              label={t(`fields.${name}`)}
+              value={value ?? '—'}
+              unit={value && unit}
+              style={styles.spec}
+            />
+          ))}
+        </Row>
+        <Button
+          small
+          kind="outline"
+          icon={Gauge}
+          label={t('vehicle.updateOdometer')}
+          onPress={() => navigation.navigate('OdometerForm', { vehicleId: vehicle.id })}
+        />
+      </Card>
+      <MileageCard vehicle={vehicle} />
+      <VehiclePapersCard vehicle={vehicle} />
+    </>
+  );
+  return <List header={content} data={NO_ROWS} renderItem={null} />;
+}
+
+const styles = StyleSheet.create({ spec: { flexGrow: 1, flexBasis: '30%', minWidth: 96 } });

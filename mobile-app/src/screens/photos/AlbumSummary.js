@@ -1,0 +1,44 @@
+import { usesOf } from '@pahiya/core/photos';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import UploadBanner from '../../components/photos/UploadBanner';
+import { useUser } from '../../hooks/useAccount';
+import useOnline from '../../hooks/useOnline';
+import { useTables } from '../../hooks/useRecords';
+
+/** Above an album's grid: what it holds, how its uploads stand, and ways to select many photos at once. */
+export default function AlbumSummary({ albumId, photos, isSelecting, onSelect }) {
+  const { t } = useTranslation('photos');
+  const [tables, user, isOnline] = [useTables(), useUser(), useOnline()];
+  const isLoose = albumId === 'loose';
+  // A shared photo may be in a post, which this device cannot tell.
+  const unused = isLoose ? photos.filter(({ id, isShared }) => !isShared && !usesOf(tables, user, id).length) : [];
+  const shared = photos.filter(({ isShared }) => isShared).length;
+
+  return (
+    <>
+      {isLoose && <Text color="quiet">{t('collections.loose.about')}</Text>}
+      {unused.length > 0 && (
+        <Button
+          small
+          kind="outline"
+          label={t('select.unused', { count: unused.length })}
+          onPress={() => onSelect(unused)}
+        />
+      )}
+      <UploadBanner failuresOnly={isOnline} />
+      <Row between>
+        <Text color="quiet">
+          {`${t('count', { count: photos.length })} · ${shared ? t('album.shared', { shared }) : t('album.private')}`}
+        </Text>
+        <Button
+          kind="link"
+          label={t(isSelecting ? 'select.all' : 'select.start')}
+          onPress={() => onSelect(isSelecting ? photos : [])}
+        />
+      </Row>
+    </>
+  );
+}

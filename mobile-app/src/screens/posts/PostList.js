@@ -1,6 +1,0 @@
-import PagedList from '../community/PagedList';
-import PostCard from './PostCard';
-
-export default function PostList({ isInCommunity, ...props }) {
-  return <PagedList show={(post) => <PostCard post={post} isInCommunity={isInCommunity} />} {...props} />;
-}

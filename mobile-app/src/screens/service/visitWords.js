@@ -1,0 +1,15 @@
+import { jobsOf, serviceKm } from '@pahiya/core/service';
+
+export const jobNames = (t, service) =>
+  jobsOf(service)
+    .map((job) => t([`types.${job}`, 'types.other']))
+    .join(', ');
+
+export const isEstimated = ({ odometerKm, estimatedKm }) => odometerKm == null && estimatedKm != null;
+
+/** "9,600 km" for a reading, "about 9,600 km" for an estimate, or null. */
+export function kilometresOf(t, format, service) {
+  if (serviceKm(service) === null) return null;
+  const km = format.distance(serviceKm(service), 0);
+  return isEstimated(service) ? t('visit.about', { km }) : km;
+}
