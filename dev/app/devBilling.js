@@ -15,11 +15,11 @@ const OUTCOMES = [
 ];
 
 /** A store that takes no money. It asks how each payment ends, and keeps the purchase on this device. */
-export function createDevBilling({ storage, newId }) {
-  const kept = scopedStorage(storage, 'devStore/');
+export function createDevBilling({ storage: deviceStorage, newId }) {
+  const storage = scopedStorage(deviceStorage, 'devStore/');
 
   async function entitlement() {
-    const purchase = await kept.read('purchase');
+    const purchase = await storage.read('purchase');
     return purchase && new Date(purchase.expiresAt) > new Date() ? purchase : null;
   }
 
@@ -31,7 +31,7 @@ export function createDevBilling({ storage, newId }) {
     const { months } = OFFERS.find(({ id }) => id === offerId);
     const end = new Date(Date.now() + Math.round((months * 365) / 12) * DAY_MS);
     const bought = { receipt: `dev:${newId()}:${end.getTime()}`, expiresAt: end.toISOString() };
-    await kept.write('purchase', bought);
+    await storage.write('purchase', bought);
     return status === 'pending' ? { status } : { status, ...bought };
   }
 

@@ -3,7 +3,7 @@
 import { METRES_PER_DEGREE } from '@pahiya/core/trips';
 import { choose } from '@pahiya/mobile-app/src/components/dialogs';
 import { scopedStorage } from '@pahiya/mobile-app/src/offline/scopedStorage';
-import storage from '@pahiya/mobile-app/src/services/storage';
+import deviceStorage from '@pahiya/mobile-app/src/services/storage';
 
 const TICK_MS = 250;
 const STEP_DEGREES = 12.5 / METRES_PER_DEGREE;
@@ -32,7 +32,7 @@ const askWhetherToSimulate = () =>
 
 export function withSimulatedDrive(real) {
   // The drive is `{ beganAt, sent }`. It is stored, so that it goes on after a reload as a real one would.
-  const kept = scopedStorage(storage, 'dev/');
+  const storage = scopedStorage(deviceStorage, 'dev/');
   let listener;
   let run = null;
 
@@ -47,7 +47,7 @@ export function withSimulatedDrive(real) {
       await listener(
         points.slice(from, from + batchSize).map((point) => ({ ...point, ts: beganAt + point.ts - points[0].ts })),
       );
-      await kept.write('drive', { beganAt, sent: from + batchSize });
+      await storage.write('drive', { beganAt, sent: from + batchSize });
     }
   }
 
@@ -56,18 +56,18 @@ export function withSimulatedDrive(real) {
     async requestAccess() {
       const simulates = await askWhetherToSimulate();
       if (simulates === undefined) return 'undetermined';
-      await kept.write('drive', simulates && { beganAt: Date.now(), sent: 0 });
+      await storage.write('drive', simulates && { beganAt: Date.now(), sent: 0 });
       return simulates ? 'granted' : real.requestAccess();
     },
     listen: (onFixes) => real.listen((listener = onFixes)),
     async start(notice) {
-      const drive = await kept.read('drive');
+      const drive = await storage.read('drive');
       return drive ? void play(drive) : real.start(notice);
     },
     stop() {
       run = null;
       return real.stop();
     },
-    locate: async () => ((await kept.read('drive')) ? null : real.locate()),
+    locate: async () => ((await storage.read('drive')) ? null : real.locate()),
   };
 }

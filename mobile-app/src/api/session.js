@@ -8,36 +8,36 @@ const EXPIRY_MARGIN_MS = 30_000;
 const signedOut = () => new ApiFailure({ code: 'unauthorized' }, 401);
 
 /** Who is signed in on this device. The account is kept here too, so that the app opens with no network. */
-export function createSession({ http, storage, tokens }) {
-  const kept = scopedStorage(storage, 'session/');
+export function createSession({ http, storage: deviceStorage, tokens }) {
+  const storage = scopedStorage(deviceStorage, 'session/');
   const state = createStore(() => ({ user: null, setup: null, hasExpired: false }));
   const publicApi = verbsOf((config) => request(http, config));
-  let held;
+  let cachedTokens;
   let refreshing;
   let fetchingSetup;
 
-  const heldTokens = async () => (held ??= await tokens.read());
-  const refreshProof = async () => ({ cookie: tokens.cookie, refreshToken: (await heldTokens())?.refreshToken });
+  const readTokens = async () => (cachedTokens ??= await tokens.read());
+  const refreshProof = async () => ({ cookie: tokens.cookie, refreshToken: (await readTokens())?.refreshToken });
   const isCurrent = (userId) => state.getState().user?.id === userId;
 
-  async function keepTokens({ accessToken, refreshToken }) {
+  async function saveTokens({ accessToken, refreshToken }) {
     const { exp, iat, sub } = jwtDecode(accessToken);
     // The token's lifetime is laid on this device's clock, which may be wrong.
     const fresh = { accessToken, refreshToken, userId: sub, expiresAt: Date.now() + (exp - iat) * 1000 };
     await tokens.write(fresh);
-    held = fresh;
+    cachedTokens = fresh;
   }
 
   async function setUser(user) {
     if (JSON.stringify(user) === JSON.stringify(state.getState().user)) return;
-    await kept.write('user', user);
+    await storage.write('user', user);
     state.setState({ user, hasExpired: false });
   }
 
   async function forget(hasExpired) {
-    held = null;
+    cachedTokens = null;
     state.setState({ user: null, hasExpired });
-    await Promise.all([kept.remove(['user']), tokens.clear()]);
+    await Promise.all([storage.remove(['user']), tokens.clear()]);
   }
 
   async function refresh(userId) {
@@ -49,27 +49,27 @@ export function createSession({ http, storage, tokens }) {
       await forget(true);
       return;
     }
-    await keepTokens(reply);
+    await saveTokens(reply);
     await setUser(reply.user);
   }
 
   async function headersFor(userId, refused) {
-    const current = await heldTokens();
+    const current = await readTokens();
     const headersOf = ({ accessToken }) => ({ Authorization: `Bearer ${accessToken}` });
     const isUsable =
       current?.userId === userId &&
       current.expiresAt - EXPIRY_MARGIN_MS > Date.now() &&
       headersOf(current).Authorization !== refused?.Authorization;
     if (!isUsable && isCurrent(userId)) await (refreshing ??= refresh(userId).finally(() => (refreshing = null)));
-    if (!isCurrent(userId) || held?.userId !== userId) throw signedOut();
-    return headersOf(held);
+    if (!isCurrent(userId) || cachedTokens?.userId !== userId) throw signedOut();
+    return headersOf(cachedTokens);
   }
 
   // Only the server can end a browser's cookie, so a sign-out with no network is sent again at the next launch.
   const sendSignOut = (proof) =>
     publicApi
       .post('/auth/sign-out', proof)
-      .then(() => kept.remove(['signingOut']))
+      .then(() => storage.remove(['signingOut']))
       .catch(() => {});
 
   return {
@@ -85,26 +85,26 @@ export function createSession({ http, storage, tokens }) {
         .get('/setup')
         .then((setup) => {
           state.setState({ setup });
-          return kept.write('setup', setup);
+          return storage.write('setup', setup);
         })
         .catch(() => (fetchingSetup = null));
     },
 
     async load() {
-      state.setState({ user: await kept.read('user'), setup: await kept.read('setup') });
-      if (await kept.read('signingOut')) sendSignOut({ cookie: tokens.cookie });
+      state.setState({ user: await storage.read('user'), setup: await storage.read('setup') });
+      if (await storage.read('signingOut')) sendSignOut({ cookie: tokens.cookie });
     },
 
     async signIn(contactAndCode) {
       const reply = await publicApi.post('/auth/verify', { ...contactAndCode, cookie: tokens.cookie });
-      await kept.remove(['signingOut']);
-      await keepTokens(reply);
+      await storage.remove(['signingOut']);
+      await saveTokens(reply);
       await setUser(reply.user);
     },
 
     async signOut() {
       const proof = await refreshProof();
-      if (tokens.cookie) await kept.write('signingOut', true);
+      if (tokens.cookie) await storage.write('signingOut', true);
       await forget(false);
       sendSignOut(proof);
     },

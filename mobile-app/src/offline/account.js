@@ -21,9 +21,9 @@ function createListeners() {
  * Opens one account's records on this device, and keeps them in step with the server.
  * `state` holds `tables`, the outbox's `changes`, `syncedAt`, `isSyncing`, the last `failure` and unsent `uploads`.
  */
-export async function openAccount({ userId, storage, api, newId, now = () => new Date() }) {
-  const kept = accountStorage(storage, userId);
-  const ledger = await openLedger({ kept, newId, now });
+export async function openAccount({ userId, storage: deviceStorage, api, newId, now = () => new Date() }) {
+  const storage = accountStorage(deviceStorage, userId);
+  const ledger = await openLedger({ kept: storage, newId, now });
   const { state } = ledger;
   const undoTimers = new Map();
   const [synced, cleared] = [createListeners(), createListeners()];
@@ -65,7 +65,8 @@ export async function openAccount({ userId, storage, api, newId, now = () => new
     id: userId,
     state,
     api,
-    kept,
+    storage,
+    kept: storage,
     newId,
     close,
     sync: syncer.run,
@@ -105,8 +106,8 @@ export async function openAccount({ userId, storage, api, newId, now = () => new
     async clear() {
       await cleared.tell();
       await close();
-      await kept.remove(['position']);
-      await kept.clear();
+      await storage.remove(['position']);
+      await storage.clear();
     },
   };
 }

@@ -5,15 +5,15 @@ import { scopedStorage } from './scopedStorage';
 const DEFAULTS = { language: 'device', theme: 'device', units: 'km', notifications: true };
 
 /** Choices that belong to this device, whoever is signed in. */
-export function createPreferences({ storage }) {
-  const kept = scopedStorage(storage, 'device/');
+export function createPreferences({ storage: deviceStorage }) {
+  const storage = scopedStorage(deviceStorage, 'device/');
   const state = createStore(() => DEFAULTS);
   return {
     state,
-    load: async () => state.setState({ ...(await kept.read('preferences')) }),
+    load: async () => state.setState({ ...(await storage.read('preferences')) }),
     choose(choices) {
       state.setState(choices);
-      return kept.write('preferences', state.getState());
+      return storage.write('preferences', state.getState());
     },
   };
 }

@@ -10,7 +10,7 @@ const isVerdict = ({ status }) => [400, 404, 409].includes(status);
  * Carries one account's receipts from the store to the server. `buy` and `restore` give `{ user }` once premium is
  * granted, or else `{ notice }`, the name of what to tell the owner, if anything.
  */
-export function createPurchases({ billing, account: { api, kept } }) {
+export function createPurchases({ billing, account: { api, storage } }) {
   const refused = new Set();
 
   const redeem = ({ receipt }) =>
@@ -22,17 +22,17 @@ export function createPurchases({ billing, account: { api, kept } }) {
   return {
     async buy(offerId) {
       // Someone who has paid and is still waiting must not pay twice.
-      const paid = (await kept.read(BUYER)) && (await billing.entitlement());
+      const paid = (await storage.read(BUYER)) && (await billing.entitlement());
       const earlier = paid ? await redeem(paid) : {};
       if (earlier.user || earlier.notice === 'unconfirmed') return earlier;
 
-      await kept.write(BUYER, true);
+      await storage.write(BUYER, true);
       const outcome = await billing.purchase(offerId);
       return outcome.status === 'purchased' ? redeem(outcome) : { notice: outcome.status };
     },
 
     async restore() {
-      await kept.write(BUYER, true);
+      await storage.write(BUYER, true);
       const purchase = await billing.restore();
       return purchase ? redeem(purchase) : { notice: 'nothingToRestore' };
     },
@@ -41,7 +41,7 @@ export function createPurchases({ billing, account: { api, kept } }) {
     async catchUp(user) {
       const purchase = await billing.entitlement();
       if (!purchase || premiumCovers(user, purchase)) return null;
-      const claim = { receipt: purchase.receipt, renewalOnly: !(await kept.read(BUYER)) };
+      const claim = { receipt: purchase.receipt, renewalOnly: !(await storage.read(BUYER)) };
       const key = JSON.stringify(claim);
       if (refused.has(key)) return null;
       return api.post('/me/purchases', claim).catch((failure) => {

@@ -8,8 +8,8 @@ const UNSYNCED = { format: FORMAT, cursor: 0, syncedAt: null };
 const sizeOf = (value) => JSON.stringify(value).length + 1;
 const measured = (bucket) => (bucket.size ??= sizeOf(bucket.records));
 
-export async function openServerCopy(kept) {
-  let position = (await kept.read('position')) ?? UNSYNCED;
+export async function openServerCopy(storage) {
+  let position = (await storage.read('position')) ?? UNSYNCED;
   if (position.format > FORMAT) throw new Error('These records were stored by a newer version of Pahiya');
 
   let tables = {};
@@ -52,8 +52,8 @@ export async function openServerCopy(kept) {
   }
 
   // Buckets with no cursor are left from a pull or a restart that was cut short. They will be pulled again.
-  if (position.cursor === 0) await kept.clear('records/');
-  const stored = (await kept.entries('records/')).map(([name, records]) => [...name.split('/').slice(1), records]);
+  if (position.cursor === 0) await storage.clear('records/');
+  const stored = (await storage.entries('records/')).map(([name, records]) => [...name.split('/').slice(1), records]);
   for (const [type, number, records] of stored.sort((a, b) => a[1] - b[1])) {
     const table = (tables[type] ??= new Map());
     records.forEach((record) => {
@@ -70,22 +70,22 @@ export async function openServerCopy(kept) {
 
     /** Stores a reply: its records, then its cursor, so that a kill in between repeats work and loses none. */
     async store({ records, cursor }, syncedAt = position.syncedAt) {
-      if (position.cursor === 0 && !Object.keys(buckets).length) await kept.clear('records/');
+      if (position.cursor === 0 && !Object.keys(buckets).length) await storage.clear('records/');
       if (records.length) tables = { ...tables };
       for (const type of new Set(records.map((record) => record.type))) tables[type] = new Map(tables[type]);
       records.forEach(place);
       // Later buckets go first, so that a record that moved is in its new one before it leaves the old.
       for (const bucket of [...unsaved].sort((a, b) => b.number - a.number)) {
-        await kept.write(`records/${bucket.type}/${bucket.number}`, bucket.records);
+        await storage.write(`records/${bucket.type}/${bucket.number}`, bucket.records);
         unsaved.delete(bucket);
       }
       const reached = { format: FORMAT, cursor, syncedAt };
-      await kept.write('position', reached);
+      await storage.write('position', reached);
       position = reached;
     },
 
     async startAgain() {
-      await kept.write('position', UNSYNCED);
+      await storage.write('position', UNSYNCED);
       position = UNSYNCED;
       tables = {};
       buckets = {};

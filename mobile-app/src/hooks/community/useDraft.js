@@ -9,21 +9,21 @@ import { useFormState } from '../useEntryForm';
  * `idFor(values)` is the same for the same words, even after a reload, so that sending them twice posts once.
  */
 export default function useDraft(name) {
-  const { kept, newId } = useAccount();
+  const { storage, newId } = useAccount();
   const key = `drafts/${name}`;
   const query = useQuery({
     queryKey: [key],
-    queryFn: async () => (await kept.read(key)) ?? { id: newId(), values: null },
+    queryFn: async () => (await storage.read(key)) ?? { id: newId(), values: null },
     staleTime: Infinity,
     gcTime: 0,
   });
   const id = query.data?.id;
 
   // With storage full, the words are still on the screen and can still be sent.
-  const keep = useCallback((values) => kept.write(key, { id, values }).catch(() => {}), [kept, key, id]);
+  const keep = useCallback((values) => storage.write(key, { id, values }).catch(() => {}), [storage, key, id]);
 
   async function forget() {
-    await kept.remove([key]);
+    await storage.remove([key]);
     await query.refetch();
   }
 

@@ -31,7 +31,7 @@ export default function useNotices(open) {
   const [account, agenda, format, words] = [useAccount(), useAgenda(), useFormat(), useReminderWords()];
   const [isWanted] = usePreference('notifications');
   const { permission } = useNotificationPermission();
-  const notifier = useMemo(() => createNotifier({ notifications, kept: account.kept }), [notifications, account]);
+  const notifier = useMemo(() => createNotifier({ notifications, storage: account.storage }), [notifications, account]);
 
   useEffect(() => account.onClear(notifier.clear), [account, notifier]);
   useEffect(() => notifications.onOpen(open), [notifications, open]);

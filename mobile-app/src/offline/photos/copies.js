@@ -1,6 +1,6 @@
 import { PHOTO_SIZES, photoPath } from '@pahiya/core/photos';
 import { createStore } from 'zustand/vanilla';
-import { createTurns } from '../inTurn';
+import { createTaskQueue } from '../taskQueue';
 
 const nameOf = (id, size) => `${id}.${size}.jpg`;
 const idOf = (name) => name.split('.')[0];
@@ -13,7 +13,7 @@ const wholeIn = (names) => new Set(names.filter((name) => name === nameOf(idOf(n
 export function openCopies(account, folder) {
   const state = createStore(() => ({ here: new Set(), kept: new Set() }));
   // Tidying never runs between a new photo's files and its record.
-  const takeTurn = createTurns();
+  const enqueue = createTaskQueue();
 
   async function publish() {
     const { kept, spare } = await folder.list();
@@ -42,15 +42,15 @@ export function openCopies(account, folder) {
 
   return {
     state,
-    load: () => takeTurn(publish),
-    clear: () => takeTurn(folder.clear),
+    load: () => enqueue(publish),
+    clear: () => enqueue(folder.clear),
     formPart: (id) => folder.formPart(nameOf(id, 'display')),
 
     /** Stores a shrunk picture and then its Photo, and gives the id. */
-    add: (picture, fields) => takeTurn(() => add(picture, fields)),
+    add: (picture, fields) => enqueue(() => add(picture, fields)),
 
     /** After a sync: erases the files of deleted photos, and lets go of those that the server now has. */
-    tidy: () => takeTurn(tidy),
+    tidy: () => enqueue(tidy),
 
     /** A source for expo-image, or null while the bytes are only on another phone. Only one's own are cached. */
     async sourceOf(id, size, signal) {

@@ -14,7 +14,7 @@ export function openUploads(account, copies) {
   const sent = new Map();
   const photoOf = (id) => account.state.getState().tables.photo?.get(id);
   const note = (part, id, value) => state.setState((now) => ({ [part]: { ...now[part], [id]: value } }));
-  const keepFailures = () => account.kept.write(FAILURES_KEY, state.getState().failures);
+  const keepFailures = () => account.storage.write(FAILURES_KEY, state.getState().failures);
   const isOnServer = ({ id, blobUrl, updatedAt }) => Boolean(blobUrl || (updatedAt && sent.get(id) === updatedAt));
 
   /** The photos whose bytes are here and not on the server. */
@@ -54,7 +54,7 @@ export function openUploads(account, copies) {
     unsent,
     isOnServer,
     send,
-    load: async () => state.setState({ failures: (await account.kept.read(FAILURES_KEY)) ?? {} }),
+    load: async () => state.setState({ failures: (await account.storage.read(FAILURES_KEY)) ?? {} }),
 
     /** Sends all that is ready, and throws if any should be tried again. One that the server fails on stops no other. */
     async sendAll(isWanted) {

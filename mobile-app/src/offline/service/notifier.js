@@ -1,12 +1,12 @@
 import { DAY_MS } from '@pahiya/core/dates';
 import { planNotices } from '@pahiya/core/service';
-import { createTurns } from '../inTurn';
+import { createTaskQueue } from '../taskQueue';
 
 const KEY = 'notices';
 
 /** Keeps the device's notifications in step with one account's reminders, and remembers which it has shown. */
-export function createNotifier({ notifications, kept }) {
-  const takeTurn = createTurns();
+export function createNotifier({ notifications, storage }) {
+  const enqueue = createTaskQueue();
   let lastSchedule;
   let timer;
   let isCleared = false;
@@ -23,24 +23,24 @@ export function createNotifier({ notifications, kept }) {
     const { agenda, isOn, messageOf, channelName } = request;
     clearTimeout(timer);
     if (isCleared) return;
-    const [now, handed] = [Date.now(), (await kept.read(KEY)) ?? {}];
+    const [now, handed] = [Date.now(), (await storage.read(KEY)) ?? {}];
     const plan = planNotices(agenda, { now, handed, isOn, capacity: notifications.capacity });
     // Noted first: after a kill, what was to be held is handed over again, but nothing is shown again.
-    if (JSON.stringify(plan.handed) !== JSON.stringify(handed)) await kept.write(KEY, plan.handed);
+    if (JSON.stringify(plan.handed) !== JSON.stringify(handed)) await storage.write(KEY, plan.handed);
     await hold(plan.schedule.map(messageOf), plan.wanted, channelName);
     for (const notice of plan.show) await notifications.show(messageOf(notice));
     if (plan.nextAt - now <= DAY_MS) timer = setTimeout(() => update(request), plan.nextAt - Date.now());
   }
 
   // A failure costs only the notifications, and the next change or launch tries again.
-  const update = (request) => takeTurn(() => run(request)).catch(() => {});
+  const update = (request) => enqueue(() => run(request)).catch(() => {});
 
   return {
     update,
-    pause: () => takeTurn(() => clearTimeout(timer)),
+    pause: () => enqueue(() => clearTimeout(timer)),
     clear() {
       isCleared = true;
-      return takeTurn(() => notifications.clear()).catch(() => {});
+      return enqueue(() => notifications.clear()).catch(() => {});
     },
   };
 }

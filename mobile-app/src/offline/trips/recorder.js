@@ -9,7 +9,7 @@ import {
   withShortTrail,
 } from '@pahiya/core/trips';
 import { createStore } from 'zustand/vanilla';
-import { createTurns } from '../inTurn';
+import { createTaskQueue } from '../taskQueue';
 import { accountStorage, scopedStorage } from '../scopedStorage';
 import { trackStore } from './trackStore';
 
@@ -26,8 +26,8 @@ const advanced = (meter, points) => withShortTrail(points.reduce(stepMeter, mete
 export function createRecorder({ storage, location }) {
   const device = scopedStorage(storage, 'recorder/');
   const state = createStore(() => ({ ...IDLE, userId: null }));
-  const takeTurn = createTurns();
-  const inTurn = (work) => (input) => takeTurn(() => work(input));
+  const enqueue = createTaskQueue();
+  const queued = (work) => (input) => enqueue(() => work(input));
   const current = () => state.getState().recording;
   const storeOf = (userId = state.getState().userId) => trackStore(accountStorage(storage, userId));
   const arrived = [];
@@ -67,7 +67,7 @@ export function createRecorder({ storage, location }) {
 
   // What cannot be read or written now stays in memory, and is tried again with the next batch.
   location.listen(
-    inTurn(async (fixes) => {
+    queued(async (fixes) => {
       arrived.push(fixes);
       const isStorageFull = await takeArrived().then(
         () => false,
@@ -119,12 +119,12 @@ export function createRecorder({ storage, location }) {
     state,
 
     /** Reads an account's unfinished trip, if it has one. */
-    open: inTurn(open),
+    open: queued(open),
 
     /** Asks for fixes afresh if a trip is being recorded. `notice` is for the location service. */
-    revive: inTurn(async (notice) => current()?.status === 'active' && location.start(notice)),
+    revive: queued(async (notice) => current()?.status === 'active' && location.start(notice)),
 
-    start: inTurn(async ({ userId, tripId, notice }) => {
+    start: queued(async ({ userId, tripId, notice }) => {
       await open(userId);
       if (current()) throw Object.assign(new Error('A trip is already being recorded'), { code: 'tripActive' });
       await device.write('userId', userId);
@@ -132,17 +132,17 @@ export function createRecorder({ storage, location }) {
       await run({ tripId, segment: 0, earlierSeconds: 0 }, notice);
     }),
 
-    pause: inTurn(pause),
+    pause: queued(pause),
 
-    resume: inTurn(async (notice) => {
+    resume: queued(async (notice) => {
       if (current()?.status === 'paused') await run({ ...current(), segment: current().segment + 1 }, notice);
     }),
 
     /** Leaves a stopped recording in storage, from which the trip's record is finished: see tripKeeper.js. */
-    stop: inTurn(({ keepShort }) => halt({ status: 'stopped', stoppedAt: Date.now(), keepShort })),
+    stop: queued(({ keepShort }) => halt({ status: 'stopped', stoppedAt: Date.now(), keepShort })),
 
     /** Lets go of everything, for an account that is being wiped from this device. */
-    forget: inTurn(async () => {
+    forget: queued(async () => {
       unwritten = [];
       state.setState({ ...IDLE, userId: null });
       await stopFixes();

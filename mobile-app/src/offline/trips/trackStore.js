@@ -13,26 +13,26 @@ const tripIdIn = (key) => key.split('/')[2];
  * One account's GPS points on this device, in packed chunks. A trip has a `recording` until its record is finished,
  * and is marked `whole` once all its points are here.
  */
-export function trackStore(kept) {
+export function trackStore(storage) {
   async function readChunks(tripId) {
-    const entries = await kept.entries(chunksOf(tripId));
+    const entries = await storage.entries(chunksOf(tripId));
     return entries.sort(([a], [b]) => (a < b ? -1 : 1)).map(([, packed]) => unpackPoints(packed));
   }
 
-  const markWhole = (tripId) => kept.write(wholeKey(tripId), Date.now());
+  const markWhole = (tripId) => storage.write(wholeKey(tripId), Date.now());
 
   return {
     markWhole,
-    recordings: async () => (await kept.entries(recordingKey(''))).map(([, recording]) => recording),
-    putRecording: (recording) => kept.write(recordingKey(recording.tripId), recording),
-    removeRecording: (tripId) => kept.remove([recordingKey(tripId)]),
+    recordings: async () => (await storage.entries(recordingKey(''))).map(([, recording]) => recording),
+    putRecording: (recording) => storage.write(recordingKey(recording.tripId), recording),
+    removeRecording: (tripId) => storage.remove([recordingKey(tripId)]),
     points: async (tripId) => (await readChunks(tripId)).flat(),
-    isWhole: async (tripId) => Boolean(await kept.read(wholeKey(tripId))),
-    tripIds: async () => [...new Set((await kept.keys('trips/')).map(tripIdIn))],
+    isWhole: async (tripId) => Boolean(await storage.read(wholeKey(tripId))),
+    tripIds: async () => [...new Set((await storage.keys('trips/')).map(tripIdIn))],
 
     /** The trips that are whole, the last one stored first. */
     wholeTripIds: async () =>
-      (await kept.entries(wholeKey(''))).sort((a, b) => b[1] - a[1]).map(([key]) => tripIdIn(key)),
+      (await storage.entries(wholeKey(''))).sort((a, b) => b[1] - a[1]).map(([key]) => tripIdIn(key)),
 
     /** Gives a trip's `stored` points and `append(queue)`, which takes points off the queue only as they are written. */
     async openTrack(tripId) {
@@ -43,7 +43,7 @@ export function trackStore(kept) {
         while (queue.length) {
           if (newest.length === RECORDED_CHUNK) [index, newest] = [index + 1, []];
           const taken = queue.slice(0, RECORDED_CHUNK - newest.length);
-          await kept.write(chunkKey(tripId, index), packPoints([...newest, ...taken]));
+          await storage.write(chunkKey(tripId, index), packPoints([...newest, ...taken]));
           newest.push(...queue.splice(0, taken.length));
         }
       }
@@ -51,17 +51,17 @@ export function trackStore(kept) {
     },
 
     async cache(tripId, points) {
-      await kept.clear(chunksOf(tripId));
+      await storage.clear(chunksOf(tripId));
       for (let from = 0; from < points.length; from += CACHED_CHUNK) {
-        await kept.write(chunkKey(tripId, from / CACHED_CHUNK), packPoints(points.slice(from, from + CACHED_CHUNK)));
+        await storage.write(chunkKey(tripId, from / CACHED_CHUNK), packPoints(points.slice(from, from + CACHED_CHUNK)));
       }
       await markWhole(tripId);
     },
 
     /** The marks go first, so that a kill leaves no part of a track taken for the whole. */
     async remove(tripId) {
-      await kept.remove([wholeKey(tripId), recordingKey(tripId)]);
-      await kept.clear(chunksOf(tripId));
+      await storage.remove([wholeKey(tripId), recordingKey(tripId)]);
+      await storage.clear(chunksOf(tripId));
     },
   };
 }

@@ -11,7 +11,7 @@ export const tripIn = (account, tripId) => account.state.getState().tables.trip?
 
 /** Finished trips whose points are here but not on the server. The record says so, so a restore is noticed too. */
 export async function unsentTracks(account) {
-  const trips = (await trackStore(account.kept).wholeTripIds()).map((tripId) => tripIn(account, tripId));
+  const trips = (await trackStore(account.storage).wholeTripIds()).map((tripId) => tripIn(account, tripId));
   return trips.filter((trip) => trip?.status === 'completed' && !trip.storedPoints);
 }
 
@@ -21,7 +21,7 @@ export async function uploadTracks(account) {
   const trips = (await unsentTracks(account)).filter(({ updatedAt }) => updatedAt);
   const failures = [];
   for (const { id } of trips) {
-    const packed = packForUpload(await trackStore(account.kept).points(id));
+    const packed = packForUpload(await trackStore(account.storage).points(id));
     await account.api.put(pointsUrl(id), { packed }, SLOW_LINK).catch((failure) => {
       if (!failure.status) throw failure;
       failures.push(failure);
@@ -33,7 +33,7 @@ export async function uploadTracks(account) {
 
 /** After a sync, frees the points of trips that are gone for good, and of older ones that the server holds. */
 export async function sweepTracks(account, liveTripId) {
-  const store = trackStore(account.kept);
+  const store = trackStore(account.storage);
   const [held, whole] = [await store.tripIds(), await store.wholeTripIds()];
   const waiting = account.state.getState().changes.flatMap(({ ops }) => ops);
   const mayReturn = (tripId) => tripId === liveTripId() || waiting.some((op) => op.delete || op.id === tripId);
@@ -44,7 +44,7 @@ export async function sweepTracks(account, liveTripId) {
 
 /** A trip's points: from this device, or else fetched once and kept. None if no phone has sent them yet. */
 export async function loadTrack(account, { id, storedPoints }, signal) {
-  const store = trackStore(account.kept);
+  const store = trackStore(account.storage);
   if (await store.isWhole(id)) return store.points(id);
   if (!storedPoints) return [];
   const points = unpackPoints((await account.api.get(pointsUrl(id), undefined, { ...SLOW_LINK, signal })).packed);

@@ -33,7 +33,7 @@ async function finish(account, store, recording) {
  * `onCutShort('deleted' | 'ended')` tells why a recording was stopped for its owner. Gives a function that ends it all.
  */
 export function keepTrips({ account, recorder, onOpened, onCutShort }) {
-  const store = trackStore(account.kept);
+  const store = trackStore(account.storage);
   let isOpen = false;
   let missingSince = null;
   let graceTimer;
