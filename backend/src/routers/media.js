@@ -9,8 +9,8 @@ import { listSharedPhotos, viewPhoto } from '../services/media/viewPhotos.js';
 import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
 
-const { fields, shown } = RECORD_TYPES.photo;
-const photo = z.object({ id, ownerId: id, ...fields, ...shown, updatedAt: moment });
+const { fields, readOnly } = RECORD_TYPES.photo;
+const photo = z.object({ id, ownerId: id, ...fields, ...readOnly, updatedAt: moment });
 
 export default [
   {

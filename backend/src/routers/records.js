@@ -16,9 +16,9 @@ function requiredOf(type) {
   return checkOp({ type, set: {} }, { now, today: indiaDay(now) }).issues.map(({ path }) => path[0]);
 }
 
-function routesFor([type, { path, fields, shown, links }]) {
-  const reply = z.object({ id, ownerId: id, ...fields, ...shown, updatedAt: moment });
-  const filters = links.filter(({ field }) => field.endsWith('Id')).map(({ field }) => [field, id.optional()]);
+function routesFor([type, { path, fields, readOnly, links }]) {
+  const reply = z.object({ id, ownerId: id, ...fields, ...readOnly, updatedAt: moment });
+  const filters = links.filter(({ isList }) => !isList).map(({ field }) => [field, id.optional()]);
   const one = `${path}/:id`;
   return [
     {

@@ -1,5 +1,5 @@
 import { odometerOf, readingMoment } from '../odometer/index.js';
-import { derivedId, isCreation, recordsLinkedTo } from '../records/index.js';
+import { derivedId, recordsLinkedTo } from '../records/index.js';
 
 const IDENTITY = {
   expense: ({ date, category, amountInr }) => `${date}/${category}/${amountInr}`,
@@ -78,6 +78,7 @@ export function planImport(logbook, { tables, vehicleId, usedIds, now, today }) 
   const create = (type, { id, line, logAsExpense, ...fields }) => ({
     type,
     id,
+    create: true,
     set: { ...fields, vehicleId, createdAt: new Date(createdAt++).toISOString() },
   });
 
@@ -123,7 +124,5 @@ export function planImport(logbook, { tables, vehicleId, usedIds, now, today }) 
 /** The groups that take an import's groups back. An expense that was only linked to a service stays. */
 export const undoImport = (groups) =>
   groups.map((ops) =>
-    ops.map((op) =>
-      isCreation(op) ? { type: op.type, id: op.id, delete: true } : { ...op, set: { maintenanceId: null } },
-    ),
+    ops.map((op) => (op.create ? { type: op.type, id: op.id, delete: true } : { ...op, set: { maintenanceId: null } })),
   );

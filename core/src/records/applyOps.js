@@ -1,8 +1,7 @@
+import { indiaDay } from '../dates/index.js';
+import { checkOp } from './checkOp.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import { idsIn } from './tables.js';
-
-/** Only the op that makes a record sets `createdAt`. */
-export const isCreation = (op) => Boolean(op.set?.createdAt);
 
 /** The links that point at records of a type, each with the type that it comes `from`. */
 export const linksTo = (type) =>
@@ -18,12 +17,15 @@ export function withoutIds(value, isGone) {
 
 function draftOf(original) {
   const tables = { ...original };
+  let frozen = original;
   const writable = (type) => {
-    if (tables[type] === original[type]) tables[type] = new Map(original[type]);
+    if (tables[type] === frozen[type]) tables[type] = new Map(frozen[type]);
     return tables[type];
   };
   return {
     tables,
+    /** The tables so far. Later writes go to copies, since views of a table are cached by its identity. */
+    snapshot: () => (frozen = { ...tables }),
     get: (type, id) => tables[type]?.get(id),
     patch: (type, id, fields) => writable(type).set(id, { ...tables[type].get(id), ...fields, id }),
     drop: (type, id) => writable(type).delete(id),
@@ -50,7 +52,7 @@ const isRepeatOf = (record, set) =>
   Object.keys(set).every((name) => name === 'createdAt' || set[name] === record[name]);
 
 /** Copies shared fields to the record on the other end of a link: a service and its expense are one bill. */
-function share(draft, { type, id, set }, { field, to, shares }) {
+function share(draft, { type, id, set, create }, { field, to, shares }) {
   const record = draft.get(type, id);
   const partner = draft.get(to, record[field]);
   if (!partner) return;
@@ -67,39 +69,62 @@ function share(draft, { type, id, set }, { field, to, shares }) {
     const displaced = isNewPair && draft.get(type, partner[back]);
     if (displaced) draft.patch(type, displaced.id, { [field]: null });
     // Two phones that each logged the same cost have made one bill twice.
-    if (displaced && isCreation({ set }) && isRepeatOf(displaced, set)) remove(draft, type, [displaced.id]);
+    if (displaced && create && isRepeatOf(displaced, set)) remove(draft, type, [displaced.id]);
     const copies = changed.map(([own, theirs]) => [theirs, record[own]]);
     draft.patch(to, partner.id, { ...Object.fromEntries(copies), [back]: id });
   }
 }
 
+function write(draft, ops) {
+  const written = [];
+  for (const op of ops) {
+    if (op.delete || !(op.create || draft.get(op.type, op.id))) continue;
+    draft.patch(op.type, op.id, op.set);
+    written.push(op);
+  }
+  for (const type of Object.keys(RECORD_TYPES)) {
+    const deleted = ops.filter((op) => op.delete && op.type === type).map(({ id }) => id);
+    remove(draft, type, deleted);
+  }
+  for (const op of written) {
+    for (const link of RECORD_TYPES[op.type]?.links ?? []) {
+      const linked = draft.get(op.type, op.id)?.[link.field];
+      if (!linked) continue;
+      const isOrphan = link.cascade && link.field in op.set && !draft.get(link.to, linked);
+      if (isOrphan) remove(draft, op.type, [op.id]);
+      else if (link.shares) share(draft, op, link);
+    }
+  }
+}
+
+function followUp(draft, op, tablesBefore) {
+  const before = tablesBefore[op.type]?.get(op.id);
+  const after = draft.get(op.type, op.id);
+  if (!before && !after) return;
+  const ops = RECORD_TYPES[op.type].followUp.ops({ op, before, after, tablesBefore, tables: draft.snapshot() });
+  // A rule has no clock. What it makes is as old as its source, unless it says otherwise.
+  const now = (after ?? before).createdAt;
+  const checked = ops.flatMap((next) => {
+    if (next.delete) return next;
+    return checkOp(next, { before: draft.get(next.type, next.id), now, today: indiaDay(now) }).op ?? [];
+  });
+  write(draft, checked);
+}
+
 /**
- * The tables after changes (each a list of checked ops), with deletions cascaded and shared fields kept equal.
+ * The tables after changes, with deletions cascaded, shared fields kept equal and each type's follow-up applied.
  * The device lays its outbox over the server's records with this, and the server works out its writes with it.
  * Tables that no op reaches keep their identity.
+ * @param {Tables} tables
+ * @param {...Op[]} changes The checked ops of each change.
  */
 export function applyOps(tables, ...changes) {
   const draft = draftOf(tables);
   for (const ops of changes) {
-    const written = [];
-    for (const op of ops) {
-      if (op.delete || !(isCreation(op) || draft.get(op.type, op.id))) continue;
-      draft.patch(op.type, op.id, op.set);
-      written.push(op);
-    }
-    for (const type of Object.keys(RECORD_TYPES)) {
-      const deleted = ops.filter((op) => op.delete && op.type === type).map(({ id }) => id);
-      remove(draft, type, deleted);
-    }
-    for (const op of written) {
-      for (const link of RECORD_TYPES[op.type].links) {
-        const linked = draft.get(op.type, op.id)?.[link.field];
-        if (!linked) continue;
-        const isOrphan = link.cascade && link.field in op.set && !draft.get(link.to, linked);
-        if (isOrphan) remove(draft, op.type, [op.id]);
-        else if (link.shares) share(draft, op, link);
-      }
-    }
+    const withRules = ops.filter(({ type }) => RECORD_TYPES[type]?.followUp);
+    const tablesBefore = withRules.length ? draft.snapshot() : null;
+    write(draft, ops);
+    withRules.forEach((op) => followUp(draft, op, tablesBefore));
   }
   return draft.tables;
 }

@@ -4,6 +4,20 @@ import { id, rule } from '../fields/index.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import { idsIn } from './tables.js';
 
+/**
+ * @typedef {object} Op One write to one record. It has either `set` or `delete`.
+ * @property {string} type
+ * @property {string} id
+ * @property {object} [set] The fields to write.
+ * @property {true} [delete]
+ * @property {true} [create] Added by `checkOp` when the record is new. Without it, `set` makes no record.
+ * @property {true} [overRest] Added by the REST routes, for rules that trust a script more than a phone's old entry.
+ *
+ * @typedef {object} Change One action of one person, applied whole or not at all.
+ * @property {string} id
+ * @property {Op[]} ops
+ */
+
 export const MAX_OPS_PER_CHANGE = 100;
 export const MAX_OPS_PER_REQUEST = 500;
 export const MAX_RECORDS_PER_REPLY = 2000;
@@ -25,6 +39,9 @@ const opSchema = z
   .refine((op) => Boolean(op.set) !== Boolean(op.delete), rule('invalid', 'An op has either set or delete'));
 
 export const changeSchema = z.object({ id, ops: z.array(opSchema).min(1).max(MAX_OPS_PER_CHANGE) });
+
+/** The part of a device's stored change that the server is sent. */
+export const toWire = ({ id, ops, device, seen }) => ({ id, ops, device, seen });
 
 export const isRecordType = (type) => Object.hasOwn(RECORD_TYPES, type);
 

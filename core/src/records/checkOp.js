@@ -9,12 +9,12 @@ export const ownFields = (type, record) => pick(record, (name) => Object.hasOwn(
 
 /**
  * Checks a `set` op against the record that it changes (`before`, undefined for a new one).
- * Gives `{ op }` with tidied values, and for a new record every default; or else zod's `{ issues }`.
+ * Gives `{ op }` with tidied values, and for a new record `create` and every default; or else zod's `{ issues }`.
  */
 export function checkOp(op, { before, now, today }) {
-  const { schema, defaults, shown, prepare } = RECORD_TYPES[op.type];
+  const { schema, defaults, readOnly, prepare } = RECORD_TYPES[op.type];
   const given = pick(op.set, (_, value) => value !== undefined);
-  const set = pick(given, (name) => !Object.hasOwn(shown, name) && !STAMPED_BY_SERVER.includes(name));
+  const set = pick(given, (name) => !Object.hasOwn(readOnly, name) && !STAMPED_BY_SERVER.includes(name));
   for (const [name, value] of Object.entries(prepare(given, { before, now, today }))) set[name] ??= value;
 
   const { data, error } = schema.safeParse({
@@ -23,5 +23,6 @@ export function checkOp(op, { before, now, today }) {
     ...set,
   });
   if (error) return { issues: error.issues };
-  return { op: { ...op, set: before ? pick(data, (name) => name in set) : data } };
+  const { create: _, ...rest } = op;
+  return { op: before ? { ...rest, set: pick(data, (name) => name in set) } : { ...rest, set: data, create: true } };
 }

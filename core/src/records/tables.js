@@ -1,5 +1,9 @@
-// Tables are `{ [type]: Map(id → record) }`. A table is replaced, never edited, so views of it are cached by identity.
 import { odometerOf } from '../odometer/index.js';
+
+/**
+ * @typedef {Object<string, Map<string, object>>} Tables For each type, its records by id. A type with none may be absent.
+ * A table is replaced, never edited, so views of it are cached by its identity.
+ */
 
 const NONE = Object.freeze([]);
 const views = new WeakMap();

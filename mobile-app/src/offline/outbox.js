@@ -1,9 +1,15 @@
 const keyOf = ({ id }) => `outbox/${id}`;
 
+/** Format 1 had no `create`: a creation was the op that set `createdAt`. */
+const fromFormat1 = (change) => ({
+  ...change,
+  ops: change.ops.map((op) => (op.set?.createdAt ? { ...op, create: true } : op)),
+});
+
 /** Changes that the server has not yet applied, in order: `{ id, order, savedAt, ops, error? }`. Each is one write. */
 export async function openOutbox(kept) {
   const inOrder = (list) => list.sort((a, b) => a.order - b.order);
-  let changes = inOrder((await kept.entries('outbox/')).map(([, change]) => change));
+  let changes = inOrder((await kept.entries('outbox/')).map(([, change]) => fromFormat1(change)));
 
   return {
     changes: () => changes,

@@ -25,7 +25,7 @@ export function opsLostInRestore(known, restored) {
         // An optional link may name a record that comes later, so it is set once all of them exist.
         const optional = linksSetBy({ type, set: fields }).filter(({ cascade }) => !cascade);
         theirs = { ...fields, ...Object.fromEntries(optional.map(({ field }) => [field, defaults[field]])) };
-        creations.push({ type, id, set: theirs });
+        creations.push({ type, id, set: theirs, create: true });
       }
       const set = theirs && !(theirs.updatedAt >= record.updatedAt) ? differing(fields, theirs) : {};
       if (Object.keys(set).length) edits.push({ type, id, set });

@@ -1,11 +1,9 @@
 // How the outbox is rewritten when its owner fixes or discards a refused change.
-import { idsIn, isCreation, linksSetBy, withoutIds } from '@pahiya/core/records';
+import { idsIn, linksSetBy, withoutIds } from '@pahiya/core/records';
 import { withStandings } from './batches';
 
 const newIdsIn = (changes, serverTables) =>
-  changes.flatMap(({ ops }) =>
-    ops.filter((op) => isCreation(op) && !serverTables[op.type]?.has(op.id)).map(({ id }) => id),
-  );
+  changes.flatMap(({ ops }) => ops.filter((op) => op.create && !serverTables[op.type]?.has(op.id)).map(({ id }) => id));
 
 /**
  * Changes as if some unsent records had never been made: ops that cannot exist without them go too, and other links

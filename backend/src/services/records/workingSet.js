@@ -12,7 +12,8 @@ export async function loadWorkingSet(db, ownerId, ops) {
 
   async function load(type, field, ids) {
     if (!ids.length) return [];
-    const match = field.endsWith('Ids') ? { hasSome: ids } : { in: ids };
+    const isList = RECORD_TYPES[type].links.some((link) => link.field === field && link.isList);
+    const match = isList ? { hasSome: ids } : { in: ids };
     const records = await findRecords(db, type, { where: { ownerId, [field]: match } });
     records.forEach((record) => tables[type].set(record.id, record));
     return records.map(({ id }) => id);
@@ -31,6 +32,15 @@ export async function loadWorkingSet(db, ownerId, ops) {
   const deletions = ops.filter((op) => op.delete);
 
   for (const type of types) await load(type, 'id', idsOfType(live, type));
+  const needs = ops.flatMap(({ type, id, set }) => {
+    const before = tables[type].get(id);
+    const states = [before, set && { ...before, ...set, id }].filter(Boolean);
+    return states.flatMap((record) => RECORD_TYPES[type].followUp?.needs(record) ?? []).filter((need) => need.id);
+  });
+  for (const { type, field } of new Map(needs.map((need) => [`${need.type}.${need.field}`, need])).values()) {
+    const alike = needs.filter((need) => need.type === type && need.field === field);
+    await load(type, field, [...new Set(alike.map(({ id }) => id))]);
+  }
   for (const type of types) {
     for (const { field, to } of RECORD_TYPES[type].links.filter(({ shares }) => shares)) {
       const partners = [...tables[type].values()].map((record) => record[field]);

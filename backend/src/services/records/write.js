@@ -19,7 +19,7 @@ async function refuseSecondTrip(db, ownerId, { type, id }, status) {
 /** A reminder's status is worked out, so one that cannot be brought about is refused. */
 function checkReminderStatus(type, { status, snoozedUntil }) {
   if (type !== 'reminder' || status === undefined) return;
-  const { error } = RECORD_TYPES.reminder.shown.status.safeParse(status);
+  const { error } = RECORD_TYPES.reminder.readOnly.status.safeParse(status);
   if (error) throw invalid({ status: error.issues[0].message });
   if (status === 'snoozed' && !snoozedUntil) throw invalid({ snoozedUntil: 'A snooze needs the day that it ends' });
 }
@@ -40,7 +40,7 @@ function changesIn(body, shown) {
 export async function createRecord(ctx, user, type, { id = randomUUID(), ...set }) {
   checkReminderStatus(type, set);
   checkReadingDate(ctx, set);
-  const [op] = wellFormed([{ type, id, set }]);
+  const [op] = wellFormed([{ type, id, set, overRest: true }]);
   async function guard(db) {
     const isTaken = await db.recordVersion.count({ where: { id: op.id, ownerId: user.id } });
     if (isTaken) throw conflict('exists', 'That id is already in use.');
@@ -59,7 +59,7 @@ export async function updateRecord(ctx, user, type, id, body) {
     await ownRecord(db, user.id, type, id);
     await refuseSecondTrip(db, user.id, { type, id }, set.status);
   }
-  await applyChange(ctx, user.id, { ops: [{ type, id, set }] }, { guard });
+  await applyChange(ctx, user.id, { ops: [{ type, id, set, overRest: true }] }, { guard });
   return getRecord(ctx, user, type, id);
 }
 

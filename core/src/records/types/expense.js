@@ -35,5 +35,7 @@ export default {
     buildEntryId: { to: 'buildEntry', cascade: true, shares },
     receiptPhotoId: { to: 'photo' },
   },
+  mergeAsOne: [['amountInr', 'quantity', 'pricePerUnit']],
+  automatic: ['odometerAt', 'maintenanceId', 'buildEntryId'],
   prepare: stampReading,
 };

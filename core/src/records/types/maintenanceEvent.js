@@ -24,5 +24,6 @@ export default {
     expenseId: { to: 'expense', shares: { costInr: 'amountInr', date: 'date', vehicleId: 'vehicleId' } },
     receiptPhotoId: { to: 'photo' },
   },
+  automatic: ['odometerAt', 'estimatedKm', 'expenseId'],
   prepare: stampReading,
 };

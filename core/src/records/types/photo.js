@@ -7,6 +7,8 @@ export default {
   path: '/photos',
   fields: { albumId: id.nullable(), width: pixels, height: pixels, isShared: z.boolean() },
   defaults: { isShared: false },
-  shown: { blobUrl: z.string().nullable() },
+  readOnly: { blobUrl: z.string().nullable() },
+  automatic: ['width', 'height'],
+  publicFlag: 'isShared',
   links: { albumId: { to: 'album' } },
 };

@@ -19,12 +19,13 @@ export default {
     maintenanceId: id.nullable(),
     doneById: id.nullable(),
   },
-  shown: { status: z.enum(['upcoming', 'due', 'overdue', 'done', 'snoozed']) },
+  readOnly: { status: z.enum(['upcoming', 'due', 'overdue', 'done', 'snoozed']) },
   links: {
     vehicleId: { to: 'vehicle', cascade: true },
     maintenanceId: { to: 'maintenanceEvent' },
     doneById: { to: 'maintenanceEvent' },
   },
+  automatic: ['snoozedUntil', 'doneAt', 'maintenanceId', 'doneById'],
   prepare: (set, { before, now }) => ({
     ...(set.status === 'done' && !before?.doneAt && { doneAt: now }),
     ...(set.status === 'upcoming' && { doneAt: null, doneById: null, snoozedUntil: null }),

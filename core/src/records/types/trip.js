@@ -43,7 +43,7 @@ export default {
     photoIds: [],
   },
   // `pointCount` is what the phone recorded. `storedPoints` is what the server holds: null until they arrive.
-  shown: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable(), storedPoints: z.int().nullable() },
+  readOnly: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable(), storedPoints: z.int().nullable() },
   links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' } },
   prepare(set, { before, now, today }) {
     const startedAt = moment.safeParse(set.startedAt).data;

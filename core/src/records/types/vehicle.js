@@ -36,8 +36,10 @@ export default {
     coverPhotoId: id.nullable(),
   },
   defaults: { odometerKm: 0, isPublic: false },
-  shown: { isDefault: z.boolean() },
+  readOnly: { isDefault: z.boolean() },
   links: { coverPhotoId: { to: 'photo' } },
+  automatic: ['odometerKm', 'odometerAt', 'firstOdometerKm', 'firstOdometerAt', 'defaultAt'],
+  publicFlag: 'isPublic',
   prepare(set, { before, now, today }) {
     const km = odometerKm.safeParse(set.odometerKm).data;
     return {

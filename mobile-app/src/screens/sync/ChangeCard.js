@@ -1,4 +1,3 @@
-import { isCreation } from '@pahiya/core/records';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
@@ -14,7 +13,7 @@ const TONES = { waiting: 'due', held: 'quiet', refused: 'bad' };
 
 function verbOf(op) {
   if (op.delete) return 'deleted';
-  return isCreation(op) ? 'added' : 'changed';
+  return op.create ? 'added' : 'changed';
 }
 
 function detailsOf(record, format) {

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { moment } from '../fields/index.js';
+
+/**
+ * @typedef {object} TypeDeclaration What a file in `types/` says about one type of record.
+ * @property {string} path Its REST route.
+ * @property {Object<string, z.ZodType>} fields What an owner may set. A nullable field defaults to null.
+ * @property {object} [defaults] The defaults of other fields.
+ * @property {Object<string, z.ZodType>} [readOnly] Fields that only the server writes or works out. Ignored when sent.
+ * @property {Object<string, Link>} [links] The fields that name other records.
+ * @property {Array} [checks] Zod refinements over the whole record.
+ * @property {(set, { before, now, today }) => object} [prepare] Fields of the record itself that follow from those set.
+ * @property {FollowUp} [followUp] What follows for other records.
+ * @property {string[][]} [mergeAsOne] Fields that make sense only together, so two phones' values are never mixed.
+ * @property {string[]} [automatic] Stamps and worked-out fields. No one types them, so they never conflict.
+ * @property {string} [publicFlag] The field that shows the record to other people.
+ *
+ * @typedef {object} Link
+ * @property {string} to The type that it names. A field that holds an array names several.
+ * @property {boolean} [cascade] The record goes when the one that it names does. Otherwise the link is cleared.
+ * @property {Object<string, string>} [shares] Own fields, each with the other record's field that is kept equal to it.
+ *
+ * @typedef {object} FollowUp A rule that `applyOps` runs, so that it holds for the app, sync and REST alike.
+ * @property {(record) => { type: string, field: string, id: string }[]} needs What the server must load for the rule:
+ *   the records of `type` whose `field` (a link, or 'id') is `id`. It is asked of the record before and after the op.
+ * @property {({ op, before, after, tablesBefore, tables }) => Op[]} ops Runs for each op on this type, once the whole
+ *   change is in `tables`. `before` or `after` is undefined for a creation or a deletion. It gives only what `tables`
+ *   still lacks, and takes ids and moments from the records, since device and server each run it at a time of their
+ *   own. Its ops are never sent, never conflict, and start no further rule.
+ */
+
+/** @param {TypeDeclaration} declaration */
+export function defineType({ fields, defaults, links = {}, checks = [], ...declaration }) {
+  const shape = { ...fields, createdAt: moment };
+  const nullable = Object.keys(fields).filter((name) => fields[name] instanceof z.ZodNullable);
+  return {
+    readOnly: {},
+    prepare: () => ({}),
+    mergeAsOne: [],
+    automatic: [],
+    ...declaration,
+    fields: shape,
+    links: Object.entries(links).map(([field, link]) => ({
+      field,
+      isList: fields[field] instanceof z.ZodArray,
+      ...link,
+    })),
+    defaults: { ...Object.fromEntries(nullable.map((name) => [name, null])), ...defaults },
+    schema: checks.reduce((schema, check) => schema.refine(...check), z.strictObject(shape)),
+  };
+}
