@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { finishedTrip, packPoints } from '@pahiya/core/trips';
+import { decodeRoute, finishedTrip, haversineKm, packPoints } from '@pahiya/core/trips';
 
 export const HOME = { lat: 18.52043, lng: 73.85674 };
 
@@ -24,6 +24,20 @@ export function driveThrough(...corners) {
     accuracyM: 5,
     segment: 0,
   }));
+}
+
+/** How near a story's drawn line comes to a place, between its corners too. */
+export function nearestKm({ route }, place) {
+  const along = (from, to) => {
+    const steps = Math.ceil(haversineKm(from, to) * 50) || 1;
+    return Array.from({ length: steps + 1 }, (_, step) => ({
+      lat: from.lat + ((to.lat - from.lat) * step) / steps,
+      lng: from.lng + ((to.lng - from.lng) * step) / steps,
+    }));
+  };
+  return decodeRoute(route)
+    .flatMap((line) => line.flatMap((to, index) => along(line[index - 1] ?? to, to)))
+    .reduce((nearest, point) => Math.min(nearest, haversineKm(point, place)), Infinity);
 }
 
 /** A finished trip whose points are on the server. */

@@ -1,3 +1,5 @@
 export * from './moderation.js';
 export * from './privacyZones.js';
 export * from './schemas.js';
+export * from './stories.js';
+export * from './wordList.js';

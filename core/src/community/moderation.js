@@ -12,12 +12,17 @@ export const MODERATION_ACTIONS = {
   restore: { status: 'visible', reports: 'dismissed' },
   remove: { status: 'removed', reports: 'actioned' },
   dismiss: { status: 'visible', reports: 'dismissed' },
+  uphold: { status: 'removed', reports: 'actioned' },
 };
+
+/** Reports that may be about the photos themselves, which can show on a profile where a community has no say. */
+export const PHOTO_REPORT_REASONS = ['abuse', 'dangerous', 'explicit', 'privacy'];
 
 const ACTIONS_BY_STATUS = {
   visible: ['dismiss', 'hide', 'remove'],
   hidden: ['restore', 'remove'],
-  removed: ['restore'],
+  // Only staff have removed posts in their queue: `remove` makes the photos private too, and `uphold` leaves them.
+  removed: ['restore', 'uphold', 'remove'],
 };
 
 /** The actions worth offering for an item of the queue. A report of a person has no `content`. */
@@ -26,3 +31,6 @@ export const actionsFor = ({ content }) => (content ? ACTIONS_BY_STATUS[content.
 export const isStaff = (user) => user.role === 'platformModerator';
 
 export const moderates = (role) => role === 'owner' || role === 'moderator';
+
+/** Whether one role may remove or ban another. Someone who is not a member has no role. */
+export const outranks = (role, other) => moderates(role) && MEMBER_ROLES.indexOf(role) > MEMBER_ROLES.indexOf(other);
