@@ -129,7 +129,22 @@ describe('what suits a vehicle', () => {
 
   test('an electric bike has no oil change and no tyre rotation', () => {
     const jobs = typesFor({ type: 'bike', fuelType: 'electric' }, SERVICE_TYPES);
-    expect(jobs).toEqual(['brakePads', 'battery', 'generalService', 'other']);
+    expect(jobs).toEqual(['brakePads', 'battery', 'generalService', 'tyreChange', 'other']);
+  });
+
+  test.each([
+    ['car', 'diesel', 'Tata Nexon', 'wheelAlignment clutch airFilter coolant'],
+    ['car', 'electric', 'Tata Nexon EV', 'wheelAlignment coolant'],
+    ['autoRickshaw', 'cng', 'Bajaj RE', 'clutch airFilter'],
+    ['bike', 'petrol', 'Hero Splendor Plus', 'chain clutch airFilter'],
+    ['bike', 'petrol', 'TVS Radeon', 'chain clutch airFilter'],
+    ['bike', 'petrol', 'Honda activa6g', 'clutch airFilter'],
+    ['bike', 'petrol', 'KTM 390 Duke', 'chain clutch airFilter coolant'],
+    ['bike', 'petrol', 'Yamaha Aerox 155', 'clutch airFilter coolant'],
+  ])('the parts of a %s on %s, the %s', (type, fuelType, name, jobs) => {
+    const [make, ...model] = name.split(' ');
+    const parts = ['wheelAlignment', 'chain', 'clutch', 'airFilter', 'coolant'];
+    expect(typesFor({ type, fuelType, make, model: model.join(' ') }, parts)).toEqual(jobs.split(' '));
   });
 
   test.each([

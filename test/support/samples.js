@@ -10,6 +10,7 @@ export const SAMPLES = {
   maintenanceEvent: () => ({ type: 'oilChange', date: today() }),
   reminder: () => ({ type: 'oilChange', dueOdometerKm: 10_000 }),
   expense: () => ({ category: 'toll', amountInr: 100, date: today() }),
+  freeCharge: () => ({ quantity: 10, date: today() }),
   buildEntry: () => ({ title: 'New seat covers', date: today() }),
   album: () => ({ name: 'Rides' }),
   photo: () => ({ width: 400, height: 300 }),

@@ -11,6 +11,7 @@ model Expense {
   quantity       Float?
   pricePerUnit   Float?
   fuelType       String?
+  chargePlace    String?
   fullTank       Boolean
   missedFill     Boolean
   isEstimate     Boolean
@@ -20,4 +21,19 @@ model Expense {
   receiptPhotoId String?   @db.Uuid
   createdAt      DateTime  @db.Timestamptz(3)
   updatedAt      DateTime  @db.Timestamptz(3)
+}
+
+model FreeCharge {
+  id         String    @id @db.Uuid
+  ownerId    String    @db.Uuid
+  vehicleId  String    @db.Uuid
+  quantity   Float
+  date       DateTime  @db.Date
+  odometerKm Int?
+  odometerAt DateTime? @db.Timestamptz(3)
+  fullTank   Boolean
+  missedFill Boolean
+  note       String?
+  createdAt  DateTime  @db.Timestamptz(3)
+  updatedAt  DateTime  @db.Timestamptz(3)
 }

@@ -4,6 +4,7 @@ model MaintenanceEvent {
   vehicleId      String    @db.Uuid
   type           String
   otherTypes     String[]
+  title          String?
   date           DateTime  @db.Date
   odometerKm     Int?
   odometerAt     DateTime? @db.Timestamptz(3)

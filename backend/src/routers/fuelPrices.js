@@ -18,6 +18,7 @@ export default [
         fuelType: z.enum(FUEL_TYPES),
         pricePerUnit: z.number(),
         fetchedAt: moment,
+        statePrice: z.object({ pricePerUnit: z.number(), fetchedAt: moment }).optional(),
       }),
     ),
     handle: ({ ctx, user, query }) => pricesNear(ctx, query.state || query.city ? query : user),

@@ -7,8 +7,15 @@ export const fuelUnitOf = (fuelType) => ({ cng: 'kg', electric: 'kwh' })[fuelTyp
 export const fuelsBoughtBy = (fuelType) =>
   ({ hybrid: ['petrol'], cng: ['cng', 'petrol'], lpg: ['lpg', 'petrol'] })[fuelType] ?? [fuelType];
 
-/** One price for each fuel from a state's rows: the city's own, or else the state's (which has no city). */
+/**
+ * One price for each fuel from a state's rows: the city's own, or else the state's (which has no city). A city's price
+ * that is older than its state's carries that one as `statePrice`.
+ */
 export function localPrices(rows, city) {
-  const cityLast = [...rows.filter((row) => !row.city), ...rows.filter((row) => row.city && row.city === city)];
-  return [...new Map(cityLast.map((row) => [row.fuelType, row])).values()];
+  const byFuel = new Map(rows.filter((row) => !row.city).map((row) => [row.fuelType, row]));
+  for (const row of rows.filter((one) => one.city && one.city === city)) {
+    const { pricePerUnit, fetchedAt } = byFuel.get(row.fuelType) ?? {};
+    byFuel.set(row.fuelType, fetchedAt > row.fetchedAt ? { ...row, statePrice: { pricePerUnit, fetchedAt } } : row);
+  }
+  return [...byFuel.values()];
 }

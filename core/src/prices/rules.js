@@ -17,9 +17,12 @@ export const PRICED_FUELS = {
 
 export const quoted = (cell) => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
 
+export const isLikelyPrice = (fuelType, rupees) =>
+  rupees >= PRICED_FUELS[fuelType]?.least && rupees <= PRICED_FUELS[fuelType].most;
+
 export function checkPrice(fuelType, rupees) {
   const { name, unit, least, most } = PRICED_FUELS[fuelType];
-  if (rupees >= least && rupees <= most) return { value: roundTo(rupees, 2) };
+  if (isLikelyPrice(fuelType, rupees)) return { value: roundTo(rupees, 2) };
   return { error: `${name} at ${formatInr(rupees)} looks like a mistake. It must be ₹${least} to ₹${most} a ${unit}.` };
 }
 

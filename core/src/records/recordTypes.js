@@ -2,6 +2,7 @@ import { defineType } from './defineType.js';
 import album from './types/album.js';
 import buildEntry from './types/buildEntry.js';
 import expense from './types/expense.js';
+import freeCharge from './types/freeCharge.js';
 import maintenanceEvent from './types/maintenanceEvent.js';
 import photo from './types/photo.js';
 import reminder from './types/reminder.js';
@@ -9,7 +10,18 @@ import savedPlace from './types/savedPlace.js';
 import trip from './types/trip.js';
 import vehicle from './types/vehicle.js';
 
-const declared = { vehicle, album, photo, trip, savedPlace, maintenanceEvent, buildEntry, expense, reminder };
+const declared = {
+  vehicle,
+  album,
+  photo,
+  trip,
+  savedPlace,
+  maintenanceEvent,
+  buildEntry,
+  expense,
+  freeCharge,
+  reminder,
+};
 
 /** Every record that is kept on the device and synced. A type comes after those that it cannot exist without. */
 export const RECORD_TYPES = Object.fromEntries(

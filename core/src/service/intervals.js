@@ -3,13 +3,35 @@ import { isPaper } from './kinds.js';
 
 // [months, kilometres]. These are starting points: the owner's manual has the last word.
 const SERVICE_INTERVALS = {
-  car: { oilChange: [12, 10_000], generalService: [12, 10_000], tyreRotation: [12, 10_000], brakePads: [24, 30_000] },
-  bike: { oilChange: [6, 3000], generalService: [6, 6000], brakePads: [18, 12_000] },
+  car: {
+    oilChange: [12, 10_000],
+    generalService: [12, 10_000],
+    tyreRotation: [12, 10_000],
+    brakePads: [24, 30_000],
+    tyreChange: [60, 45_000],
+    wheelAlignment: [12, 10_000],
+    clutch: [null, 60_000],
+    airFilter: [24, 20_000],
+    coolant: [24, 40_000],
+  },
+  bike: {
+    oilChange: [6, 3000],
+    generalService: [6, 6000],
+    brakePads: [18, 12_000],
+    tyreChange: [48, 25_000],
+    chain: [null, 500],
+    clutch: [null, 25_000],
+    airFilter: [18, 12_000],
+    coolant: [24, 20_000],
+  },
   autoRickshaw: {
     oilChange: [null, 5000],
     generalService: [null, 5000],
     tyreRotation: [null, 10_000],
     brakePads: [null, 15_000],
+    tyreChange: [null, 30_000],
+    clutch: [null, 30_000],
+    airFilter: [null, 10_000],
   },
 };
 const BATTERY_MONTHS = 36;

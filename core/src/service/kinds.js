@@ -1,4 +1,19 @@
-export const SERVICE_TYPES = ['oilChange', 'tyreRotation', 'brakePads', 'battery', 'generalService', 'other'];
+import { hasChain, hasCoolant } from './parts.js';
+
+export const SERVICE_TYPES = [
+  'oilChange',
+  'tyreRotation',
+  'brakePads',
+  'battery',
+  'generalService',
+  'tyreChange',
+  'wheelAlignment',
+  'chain',
+  'clutch',
+  'airFilter',
+  'coolant',
+  'other',
+];
 export const PAPER_TYPES = ['insurance', 'puc', 'registration', 'fitness', 'permit', 'cngTest'];
 
 const burnsFuel = ({ fuelType }) => fuelType !== 'electric';
@@ -7,6 +22,11 @@ const isCommercial = ({ type }) => type === 'autoRickshaw';
 const ONLY_FOR = {
   oilChange: burnsFuel,
   tyreRotation: ({ type }) => type !== 'bike',
+  wheelAlignment: ({ type }) => type === 'car',
+  chain: hasChain,
+  clutch: burnsFuel,
+  airFilter: burnsFuel,
+  coolant: hasCoolant,
   puc: burnsFuel,
   fitness: isCommercial,
   permit: isCommercial,

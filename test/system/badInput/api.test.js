@@ -19,6 +19,7 @@ const MODELS_BY_NAME = Object.entries({
   maintenanceEvent: /maintenance|doneBy/,
   reminder: /reminder/,
   expense: /expense/,
+  freeCharge: /free-charge/,
   buildEntry: /build/,
   album: /album/,
   photo: /photo|media/i,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { EXPENSE_CATEGORIES } from '../../expenses/kinds.js';
+import { CHARGE_PLACES, EXPENSE_CATEGORIES } from '../../expenses/kinds.js';
 import { amount, id, text } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
 import { readingFields, stampReading } from './odometerEntry.js';
@@ -16,9 +16,10 @@ export default {
     ...readingFields,
     note: text(500).nullable(),
     quantity: z.number().positive().max(100_000).nullable(),
-    // The price that the quantity was worked out from; null when the quantity itself was given.
+    // The price that the quantity or the amount was worked out from; null when both of those were given.
     pricePerUnit: trip.fields.fuelPricePerUnit,
     fuelType: z.enum(FUEL_TYPES).nullable(),
+    chargePlace: z.enum(CHARGE_PLACES).nullable(),
     fullTank: z.boolean(),
     missedFill: z.boolean(),
     isEstimate: z.boolean(),

@@ -9,6 +9,8 @@ export default {
     vehicleId: id,
     type: z.enum(SERVICE_TYPES),
     otherTypes: z.array(z.enum(SERVICE_TYPES)).max(SERVICE_TYPES.length),
+    // The name of its job of type 'other', such as "Timing belt".
+    title: text(80).nullable(),
     ...readingFields,
     // What the odometer was worked out to be, where the owner typed none. It is never a reading.
     estimatedKm: odometerKm.nullable(),

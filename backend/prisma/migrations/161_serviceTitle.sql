@@ -1,0 +1,1 @@
+ALTER TABLE "MaintenanceEvent" ADD COLUMN "title" text;
