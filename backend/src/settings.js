@@ -1,3 +1,4 @@
+import { RELEASE } from '@pahiya/core/sync';
 import { z } from 'zod';
 import { ADAPTERS } from './adapters/index.js';
 
@@ -17,6 +18,7 @@ const serverSettings = databaseSettings.extend({
     .string()
     .transform((list) => list.split(',').map((origin) => origin.trim()))
     .default([]),
+  OLDEST_APP_RELEASE: z.string().regex(RELEASE, 'must be a release such as 1.2.0').optional(),
   OPERATOR_NAME: z.string().optional(),
   GRIEVANCE_CONTACT: z.string().optional(),
   ...Object.assign({}, ...ADAPTERS.map((adapter) => adapter.settings)),

@@ -1,5 +1,6 @@
 import { id } from '@pahiya/core/fields';
 import { changeSchema } from '@pahiya/core/records';
+import { RELEASE } from '@pahiya/core/sync';
 import { z } from 'zod';
 import { cursorSchema } from '../services/sync/cursor.js';
 import { sync } from '../services/sync/sync.js';
@@ -10,7 +11,13 @@ export default [
     path: '/sync',
     who: 'signedIn',
     summary: "Apply a device's changes, and return the records written since its cursor",
-    body: z.object({ cursor: cursorSchema.default(0), changes: z.array(changeSchema).default([]) }),
+    body: z.object({
+      cursor: cursorSchema.default(0),
+      changes: z.array(changeSchema).default([]),
+      release: z.string().max(40).regex(RELEASE).optional().describe("The app's release. One that is too old gets 426"),
+      limit: z.int().min(1).optional().describe('The most records wanted in the reply'),
+      check: z.boolean().optional().describe('Asks for checksums with the last page'),
+    }),
     reply: z.object({
       results: z.array(
         z.object({
@@ -24,6 +31,8 @@ export default [
       ),
       cursor: z.string(),
       more: z.boolean(),
+      remaining: z.int().optional().describe('How many records the later pages hold'),
+      checksums: z.record(z.string(), z.string()).optional().describe('For each type, to hold a copy against'),
       restored: z.literal(true).optional().describe('The server was restored from a backup: records start again'),
     }),
     handle: ({ ctx, user, body }) => sync(ctx, user, body),

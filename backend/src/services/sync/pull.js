@@ -1,13 +1,14 @@
 import { MAX_RECORDS_PER_REPLY } from '@pahiya/core/records';
 import { findRecords } from '../records/rows.js';
+import { checksumsFor } from './checksums.js';
 import { writeCursor } from './cursor.js';
 
-async function readPage(db, ownerId, since) {
+async function readPage(db, ownerId, since, { limit, check }) {
   const owner = await db.user.findUniqueOrThrow({ where: { id: ownerId } });
   const versions = await db.recordVersion.findMany({
     where: { ownerId, counter: { gt: since } },
     orderBy: { counter: 'asc' },
-    take: MAX_RECORDS_PER_REPLY,
+    take: Math.min(limit ?? Infinity, MAX_RECORDS_PER_REPLY),
   });
   const live = versions.filter(({ deleted }) => !deleted);
   const found = new Map();
@@ -18,15 +19,18 @@ async function readPage(db, ownerId, since) {
     }
   }
   const reached = versions.at(-1)?.counter ?? owner.syncCounter;
+  const more = reached < owner.syncCounter;
   return {
     records: versions.map(({ type, id, deleted }) =>
       deleted ? { type, id, deleted } : { type, id, data: found.get(id) },
     ),
     cursor: writeCursor(reached, owner.syncEpoch),
-    more: reached < owner.syncCounter,
+    more,
+    ...(more && { remaining: await db.recordVersion.count({ where: { ownerId, counter: { gt: reached } } }) }),
+    ...(!more && check && { checksums: await checksumsFor(db, ownerId) }),
   };
 }
 
 /** One page of the records written since a counter value, all from one snapshot. */
-export const pull = ({ db }, ownerId, since) =>
-  db.$transaction((snapshot) => readPage(snapshot, ownerId, since), { isolationLevel: 'RepeatableRead' });
+export const pull = ({ db }, ownerId, since, options = {}) =>
+  db.$transaction((snapshot) => readPage(snapshot, ownerId, since, options), { isolationLevel: 'RepeatableRead' });
