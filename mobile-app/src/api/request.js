@@ -18,16 +18,56 @@ async function failureOf({ response }) {
   return status >= 500 ? new ApiFailure({ code: 'serverFault' }, status) : new ApiFailure({ code: 'offline' });
 }
 
-/** Sends one request and gives the reply's body, or throws an ApiFailure. */
+// axios's own `timeout` limits a request's length, which would cut a slow one that is getting there.
+async function sendUntilSilent(http, { timeout = http.defaults.timeout, signal, ...config }) {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  let timer;
+  let isOver = false;
+
+  function restartTimer() {
+    clearTimeout(timer);
+    if (timeout && !isOver) timer = setTimeout(abort, timeout);
+  }
+  const hearing = (onProgress) => (event) => {
+    restartTimer();
+    onProgress?.(event);
+  };
+
+  if (signal?.aborted) abort();
+  signal?.addEventListener('abort', abort);
+  restartTimer();
+  try {
+    return await http.request({
+      ...config,
+      timeout: 0,
+      signal: controller.signal,
+      onUploadProgress: hearing(config.onUploadProgress),
+      onDownloadProgress: hearing(config.onDownloadProgress),
+    });
+  } finally {
+    isOver = true;
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
+/**
+ * Sends one request and gives the reply's body, or throws an ApiFailure.
+ * `config` is axios's, but its `timeout` is how long nothing may move in either direction.
+ */
 export async function request(http, config) {
-  const response = await http.request(config).catch(async (error) => {
+  const response = await sendUntilSilent(http, config).catch(async (error) => {
     throw await failureOf(error);
   });
   if (isPage(response)) throw new ApiFailure({ code: 'offline' });
   return response.data;
 }
 
-/** `get` and `delete` take `(url, params, config)`; the others take `(url, data, config)`, with axios's config. */
+/**
+ * @typedef {ReturnType<typeof verbsOf>} Api
+ * `get` and `delete` take `(url, params, config)`; the others take `(url, data, config)`, as `request` does.
+ */
 export const verbsOf = (send) => ({
   get: (url, params, config) => send({ method: 'get', url, params, ...config }),
   delete: (url, params, config) => send({ method: 'delete', url, params, ...config }),

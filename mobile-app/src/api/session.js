@@ -1,22 +1,36 @@
 import { jwtDecode } from 'jwt-decode';
 import { createStore } from 'zustand/vanilla';
-import { scopedStorage } from '../offline/scopedStorage';
+import { noteProblem } from '../offline/problems';
+import { createRetrier } from '../offline/retrier';
+import { isObject, scopedStorage } from '../offline/scopedStorage';
 import { ApiFailure, request, verbsOf } from './request';
 
 const EXPIRY_MARGIN_MS = 30_000;
+// Stored twice, since without it the app cannot open until there is signal to sign in with.
+const USER_KEYS = ['user', 'userSpare'];
 
+const isUser = ({ id, role }) => typeof id === 'string' && typeof role === 'string';
 const signedOut = () => new ApiFailure({ code: 'unauthorized' }, 401);
 
-/** Who is signed in on this device. The account is kept here too, so that the app opens with no network. */
+function unlessUnauthorized(failure) {
+  if (failure.code !== 'unauthorized') throw failure;
+}
+
+/** Who is signed in on this device. The account is stored here too, so that the app opens with no network. */
 export function createSession({ http, storage: deviceStorage, tokens }) {
   const storage = scopedStorage(deviceStorage, 'session/');
   const state = createStore(() => ({ user: null, setup: null, hasExpired: false }));
   const publicApi = verbsOf((config) => request(http, config));
   let cachedTokens;
   let refreshing;
+  let refreshController;
   let fetchingSetup;
+  let isSigningOut = false;
 
-  const readTokens = async () => (cachedTokens ??= await tokens.read());
+  // Android's keystore can fail for good. Tokens then last as long as the app runs, and the next launch finds none,
+  // which ends the sign-in as an expiry does.
+  const noteKeystore = (error) => void noteProblem(error, 'keystore');
+  const readTokens = async () => (cachedTokens ??= await tokens.read().catch(tokens.read).catch(noteKeystore));
   const refreshProof = async () => ({ cookie: tokens.cookie, refreshToken: (await readTokens())?.refreshToken });
   const isCurrent = (userId) => state.getState().user?.id === userId;
 
@@ -24,29 +38,33 @@ export function createSession({ http, storage: deviceStorage, tokens }) {
     const { exp, iat, sub } = jwtDecode(accessToken);
     // The token's lifetime is laid on this device's clock, which may be wrong.
     const fresh = { accessToken, refreshToken, userId: sub, expiresAt: Date.now() + (exp - iat) * 1000 };
-    await tokens.write(fresh);
+    await tokens.write(fresh).catch(noteKeystore);
     cachedTokens = fresh;
   }
 
   async function setUser(user) {
     if (JSON.stringify(user) === JSON.stringify(state.getState().user)) return;
-    await storage.write('user', user);
+    for (const key of USER_KEYS) await storage.write(key, user);
     state.setState({ user, hasExpired: false });
   }
 
-  async function forget(hasExpired) {
-    cachedTokens = null;
+  function forgetUser(hasExpired) {
     state.setState({ user: null, hasExpired });
-    await Promise.all([storage.remove(['user']), tokens.clear()]);
+    return storage.remove(USER_KEYS);
+  }
+
+  function forgetTokens() {
+    cachedTokens = null;
+    return tokens.clear().catch(noteKeystore);
   }
 
   async function refresh(userId) {
-    const reply = await publicApi.post('/auth/refresh', await refreshProof()).catch((failure) => {
-      if (failure.code !== 'unauthorized') throw failure;
-    });
+    refreshController = new AbortController();
+    const { signal } = refreshController;
+    const reply = await publicApi.post('/auth/refresh', await refreshProof(), { signal }).catch(unlessUnauthorized);
     if (!isCurrent(userId)) return;
     if (reply?.user.id !== userId) {
-      await forget(true);
+      await Promise.all([forgetTokens(), forgetUser(true)]);
       return;
     }
     await saveTokens(reply);
@@ -65,12 +83,14 @@ export function createSession({ http, storage: deviceStorage, tokens }) {
     return headersOf(cachedTokens);
   }
 
-  // Only the server can end a browser's cookie, so a sign-out with no network is sent again at the next launch.
-  const sendSignOut = (proof) =>
-    publicApi
-      .post('/auth/sign-out', proof)
-      .then(() => storage.remove(['signingOut']))
-      .catch(() => {});
+  // Only the server can end a session, so the refresh token stays until the server has heard of the sign-out.
+  const signOutSender = createRetrier('signOut', async () => {
+    if (!isSigningOut) return;
+    await publicApi.post('/auth/sign-out', await refreshProof()).catch(unlessUnauthorized);
+    await forgetTokens();
+    await storage.remove(['signingOut']);
+    isSigningOut = false;
+  });
 
   return {
     state,
@@ -91,28 +111,41 @@ export function createSession({ http, storage: deviceStorage, tokens }) {
     },
 
     async load() {
-      state.setState({ user: await storage.read('user'), setup: await storage.read('setup') });
-      if (await storage.read('signingOut')) sendSignOut({ cookie: tokens.cookie });
+      const [users, setup, signOuts] = await Promise.all([
+        Promise.all(USER_KEYS.map((key) => storage.read(key, isUser))),
+        storage.read('setup', isObject),
+        storage.keys('signingOut'),
+      ]);
+      isSigningOut = signOuts.length > 0;
+      state.setState({ user: users.find(Boolean) ?? null, setup });
+      if (isSigningOut) await forgetUser(false);
+      signOutSender.run();
     },
 
     async signIn(contactAndCode) {
+      await signOutSender.run();
       const reply = await publicApi.post('/auth/verify', { ...contactAndCode, cookie: tokens.cookie });
+      isSigningOut = false;
       await storage.remove(['signingOut']);
       await saveTokens(reply);
       await setUser(reply.user);
     },
 
     async signOut() {
-      const proof = await refreshProof();
-      if (tokens.cookie) await storage.write('signingOut', true);
-      await forget(false);
-      sendSignOut(proof);
+      await storage.write('signingOut', true).finally(() => forgetUser(false));
+      isSigningOut = true;
+      signOutSender.run();
     },
+
+    /** Tells the server of a sign-out that it has not heard of yet, if there is one. */
+    finishSignOut: signOutSender.run,
 
     /** The API as one account. Its requests are never sent as another, whoever signs in later. */
     apiFor: (userId) => ({
       /** For requests that axios does not make, such as images and downloads. */
       headers: () => headersFor(userId),
+      /** Gives up a renewal of the sign-in that requests are waiting for. The next request starts another. */
+      interruptRefresh: () => refreshController?.abort(),
       ...verbsOf(async (config) => {
         const send = (headers) => request(http, { ...config, headers: { ...config.headers, ...headers } });
         const headers = await headersFor(userId);

@@ -1,6 +1,7 @@
 import { packChanges } from './batches';
 import { createExchange } from './exchange';
 import { openLedger } from './ledger';
+import { kindOf } from './problems';
 import { createRetrier } from './retrier';
 import { accountStorage } from './scopedStorage';
 
@@ -29,13 +30,13 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
   const [synced, cleared] = [createListeners(), createListeners()];
   const exchange = createExchange({ ledger, api, isUndoable: ({ id }) => undoTimers.has(id) });
 
-  const syncer = createRetrier(async () => {
+  const syncer = createRetrier('sync', async () => {
     state.setState({ isSyncing: true });
     try {
       await exchange().finally(ledger.catchUp);
       state.setState({ isSyncing: false, failure: null });
     } catch (error) {
-      state.setState({ isSyncing: false, failure: error.name === 'ApiFailure' ? error.code : 'storage' });
+      state.setState({ isSyncing: false, failure: kindOf(error) });
       throw error;
     }
     synced.tell();

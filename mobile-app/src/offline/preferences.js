@@ -3,6 +3,9 @@ import { scopedStorage } from './scopedStorage';
 
 // 'device' follows the phone's own setting.
 const DEFAULTS = { language: 'device', theme: 'device', units: 'km', notifications: true };
+const CHOICES = { theme: ['device', 'light', 'dark'], units: ['device', 'km', 'mi'] };
+
+const isChoice = ([name, value]) => typeof value === typeof DEFAULTS[name] && (CHOICES[name]?.includes(value) ?? true);
 
 /** Choices that belong to this device, whoever is signed in. */
 export function createPreferences({ storage: deviceStorage }) {
@@ -10,7 +13,10 @@ export function createPreferences({ storage: deviceStorage }) {
   const state = createStore(() => DEFAULTS);
   return {
     state,
-    load: async () => state.setState({ ...(await storage.read('preferences')) }),
+    async load() {
+      const stored = (await storage.read('preferences')) ?? {};
+      state.setState(Object.fromEntries(Object.entries(stored).filter(isChoice)));
+    },
     choose(choices) {
       state.setState(choices);
       return storage.write('preferences', state.getState());

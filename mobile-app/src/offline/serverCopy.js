@@ -1,16 +1,33 @@
-// The last state heard from the server, kept in buckets so that no stored value grows large.
+// The last state heard from the server, stored in buckets so that no value grows large.
 
-const FORMAT = 1;
+const FORMAT = 2;
 // A character takes up to three bytes, which keeps a bucket under 256 kB.
 const BUCKET_CHARACTERS = 80_000;
-const UNSYNCED = { format: FORMAT, cursor: 0, syncedAt: null };
+
+/**
+ * @typedef {object} Position
+ * @property {number} format
+ * @property {0 | string} cursor
+ * @property {0 | string} seen The cursor of the last pull that reached its end.
+ * @property {?string} syncedAt When the copy last matched the server. Null until it is whole.
+ * @property {number} [bucketCount] How many buckets had been stored, so that a lost one is noticed.
+ * @property {true} [isDamaged] What is left of the copy is shown, but nothing is added to it until it is replaced.
+ */
+const UNSYNCED = { format: FORMAT, cursor: 0, seen: 0, syncedAt: null };
+const DAMAGED = { ...UNSYNCED, isDamaged: true };
+
+const isPosition = ({ format, cursor, syncedAt }) =>
+  Number.isInteger(format) &&
+  (cursor === 0 || typeof cursor === 'string') &&
+  (syncedAt === null || Date.parse(syncedAt) > 0);
+const isBucket = (records) => records.every(({ id }) => typeof id === 'string');
 
 const sizeOf = (value) => JSON.stringify(value).length + 1;
 const measured = (bucket) => (bucket.size ??= sizeOf(bucket.records));
 
 export async function openServerCopy(storage) {
-  let position = (await storage.read('position')) ?? UNSYNCED;
-  if (position.format > FORMAT) throw new Error('These records were stored by a newer version of Pahiya');
+  let position = await storage.read('position', isPosition);
+  if (position?.format > FORMAT) throw new Error('These records were stored by a newer version of Pahiya');
 
   let tables = {};
   let buckets = {};
@@ -52,8 +69,17 @@ export async function openServerCopy(storage) {
   }
 
   // Buckets with no cursor are left from a pull or a restart that was cut short. They will be pulled again.
-  if (position.cursor === 0) await storage.clear('records/');
-  const stored = (await storage.entries('records/')).map(([name, records]) => [...name.split('/').slice(1), records]);
+  if (position?.cursor === 0 && !position.isDamaged) await storage.clear('records/');
+  const names = await storage.keys('records/');
+  const stored = (await storage.entries('records/', isBucket)).map(([name, records]) => [
+    ...name.split('/').slice(1),
+    records,
+  ]);
+  position ??= names.length ? DAMAGED : UNSYNCED;
+  // Format 1 has no `seen`.
+  position = { seen: position.syncedAt ? position.cursor : 0, ...position };
+  if (stored.length < Math.max(names.length, position.bucketCount ?? 0)) position = DAMAGED;
+
   for (const [type, number, records] of stored.sort((a, b) => a[1] - b[1])) {
     const table = (tables[type] ??= new Map());
     records.forEach((record) => {
@@ -69,7 +95,7 @@ export async function openServerCopy(storage) {
     position: () => position,
 
     /** Stores a reply: its records, then its cursor, so that a kill in between repeats work and loses none. */
-    async store({ records, cursor }, syncedAt = position.syncedAt) {
+    async store({ records, cursor, more }, syncedAt = position.syncedAt) {
       if (position.cursor === 0 && !Object.keys(buckets).length) await storage.clear('records/');
       if (records.length) tables = { ...tables };
       for (const type of new Set(records.map((record) => record.type))) tables[type] = new Map(tables[type]);
@@ -79,9 +105,15 @@ export async function openServerCopy(storage) {
         await storage.write(`records/${bucket.type}/${bucket.number}`, bucket.records);
         unsaved.delete(bucket);
       }
-      const reached = { format: FORMAT, cursor, syncedAt };
+      const seen = more ? position.seen : cursor;
+      const reached = { format: FORMAT, cursor, seen, syncedAt, bucketCount: Object.values(buckets).flat().length };
       await storage.write('position', reached);
       position = reached;
+    },
+
+    async markDamaged() {
+      await storage.write('position', DAMAGED);
+      position = DAMAGED;
     },
 
     async startAgain() {

@@ -1,23 +1,15 @@
-import { openDB } from 'idb';
+import { reopeningDatabase } from './reopeningDatabase.web';
 
 const STORES = ['kept', 'spare'];
 const MAX_SPARE_FILES = 1000;
 
 // An address holds its picture in memory until it is revoked, which is done once nothing holds its source.
 const addresses = new FinalizationRegistry((uri) => URL.revokeObjectURL(uri));
-let opening;
 
-function database() {
-  opening ??= openDB('pahiya-photos', 1, {
-    upgrade(db) {
-      db.createObjectStore('kept');
-      db.createObjectStore('spare').createIndex('savedAt', 'savedAt');
-    },
-    terminated: () => (opening = undefined),
-  });
-  opening.catch(() => (opening = undefined));
-  return opening;
-}
+const withDatabase = reopeningDatabase('pahiya-photos', (db) => {
+  db.createObjectStore('kept');
+  db.createObjectStore('spare').createIndex('savedAt', 'savedAt');
+});
 
 const blobOf = (bytes) => new Blob([bytes], { type: 'image/jpeg' });
 
@@ -27,18 +19,15 @@ function sourceOf(bytes) {
   return source;
 }
 
-async function putSpare(key, bytes) {
-  const db = await database();
-  await db.put('spare', { bytes, savedAt: Date.now() }, key);
-  if ((await db.count('spare')) <= MAX_SPARE_FILES) return;
-  const oldest = await db.getAllKeysFromIndex('spare', 'savedAt', null, MAX_SPARE_FILES / 10);
-  await Promise.all(oldest.map((old) => db.delete('spare', old)));
-}
+const putSpare = (key, bytes) =>
+  withDatabase(async (db) => {
+    await db.put('spare', { bytes, savedAt: Date.now() }, key);
+    if ((await db.count('spare')) <= MAX_SPARE_FILES) return;
+    const oldest = await db.getAllKeysFromIndex('spare', 'savedAt', null, MAX_SPARE_FILES / 10);
+    await Promise.all(oldest.map((old) => db.delete('spare', old)));
+  });
 
-async function inEachStore(work) {
-  const db = await database();
-  return Promise.all(STORES.map((store) => work(db, store)));
-}
+const inEachStore = (work) => withDatabase((db) => Promise.all(STORES.map(async (store) => work(db, store))));
 
 // Pictures are stored as bytes, since Safari's private windows refuse to store a Blob.
 function folderOf(accountId) {
@@ -55,12 +44,14 @@ function folderOf(accountId) {
     },
     async keep(name, blob) {
       const bytes = await blob.arrayBuffer();
-      const { store, done } = (await database()).transaction('kept', 'readwrite', { durability: 'strict' });
-      await Promise.all([store.put({ bytes }, keyOf(name)), done]);
+      await withDatabase((db) => {
+        const { store, done } = db.transaction('kept', 'readwrite', { durability: 'strict' });
+        return Promise.all([store.put({ bytes }, keyOf(name)), done]);
+      });
     },
     async letGo(name) {
       await putSpare(keyOf(name), await read(name));
-      await (await database()).delete('kept', keyOf(name));
+      await withDatabase((db) => db.delete('kept', keyOf(name)));
     },
     remove: (name) => inEachStore((db, store) => db.delete(store, keyOf(name))),
     formPart: async (name) => blobOf(await read(name)),

@@ -1,11 +1,66 @@
+// On Android, AsyncStorage deletes its whole database when one attempt to open it fails. So every value that exists
+// only on this phone also has a safety copy in a file of its own, and comes back from there.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, File, Paths } from 'expo-file-system';
+import { noteProblem, StorageFailure } from '../offline/problems';
+import { isServerCopyKey } from '../offline/scopedStorage';
+
+const folder = new Directory(Paths.document, 'safety-copies');
+
+// A file's name is part of its URI, where a % would be decoded again.
+const fileOf = (key) => new File(folder, encodeURIComponent(key).replaceAll('_', '%5F').replaceAll('%', '_'));
+const keyOf = ({ name }) => decodeURIComponent(name.replaceAll('_', '%'));
+
+function writeSafetyCopy(key, value) {
+  try {
+    folder.create({ idempotent: true });
+    fileOf(key).write(value);
+  } catch (error) {
+    // The value itself is stored, so its save has not failed. The next launch makes the copy.
+    noteProblem(new StorageFailure(error), 'safetyCopy');
+  }
+}
+
+async function fillEachFromTheOther() {
+  const stored = new Set(await AsyncStorage.getAllKeys());
+  const copied = new Set(folder.exists ? folder.list().map(keyOf) : []);
+  const lost = [...copied].filter((key) => !stored.has(key));
+  if (lost.length) await AsyncStorage.multiSet(lost.map((key) => [key, fileOf(key).textSync()]));
+  for (const key of stored) {
+    if (!copied.has(key) && !isServerCopyKey(key))
+      writeSafetyCopy(key, await AsyncStorage.getItem(key).catch(() => ''));
+  }
+}
+
+let opening;
+
+const onceOpen =
+  (work) =>
+  async (...input) => {
+    opening ??= fillEachFromTheOther().catch((error) => {
+      opening = undefined;
+      throw error;
+    });
+    await opening;
+    return work(...input);
+  };
 
 /** Text by key. `read` gives null for a key that is absent, and rejects when it cannot tell. */
 export default {
-  read: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
-  write: (key, value) => AsyncStorage.setItem(key, value),
-  remove: (keys) => AsyncStorage.multiRemove(keys),
-  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  read: onceOpen((keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key)))),
+  keys: onceOpen(async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))),
+
+  write: onceOpen(async (key, value) => {
+    await AsyncStorage.setItem(key, value);
+    if (!isServerCopyKey(key)) writeSafetyCopy(key, value);
+  }),
+
+  // The copies go first, or a kill in between would bring the values back.
+  remove: onceOpen((keys) => {
+    keys.map(fileOf).forEach((file) => file.exists && file.delete());
+    return AsyncStorage.multiRemove(keys);
+  }),
+
   // A phone runs one copy of the app, so the store is always its own.
   claim: async () => true,
 };

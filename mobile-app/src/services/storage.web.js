@@ -1,44 +1,41 @@
-import { openDB } from 'idb';
+import { reopeningDatabase } from './reopeningDatabase.web';
 
 const STORE = 'values';
 const HANDOVER_MS = 1500;
 
-let opening;
+const withDatabase = reopeningDatabase('pahiya', (db) => db.createObjectStore(STORE));
 let isOwner = false;
 
-function database() {
-  opening ??= openDB('pahiya', 1, {
-    upgrade: (db) => db.createObjectStore(STORE),
-    terminated: () => (opening = undefined),
-  }).catch((error) => {
-    opening = undefined;
-    throw error;
+const change = (work) =>
+  withDatabase(async (db) => {
+    if (!isOwner) throw new Error('Another tab owns the store');
+    const { store, done } = db.transaction(STORE, 'readwrite', { durability: 'strict' });
+    await Promise.all([done, ...work(store)]);
   });
-  return opening;
-}
 
-async function change(work) {
-  const db = await database();
-  if (!isOwner) throw new Error('Another tab owns the store');
-  const { store, done } = db.transaction(STORE, 'readwrite', { durability: 'strict' });
-  await Promise.all([done, ...work(store)]);
+// Safari has AbortSignal.timeout only from version 16.
+function signalAfter(ms) {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), ms);
+  return controller.signal;
 }
 
 export default {
-  async read(keys) {
-    const { store } = (await database()).transaction(STORE);
-    return Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
-  },
+  read: (keys) =>
+    withDatabase((db) => {
+      const { store } = db.transaction(STORE);
+      return Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
+    }),
   write: (key, value) => change((store) => [store.put(value, key)]),
   remove: (keys) => change((store) => keys.map((key) => store.delete(key))),
-  keys: async (prefix) => (await database()).getAllKeys(STORE, IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+  keys: (prefix) => withDatabase((db) => db.getAllKeys(STORE, IDBKeyRange.bound(prefix, `${prefix}\uffff`))),
 
   /** One tab owns the store. Gives false if another has it, unless told to `takeOver`; that tab then hears `onLost`. */
   claim: ({ takeOver, onLost }) =>
     new Promise((resolve) => {
       if (isOwner) return resolve(true);
       // A page that is being reloaded can hold the lock for a moment longer.
-      const options = takeOver ? { steal: true } : { signal: AbortSignal.timeout(HANDOVER_MS) };
+      const options = takeOver ? { steal: true } : { signal: signalAfter(HANDOVER_MS) };
       const hold = () => {
         isOwner = true;
         resolve(true);

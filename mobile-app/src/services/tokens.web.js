@@ -1,13 +1,13 @@
 // The refresh token lives in an HttpOnly cookie that scripts cannot read. The access token stays in memory.
-let held = null;
+let current = null;
 
 export default {
   cookie: 'app',
-  read: async () => held,
+  read: async () => current,
   async write(tokens) {
-    held = tokens;
+    current = tokens;
   },
   async clear() {
-    held = null;
+    current = null;
   },
 };

@@ -66,7 +66,7 @@ export function useFinishPurchases() {
 
   useEffect(() => {
     if (!purchases) return undefined;
-    const retrier = createRetrier(() => finish());
+    const retrier = createRetrier('purchase', () => finish());
     const stopListening = account.onSynced(retrier.run);
     retrier.run();
     return () => {

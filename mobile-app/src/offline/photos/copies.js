@@ -1,5 +1,6 @@
 import { PHOTO_SIZES, photoPath } from '@pahiya/core/photos';
 import { createStore } from 'zustand/vanilla';
+import { orStorageFailure } from '../problems';
 import { createTaskQueue } from '../taskQueue';
 
 const nameOf = (id, size) => `${id}.${size}.jpg`;
@@ -22,7 +23,7 @@ export function openCopies(account, folder) {
 
   async function add({ width, height, ...sizes }, fields) {
     const id = account.newId();
-    for (const size of PHOTO_SIZES) await folder.keep(nameOf(id, size), sizes[size]);
+    for (const size of PHOTO_SIZES) await orStorageFailure(folder.keep(nameOf(id, size), sizes[size]));
     state.setState(({ here, kept }) => ({ here: new Set(here).add(id), kept: new Set(kept).add(id) }));
     await account.save([{ type: 'photo', id, set: { width, height, ...fields } }]);
     return id;

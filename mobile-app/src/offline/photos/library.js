@@ -18,7 +18,7 @@ export function openLibrary(account, files) {
     let isLoaded = false;
     let isUntidy = false;
 
-    const queue = createRetrier(async () => {
+    const queue = createRetrier('photoUpload', async () => {
       if (!isLoaded) await Promise.all([copies.load(), uploads.load()]);
       isLoaded = true;
       await uploads

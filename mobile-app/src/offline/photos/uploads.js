@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../../api/request';
+import { isObject } from '../scopedStorage';
 
 const FAILURES_KEY = 'photos/failures';
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -54,7 +55,7 @@ export function openUploads(account, copies) {
     unsent,
     isOnServer,
     send,
-    load: async () => state.setState({ failures: (await account.storage.read(FAILURES_KEY)) ?? {} }),
+    load: async () => state.setState({ failures: (await account.storage.read(FAILURES_KEY, isObject)) ?? {} }),
 
     /** Sends all that is ready, and throws if any should be tried again. One that the server fails on stops no other. */
     async sendAll(isWanted) {

@@ -8,46 +8,72 @@ const wholeKey = (tripId) => `trips/whole/${tripId}`;
 const chunksOf = (tripId) => `trips/points/${tripId}/`;
 const chunkKey = (tripId, index) => chunksOf(tripId) + String(index).padStart(6, '0');
 const tripIdIn = (key) => key.split('/')[2];
+const indexIn = (key) => Number(key.split('/')[3]);
+
+const isRecording = ({ tripId, status, segment }) =>
+  typeof tripId === 'string' && typeof status === 'string' && Number.isInteger(segment);
 
 /**
  * One account's GPS points on this device, in packed chunks. A trip has a `recording` until its record is finished,
  * and is marked `whole` once all its points are here.
  */
 export function trackStore(storage) {
-  async function readChunks(tripId) {
-    const entries = await storage.entries(chunksOf(tripId));
-    return entries.sort(([a], [b]) => (a < b ? -1 : 1)).map(([, packed]) => unpackPoints(packed));
+  // A damaged chunk leaves a gap in the route, as a tunnel would.
+  async function readPoints(tripId) {
+    const entries = await storage.entries(chunksOf(tripId), (packed) => typeof packed === 'string');
+    return entries.sort(([a], [b]) => (a < b ? -1 : 1)).flatMap(([, packed]) => unpackPoints(packed) ?? []);
+  }
+
+  /** A recording that is damaged comes back paused, so that its owner can go on with it or end it. */
+  async function recordings() {
+    const found = [];
+    for (const key of await storage.keys(recordingKey(''))) {
+      const tripId = tripIdIn(key);
+      const recording = await storage.read(key, isRecording);
+      if (recording) found.push(recording);
+      else if ((await storage.keys(key)).length) {
+        const segment = (await readPoints(tripId)).at(-1)?.segment ?? 0;
+        found.push({ tripId, segment, status: 'paused', earlierSeconds: 0 });
+      }
+    }
+    return found;
   }
 
   const markWhole = (tripId) => storage.write(wholeKey(tripId), Date.now());
 
   return {
     markWhole,
-    recordings: async () => (await storage.entries(recordingKey(''))).map(([, recording]) => recording),
+    recordings,
     putRecording: (recording) => storage.write(recordingKey(recording.tripId), recording),
     removeRecording: (tripId) => storage.remove([recordingKey(tripId)]),
-    points: async (tripId) => (await readChunks(tripId)).flat(),
-    isWhole: async (tripId) => Boolean(await storage.read(wholeKey(tripId))),
+    points: readPoints,
+    isWhole: async (tripId) => (await storage.keys(wholeKey(tripId))).length > 0,
     tripIds: async () => [...new Set((await storage.keys('trips/')).map(tripIdIn))],
 
     /** The trips that are whole, the last one stored first. */
-    wholeTripIds: async () =>
-      (await storage.entries(wholeKey(''))).sort((a, b) => b[1] - a[1]).map(([key]) => tripIdIn(key)),
+    async wholeTripIds() {
+      const storedAt = new Map(await storage.entries(wholeKey(''), Number.isFinite));
+      const keys = await storage.keys(wholeKey(''));
+      return keys.sort((a, b) => (storedAt.get(b) ?? 0) - (storedAt.get(a) ?? 0)).map(tripIdIn);
+    },
 
     /** Gives a trip's `stored` points and `append(queue)`, which takes points off the queue only as they are written. */
     async openTrack(tripId) {
-      const chunks = await readChunks(tripId);
-      let index = chunks.length;
+      const stored = await readPoints(tripId);
+      let index = Math.max(-1, ...(await storage.keys(chunksOf(tripId))).map(indexIn)) + 1;
       let newest = [];
       async function append(queue) {
         while (queue.length) {
-          if (newest.length === RECORDED_CHUNK) [index, newest] = [index + 1, []];
+          if (newest.length === RECORDED_CHUNK) {
+            index += 1;
+            newest = [];
+          }
           const taken = queue.slice(0, RECORDED_CHUNK - newest.length);
           await storage.write(chunkKey(tripId, index), packPoints([...newest, ...taken]));
           newest.push(...queue.splice(0, taken.length));
         }
       }
-      return { stored: chunks.flat(), append };
+      return { stored, append };
     },
 
     async cache(tripId, points) {

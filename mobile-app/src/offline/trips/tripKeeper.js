@@ -41,6 +41,8 @@ export function keepTrips({ account, recorder, onOpened, onCutShort }) {
   async function followRecording() {
     const { recording } = recorder.state.getState();
     const trip = recording && tripIn(account, recording.tripId);
+    // Until the server's copy is whole, a trip that is missing from it has not been deleted.
+    if (recording && !trip && !account.state.getState().syncedAt) return;
     missingSince = recording && !trip ? (missingSince ?? Date.now()) : null;
     clearTimeout(graceTimer);
     if (!recording || trip?.status === recording.status) return;
@@ -55,7 +57,7 @@ export function keepTrips({ account, recorder, onOpened, onCutShort }) {
     }
   }
 
-  const keeper = createRetrier(async () => {
+  const keeper = createRetrier('trip', async () => {
     if (!isOpen) {
       await recorder.open(account.id);
       isOpen = true;
@@ -69,7 +71,7 @@ export function keepTrips({ account, recorder, onOpened, onCutShort }) {
     account.countUploads('tracks', unsent.length + Number(Boolean(recorder.state.getState().recording)));
   });
 
-  const uploader = createRetrier(async () => {
+  const uploader = createRetrier('tripUpload', async () => {
     await sweepTracks(account, () => recorder.state.getState().recording?.tripId);
     await uploadTracks(account);
   });
