@@ -54,10 +54,10 @@ export const idsNamedBy = (ops) =>
   ops.flatMap((op) => [op.id, ...linksSetBy(op).flatMap(({ field }) => idsIn(op.set[field]))]);
 
 /** Walks changes in order and tells which must wait because they touch or name the records of a refused one. */
-export function createHold() {
-  const held = new Set();
+export function createBlocker() {
+  const stopped = new Set();
   return {
-    add: ({ ops }) => ops.forEach((op) => held.add(op.id)),
-    stops: ({ ops }) => held.size > 0 && idsNamedBy(ops).some((recordId) => held.has(recordId)),
+    add: ({ ops }) => ops.forEach((op) => stopped.add(op.id)),
+    blocks: ({ ops }) => stopped.size > 0 && idsNamedBy(ops).some((recordId) => stopped.has(recordId)),
   };
 }

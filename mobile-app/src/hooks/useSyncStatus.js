@@ -6,13 +6,13 @@ const marksByOutbox = new WeakMap();
 
 function marksOf(changes) {
   if (!marksByOutbox.has(changes)) {
-    const marks = changes.flatMap(({ ops, standing }) => ops.map(({ id }) => [id, standing]));
+    const marks = changes.flatMap(({ ops, status }) => ops.map(({ id }) => [id, status]));
     marksByOutbox.set(changes, new Map(marks));
   }
   return marksByOutbox.get(changes);
 }
 
-/** 'waiting', 'held' or 'refused' for a record with an unsent change; otherwise undefined. */
+/** 'waiting', 'blocked' or 'refused' for a record with an unsent change; otherwise undefined. */
 export const useSyncMark = (recordId) => useAccountState(({ changes }) => marksOf(changes).get(recordId));
 
 /** True while a device that has never synced is still fetching, when "nothing here" would not be the truth. */
@@ -21,7 +21,7 @@ export const useIsFirstPull = () => useAccountState(({ syncedAt, failure }) => !
 /** Where the backup stands. `unsent` counts changes, trip routes and photos. */
 export function useSyncStatus() {
   const { changes, uploads, syncedAt, isSyncing, failure } = useAccountState((state) => state);
-  const refused = changes.filter(({ standing }) => standing === 'refused');
+  const refused = changes.filter(({ status }) => status === 'refused');
   const unsent = Object.values(uploads).reduce((total, count) => total + count, changes.length);
   return { changes, refused, uploads, unsent, syncedAt, isSyncing, failure };
 }

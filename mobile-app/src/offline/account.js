@@ -24,7 +24,7 @@ function createListeners() {
  */
 export async function openAccount({ userId, storage: deviceStorage, api, newId, now = () => new Date() }) {
   const storage = accountStorage(deviceStorage, userId);
-  const ledger = await openLedger({ kept: storage, newId, now });
+  const ledger = await openLedger({ storage, newId, now });
   const { state } = ledger;
   const undoTimers = new Map();
   const [synced, cleared] = [createListeners(), createListeners()];
@@ -67,7 +67,7 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
     state,
     api,
     storage,
-    kept: storage,
+    storage,
     newId,
     close,
     sync: syncer.run,

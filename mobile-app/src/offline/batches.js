@@ -1,4 +1,4 @@
-import { createHold, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
+import { MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 
 const CHANGE_CHARACTERS = 80_000;
 const REQUEST_CHARACTERS = 300_000;
@@ -22,16 +22,6 @@ export function packChanges(groups) {
     }
   }
   return changes;
-}
-
-/** Gives each change its `standing`: 'refused', 'held' behind a refused one, or 'waiting' to be sent. */
-export function withStandings(changes) {
-  const hold = createHold();
-  return changes.map((change) => {
-    const isStopped = Boolean(change.error) || hold.stops(change);
-    if (isStopped) hold.add(change);
-    return { ...change, standing: change.error ? 'refused' : isStopped ? 'held' : 'waiting' };
-  });
 }
 
 /** As many of the first changes as fit one request. */

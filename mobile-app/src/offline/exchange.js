@@ -21,9 +21,7 @@ export function createExchange({ ledger, api, isUndoable }) {
   }
 
   function nextBatch() {
-    const unsent = ledger.state
-      .getState()
-      .changes.filter(({ id, standing }) => standing === 'waiting' && !applied.has(id));
+    const unsent = ledger.state.getState().changes.filter(({ id, status }) => status === 'waiting' && !applied.has(id));
     const undoable = unsent.findIndex(isUndoable);
     const batch = firstBatch(undoable < 0 ? unsent : unsent.slice(0, undoable));
     return batch.some(({ id }) => suspects.has(id)) ? batch.slice(0, 1) : batch;

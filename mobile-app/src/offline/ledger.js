@@ -1,40 +1,40 @@
 import { localDay } from '@pahiya/core/dates';
 import { applyOps, checkOp, isDerivedId, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { createStore } from 'zustand/vanilla';
-import { packChanges, withStandings } from './batches';
-import { createTurns } from './inTurn';
-import { openOutbox } from './outbox';
+import { packChanges } from './batches';
+import { openOutbox, withStatuses } from './outbox';
 import { opsLostInRestore } from './recovery';
 import { afterDeletingRefused, afterDiscarding, mendedBy, movedToVehicle } from './repairs';
 import { openServerCopy } from './serverCopy';
+import { createTaskQueue } from './taskQueue';
 import { withdrawals } from './withdrawals';
 
 /** One account's records on this device: the last server state, with the outbox laid over it. It knows no network. */
-export async function openLedger({ kept, newId, now }) {
-  const [server, outbox] = await Promise.all([openServerCopy(kept), openOutbox(kept)]);
+export async function openLedger({ storage, newId, now }) {
+  const [server, outbox] = await Promise.all([openServerCopy(storage), openOutbox(storage)]);
   const state = createStore(() => ({}));
-  const takeTurn = createTurns();
-  let shown = {};
+  const enqueue = createTaskQueue();
+  let published = {};
   let isBehind = false;
   let isClosed = false;
 
   function publish(tables) {
     const [base, changes] = [server.tables(), outbox.changes()];
-    const isStale = shown.base !== base || shown.changes !== changes;
-    shown = { base, changes };
+    const isStale = published.base !== base || published.changes !== changes;
+    published = { base, changes };
     state.setState({
       syncedAt: server.position().syncedAt,
       ...(isStale && {
         tables: tables ?? applyOps(base, ...changes.map(({ ops }) => ops)),
-        changes: withStandings(changes),
+        changes: withStatuses(changes),
       }),
     });
   }
 
-  const inTurn =
+  const queued =
     (work) =>
     (...input) =>
-      takeTurn(() => {
+      enqueue(() => {
         if (isClosed) throw new Error('This account is closed');
         return work(...input).finally(() => publish());
       });
@@ -50,7 +50,7 @@ export async function openLedger({ kept, newId, now }) {
 
   async function store(reply) {
     const spent = reply.records.filter(({ id, deleted }) => deleted && isDerivedId(id)).map(({ id }) => id);
-    if (spent.length) await kept.write(`spent/${spent[0]}`, spent);
+    if (spent.length) await storage.write(`spent/${spent[0]}`, spent);
     await server.store(reply, reply.more ? undefined : now().toISOString());
   }
 
@@ -88,7 +88,7 @@ export async function openLedger({ kept, newId, now }) {
     preview: (ops) => applyOps(state.getState().tables, check(ops)),
 
     /** Stores ops as one change, and gives it; or null if they change nothing. */
-    add: inTurn(async (given, beforeStoring) => {
+    add: queued(async (given, beforeStoring) => {
       const ops = check(given);
       if (!ops.length) return null;
       if (ops.length > MAX_OPS_PER_CHANGE) throw new RangeError(`A change holds at most ${MAX_OPS_PER_CHANGE} ops`);
@@ -102,36 +102,36 @@ export async function openLedger({ kept, newId, now }) {
     /** How many later changes would go with this one. */
     lostWith: (changeId) => knockOnOf(changeId).filter(({ ops }) => !ops.length).length,
 
-    discard: inTurn(async (changeId) => {
+    discard: queued(async (changeId) => {
       if (find(changeId)) await rewrite([{ id: changeId, ops: [] }, ...knockOnOf(changeId)]);
     }),
 
     /** Drops refused records that were since deleted, and lets what makes something private go ahead of a refusal. */
-    settleStopped: inTurn(async (isUndoable) => {
+    settleStopped: queued(async (isUndoable) => {
       if (outbox.changes().some(isUndoable)) return;
       await rewrite(afterDeletingRefused(outbox.changes(), server.tables()));
       await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), { isWithdrawal: true });
     }),
 
     /** The ids that a generated record cannot take: those in use, and generated ones that were deleted. */
-    usedIds: inTurn(async () => {
-      const spent = (await kept.entries('spent/')).flatMap(([, ids]) => ids);
+    usedIds: queued(async () => {
+      const spent = (await storage.entries('spent/')).flatMap(([, ids]) => ids);
       const stored = Object.values(server.tables()).flatMap((table) => [...table.keys()]);
       return new Set([...spent, ...stored, ...outbox.changes().flatMap(({ ops }) => ops.map(({ id }) => id))]);
     }),
 
-    retry: inTurn((isWanted) =>
+    retry: queued((isWanted) =>
       putAll(
         outbox.changes().flatMap(({ error, ...change }) => (error && isWanted({ ...change, error }) ? [change] : [])),
       ),
     ),
 
-    moveToVehicle: inTurn((fromId, toId) => putAll(movedToVehicle(outbox.changes(), fromId, toId))),
+    moveToVehicle: queued((fromId, toId) => putAll(movedToVehicle(outbox.changes(), fromId, toId))),
 
-    refuse: inTurn(async (changeId, error) => find(changeId) && outbox.put({ ...find(changeId), error })),
+    refuse: queued(async (changeId, error) => find(changeId) && outbox.put({ ...find(changeId), error })),
 
     /** Stores one page of a reply. Applied changes leave the outbox only after the last. */
-    receive: inTurn(async (reply, appliedIds) => {
+    receive: queued(async (reply, appliedIds) => {
       await store(reply);
       if (!reply.more) await outbox.remove(outbox.changes().filter(({ id }) => appliedIds.has(id)));
       // Laying a long outbox over the records anew after each reply would make sending it take quadratic time.
@@ -142,18 +142,18 @@ export async function openLedger({ kept, newId, now }) {
     }),
 
     /** Shows the replies that came while the outbox was long. */
-    catchUp: inTurn(async () => {
-      if (isBehind) shown = {};
+    catchUp: queued(async () => {
+      if (isBehind) published = {};
       isBehind = false;
     }),
 
     /** Takes the whole state of a restored server. What it lacks goes to the head of the outbox, to be offered. */
-    receiveRestored: inTurn(async (reply) => {
+    receiveRestored: queued(async (reply) => {
       await putFirst(opsLostInRestore(server.tables(), reply.records), { error: { code: 'restored' } });
       await server.startAgain();
       await store(reply);
     }),
 
-    close: () => takeTurn(() => (isClosed = true)),
+    close: () => enqueue(() => (isClosed = true)),
   };
 }

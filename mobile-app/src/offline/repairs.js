@@ -1,6 +1,6 @@
 // How the outbox is rewritten when its owner fixes or discards a refused change.
 import { idsIn, linksSetBy, withoutIds } from '@pahiya/core/records';
-import { withStandings } from './batches';
+import { withStatuses } from './outbox';
 
 const newIdsIn = (changes, serverTables) =>
   changes.flatMap(({ ops }) => ops.filter((op) => op.create && !serverTables[op.type]?.has(op.id)).map(({ id }) => id));
@@ -37,7 +37,7 @@ export function afterDiscarding(discarded, changes, serverTables) {
 
 /** A refused record that its owner went on to delete is no longer wanted, and nor is its refusal. */
 export function afterDeletingRefused(changes, serverTables) {
-  const stopped = withStandings(changes).filter(({ standing }) => standing !== 'waiting');
+  const stopped = withStatuses(changes).filter(({ status }) => status !== 'waiting');
   const deleted = new Set(stopped.flatMap(({ ops }) => ops.filter((op) => op.delete).map(({ id }) => id)));
   const unwanted = newIdsIn(stopped, serverTables).filter((id) => deleted.has(id));
   return unwanted.length ? withoutRecords(unwanted, changes, serverTables) : [];

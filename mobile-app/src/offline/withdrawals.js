@@ -1,4 +1,4 @@
-import { withStandings } from './batches';
+import { withStatuses } from './outbox';
 
 const SHOWN_TO_OTHERS_BY = { photo: 'isShared', vehicle: 'isPublic' };
 
@@ -8,7 +8,7 @@ const SHOWN_TO_OTHERS_BY = { photo: 'isShared', vehicle: 'isPublic' };
  */
 export function withdrawals(changes, serverTables, tables) {
   const tried = new Set(changes.flatMap(({ isWithdrawal, ops }) => (isWithdrawal ? ops.map(({ id }) => id) : [])));
-  const stopped = withStandings(changes).flatMap(({ standing, ops }) => (standing === 'waiting' ? [] : ops));
+  const stopped = withStatuses(changes).flatMap(({ status, ops }) => (status === 'waiting' ? [] : ops));
   return [...new Map(stopped.map(({ id, type }) => [id, type]))].flatMap(([id, type]) => {
     const field = SHOWN_TO_OTHERS_BY[type];
     const isExposed = field && serverTables[type]?.get(id)?.[field] && !tables[type]?.get(id)?.[field];

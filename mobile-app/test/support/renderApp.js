@@ -47,7 +47,7 @@ const httpFor = (replies) =>
   });
 
 const ledgerOn = (storage) =>
-  openLedger({ kept: accountStorage(storage, USER.id), newId: randomUUID, now: () => new Date() });
+  openLedger({ storage: accountStorage(storage, USER.id), newId: randomUUID, now: () => new Date() });
 
 /**
  * Mounts the whole app, signed in (unless `user` is null), with `records` on the device, at a `path` such as

@@ -41,10 +41,10 @@ test('a backup restores whole, and a device that is ahead of it loses nothing', 
   const api = await startProcess('backend/src/server.js', { ...server.env, DATABASE_URL });
   onTestFinished(() => Promise.all([phone.kill(), api.stop()]));
   await Object.assign(phone, { url: api.url, onRequest: (send) => send() }).account.sync();
-  expect(phone.state().changes.map(({ error, standing }) => error?.code ?? standing)).toEqual([
+  expect(phone.state().changes.map(({ error, status }) => error?.code ?? status)).toEqual([
     'restored',
     'restored',
-    'held',
+    'blocked',
   ]);
   expect(withoutTimes(shownOn(phone))).toEqual(withoutTimes(before));
 

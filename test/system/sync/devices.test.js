@@ -10,7 +10,7 @@ import { storedOn } from './serverRecords.js';
 
 const server = useServer();
 const online = (send) => send();
-const standings = (phone) => phone.state().changes.map(({ standing, error }) => error?.code ?? standing);
+const statuses = (phone) => phone.state().changes.map(({ status, error }) => error?.code ?? status);
 
 async function syncAll(...phones) {
   for (const phone of phones) await Object.assign(phone, { onRequest: online }).account.sync();
@@ -32,7 +32,7 @@ test('a trip whose reply is lost counts once', async () => {
   one.onRequest = (send) => send().then(noNetwork);
   await one.account.save([make('trip', { vehicleId, distanceKm: 20 })]);
   await one.account.sync();
-  expect(standings(one)).toEqual(['waiting']);
+  expect(statuses(one)).toEqual(['waiting']);
   await syncAll(one, other);
   expect([one, other].map((phone) => odometerIn(phone.state().tables, vehicleId).km)).toEqual([9020, 9020]);
 });
@@ -60,9 +60,9 @@ test.each([500, 200, 401])(
     one.onRequest = () => foreignReply(status, '<html>Sign in to the Wi-Fi</html>');
     await one.account.save([make('expense', { vehicleId })]);
     for (let tries = 0; tries < 50; tries += 1) await one.account.sync();
-    expect([standings(one), one.isRunning()]).toEqual([['waiting'], true]);
+    expect([statuses(one), one.isRunning()]).toEqual([['waiting'], true]);
     await syncAll(one);
-    expect([standings(one), (await owner.get('/expenses')).body.items.length]).toEqual([[], 1]);
+    expect([statuses(one), (await owner.get('/expenses')).body.items.length]).toEqual([[], 1]);
   },
 );
 
@@ -71,7 +71,7 @@ test('one change that keeps failing a healthy server is set aside, and the other
   for (const note of ['first', 'poison', 'last']) await one.account.save([make('expense', { vehicleId, note })]);
   one.onRequest = (send, { data }) => (data.includes('poison') ? foreignReply(500, '') : send());
   for (let tries = 0; tries < 4; tries += 1) await one.account.sync();
-  expect(standings(one)).toEqual(['setAside']);
+  expect(statuses(one)).toEqual(['setAside']);
   expect((await owner.get('/expenses')).body.items.map(({ note }) => note).sort()).toEqual(['first', 'last']);
 });
 
@@ -83,12 +83,12 @@ test('a second vehicle on each of two phones: one is kept with its records until
     await other.account.save([op]);
   await syncAll(one, other);
   await other.launch(owner);
-  expect([standings(other), other.records('expense').length]).toEqual([['premiumRequired', 'held'], 2]);
+  expect([statuses(other), other.records('expense').length]).toEqual([['premiumRequired', 'blocked'], 2]);
 
   await server.ctx.db.user.update({ where: { id: owner.id }, data: { isPremium: true } });
   await other.account.retry(() => true);
   await syncAll(other, one);
-  expect([one.records('vehicle').length, one.records('expense').length, standings(other)]).toEqual([3, 2, []]);
+  expect([one.records('vehicle').length, one.records('expense').length, statuses(other)]).toEqual([3, 2, []]);
 });
 
 test('deleting a refused vehicle takes its refusal and its records with it, and frees what waited beside them', async () => {
@@ -98,7 +98,7 @@ test('deleting a refused vehicle takes its refusal and its records with it, and 
   const linked = { vehicleId: third.id };
   for (const op of [third, make('expense', linked), make('album', linked), erase(third)]) await one.account.save([op]);
   await syncAll(one);
-  expect([standings(one), (await owner.get('/albums')).body.items]).toMatchObject([[], [{ vehicleId: null }]]);
+  expect([statuses(one), (await owner.get('/albums')).body.items]).toMatchObject([[], [{ vehicleId: null }]]);
 });
 
 test('an expense for a vehicle deleted elsewhere is explained, and can move to another vehicle', async () => {
@@ -107,7 +107,7 @@ test('an expense for a vehicle deleted elsewhere is explained, and can move to a
   await one.account.save([erase(car), bike]);
   await other.account.save([make('expense', { vehicleId, amountInr: 320 })]);
   await syncAll(one, other);
-  expect([standings(other), other.records('expense'), other.records('vehicle').length]).toEqual([
+  expect([statuses(other), other.records('expense'), other.records('vehicle').length]).toEqual([
     ['parentDeleted'],
     [],
     1,
@@ -137,7 +137,7 @@ test('30 changes outlive an expired sign-in, unseen by the next account, and syn
   expect(one.session.state.getState()).toMatchObject({ user: null, hasExpired: true });
 
   await syncAll(await one.launch(guest));
-  expect([shownOn(one), standings(one), await storedOn(server, guest)]).toEqual([[], [], []]);
+  expect([shownOn(one), statuses(one), await storedOn(server, guest)]).toEqual([[], [], []]);
   await one.account.clear().then(one.session.signOut);
 
   await syncAll(await one.launch(owner));
@@ -180,7 +180,7 @@ test.each([
   for (const op of [photo, album, edit(photo, { albumId: album.id }), opFor(photo)]) await one.account.save([op]);
   for (let count = 0; count < 3; count += 1) await owner.add('album');
   await syncAll(one);
-  expect(standings(one)).toEqual(['premiumRequired', 'held', 'held']);
+  expect(statuses(one)).toEqual(['premiumRequired', 'blocked', 'blocked']);
   expect((await owner.get(`/photos/${photo.id}`)).body).toMatchObject({ isShared: false, albumId: null });
 });
 

@@ -65,7 +65,7 @@ test('three devices lose nothing and converge, whatever fails', { timeout: 60_00
 
   async function act(device) {
     const { account } = device;
-    const stopped = device.state().changes.filter(({ standing }) => standing !== 'waiting');
+    const stopped = device.state().changes.filter(({ status }) => status !== 'waiting');
     if (stopped.length && happens('retries', 0.05)) await account.retry(() => true).catch(() => {});
     else if (stopped.length && happens('discards', 0.3)) await giveUp(stopped[0], () => account.discard(stopped[0].id));
 
@@ -100,7 +100,7 @@ test('three devices lose nothing and converge, whatever fails', { timeout: 60_00
   await Promise.all(devices.map((device) => device.kill()));
   const applied = await db.appliedChange.findMany({ orderBy: { appliedAt: 'asc' } });
   const unsent = devices.flatMap((device) => device.state().changes);
-  expect(unsent.filter(({ standing, error }) => standing === 'waiting' || error?.code === 'invalid')).toEqual([]);
+  expect(unsent.filter(({ status, error }) => status === 'waiting' || error?.code === 'invalid')).toEqual([]);
 
   const appliedOps = applied.flatMap(({ id }) => sent.get(id).ops);
   const stored = await storedOn(server, owner);

@@ -1,4 +1,4 @@
-import { createHold, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
+import { createBlocker, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { isOlderRelease } from '@pahiya/core/sync';
 import { ApiError, conflict } from '../../errors.js';
 import { applyChange } from '../records/applyChange.js';
@@ -6,16 +6,16 @@ import { isKnownEpoch, readCursor, writeCursor } from './cursor.js';
 import { pull } from './pull.js';
 
 async function push(ctx, ownerId, changes) {
-  const hold = createHold();
+  const blocker = createBlocker();
   const results = [];
   for (const change of changes) {
     try {
-      if (hold.stops(change)) throw conflict('waiting', 'An earlier change to the same records was refused.');
+      if (blocker.blocks(change)) throw conflict('waiting', 'An earlier change to the same records was refused.');
       await applyChange(ctx, ownerId, change);
       results.push({ id: change.id, status: 'applied' });
     } catch (error) {
       if (!(error instanceof ApiError) || error.status === 401 || error.status >= 500) throw error;
-      hold.add(change);
+      blocker.add(change);
       results.push({ id: change.id, status: 'refused', error });
     }
   }

@@ -7,7 +7,7 @@ const settled = (account, ids) =>
   new Promise((resolve) => {
     const stop = account.state.subscribe(check);
     function check(state) {
-      if (!state.failure && unsentChangeOf(state, ids)?.standing === 'waiting') return;
+      if (!state.failure && unsentChangeOf(state, ids)?.status === 'waiting') return;
       stop();
       resolve(state);
     }

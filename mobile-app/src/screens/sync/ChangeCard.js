@@ -9,7 +9,7 @@ import useFormat from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
 import RefusalActions from './RefusalActions';
 
-const TONES = { waiting: 'due', held: 'quiet', refused: 'bad' };
+const TONES = { waiting: 'due', blocked: 'quiet', refused: 'bad' };
 
 function verbOf(op) {
   if (op.delete) return 'deleted';
@@ -45,7 +45,7 @@ export default function ChangeCard({ change }) {
             {[...details, t('sync.saved', { when: format.ago(change.savedAt) })].join(' · ')}
           </Text>
         </Stack>
-        <Badge tone={TONES[change.standing]} label={t(`sync.standings.${change.standing}`)} />
+        <Badge tone={TONES[change.status]} label={t([`sync.standings.${change.status}`, 'sync.standings.held'])} />
       </Row>
       {change.error && (
         <>

@@ -36,7 +36,7 @@ export default function SyncScreen() {
     <Screen title={t('sync.title')} scrolls={false}>
       <List
         header={header}
-        data={[...refused, ...changes.filter(({ standing }) => standing !== 'refused')]}
+        data={[...refused, ...changes.filter(({ status }) => status !== 'refused')]}
         renderItem={({ item }) => <ChangeCard change={item} />}
       />
     </Screen>
