@@ -28,5 +28,7 @@ export const notFound = (what = 'That', details) => new ApiError(404, 'notFound'
 
 export const conflict = (code, message, details) => new ApiError(409, code, message, details);
 
+export const busy = () => new ApiError(503, 'busy', 'The server is busy. Try again in a moment.', { retryAfter: 5 });
+
 /** A stream failed only because whoever was downloading it has left. */
 export const isReaderGone = ({ code }) => ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'].includes(code);

@@ -1,10 +1,14 @@
 import { Logger } from 'graphile-worker';
 import pino from 'pino';
 
+/** An error's code. For the database it is PostgreSQL's own, whether it came through Prisma or not. */
+export const errorCodeOf = (error) =>
+  (error?.meta?.driverAdapterError ?? error)?.cause?.originalCode ?? error?.code ?? error?.cause?.code;
+
 // An error's message can quote what was sent (an address, a plate), so only its kind and its place are logged.
 export const describeError = (error) => ({
   type: error?.name,
-  code: error?.meta?.driverAdapterError?.cause?.originalCode ?? error?.code ?? error?.cause?.code,
+  code: errorCodeOf(error),
   stack: error?.stack?.split('\n').filter((line) => /^\s+at .*:\d+:\d+\)?$/.test(line)),
 });
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { addComment, addCommunity, addPost, crowdOf, follow, itemsOf, join } from '../../test/support/community.js';
 import { useServer } from '../../test/support/useServer.js';
+import { transaction } from '../src/database.js';
 import { eraseFromCommunity } from '../src/services/community/erasure.js';
 
 const server = useServer();
@@ -159,7 +160,7 @@ test('someone who is leaving shows to no one, and their erasure mends counts and
   expect(await itemsOf(stayer, `/posts/${post.id}/comments`)).toEqual([]);
   expect((await stayer.get(`/users/${stayer.id}`)).body).toMatchObject({ followerCount: 0, followingCount: 0 });
 
-  await server.ctx.db.$transaction(async (db) => {
+  await transaction(server.ctx, async (db) => {
     await eraseFromCommunity(db, leaver.id);
     await db.user.delete({ where: { id: leaver.id } });
   });

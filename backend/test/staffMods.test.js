@@ -99,10 +99,11 @@ describe('importing', () => {
   });
 
   test('other work goes on while a file is being read', async () => {
-    const pool = { query: vi.fn((...query) => server.ctx.pool.query(...query)) };
-    const plan = planModImport({ pool }, FILE);
+    const sent = vi.spyOn(server.ctx.pool, 'query');
+    const plan = planModImport(server.ctx, FILE);
     await setImmediate();
-    expect(pool.query).not.toHaveBeenCalled();
+    expect(sent).not.toHaveBeenCalled();
+    sent.mockRestore();
     expect((await plan).rows).toHaveLength(2);
   });
 

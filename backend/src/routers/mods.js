@@ -39,8 +39,7 @@ export default [
     summary: 'Listed mods that fit a vehicle and whose price range overlaps a budget, by category and search',
     query: filters,
     reply: pageOf(modSchema),
-    produces: 'application/json',
-    handle: async ({ ctx, user, query, res }) => res.type('json').send(await browseMods(ctx, user, query)),
+    handle: ({ ctx, user, query }) => browseMods(ctx, user, query),
   },
   {
     method: 'get',

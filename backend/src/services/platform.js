@@ -1,7 +1,9 @@
+import { runSql } from '../database.js';
 import { ApiError } from '../errors.js';
+import { sql } from './sql.js';
 
-export async function checkHealth({ pool }) {
-  await pool.query('SELECT 1').catch(() => {
+export async function checkHealth({ db }) {
+  await runSql(db, sql`SELECT 1`).catch(() => {
     throw new ApiError(503, 'unavailable', 'The database does not answer.');
   });
   return { status: 'ok' };

@@ -1,4 +1,5 @@
 import { isPastGrace, purgeDateOf } from '@pahiya/core/deletion';
+import { transaction } from '../../database.js';
 import { conflict } from '../../errors.js';
 import { endAllSessions } from '../auth/sessions.js';
 import { checkCode } from '../auth/signInCodes.js';
@@ -6,7 +7,7 @@ import { presentAccount } from '../profile.js';
 
 /** Hides an account and signs it out everywhere. Asking again does not put the purge off. */
 export const requestDeletion = (ctx, id) =>
-  ctx.db.$transaction(async (db) => {
+  transaction(ctx, async (db) => {
     const data = { deletionRequestedAt: ctx.clock.now() };
     await db.user.updateMany({ where: { id, deletionRequestedAt: null }, data });
     await endAllSessions({ db }, id);

@@ -1,7 +1,9 @@
 import { premiumCovers } from '@pahiya/core/billing';
+import { runSql, transaction } from '../../database.js';
 import { ApiError, conflict, notFound } from '../../errors.js';
 import { presentAccount } from '../profile.js';
 import { spend } from '../rateLimit.js';
+import { lockRow, sql } from '../sql.js';
 
 const CHECKS = { name: 'receipts', uses: 60, seconds: 3600, message: 'Too many receipts. Try again later.' };
 
@@ -25,12 +27,15 @@ export async function redeemReceipt(ctx, user, { receipt, renewalOnly }) {
   const { id, expiresAt } = await checkWithStore(ctx, user, receipt);
   if (renewalOnly && !(await ctx.db.purchase.findUnique({ where: { id } }))) throw notFound('That purchase');
 
-  const granted = await ctx.db.$transaction(async (db) => {
-    const [current] = await db.$queryRaw`SELECT * FROM "User" WHERE "id" = ${user.id}::uuid FOR NO KEY UPDATE`;
-    const isTheirs = await db.$executeRaw`
-      INSERT INTO "Purchase" AS p VALUES (${id}, ${user.id}::uuid, ${expiresAt})
+  const granted = await transaction(ctx, async (db) => {
+    const current = await lockRow(db, 'User', user.id);
+    const [isTheirs] = await runSql(
+      db,
+      sql`
+      INSERT INTO "Purchase" AS p ("id", "userId", "expiresAt") VALUES (${id}, ${user.id}::uuid, ${expiresAt})
       ON CONFLICT ("id") DO UPDATE SET "expiresAt" = GREATEST(p."expiresAt", EXCLUDED."expiresAt")
-      WHERE p."userId" = EXCLUDED."userId"`;
+      WHERE p."userId" = EXCLUDED."userId" RETURNING true`,
+    );
     if (!isTheirs) throw conflict('receiptUsed', 'That purchase serves another account.');
     if (premiumCovers(current, { expiresAt })) return current;
     return db.user.update({ where: { id: user.id }, data: { isPremium: true, premiumUntil: expiresAt } });

@@ -1,11 +1,13 @@
 import { isPastGrace } from '@pahiya/core/deletion';
+import { runSql, transaction } from '../../database.js';
 import { eraseFromCommunity } from '../community/erasure.js';
 import { sweepMedia } from '../media/photoFiles.js';
+import { sql } from '../sql.js';
 
 const erase = (ctx, id) =>
-  ctx.db.$transaction(async (db) => {
+  transaction(ctx, async (db) => {
     // Read again under the lock, in case the owner cancelled at the last moment.
-    const [user] = await db.$queryRaw`SELECT "deletionRequestedAt" FROM "User" WHERE "id" = ${id}::uuid FOR UPDATE`;
+    const [user] = await runSql(db, sql`SELECT "deletionRequestedAt" FROM "User" WHERE "id" = ${id}::uuid FOR UPDATE`);
     if (!user || !isPastGrace(user, ctx.clock.now())) return;
     await eraseFromCommunity(db, id);
     // Every other row of theirs goes with this one, and their photos' files are queued for the sweep.

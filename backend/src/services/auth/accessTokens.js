@@ -1,8 +1,11 @@
 import { jwtVerify, SignJWT } from 'jose';
+import { runSql } from '../../database.js';
 import { unauthorized } from '../../errors.js';
+import { columnsOf, sql } from '../sql.js';
 
 const ACCESS_SECONDS = 900;
 const MOST_REMEMBERED = 10_000;
+const ACCOUNTS_BY_SESSION = sql`SELECT ${columnsOf('User', 'u')} FROM "Session" s JOIN "User" u ON u."id" = s."userId"`;
 const keys = new WeakMap();
 const verified = new Map();
 
@@ -44,15 +47,7 @@ export async function authenticate(ctx, header) {
   const token = /^Bearer (\S+)$/i.exec(header ?? '')?.[1];
   if (!token) throw unauthorized('Sign in first.');
   const { sid } = await claimsOf(ctx, token);
-  const { rows } = await ctx.pool.query({
-    name: 'authenticate',
-    text: 'SELECT to_json(u) AS user FROM "Session" s JOIN "User" u ON u."id" = s."userId" WHERE s."id" = $1',
-    values: [sid],
-  });
-  if (!rows.length) throw unauthorized();
-  const [{ user }] = rows;
-  for (const field of ['premiumUntil', 'termsAcceptedAt', 'deletionRequestedAt', 'createdAt']) {
-    user[field] &&= new Date(user[field]);
-  }
+  const [user] = await runSql(ctx.db, sql`${ACCOUNTS_BY_SESSION} WHERE s."id" = ${sid}`);
+  if (!user) throw unauthorized();
   return user;
 }

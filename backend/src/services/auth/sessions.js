@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@pahiya/core/dates';
+import { runSql, transaction } from '../../database.js';
 import { unauthorized } from '../../errors.js';
 import { keyedHash } from '../keyedHash.js';
 import { presentAccount } from '../profile.js';
+import { sql } from '../sql.js';
 import { issueAccessToken } from './accessTokens.js';
 
 /** How long a device stays signed in without being used. */
@@ -27,9 +29,12 @@ export async function startSession(ctx, user) {
 async function rotate(ctx, db, token) {
   const now = ctx.clock.now();
   const hash = hashOf(ctx, token);
-  const [session] = await db.$queryRaw`
-    SELECT s.* FROM "Session" s JOIN "RefreshToken" t ON t."sessionId" = s."id"
-    WHERE t."hash" = ${hash} AND s."expiresAt" > ${now} FOR UPDATE OF s`;
+  const [session] = await runSql(
+    db,
+    sql`
+    SELECT s."id", s."userId" FROM "Session" s JOIN "RefreshToken" t ON t."sessionId" = s."id"
+    WHERE t."hash" = ${hash} AND s."expiresAt" > ${now} FOR UPDATE OF s`,
+  );
   if (!session) return null;
 
   // The successor follows from the token, so a device whose reply was lost gets the same one again.
@@ -46,7 +51,7 @@ async function rotate(ctx, db, token) {
 }
 
 export async function refreshSession(ctx, token) {
-  const rotated = await ctx.db.$transaction((db) => rotate(ctx, db, token));
+  const rotated = await transaction(ctx, (db) => rotate(ctx, db, token));
   if (!rotated) throw unauthorized();
   return signedIn(ctx, rotated);
 }

@@ -1,24 +1,28 @@
+import { runSql, transaction } from '../../database.js';
 import { invalid } from '../../errors.js';
 import { newestPaging } from '../newestPaging.js';
 import { linked } from './linked.js';
-import { isStaying, pageBy, select, sql } from './sql.js';
+import { isStaying, pageBy, sql } from './sql.js';
 
 /** Hides two people from each other, and ends any following between them. */
-export async function block({ db, clock }, user, blockedId) {
+export async function block(ctx, user, blockedId) {
   if (blockedId === user.id) throw invalid({ id: 'You cannot block yourself' });
   const both = { in: [user.id, blockedId] };
-  const writes = [
-    db.block.createMany({ data: { blockerId: user.id, blockedId, createdAt: clock.now() }, skipDuplicates: true }),
-    db.follow.deleteMany({ where: { followerId: both, followeeId: both } }),
-  ];
-  await linked(db.$transaction(writes));
+  async function write(db) {
+    await db.block.createMany({
+      data: { blockerId: user.id, blockedId, createdAt: ctx.clock.now() },
+      skipDuplicates: true,
+    });
+    await db.follow.deleteMany({ where: { followerId: both, followeeId: both } });
+  }
+  await linked(transaction(ctx, write));
 }
 
 export const unblock = ({ db }, user, blockedId) => db.block.deleteMany({ where: { blockerId: user.id, blockedId } });
 
 export async function listBlocked(ctx, user, query) {
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     SELECT u."id", u."handle", u."displayName", NULL AS "avatarPhotoId", b."createdAt"
     FROM "Block" b JOIN "User" u ON u."id" = b."blockedId"

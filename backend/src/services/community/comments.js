@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { id as idSchema, moment } from '@pahiya/core/fields';
+import { runSql, transaction } from '../../database.js';
 import { conflict, forbidden, notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { spend } from '../rateLimit.js';
@@ -7,14 +8,14 @@ import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
 import { lockPost } from './postLock.js';
 import { getPost } from './postViews.js';
-import { isReadableBy, pageBy, personOf, select, sql } from './sql.js';
+import { columnsOf, isReadableBy, pageBy, personOf, sql } from './sql.js';
 
 export const commentPaging = keyPaging({ createdAt: moment, id: idSchema }, 'asc');
 
 const selectComments = (ctx, viewer, rest) =>
-  select(
-    ctx,
-    sql`SELECT c.*, ${personOf(viewer, 'c."authorId"')} AS "author" FROM "Comment" c WHERE ${isReadableBy(viewer, 'c')} ${rest}`,
+  runSql(
+    ctx.db,
+    sql`SELECT ${columnsOf('Comment', 'c')}, ${personOf(viewer, 'c."authorId"')} AS "author" FROM "Comment" c WHERE ${isReadableBy(viewer, 'c')} ${rest}`,
   );
 
 /** A comment that the viewer may read, on a post that they may read. */
@@ -44,7 +45,10 @@ export async function createComment(ctx, user, postId, { id = randomUUID(), text
 
 export async function deleteComment(ctx, user, postId, id) {
   const where = { id, postId, authorId: user.id };
-  const [, { count }] = await ctx.db.$transaction([lockPost(ctx.db, postId), ctx.db.comment.deleteMany({ where })]);
+  const { count } = await transaction(ctx, async (db) => {
+    await lockPost(db, postId);
+    return db.comment.deleteMany({ where });
+  });
   if (count) return;
   const comment = await getComment(ctx, user, id);
   throw comment.postId === postId ? forbidden('Only its author may delete a comment.') : notFound('That comment');

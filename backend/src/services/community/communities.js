@@ -1,7 +1,7 @@
 import { findMake, findModel } from '@pahiya/core/catalogue';
 import { isStaff } from '@pahiya/core/community';
 import { searchKey } from '@pahiya/core/input';
-import { isUniqueViolation } from '../../database.js';
+import { isUniqueViolation, transaction } from '../../database.js';
 import { conflict, forbidden, invalid } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { spend } from '../rateLimit.js';
@@ -39,7 +39,7 @@ export async function createCommunity(ctx, user, fields) {
     await db.membership.create({ data: { communityId: id, userId: user.id, role: 'owner', joinedAt: createdAt } });
     return id;
   }
-  return getCommunity(ctx, user, await ctx.db.$transaction(found).catch(refuseTakenName));
+  return getCommunity(ctx, user, await transaction(ctx, found).catch(refuseTakenName));
 }
 
 export async function updateCommunity(ctx, user, id, fields) {
@@ -54,6 +54,6 @@ export async function updateCommunity(ctx, user, id, fields) {
     const reason = `Changed ${changed.join(', ')} of ${community.name}`;
     await logAction(db, { actorId: user.id, action: 'editCommunity', targetType: 'community', targetId: id, reason });
   }
-  await ctx.db.$transaction(edit).catch(refuseTakenName);
+  await transaction(ctx, edit).catch(refuseTakenName);
   return getCommunity(ctx, user, id);
 }

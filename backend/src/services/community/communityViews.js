@@ -2,10 +2,11 @@ import { makeKey, modelKey } from '@pahiya/core/catalogue';
 import { id } from '@pahiya/core/fields';
 import { searchKey } from '@pahiya/core/input';
 import { z } from 'zod';
+import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { MEMBER_COUNT } from './counts.js';
-import { andIf, pageBy, raw, select, sql } from './sql.js';
+import { andIf, pageBy, raw, sql } from './sql.js';
 
 const SUGGESTIONS = 6;
 
@@ -15,8 +16,8 @@ export const communityPaging = keyPaging({ memberCount: z.int32(), id });
 export const vehicleKey = ({ make, model }) => make && `${makeKey(make)}/${model ? modelKey(make, model) : ''}`;
 
 const selectCommunities = (ctx, viewer, rest) =>
-  select(
-    ctx,
+  runSql(
+    ctx.db,
     sql`
     SELECT c."id", c."name", c."vehicleType", c."make", c."model", c."description", c."rules", c."creatorId",
       ${raw(MEMBER_COUNT)} AS "memberCount", c."createdAt", m."role" AS "myRole"

@@ -1,3 +1,5 @@
+import { runSql } from '../../database.js';
+import { sql } from './sql.js';
 import { removeMember } from './succession.js';
 
 /**
@@ -7,9 +9,12 @@ import { removeMember } from './succession.js';
 export async function eraseFromCommunity(db, userId) {
   const memberships = await db.membership.findMany({ where: { userId }, orderBy: { communityId: 'asc' } });
   for (const { communityId } of memberships) await removeMember(db, communityId, userId);
-  await db.$executeRaw`
+  await runSql(
+    db,
+    sql`
     DELETE FROM "ModerationAction" WHERE ("targetType", "targetId") IN (
       SELECT 'user', ${userId}::uuid
       UNION ALL SELECT 'post', "id" FROM "Post" WHERE "authorId" = ${userId}::uuid
-      UNION ALL SELECT 'comment', "id" FROM "Comment" WHERE "authorId" = ${userId}::uuid)`;
+      UNION ALL SELECT 'comment', "id" FROM "Comment" WHERE "authorId" = ${userId}::uuid)`,
+  );
 }

@@ -1,10 +1,11 @@
+import { runSql } from '../../database.js';
 import { invalid } from '../../errors.js';
 import { newestPaging } from '../newestPaging.js';
 import { spend } from '../rateLimit.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
 import { getPerson, listedPerson, requireHandle } from './people.js';
-import { isShownTo, pageBy, raw, select, sql } from './sql.js';
+import { isShownTo, pageBy, raw, sql } from './sql.js';
 
 export async function follow(ctx, user, followeeId) {
   requireHandle(user);
@@ -20,8 +21,8 @@ export const unfollow = ({ db }, user, followeeId) =>
 
 const lister = (given, listed) => async (ctx, viewer, id, query) => {
   await getPerson(ctx, viewer, id);
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     SELECT ${listedPerson(viewer)}, f."createdAt" FROM "Follow" f JOIN "User" u ON u."id" = ${raw(listed)}
     WHERE ${raw(given)} = ${id} AND ${isShownTo(viewer, listed)}

@@ -1,10 +1,11 @@
 import { id, moment } from '@pahiya/core/fields';
 import { z } from 'zod';
+import { runSql, transaction } from '../../database.js';
 import { conflict, forbidden, notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { getCommunity } from './communityViews.js';
 import { requireHandle } from './people.js';
-import { isShownTo, isStaying, pageBy, personOf, select, sql } from './sql.js';
+import { columnsOf, isShownTo, isStaying, pageBy, personOf, sql } from './sql.js';
 import { lockCommunity, removeMember } from './succession.js';
 
 export const memberPaging = keyPaging({ rank: z.int32(), joinedAt: moment, userId: id }, 'asc');
@@ -14,10 +15,10 @@ export async function listMembers(ctx, viewer, communityId, query) {
   const { myRole } = await getCommunity(ctx, viewer, communityId);
   // A moderator must not be able to keep the role by blocking the owner.
   const isAppointed = sql`${myRole === 'owner'} AND m."role" = 'moderator' AND ${isStaying('m."userId"')}`;
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
-    SELECT m.*, ${personOf(viewer, 'm."userId"')} AS "user"
+    SELECT ${columnsOf('Membership', 'm')}, m."rank", ${personOf(viewer, 'm."userId"')} AS "user"
     FROM (SELECT *, array_position('{owner,moderator,member}', "role") AS "rank" FROM "Membership") m
     WHERE m."communityId" = ${communityId} AND (${isShownTo(viewer, 'm."userId"')} OR ${isAppointed})
     ${pageBy({ rank: 'm."rank"', joinedAt: 'm."joinedAt"', userId: 'm."userId"' }, query, 'ASC')}`,
@@ -26,7 +27,7 @@ export async function listMembers(ctx, viewer, communityId, query) {
 }
 
 const inTurn = (ctx, communityId, change) =>
-  ctx.db.$transaction(async (db) => {
+  transaction(ctx, async (db) => {
     if (!(await lockCommunity(db, communityId))) throw notFound('That community');
     await change(db);
   });
@@ -39,7 +40,7 @@ export async function joinCommunity(ctx, user, communityId) {
 }
 
 export const leaveCommunity = (ctx, user, communityId) =>
-  ctx.db.$transaction((db) => removeMember(db, communityId, user.id));
+  transaction(ctx, (db) => removeMember(db, communityId, user.id));
 
 /** An owner who makes someone else the owner stays on as a moderator. */
 export const setRole = (ctx, user, communityId, userId, role) =>

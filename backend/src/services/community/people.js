@@ -2,10 +2,11 @@ import { isOnboarded } from '@pahiya/core/accounts';
 import { text } from '@pahiya/core/fields';
 import { plainText } from '@pahiya/core/input';
 import { z } from 'zod';
+import { runSql } from '../../database.js';
 import { forbidden, notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { avatarUrlOf } from '../profile.js';
-import { isOpenTo, isShownTo, pageBy, personColumns, select, sql } from './sql.js';
+import { isOpenTo, isShownTo, pageBy, personColumns, sql } from './sql.js';
 
 export const searchPaging = keyPaging({ rank: z.int32(), handle: text(20) }, 'asc');
 
@@ -20,8 +21,8 @@ export const listedPerson = (viewer) => sql`${personColumns(viewer)},
 
 /** Someone whom the viewer may see. Anyone else is not found. */
 export async function getPerson(ctx, viewer, id, columns = personColumns(viewer)) {
-  const [person] = await select(
-    ctx,
+  const [person] = await runSql(
+    ctx.db,
     sql`SELECT ${columns} FROM "User" u WHERE u."id" = ${id} AND u."handle" IS NOT NULL AND ${isShownTo(viewer, 'u."id"')}`,
   );
   if (!person) throw notFound('That person');
@@ -43,8 +44,8 @@ export async function getProfile(ctx, viewer, id) {
 export async function searchPeople(ctx, viewer, { q, ...query }) {
   const wanted = plainText(q).replace(/^@/, '').toLowerCase();
   if (!wanted) return { items: [], nextCursor: null };
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     SELECT ${listedPerson(viewer)}, u."rank"
     FROM (SELECT *, (NOT starts_with("handle", ${wanted}))::int AS "rank" FROM "User" WHERE "handle" IS NOT NULL) u

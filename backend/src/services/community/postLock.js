@@ -1,2 +1,4 @@
+import { lockRow } from './sql.js';
+
 /** Changes to one post's likes, comments and reports take turns, and always lock the post before anything on it. */
-export const lockPost = (db, id) => db.$executeRaw`SELECT FROM "Post" WHERE "id" = ${id}::uuid FOR NO KEY UPDATE`;
+export const lockPost = (db, id) => lockRow(db, 'Post', id);

@@ -1,8 +1,9 @@
 import { isStaff } from '@pahiya/core/community';
+import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { newestPaging } from '../newestPaging.js';
 import { COMMENT_COUNT, LIKE_COUNT } from './counts.js';
-import { andIf, communityOf, isReadableBy, objectOf, pageBy, personOf, raw, select, sharedPhotos, sql } from './sql.js';
+import { andIf, communityOf, isReadableBy, objectOf, pageBy, personOf, raw, sharedPhotos, sql } from './sql.js';
 
 const PUBLIC_VEHICLE = objectOf(sql`
   SELECT v."id", v."type", v."make", v."model" FROM "Vehicle" v WHERE v."id" = p."vehicleId" AND v."isPublic"`);
@@ -15,8 +16,8 @@ const STORY = objectOf(sql`
 
 /** Posts as the viewer may see them. `rest` is the query from its FROM on, and calls the post `p`. */
 export async function selectPosts(ctx, viewer, rest) {
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."status",
       p."statusBy", p."statusReason", p."createdAt",

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { transaction } from '../../database.js';
 import { conflict, forbidden, invalid, notFound } from '../../errors.js';
 import { spend } from '../rateLimit.js';
 import { ownRecord } from '../records/read.js';
@@ -45,7 +46,12 @@ export async function setLiked(ctx, user, postId, isLiked) {
   await getPost(ctx, user, postId);
   const like = { postId, userId: user.id };
   if (isLiked) await linked(ctx.db.like.createMany({ data: like, skipDuplicates: true }));
-  else await ctx.db.$transaction([lockPost(ctx.db, postId), ctx.db.like.deleteMany({ where: like })]);
+  else {
+    await transaction(ctx, async (db) => {
+      await lockPost(db, postId);
+      await db.like.deleteMany({ where: like });
+    });
+  }
   const { likeCount } = await getPost(ctx, user, postId);
   return { isLiked, likeCount };
 }

@@ -1,17 +1,18 @@
 // What an owner has chosen to show: public vehicles and their build logs. Columns are named one by
 // one, so that a plate, an odometer or a cost can never slip out with them.
 import { day, id, moment } from '@pahiya/core/fields';
+import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
 import { getPerson } from './people.js';
-import { andIf, pageBy, select, sharedPhoto, sharedPhotos, sql } from './sql.js';
+import { andIf, pageBy, sharedPhoto, sharedPhotos, sql } from './sql.js';
 
 export const buildLogPaging = keyPaging({ date: day, createdAt: moment, id });
 
 export async function listPublicVehicles(ctx, viewer, ownerId, vehicleId) {
   await getPerson(ctx, viewer, ownerId);
-  return select(
-    ctx,
+  return runSql(
+    ctx.db,
     sql`
     SELECT v."id", v."ownerId", v."type", v."make", v."model", v."variant", v."fuelType", v."year", v."bhp",
       v."torqueNm", v."mileageKmpl", ${sharedPhoto(viewer, 'v."coverPhotoId"')} AS "coverPhotoId"
@@ -22,8 +23,8 @@ export async function listPublicVehicles(ctx, viewer, ownerId, vehicleId) {
 
 export async function listBuildLog(ctx, viewer, ownerId, vehicleId, query) {
   if (!(await listPublicVehicles(ctx, viewer, ownerId, vehicleId)).length) throw notFound('That vehicle');
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     SELECT b."id", b."vehicleId", b."title", b."notes", b."date", b."modId", b."part",
       ${sharedPhotos(viewer, 'b."photoIds"')} AS "photoIds", b."createdAt"

@@ -2,12 +2,14 @@ import { randomInt } from 'node:crypto';
 import { cutTrack, isInZone, isWellCovered, touchesZone, zoneOver } from '@pahiya/core/community';
 import { roundTo } from '@pahiya/core/money';
 import { decodeRoute, encodeRoute, readMeter, trailOf } from '@pahiya/core/trips';
+import { transaction } from '../../database.js';
 import { conflict, invalid } from '../../errors.js';
 import { spend } from '../rateLimit.js';
 import { ownRecord } from '../records/read.js';
 import { meterInTurns, trackOf } from '../trips/tracks.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
+import { lockRow } from './sql.js';
 
 const NO_LINE = { distanceKm: null, movingSeconds: null, route: null, places: [] };
 
@@ -15,8 +17,8 @@ const secretRandom = () => randomInt(2 ** 40) / 2 ** 40;
 
 /** The owner's zones, with a new one over each of `ends` that lacks one. */
 const zonesCovering = (ctx, ownerId, ends) =>
-  ctx.db.$transaction(async (db) => {
-    await db.$executeRaw`SELECT FROM "User" WHERE "id" = ${ownerId}::uuid FOR NO KEY UPDATE`;
+  transaction(ctx, async (db) => {
+    await lockRow(db, 'User', ownerId);
     const zones = await db.privacyZone.findMany({ where: { ownerId } });
     for (const end of ends) {
       if (isWellCovered(zones, end)) continue;

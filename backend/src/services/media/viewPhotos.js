@@ -1,12 +1,13 @@
+import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
-import { isSharedWith, ownColumns, pageBy, select, sql } from '../community/sql.js';
+import { isSharedWith, ownColumns, pageBy, sql } from '../community/sql.js';
 import { newestPaging } from '../newestPaging.js';
 import { openPhotoFile } from './photoFiles.js';
 
 /** One size of a photo as a stream. A photo that this person may not see is refused just as a missing one is. */
 export async function viewPhoto(ctx, user, id, size) {
-  const [photo] = await select(
-    ctx,
+  const [photo] = await runSql(
+    ctx.db,
     sql`SELECT "id" FROM "Photo" shown WHERE "id" = ${id} AND ("ownerId" = ${user.id} OR ${isSharedWith(user)})`,
   );
   const stream = photo && (await openPhotoFile(ctx, photo, size));
@@ -15,8 +16,8 @@ export async function viewPhoto(ctx, user, id, size) {
 }
 
 export async function listSharedPhotos(ctx, user, { userId, ...query }) {
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     SELECT "id", "width", "height", "blobUrl", "createdAt" FROM "Photo" shown
     WHERE "ownerId" = ${userId} AND ${isSharedWith(user)} ${pageBy(ownColumns(newestPaging.columns), query)}`,

@@ -1,4 +1,5 @@
 import { isStaff, MODERATION_ACTIONS } from '@pahiya/core/community';
+import { transaction } from '../../database.js';
 import { ApiError, conflict, forbidden, invalid, notFound } from '../../errors.js';
 import { lockPost } from '../community/postLock.js';
 import { applyChange } from '../records/applyChange.js';
@@ -55,7 +56,7 @@ async function unsharePhotosOf(ctx, postId) {
 export async function moderate(ctx, user, decision) {
   const { action, targetType, targetId } = decision;
   if (isStaff(user) && action === 'remove' && targetType === 'post') await unsharePhotosOf(ctx, targetId);
-  await ctx.db.$transaction(async (db) => {
+  await transaction(ctx, async (db) => {
     const decide = decision.targetType === 'user' ? decideOnPerson : decideOnContent;
     const communityId = await decide(db, user, decision);
     await closeReports(db, decision, MODERATION_ACTIONS[decision.action].reports);
@@ -66,7 +67,7 @@ export async function moderate(ctx, user, decision) {
 export async function setSuspended(ctx, staff, userId, { suspended, reason }) {
   if (userId === staff.id) throw invalid({ id: 'You cannot suspend yourself' });
   const target = { targetType: 'user', targetId: userId };
-  await ctx.db.$transaction(async (db) => {
+  await transaction(ctx, async (db) => {
     const { count } = await db.user.updateMany({ where: { id: userId }, data: { suspended } });
     if (!count) throw notFound('That person');
     if (suspended) await closeReports(db, target, 'actioned');

@@ -1,4 +1,5 @@
 import { id, moment } from '@pahiya/core/fields';
+import { runSql } from '../../database.js';
 import {
   andIf,
   communityOf,
@@ -8,7 +9,6 @@ import {
   personColumns,
   personOf,
   raw,
-  select,
   sharedPhotos,
   sql,
 } from '../community/sql.js';
@@ -44,8 +44,8 @@ const authorOf = (viewer, column) =>
 /** Everything with open reports, the longest wait first. */
 export async function listQueue(ctx, user, { communityId, targetType, ...query }) {
   const scope = await scopeOf(ctx.db, user, communityId);
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     WITH reasons AS (
       SELECT r."targetType", r."targetId", r."subjectId", p."communityId", r."reason", count(*), min(r."createdAt")
@@ -72,8 +72,8 @@ export async function listQueue(ctx, user, { communityId, targetType, ...query }
 export async function listActions(ctx, user, { communityId, targetId, ...query }) {
   const scope = await scopeOf(ctx.db, user, communityId);
   const subject = `CASE item."targetType" WHEN 'user' THEN item."targetId" ELSE target."authorId" END`;
-  const rows = await select(
-    ctx,
+  const rows = await runSql(
+    ctx.db,
     sql`
     SELECT item."id", item."action", item."targetType", item."targetId", item."reason", item."createdAt",
       ${personOf(user, 'item."actorId"')} AS "actor", ${authorOf(user, subject)} AS "author",

@@ -1,4 +1,5 @@
 import { REPORTS_TO_HIDE } from '@pahiya/core/community';
+import { runSql, transaction } from '../../database.js';
 import { invalid } from '../../errors.js';
 import { getComment } from '../community/comments.js';
 import { LIMITS } from '../community/limits.js';
@@ -6,6 +7,7 @@ import { linked } from '../community/linked.js';
 import { lockPost } from '../community/postLock.js';
 import { getPost } from '../community/postViews.js';
 import { spend } from '../rateLimit.js';
+import { sql } from '../sql.js';
 
 // Content must be in the reporter's view. A person need not be: blocking someone is no shield against their report.
 const LINKS_OF = {
@@ -18,9 +20,12 @@ const LINKS_OF = {
 };
 
 async function hideIfMuchReported(db, postId) {
-  const [{ count, reason }] = await db.$queryRaw`
+  const [{ count, reason }] = await runSql(
+    db,
+    sql`
     SELECT count(*)::int, mode() WITHIN GROUP (ORDER BY "reason") AS "reason" FROM "Report"
-    WHERE "targetId" = ${postId}::uuid AND "targetType" = 'post' AND "status" = 'open'`;
+    WHERE "targetId" = ${postId}::uuid AND "targetType" = 'post' AND "status" = 'open'`,
+  );
   if (count < REPORTS_TO_HIDE) return;
   await db.post.updateMany({
     where: { id: postId, status: 'visible' },
@@ -45,7 +50,7 @@ async function openReport(ctx, user, { targetType, targetId, reason }) {
     if (targetType === 'post') await hideIfMuchReported(db, targetId);
     return reportBy(db, user, data);
   }
-  return linked(ctx.db.$transaction(store));
+  return linked(transaction(ctx, store));
 }
 
 /** A person reports a thing once. A repeat gives their first report, whatever became of it, and opens nothing. */

@@ -1,4 +1,5 @@
 import { readEmail, readPhone } from '@pahiya/core/input';
+import { transaction } from '../../database.js';
 import { logAction } from './actionLog.js';
 
 const CHANGES = new Map([
@@ -12,7 +13,7 @@ export async function changeStaffRole(database, verb, contact) {
   const [field, read] = contact.includes('@') ? ['email', readEmail] : ['phone', readPhone];
   const { value } = read(contact);
   if (!change || !value) throw new Error('Usage: npm run staff -- grant|revoke <email or mobile number>');
-  await database.db.$transaction(async (db) => {
+  await transaction(database, async (db) => {
     const user = await db.user.findUnique({ where: { [field]: value } });
     if (!user) throw new Error(`No account has ${value}. Sign in to the app with it once, then try again.`);
     await db.user.update({ where: { id: user.id }, data: { role: change.role } });

@@ -1,9 +1,10 @@
 import { text } from '@pahiya/core/fields';
 import { fitKey, modNameKey, modSearchText, modSearchWords } from '@pahiya/core/mods';
-import { isUniqueViolation } from '../../database.js';
+import { isUniqueViolation, transaction } from '../../database.js';
 import { conflict, notFound } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { keyPaging } from '../paging.js';
+import { lockRow } from '../sql.js';
 import { MOD_SELECT } from './present.js';
 
 export const cataloguePaging = keyPaging({ nameKey: text(2000) }, 'asc');
@@ -28,7 +29,7 @@ export async function listCatalogue({ db }, { q, category, active, ...query }) {
 
 async function writeLogged(ctx, { action, actorId, reason }, write) {
   try {
-    return await ctx.db.$transaction(async (db) => {
+    return await transaction(ctx, async (db) => {
       const row = await write(db);
       await logAction(db, { actorId, action, targetType: 'mod', targetId: row.id, reason });
       return row;
@@ -43,7 +44,7 @@ async function writeLogged(ctx, { action, actorId, reason }, write) {
 /** Changes a mod by what `changeOf(row)` gives, under its row lock, and logs `{ action, actorId, reason }`. */
 export const changeMod = (ctx, id, logged, changeOf) =>
   writeLogged(ctx, logged, async (db) => {
-    const [row] = await db.$queryRaw`SELECT "imageUrls" FROM "Mod" WHERE "id" = ${id}::uuid FOR NO KEY UPDATE`;
+    const row = await lockRow(db, 'Mod', id);
     if (!row) throw notFound('That mod');
     return db.mod.update({ where: { id }, data: changeOf(row), select: MOD_SELECT });
   });

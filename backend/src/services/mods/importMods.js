@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { modNameKey } from '@pahiya/core/mods';
+import { runSql } from '../../database.js';
+import { sql } from '../sql.js';
 import { readInWorker } from '../staff/readInWorker.js';
 import { withKeys } from './curate.js';
 
@@ -13,15 +15,15 @@ function changeTo(stored, mod) {
 }
 
 /** What a file would do to the catalogue. A row updates the mod of the same name, or else adds one. */
-export async function planModImport({ pool }, csv) {
+export async function planModImport({ db }, csv) {
   const { rows, errors } = await readInWorker('mods', csv);
   const keys = rows.map(({ mod }) => modNameKey(mod.name));
-  const found = await pool.query(
-    `SELECT "nameKey", "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks", "active"
-     FROM "Mod" WHERE "nameKey" = ANY ($1)`,
-    [keys],
+  const found = await runSql(
+    db,
+    sql`SELECT "nameKey", "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks", "active"
+     FROM "Mod" WHERE "nameKey" = ANY (${keys})`,
   );
-  const storedByKey = new Map(found.rows.map(({ nameKey, ...stored }) => [nameKey, stored]));
+  const storedByKey = new Map(found.map(({ nameKey, ...stored }) => [nameKey, stored]));
   const planned = rows.map(({ line, mod }, index) => {
     const stored = storedByKey.get(keys[index]);
     return { line, change: changeTo(stored, mod), ...UNSTATED, ...stored, ...mod };
@@ -31,7 +33,9 @@ export async function planModImport({ pool }, csv) {
 
 export async function writeMods(db, mods, { clock }) {
   for (let from = 0; from < mods.length; from += BATCH) {
-    await db.$executeRaw`
+    await runSql(
+      db,
+      sql`
       INSERT INTO "Mod" ("name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
         "active", "nameKey", "fitKeys", "searchText", "createdAt")
       SELECT "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
@@ -41,6 +45,7 @@ export async function writeMods(db, mods, { clock }) {
         ("name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
           "active", "fitKeys", "searchText") =
         (EXCLUDED."name", EXCLUDED."category", EXCLUDED."description", EXCLUDED."priceMinInr", EXCLUDED."priceMaxInr",
-          EXCLUDED."fits", EXCLUDED."sellerLinks", EXCLUDED."active", EXCLUDED."fitKeys", EXCLUDED."searchText")`;
+          EXCLUDED."fits", EXCLUDED."sellerLinks", EXCLUDED."active", EXCLUDED."fitKeys", EXCLUDED."searchText")`,
+    );
   }
 }

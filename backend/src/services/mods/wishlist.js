@@ -1,5 +1,7 @@
 import { MAX_WISHLIST_ITEMS } from '@pahiya/core/mods';
+import { transaction } from '../../database.js';
 import { conflict } from '../../errors.js';
+import { lockRow } from '../sql.js';
 import { findMod, forOwners, MOD_SELECT } from './present.js';
 
 export async function listWishlist({ db }, user) {
@@ -10,9 +12,9 @@ export async function listWishlist({ db }, user) {
 }
 
 export const addToWishlist = (ctx, { id: userId }, modId, { vehicleId }) =>
-  ctx.db.$transaction(async (db) => {
+  transaction(ctx, async (db) => {
     await findMod({ db }, modId);
-    await db.$executeRaw`SELECT FROM "User" WHERE "id" = ${userId}::uuid FOR NO KEY UPDATE`;
+    await lockRow(db, 'User', userId);
     if ((await db.wishlistItem.count({ where: { userId, modId: { not: modId } } })) >= MAX_WISHLIST_ITEMS) {
       throw conflict('wishlistFull', `A wishlist holds at most ${MAX_WISHLIST_ITEMS} mods.`);
     }

@@ -1,15 +1,21 @@
 import { pipeline } from 'node:stream/promises';
 import { pick } from 'stream-json/filters/pick.js';
 import { streamArray } from 'stream-json/streamers/stream-array.js';
+import { runSql } from '../../database.js';
+import { insertInto, sql } from '../sql.js';
 import { readFeature } from './osmFeature.js';
 
 const BATCH = 5000;
 
-const upsert = (db, places) => db.$executeRaw`
-  INSERT INTO "Place" SELECT * FROM json_populate_recordset(NULL::"Place", ${JSON.stringify(places)}::json)
+const upsert = (db, places) =>
+  runSql(
+    db,
+    sql`
+  ${insertInto('Place', places)}
   ON CONFLICT ("placeRef") DO UPDATE
   SET "category" = EXCLUDED."category", "name" = EXCLUDED."name", "lat" = EXCLUDED."lat", "lng" = EXCLUDED."lng"
-  WHERE "Place" IS DISTINCT FROM EXCLUDED`;
+  WHERE "Place" IS DISTINCT FROM EXCLUDED`,
+  );
 
 async function* asText(bytes) {
   const decoder = new TextDecoder('utf-8', { fatal: true });

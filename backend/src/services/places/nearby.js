@@ -1,6 +1,8 @@
 import { searchKey } from '@pahiya/core/input';
 import { roundTo } from '@pahiya/core/money';
 import { haversineKm } from '@pahiya/core/trips';
+import { runSql } from '../../database.js';
+import { columnsOf, sql } from '../sql.js';
 
 export const NEARBY_KM = 2;
 const SAME_PLACE_KM = 0.15;
@@ -9,8 +11,12 @@ const SAME_PLACE_KM = 0.15;
 const isSamePlace = (a, b) => haversineKm(a, b) < SAME_PLACE_KM && searchKey(a.name) === searchKey(b.name);
 
 export async function placesNear({ db }, { lat, lng, limit }) {
-  const nearest = await db.$queryRaw`
-    SELECT * FROM "Place" ORDER BY mercator("lat", "lng") <-> mercator(${lat}::float8, ${lng}::float8) LIMIT ${2 * limit}`;
+  const nearest = await runSql(
+    db,
+    sql`
+    SELECT ${columnsOf('Place')} FROM "Place"
+    ORDER BY mercator("lat", "lng") <-> mercator(${lat}::float8, ${lng}::float8) LIMIT ${2 * limit}`,
+  );
   const items = nearest
     .map((place) => ({ ...place, distanceKm: roundTo(haversineKm({ lat, lng }, place), 3) }))
     .filter(({ distanceKm }) => distanceKm <= NEARBY_KM)

@@ -1,5 +1,7 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { PRICED_FUELS, priceKey } from '@pahiya/core/prices';
+import { runSql } from '../../database.js';
+import { insertInto, sql } from '../sql.js';
 import { readInWorker } from '../staff/readInWorker.js';
 
 /** When a day's prices were set: at 06:00 in India. */
@@ -28,12 +30,16 @@ export async function againstTable(db, prices) {
 }
 
 /** Stores prices in one statement. None replaces a newer one. */
-export const writePrices = (db, prices) => db.$executeRaw`
-  INSERT INTO "FuelPrice" SELECT * FROM json_populate_recordset(NULL::"FuelPrice", ${JSON.stringify(prices)}::json)
+export const writePrices = (db, prices) =>
+  runSql(
+    db,
+    sql`
+  ${insertInto('FuelPrice', prices)}
   ORDER BY "state", "city", "fuelType"
   ON CONFLICT ("state", "city", "fuelType")
   DO UPDATE SET "pricePerUnit" = EXCLUDED."pricePerUnit", "fetchedAt" = EXCLUDED."fetchedAt"
-  WHERE EXCLUDED."fetchedAt" >= "FuelPrice"."fetchedAt"`;
+  WHERE EXCLUDED."fetchedAt" >= "FuelPrice"."fetchedAt"`,
+  );
 
 /** What a file from staff would do. Its prices for today count from now, so they correct anything loaded earlier today. */
 export async function planPriceImport({ db, clock }, csv) {

@@ -2,6 +2,7 @@ import { text } from '@pahiya/core/fields';
 import { matchesQuery } from '@pahiya/core/input';
 import { checkPrice, readPlace } from '@pahiya/core/prices';
 import { searchCities } from '@pahiya/core/regions';
+import { transaction } from '../../database.js';
 import { invalid } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { keyPaging } from '../paging.js';
@@ -36,7 +37,7 @@ export async function setPlacePrices(ctx, actor, { prices, reason, ...typed }) {
   });
   if (!given.length) throw invalid({ prices: 'Give at least one price' });
 
-  await ctx.db.$transaction(async (db) => {
+  await transaction(ctx, async (db) => {
     const rows = await againstTable(db, given);
     const gone = rows
       .filter((row) => !row.pricePerUnit)

@@ -1,8 +1,9 @@
 import { day, id as idSchema, moment } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
+import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
-import { ownColumns, pageBy, raw, select, sql } from '../sql.js';
+import { columnsOf, ownColumns, pageBy, raw, sql } from '../sql.js';
 import { withDerived } from './derived.js';
 import { findRecords, tableName } from './rows.js';
 
@@ -18,7 +19,10 @@ export async function listRecords(ctx, user, type, { cursor, limit, ...links }) 
     sql`"ownerId" = ${user.id}`,
   );
   const page = pageBy(ownColumns(paging.columns), { cursor, limit });
-  const rows = await select(ctx, sql`SELECT * FROM ${raw(tableName(type))} WHERE ${conditions} ${page}`);
+  const rows = await runSql(
+    ctx.db,
+    sql`SELECT ${columnsOf(ctx.db[type].name)} FROM ${raw(tableName(type))} WHERE ${conditions} ${page}`,
+  );
   const { items, nextCursor } = paging.page(rows, { limit });
   return { items: await withDerived(ctx, user.id, type, items), nextCursor };
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@pahiya/core/dates';
+import { transaction } from '../../database.js';
 import { invalid } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 
@@ -25,7 +26,8 @@ export const previewImport = async (ctx, { plan }, csv) => summaryOf(await plan(
 export async function confirmImport(ctx, { plan, write, action, targetType }, { csv, actorId, reason }) {
   const planned = await plan(ctx, csv);
   if (!planned.rows.length) throw invalid({ '': planned.errors[0]?.message ?? 'The file has no rows.' });
-  await ctx.db.$transaction(
+  await transaction(
+    ctx,
     async (db) => {
       await write(db, planned.rows.filter(isChange), ctx);
       await logAction(db, { actorId, action, targetType, reason });

@@ -1,13 +1,23 @@
 import { addDays, indiaDay } from '@pahiya/core/dates';
+import { runSql } from '../../database.js';
+import { sql } from '../sql.js';
 import { COUNTED_TABLES, growthOf } from './growth.js';
 
 // As in the queue, reports about someone who is leaving do not count: nobody can see their content.
-const openReports = (db) => db.$queryRaw`
+const openReports = (db) =>
+  runSql(
+    db,
+    sql`
   SELECT count(*)::int AS "open", min(r."createdAt") AS "oldestAt" FROM "Report" r JOIN "User" u ON u."id" = r."subjectId"
-  WHERE r."status" = 'open' AND u."deletionRequestedAt" IS NULL`;
+  WHERE r."status" = 'open' AND u."deletionRequestedAt" IS NULL`,
+  );
 
-const priceAges = (db) => db.$queryRaw`
-  SELECT count(*)::int, max("fetchedAt") AS "newestAt", min("fetchedAt") AS "oldestAt" FROM "FuelPrice"`;
+const priceAges = (db) =>
+  runSql(
+    db,
+    sql`
+  SELECT count(*)::int, max("fetchedAt") AS "newestAt", min("fetchedAt") AS "oldestAt" FROM "FuelPrice"`,
+  );
 
 const SET_UP = {
   sms: ({ sms }) => sms,

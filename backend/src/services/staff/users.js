@@ -1,6 +1,7 @@
 import { addMonths, indiaDay } from '@pahiya/core/dates';
 import { id, moment } from '@pahiya/core/fields';
 import { readEmail, readPhone } from '@pahiya/core/input';
+import { transaction } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { newestPaging } from '../newestPaging.js';
@@ -51,7 +52,7 @@ export async function findUser(ctx, userId) {
 
 /** A grant lasts to the end of its last day in India, or with no `months`, until it is ended. */
 export const setPremium = (ctx, staff, userId, { isPremium, months, reason }) =>
-  ctx.db.$transaction(async (db) => {
+  transaction(ctx, async (db) => {
     const lastDay = isPremium && months && addMonths(indiaDay(ctx.clock.now()), months);
     const premiumUntil = lastDay ? new Date(`${lastDay}T23:59:59+05:30`) : null;
     const { count } = await db.user.updateMany({ where: { id: userId }, data: { isPremium, premiumUntil } });
