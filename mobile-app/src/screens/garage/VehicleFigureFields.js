@@ -48,13 +48,7 @@ export default function VehicleFigureFields({ form, vehicle }) {
           <FormField {...half} name="bhp" label={t('fields.bhp')} unit={t('units.bhp')} />
           <FormField {...half} name="torqueNm" label={t('fields.torque')} unit={t('units.nm')} />
         </Row>
-        <FormField
-          form={form}
-          name="coverPhotoId"
-          as={PhotoField}
-          label={t('fields.photo')}
-          offerShare={vehicle?.isPublic}
-        />
+        <FormField form={form} name="coverPhotoId" as={PhotoField} label={t('fields.photo')} />
       </FormFold>
     </>
   );

@@ -8,6 +8,7 @@ import GoneScreen from '../../components/GoneScreen';
 import FormField from '../../components/fields/FormField';
 import SwitchField from '../../components/fields/SwitchField';
 import MakeModelFields from '../../components/garage/MakeModelFields';
+import useAskToShare from '../../hooks/photos/useAskToShare';
 import useAskForNotifications from '../../hooks/service/useAskForNotifications';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
@@ -44,6 +45,7 @@ function VehicleForm({ navigation, vehicle }) {
   const reminders = useLinkedRecords('reminder', 'vehicleId', vehicle?.id);
   const odometer = useOdometer(vehicle?.id);
   const lastYear = Number(useToday().slice(0, 4)) + 1;
+  const askToShare = useAskToShare();
 
   const form = useEntryForm({
     initial: {
@@ -74,6 +76,7 @@ function VehicleForm({ navigation, vehicle }) {
       const papers = values.remind ? paperReminderOps({ ...values, id }, expiries, { reminders, newId }) : [];
       if (!(await save([{ type: 'vehicle', id, set: { ...set, odometerKm: odometerKm ?? undefined } }, ...papers])))
         return;
+      if (vehicle?.isPublic && changed.coverPhotoId) await askToShare([changed.coverPhotoId]);
       if (vehicle) navigation.goBack();
       else navigation.replace('VehicleDetail', { id });
       if (papers.length) askForNotifications();
