@@ -1,4 +1,5 @@
 // What both ends of POST /sync must agree on, beside the records themselves.
+export * from './unknownValues.js';
 
 export const RELEASE = /^\d+\.\d+\.\d+/;
 

@@ -28,12 +28,12 @@ function keepInStep(account, network) {
 
 /** Opens an account's records. `account` is null until they are read; a failed read goes to the error boundary. */
 export default function useOpenAccount(userId) {
-  const { storage, session, newId, network } = useServices();
+  const { storage, session, newId, network, release } = useServices();
   const [{ account, error }, setOutcome] = useState({ account: null });
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    const opening = openAccount({ userId, storage, newId, api: session.apiFor(userId) }).then(
+    const opening = openAccount({ userId, storage, newId, release, api: session.apiFor(userId) }).then(
       (opened) => ({ account: opened }),
       (failure) => ({ error: failure }),
     );
@@ -41,7 +41,7 @@ export default function useOpenAccount(userId) {
     return () => {
       opening.then((outcome) => outcome.account?.close()).then(() => queryClient.clear());
     };
-  }, [userId, storage, newId, session, queryClient]);
+  }, [userId, storage, newId, release, session, queryClient]);
 
   useEffect(() => (account ? keepInStep(account, network) : undefined), [account, network]);
 

@@ -1,9 +1,12 @@
+import { ApiFailure } from '../api/request';
 import { packChanges } from './batches';
-import { createExchange } from './exchange';
+import { openDrafts } from './drafts';
+import { createExchange, isSetAside } from './exchange';
 import { openLedger } from './ledger';
 import { kindOf } from './problems';
 import { createRetrier } from './retrier';
 import { accountStorage } from './scopedStorage';
+import { createSyncLink } from './syncLink';
 
 export const UNDO_MS = 6000;
 
@@ -19,27 +22,60 @@ function createListeners() {
 }
 
 /**
- * Opens one account's records on this device, and keeps them in step with the server.
- * `state` holds `tables`, the outbox's `changes`, `syncedAt`, `isSyncing`, the last `failure` and unsent `uploads`.
+ * @typedef {object} AccountState
+ * @property {Object<string, Map<string, object>>} tables The server's records with the outbox laid over them.
+ * @property {object[]} changes The outbox, each change with its `status`.
+ * @property {number} damagedChanges Unsent changes that could not be read.
+ * @property {Object<string, number>} uploads Unsent files by kind: 'tracks' and 'photos'.
+ * @property {?string} syncedAt Null while the device lacks a whole copy of the server's records.
+ * @property {boolean} isSyncing
+ * @property {?{ left: number, total: number }} progress In entries, while a sync needs more than one request.
+ * @property {?string} failure The kind of error that ended the last sync: see `kindOf`.
+ *
+ * @typedef {Awaited<ReturnType<typeof openAccount>>} Account
  */
-export async function openAccount({ userId, storage: deviceStorage, api, newId, now = () => new Date() }) {
+
+/**
+ * Opens one account's records on this device, and keeps them in step with the server.
+ * @param {object} options
+ * @param {string} options.userId
+ * @param {object} options.storage The device's storage service.
+ * @param {import('../api/request').Api} options.api The API as this account.
+ * @param {() => string} options.newId
+ * @param {string} [options.release] The app's release, such as 1.2.0.
+ * @param {() => Date} [options.now]
+ */
+export async function openAccount({ userId, storage: deviceStorage, api, newId, release, now = () => new Date() }) {
   const storage = accountStorage(deviceStorage, userId);
-  const ledger = await openLedger({ storage, newId, now });
+  const [ledger, drafts] = await Promise.all([openLedger({ storage, newId, now }), openDrafts(storage)]);
   const { state } = ledger;
   const undoTimers = new Map();
-  const [synced, cleared] = [createListeners(), createListeners()];
-  const exchange = createExchange({ ledger, api, isUndoable: ({ id }) => undoTimers.has(id) });
+  const synced = createListeners();
+  const cleared = createListeners();
+  const link = createSyncLink({ api, release });
+
+  function onProgress({ done, left }) {
+    syncer.resetBackoff();
+    const { progress, failure } = state.getState();
+    if (!left && !progress && !failure) return;
+    const total = Math.max(progress?.total ?? 0, done + left);
+    state.setState({ failure: null, progress: left ? { left, total } : null });
+  }
+
+  const exchange = createExchange({ ledger, link, storage, onProgress, isUndoable: ({ id }) => undoTimers.has(id) });
 
   const syncer = createRetrier('sync', async () => {
     state.setState({ isSyncing: true });
     try {
-      await exchange().finally(ledger.catchUp);
-      state.setState({ isSyncing: false, failure: null });
+      await exchange.run().finally(ledger.catchUp);
+      state.setState({ isSyncing: false, failure: null, progress: null });
     } catch (error) {
       state.setState({ isSyncing: false, failure: kindOf(error) });
       throw error;
     }
     synced.tell();
+    // All else has gone up. Failing now has the retrier come back for these.
+    if (state.getState().changes.some(isSetAside)) throw new ApiFailure({ code: 'serverFault' });
   });
 
   const thenSync =
@@ -51,25 +87,36 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
     };
 
   function holdForUndo({ id }) {
-    const release = () => undoTimers.delete(id) && syncer.run();
-    undoTimers.set(id, setTimeout(release, UNDO_MS));
+    const send = () => undoTimers.delete(id) && syncer.run();
+    undoTimers.set(id, setTimeout(send, UNDO_MS));
   }
 
   function close() {
     syncer.stop();
     undoTimers.forEach(clearTimeout);
-    return ledger.close();
+    return Promise.all([drafts.close(), ledger.close()]);
   }
 
-  state.setState({ isSyncing: false, failure: null, uploads: {} });
+  state.setState({ isSyncing: false, failure: null, progress: null, uploads: {} });
   return {
     id: userId,
+    /** @type {import('zustand').StoreApi<AccountState>} */
     state,
     api,
+    drafts,
     storage,
     newId,
     close,
     sync: syncer.run,
+
+    /** For an owner who asks: gives up a request that may be hanging, and checks the device's copy as well. */
+    syncNow() {
+      link.interrupt();
+      exchange.askForCheck();
+      return syncer.run();
+    },
+
+    dismissDamagedChanges: ledger.dismissDamagedChanges,
     preview: ledger.preview,
     lostWith: ledger.lostWith,
     usedIds: ledger.usedIds,

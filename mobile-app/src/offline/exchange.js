@@ -1,84 +1,119 @@
-import { ApiFailure } from '../api/request';
-import { firstBatch } from './batches';
+import { checksumOf } from '@pahiya/core/sync';
+import { countOps, firstBatch } from './batches';
+import { openFreshCopy } from './freshCopy';
 
-const SYNC_TIMEOUT_MS = 90_000;
-const STRIKES = 3;
+// With more than this, the server is probably failing on every write, and the rest can wait for the next attempt.
+const MOST_SET_ASIDE_AT_ONCE = 3;
 
-const isReply = (reply) => Array.isArray(reply?.results) && Array.isArray(reply.records) && Boolean(reply.cursor);
-const mayBeTheChanges = ({ status }) => status >= 500 || status === 400 || status === 413;
+// A 502, 503 or 504 is about the server as a whole.
+const mayBeTheChanges = ({ status }) => [400, 413, 500].includes(status);
 
-/** Gives a function that pushes and pulls until the ledger and the server agree, or throws why it could not. */
-export function createExchange({ ledger, api, isUndoable }) {
+/** Whether the server failed on this change alone. Others go past it, and it is tried again with no one asking. */
+export const isSetAside = ({ error }) => error?.code === 'setAside';
+
+/**
+ * Pushes and pulls until the ledger and the server agree.
+ * `onProgress({ done, left })` follows each reply, with the entries that it moved and those still to move.
+ */
+export function createExchange({ ledger, link, storage, isUndoable, onProgress }) {
   const applied = new Set();
-  // Changes from a request that a healthy server failed on, each with the times that it has failed by itself.
-  const suspects = new Map();
+  // The changes of a request that failed while the server was healthy. Each is sent alone, to find the cause.
+  const suspects = new Set();
+  const failedThisRun = new Set();
+  let isCheckDue = true;
+  let freshCopy;
 
-  async function send(changes, cursor = ledger.cursor()) {
-    const body = { cursor, changes: changes.map(({ id, ops }) => ({ id, ops })) };
-    const reply = await api.post('/sync', body, { timeout: SYNC_TIMEOUT_MS });
-    if (!isReply(reply)) throw new ApiFailure({ code: 'offline' });
-    return reply;
+  const unsent = () => ledger.state.getState().changes.filter(({ id }) => !applied.has(id));
+
+  function sendable() {
+    const waiting = unsent().filter(({ status }) => status === 'waiting');
+    const undoable = waiting.findIndex(isUndoable);
+    return undoable < 0 ? waiting : waiting.slice(0, undoable);
   }
 
   function nextBatch() {
-    const unsent = ledger.state.getState().changes.filter(({ id, status }) => status === 'waiting' && !applied.has(id));
-    const undoable = unsent.findIndex(isUndoable);
-    const batch = firstBatch(undoable < 0 ? unsent : unsent.slice(0, undoable));
-    return batch.some(({ id }) => suspects.has(id)) ? batch.slice(0, 1) : batch;
+    const batch = firstBatch(sendable(), link.batchSize());
+    if (batch.length) return batch.some(({ id }) => suspects.has(id)) ? batch.slice(0, 1) : batch;
+    return unsent()
+      .filter((change) => isSetAside(change) && !failedThisRun.has(change.id))
+      .slice(0, 1);
   }
 
-  async function pullRestored(first) {
-    let { records, cursor, more } = first;
-    while (more) {
-      const page = await send([], cursor);
-      records = page.restored ? page.records : records.concat(page.records);
-      ({ cursor, more } = page);
-    }
+  async function addToFreshCopy(page) {
+    await freshCopy.add(page);
+    onProgress({ done: page.records.length, left: page.remaining ?? 0 });
+  }
+
+  // Nothing is pushed meanwhile, since a change may depend on a record that the server turns out to lack.
+  async function replaceCopy() {
+    while (!freshCopy.isWhole()) await addToFreshCopy(await link.send({ cursor: freshCopy.cursor() }));
     applied.clear();
-    await ledger.receiveRestored({ records, cursor });
+    await ledger.receiveRestored(freshCopy.asReply());
+    await freshCopy.clear();
+    isCheckDue = false;
+  }
+
+  async function checkCopy(checksums) {
+    const tables = ledger.serverTables();
+    const differs = ([type, checksum]) => checksumOf(tables[type]?.values() ?? []) !== checksum;
+    if (Object.entries(checksums).some(differs)) {
+      await ledger.markCopyDamaged();
+      await replaceCopy();
+    }
+    isCheckDue = false;
   }
 
   /** Sends one request and stores its reply. Gives whether there are more pages. */
   async function round(changes) {
-    const reply = await send(changes);
-    if (reply.restored) return pullRestored(reply);
+    const reply = await link.send({ cursor: ledger.cursor(), changes, check: isCheckDue || undefined });
+    if (reply.restored) return addToFreshCopy(reply).then(replaceCopy);
     for (const { id, status, error } of reply.results) {
       suspects.delete(id);
       if (status === 'applied') applied.add(id);
       else if (error.code !== 'waiting') await ledger.refuse(id, error);
     }
     await ledger.receive(reply, applied);
-    if (!reply.more) {
-      applied.clear();
-      await ledger.settleStopped(isUndoable);
-    }
-    return reply.more;
+    onProgress({ done: reply.records.length, left: (reply.remaining ?? 0) + countOps(sendable()) });
+    if (reply.more) return true;
+    applied.clear();
+    if (reply.checksums) await checkCopy(reply.checksums);
+    await ledger.settleStopped(isUndoable);
+    return false;
   }
 
   async function singleOut(batch, failure) {
     // If an empty request fails too, the fault is the server's, and this throws it.
     const more = await round([]);
-    const [{ id }] = batch;
+    const [change] = batch;
     if (batch.length > 1) {
-      batch.forEach((change) => suspects.set(change.id, 0));
+      batch.forEach(({ id }) => suspects.add(id));
       return more;
     }
-    suspects.set(id, (suspects.get(id) ?? 0) + 1);
-    if (suspects.get(id) < STRIKES) throw failure;
-    suspects.delete(id);
-    await ledger.refuse(id, { code: 'setAside' });
+    failedThisRun.add(change.id);
+    if (isSetAside(change)) return more;
+    if (failedThisRun.size > MOST_SET_ASIDE_AT_ONCE) throw failure;
+    await ledger.refuse(change.id, { code: 'setAside' });
     return more;
   }
 
-  return async function exchange() {
-    let more = true;
-    for (let batch = nextBatch(); more || batch.length; batch = nextBatch()) {
-      try {
-        more = await round(batch);
-      } catch (failure) {
-        if (!batch.length || !mayBeTheChanges(failure)) throw failure;
-        more = await singleOut(batch, failure);
+  return {
+    /** Has the next run hold the device's copy against the server's, as the first run does. */
+    askForCheck: () => void (isCheckDue = true),
+
+    /** Throws why it could not finish. */
+    async run() {
+      failedThisRun.clear();
+      freshCopy ??= await openFreshCopy(storage);
+      if (freshCopy.cursor() || ledger.isCopyDamaged()) await replaceCopy();
+      let more = true;
+      for (let batch = nextBatch(); more || batch.length; batch = nextBatch()) {
+        try {
+          more = await round(batch);
+        } catch (failure) {
+          if (!batch.length || !mayBeTheChanges(failure)) throw failure;
+          more = await singleOut(batch, failure);
+        }
       }
-    }
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { localDay } from '@pahiya/core/dates';
 import { applyOps, checkOp, isDerivedId, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { createStore } from 'zustand/vanilla';
-import { packChanges } from './batches';
+import { countOps, packChanges } from './batches';
 import { openOutbox, withStatuses } from './outbox';
 import { opsLostInRestore } from './recovery';
 import { afterDeletingRefused, afterDiscarding, mendedBy, movedToVehicle } from './repairs';
@@ -24,6 +24,7 @@ export async function openLedger({ storage, newId, now }) {
     published = { base, changes };
     state.setState({
       syncedAt: server.position().syncedAt,
+      damagedChanges: outbox.damagedCount(),
       ...(isStale && {
         tables: tables ?? applyOps(base, ...changes.map(({ ops }) => ops)),
         changes: withStatuses(changes),
@@ -83,6 +84,10 @@ export async function openLedger({ storage, newId, now }) {
   return {
     state,
     cursor: () => server.position().cursor,
+    serverTables: server.tables,
+    isCopyDamaged: () => Boolean(server.position().isDamaged),
+    markCopyDamaged: queued(server.markDamaged),
+    dismissDamagedChanges: queued(outbox.removeDamaged),
 
     /** The tables as they would be after ops. */
     preview: (ops) => applyOps(state.getState().tables, check(ops)),
@@ -115,7 +120,7 @@ export async function openLedger({ storage, newId, now }) {
 
     /** The ids that a generated record cannot take: those in use, and generated ones that were deleted. */
     usedIds: queued(async () => {
-      const spent = (await storage.entries('spent/')).flatMap(([, ids]) => ids);
+      const spent = (await storage.entries('spent/', Array.isArray)).flatMap(([, ids]) => ids);
       const stored = Object.values(server.tables()).flatMap((table) => [...table.keys()]);
       return new Set([...spent, ...stored, ...outbox.changes().flatMap(({ ops }) => ops.map(({ id }) => id))]);
     }),
@@ -135,7 +140,7 @@ export async function openLedger({ storage, newId, now }) {
       await store(reply);
       if (!reply.more) await outbox.remove(outbox.changes().filter(({ id }) => appliedIds.has(id)));
       // Laying a long outbox over the records anew after each reply would make sending it take quadratic time.
-      if (outbox.changes().reduce((count, { ops }) => count + ops.length, 0) > MAX_OPS_PER_REQUEST) {
+      if (countOps(outbox.changes()) > MAX_OPS_PER_REQUEST) {
         isBehind = true;
         publish(state.getState().tables);
       }
@@ -147,9 +152,12 @@ export async function openLedger({ storage, newId, now }) {
       isBehind = false;
     }),
 
-    /** Takes the whole state of a restored server. What it lacks goes to the head of the outbox, to be offered. */
+    /** Replaces the copy with the server's whole state. What that lacks goes to the head of the outbox, to be offered. */
     receiveRestored: queued(async (reply) => {
-      await putFirst(opsLostInRestore(server.tables(), reply.records), { error: { code: 'restored' } });
+      const isWhole = Boolean(server.position().syncedAt);
+      for (const ops of opsLostInRestore(server.storedTables(), reply.records, { isWhole }).reverse()) {
+        await putFirst(ops, { error: { code: 'restored' } });
+      }
       await server.startAgain();
       await store(reply);
     }),

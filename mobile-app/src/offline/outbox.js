@@ -1,6 +1,11 @@
 import { createBlocker } from '@pahiya/core/records';
+import { isObject } from './scopedStorage';
 
 const keyOf = ({ id }) => `outbox/${id}`;
+
+const isOp = (op) => typeof op.type === 'string' && typeof op.id === 'string' && (op.delete || isObject(op.set));
+const isChange = ({ id, order, savedAt, ops }) =>
+  typeof id === 'string' && Number.isFinite(order) && Date.parse(savedAt) > 0 && ops.length > 0 && ops.every(isOp);
 
 /** Format 1 had no `create`: a creation was the op that set `createdAt`. */
 const fromFormat1 = (change) => ({
@@ -11,10 +16,20 @@ const fromFormat1 = (change) => ({
 /** Changes that the server has not yet applied, in order: `{ id, order, savedAt, ops, error? }`. Each is one write. */
 export async function openOutbox(storage) {
   const inOrder = (list) => list.sort((a, b) => a.order - b.order);
-  let changes = inOrder((await storage.entries('outbox/')).map(([, change]) => fromFormat1(change)));
+  let changes = inOrder((await storage.entries('outbox/', isChange)).map(([, change]) => fromFormat1(change)));
+  const readable = new Set(changes.map(keyOf));
+  let damagedKeys = (await storage.keys('outbox/')).filter((key) => !readable.has(key));
 
   return {
     changes: () => changes,
+
+    /** How many stored changes could not be read. They stay until their owner has been told. */
+    damagedCount: () => damagedKeys.length,
+
+    async removeDamaged() {
+      await storage.remove(damagedKeys);
+      damagedKeys = [];
+    },
 
     async put(change) {
       await storage.write(keyOf(change), change);

@@ -1,40 +1,67 @@
-import { linksSetBy, ownFields, RECORD_TYPES, recordsOf } from '@pahiya/core/records';
+import { isRecordType, linksSetBy, ownFields, RECORD_TYPES, recordsOf } from '@pahiya/core/records';
 
 const differing = (fields, other) =>
   Object.fromEntries(
     Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(other[name])),
   );
 
+/** The fields of a record that only a later release knows. */
+function unknownFields(type, { id, updatedAt, ...record }) {
+  const { fields = {}, readOnly = {} } = RECORD_TYPES[type] ?? {};
+  return Object.fromEntries(Object.entries(record).filter(([name]) => !(name in fields) && !(name in readOnly)));
+}
+
 /**
- * The ops that give a server restored from a backup what this device had heard since that backup.
- * `known` is the device's tables, and `restored` is every record and tombstone that the server has now.
+ * The ops that give the server what this device had heard and it lacks, as after a restore from a backup.
+ * @param {Tables} copy The device's copy of the server's records.
+ * @param {object[]} restored Every record and tombstone that the server has now.
+ * @param {{ isWhole: boolean }} options Only from a whole copy does a record's absence show that it was deleted.
+ * @returns {Op[][]} The ops that this release understands, then those for unknown types and fields. They must go in
+ *   separate changes, since a server that went back a release as well would refuse the latter.
  */
-export function opsLostInRestore(known, restored) {
+export function opsLostInRestore(copy, restored, { isWhole }) {
   const onServer = new Map(restored.map((record) => [record.id, record]));
   const creations = [];
   const edits = [];
+  const unknownCreations = [];
+  const unknownEdits = [];
   let heardUntil = '';
 
-  for (const [type, { defaults }] of Object.entries(RECORD_TYPES)) {
-    for (const record of recordsOf(known[type])) {
+  function offer(type, record) {
+    const { id } = record;
+    const isMissing = !onServer.has(id);
+    let theirs = isMissing ? {} : onServer.get(id).data;
+    if (!theirs || theirs.updatedAt >= record.updatedAt) return;
+    const edit = (ops, set) => Object.keys(set).length && ops.push({ type, id, set });
+    const unknown = unknownFields(type, record);
+    if (isMissing && !isRecordType(type)) unknownCreations.push({ type, id, set: unknown, create: true });
+    else edit(unknownEdits, differing(unknown, theirs));
+    if (!isRecordType(type)) return;
+
+    const fields = ownFields(type, record);
+    if (isMissing) {
+      // An optional link may name a record that comes later, so it is set once all of them exist.
+      const optional = linksSetBy({ type, set: fields }).filter(({ cascade }) => !cascade);
+      const { defaults } = RECORD_TYPES[type];
+      theirs = { ...fields, ...Object.fromEntries(optional.map(({ field }) => [field, defaults[field]])) };
+      creations.push({ type, id, set: theirs, create: true });
+    }
+    edit(edits, differing(fields, theirs));
+  }
+
+  for (const type of new Set([...Object.keys(RECORD_TYPES), ...Object.keys(copy)])) {
+    for (const record of recordsOf(copy[type])) {
       if (record.updatedAt > heardUntil) heardUntil = record.updatedAt;
-      const { id } = record;
-      const fields = ownFields(type, record);
-      let theirs = onServer.get(id)?.data;
-      if (!onServer.has(id)) {
-        // An optional link may name a record that comes later, so it is set once all of them exist.
-        const optional = linksSetBy({ type, set: fields }).filter(({ cascade }) => !cascade);
-        theirs = { ...fields, ...Object.fromEntries(optional.map(({ field }) => [field, defaults[field]])) };
-        creations.push({ type, id, set: theirs, create: true });
-      }
-      const set = theirs && !(theirs.updatedAt >= record.updatedAt) ? differing(fields, theirs) : {};
-      if (Object.keys(set).length) edits.push({ type, id, set });
+      offer(type, record);
     }
   }
 
   // A record that the device must have heard of, yet lacks, was deleted after the backup.
   const deletions = restored
-    .filter(({ type, id, data }) => type in RECORD_TYPES && data?.updatedAt < heardUntil && !known[type]?.has(id))
+    .filter(({ type, id, data }) => isWhole && data?.updatedAt < heardUntil && !copy[type]?.has(id))
     .map(({ type, id }) => ({ type, id, delete: true }));
-  return [...creations, ...edits, ...deletions];
+  return [
+    [...creations, ...edits, ...deletions],
+    [...unknownCreations, ...unknownEdits],
+  ];
 }

@@ -1,4 +1,6 @@
 // The last state heard from the server, stored in buckets so that no value grows large.
+import { tableOf } from '@pahiya/core/records';
+import { withKnownValues } from '@pahiya/core/sync';
 
 const FORMAT = 2;
 // A character takes up to three bytes, which keeps a bucket under 256 kB.
@@ -32,6 +34,14 @@ export async function openServerCopy(storage) {
   let tables = {};
   let buckets = {};
   const unsaved = new Set();
+  // For the few records that `tables` holds with 'other' in place of an unknown value: the record as it came.
+  const originals = new WeakMap();
+
+  function show(type, record) {
+    const readable = withKnownValues(type, record);
+    if (readable !== record) originals.set(readable, record);
+    tables[type].set(record.id, readable);
+  }
 
   function addBucket(type, number, records = []) {
     const bucket = { type, number, records, size: undefined };
@@ -41,8 +51,9 @@ export async function openServerCopy(storage) {
 
   // Searching for a changed record's bucket costs far less than indexing every record at each launch.
   function take(type, id) {
-    const record = tables[type].get(id);
-    if (!record) return undefined;
+    const readable = tables[type].get(id);
+    if (!readable) return undefined;
+    const record = originals.get(readable) ?? readable;
     const home = buckets[type].find(({ records }) => records.includes(record));
     home.size = measured(home) - sizeOf(record);
     home.records.splice(home.records.indexOf(record), 1);
@@ -64,7 +75,7 @@ export async function openServerCopy(storage) {
       addBucket(type, (last?.number ?? 0) + 1);
     bucket.size = measured(bucket) + size;
     bucket.records.push(record);
-    tables[type].set(id, record);
+    show(type, record);
     unsaved.add(bucket);
   }
 
@@ -85,7 +96,7 @@ export async function openServerCopy(storage) {
     records.forEach((record) => {
       // A kill while a record moved to a later bucket leaves it in both.
       if (table.has(record.id)) take(type, record.id);
-      table.set(record.id, record);
+      show(type, record);
     });
     addBucket(type, Number(number), records);
   }
@@ -93,6 +104,12 @@ export async function openServerCopy(storage) {
   return {
     tables: () => tables,
     position: () => position,
+
+    /** The tables exactly as the server sent them. */
+    storedTables: () =>
+      Object.fromEntries(
+        Object.entries(buckets).map(([type, own]) => [type, tableOf(own.flatMap(({ records }) => records))]),
+      ),
 
     /** Stores a reply: its records, then its cursor, so that a kill in between repeats work and loses none. */
     async store({ records, cursor, more }, syncedAt = position.syncedAt) {
