@@ -1,11 +1,9 @@
-// The expense that stands for a trip's estimated fuel, and the fills that may have paid for the same fuel.
 import { addDays, newestFirst } from '../dates/index.js';
+// The expense that stands for a trip's estimated fuel.
 import { amount } from '../fields/index.js';
 import { recordsLinkedTo } from '../records/tables.js';
 import { tripCost } from '../trips/cost.js';
 import { fuelOf, isFill, lastFillOf } from './fills.js';
-
-const TANK_LASTS_DAYS = 45;
 
 /** The fields of the expense that stands for a trip's estimated fuel. */
 export const tripEstimate = (trip, vehicle, amountInr) => ({
@@ -18,18 +16,36 @@ export const tripEstimate = (trip, vehicle, amountInr) => ({
   amountInr,
 });
 
-/** The ops that keep a trip's estimate in step with a correction (`set`). What the owner changed on it stays. */
-export function estimateCorrections(tables, trip, set) {
-  const [before, after] = [trip, { ...trip, ...set }].map((version) => {
-    const vehicle = tables.vehicle.get(version.vehicleId);
-    return tripEstimate(version, vehicle, amount.safeParse(tripCost(version, vehicle).estCostInr).data);
-  });
-  const changed = Object.entries(after).filter(([name, value]) => value && value !== before[name]);
-  return recordsLinkedTo(tables.expense, 'tripId', trip.id).flatMap((expense) => {
-    const followed = changed.filter(([name]) => expense.isEstimate && expense[name] === before[name]);
-    return followed.length ? [{ type: 'expense', id: expense.id, set: Object.fromEntries(followed) }] : [];
-  });
+function estimateIn(tables, trip) {
+  const vehicle = tables.vehicle.get(trip.vehicleId);
+  return tripEstimate(trip, vehicle, amount.safeParse(tripCost(trip, vehicle).estCostInr).data);
 }
+
+/**
+ * A trip's estimate follows a correction of the trip. What the owner changed on the expense stays.
+ * @type {import('../records/defineType.js').FollowUp}
+ */
+export const estimateFollowsTrip = {
+  needs: ({ id, vehicleId }) => [
+    { type: 'vehicle', field: 'id', id: vehicleId },
+    { type: 'expense', field: 'tripId', id },
+  ],
+  ops({ before, after, tablesBefore, tables }) {
+    if (!before || !after) return [];
+    const estimates = recordsLinkedTo(tables.expense, 'tripId', after.id).filter(({ isEstimate }) => isEstimate);
+    return estimates.flatMap((expense) => {
+      const old = estimateIn(tablesBefore, before);
+      // While a trip had no cost, as between a move and its new price, its estimate stayed at an earlier one.
+      const isUntouched = (name) => old[name] === undefined || expense[name] === old[name];
+      const followed = Object.entries(estimateIn(tables, after)).filter(
+        ([name, value]) => value && value !== expense[name] && isUntouched(name),
+      );
+      return followed.length ? [{ type: 'expense', id: expense.id, set: Object.fromEntries(followed) }] : [];
+    });
+  },
+};
+
+const TANK_LASTS_DAYS = 45;
 
 /** The fills that may already have paid for a trip, newest first: those in the weeks before it, and the next one. */
 export function fillsAround(trip, expenses) {

@@ -21,7 +21,7 @@ import { moment } from '../fields/index.js';
  * @property {Object<string, string>} [shares] Own fields, each with the other record's field that is kept equal to it.
  *
  * @typedef {object} FollowUp A rule that `applyOps` runs, so that it holds for the app, sync and REST alike.
- * @property {(record) => { type: string, field: string, id: string }[]} needs What the server must load for the rule:
+ * @property {(record, op) => { type: string, field: string, id: string }[]} needs What the server must load for it:
  *   the records of `type` whose `field` (a link, or 'id') is `id`. It is asked of the record before and after the op.
  * @property {({ op, before, after, tablesBefore, tables }) => Op[]} ops Runs for each op on this type, once the whole
  *   change is in `tables`. `before` or `after` is undefined for a creation or a deletion. It gives only what `tables`

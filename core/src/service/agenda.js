@@ -2,7 +2,7 @@ import { addDays, addMonths, compareDates, daysBetween, localDay } from '../date
 import { odometerIn, recordsOf } from '../records/index.js';
 import { suggestedInterval, targetsOf } from './intervals.js';
 import { usualKmPerDay } from './pace.js';
-import { remainingOf, reminderStatus, urgencyOf } from './status.js';
+import { remainingOf, reminderStatus, urgencyOf, warningKm } from './status.js';
 
 const RANKS = { overdue: 0, due: 1, upcoming: 2, snoozed: 3 };
 const READING_LASTS_DAYS = 14;
@@ -31,6 +31,7 @@ function itemOf(reminder, vehicle, odometer, today) {
     isByDistance,
     daysAway: isByDistance ? drivingDays : daysLeft,
     status: reminderStatus(reminder, present),
+    isSnoozed: reminder.snoozedUntil > today,
     progress: progressOf(reminder, vehicle, { daysLeft, kmLeft }),
   };
 }
@@ -53,7 +54,10 @@ export function agendaOf(tables, today) {
     .sort((a, b) => RANKS[a.status] - RANKS[b.status] || a.daysAway - b.daysAway || compareDates(a.id, b.id));
 }
 
-export const needsAttention = ({ status }) => status === 'overdue' || status === 'due';
+/** Whether to press the owner about an item. A job with a short interval is due long before that. */
+export const needsAttention = (item) =>
+  item.status === 'overdue' ||
+  (item.status === 'due' && (urgencyOf({ daysLeft: item.daysLeft }) === 'due' || item.kmLeft <= warningKm(item)));
 
 /** The day from which a reading is too old to rely on. */
 export const staleFrom = (reading) => addDays(reading.date, READING_LASTS_DAYS);

@@ -1,4 +1,5 @@
 export * from './agenda.js';
+export * from './bills.js';
 export * from './intervals.js';
 export * from './jobs.js';
 export * from './kinds.js';

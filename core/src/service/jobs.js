@@ -1,42 +1,69 @@
 // A service is one workshop visit with one bill. Its jobs are its `type` and its `otherTypes`.
-import { localDay, newestFirst } from '../dates/index.js';
+import { addDays, indiaDay, newestFirst } from '../dates/index.js';
 import { searchKey } from '../input/index.js';
-import { recordsLinkedTo } from '../records/index.js';
+import { recordsLinkedTo } from '../records/tables.js';
+import { serviceKm } from './intervals.js';
+import { remainingOf, urgencyOf } from './status.js';
+
+/** People add a reminder and then log the job that they have just had done. Anything older is history. */
+const LOGGED_LATE_DAYS = 30;
 
 export const jobsOf = ({ type, otherTypes = [] }) => [...new Set([type, ...otherTypes])];
+
+/** Whether two `{ type, title }` are one job. Work of type 'other' goes by its name, and with none is like no other. */
+export function isSameJob(a, b) {
+  if (a.type !== 'other' || b.type !== 'other') return a.type === b.type;
+  const nameOf = ({ title }) => searchKey(title) || title;
+  return Boolean(a.title && b.title) && nameOf(a) === nameOf(b);
+}
+
+/** A vehicle's open reminders for a job or paper (`{ type, title }`). */
+export const openRemindersFor = (tables, vehicleId, job) =>
+  recordsLinkedTo(tables.reminder, 'vehicleId', vehicleId).filter((one) => !one.doneAt && isSameJob(one, job));
 
 /** The reminders that count from a service. */
 export const remindersAfter = (tables, serviceId) => recordsLinkedTo(tables.reminder, 'maintenanceId', serviceId);
 
-/** Whether the same job has been done since a visit. Two jobs of type 'other' have nothing to do with each other. */
-export const isOvertaken = (tables, { id, vehicleId, date }, job) =>
-  job !== 'other' &&
+/** Whether the same job has been done since a visit. */
+export const isOvertaken = (tables, { id, vehicleId, date, title }, type) =>
   recordsLinkedTo(tables.maintenanceEvent, 'vehicleId', vehicleId).some(
-    (other) => other.id !== id && other.date > date && jobsOf(other).includes(job),
+    (other) =>
+      other.id !== id &&
+      other.date > date &&
+      jobsOf(other).includes(type) &&
+      isSameJob({ type, title }, { type, title: other.title }),
   );
 
+/** Whether a service is recent enough to be the one that a reminder waits for. */
+function isAwaitedBy(tables, reminder, service) {
+  const last = tables.maintenanceEvent?.get(reminder.maintenanceId);
+  if (last) return last.date <= service.date;
+  const wasDue =
+    urgencyOf(remainingOf(reminder, { today: service.date, odometerKm: serviceKm(service) ?? -Infinity })) !==
+    'upcoming';
+  return wasDue || service.date >= addDays(indiaDay(reminder.createdAt), -LOGGED_LATE_DAYS);
+}
+
 /**
- * How one job of a visit (`{ id?, vehicleId, date, reminderId? }`) bears on reminders:
+ * How one job of a visit bears on reminders. The visit is a service's fields, perhaps with the `reminderId` that it marks
+ * done, and `saved` is that service before this edit. Gives:
  * - `closes`: the open reminders that it settles;
  * - `next`: the open reminder that already counts from it;
  * - `canRemind`: false for old history, which a later service or another reminder has overtaken.
  */
-export function followUpOf(tables, { id, vehicleId, date, reminderId }, job) {
-  const saved = tables.maintenanceEvent?.get(id);
+export function followUpOf(tables, visit, job, saved = tables.maintenanceEvent?.get(visit.id)) {
+  const { id, vehicleId, title, reminderId } = visit;
   const own = remindersAfter(tables, id).filter(({ type }) => type === job);
   const next = own.find(({ doneAt }) => !doneAt) ?? null;
-  const open = recordsLinkedTo(tables.reminder, 'vehicleId', vehicleId).filter(
-    (one) => one.type === job && !one.doneAt && !own.includes(one) && (job !== 'other' || one.id === reminderId),
-  );
-  const chosen = open.filter((one) => one.id === reminderId);
-  if (chosen.length) return { closes: chosen, next, canRemind: true };
+  const open = openRemindersFor(tables, vehicleId, { type: job, title }).filter((one) => !own.includes(one));
+  const marked = tables.reminder?.get(reminderId);
+  if (marked?.type === job && !marked.doneAt) return { closes: [...new Set([marked, ...open])], next, canRemind: true };
 
-  const isLatest = !isOvertaken(tables, { id, vehicleId, date }, job);
-  const startOf = (one) => tables.maintenanceEvent?.get(one.maintenanceId)?.date ?? localDay(one.createdAt);
-  const isNewJob = !saved || !jobsOf(saved).includes(job);
+  const isLatest = !isOvertaken(tables, visit, job);
+  const isNewJob = !saved || !jobsOf(saved).includes(job) || (job === 'other' && saved.title !== title);
   // A saved job settles only what it would have settled, had its date been right from the start.
-  const wasPassedOver = (one) => saved.date < startOf(one) && one.createdAt <= saved.createdAt;
-  const closes = open.filter((one) => isLatest && startOf(one) <= date && (isNewJob || wasPassedOver(one)));
+  const wasPassedOver = (one) => !isAwaitedBy(tables, one, saved) && one.createdAt <= saved.createdAt;
+  const closes = open.filter((one) => isLatest && isAwaitedBy(tables, one, visit) && (isNewJob || wasPassedOver(one)));
   const isFirst = isLatest && !open.length && !own.length;
   return { closes, next, canRemind: Boolean(next) || closes.length > 0 || isFirst };
 }

@@ -1,10 +1,10 @@
 // Which notifications a device should show, and when. A notice is `{ id, kind, at, item | vehicle }`, `at` in epoch ms.
 import { addDays, localDay } from '../dates/index.js';
 import { readingRequests } from './agenda.js';
-import { DUE_WITHIN_DAYS, DUE_WITHIN_KM } from './status.js';
+import { isPaper } from './kinds.js';
+import { DUE_WITHIN_DAYS, warningKm } from './status.js';
 
 const DAY_MARKS = { soon: -DUE_WITHIN_DAYS, today: 0, passed: 1 };
-const KM_MARKS = { near: DUE_WITHIN_KM, reached: 0 };
 const MOST_KEPT_FOR_UNDO = 100;
 
 const morningOf = (day) => new Date(`${day}T09:00:00`).getTime();
@@ -17,15 +17,18 @@ function noticesOf(item, now) {
     kind,
     at: morningOf(addDays(dueDate, days)),
   }));
-  const byDistance = Object.entries(KM_MARKS)
+  const byDistance = Object.entries({ near: warningKm(item), reached: 0 })
     .filter(([, km]) => kmLeft <= km)
     .map(([kind]) => ({ id: `${id}/${dueOdometerKm}/${kind}`, kind, at: now }));
   const wakesAt = snoozedUntil ? morningOf(snoozedUntil) : -Infinity;
-  const waking = snoozedUntil ? [{ id: `${id}/${snoozedUntil}/awake`, kind: 'awake', at: wakesAt }] : [];
+  const wakesOnExpiry = isPaper(item.type) && snoozedUntil === dueDate;
+  const waking =
+    snoozedUntil && !wakesOnExpiry ? [{ id: `${id}/${snoozedUntil}/awake`, kind: 'awake', at: wakesAt }] : [];
+  const neverMuted = isPaper(item.type) ? ['awake', 'today', 'passed'] : ['awake'];
   return [...waking, ...byDate, ...byDistance].map((notice) => ({
     ...notice,
     item,
-    isMuted: notice.kind !== 'awake' && notice.at <= wakesAt,
+    isMuted: !neverMuted.includes(notice.kind) && notice.at <= wakesAt,
   }));
 }
 

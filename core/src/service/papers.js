@@ -3,6 +3,9 @@ import { derivedId } from '../records/index.js';
 import { suggestedInterval } from './intervals.js';
 import { PAPER_TYPES, typesFor } from './kinds.js';
 
+// A test's certificate runs from the day of the test.
+const RUN_ON_FROM_EXPIRY = ['insurance', 'permit'];
+
 const usualMonths = (type, vehicle, day) => suggestedInterval(type, vehicle, day).everyMonths;
 
 /**
@@ -21,14 +24,17 @@ export function paperReminderOps(vehicle, expiries, { reminders = [], newId } = 
   });
 }
 
-/** When a paper that is renewed on `date` should run out. One renewed early counts from its expiry. */
+/** When a paper that is renewed on `date` should run out. */
 export function renewedUntil({ type, dueDate, everyMonths }, vehicle, date) {
-  const from = dueDate > date ? dueDate : date;
+  const from = RUN_ON_FROM_EXPIRY.includes(type) && dueDate > date ? dueDate : date;
   return addMonths(from, everyMonths ?? usualMonths(type, vehicle, from));
 }
 
-/** Closes a paper's reminder, opens the next, and logs what it cost, if anything. */
-export function renewalOps(reminder, vehicle, { date, validUntil, amountInr, note }, now) {
+/**
+ * Closes a paper's reminder, opens the next, and logs what it cost, if anything. `suggested` names those of `date` and
+ * `validUntil` that the form filled in and the owner left alone.
+ */
+export function renewalOps(reminder, vehicle, { date, validUntil, amountInr, note, suggested = [] }, now) {
   const { id, type, vehicleId, dueDate, everyMonths } = reminder;
   // The usual repeat changes as a vehicle ages. One that the owner chose stays.
   const isOwnRepeat = everyMonths && everyMonths !== usualMonths(type, vehicle, dueDate ?? date);
@@ -36,7 +42,21 @@ export function renewalOps(reminder, vehicle, { date, validUntil, amountInr, not
   const bill = { vehicleId, category: type === 'insurance' ? 'insurance' : 'other', amountInr, date, note };
   return [
     { type: 'reminder', id, set: { doneAt: now } },
-    { type: 'reminder', id: derivedId(id, 'next'), set: { vehicleId, type, ...next } },
-    ...(amountInr ? [{ type: 'expense', id: derivedId(id, 'expense'), set: bill }] : []),
+    {
+      type: 'reminder',
+      id: derivedId(id, 'next'),
+      set: { vehicleId, type, ...next },
+      suggested: suggested.includes('validUntil') ? ['everyMonths', 'dueDate'] : ['everyMonths'],
+    },
+    ...(amountInr
+      ? [
+          {
+            type: 'expense',
+            id: derivedId(id, 'expense'),
+            set: bill,
+            suggested: suggested.includes('date') ? ['note', 'date'] : ['note'],
+          },
+        ]
+      : []),
   ];
 }

@@ -1,26 +1,18 @@
-import { derivedId, recordsLinkedTo } from '../records/index.js';
-import { serviceKm, targetsAfter } from './index.js';
-import { followUpOf, isOvertaken, jobsOf, remindersAfter } from './jobs.js';
-import { latestReadingMoment } from './readings.js';
+import { derivedId } from '../records/index.js';
+import { billOf } from './bills.js';
+import { followUpOf } from './jobs.js';
+import { erase, write } from './ops.js';
+import { estimatedKmOn, latestReadingMoment } from './readings.js';
+import { jobsInForce, settlingOps } from './reminderRules.js';
 
-const erase = (type, { id }) => ({ type, id, delete: true });
+const WORKED_OUT = ['title', 'dueDate', 'dueOdometerKm'];
 
-/** An op that sets the fields which differ from the record `before`, or nothing if none does. */
-function write(type, id, fields, before) {
-  const changed = Object.entries(fields).filter(
-    ([name, value]) => !before || JSON.stringify(value ?? null) !== JSON.stringify(before[name] ?? null),
-  );
-  return changed.length ? [{ type, id, set: Object.fromEntries(changed) }] : [];
-}
-
-/** The expense that a service was logged as. */
-export const billOf = (tables, serviceId) => recordsLinkedTo(tables.expense, 'maintenanceId', serviceId)[0];
-
-function billOps(tables, service, isWanted, idOfNew) {
+function billOps(tables, service, { logAsExpense, billId }, idOfNew) {
   const { id, vehicleId, date, costInr, workshop } = service;
-  const bill = billOf(tables, id);
-  if (!isWanted || !costInr) return bill ? [erase('expense', bill)] : [];
   const shared = { vehicleId, date, amountInr: costInr, maintenanceId: id };
+  if (billId) return write('expense', billId, { ...shared, category: 'service' });
+  const bill = billOf(tables, id);
+  if (!logAsExpense || !costInr) return bill ? [erase('expense', bill)] : [];
   if (!bill) return write('expense', idOfNew(), { ...shared, category: 'service', note: workshop });
   const isOwnNote = bill.note !== tables.maintenanceEvent.get(id).workshop;
   return [
@@ -30,39 +22,17 @@ function billOps(tables, service, isWanted, idOfNew) {
   ];
 }
 
-function followUpOps(tables, service, job, { reminderId, repeats }, { now, newId }) {
+function repeatOps(tables, service, job, { reminderId, repeats }, maker) {
   const { closes, next, canRemind } = followUpOf(tables, { ...service, reminderId }, job);
-  const closing = closes.flatMap(({ id }) => write('reminder', id, { doneAt: now, doneById: service.id }));
   const interval = canRemind && (repeats[job] === undefined ? next : repeats[job]);
-  if (!interval) return next ? [...closing, erase('reminder', next)] : closing;
-
-  const { everyMonths, everyKm } = interval;
-  const targets = { everyMonths, everyKm, ...targetsAfter({ date: service.date, km: serviceKm(service) }, interval) };
-  if (next) {
-    const edits = write('reminder', next.id, targets, next);
-    return [...closing, ...edits.map((op) => ({ ...op, set: { ...op.set, maintenanceId: service.id } }))];
-  }
-  const [last] = closes;
-  const set = { vehicleId: service.vehicleId, type: job, title: last?.title, maintenanceId: service.id, ...targets };
-  return [...closing, ...write('reminder', last ? derivedId(last.id, 'next') : newId(), set)];
-}
-
-/** A job that was not done after all: its next reminder goes, and the one that it closed is open again. */
-function undoneJobOps(tables, service, job) {
-  const after = remindersAfter(tables, service.id).filter(({ type }) => type === job);
-  const others = recordsLinkedTo(tables.reminder, 'vehicleId', service.vehicleId).filter(
-    (one) => one.type === job && !after.includes(one),
+  const carriedOn = ['everyMonths', 'everyKm'].filter((name) => interval?.[name] === closes[0]?.[name]);
+  return settlingOps(service, job, { closes, next, interval }, maker).map((op) =>
+    withSuggested(tables, op, [...WORKED_OUT, ...carriedOn]),
   );
-  const hasMovedOn = after.some(({ doneAt }) => doneAt) || (job !== 'other' && others.some(({ doneAt }) => !doneAt));
-  const closed = hasMovedOn ? [] : others.filter(({ doneById }) => doneById === service.id);
-  // It comes back under a new id, since the ids that were derived from the old one are spent.
-  const reopened = closed.flatMap((one) => {
-    const { vehicleId, type, title, dueDate, dueOdometerKm, everyMonths, everyKm, maintenanceId, createdAt } = one;
-    const set = { vehicleId, type, title, dueDate, dueOdometerKm, everyMonths, everyKm, maintenanceId, createdAt };
-    return [erase('reminder', one), ...write('reminder', derivedId(one.id, 'reopened'), set)];
-  });
-  return [...after.filter(({ doneAt }) => !doneAt).map((one) => erase('reminder', one)), ...reopened];
 }
+
+/** Marks the fields of a new record that the owner did not type, so that they give way to another phone's typed ones. */
+const withSuggested = (tables, op, suggested) => (tables[op.type]?.has(op.id) ? op : { ...op, suggested });
 
 /** The id that every phone gives the service which marks a reminder done. Null if a visit is not that service. */
 function sharedIdOf(tables, { reminderId, jobs }) {
@@ -77,7 +47,8 @@ function sharedIdOf(tables, { reminderId, jobs }) {
  * The one change that saves a workshop visit, with its expense and its reminders. A visit has:
  * - `id` if it is an edit, or `reminderId` if it marks that reminder done;
  * - `set`: the service's fields (for an edit, those that were touched), and `jobs`, if those are new or changed;
- * - `logAsExpense`;
+ * - `suggested`: the names of those fields that the form filled in and the owner left alone;
+ * - `logAsExpense`, or the `billId` of a saved expense that is this same bill;
  * - `repeats`: by job, the next reminder's `{ everyMonths, everyKm }`, null for none, or nothing to leave it as it is.
  */
 export function serviceOps(tables, visit, { now, today, newId }) {
@@ -90,24 +61,25 @@ export function serviceOps(tables, visit, { now, today, newId }) {
   // Another phone may have saved the same service with no cost. Its bill still says what it was.
   const billed = billOf(tables, id)?.amountInr;
   if (billed && !('costInr' in set)) set.costInr = billed;
+  if (visit.billId) set.costInr ??= before?.costInr ?? tables.expense.get(visit.billId).amountInr;
   const service = { ...before, ...set, id };
-  // A corrected date can make a job old history, which no reminder counts from.
-  const fellBehind = (job) => before && isOvertaken(tables, service, job) && !isOvertaken(tables, before, job);
-  const jobs = jobsOf(service).filter((job) => !fellBehind(job));
-  const dropped = before ? jobsOf(before).filter((job) => !jobs.includes(job)) : [];
   // A deleted id can never be used again, so an expense that is switched on later takes a new one.
   const idOfNewBill = () => (before ? newId() : derivedId(id, 'expense'));
+  const own = [...write('maintenanceEvent', id, set, before), ...billOps(tables, service, visit, idOfNewBill)];
 
   return [
-    ...write('maintenanceEvent', id, set, before),
-    ...billOps(tables, service, visit.logAsExpense, idOfNewBill),
-    ...dropped.flatMap((job) => undoneJobOps(tables, service, job)),
-    ...jobs.flatMap((job) => followUpOps(tables, service, job, visit, { now, newId })),
+    ...own.map((op) => withSuggested(tables, op, visit.suggested)),
+    ...jobsInForce(tables, service, before).flatMap((job) => repeatOps(tables, service, job, visit, { now, newId })),
   ];
 }
 
 /** Deletes a service. Its expense goes with it, and its reminders go back to how they were. */
-export const serviceDeletionOps = (tables, service) => [
-  erase('maintenanceEvent', service),
-  ...jobsOf(service).flatMap((job) => undoneJobOps(tables, service, job)),
-];
+export const serviceDeletionOps = (tables, service) => [erase('maintenanceEvent', service)];
+
+/** When a bill is given another `date`, which its service shares, the service's estimated kilometres are that day's. */
+export function redatedBillOps(tables, bill, date, today) {
+  const service = tables.maintenanceEvent?.get(bill.maintenanceId);
+  if (!service || !date || service.odometerKm != null) return [];
+  const estimatedKm = estimatedKmOn(tables, service.vehicleId, date, today);
+  return write('maintenanceEvent', service.id, { estimatedKm }, service);
+}

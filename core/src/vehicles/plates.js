@@ -17,6 +17,11 @@ export function readPlate(text) {
   return { problem: 'plate', ...(short && { suggestion: short[1] + short[2].padStart(4, '0') }) };
 }
 
+const withoutPadding = (plate) => plate.replace(/^([A-Z]{2})0(\d)/, '$1$2');
+
+/** Whether two stored plates are one registration. An office's number is written both as 01 and as 1. */
+export const isSamePlate = (a, b) => Boolean(a && b) && withoutPadding(a) === withoutPadding(b);
+
 export const formatPlate = (plate) => partsOf(plate)?.join(' ') ?? plate;
 
 export const hasUnknownStateCode = (plate) => STATE_SERIES.test(plate) && !stateOfPlateCode(plate.slice(0, 2));

@@ -32,10 +32,11 @@ export async function loadWorkingSet(db, ownerId, ops) {
   const deletions = ops.filter((op) => op.delete);
 
   for (const type of types) await load(type, 'id', idsOfType(live, type));
-  const needs = ops.flatMap(({ type, id, set }) => {
+  const needs = ops.flatMap((op) => {
+    const { type, id, set } = op;
     const before = tables[type].get(id);
     const states = [before, set && { ...before, ...set, id }].filter(Boolean);
-    return states.flatMap((record) => RECORD_TYPES[type].followUp?.needs(record) ?? []).filter((need) => need.id);
+    return states.flatMap((record) => RECORD_TYPES[type].followUp?.needs(record, op) ?? []).filter((need) => need.id);
   });
   for (const { type, field } of new Map(needs.map((need) => [`${need.type}.${need.field}`, need])).values()) {
     const alike = needs.filter((need) => need.type === type && need.field === field);

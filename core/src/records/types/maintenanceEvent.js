@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amount, id, odometerKm, text } from '../../fields/index.js';
 import { SERVICE_TYPES } from '../../service/kinds.js';
+import { remindersFollowService } from '../../service/reminderRules.js';
 import { readingFields, stampReading } from './odometerEntry.js';
 
 export default {
@@ -28,4 +29,5 @@ export default {
   },
   automatic: ['odometerAt', 'estimatedKm', 'expenseId'],
   prepare: stampReading,
+  followUp: remindersFollowService,
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { day, id, moment, odometerKm, rule, text } from '../../fields/index.js';
 import { hasTarget } from '../../service/intervals.js';
 import { isPaper, PAPER_TYPES, SERVICE_TYPES } from '../../service/kinds.js';
+import { oneOpenReminder } from '../../service/reminderRules.js';
 
 export default {
   path: '/reminders',
@@ -32,6 +33,7 @@ export default {
     // A target that is set by hand no longer follows a service.
     ...(before?.maintenanceId && ('dueDate' in set || 'dueOdometerKm' in set) && { maintenanceId: null }),
   }),
+  followUp: oneOpenReminder,
   checks: [
     [hasTarget, rule('required', 'A reminder needs a date, an odometer reading or both', ['dueDate'])],
     [({ type, dueDate }) => dueDate || !isPaper(type), rule('required', 'A paper needs its expiry date', ['dueDate'])],

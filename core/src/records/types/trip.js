@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { indiaDay } from '../../dates/index.js';
+import { estimateFollowsTrip } from '../../expenses/tripEstimates.js';
 import { day, id, moment, rule, text } from '../../fields/index.js';
 import { readingMoment } from '../../odometer/index.js';
 import {
@@ -51,6 +52,7 @@ export default {
     if (!before) return { date, startedAt: readingMoment(date, now, today) };
     return startedAt && date !== indiaDay(before.startedAt) ? { date } : {};
   },
+  followUp: estimateFollowsTrip,
   checks: [
     [
       (trip) => !trip.endedAt || trip.endedAt >= trip.startedAt,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, moment, odometerKm, requiredText, text, typed } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
 import { isUnlikelyReading, odometerOf } from '../../odometer/index.js';
+import { tripsKeepMileage } from '../../trips/cost.js';
 import { readPlate, VEHICLE_TYPES } from '../../vehicles/index.js';
 
 /** A new reading replaces the last, but cost per km needs two, so the earliest sound one is kept beside it. */
@@ -40,6 +41,7 @@ export default {
   links: { coverPhotoId: { to: 'photo' } },
   automatic: ['odometerKm', 'odometerAt', 'firstOdometerKm', 'firstOdometerAt', 'defaultAt'],
   publicFlag: 'isPublic',
+  followUp: tripsKeepMileage,
   prepare(set, { before, now, today }) {
     const km = odometerKm.safeParse(set.odometerKm).data;
     return {

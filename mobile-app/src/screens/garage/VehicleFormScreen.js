@@ -1,7 +1,7 @@
 import { findMake, findModel, isElectricOnly } from '@pahiya/core/catalogue';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { PAPER_TYPES, paperReminderOps, typesFor } from '@pahiya/core/service';
-import { LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
+import { isSamePlate, LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
@@ -66,7 +66,7 @@ function VehicleForm({ navigation, vehicle }) {
       torqueNm: inputs.number,
     },
     check({ plate }) {
-      const twin = plate && plate !== vehicle?.plate && others.find((other) => other.plate === plate);
+      const twin = plate !== vehicle?.plate && others.find((other) => isSamePlate(other.plate, plate));
       return { plate: twin && t('plateTaken', { name: vehicleName(twin) }) };
     },
     async onSubmit(values, changed) {

@@ -20,7 +20,11 @@ const SECTIONS = ['opened', 'now', 'upcoming', 'snoozed'];
 
 /** The agenda in sections. The reminder whose notification was tapped comes first. */
 function rowsOf(agenda, openedId) {
-  const sectionOf = (item) => (item.id === openedId ? 'opened' : needsAttention(item) ? 'now' : item.status);
+  function sectionOf(item) {
+    if (item.id === openedId) return 'opened';
+    if (needsAttention(item)) return 'now';
+    return item.status === 'snoozed' ? 'snoozed' : 'upcoming';
+  }
   return SECTIONS.flatMap((section) =>
     agenda
       .filter((item) => sectionOf(item) === section)

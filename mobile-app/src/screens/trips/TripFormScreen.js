@@ -1,4 +1,3 @@
-import { estimateCorrections } from '@pahiya/core/expenses';
 import { endReadingOps, mileageOps, redatedTiming } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
@@ -24,17 +23,14 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
 
   const form = useTripForm({
     initial: Object.fromEntries(NAMES.map((name) => [name, trip[name]])),
+    fuelTypeOf: ({ vehicleId }) => (vehicleId === trip.vehicleId && trip.fuelType) || vehicle.fuelType,
     async onSubmit({ distanceKm }, changed) {
       const set = {
         ...changed,
         ...(changed.vehicleId && { fuelType: vehicle.fuelType }),
         ...(changed.date && redatedTiming(tables, trip, changed.date, { now: new Date().toISOString(), today })),
       };
-      const following = [
-        ...mileageOps(vehicle, set.mileageKmpl),
-        ...endReadingOps(vehicle, trip, distanceKm),
-        ...estimateCorrections(tables, trip, set),
-      ];
+      const following = [...mileageOps(vehicle, set.mileageKmpl), ...endReadingOps(vehicle, trip, distanceKm)];
       if (await save([{ type: 'trip', id: trip.id, set }, ...following])) navigation.goBack();
     },
   });
