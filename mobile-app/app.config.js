@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { LANGUAGE_CODES } = require('@pahiya/core/languages');
 
 const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, EAS_PROJECT_ID, APP_ID = 'app.pahiya' } = process.env;
 
@@ -49,7 +50,7 @@ module.exports = ({ projectRoot }) => {
     },
     plugins: [
       own('plugins/withLargeStorage.js'),
-      ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+      ['expo-localization', { supportedLocales: LANGUAGE_CODES }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-notifications', { icon: own('assets/notification.png'), color: ORANGE }],
       [

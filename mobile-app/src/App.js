@@ -6,13 +6,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import DialogHost from './components/DialogHost';
 import ErrorBoundary from './components/ErrorBoundary';
+import { useLanguageReady } from './hooks/useLanguage';
 import useLaunch from './hooks/useLaunch';
 import { Services } from './hooks/useServices';
-import i18n, { languageFor } from './i18n';
 import LazySignedInApp from './navigation/LazySignedInApp';
 import SignInScreen from './screens/auth/SignInScreen';
 import LaunchProblemScreen from './screens/launch/LaunchProblemScreen';
 import { COLUMN_WIDTH, FONT_FILES, makeStyles, Scheme } from './theme';
+
+const InChosenLanguage = ({ children }) => useLanguageReady() && children;
 
 function Content({ services }) {
   const styles = useStyles();
@@ -25,12 +27,19 @@ function Content({ services }) {
   return (
     <View style={styles.page}>
       <View style={styles.column}>
-        {canDraw && stage !== 'open' && <LaunchProblemScreen problem={stage} onRetry={retry} />}
-        {canDraw && stage === 'open' && (
-          <ErrorBoundary key={user?.id} fallback={(reset) => <LaunchProblemScreen problem="failed" onRetry={reset} />}>
-            {user ? <LazySignedInApp user={user} /> : <SignInScreen />}
-            <DialogHost />
-          </ErrorBoundary>
+        {canDraw && (
+          <InChosenLanguage>
+            {stage !== 'open' && <LaunchProblemScreen problem={stage} onRetry={retry} />}
+            {stage === 'open' && (
+              <ErrorBoundary
+                key={user?.id}
+                fallback={(reset) => <LaunchProblemScreen problem="failed" onRetry={reset} />}
+              >
+                {user ? <LazySignedInApp user={user} /> : <SignInScreen />}
+                <DialogHost />
+              </ErrorBoundary>
+            )}
+          </InChosenLanguage>
         )}
       </View>
     </View>
@@ -38,14 +47,9 @@ function Content({ services }) {
 }
 
 export default function App({ services }) {
-  const { theme, language } = useStore(services.preferences.state);
+  const { theme } = useStore(services.preferences.state);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'device' ? deviceScheme : theme;
-
-  useEffect(() => {
-    i18n.changeLanguage(languageFor(language));
-    if (Platform.OS === 'web') document.documentElement.lang = i18n.language;
-  }, [language]);
 
   // The phone draws the keyboard, the calendar and its navigation buttons, and must know the theme to match it.
   useEffect(() => {

@@ -6,6 +6,7 @@ model User {
   displayName         String?
   city                String?
   state               String?
+  language            String    @default("en")
   avatarPhotoId       String?   @db.Uuid
   role                String    @default("user")
   isPremium           Boolean   @default(false)

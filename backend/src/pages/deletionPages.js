@@ -1,11 +1,15 @@
 // The three steps of deleting an account without the app. `typed` is what the visitor entered.
+import { GRACE_DAYS } from '@pahiya/core/deletion';
 import { escapeHtml } from '@pahiya/core/html';
+import { translator } from '../translate.js';
 import { paragraphs, publicPage } from './publicPage.js';
-import { PAGE_WORDS } from './words.js';
 
 const PATH = '/delete-account';
 
-const page = (language, body) => publicPage({ language, path: PATH, title: PAGE_WORDS[language].title, body });
+const wordsIn = (language, { contact } = {}) =>
+  translator(language)('pages:deletion', { returnObjects: true, days: GRACE_DAYS, contact });
+
+const page = (language, body) => publicPage({ language, path: PATH, title: wordsIn(language).title, body });
 
 function field(words, { name, value = '', problem, attributes }) {
   const marks = problem ? 'aria-invalid="true" aria-describedby="problem" autofocus' : '';
@@ -15,7 +19,7 @@ function field(words, { name, value = '', problem, attributes }) {
 }
 
 export function contactPage(language, typed = {}, problem) {
-  const words = PAGE_WORDS[language];
+  const words = wordsIn(language);
   const attributes = 'maxlength="254" inputmode="email" autocomplete="username" autocapitalize="none"';
   return page(
     language,
@@ -28,11 +32,11 @@ export function contactPage(language, typed = {}, problem) {
 }
 
 export function codePage(language, typed, problem) {
-  const words = PAGE_WORDS[language];
+  const words = wordsIn(language, typed);
   const attributes = 'maxlength="20" inputmode="numeric" autocomplete="one-time-code"';
   return page(
     language,
-    `${paragraphs([words.sent(typed.contact)])}
+    `${paragraphs([words.sent])}
     <form method="post" action="${PATH}?lang=${language}">
       <input type="hidden" name="contact" value="${escapeHtml(typed.contact)}">
       ${field(words, { name: 'code', value: typed.code, problem, attributes })}
@@ -43,6 +47,6 @@ export function codePage(language, typed, problem) {
 }
 
 export function donePage(language) {
-  const { done, afterwards } = PAGE_WORDS[language];
+  const { done, afterwards } = wordsIn(language);
   return page(language, `<p class="summary" role="status">${done}</p>${paragraphs([afterwards])}`);
 }

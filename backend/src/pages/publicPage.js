@@ -1,6 +1,7 @@
 import { escapeHtml } from '@pahiya/core/html';
-import { LEGAL_NAMES, legalTitle } from '@pahiya/core/legal';
-import { PAGE_WORDS } from './words.js';
+import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@pahiya/core/languages';
+import { LEGAL_NAMES } from '@pahiya/core/legal';
+import { translator } from '../translate.js';
 
 const STYLE = `
   :root { color-scheme: light dark; --page: #f6f4ef; --card: #fff; --line: #e7e4db; --text: #1a1c20; --quiet: #5b606c;
@@ -13,11 +14,10 @@ const STYLE = `
   body { max-width: 40rem; margin: 0 auto; padding: 16px; background: var(--page); color: var(--text);
     font: 16px/1.6 system-ui, sans-serif; overflow-wrap: anywhere }
   header, nav { display: flex; flex-wrap: wrap; column-gap: 24px }
-  header { justify-content: space-between }
   nav { margin-top: 24px; padding-top: 8px; border-top: 1.5px solid var(--line) }
   a { display: inline-flex; align-items: center; gap: 8px; min-height: 44px; color: var(--link); font-weight: 600;
     text-decoration: none }
-  .brand { color: var(--text); font-size: 20px }
+  .brand { margin-right: auto; color: var(--text); font-size: 20px }
   h1 { font-size: 28px; line-height: 1.3 }
   h2 { margin: 24px 0 0; font-size: 18px }
   p { margin: 8px 0 }
@@ -36,19 +36,24 @@ export const paragraphs = (texts) => texts.map((text) => `<p>${escapeHtml(text)}
 
 /** The frame of the pages that need no app and no script. `body` is HTML; `path` is where the page lives. */
 export function publicPage({ language, path, title, body }) {
-  const words = PAGE_WORDS[language];
-  const other = Object.keys(PAGE_WORDS).find((code) => code !== language);
-  const links = [...LEGAL_NAMES.map((name) => [name, legalTitle(name, language)]), ['delete-account', words.title]];
+  const t = translator(language);
+  const inOtherLanguages = LANGUAGE_CODES.filter((code) => code !== language).map(
+    (code) => `<a href="${path}?lang=${code}" lang="${code}">${LANGUAGE_NAMES[code]}</a>`,
+  );
+  const links = [
+    ...LEGAL_NAMES.map((name) => [name, t(`legal:${name}.title`)]),
+    ['delete-account', t('pages:deletion.title')],
+  ];
   return `<!doctype html>
 <html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(title)} · ${words.appName}</title>
+<title>${escapeHtml(title)} · ${t('appName')}</title>
 <link rel="icon" href="/app/favicon.ico">
 <style>${STYLE}</style>
 <header>
-  <a class="brand" href="/app/">${words.appName}</a>
-  <a href="${path}?lang=${other}" lang="${other}">${PAGE_WORDS[other].languageName}</a>
+  <a class="brand" href="/app/">${t('appName')}</a>
+  ${inOtherLanguages.join('')}
 </header>
 <main><h1>${escapeHtml(title)}</h1>${body}</main>
 <nav>${links.map(([name, label]) => `<a href="/${name}?lang=${language}">${label}</a>`).join('')}</nav>

@@ -1,4 +1,4 @@
-import { userSchema } from '@pahiya/core/accounts';
+import { languageTag, userSchema } from '@pahiya/core/accounts';
 import { rule, typed } from '@pahiya/core/fields';
 import { readEmail, readPhone, readSignInCode } from '@pahiya/core/input';
 import cookieParser from 'cookie-parser';
@@ -41,7 +41,9 @@ export default [
     path: '/auth/otp',
     who: 'anyone',
     summary: 'Send a sign-in code',
-    body: contact({ language: z.enum(['en', 'hi']).default('en') }),
+    body: contact({
+      language: languageTag.optional().describe("Of the mail. Without one that we have: the account's, or English"),
+    }),
     reply: z.object({ expiresInSeconds: z.int() }),
     handle: ({ ctx, body, req }) => sendCode(ctx, body, req.ip),
   },

@@ -1,5 +1,6 @@
-import { profileSchema, userSchema } from '@pahiya/core/accounts';
+import { languageTag, profileSchema, userSchema } from '@pahiya/core/accounts';
 import { id } from '@pahiya/core/fields';
+import { pickLanguage } from '@pahiya/core/languages';
 import { z } from 'zod';
 import { endAllSessions } from '../services/auth/sessions.js';
 import { presentAccount, updateProfile } from '../services/profile.js';
@@ -18,7 +19,13 @@ export default [
     path: '/me',
     who: 'signedIn',
     summary: 'Change your profile, or accept the terms and confirm that you are 18 or over',
-    body: profileSchema.extend({ avatarPhotoId: id.nullable(), acceptTerms: z.literal(true) }).partial(),
+    body: profileSchema
+      .extend({
+        avatarPhotoId: id.nullable(),
+        acceptTerms: z.literal(true),
+        language: languageTag.transform((tag) => pickLanguage(tag)),
+      })
+      .partial(),
     reply: userSchema,
     handle: ({ ctx, user, body }) => updateProfile(ctx, user, body),
   },

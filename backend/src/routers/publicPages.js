@@ -1,17 +1,15 @@
 import { text } from '@pahiya/core/fields';
 import { readEmail, readPhone, readSignInCode } from '@pahiya/core/input';
-import { LEGAL_NAMES, legalTitle } from '@pahiya/core/legal';
+import { FALLBACK_WORDS, pickLanguage } from '@pahiya/core/languages';
+import { LEGAL_NAMES } from '@pahiya/core/legal';
 import express from 'express';
 import { z } from 'zod';
 import { ApiError } from '../errors.js';
 import { codePage, contactPage, donePage } from '../pages/deletionPages.js';
 import { legalPage } from '../pages/legalPage.js';
-import { PAGE_WORDS } from '../pages/words.js';
 import { requestDeletionByCode } from '../services/account/deletion.js';
 import { sendCode } from '../services/auth/signInCodes.js';
 import { publicSetup } from '../services/platform.js';
-
-const LANGUAGES = Object.keys(PAGE_WORDS);
 
 const FORM = {
   method: 'post',
@@ -25,11 +23,11 @@ const page = ({ render, refused, ...route }) => ({
   method: 'get',
   who: 'anyone',
   produces: 'text/html',
-  query: z.object({ lang: z.string().optional().describe("en or hi; the browser's language by default") }),
+  query: z.object({ lang: z.string().optional().describe("A language's code, such as hi; the browser's by default") }),
   ...route,
   async handle(call) {
     const { query, body, req, res } = call;
-    const language = LANGUAGES.includes(query.lang) ? query.lang : req.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
+    const language = pickLanguage(query.lang, ...req.acceptsLanguages());
     try {
       res.send(await render(call, language));
     } catch (error) {
@@ -51,7 +49,7 @@ export default [
   ...LEGAL_NAMES.map((name) =>
     page({
       path: `/${name}`,
-      summary: legalTitle(name, 'en'),
+      summary: FALLBACK_WORDS.legal[name].title,
       render: ({ ctx }, language) => legalPage(name, language, publicSetup(ctx)),
     }),
   ),

@@ -26,6 +26,9 @@ export const profileSchema = z.object({
   state: typed(readState, 'Must be an Indian state or union territory'),
 });
 
+/** Such as 'hi' or 'ta-IN'. Any is accepted, since an app may have a language that its server lacks. */
+export const languageTag = z.string().max(35);
+
 export const userSchema = z.object({
   id,
   email: z.string().nullable(),
@@ -34,6 +37,7 @@ export const userSchema = z.object({
   displayName: z.string().nullable(),
   city: z.string().nullable(),
   state: z.string().nullable(),
+  language: z.string().describe('The language of mail to this account'),
   avatarPhotoId: id.nullable(),
   avatarUrl: z.string().nullable(),
   role: z.enum(['user', 'platformModerator']),

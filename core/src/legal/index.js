@@ -1,30 +1,24 @@
-// The terms and the privacy notice, for the app and the public pages alike. They load before sign-in.
+// The terms and the privacy notice, for the app and the public pages alike. Each language has them in its legal.js.
 import { readEmail, readPhone } from '../input/index.js';
-import en from './en.js';
-import hi from './hi.js';
-
-const WORDS = { en, hi };
 
 export const LEGAL_NAMES = ['terms', 'privacy'];
 
-export const legalTitle = (name, language) => WORDS[language][name].title;
-
-function contactSection(words, setup) {
+function contactSection(t, setup) {
   const { operatorName, grievanceContact } = setup ?? {};
   const paragraphs = [
-    operatorName && words.operator(operatorName),
-    grievanceContact && words.grievance(grievanceContact),
-    !setup && words.offline,
-    words.reporting,
+    operatorName && t('legal:contact.operator', { name: operatorName }),
+    grievanceContact && t('legal:contact.grievance', { contact: grievanceContact }),
+    !setup && t('legal:contact.offline'),
+    t('legal:contact.reporting'),
   ];
-  return { heading: words.heading, paragraphs: paragraphs.filter(Boolean) };
+  return { heading: t('legal:contact.heading'), paragraphs: paragraphs.filter(Boolean) };
 }
 
-/** A document as plain text. `setup` says who runs the server, and is null while that is not known. */
-export function legalDocument(name, language, setup) {
-  const { [name]: document, contact, updated } = WORDS[language];
+/** A document as plain text, through i18next's `t`. `setup` says who runs the server, and is null while unknown. */
+export function legalDocument(name, t, setup) {
+  const document = t(`legal:${name}`, { returnObjects: true });
   const sections = document.sections.map(([heading, ...paragraphs]) => ({ heading, paragraphs }));
-  return { ...document, updated, sections: [...sections, contactSection(contact, setup)] };
+  return { ...document, updated: t('legal:updated'), sections: [...sections, contactSection(t, setup)] };
 }
 
 /** The address that reaches a contact written as free text, such as "A. Rao, help@example.in", or null. */

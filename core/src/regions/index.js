@@ -1,4 +1,5 @@
 import { nameSearch, searchKey } from '../input/index.js';
+import { LANGUAGE_CODES, LANGUAGES } from '../languages/index.js';
 import cityRows from './cities.js';
 import stateRows from './states.js';
 
@@ -8,15 +9,29 @@ const rowsOf = (table) =>
     .split('\n')
     .map((line) => line.split('|'));
 
-export const STATES = rowsOf(stateRows).map(([name, codes, hindiName, ...otherNames]) => ({
+let localNamesByLanguage;
+
+/** What a language calls a state, or a city given as "Pune, MH". The first name is the one to show. */
+function localNames(language, place) {
+  localNamesByLanguage ??= new Map(
+    Object.entries(LANGUAGES).map(([code, { places = '' }]) => [
+      code,
+      new Map(rowsOf(places).map(([listed, ...names]) => [listed, names])),
+    ]),
+  );
+  return localNamesByLanguage.get(language)?.get(place) ?? [];
+}
+
+const allLocalNames = (place) => LANGUAGE_CODES.flatMap((language) => localNames(language, place));
+
+export const STATES = rowsOf(stateRows).map(([name, codes, ...formerNames]) => ({
   name,
-  hindiName,
-  otherNames,
+  otherNames: [...allLocalNames(name), ...formerNames],
   plateCodes: codes.split(' '),
 }));
 
 const statesByCode = new Map(STATES.flatMap((state) => state.plateCodes.map((code) => [code, state])));
-const namesOf = ({ name, hindiName, otherNames }) => [name, hindiName, ...otherNames].filter(Boolean);
+const namesOf = ({ name, otherNames }) => [name, ...otherNames].filter(Boolean);
 const keyOf = (name) => searchKey(name.replace(/&/g, 'and'));
 
 function indexOf(places) {
@@ -33,7 +48,7 @@ const states = indexOf(STATES);
 
 export const searchStates = states.search;
 
-/** The state with this name, former name, Hindi name or plate code. */
+/** The state with this plate code, or this name or former name in any language. */
 export const findState = (text) => stateOfPlateCode(text.trim().toUpperCase()) ?? states.named(text)[0];
 
 let cityIndex;
@@ -41,10 +56,14 @@ let cityIndex;
 // The table is read on first use, so that launching the app does not pay for it.
 const cities = () =>
   (cityIndex ??= indexOf(
-    rowsOf(cityRows).map(([name, code, ...otherNames]) => ({ name, otherNames, state: stateOfPlateCode(code).name })),
+    rowsOf(cityRows).map(([name, code, ...formerNames]) => ({
+      name,
+      otherNames: [...formerNames, ...allLocalNames(`${name}, ${code}`)],
+      state: stateOfPlateCode(code).name,
+    })),
   ));
 
-/** Cities by name, former name or Hindi name, the largest first. */
+/** Cities by name or former name in any language, the largest first. */
 export const searchCities = (query, limit) => cities().search(query, limit);
 
 /** The listed city with exactly this name or former name, within a state if one is given. */
@@ -53,15 +72,12 @@ export const findCity = (text, state) =>
     .named(text)
     .find((city) => !state || city.state === state);
 
-// Found without the index, which is too slow to build while a fuel form opens.
-function hindiCityName(city, state) {
-  const start = cityRows.indexOf(`\n${city}|${state.plateCodes[0]}|`);
-  if (start < 0) return undefined;
-  return /[\u0900-\u097f][^|]*/.exec(cityRows.slice(start, cityRows.indexOf('\n', start + 1)))?.[0];
-}
-
 /** A stored `city` and `state` as a language writes them. A name that the tables lack in it stays as it is. */
 export function placeIn(language, { city, state }) {
-  const known = language === 'hi' && state && findState(state);
-  return known ? { city: hindiCityName(city, known) ?? city, state: known.hindiName } : { city, state };
+  const known = state && findState(state);
+  if (!known) return { city, state };
+  return {
+    city: localNames(language, `${city}, ${known.plateCodes[0]}`)[0] ?? city,
+    state: localNames(language, known.name)[0] ?? state,
+  };
 }

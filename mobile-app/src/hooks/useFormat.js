@@ -1,16 +1,15 @@
-import { getCalendars, getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { createFormat } from '../i18n/format';
-import { usePreference } from './useServices';
+import { usePreference, useServices } from './useServices';
 import useToday from './useToday';
 
 const formats = new Map();
 
-function formatFor(i18n, units, today) {
+function formatFor(i18n, locale, units, today) {
   const key = [i18n.language, units, today].join();
   if (!formats.has(key)) {
-    const inMiles = units === 'device' ? ['us', 'uk'].includes(getLocales()[0].measurementSystem) : units === 'mi';
-    const uses24HourClock = getCalendars()[0].uses24hourClock;
+    const inMiles = units === 'device' ? locale.usesMiles() : units === 'mi';
+    const uses24HourClock = locale.uses24HourClock();
     formats.set(key, createFormat({ t: i18n.getFixedT(i18n.language), inMiles, uses24HourClock, today }));
   }
   return formats.get(key);
@@ -20,5 +19,5 @@ function formatFor(i18n, units, today) {
 export default function useFormat() {
   const { i18n } = useTranslation();
   const [units] = usePreference('units');
-  return formatFor(i18n, units, useToday());
+  return formatFor(i18n, useServices().locale, units, useToday());
 }

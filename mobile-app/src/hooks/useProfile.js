@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@pahiya/core/dates';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useAccount, useApi, useUser } from './useAccount';
+import { useChosenLanguage } from './useLanguage';
+import useOnline from './useOnline';
 import { useServices } from './useServices';
 
 const ME = ['me'];
@@ -28,6 +30,24 @@ export function useUpdateProfile() {
   const api = useApi();
   const adopt = useAdoptUser();
   return (fields) => api.patch('/me', fields).then(adopt);
+}
+
+/**
+ * Gives the account this phone's language, so that mail comes in it. A change made by another phone is not answered,
+ * or two phones in different languages would take turns for ever.
+ */
+export function useAccountLanguage() {
+  const user = useUser();
+  const updateProfile = useUpdateProfile();
+  const { language } = useChosenLanguage();
+  const isOnline = useOnline();
+  const send = useEffectEvent(() => {
+    // After a failure, the next launch or reconnection tries again.
+    if (user.language && user.language !== language) updateProfile({ language }).catch(() => {});
+  });
+  useEffect(() => {
+    if (isOnline) send();
+  }, [language, isOnline]);
 }
 
 /** Keeps the account fresh (staff may change it), and resends what the free limits refused once it is premium. */

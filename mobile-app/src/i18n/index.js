@@ -1,29 +1,21 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
-import { getLocales } from 'expo-localization';
+import { FALLBACK_LANGUAGE, FALLBACK_WORDS, LANGUAGES, WORD_OPTIONS } from '@pahiya/core/languages';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import enAuth from './en/auth.json';
-import enCommon from './en/common.json';
-import hiAuth from './hi/auth.json';
-import hiCommon from './hi/common.json';
+import { Platform } from 'react-native';
 
-/** Each language under its own name. */
-export const LANGUAGES = { en: 'English', hi: 'हिन्दी' };
+if (Platform.OS === 'web') i18next.on('languageChanged', (code) => (document.documentElement.lang = code));
+i18next.use(initReactI18next).init({ ...WORD_OPTIONS, resources: { [FALLBACK_LANGUAGE]: { ...FALLBACK_WORDS } } });
 
-/** The language for a preference, which may be 'device'. */
-export const languageFor = (choice) =>
-  [choice, ...getLocales().map(({ languageCode }) => languageCode)].find((code) => code in LANGUAGES) ?? 'en';
+let lastAsked;
 
-// Only what Sign-in needs is here. areaWords.js adds the rest with the signed-in app.
-i18next.use(initReactI18next).init({
-  lng: languageFor('device'),
-  fallbackLng: 'en',
-  defaultNS: 'common',
-  fallbackNS: 'common',
-  initAsync: false,
-  interpolation: { escapeValue: false },
-  resources: { en: { common: enCommon, auth: enAuth }, hi: { common: hiCommon, auth: hiAuth } },
-});
+/** Shows the app in a language. In a browser that must download it, this can fail, and the words stay as they are. */
+export async function showLanguage(code) {
+  lastAsked = code;
+  if (!i18next.hasResourceBundle(code, WORD_OPTIONS.defaultNS)) {
+    const namespaces = Object.entries(await LANGUAGES[code].loadWords());
+    for (const [namespace, words] of namespaces) i18next.addResourceBundle(code, namespace, words);
+  }
+  if (code === lastAsked && code !== i18next.language) await i18next.changeLanguage(code);
+}
 
 export default i18next;

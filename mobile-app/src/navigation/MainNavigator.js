@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useUser } from '../hooks/useAccount';
 import { useFuelPrices } from '../hooks/useFuelPrice';
-import { useFreshProfile } from '../hooks/useProfile';
+import { useAccountLanguage, useFreshProfile } from '../hooks/useProfile';
 import { useColors, useScheme } from '../theme';
 import { AREAS, SCREENS, TABS } from './areas';
 import { STACK_PROPS } from './coveredScreens';
@@ -21,6 +21,7 @@ const linking = {
 
 function Hosts() {
   useFreshProfile();
+  useAccountLanguage();
   useFuelPrices();
   return AREAS.map(({ Host }, index) => Host && <Host key={index} />);
 }

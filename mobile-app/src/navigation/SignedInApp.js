@@ -1,4 +1,3 @@
-import '../i18n/areaWords';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

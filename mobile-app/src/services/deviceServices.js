@@ -2,6 +2,7 @@ import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { API_URL } from '../constants/addresses';
 import files from './files';
+import locale from './locale';
 import location from './location';
 import network from './network';
 import notifications from './notifications';
@@ -14,6 +15,7 @@ export const deviceServices = {
   newId: randomUUID,
   billing: null,
   files,
+  locale,
   location,
   network,
   notifications,

@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
+import { pickLanguage } from '@pahiya/core/languages';
 import { ApiError, invalid } from '../../errors.js';
+import { translator } from '../../translate.js';
 import { keyedHash } from '../keyedHash.js';
 import { spend } from '../rateLimit.js';
-import { signInMail } from './signInMail.js';
 
 const CODE_SECONDS = 600;
 const MAX_TRIES = 5;
@@ -18,6 +19,12 @@ const TRIES_PER_IP = { name: 'triesByIp', uses: 3000, seconds: 3600, message };
 
 const addressKey = (ctx, { email, phone }) => keyedHash(ctx, 'address', email ?? phone);
 
+async function mailCode({ db, mail }, email, code, language) {
+  const account = await db.user.findUnique({ where: { email }, select: { language: true } });
+  const t = translator(pickLanguage(language, account?.language), 'mail');
+  await mail.send({ to: email, subject: t('signIn.subject', { code }), text: t('signIn.text', { code }) });
+}
+
 export async function sendCode(ctx, { email, phone, language }, ip) {
   if (phone && !ctx.sms) throw invalid({ phone: 'This server signs in by email only' });
   const address = addressKey(ctx, { email, phone });
@@ -32,7 +39,7 @@ export async function sendCode(ctx, { email, phone, language }, ip) {
   };
   await ctx.db.signInCode.upsert({ where: { address }, create: { address, ...fresh }, update: fresh });
   try {
-    await (email ? ctx.mail.send(signInMail(email, code, language)) : ctx.sms.sendCode({ phone, code }));
+    await (email ? mailCode(ctx, email, code, language) : ctx.sms.sendCode({ phone, code }));
   } catch (err) {
     ctx.log.error({ err }, `A sign-in code could not be sent by ${email ? 'mail' : 'SMS'}`);
     throw new ApiError(503, 'notSent', 'The code could not be sent. Try again in a moment.');

@@ -1,4 +1,4 @@
-import { LEGAL_NAMES, legalTitle } from '@pahiya/core/legal';
+import { LEGAL_NAMES } from '@pahiya/core/legal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,20 +9,20 @@ import LegalText from './LegalText';
 
 /** Opens the terms and the privacy notice over the screen, so that it needs no navigator and no form is left. */
 export default function LegalLinks() {
-  const { t, i18n } = useTranslation();
-  const [shown, setShown] = useState(null);
-  const close = () => setShown(null);
+  const { t } = useTranslation();
+  const [openName, setOpenName] = useState(null);
+  const close = () => setOpenName(null);
 
   return (
     <>
       <Row wrap gap="xxl" style={styles.links}>
         {LEGAL_NAMES.map((name) => (
-          <Button key={name} kind="link" label={legalTitle(name, i18n.language)} onPress={() => setShown(name)} />
+          <Button key={name} kind="link" label={t(`legal:${name}.title`)} onPress={() => setOpenName(name)} />
         ))}
       </Row>
-      {shown && (
-        <Sheet title={legalTitle(shown, i18n.language)} onClose={close}>
-          <LegalText name={shown} />
+      {openName && (
+        <Sheet title={t(`legal:${openName}.title`)} onClose={close}>
+          <LegalText name={openName} />
           <Button kind="plain" label={t('done')} onPress={close} />
         </Sheet>
       )}

@@ -7,8 +7,8 @@ import Text from '../Text';
 
 /** `name` is 'terms' or 'privacy'. The text takes focus, so that a keyboard can scroll it. */
 export default function LegalText({ name }) {
-  const { i18n } = useTranslation();
-  const { summary, sections, updated } = legalDocument(name, i18n.language, useServerSetup());
+  const { t } = useTranslation();
+  const { summary, sections, updated } = legalDocument(name, t, useServerSetup());
 
   return (
     <Stack gap="lg" tabIndex={0}>

@@ -1,4 +1,3 @@
-import { legalTitle } from '@pahiya/core/legal';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -9,7 +8,7 @@ import ContactRow from './ContactRow';
 import SettingsGroup from './SettingsGroup';
 
 export default function AboutSettings() {
-  const { t, i18n } = useTranslation('account');
+  const { t } = useTranslation('account');
   const navigation = useNavigation();
   const contact = useServerSetup()?.grievanceContact;
 
@@ -17,15 +16,11 @@ export default function AboutSettings() {
     <SettingsGroup title={t('settings.about')}>
       <ListRow
         icon={ShieldCheck}
-        title={legalTitle('privacy', i18n.language)}
+        title={t('legal:privacy.title')}
         subtitle={t('settings.neverSold')}
         onPress={() => navigation.navigate('Privacy')}
       />
-      <ListRow
-        icon={FileText}
-        title={legalTitle('terms', i18n.language)}
-        onPress={() => navigation.navigate('Terms')}
-      />
+      <ListRow icon={FileText} title={t('legal:terms.title')} onPress={() => navigation.navigate('Terms')} />
       {Boolean(contact) && <ContactRow title={t('settings.contact')} contact={contact} />}
     </SettingsGroup>
   );

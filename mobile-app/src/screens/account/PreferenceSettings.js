@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '@pahiya/core/languages';
 import { placeIn } from '@pahiya/core/regions';
 import { useNavigation } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
@@ -5,9 +6,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
 import { useUser } from '../../hooks/useAccount';
-import { LANGUAGES } from '../../i18n';
+import { useChosenLanguage } from '../../hooks/useLanguage';
 import ChoiceRow from './ChoiceRow';
 import NotificationsRow from './NotificationsRow';
 import SettingsGroup from './SettingsGroup';
@@ -16,11 +18,18 @@ export default function PreferenceSettings() {
   const { t, i18n } = useTranslation('account');
   const navigation = useNavigation();
   const { city, state } = placeIn(i18n.language, useUser());
+  const { isMissing } = useChosenLanguage();
   const device = t('settings.device');
 
   return (
     <SettingsGroup title={t('settings.preferences')}>
-      <ChoiceRow name="language" icon={Languages} title={t('settings.language')} labels={{ ...LANGUAGES, device }} />
+      <ChoiceRow
+        name="language"
+        icon={Languages}
+        title={t('settings.language')}
+        labels={{ ...LANGUAGE_NAMES, device }}
+      />
+      {isMissing && <Banner message={t('languageMissing')} />}
       <ChoiceRow
         name="theme"
         icon={SunMoon}

@@ -1,3 +1,4 @@
+import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@pahiya/core/languages';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import Languages from 'lucide-react-native/icons/languages';
@@ -9,17 +10,34 @@ import Logo from '../../components/Logo';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import { choose } from '../../components/dialogs';
 import VehicleArt from '../../components/garage/VehicleArt';
 import { usePreference } from '../../hooks/useServices';
-import { LANGUAGES } from '../../i18n';
 import { radius, Scheme, space, useColors } from '../../theme';
 
+/** With one other language the chip switches to it. With more it offers them. */
+function LanguageChip() {
+  const { t, i18n } = useTranslation('account');
+  const [, setLanguage] = usePreference('language');
+  const title = t('settings.language');
+  const options = LANGUAGE_CODES.filter((code) => code !== i18n.language).map((code) => ({
+    value: code,
+    label: LANGUAGE_NAMES[code],
+  }));
+  const onlyOther = options.length === 1 ? options[0] : null;
+
+  async function change() {
+    const code = onlyOther?.value ?? (await choose({ title, options }));
+    if (code) await setLanguage(code);
+  }
+
+  return <Chip icon={Languages} label={onlyOther?.label ?? title} onPress={change} />;
+}
+
 export default function WelcomeBand({ isCompact }) {
-  const { t, i18n } = useTranslation('auth');
-  const [, chooseLanguage] = usePreference('language');
+  const { t } = useTranslation('auth');
   const { top } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < 430;
-  const other = Object.keys(LANGUAGES).find((code) => code !== i18n.language);
 
   return (
     <LinearGradient
@@ -35,7 +53,7 @@ export default function WelcomeBand({ isCompact }) {
           <Text role="heading" aria-level={1} variant="title" grow>
             {t('appName')}
           </Text>
-          <Chip icon={Languages} label={LANGUAGES[other]} onPress={() => chooseLanguage(other)} />
+          <LanguageChip />
         </Row>
         {!isCompact && (
           <>

@@ -1,5 +1,5 @@
-import { GRACE_DAYS } from '../deletion/index.js';
-import { PLAN_LIMITS } from '../plans/index.js';
+import { GRACE_DAYS } from '../../deletion/index.js';
+import { PLAN_LIMITS } from '../../plans/index.js';
 
 const { vehicle, album, photo } = PLAN_LIMITS.free;
 
@@ -8,8 +8,8 @@ export default {
   updated: 'Last changed on 7 January 2027.',
   contact: {
     heading: 'Who we are, and complaints',
-    operator: (name) => `This Pahiya service is run by ${name}.`,
-    grievance: (contact) => `For a complaint, an appeal or a question about your data: ${contact}`,
+    operator: 'This Pahiya service is run by {{name}}.',
+    grievance: 'For a complaint, an appeal or a question about your data: {{contact}}',
     offline: 'Our name and grievance contact show here once you are online.',
     reporting: 'You can report any post, comment or person from its menu in the app.',
   },

@@ -1,5 +1,5 @@
-import { GRACE_DAYS } from '../deletion/index.js';
-import { PLAN_LIMITS } from '../plans/index.js';
+import { GRACE_DAYS } from '../../deletion/index.js';
+import { PLAN_LIMITS } from '../../plans/index.js';
 
 const { vehicle, album, photo } = PLAN_LIMITS.free;
 
@@ -7,8 +7,8 @@ export default {
   updated: 'आख़िरी बदलाव: 7 जनवरी 2027।',
   contact: {
     heading: 'हम कौन हैं, और शिकायत',
-    operator: (name) => `इस पहिया सेवा के संचालक: ${name}।`,
-    grievance: (contact) => `शिकायत, अपील या अपने डेटा से जुड़े सवाल के लिए: ${contact}`,
+    operator: 'इस पहिया सेवा के संचालक: {{name}}।',
+    grievance: 'शिकायत, अपील या अपने डेटा से जुड़े सवाल के लिए: {{contact}}',
     offline: 'इंटरनेट आने पर हमारा नाम और शिकायत का पता यहाँ दिखेगा।',
     reporting: 'ऐप में किसी भी पोस्ट, कमेंट या व्यक्ति की शिकायत उसके मेन्यू से कर सकते हैं।',
   },

@@ -1,0 +1,14 @@
+export { default as account } from './account.json' with { type: 'json' };
+export { default as auth } from './auth.json' with { type: 'json' };
+export { default as common } from './common.json' with { type: 'json' };
+export { default as community } from './community.json' with { type: 'json' };
+export { default as expenses } from './expenses.json' with { type: 'json' };
+export { default as garage } from './garage.json' with { type: 'json' };
+export { default as legal } from './legal.js';
+export { default as mail } from './mail.json' with { type: 'json' };
+export { default as mods } from './mods.json' with { type: 'json' };
+export { default as pages } from './pages.json' with { type: 'json' };
+export { default as photos } from './photos.json' with { type: 'json' };
+export { default as service } from './service.json' with { type: 'json' };
+export { default as transfer } from './transfer.json' with { type: 'json' };
+export { default as trips } from './trips.json' with { type: 'json' };

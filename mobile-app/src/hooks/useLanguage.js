@@ -1,0 +1,37 @@
+import { pickLanguage } from '@pahiya/core/languages';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import i18n, { showLanguage } from '../i18n';
+import { usePreference, useServices } from './useServices';
+
+// On a link that hangs, the app opens in English and changes over when the words arrive.
+const LONGEST_WAIT_MS = 3000;
+
+/** The language that the owner wants, and whether the app is still without its words. */
+export function useChosenLanguage() {
+  const { locale } = useServices();
+  const [choice] = usePreference('language');
+  const language = pickLanguage(choice, ...locale.languages());
+  return { language, isMissing: useTranslation(undefined, { i18n }).i18n.language !== language };
+}
+
+/** Keeps the app in the chosen language, trying again on reconnecting. Tells whether there is reason to draw yet. */
+export function useLanguageReady() {
+  const { network } = useServices();
+  const { language, isMissing } = useChosenLanguage();
+  const [hasWaited, setHasWaited] = useState(false);
+
+  useEffect(() => {
+    const stopWaiting = () => setHasWaited(true);
+    const show = () => showLanguage(language).then(stopWaiting, stopWaiting);
+    const timer = setTimeout(stopWaiting, LONGEST_WAIT_MS);
+    const stopWatching = network.watch((isOnline) => isOnline && show());
+    show();
+    return () => {
+      clearTimeout(timer);
+      stopWatching();
+    };
+  }, [language, network]);
+
+  return hasWaited || !isMissing;
+}
