@@ -3,9 +3,13 @@ import { ApiError } from '../errors.js';
 import { sql } from './sql.js';
 
 export async function checkHealth({ db }) {
-  await runSql(db, sql`SELECT 1`).catch(() => {
+  const [{ isReadOnly }] = await runSql(
+    db,
+    sql`SELECT current_setting('transaction_read_only')::bool AS "isReadOnly"`,
+  ).catch(() => {
     throw new ApiError(503, 'unavailable', 'The database does not answer.');
   });
+  if (isReadOnly) throw new ApiError(503, 'unavailable', 'The database is read-only.');
   return { status: 'ok' };
 }
 

@@ -13,12 +13,15 @@ function patternOf(name, whole) {
   const id = `${whole}${name}`;
   if (!patterns.has(id)) {
     const key = searchKey(spellOut(name));
-    const body = key.match(/plus|./g).map((part) => (part === 'plus' ? '(?:plus|\\+)' : part));
-    const kindOf = (character) => (/\d/.test(character) ? '\\d' : '[a-z]');
+    // Safari before 16.4 has no lookbehind, so the character before the name is matched too, and left out afterwards.
+    const start = /^\d/.test(key) ? '(?:^|\\D)' : '(?:^|[^a-z])';
     // A trailing digit must not be the start of an engine size: "X 1.5" is not an X1.
-    const end = /\d$/.test(key) ? '(?!\\.?\\d)' : '(?:(?<=\\+)|(?![a-z]))';
-    const [before, after] = whole ? [`(?<!${kindOf(key[0])})`, end] : ['', ''];
-    patterns.set(id, new RegExp(before + body.join("[\\s.'&-]*") + after, 'i'));
+    const end = /\d$/.test(key) ? '(?!\\.?\\d)' : '(?![a-z])';
+    const body = key.match(/plus|./g).map((part, index, { length }) => {
+      const ending = whole && index === length - 1 ? end : '';
+      return part === 'plus' ? `(?:plus${ending}|\\+)` : part + ending;
+    });
+    patterns.set(id, new RegExp(`${whole ? start : ''}(${body.join("[\\s.'&-]*")})`, 'i'));
   }
   return patterns.get(id);
 }
@@ -27,7 +30,9 @@ function locate(names, text, whole) {
   return names.flatMap((name) => {
     const { length } = searchKey(spellOut(name));
     const match = (whole || length >= SAFE_UNSPACED_LENGTH) && patternOf(name, whole).exec(text);
-    return match ? [{ from: match.index, to: match.index + match[0].length, length, whole }] : [];
+    if (!match) return [];
+    const to = match.index + match[0].length;
+    return [{ from: to - match[1].length, to, length, whole }];
   });
 }
 
