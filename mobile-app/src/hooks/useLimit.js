@@ -1,7 +1,7 @@
 import { hasPremium, limitOf } from '@pahiya/core/plans';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../components/toast';
 import { useAccount, useUser } from './useAccount';
 
 /**

@@ -2,7 +2,7 @@ import { hasPremium } from '@pahiya/core/plans';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
 import { createPurchases } from '../../offline/purchases';
 import { createRetrier } from '../../offline/retrier';
 import { useAccount, useUser } from '../useAccount';

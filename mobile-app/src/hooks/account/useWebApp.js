@@ -1,8 +1,8 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { createStore, useStore } from 'zustand';
+import { toast } from '../../components/toast';
 import { useServices } from '../useServices';
 
 const NOT_A_WEB_APP = createStore(() => ({}));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { sellerHost } from '@pahiya/core/mods';
+import { toast } from '../../components/toast';
 import openInBrowser from '../../services/openInBrowser';
 
 /** Opens a seller's link in the browser. Whatever the server sent, only an https link is ever opened. */

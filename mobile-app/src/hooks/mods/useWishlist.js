@@ -1,6 +1,6 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
 import { failureMessage } from '../../i18n/messages';
 import { useApi } from '../useAccount';
 

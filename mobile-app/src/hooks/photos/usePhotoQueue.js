@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
 import { interruptedPicks, shrink } from '../../services/photoPicker';
 import usePhotoLibrary from './usePhotoLibrary';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
 import printer from '../../services/print';
 import { useAccount } from '../useAccount';
 

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { confirm } from '../../components/dialogs';
+import { toast } from '../../components/toast';
 import { useServices } from '../useServices';
 
 const ACCESS = ['location', 'access'];

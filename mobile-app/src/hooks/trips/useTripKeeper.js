@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
 import i18n from '../../i18n';
 import { keepTrips } from '../../offline/trips/tripKeeper';
 import { useAccount } from '../useAccount';

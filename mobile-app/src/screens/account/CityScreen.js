@@ -1,8 +1,8 @@
 import { profileSchema } from '@pahiya/core/accounts';
 import { placeIn } from '@pahiya/core/regions';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import FormScreen from '../../components/FormScreen';
+import { toast } from '../../components/toast';
 import { useUser } from '../../hooks/useAccount';
 import useEntryForm from '../../hooks/useEntryForm';
 import { useUpdateProfile } from '../../hooks/useProfile';

@@ -2,8 +2,8 @@ import { contactLink } from '@pahiya/core/legal';
 import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import ListRow from '../../components/ListRow';
+import { toast } from '../../components/toast';
 
 /** The operator's contact. It can be tapped if it holds an email address, a web address or a phone number. */
 export default function ContactRow({ title, contact }) {

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import SwitchRow from '../../components/fields/SwitchRow';
+import { toast } from '../../components/toast';
 import useSetting from '../../hooks/account/useSetting';
 import useAskForNotifications from '../../hooks/service/useAskForNotifications';
 import useNotificationPermission from '../../hooks/service/useNotificationPermission';

@@ -2,11 +2,11 @@ import Download from 'lucide-react-native/icons/download';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { formatNumber } from '@pahiya/core/money';
 import Button from '../../components/Button';
 import Figure from '../../components/Figure';
 import HeroCard from '../../components/HeroCard';
+import { toast } from '../../components/toast';
 
 const sizeOf = (bytes) =>
   bytes < 1e6
