@@ -24,6 +24,8 @@ export const unauthorized = (message = 'Sign in again.') => new ApiError(401, 'u
 
 export const forbidden = (message = 'You may not do this.') => new ApiError(403, 'forbidden', message);
 
+export const suspended = () => new ApiError(403, 'suspended', 'This account is suspended: it can read but not post.');
+
 export const notFound = (what = 'That', details) => new ApiError(404, 'notFound', `${what} was not found.`, details);
 
 export const conflict = (code, message, details) => new ApiError(409, code, message, details);

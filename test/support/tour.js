@@ -48,6 +48,7 @@ export const tourOf = (ids) => ({
   CommunityPage: `communities/${ids.community}`,
   CommunityForm: 'community-form',
   DecisionLog: `communities/${ids.community}/decisions`,
+  Bans: `communities/${ids.community}/bans`,
   Decision: `moderate/post/${ids.post}/remove`,
   Compose: 'compose',
   Post: `posts/${ids.post}`,

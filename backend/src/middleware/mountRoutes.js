@@ -1,7 +1,7 @@
 import { id } from '@pahiya/core/fields';
 import express from 'express';
 import { z } from 'zod';
-import { ApiError, forbidden, invalidIssues, notFound } from '../errors.js';
+import { forbidden, invalidIssues, notFound, suspended } from '../errors.js';
 import { authenticate } from '../services/auth/accessTokens.js';
 import { requireHandle } from '../services/community/people.js';
 
@@ -13,7 +13,7 @@ function requireActive(user) {
 
 function requireMember(user) {
   requireActive(user);
-  if (user.suspended) throw new ApiError(403, 'suspended', 'This account is suspended: it can read but not post.');
+  if (user.suspended) throw suspended();
 }
 
 /** Who may call a route. All but `anyone` need a valid access token. */

@@ -1,8 +1,10 @@
-import { odometerWarning } from '@pahiya/core/records';
+import { MAX_OPS_PER_CHANGE, odometerWarning } from '@pahiya/core/records';
+import { onlineManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../components/toast';
 import { confirm } from '../components/dialogs';
 import { UNDO_MS } from '../offline/account';
+import { reachesServer, visibilityAfter } from '../offline/visibility';
 import { useAccount } from './useAccount';
 import useFormat from './useFormat';
 
@@ -10,8 +12,9 @@ import useFormat from './useFormat';
 export const useNewId = () => useAccount().newId;
 
 /**
- * Gives `save(ops, { message, undoable })`, which stores one user action and resolves to whether it did.
+ * Gives `save(ops, { message, undoable, onUndone })`, which stores one user action and resolves to whether it did.
  * It asks before anything that lowers an odometer, shows `message` (with Undo if `undoable`), and shows a failure.
+ * More ops than one change holds must not depend on each other, and cannot be undone.
  */
 export function useSave() {
   const account = useAccount();
@@ -26,17 +29,29 @@ export function useSave() {
     return confirm({ title: words('title'), message: words('message'), action: words('action') });
   }
 
-  async function undo(change) {
+  async function undo(change, onUndone) {
     toast.dismiss(change.id);
-    if (!(await account.undo(change).catch(() => false))) toast.error(t('undoFailed'));
+    if (await account.undo(change).catch(() => false)) onUndone?.();
+    else toast.error(t('undoFailed'));
   }
 
-  return async (ops, { message, undoable } = {}) => {
+  async function announce(message, { ops, change, visibility, undoable, onUndone }) {
+    const action = { label: t('undo'), onClick: () => undo(change, onUndone) };
+    const options = undoable && change ? { id: change.id, action, duration: UNDO_MS - 500 } : {};
+    // An undoable change is not sent until its message has gone, so only the connection can be judged.
+    const isConnected = onlineManager.isOnline() && !account.state.getState().failure;
+    const isTrue = !visibility || (undoable ? isConnected : await reachesServer(account, ops));
+    if (isTrue) toast.success(message, options);
+    else toast.info(t(`notYet.${visibility}`), { duration: UNDO_MS, ...options });
+  }
+
+  return async (ops, { message, undoable, onUndone } = {}) => {
     try {
       if (!(await acceptOdometer(ops))) return false;
-      const change = await account.save(ops, { undoable });
-      const action = { label: t('undo'), onClick: () => undo(change) };
-      if (message) toast.success(message, undoable && change ? { id: change.id, action, duration: UNDO_MS - 500 } : {});
+      const visibility = visibilityAfter(account.state.getState().tables, ops);
+      const isOneChange = ops.length <= MAX_OPS_PER_CHANGE;
+      const change = await (isOneChange ? account.save(ops, { undoable }) : account.saveMany(ops.map((op) => [op])));
+      if (message) announce(message, { ops, change, visibility, undoable, onUndone });
       return true;
     } catch (error) {
       toast.error(t(error.code === 'invalid' ? 'errors.notSaved' : 'errors.storage'));

@@ -23,12 +23,27 @@ export function useModerating({ id, myRole }) {
 export const useDecisions = (communityId) =>
   usePagedList('moderation', '/moderation/actions', { communityId }, { staleTime: 0 });
 
+export const useBans = (communityId) =>
+  usePagedList('moderation', `/communities/${communityId}/bans`, null, { staleTime: 0 });
+
 export function useModerationActions() {
   const api = useApi();
   const cache = useCommunityCache();
-  const catchUp = () => void cache.refresh('moderation', 'posts', 'post', 'comments');
+  // A refusal too can mean that what is on the screen is out of date.
+  const catchUp = () => void cache.refresh('moderation', 'posts', 'post', 'comments', 'members', 'community');
+
+  function decide({ communityId, ...decision }) {
+    const { targetId, action, reason } = decision;
+    const community = `/communities/${communityId}`;
+    const why = `reason=${encodeURIComponent(reason)}`;
+    if (action === 'ban') return api.put(`${community}/bans/${targetId}`, { reason });
+    if (action === 'unban') return api.delete(`${community}/bans/${targetId}?${why}`);
+    if (action === 'removeMember') return api.delete(`${community}/members/${targetId}?${why}`);
+    return api.post('/moderation/actions', decision);
+  }
+
   return {
-    report: (report) => api.post('/reports', report).then(catchUp),
-    decide: (decision) => api.post('/moderation/actions', decision).then(catchUp),
+    report: (report) => api.post('/reports', report).finally(catchUp),
+    decide: (decision) => decide(decision).finally(catchUp),
   };
 }

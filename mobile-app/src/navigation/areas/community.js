@@ -1,4 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
+import BansScreen from '../../screens/community/BansScreen';
 import BlockedPeopleScreen from '../../screens/community/BlockedPeopleScreen';
 import CommunityFormScreen from '../../screens/community/CommunityFormScreen';
 import CommunityPageScreen from '../../screens/community/CommunityPageScreen';
@@ -20,6 +21,7 @@ export default {
     CommunityPage: { component: CommunityPageScreen, path: 'communities/:id' },
     CommunityForm: { component: CommunityFormScreen, path: 'community-form' },
     DecisionLog: { component: DecisionLogScreen, path: 'communities/:id/decisions' },
+    Bans: { component: BansScreen, path: 'communities/:id/bans' },
     Decision: { component: DecisionScreen, path: 'moderate/:targetType/:targetId/:action' },
     Compose: { component: ComposeScreen, path: 'compose' },
     Post: { component: PostScreen, path: 'posts/:id' },
