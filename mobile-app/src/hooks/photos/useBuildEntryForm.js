@@ -11,7 +11,7 @@ import useToday from '../useToday';
 const { fields } = RECORD_TYPES.buildEntry;
 const NAMES = ['vehicleId', 'title', 'photoIds', 'date', 'costInr', 'part', 'modId', 'notes'];
 
-export default function useBuildEntryForm(entry, start) {
+export default function useBuildEntryForm(entry, start, onSaved) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
   const [save, newId, tables, today, { inputs }] = [useSave(), useNewId(), useTables(), useToday(), useFormat()];
@@ -33,7 +33,9 @@ export default function useBuildEntryForm(entry, start) {
     async onSubmit(values, changed) {
       const { logAsExpense: _, ...set } = entry ? changed : values;
       const ops = buildEntryOps(tables, { id: entry?.id ?? newId(), set, logAsExpense: values.logAsExpense }, newId);
-      if (await save(ops, { message: t('build.saved') })) navigation.goBack();
+      if (!(await save(ops, { message: t('build.saved') }))) return;
+      await onSaved?.(values);
+      navigation.goBack();
     },
   });
 }
