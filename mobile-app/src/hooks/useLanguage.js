@@ -17,9 +17,11 @@ export function useChosenLanguage() {
 
 /** Keeps the app in the chosen language, trying again on reconnecting. Tells whether there is reason to draw yet. */
 export function useLanguageReady() {
-  const { network } = useServices();
+  const { network, webApp } = useServices();
   const { language, isMissing } = useChosenLanguage();
   const [hasWaited, setHasWaited] = useState(false);
+
+  useEffect(() => webApp?.keepLanguage(language), [language, webApp]);
 
   useEffect(() => {
     const stopWaiting = () => setHasWaited(true);

@@ -1,5 +1,8 @@
-/** Registers the service worker. A new release downloads whole, then waits until `update` is called or the app closes. */
-export function watchReleases(report) {
+/**
+ * Registers the service worker. A new release downloads whole, then waits until `update` is called or the app closes.
+ * Every worker is told `state.language`, which it keeps for use offline.
+ */
+export function watchReleases(state) {
   const { serviceWorker } = navigator;
   // Some in-app browsers have none. The app then needs a network to open.
   if (!serviceWorker) return;
@@ -20,12 +23,24 @@ export function watchReleases(report) {
       hasAsked = true;
       waiting.postMessage({ type: 'SKIP_WAITING' });
     }
-    report({ update: waiting && hasWorker ? update : null });
+    state.setState({ update: waiting && hasWorker ? update : null });
   }
+
+  function tellLanguage({ installing, waiting, active } = {}) {
+    const code = state.getState().language;
+    if (code) [installing, waiting, active].forEach((worker) => worker?.postMessage({ type: 'KEEP_LANGUAGE', code }));
+  }
+
+  state.subscribe(({ language }, before) => {
+    if (language !== before.language) serviceWorker.getRegistration().then(tellLanguage);
+  });
 
   async function lookForRelease() {
     const registration = await serviceWorker.register('/app/service-worker.js');
-    const follow = () => registration.installing?.addEventListener('statechange', () => offerWaiting(registration));
+    function follow() {
+      registration.installing?.addEventListener('statechange', () => offerWaiting(registration));
+      tellLanguage(registration);
+    }
     registration.onupdatefound = follow;
     follow();
     offerWaiting(registration);
@@ -34,7 +49,7 @@ export function watchReleases(report) {
 
   // With no network this fails, and the next of these moments tries again.
   const look = () => document.visibilityState === 'visible' && lookForRelease().catch(() => {});
-  window.addEventListener('load', look);
+  look();
   window.addEventListener('online', look);
   document.addEventListener('visibilitychange', look);
 }
