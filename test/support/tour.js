@@ -61,6 +61,7 @@ export const tourOf = (ids) => ({
   Premium: 'premium',
   Settings: 'settings',
   City: 'settings/city',
+  ProblemLog: 'settings/problems',
   DeleteAccount: 'settings/delete-account',
   Terms: 'terms',
   Privacy: 'privacy',

@@ -1,6 +1,7 @@
 import { Component } from 'react';
+import { noteProblem } from '../hooks/useProblemCapture';
 
-/** Shows `fallback(reset)` in place of children that failed. */
+/** Shows `fallback(reset)` in place of children that failed, and logs the error under `place`. */
 export default class ErrorBoundary extends Component {
   state = { hasFailed: false };
 
@@ -8,7 +9,12 @@ export default class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  componentDidCatch(error) {
+    noteProblem(error, this.props.place ?? 'app');
+  }
+
   render() {
-    return this.state.hasFailed ? this.props.fallback(() => this.setState({ hasFailed: false })) : this.props.children;
+    const { fallback, children } = this.props;
+    return this.state.hasFailed ? fallback?.(() => this.setState({ hasFailed: false })) : children;
   }
 }

@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { useIsFirstPull } from '../hooks/useSyncStatus';
 import Button from './Button';
 import EmptyState from './EmptyState';
-import Loading from './Loading';
 import Screen from './Screen';
+import FirstPull from './sync/FirstPull';
 
 /** For a link to a record that this device does not have. */
 export default function GoneScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useIsFirstPull()) return <Loading />;
+  if (useIsFirstPull()) {
+    return (
+      <Screen title={t('appName')}>
+        <FirstPull />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('appName')}>
       <EmptyState icon={SearchX} title={t('gone.title')} message={t('gone.message')}>

@@ -1,7 +1,9 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { View } from 'react-native';
 import { useColors } from '../theme';
 
-export default function Icon({ icon: Glyph, color = 'text', size = 20, filled }) {
+/** With no `icon`, as for a category that only a later release knows, it draws a plain one. */
+export default function Icon({ icon: Glyph = CircleDot, color = 'text', size = 20, filled }) {
   const stroke = useColors()[color];
   return (
     <View aria-hidden>

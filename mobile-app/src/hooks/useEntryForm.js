@@ -1,7 +1,9 @@
+import { OTHER } from '@pahiya/core/sync';
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failureMessage, issueMessage } from '../i18n/messages';
+import { issueMessage, reportFailure } from '../i18n/messages';
+import { useFormDraft, useScreenDraft } from './useFormDraft';
 
 const blankAsNull = (value) => (typeof value === 'string' && !value.trim() ? null : (value ?? null));
 const isSame = (a, b) => JSON.stringify(blankAsNull(a)) === JSON.stringify(blankAsNull(b));
@@ -17,34 +19,51 @@ const mapValues = (object, map) =>
  * - `onSubmit(values, changed)`: `changed` holds only what the owner touched. It may return messages by field name.
  *   What it throws is shown above the form's button, or for a conflict at its field, and nothing typed is lost.
  * - `namespace`: where to look first for the words of `problems.*` and `errors.*`.
+ * - `draft`: where to save what is typed, if it should outlast the screen. Any form's outlasts the app being killed.
  */
-export default function useEntryForm({ initial, fields = {}, inputs = {}, check, onSubmit, namespace }) {
+export default function useEntryForm({
+  initial,
+  fields = {},
+  inputs = {},
+  check,
+  onSubmit,
+  namespace,
+  draft: lastingDraft,
+}) {
   const { t } = useTranslation(namespace);
   const show = (value, name) => (inputs[name]?.show && value != null ? inputs[name].show(value) : (value ?? null));
-  const [opened] = useState(() => ({ stored: initial, shown: mapValues(initial, show), controls: new Map() }));
+  const screenDraft = useScreenDraft(Object.keys(initial).join());
+  const draft = lastingDraft ?? screenDraft;
+  const [opened] = useState(() => {
+    // A draft goes on from the values that it began with, so that its "today" stays the day on which it was typed.
+    const stored = { ...initial, ...draft.found?.initial };
+    const entered = mapValues(stored, show);
+    return { stored, entered, withDraft: { ...entered, ...draft.found?.values }, controls: new Map() };
+  });
   const [refusal, setRefusal] = useState(null);
-  const isTouched = (shown, name) => !isSame(shown, opened.shown[name]);
+  const isTouched = (entered, name) => !isSame(entered, opened.entered[name]);
 
-  function readField(shown, name) {
+  function readField(entered, name) {
     // An untouched field keeps its stored value, so that showing it rounded or in miles never changes it.
-    let result = { value: isTouched(shown, name) ? blankAsNull(shown) : (opened.stored[name] ?? null) };
-    if (inputs[name] && result.value !== null && isTouched(shown, name)) result = inputs[name].read(result.value);
+    let result = { value: isTouched(entered, name) ? blankAsNull(entered) : (opened.stored[name] ?? null) };
+    if (inputs[name] && result.value !== null && isTouched(entered, name)) result = inputs[name].read(result.value);
     if (result.problem) return { error: t(`problems.${result.problem}`) };
-    if (!fields[name]) return result;
+    // A value from a later release reads as 'other', which need not be one of the field's choices.
+    if (!fields[name] || (result.value === OTHER && !isTouched(entered, name))) return result;
     const { data, error } = fields[name].safeParse(result.value);
     return error ? { error: issueMessage(t, error.issues[0], result.value, inputs[name]?.show) } : { value: data };
   }
 
-  const valuesOf = (shown) => mapValues(shown, (value, name) => readField(value, name).value ?? null);
+  const valuesOf = (entered) => mapValues(entered, (value, name) => readField(value, name).value ?? null);
 
-  function errorsOf(shown) {
-    const own = Object.entries(shown).map(([name, value]) => [name, readField(value, name).error]);
-    const all = [...Object.entries(check?.(valuesOf(shown)) ?? {}), ...own].filter(([, message]) => message);
+  function errorsOf(entered) {
+    const own = Object.entries(entered).map(([name, value]) => [name, readField(value, name).error]);
+    const all = [...Object.entries(check?.(valuesOf(entered)) ?? {}), ...own].filter(([, message]) => message);
     return all.length ? Object.fromEntries(all) : undefined;
   }
 
   const api = useForm({
-    defaultValues: opened.shown,
+    defaultValues: opened.withDraft,
     canSubmitWhenInvalid: true,
     validationLogic: revalidateLogic(),
     validators: {
@@ -57,27 +76,30 @@ export default function useEntryForm({ initial, fields = {}, inputs = {}, check,
       const errors = errorsOf(value) ?? {};
       [...opened.controls].find(([name]) => errors[name])?.[1]?.focus?.();
     },
-    async onSubmit({ value: shown }) {
-      const values = valuesOf(shown);
-      const changed = Object.fromEntries(Object.entries(values).filter(([name]) => isTouched(shown[name], name)));
+    async onSubmit({ value: entered }) {
+      const values = valuesOf(entered);
+      const changed = Object.fromEntries(Object.entries(values).filter(([name]) => isTouched(entered[name], name)));
       setRefusal(null);
       try {
         const messages = await onSubmit(values, changed);
-        if (messages) setRefusal({ shown, messages });
+        if (messages) setRefusal({ entered, messages });
       } catch (failure) {
-        const message = failureMessage(t, failure);
-        const field = failure.status === 409 && Object.keys(failure.fields ?? {}).find((name) => name in shown);
-        setRefusal(field ? { shown, messages: { [field]: message } } : { message });
+        const message = reportFailure(t, failure, 'form');
+        const field = failure.status === 409 && Object.keys(failure.fields ?? {}).find((name) => name in entered);
+        setRefusal(field ? { entered, messages: { [field]: message } } : { message });
       }
     },
   });
+
+  const isDirty = (entered) => Object.entries(entered).some(([name, value]) => isTouched(value, name));
+  useFormDraft(draft, { api, isDirty, initial: opened.stored });
 
   return {
     api,
     refusal,
     valuesOf,
     controls: opened.controls,
-    isDirty: (shown) => Object.entries(shown).some(([name, value]) => isTouched(value, name)),
+    isDirty,
     submit: () => (api.state.isSubmitting ? undefined : api.handleSubmit()),
     /** Whether the owner has typed or chosen something in a field, as opposed to the form having filled it. */
     isTyped: (name) => Boolean(api.getFieldMeta(name)?.isDirty) && blankAsNull(api.getFieldValue(name)) !== null,

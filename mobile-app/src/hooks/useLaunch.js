@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useProblemCapture } from './useProblemCapture';
 
 /** Claims and reads the device's store. `stage` is 'opening', 'open', 'elsewhere' (another tab has it) or 'failed'. */
-export default function useLaunch({ storage, preferences, session }) {
+export default function useLaunch({ storage, preferences, session, network, diagnostics }) {
   const [stage, setStage] = useState('opening');
 
   const open = useCallback(
@@ -19,6 +20,9 @@ export default function useLaunch({ storage, preferences, session }) {
   useEffect(() => {
     open(false);
   }, [open]);
+
+  useProblemCapture({ storage, diagnostics }, stage === 'open');
+  useEffect(() => network.watch(session.finishSignOut), [network, session]);
 
   return { stage, retry: () => open(stage === 'elsewhere') };
 }

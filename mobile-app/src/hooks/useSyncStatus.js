@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../components/toast';
+import { reportFailure } from '../i18n/messages';
+import { isSetAside } from '../offline/exchange';
 import { useAccount, useAccountState } from './useAccount';
 
 const marksByOutbox = new WeakMap();
@@ -15,24 +17,32 @@ function marksOf(changes) {
 /** 'waiting', 'blocked' or 'refused' for a record with an unsent change; otherwise undefined. */
 export const useSyncMark = (recordId) => useAccountState(({ changes }) => marksOf(changes).get(recordId));
 
-/** True while a device that has never synced is still fetching, when "nothing here" would not be the truth. */
-export const useIsFirstPull = () => useAccountState(({ syncedAt, failure }) => !syncedAt && !failure);
+/** True until the device has all its owner's records. Till then, "nothing here" would not be the truth. */
+export const useIsFirstPull = () => useAccountState(({ syncedAt }) => !syncedAt);
 
-/** Where the backup stands. `unsent` counts changes, trip routes and photos. */
+/** The account's state, with the `refused` changes that need their owner, and a count of all that is `unsent`. */
 export function useSyncStatus() {
-  const { changes, uploads, syncedAt, isSyncing, failure } = useAccountState((state) => state);
-  const refused = changes.filter(({ status }) => status === 'refused');
+  const state = useAccountState((whole) => whole);
+  const { changes, uploads } = state;
+  const refused = changes.filter((change) => change.status === 'refused' && !isSetAside(change));
   const unsent = Object.values(uploads).reduce((total, count) => total + count, changes.length);
-  return { changes, refused, uploads, unsent, syncedAt, isSyncing, failure };
+  return { ...state, refused, unsent, hasSetAside: changes.some(isSetAside) };
 }
 
 /** What an owner can do with the outbox. A write that fails is shown, and leaves the change where it was. */
 export function useSyncActions() {
   const { t } = useTranslation();
-  const { sync, retry, discard, lostWith, moveToVehicle } = useAccount();
+  const { syncNow, dismissDamagedChanges, retry, discard, lostWith, moveToVehicle } = useAccount();
   const attempt =
     (write) =>
     (...input) =>
-      write(...input).catch(() => toast.error(t('errors.storage')));
-  return { sync, lostWith, retry: attempt(retry), discard: attempt(discard), moveToVehicle: attempt(moveToVehicle) };
+      write(...input).catch((error) => toast.error(reportFailure(t, error, 'sync')));
+  return {
+    syncNow,
+    dismissDamagedChanges: attempt(dismissDamagedChanges),
+    lostWith,
+    retry: attempt(retry),
+    discard: attempt(discard),
+    moveToVehicle: attempt(moveToVehicle),
+  };
 }

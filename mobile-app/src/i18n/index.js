@@ -3,8 +3,14 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 
+// A later release's category, fuel, type, kind or status has no word here, and reads as "Other".
+const NAME_OF_A_CHOICE = /(^|\.)(categories|\w*[tT]ypes|kinds|status)\.\w+$/;
+const parseMissingKeyHandler = (key, fallback) => fallback ?? (NAME_OF_A_CHOICE.test(key) ? i18next.t('other') : key);
+
 if (Platform.OS === 'web') i18next.on('languageChanged', (code) => (document.documentElement.lang = code));
-i18next.use(initReactI18next).init({ ...WORD_OPTIONS, resources: { [FALLBACK_LANGUAGE]: { ...FALLBACK_WORDS } } });
+i18next
+  .use(initReactI18next)
+  .init({ ...WORD_OPTIONS, parseMissingKeyHandler, resources: { [FALLBACK_LANGUAGE]: { ...FALLBACK_WORDS } } });
 
 let lastAsked;
 

@@ -1,8 +1,18 @@
 import { formatNumber } from '@pahiya/core/money';
+import { kindOf, noteProblem } from '../offline/problems';
 
 /** Words for a failed request or save. A namespace adds its own under `errors.<code>`. */
 export const failureMessage = (t, failure) =>
-  t([`errors.${failure?.code}`, 'errors.unknown'], { minutes: Math.ceil((failure?.retryAfter ?? 60) / 60) });
+  t([`errors.${kindOf(failure)}`, 'errors.unknown'], { minutes: Math.ceil((failure?.retryAfter ?? 60) / 60) });
+
+/** The same, for whoever catches a failure: it also enters an unexpected one in the problem log, under `place`. */
+export function reportFailure(t, failure, place) {
+  noteProblem(failure, place);
+  return failureMessage(t, failure);
+}
+
+/** Why the last sync failed, from the kind of its error. */
+export const syncFailureMessage = (t, kind) => t([`garage:sync.lastTry.${kind}`, 'garage:sync.lastTry.serverFault']);
 
 /** Words for a zod issue about one value. `show` writes a limit in the unit that the owner types in. */
 export function issueMessage(t, issue, value, show = (limit) => formatNumber(limit, 2)) {

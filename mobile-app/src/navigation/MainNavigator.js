@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import ErrorBoundary from '../components/ErrorBoundary';
 import { useUser } from '../hooks/useAccount';
+import { useReturnToDraft } from '../hooks/useFormDraft';
 import { useFuelPrices } from '../hooks/useFuelPrice';
 import { useAccountLanguage, useFreshProfile } from '../hooks/useProfile';
 import { useColors, useScheme } from '../theme';
@@ -23,7 +25,15 @@ function Hosts() {
   useFreshProfile();
   useAccountLanguage();
   useFuelPrices();
-  return AREAS.map(({ Host }, index) => Host && <Host key={index} />);
+  useReturnToDraft();
+  return AREAS.map(
+    ({ Host }, index) =>
+      Host && (
+        <ErrorBoundary key={index} place="background">
+          <Host />
+        </ErrorBoundary>
+      ),
+  );
 }
 
 export default function MainNavigator() {

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import ScreenBoundary from '../components/ScreenBoundary';
 import { TABS } from './areas';
 import TabBar from './TabBar';
 
@@ -15,7 +16,11 @@ export default function TabNavigator() {
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+      screenLayout={({ children }) => (
+        <AboveTabBar>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </AboveTabBar>
+      )}
       tabBar={(props) => <TabBar tabs={TABS} {...props} />}
     >
       {TABS.map(({ name, component }) => (

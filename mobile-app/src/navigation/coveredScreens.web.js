@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import ScreenBoundary from '../components/ScreenBoundary';
 
 function HiddenWhenCovered({ children }) {
   return <View style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</View>;
@@ -11,7 +12,11 @@ function HiddenWhenCovered({ children }) {
  */
 export const STACK_PROPS = {
   screenOptions: { headerShown: false, presentation: 'transparentModal' },
-  screenLayout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+  screenLayout: ({ children }) => (
+    <HiddenWhenCovered>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </HiddenWhenCovered>
+  ),
 };
 
 const styles = StyleSheet.create({ screen: { flex: 1 }, covered: { visibility: 'hidden' } });

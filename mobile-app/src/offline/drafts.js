@@ -46,6 +46,15 @@ export async function openDrafts(accountStorage) {
     latestRoute: () =>
       [...drafts.values()].filter(({ route }) => route).sort((a, b) => b.savedAt - a.savedAt)[0]?.route,
 
+    /** Once the owner has been taken back, no launch does so again unless a screen saves its draft anew. */
+    forgetRoutes() {
+      for (const [name, { route, ...draft }] of drafts) {
+        if (!route) continue;
+        drafts.set(name, draft);
+        save(name);
+      }
+    },
+
     close() {
       isClosed = true;
       return enqueue(() => {});

@@ -72,7 +72,7 @@ const isProblem = ({ at, place, summary, frames }) =>
 
 /** Adds the problems of earlier launches to the log, and stores it at each change. Gives a function that stops this. */
 export async function persistProblemLog(storage) {
-  const earlier = (await storage.read('problems', (problems) => problems.every(isProblem))) ?? [];
+  const earlier = (await storage.read('problems', (problems) => problems.every(isProblem)).catch(() => null)) ?? [];
   const stop = problemLog.subscribe(({ problems }) => storage.write('problems', problems).catch(() => {}));
   const { problems } = problemLog.getState();
   const unseen = earlier.filter(({ at }) => !problems.some((problem) => problem.at === at));

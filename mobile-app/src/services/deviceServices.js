@@ -1,6 +1,8 @@
 import axios from 'axios';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { API_URL } from '../constants/addresses';
+import diagnostics from './diagnostics';
 import files from './files';
 import locale from './locale';
 import location from './location';
@@ -13,7 +15,9 @@ import tokens from './tokens';
 export const deviceServices = {
   http: axios.create({ baseURL: API_URL, timeout: 20_000, withCredentials: true }),
   newId: randomUUID,
+  release: Constants.expoConfig?.version,
   billing: null,
+  diagnostics,
   files,
   locale,
   location,

@@ -1,5 +1,5 @@
 import { PHOTO_SIDES, shrunkTo } from '@pahiya/core/photos';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -16,13 +16,25 @@ export async function takePhoto() {
 export const choosePhotos = async (most) =>
   urisOf(await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: most > 1, selectionLimit: most }));
 
-/** What was being picked when Android closed the app to free memory. */
-export const interruptedPicks = async () => urisOf(await ImagePicker.getPendingResultAsync());
+/** What was picked when Android closed the app to free memory. `openedAt` is when the picker was opened, in ms. */
+export async function interruptedPicks(openedAt) {
+  const pending = urisOf(await ImagePicker.getPendingResultAsync());
+  if (pending.length || !openedAt) return pending;
+  // The library forgets its result when the whole process dies, but the camera has still written the file.
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  const isNewPhoto = ({ size, modificationTime }) => size > 0 && modificationTime >= openedAt;
+  return folder.exists
+    ? folder
+        .list()
+        .filter(isNewPhoto)
+        .map(({ uri }) => uri)
+    : [];
+}
 
 /** A picked file as `{ width, height, thumb, display }`: upright JPEGs, whatever its kind and whatever its label. */
 export async function shrink(uri) {
-  const held = [];
-  const hold = (bitmap) => (held.push(bitmap), bitmap);
+  const bitmaps = [];
+  const hold = (bitmap) => (bitmaps.push(bitmap), bitmap);
 
   async function copyOf(image, side) {
     const context = hold(ImageManipulator.manipulate(image));
@@ -38,7 +50,7 @@ export async function shrink(uri) {
     const thumb = await copyOf(display.copy, PHOTO_SIDES.thumb);
     return { width: display.width, height: display.height, thumb: thumb.uri, display: display.uri };
   } finally {
-    held.forEach((bitmap) => bitmap.release());
+    bitmaps.forEach((bitmap) => bitmap.release());
     // This is the picker's own copy in the app's cache, and it still says where the photo was taken.
     new File(uri).delete();
   }

@@ -52,12 +52,15 @@ const ledgerOn = (storage) =>
 /**
  * Mounts the whole app, signed in (unless `user` is null), with `records` on the device, at a `path` such as
  * 'vehicles/…'. Gives its services, and `stored(type)`, which reads records back from storage as a relaunch would.
+ * The device has synced before, unless `isNewDevice`.
  */
-export async function renderApp({ path = '', records = [], replies = {}, user, services: given } = {}) {
+export async function renderApp({ path = '', records = [], replies = {}, user, isNewDevice, services: given } = {}) {
   const storage = given?.storage ?? memoryStorage();
   const held = { accessToken: 'access', refreshToken: 'refresh', userId: USER.id, expiresAt: Infinity };
   if (user !== null) await storage.write('session/user', JSON.stringify({ ...USER, ...user }));
-  await (await ledgerOn(storage)).add(records);
+  const ledger = await ledgerOn(storage);
+  if (!isNewDevice && !ledger.cursor()) await ledger.receive({ records: [], cursor: '0~', more: false }, new Set());
+  await ledger.add(records);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`pahiya://app/${path}`);
 
   const services = assemble({

@@ -4,7 +4,7 @@ import TextField from './TextField';
 /** Binds a control (`as`, which takes `value`, `onChange` and `error`) to one field of a useEntryForm form. */
 export default function FormField({ form, name, as: Control = TextField, onChange, ...props }) {
   const { state, handleChange } = useField({ form: form.api, name });
-  const refused = form.refusal?.shown?.[name] === state.value ? form.refusal?.messages?.[name] : undefined;
+  const refused = form.refusal?.entered?.[name] === state.value ? form.refusal?.messages?.[name] : undefined;
 
   function change(value) {
     handleChange(value);

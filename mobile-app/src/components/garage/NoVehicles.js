@@ -5,14 +5,14 @@ import useAddVehicle from '../../hooks/useAddVehicle';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
-import Loading from '../Loading';
+import FirstPull from '../sync/FirstPull';
 import VehicleArt from './VehicleArt';
 
 /** The empty state of every screen that needs a vehicle. */
 export default function NoVehicles() {
   const { t } = useTranslation('garage');
   const addVehicle = useAddVehicle();
-  if (useIsFirstPull()) return <Loading />;
+  if (useIsFirstPull()) return <FirstPull />;
   return (
     <EmptyState
       art={<VehicleArt type="autoRickshaw" style={styles.art} />}

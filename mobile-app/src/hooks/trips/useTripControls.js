@@ -1,7 +1,8 @@
 import { mileageOps } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
 import i18n from '../../i18n';
+import { reportFailure } from '../../i18n/messages';
 import { useAccount } from '../useAccount';
 import { useSave } from '../useSave';
 import { useServices } from '../useServices';
@@ -18,7 +19,7 @@ export default function useTripControls() {
   const worked = (attempt) =>
     attempt.then(
       () => true,
-      (failure) => (toast.error(t([`errors.${failure.code}`, 'errors.storage'])), false),
+      (failure) => (toast.error(reportFailure(t, failure, 'trip')), false),
     );
 
   const stop = (choice) => worked(recorder.stop(choice));

@@ -4,6 +4,7 @@ import DeleteAccountScreen from '../../screens/account/DeleteAccountScreen';
 import DeletionPendingScreen from '../../screens/account/DeletionPendingScreen';
 import LegalScreen from '../../screens/account/LegalScreen';
 import PremiumScreen from '../../screens/account/PremiumScreen';
+import ProblemLogScreen from '../../screens/account/ProblemLogScreen';
 import SettingsScreen from '../../screens/account/SettingsScreen';
 
 export default {
@@ -17,6 +18,7 @@ export default {
     Premium: { component: PremiumScreen, path: 'premium' },
     Settings: { component: SettingsScreen, path: 'settings' },
     City: { component: CityScreen, path: 'settings/city' },
+    ProblemLog: { component: ProblemLogScreen, path: 'settings/problems' },
     DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
     Terms: { component: LegalScreen, path: 'terms' },
     Privacy: { component: LegalScreen, path: 'privacy' },

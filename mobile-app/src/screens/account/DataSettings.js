@@ -3,12 +3,20 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Images from 'lucide-react-native/icons/images';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import SettingsGroup from './SettingsGroup';
 
-const ICONS = { Sync: CloudUpload, Albums: Images, Import: FileUp, Export: FileDown, BlockedPeople: UserRoundX };
+const ICONS = {
+  Sync: CloudUpload,
+  Albums: Images,
+  Import: FileUp,
+  Export: FileDown,
+  BlockedPeople: UserRoundX,
+  ProblemLog: ScrollText,
+};
 
 export default function DataSettings() {
   const { t } = useTranslation('account');

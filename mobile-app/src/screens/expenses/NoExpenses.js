@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import Loading from '../../components/Loading';
+import FirstPull from '../../components/sync/FirstPull';
 import useFormat from '../../hooks/useFormat';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
 
@@ -13,7 +13,7 @@ export default function NoExpenses({ vehicleId, month }) {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
   const format = useFormat();
-  if (useIsFirstPull()) return <Loading />;
+  if (useIsFirstPull()) return <FirstPull />;
   if (month) {
     const title = t('empty.month', { month: format.monthName(month) });
     return <EmptyState icon={Wallet} title={title} message={t('empty.monthMessage')} />;

@@ -1,18 +1,24 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
+import SyncProgress from '../../components/sync/SyncProgress';
 import useFormat from '../../hooks/useFormat';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { unsentWords } from '../../i18n/messages';
 
 function summaryOf(status, t, format) {
-  const { refused, unsent, failure, syncedAt } = status;
+  const { refused, unsent, syncedAt, isSyncing, progress, damagedChanges } = status;
+  const failure = status.failure ?? (status.hasSetAside && 'serverFault');
   const cause = failure && t([`sync.causes.${failure}`, 'sync.causes.serverFault']);
-  const checked = syncedAt && t('sync.checked', { when: format.ago(syncedAt) });
+  if (failure === 'updateRequired')
+    return { icon: CloudAlert, tone: 'due', title: t('sync.updateRequired'), subtitle: cause };
+  if (damagedChanges)
+    return { icon: CloudAlert, tone: 'bad', title: t('sync.damaged.title', { count: damagedChanges }) };
   if (refused.length) {
     return {
       icon: CloudAlert,
@@ -25,16 +31,23 @@ function summaryOf(status, t, format) {
     const title = t('sync.waiting', { unsent: unsentWords(t, status) });
     return { icon: failure ? CloudOff : CloudUpload, tone: 'due', title, subtitle: cause ?? t('sync.sending') };
   }
-  if (!syncedAt)
-    return { icon: CloudOff, tone: 'quiet', title: t(failure ? 'sync.notYet' : 'sync.fetching'), subtitle: cause };
+  if (!syncedAt || progress) {
+    return failure
+      ? { icon: CloudOff, tone: 'due', title: t('sync.notYet'), subtitle: t('sync.mayBeMissing') }
+      : { icon: CloudDownload, tone: 'quiet', title: t('sync.fetching') };
+  }
+  const checked = isSyncing ? t('sync.checking') : t('sync.checked', { when: format.ago(syncedAt) });
   return { icon: CloudCheck, tone: 'good', title: t('sync.backedUp'), subtitle: checked };
 }
 
 export default function SyncCard({ onPress }) {
   const { t } = useTranslation('garage');
   return (
-    <RowCard>
-      <ListRow {...summaryOf(useSyncStatus(), t, useFormat())} onPress={onPress} />
-    </RowCard>
+    <>
+      <RowCard>
+        <ListRow {...summaryOf(useSyncStatus(), t, useFormat())} onPress={onPress} />
+      </RowCard>
+      <SyncProgress />
+    </>
   );
 }

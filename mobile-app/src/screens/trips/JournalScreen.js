@@ -14,7 +14,7 @@ import Figure from '../../components/Figure';
 import HeroCard from '../../components/HeroCard';
 import IconButton from '../../components/IconButton';
 import List from '../../components/List';
-import Loading from '../../components/Loading';
+import FirstPull from '../../components/sync/FirstPull';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
@@ -107,7 +107,7 @@ export default function JournalScreen({ navigation }) {
       <List
         data={rows}
         header={header}
-        empty={isFirstPull ? <Loading /> : empty}
+        empty={isFirstPull ? <FirstPull /> : empty}
         getItemType={typeOf}
         renderItem={renderRow}
       />

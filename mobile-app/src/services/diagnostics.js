@@ -1,0 +1,17 @@
+import { Share } from 'react-native';
+
+export default {
+  /** Tells `listener` of each error that nothing caught. Gives a function that stops it. */
+  watchErrors(listener) {
+    const { ErrorUtils } = globalThis;
+    const previous = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => {
+      listener(error);
+      previous(error, isFatal);
+    });
+    return () => ErrorUtils.setGlobalHandler(previous);
+  },
+
+  /** Hands the problem log's text to an app that the owner picks. */
+  share: (text) => Share.share({ message: text }),
+};
