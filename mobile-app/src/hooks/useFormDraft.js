@@ -17,7 +17,7 @@ export function useScreenDraft(part) {
   const { drafts } = useAccount();
   const route = useRoute();
   const name = `screen/${derivedId(screenId(route), part)}`;
-  const [found] = useState(() => drafts.get(name));
+  const [found] = useState(() => drafts.leftOver(name));
   useEffect(() => () => void drafts.remove(name), [drafts, name]);
   const save = (draft) =>
     draft ? drafts.put(name, { ...draft, route: { name: route.name, params: route.params } }) : drafts.remove(name);

@@ -18,6 +18,7 @@ const isDraft = ({ values, route }) => isObject(values) && (!route || typeof rou
 export async function openDrafts(accountStorage) {
   const storage = accountStorage.within('drafts/');
   const drafts = new Map(await storage.entries('', isDraft));
+  const untouched = new Set(drafts.keys());
   const unsaved = new Set();
   const enqueue = createTaskQueue();
   let isClosed = false;
@@ -35,7 +36,11 @@ export async function openDrafts(accountStorage) {
     /** @returns {Draft | undefined} */
     get: (name) => drafts.get(name),
 
+    /** A draft that an earlier launch left, if no screen has taken it up since. */
+    leftOver: (name) => (untouched.has(name) ? drafts.get(name) : undefined),
+
     put(name, draft) {
+      untouched.delete(name);
       drafts.set(name, { ...draft, savedAt: Date.now() });
       return save(name);
     },
