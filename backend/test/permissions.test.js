@@ -41,6 +41,7 @@ async function addRecords() {
     savedPlace: await owner.add('savedPlace', { tripId: trip.id, name: 'SECRET door', ...HOME }),
     buildEntry: await owner.add('buildEntry', { vehicleId, costInr: 91_827.36, photoIds: [photo.id] }),
     expense: await owner.add('expense', { vehicleId, amountInr: 91_827.36, note: 'SECRET note' }),
+    reading: await owner.add('reading', { vehicleId, odometerKm: 7_654_321 }),
     freeCharge: await owner.add('freeCharge', { vehicleId, note: 'SECRET charger' }),
     maintenanceEvent: await owner.add('maintenanceEvent', { vehicleId, workshop: 'SECRET workshop' }),
     reminder: await owner.add('reminder', { vehicleId }),

@@ -51,6 +51,7 @@ async function fillGarage(person) {
   await person.add('maintenanceEvent', { vehicleId, notes: NAME });
   await person.add('reminder', { vehicleId });
   await person.add('expense', { vehicleId, note: NAME });
+  await person.add('reading', { vehicleId });
   await person.add('freeCharge', { vehicleId, note: NAME });
   await person.add('buildEntry', { vehicleId, title: NAME });
   const { id: albumId } = await person.add('album', { name: NAME });

@@ -35,12 +35,14 @@ function carAt(odometerKm) {
   };
 }
 
-test('a back-dated lower reading is confirmed as an earlier one, and the odometer stays', () => {
+test('back-dated readings are questioned only where they do not fit their dates, and the odometer stays', () => {
   const car = carAt(5000);
-  expect(car.fill(at('01-11'), 5200).warning).toBeNull();
-  const { warning } = car.fill(at('01-11', '11:00'), 5100, '2027-01-10');
-  expect(warning).toEqual({ kind: 'earlier', fromKm: 5200, toKm: 5100 });
-  expect(car.km()).toBe(5200);
+  expect(car.fill(at('01-21'), 6000).warning).toBeNull();
+  const backDated = (km, day) => car.fill(at('01-21', '11:00'), km, `2027-01-${day}`).warning;
+  expect([17, 11, 14, 12, 18, 13, 16, 15].map((day) => backDated(4000 + day * 100, day))).toEqual(Array(8).fill(null));
+  expect(backDated(5150, 19)).toEqual({ kind: 'misfit', fromKm: 5800, toKm: 5150, date: '2027-01-18' });
+  expect(backDated(5900, 10)).toEqual({ kind: 'misfit', fromKm: 5100, toKm: 5900, date: '2027-01-11' });
+  expect(car.km()).toBe(6000);
 });
 
 test.each(['expense', 'vehicle'])('96,000 typed for 9,600 can be corrected on the %s, and reminders follow', (type) => {

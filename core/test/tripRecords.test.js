@@ -7,7 +7,6 @@ import { applyOps, checkOp, odometerIn, recordsOf } from '../src/records/index.j
 import {
   decodeRoute,
   encodeRoute,
-  endReadingOps,
   finishedTrip,
   haversineKm,
   journalRows,
@@ -165,13 +164,9 @@ describe('a manual trip', () => {
   ])('%s', (_, readHoursOn, toKm, distanceKm, expected) => {
     const own = garage(hoursOn(readHoursOn));
     own.type(hoursOn(1), { readings: { fromKm: toKm - 500, toKm } });
-    const [[trip], [car]] = [recordsOf(own.tables.trip), recordsOf(own.tables.vehicle)];
+    const [trip] = recordsOf(own.tables.trip);
     const target = { type: 'trip', id: trip.id };
-    own.save(
-      hoursOn(2),
-      distanceKm ? edit(target, { distanceKm }) : erase(target),
-      ...endReadingOps(car, trip, distanceKm),
-    );
+    own.save(hoursOn(2), distanceKm ? edit(target, { distanceKm }) : erase(target));
     expect(own.odometer()).toBe(expected);
   });
 });

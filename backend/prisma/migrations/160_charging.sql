@@ -8,6 +8,7 @@ CREATE TABLE "FreeCharge" (
   "date" date NOT NULL,
   "odometerKm" integer,
   "odometerAt" timestamptz(3),
+  "mayLower" boolean,
   "fullTank" boolean NOT NULL,
   "missedFill" boolean NOT NULL,
   "note" text,
@@ -16,3 +17,4 @@ CREATE TABLE "FreeCharge" (
 );
 CREATE INDEX ON "FreeCharge" ("ownerId", "date", "createdAt", "id");
 CREATE INDEX ON "FreeCharge" ("vehicleId", "date");
+CREATE INDEX ON "FreeCharge" ("vehicleId", "odometerKm") WHERE "odometerKm" IS NOT NULL;

@@ -7,6 +7,7 @@ model Expense {
   date           DateTime  @db.Date
   odometerKm     Int?
   odometerAt     DateTime? @db.Timestamptz(3)
+  mayLower       Boolean?
   note           String?
   quantity       Float?
   pricePerUnit   Float?
@@ -31,6 +32,7 @@ model FreeCharge {
   date       DateTime  @db.Date
   odometerKm Int?
   odometerAt DateTime? @db.Timestamptz(3)
+  mayLower   Boolean?
   fullTank   Boolean
   missedFill Boolean
   note       String?

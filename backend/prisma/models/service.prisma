@@ -8,6 +8,7 @@ model MaintenanceEvent {
   date           DateTime  @db.Date
   odometerKm     Int?
   odometerAt     DateTime? @db.Timestamptz(3)
+  mayLower       Boolean?
   estimatedKm    Int?
   costInr        Decimal?  @db.Decimal(9, 2)
   workshop       String?
@@ -26,6 +27,7 @@ model Reminder {
   title         String?
   dueDate       DateTime? @db.Date
   dueOdometerKm Int?
+  retargetedAt  DateTime? @db.Timestamptz(3)
   everyMonths   Int?
   everyKm       Int?
   snoozedUntil  DateTime? @db.Date

@@ -21,3 +21,16 @@ model Vehicle {
   createdAt       DateTime  @db.Timestamptz(3)
   updatedAt       DateTime  @db.Timestamptz(3)
 }
+
+model Reading {
+  id         String   @id @db.Uuid
+  ownerId    String   @db.Uuid
+  vehicleId  String   @db.Uuid
+  odometerKm Int
+  odometerAt DateTime @db.Timestamptz(3)
+  mayLower   Boolean?
+  oldMeterKm Int?
+  tripId     String?  @db.Uuid
+  createdAt  DateTime @db.Timestamptz(3)
+  updatedAt  DateTime @db.Timestamptz(3)
+}

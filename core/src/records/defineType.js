@@ -49,3 +49,9 @@ export function defineType({ fields, defaults, links = {}, checks = [], ...decla
     schema: checks.reduce((schema, check) => schema.refine(...check), z.strictObject(shape)),
   };
 }
+
+/** @type {(...followUps: FollowUp[]) => FollowUp} */
+export const allFollowUps = (...followUps) => ({
+  needs: (record, op) => followUps.flatMap(({ needs }) => needs(record, op)),
+  ops: (change) => followUps.flatMap(({ ops }) => ops(change)),
+});

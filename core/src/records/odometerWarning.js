@@ -1,3 +1,4 @@
+import { isMeterChange, withoutSlips } from '../odometer/index.js';
 import { odometerIn } from './tables.js';
 
 const ODOMETER_FIELDS = [
@@ -11,27 +12,51 @@ const ODOMETER_FIELDS = [
   'endedAt',
 ];
 
+const typesReading = (op) => op.set?.odometerKm != null;
+
 function mayMoveOdometer(op, tables) {
   if (op.delete) return true;
-  const before = tables[op.type]?.get(op.id);
-  return before ? ODOMETER_FIELDS.some((field) => field in op.set) : op.set.odometerKm != null;
+  return tables[op.type]?.has(op.id) ? ODOMETER_FIELDS.some((field) => field in op.set) : typesReading(op);
+}
+
+/** Ops whose readings say whether their author agreed to lower the odometer. An earlier agreement stands. */
+export const withLowering = (tables, ops, isConfirmed) =>
+  ops.map((op) => {
+    const isNew = tables[op.type]?.get(op.id)?.odometerKm == null;
+    const says = op.type !== 'vehicle' && typesReading(op) && (isNew || isConfirmed);
+    return says ? { ...op, set: { mayLower: isConfirmed, ...op.set } } : op;
+  });
+
+/** The reading of another day that this one contradicts, if there is one. */
+function contradictedBy(reading, readings) {
+  const others = withoutSlips(readings.filter((other) => other !== reading));
+  const earlier = others.findLast(({ date }) => date < reading.date);
+  const later = others.find(({ date }) => date > reading.date);
+  if (earlier?.totalKm > reading.totalKm) return earlier;
+  return later?.totalKm < reading.totalKm ? later : undefined;
 }
 
 /**
- * What an owner must confirm before ops are saved, or null. `preview(ops)` gives the tables after them.
- * 'lower' means that an odometer would go down; 'earlier', that a reading below it is kept as an earlier one.
+ * What an owner must confirm before ops are saved, or null. `preview(ops)` gives the tables after them. Its `kind` is:
+ * - 'lower': an odometer would go down from `fromKm` to `toKm`;
+ * - 'misfit': a reading of `toKm` does not fit its date, since the meter showed `fromKm` on `date`.
  */
 export function odometerWarning(tables, ops, preview) {
   if (!ops.some((op) => mayMoveOdometer(op, tables))) return null;
+  // Whoever records a new meter expects a lower figure.
+  if (ops.some((op) => op.set && isMeterChange({ ...tables[op.type]?.get(op.id), ...op.set }))) return null;
   const after = preview(ops);
-  const typed = ops.filter((op) => op.set?.odometerKm != null).map((op) => after[op.type].get(op.id));
+  const typedIds = new Set(ops.filter((op) => typesReading(op) || op.set?.date).map(({ id }) => id));
 
   for (const id of tables.vehicle?.keys() ?? []) {
     if (!after.vehicle.has(id)) continue;
-    const [fromKm, toKm] = [odometerIn(tables, id).km, odometerIn(after, id).km];
+    const fromKm = odometerIn(tables, id).km;
+    const { km: toKm, readings } = odometerIn(after, id);
     if (toKm < fromKm) return { kind: 'lower', fromKm, toKm };
-    const earlier = typed.find((record) => record?.vehicleId === id && record.odometerKm < fromKm);
-    if (earlier) return { kind: 'earlier', fromKm: toKm, toKm: earlier.odometerKm };
+    for (const reading of readings.filter((one) => typedIds.has(one.id))) {
+      const other = contradictedBy(reading, readings);
+      if (other) return { kind: 'misfit', fromKm: other.km, toKm: reading.km, date: other.date };
+    }
   }
   return null;
 }

@@ -5,6 +5,7 @@ import expense from './types/expense.js';
 import freeCharge from './types/freeCharge.js';
 import maintenanceEvent from './types/maintenanceEvent.js';
 import photo from './types/photo.js';
+import reading from './types/reading.js';
 import reminder from './types/reminder.js';
 import savedPlace from './types/savedPlace.js';
 import trip from './types/trip.js';
@@ -15,6 +16,7 @@ const declared = {
   album,
   photo,
   trip,
+  reading,
   savedPlace,
   maintenanceEvent,
   buildEntry,

@@ -45,15 +45,21 @@ export const recordsLinkedTo = (table, field, id) =>
 
 export const tableOf = (records) => new Map(records.map((record) => [record.id, record]));
 
+/** The types whose records may carry a reading of their own. */
+export const ENTRY_TYPES = ['maintenanceEvent', 'expense', 'freeCharge'];
+
 const odometers = new WeakMap();
 
 /** A vehicle's odometer, from whole tables. It is worked out again only when a table that it rests on is replaced. */
 export function odometerIn(tables, vehicleId) {
   const vehicle = tables.vehicle.get(vehicleId);
-  const sources = [tables.maintenanceEvent, tables.expense, tables.trip];
+  const sources = ['trip', 'reading', ...ENTRY_TYPES].map((type) => tables[type]);
   if (!odometers.get(vehicle)?.sources.every((table, index) => table === sources[index])) {
-    const [services, expenses, trips] = sources.map((table) => recordsLinkedTo(table, 'vehicleId', vehicleId));
-    odometers.set(vehicle, { sources, odometer: odometerOf(vehicle, { entries: services.concat(expenses), trips }) });
+    const [trips, readings, ...entries] = sources.map((table) => recordsLinkedTo(table, 'vehicleId', vehicleId));
+    odometers.set(vehicle, {
+      sources,
+      odometer: odometerOf(vehicle, { entries: [].concat(...entries), trips, readings }),
+    });
   }
   return odometers.get(vehicle).odometer;
 }

@@ -1,7 +1,7 @@
 import { addDays, addMonths, compareDates, daysBetween, localDay } from '../dates/index.js';
 import { odometerIn, recordsOf } from '../records/index.js';
 import { suggestedInterval, targetsOf } from './intervals.js';
-import { usualKmPerDay } from './pace.js';
+import { kmPerDayOf } from './pace.js';
 import { remainingOf, reminderStatus, urgencyOf, warningKm } from './status.js';
 
 const RANKS = { overdue: 0, due: 1, upcoming: 2, snoozed: 3 };
@@ -20,7 +20,7 @@ function progressOf(reminder, vehicle, { daysLeft, kmLeft }) {
 function itemOf(reminder, vehicle, odometer, today) {
   const present = { today, odometerKm: odometer?.km ?? 0 };
   const { daysLeft, kmLeft } = remainingOf(reminder, present);
-  const drivingDays = kmLeft / usualKmPerDay(vehicle);
+  const drivingDays = kmLeft / kmPerDayOf(vehicle, odometer?.readings);
   const isByDistance = (RANKS[urgencyOf({ kmLeft })] - RANKS[urgencyOf({ daysLeft })] || drivingDays - daysLeft) < 0;
   return {
     ...reminder,
@@ -41,14 +41,13 @@ function itemOf(reminder, vehicle, odometer, today) {
  * and `progress`; `isByDistance` if kilometres will run out first; and the `odometer`, if it has a distance target.
  */
 export function agendaOf(tables, today) {
-  const odometers = {};
   return recordsOf(tables.reminder)
     .filter(({ doneAt, vehicleId }) => !doneAt && tables.vehicle?.has(vehicleId))
     .map((stored) => {
       const { vehicleId, maintenanceId } = stored;
-      const reminder = { ...stored, ...targetsOf(stored, tables.maintenanceEvent?.get(maintenanceId)) };
-      const odometer =
-        reminder.dueOdometerKm === null ? null : (odometers[vehicleId] ??= odometerIn(tables, vehicleId));
+      const service = tables.maintenanceEvent?.get(maintenanceId);
+      const odometer = targetsOf(stored, service).dueOdometerKm === null ? null : odometerIn(tables, vehicleId);
+      const reminder = { ...stored, ...targetsOf(stored, service, odometer?.meterChanges) };
       return itemOf(reminder, tables.vehicle.get(vehicleId), odometer, today);
     })
     .sort((a, b) => RANKS[a.status] - RANKS[b.status] || a.daysAway - b.daysAway || compareDates(a.id, b.id));

@@ -1,4 +1,5 @@
-import { addMonths } from '../dates/index.js';
+import { addMonths, indiaDay } from '../dates/index.js';
+import { onPresentMeter } from '../odometer/index.js';
 import { isPaper } from './kinds.js';
 
 // [months, kilometres]. These are starting points: the owner's manual has the last word.
@@ -66,11 +67,17 @@ export const hasTarget = ({ dueDate, dueOdometerKm }) => Boolean(dueDate) || due
 /** The kilometres at which a service was done: the typed reading, or else what the app had worked out. */
 export const serviceKm = (service) => service.odometerKm ?? service.estimatedKm ?? null;
 
-/** A reminder's targets. One that counts from a `service` follows that service's present date and odometer. */
-export function targetsOf(reminder, service) {
+/** A reminder's targets, on the present meter. One that counts from a `service` follows that service's date and km. */
+export function targetsOf(reminder, service, meterChanges = []) {
   const counted = service ? targetsAfter({ date: service.date, km: serviceKm(service) }, reminder) : {};
-  return {
-    dueDate: counted.dueDate ?? reminder.dueDate ?? null,
-    dueOdometerKm: counted.dueOdometerKm ?? reminder.dueOdometerKm ?? null,
-  };
+  const dueDate = counted.dueDate ?? reminder.dueDate ?? null;
+  const dueKm = counted.dueOdometerKm ?? reminder.dueOdometerKm ?? null;
+  if (dueKm === null || !meterChanges.length) return { dueDate, dueOdometerKm: dueKm };
+
+  const typedAt = reminder.retargetedAt ?? reminder.createdAt;
+  const origin =
+    counted.dueOdometerKm == null
+      ? { km: dueKm, date: indiaDay(typedAt), typedAt }
+      : { km: serviceKm(service), date: service.date, typedAt: service.createdAt };
+  return { dueDate, dueOdometerKm: dueKm - origin.km + onPresentMeter(origin, meterChanges) };
 }

@@ -1,25 +1,24 @@
-import { addDays, daysBetween } from '../dates/index.js';
+import { addDays } from '../dates/index.js';
+import { recentKmPerDay, withoutLeaps, withoutSlips } from '../odometer/index.js';
 
 const USUAL_KM_PER_DAY = { car: 30, bike: 25, autoRickshaw: 80 };
-const RECENT_DAYS = 90;
-const SHORTEST_SPAN_DAYS = 7;
 const FURTHEST_GUESS_DAYS = 5 * 365;
 
-export const usualKmPerDay = (vehicle) => USUAL_KM_PER_DAY[vehicle.type] ?? USUAL_KM_PER_DAY.car;
+const paces = new WeakMap();
 
-/** Kilometres a day over about the last three months of readings, or null if they span too little to tell. */
+/** Worked out once for each list of readings, since every reminder asks. */
 function measuredKmPerDay(readings) {
-  const last = readings.at(-1);
-  if (!last) return null;
-  const since = addDays(last.date, -RECENT_DAYS);
-  const first = readings[Math.max(0, readings.findIndex(({ date }) => date > since) - 1)];
-  const days = daysBetween(first.date, last.date);
-  return days >= SHORTEST_SPAN_DAYS && last.km > first.km ? (last.km - first.km) / days : null;
+  if (!paces.has(readings)) paces.set(readings, recentKmPerDay(withoutLeaps(withoutSlips(readings))));
+  return paces.get(readings);
 }
+
+/** A vehicle's recent pace, or that of typical use until its readings tell. */
+export const kmPerDayOf = (vehicle, readings = []) =>
+  measuredKmPerDay(readings) ?? USUAL_KM_PER_DAY[vehicle.type] ?? USUAL_KM_PER_DAY.car;
 
 /** About when a vehicle will have gone `kmLeft` further: `{ date, isMeasured }`, or null if that is past or far off. */
 export function expectedArrival(vehicle, readings, kmLeft, today) {
-  const measured = measuredKmPerDay(readings);
-  const days = Math.ceil(kmLeft / (measured ?? usualKmPerDay(vehicle)));
-  return days > 0 && days <= FURTHEST_GUESS_DAYS ? { date: addDays(today, days), isMeasured: measured !== null } : null;
+  const days = Math.ceil(kmLeft / kmPerDayOf(vehicle, readings));
+  const isMeasured = measuredKmPerDay(readings) !== null;
+  return days > 0 && days <= FURTHEST_GUESS_DAYS ? { date: addDays(today, days), isMeasured } : null;
 }

@@ -1,44 +1,92 @@
 import { daysBetween } from '../dates/index.js';
-import { readingsOf } from '../odometer/index.js';
-import { odometerIn, recordsLinkedTo } from '../records/index.js';
+import {
+  isMeterChange,
+  isNearerOldMeter,
+  justAfter,
+  justBefore,
+  readingMoment,
+  withoutSlips,
+} from '../odometer/index.js';
+import { applyOps, odometerIn, recordsLinkedTo, recordsOf } from '../records/index.js';
+import { readingIdOf } from '../records/readingRules.js';
 
 const NEAR_DAYS = 7;
 
-const ownedBy = (tables, type, vehicleId) => recordsLinkedTo(tables[type], 'vehicleId', vehicleId);
-
 /** A vehicle's typed readings, earliest first, from whole tables. */
-export const readingsIn = (tables, vehicleId) =>
-  readingsOf(
-    tables.vehicle.get(vehicleId),
-    ownedBy(tables, 'maintenanceEvent', vehicleId).concat(ownedBy(tables, 'expense', vehicleId)),
-  );
+export const readingsIn = (tables, vehicleId) => odometerIn(tables, vehicleId).readings;
 
-/** The odometer on a day, judged from the readings on either side of it. Null if they all came much later. */
+/** What the meter showed on a day, judged from the readings on either side of it. Null if they all came much later. */
 export function estimatedKmOn(tables, vehicleId, day, today) {
-  const { km, reading } = odometerIn(tables, vehicleId);
+  const { km, reading, readings } = odometerIn(tables, vehicleId);
   if (!reading) return null;
   if (day >= today) return km;
-  const known = [...readingsIn(tables, vehicleId), { date: today, km }];
+  const known = [...withoutSlips(readings), { date: today, km, totalKm: reading.totalKm + km - reading.km }];
   const index = known.findIndex(({ date }) => date > day);
   if (index === 0) return daysBetween(day, known[0].date) <= NEAR_DAYS ? known[0].km : null;
-  const [before, after] = known.slice(index - 1);
+  const before = known[index - 1];
+  const after = known[index];
   const part = daysBetween(before.date, day) / daysBetween(before.date, after.date);
-  return Math.round(before.km + (after.km - before.km) * part);
+  return Math.round(before.km + (after.totalKm - before.totalKm) * part);
 }
 
 /** The moment for a reading taken now: after every reading and trip, even one from a phone whose clock was ahead. */
 export function latestReadingMoment(tables, vehicleId, now) {
   const moments = [
     ...readingsIn(tables, vehicleId).map(({ at }) => at),
-    ...ownedBy(tables, 'trip', vehicleId)
+    ...recordsLinkedTo(tables.trip, 'vehicleId', vehicleId)
       .filter(({ status }) => status === 'completed')
       .map(({ startedAt, endedAt }) => endedAt ?? startedAt),
   ];
   const last = moments.reduce((latest, at) => (at > latest ? at : latest), '');
-  return last < now ? now : new Date(Date.parse(last) + 1).toISOString();
+  return last < now ? now : justAfter(last);
 }
+
+const newReading = (id, set) => ({ type: 'reading', id, set });
 
 /** "Update odometer". It is a fresh reading even if the number has not changed. */
 export const readingOps = (tables, vehicleId, odometerKm, now) => [
-  { type: 'vehicle', id: vehicleId, set: { odometerKm, odometerAt: latestReadingMoment(tables, vehicleId, now) } },
+  newReading(readingIdOf(vehicleId, now), {
+    vehicleId,
+    odometerKm,
+    odometerAt: latestReadingMoment(tables, vehicleId, now),
+  }),
 ];
+
+/** Where the readings last fell by more than half with no meter change to explain it: `{ before, after }`. */
+export function unexplainedFall(readings) {
+  const index = readings.findLastIndex(
+    (reading, at) => isMeterChange(reading) || reading.km < readings[at - 1]?.km / 2,
+  );
+  return index > 0 && !isMeterChange(readings[index]) ? { before: readings[index - 1], after: readings[index] } : null;
+}
+
+/** The moment of a meter change on a day: before that day's first reading from the new meter, if it has one. */
+export function meterChangeMoment(tables, { id, vehicleId, date, oldMeterKm, odometerKm }, { now, today }) {
+  const ofDay = readingsIn(tables, vehicleId).filter((reading) => reading.date === date && reading.id !== id);
+  const [firstOnNew] = ofDay
+    .filter(({ km }) => !isNearerOldMeter(km, { oldMeterKm, km: odometerKm }))
+    .map(({ at }) => at)
+    .sort();
+  if (firstOnNew) return justBefore(firstOnNew);
+  if (date >= today) return latestReadingMoment(tables, vehicleId, now);
+  return justAfter([readingMoment(date, now, today), ...ofDay.map(({ at }) => at)].sort().at(-1));
+}
+
+/** Records a replaced or rolled-over meter, and what the new one shows by now (`presentKm`) if that is given. */
+export function meterChangeOps(tables, { presentKm, ...change }, clock) {
+  const { id, vehicleId, oldMeterKm, odometerKm } = change;
+  const odometerAt = meterChangeMoment(tables, change, clock);
+  const later = justAfter(odometerAt > clock.now ? odometerAt : clock.now);
+  return [
+    newReading(id, { vehicleId, oldMeterKm, odometerKm, odometerAt }),
+    ...(presentKm == null ? [] : readingOps(tables, vehicleId, presentKm, later)),
+  ];
+}
+
+/** Tables in which each vehicle that was last synced with a server that kept no reading records has its own. */
+export function withReadingRecords(tables) {
+  const ops = recordsOf(tables.vehicle)
+    .filter(({ id, odometerAt }) => odometerAt && !recordsLinkedTo(tables.reading, 'vehicleId', id).length)
+    .map(({ id, odometerKm }) => ({ type: 'vehicle', id, set: { odometerKm } }));
+  return ops.length ? applyOps(tables, ops) : tables;
+}

@@ -1,55 +1,69 @@
 import { roundTo } from '../money/index.js';
-import { readingMoment } from '../odometer/index.js';
-import { odometerIn, tableOf } from '../records/tables.js';
+import { justAfter, justBefore, odometerOf, readingMoment } from '../odometer/index.js';
+import { derivedId } from '../records/derivedId.js';
+import { odometerIn, recordsLinkedTo } from '../records/tables.js';
 
-const shifted = (moment, ms) => new Date(Date.parse(moment) + ms).toISOString();
-const at = (moment) => ({ startedAt: moment, endedAt: moment });
+const timedAt = (moment) => ({ startedAt: moment, endedAt: moment });
 
 /** A typed trip has a day but no time. Today's is timed now, so that it comes after every reading typed so far. */
-const manualTiming = (date, { now, today }) => at(readingMoment(date, now, today));
+const momentOn = (date, { now, today }) => readingMoment(date, now, today);
 
-// A trip ends 1 ms before its own end reading, and 2 ms before any other that it was put ahead of.
-const endingWith = (reading) => at(shifted(reading.at, -1));
-const aheadOf = (reading) => at(shifted(reading.at, -2));
-const endsWith = (trip, readAt) => trip.isManual && Boolean(trip.endedAt) && shifted(trip.endedAt, 1) === readAt;
-
-/** The ops that move a typed trip's own end reading when its distance is corrected, or with 0, when it is deleted. */
-export function endReadingOps(vehicle, trip, distanceKm) {
-  const odometerKm = Math.max(0, Math.round(vehicle.odometerKm + distanceKm - trip.distanceKm));
-  if (!endsWith(trip, vehicle.odometerAt) || odometerKm === vehicle.odometerKm) return [];
-  return [{ type: 'vehicle', id: vehicle.id, set: { odometerKm, odometerAt: vehicle.odometerAt } }];
-}
+/** Before a reading, with room between for the trip's own end reading. */
+const aheadOf = (reading) => justBefore(justBefore(reading.at));
 
 /** The timing of a typed trip whose date is corrected. The last reading, if it included the trip, still does. */
 export function redatedTiming(tables, trip, date, clock) {
-  const timing = manualTiming(date, clock);
+  const moment = momentOn(date, clock);
   const { reading } = odometerIn(tables, trip.vehicleId);
-  const wouldPass = trip.endedAt < reading?.at && reading.at <= timing.endedAt;
-  if (wouldPass && endsWith(trip, reading.at)) return endingWith(reading);
-  // Only a day after any other reading says that it was driven later.
-  return wouldPass && date <= reading.date ? aheadOf(reading) : timing;
+  const wouldPass = trip.endedAt < reading?.at && reading.at <= moment && reading.source.tripId !== trip.id;
+  // Only a day after that reading says that it was driven later.
+  return timedAt(wouldPass && date <= reading.date ? aheadOf(reading) : moment);
 }
 
 /** A mileage typed for a trip also goes to a vehicle that has none. */
 export const mileageOps = (vehicle, mileageKmpl) =>
   mileageKmpl && !vehicle.mileageKmpl ? [{ type: 'vehicle', id: vehicle.id, set: { mileageKmpl } }] : [];
 
-/** The ops that add a typed trip. With `readings` (`{ fromKm, toKm }`), they give its distance and the odometer. */
+/** The ops that add a typed trip. With `readings` (`{ fromKm, toKm }`), they give its distance and its end reading. */
 export function manualTripOps(tables, { id, readings, ...fields }, clock) {
-  const set = { ...fields, ...manualTiming(fields.date, clock), status: 'completed', isManual: true };
-  if (!readings) return [{ type: 'trip', id, set }];
+  const { vehicleId, date } = fields;
+  const distanceKm = readings ? roundTo(readings.toKm - readings.fromKm, 3) : fields.distanceKm;
+  const set = { ...fields, distanceKm, status: 'completed', isManual: true };
+  const tripAt = (moment) => ({ type: 'trip', id, set: { ...set, ...timedAt(moment) } });
+  const moment = momentOn(date, clock);
+  if (!readings) return [tripAt(moment)];
 
-  const { vehicleId, endedAt } = set;
-  const { fromKm, toKm } = readings;
-  const tripOp = (timing) => ({ type: 'trip', id, set: { ...set, ...timing, distanceKm: roundTo(toKm - fromKm, 3) } });
-  const { km, reading } = odometerIn(tables, vehicleId);
-  // A reading that is already past this trip includes it, so the trip goes before that reading.
-  if (reading?.km >= toKm) return [tripOp(reading.at <= endedAt && aheadOf(reading))];
+  const odometerKm = Math.round(readings.toKm);
+  const endingAt = (end) => [
+    tripAt(end),
+    {
+      type: 'reading',
+      id: derivedId(id, 'reading'),
+      set: { vehicleId, tripId: id, odometerKm, odometerAt: justAfter(end) },
+    },
+  ];
+  const { km, reading, meterChanges } = odometerIn(tables, vehicleId);
+  if (reading?.km >= readings.toKm) {
+    // A reading of the same day that is already past this trip includes it, so the trip goes before that reading.
+    return endingAt(reading.date === date && reading.at <= moment ? aheadOf(reading) : moment);
+  }
 
-  const odometerAt = shifted(reading?.at > endedAt ? reading.at : endedAt, 1);
-  const newReading = { odometerKm: Math.round(toKm), odometerAt };
-  const vehicle = tableOf([{ ...tables.vehicle.get(vehicleId), ...newReading }]);
+  const isOnOldMeter = meterChanges.some((change) => date < change.date);
+  const ops = endingAt(reading?.at > moment && !isOnOldMeter ? reading.at : moment);
+  const trips = recordsLinkedTo(tables.trip, 'vehicleId', vehicleId);
   // If recorded trips have already taken the odometer further, this one was missed among them and simply adds.
-  if (odometerIn({ ...tables, vehicle }, vehicleId).km < km) return [tripOp()];
-  return [tripOp(), { type: 'vehicle', id: vehicleId, set: newReading }];
+  return odometerOf(ops[1].set, { entries: [], trips }).km < km ? [tripAt(moment)] : ops;
 }
+
+/** The two readings that a trip was typed as, from its end reading. */
+export const tripReadings = (trip, { odometerKm }) => ({
+  fromKm: Math.max(0, roundTo(odometerKm - trip.distanceKm, 3)),
+  toKm: odometerKm,
+});
+
+/** Corrects a trip's end reading. It gains no right to lower the odometer, since later trips may have passed it. */
+export const endReadingOp = ({ id, mayLower }, toKm) => ({
+  type: 'reading',
+  id,
+  set: { odometerKm: Math.round(toKm), mayLower },
+});

@@ -15,6 +15,7 @@ const REQUESTS = Number(process.env.BAD_REQUESTS ?? 1000);
 const MODELS_BY_NAME = Object.entries({
   vehicle: /vehicle/,
   trip: /trip/,
+  reading: /reading/,
   savedPlace: /place/,
   maintenanceEvent: /maintenance|doneBy/,
   reminder: /reminder/,

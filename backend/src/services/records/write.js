@@ -7,6 +7,7 @@ import { OPEN_TRIP_STATUSES } from '@pahiya/core/trips';
 import { conflict, invalid } from '../../errors.js';
 import { wellFormed } from './admitOps.js';
 import { applyChange } from './applyChange.js';
+import { movedBackToNow } from './arrivingReadings.js';
 import { getRecord, ownRecord } from './read.js';
 
 // Sync has no such guard: two trips that were begun offline are both kept.
@@ -33,8 +34,15 @@ function checkReadingDate({ clock }, { odometerKm, date }) {
 /** What a body changes. A record that is read and sent back holds figures that were worked out, and must not be stored. */
 function changesIn(body, shown) {
   const isSame = (name) => isDeepStrictEqual(body[name], shown[name]);
+  // A moment that is sent with nothing but a number names the reading to correct.
+  if (Object.keys(body).sort().join() === 'odometerAt,odometerKm' && !isSame('odometerKm')) return body;
   const isEcho = (name) => isSame(name) && (name !== 'odometerKm' || isSame('odometerAt'));
   return Object.fromEntries(Object.entries(body).filter(([name]) => !isEcho(name)));
+}
+
+async function write(ctx, user, op, guard) {
+  const [change] = await movedBackToNow(ctx, user.id, [{ ops: [op] }]);
+  await applyChange(ctx, user.id, change, { guard });
 }
 
 export async function createRecord(ctx, user, type, { id = randomUUID(), ...set }) {
@@ -46,7 +54,7 @@ export async function createRecord(ctx, user, type, { id = randomUUID(), ...set 
     if (isTaken) throw conflict('exists', 'That id is already in use.');
     await refuseSecondTrip(db, user.id, op, set.status ?? 'active');
   }
-  await applyChange(ctx, user.id, { ops: [op] }, { guard });
+  await write(ctx, user, op, guard);
   return getRecord(ctx, user, type, op.id);
 }
 
@@ -59,7 +67,7 @@ export async function updateRecord(ctx, user, type, id, body) {
     await ownRecord(db, user.id, type, id);
     await refuseSecondTrip(db, user.id, { type, id }, set.status);
   }
-  await applyChange(ctx, user.id, { ops: [{ type, id, set, overRest: true }] }, { guard });
+  await write(ctx, user, { type, id, set, overRest: true }, guard);
   return getRecord(ctx, user, type, id);
 }
 

@@ -37,6 +37,6 @@ export default {
     receiptPhotoId: { to: 'photo' },
   },
   mergeAsOne: [['amountInr', 'quantity', 'pricePerUnit']],
-  automatic: ['odometerAt', 'maintenanceId', 'buildEntryId'],
+  automatic: ['odometerAt', 'mayLower', 'maintenanceId', 'buildEntryId'],
   prepare: stampReading,
 };

@@ -10,6 +10,6 @@ export default {
   fields: { vehicleId: id, quantity: quantity.unwrap(), ...readingFields, fullTank, missedFill, note },
   defaults: { fullTank: false, missedFill: false },
   links: { vehicleId: { to: 'vehicle', cascade: true } },
-  automatic: ['odometerAt'],
+  automatic: ['odometerAt', 'mayLower'],
   prepare: stampReading,
 };

@@ -27,7 +27,7 @@ export default {
     expenseId: { to: 'expense', shares: { costInr: 'amountInr', date: 'date', vehicleId: 'vehicleId' } },
     receiptPhotoId: { to: 'photo' },
   },
-  automatic: ['odometerAt', 'estimatedKm', 'expenseId'],
+  automatic: ['odometerAt', 'mayLower', 'estimatedKm', 'expenseId'],
   prepare: stampReading,
   followUp: remindersFollowService,
 };

@@ -12,6 +12,8 @@ export default {
     title: text(80).nullable(),
     dueDate: day.nullable(),
     dueOdometerKm: odometerKm.nullable(),
+    // When `dueOdometerKm` was last changed, which tells the meter that it was meant for.
+    retargetedAt: moment.nullable(),
     everyMonths: z.int().min(1).max(240).nullable(),
     everyKm: z.int().min(1).max(500_000).nullable(),
     snoozedUntil: day.nullable(),
@@ -26,10 +28,11 @@ export default {
     maintenanceId: { to: 'maintenanceEvent' },
     doneById: { to: 'maintenanceEvent' },
   },
-  automatic: ['snoozedUntil', 'doneAt', 'maintenanceId', 'doneById'],
+  automatic: ['retargetedAt', 'snoozedUntil', 'doneAt', 'maintenanceId', 'doneById'],
   prepare: (set, { before, now }) => ({
     ...(set.status === 'done' && !before?.doneAt && { doneAt: now }),
     ...(set.status === 'upcoming' && { doneAt: null, doneById: null, snoozedUntil: null }),
+    ...(before && 'dueOdometerKm' in set && set.dueOdometerKm !== before.dueOdometerKm && { retargetedAt: now }),
     // A target that is set by hand no longer follows a service.
     ...(before?.maintenanceId && ('dueDate' in set || 'dueOdometerKm' in set) && { maintenanceId: null }),
   }),

@@ -10,6 +10,8 @@ import {
   MAX_TRIP_SECONDS,
   TRIP_STATUSES,
 } from '../../trips/index.js';
+import { allFollowUps } from '../defineType.js';
+import { readingFollowsTrip } from '../readingRules.js';
 import vehicle from './vehicle.js';
 
 export default {
@@ -49,10 +51,14 @@ export default {
   prepare(set, { before, now, today }) {
     const startedAt = moment.safeParse(set.startedAt).data;
     const date = startedAt ? indiaDay(startedAt) : (day.safeParse(set.date).data ?? today);
-    if (!before) return { date, startedAt: readingMoment(date, now, today) };
+    if (!before) {
+      const endedAt = moment.safeParse(set.endedAt).data;
+      const start = readingMoment(date, now, today);
+      return { date, startedAt: endedAt < start && indiaDay(endedAt) === date ? endedAt : start };
+    }
     return startedAt && date !== indiaDay(before.startedAt) ? { date } : {};
   },
-  followUp: estimateFollowsTrip,
+  followUp: allFollowUps(readingFollowsTrip, estimateFollowsTrip),
   checks: [
     [
       (trip) => !trip.endedAt || trip.endedAt >= trip.startedAt,

@@ -1,19 +1,10 @@
 import { z } from 'zod';
 import { id, moment, odometerKm, requiredText, text, typed } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
-import { isUnlikelyReading, odometerOf } from '../../odometer/index.js';
 import { tripsKeepMileage } from '../../trips/cost.js';
 import { readPlate, VEHICLE_TYPES } from '../../vehicles/index.js';
-
-/** A new reading replaces the last, but cost per km needs two, so the earliest sound one is kept beside it. */
-function keepFirstReading(km, before, today) {
-  const hasSoundFirst = before?.firstOdometerAt && before.firstOdometerKm <= before.odometerKm;
-  if (!before?.odometerAt || km === undefined || hasSoundFirst) return {};
-  // One of the two is a slip, and the owner could never correct it once it was kept.
-  if (isUnlikelyReading({ odometerKm: km, date: today }, odometerOf(before, { entries: [], trips: [] }), today))
-    return {};
-  return { firstOdometerKm: before.odometerKm, firstOdometerAt: before.odometerAt };
-}
+import { allFollowUps } from '../defineType.js';
+import { readingsFollowVehicle } from '../readingRules.js';
 
 export default {
   path: '/vehicles',
@@ -28,6 +19,7 @@ export default {
     mileageKmpl: z.number().min(0.5).max(300).nullable(),
     plate: typed(readPlate, 'Must look like MH12AB1234 or 22BH1234AA').nullable(),
     year: z.int().min(1900).max(2100).nullable(),
+    // The latest and the first of its reading records. Setting `odometerKm` makes one.
     odometerKm,
     odometerAt: moment.nullable(),
     firstOdometerKm: odometerKm.nullable(),
@@ -41,12 +33,13 @@ export default {
   links: { coverPhotoId: { to: 'photo' } },
   automatic: ['odometerKm', 'odometerAt', 'firstOdometerKm', 'firstOdometerAt', 'defaultAt'],
   publicFlag: 'isPublic',
-  followUp: tripsKeepMileage,
-  prepare(set, { before, now, today }) {
+  followUp: allFollowUps(readingsFollowVehicle, tripsKeepMileage),
+  prepare(set, { before, now }) {
     const km = odometerKm.safeParse(set.odometerKm).data;
+    // Zero stands for no reading at all on a new vehicle, or beside an empty moment.
+    const isReading = km > 0 || (km === 0 && before && set.odometerAt !== null);
     return {
-      ...((before ? km !== undefined : km > 0) && { odometerAt: now }),
-      ...keepFirstReading(km, before, today),
+      ...(isReading && { odometerAt: now }),
       ...(set.isDefault === true && { defaultAt: now }),
     };
   },

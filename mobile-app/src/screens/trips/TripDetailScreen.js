@@ -1,5 +1,4 @@
 import { compareDates } from '@pahiya/core/dates';
-import { endReadingOps } from '@pahiya/core/trips';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
@@ -40,7 +39,7 @@ function TripDetail({ trip, vehicle, navigation }) {
   async function erase() {
     const question = { title: t('erase.title'), message: t('erase.message'), action: t('erase.action'), danger: true };
     if (!(await confirm(question))) return;
-    const ops = [{ type: 'trip', id: trip.id, delete: true }, ...endReadingOps(vehicle, trip, 0)];
+    const ops = [{ type: 'trip', id: trip.id, delete: true }];
     if (await save(ops, { message: t('erase.done'), undoable: true })) navigation.goBack();
   }
 

@@ -1,4 +1,4 @@
-import { endReadingOps, mileageOps, redatedTiming } from '@pahiya/core/trips';
+import { mileageOps, redatedTiming } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import DateField from '../../components/fields/DateField';
@@ -24,13 +24,13 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
   const form = useTripForm({
     initial: Object.fromEntries(NAMES.map((name) => [name, trip[name]])),
     fuelTypeOf: ({ vehicleId }) => (vehicleId === trip.vehicleId && trip.fuelType) || vehicle.fuelType,
-    async onSubmit({ distanceKm }, changed) {
+    async onSubmit(_, changed) {
       const set = {
         ...changed,
         ...(changed.vehicleId && { fuelType: vehicle.fuelType }),
         ...(changed.date && redatedTiming(tables, trip, changed.date, { now: new Date().toISOString(), today })),
       };
-      const following = [...mileageOps(vehicle, set.mileageKmpl), ...endReadingOps(vehicle, trip, distanceKm)];
+      const following = mileageOps(vehicle, set.mileageKmpl);
       if (await save([{ type: 'trip', id: trip.id, set }, ...following])) navigation.goBack();
     },
   });

@@ -1,0 +1,55 @@
+// An owner's odometers by core's rule, from as few rows as will do.
+import { ENTRY_TYPES, odometerIn, tableOf } from '@pahiya/core/records';
+import { runSql } from '../../database.js';
+import { raw, sql } from '../sql.js';
+import { tableName } from './rows.js';
+
+const ENTRIES = ENTRY_TYPES.map(
+  (type) => `
+    SELECT "id", "date", "odometerKm", "odometerAt", "mayLower", NULL::integer AS "oldMeterKm", NULL::uuid AS "tripId"
+    FROM ${tableName(type)} WHERE "vehicleId" = v."id" AND "odometerKm" IS NOT NULL`,
+);
+const RECORDS = `
+  SELECT "id", NULL, "odometerKm", "odometerAt", "mayLower", "oldMeterKm", "tripId" FROM "Reading" WHERE "vehicleId" = v."id"`;
+
+const EVERY_READING = [...ENTRIES, RECORDS];
+const LATEST_AND_HIGHEST = [
+  ...ENTRIES.map((rows) => `${rows} ORDER BY "date" DESC FETCH FIRST ROW WITH TIES`),
+  `${RECORDS} ORDER BY "odometerAt" DESC FETCH FIRST ROW WITH TIES`,
+  `${RECORDS} AND "oldMeterKm" IS NOT NULL`,
+  ...EVERY_READING.map((rows) => `${rows} ORDER BY "odometerKm" DESC LIMIT 1`),
+];
+
+const readingRows = (selects, vehicleIds) => sql`
+  SELECT v."id" AS "vehicleId", reading.* FROM unnest(${vehicleIds}::uuid[]) v ("id"),
+  LATERAL (${raw(selects.map((select) => `(${select})`).join(' UNION ALL '))}) reading`;
+
+const tripRows = (vehicleIds, moments) => sql`
+  SELECT t."id", t."vehicleId", "status", "startedAt", "endedAt", "distanceKm", "progress"
+  FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since")
+  JOIN "Trip" t ON t."vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"`;
+
+const tablesOf = (vehicle, rows) => ({
+  vehicle,
+  expense: tableOf(rows.filter(({ date }) => date)),
+  reading: tableOf(rows.filter(({ date }) => !date)),
+});
+
+/** Gives a function from the id of one of `vehicles` to its odometer, of which `km` and `meterChanges` are whole. */
+export async function odometersOf({ db }, vehicles) {
+  const ids = [...vehicles.keys()];
+  const rows = await runSql(db, readingRows(LATEST_AND_HIGHEST, ids));
+  let tables = tablesOf(vehicles, rows);
+
+  // A latest reading that is also the highest counts whatever came before it.
+  const unsettled = ids.filter((id) => {
+    const { readings } = odometerIn(tables, id);
+    return readings.some(({ km }) => km > readings.at(-1).km);
+  });
+  if (unsettled.length)
+    tables = tablesOf(vehicles, rows.concat(await runSql(db, readingRows(EVERY_READING, unsettled))));
+
+  const moments = ids.map((id) => odometerIn(tables, id).reading?.at ?? '-infinity');
+  const withTrips = { ...tables, trip: tableOf(await runSql(db, tripRows(ids, moments))) };
+  return (id) => (vehicles.has(id) ? odometerIn(withTrips, id) : { km: 0, meterChanges: [] });
+}
