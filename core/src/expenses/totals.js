@@ -1,8 +1,50 @@
-import { monthOf, shiftMonth } from '../dates/index.js';
+import { addDays, compareDates, monthOf, shiftMonth } from '../dates/index.js';
 import { sumInr, toPaise } from '../money/index.js';
+import { firstIndexWhere } from '../odometer/index.js';
+import { isFill } from './fills.js';
 import { EXPENSE_CATEGORIES } from './kinds.js';
 
 const CHART_MONTHS = 6;
+const TANK_LASTS_DAYS = 45;
+
+const oldestFirst = (a, b) => compareDates(a.date, b.date) || compareDates(a.id, b.id);
+
+/** Of one vehicle's trip estimates, those that its fills paid for. No fill pays for more fuel than it bought. */
+function coveredOf(estimates, fills) {
+  const unspent = fills.map(({ amountInr }) => amountInr);
+  const firstAfter = (day) => firstIndexWhere(fills, ({ date }) => date > day);
+  return estimates.filter(({ date, fuelType, amountInr }) => {
+    // A trip between two fills ran on them, however far apart they are.
+    const next = firstAfter(date);
+    const isBetween = next > 0 && next < fills.length;
+    const end = Math.max(firstAfter(addDays(date, TANK_LASTS_DAYS)), isBetween ? next + 1 : 0);
+    const start = Math.min(firstAfter(addDays(date, -TANK_LASTS_DAYS - 1)), isBetween ? next - 1 : next);
+    let unpaid = amountInr;
+    for (let index = start; index < end && unpaid > 0; index += 1) {
+      if (fuelType && (fills[index].fuelType ?? fuelType) !== fuelType) continue;
+      const paid = Math.min(unpaid, unspent[index]);
+      unspent[index] -= paid;
+      unpaid -= paid;
+    }
+    return unpaid <= amountInr / 2;
+  });
+}
+
+/** The trip estimates that real fills cover. It needs all of a vehicle's expenses, since a tank outlasts a month. */
+export function coveredEstimates(expenses) {
+  const estimates = expenses.filter(({ isEstimate }) => isEstimate).sort(oldestFirst);
+  const covered = [...new Set(estimates.map(({ vehicleId }) => vehicleId))].flatMap((id) => {
+    const isOwn = ({ vehicleId }) => vehicleId === id;
+    return coveredOf(estimates.filter(isOwn), expenses.filter((one) => isOwn(one) && isFill(one)).sort(oldestFirst));
+  });
+  return new Set(covered);
+}
+
+/** The expenses that every total is made of: all but the `coveredEstimates`. */
+export function countedExpenses(expenses) {
+  const covered = coveredEstimates(expenses);
+  return covered.size ? expenses.filter((expense) => !covered.has(expense)) : expenses;
+}
 
 /** The records dated in a month. */
 export const datedIn = (month, records) => records.filter(({ date }) => date.startsWith(month));

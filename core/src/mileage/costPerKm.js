@@ -1,72 +1,134 @@
-// Running cost between typed odometer readings. Recorded trips play no part: few owners record every one.
-import { indiaDay } from '../dates/index.js';
-import { datedIn, fuelOf, isFill, isRunningCost } from '../expenses/index.js';
-import { sumInr } from '../money/index.js';
-import { outOfLine } from './outOfLine.js';
-import {
-  hasReading,
-  inDrivenOrder,
-  measured,
-  readingStretches,
-  tankStretches,
-  totalOf,
-  withoutGaps,
-} from './stretches.js';
+import { addDays, addMonths, daysBetween } from '../dates/index.js';
+import { isRunningCost } from '../expenses/index.js';
+import { roundTo, sumInr } from '../money/index.js';
+import { kmAtStartOf, recentKmPerDay, withoutLeaps } from '../odometer/index.js';
+import { fuelCostOver } from './fuelCost.js';
+import { fuelHistoryOf } from './history.js';
+import { totalOf } from './stretches.js';
+
+/**
+ * @typedef {object} CostPerKm
+ * @property {number} perKm It is `fuelInr` and `otherInr` over `km`.
+ * @property {number} fuelPerKm
+ * @property {number} km
+ * @property {number} fuelInr The fuel that was burnt, whenever it was bought.
+ * @property {number} otherInr The other running costs.
+ * @property {boolean} isEstimate
+ * @property {string} from The first day that it covers.
+ * @property {string} to The last.
+ * @property {number} measuredKm The part of `km` whose fuel was measured between full tanks.
+ * @property {number} guessedKm The part of `km` that lies beyond the period's own readings.
+ */
 
 /** Over less than this, one purchase would swamp the figure. */
 export const MIN_COST_KM = 100;
 const PAISA = 0.01;
 
-const readingsOn = ({ firstOdometerKm, firstOdometerAt, odometerKm, odometerAt }) =>
-  [
-    [firstOdometerKm, firstOdometerAt],
-    [odometerKm, odometerAt],
-  ].flatMap(([km, at]) => (at ? { odometerKm: km, date: indiaDay(at), createdAt: at } : []));
+/** A figure is an estimate once more than this share of its fuel, or of its distance, was not measured. */
+const ESTIMATED_SHARE = 0.1;
 
-/** The entries from the reading at which logging began to the latest reading. */
-function betweenReadings(entries) {
-  const marks = [...entries.keys()].filter((index) => hasReading(entries[index]));
-  if (marks.length < 2) return [];
-  const firstCost = entries.findIndex((entry) => entry.amountInr);
-  const begun = marks.slice(0, -1).filter((index) => index <= firstCost);
-  return entries.slice(begun.at(-1) ?? marks[0], marks.at(-1) + 1);
+/** The first and last day of a month, a year or a `{ from, to }`. */
+function daysOf(period) {
+  if (typeof period !== 'string') return period;
+  const from = `${period}-01-01`.slice(0, 10);
+  return { from, to: addDays(addMonths(from, period.length === 4 ? 12 : 1), -1) };
 }
 
-/** Without the tanks that seem to lack a fill. One that went far on a second fuel has paid for that distance. */
-function fullyPaid(tanks, isMain) {
-  const odd = outOfLine(measured(tanks, isMain));
-  return tanks.filter(({ to, burnt }) => !odd.has(to) || !burnt.every(isMain));
+/** From the reading at which logging began to the latest reading. */
+function loggedDays(readings, costs) {
+  const firstDay = costs.reduce((day, { date }) => (date < day ? date : day), readings.at(-1).date);
+  const begun = readings.slice(0, -1).findLast(({ date }) => date <= firstDay) ?? readings[0];
+  return { from: begun.date, to: readings.at(-1).date };
 }
 
-/** Fuel is bought ahead of its use, so it is measured from fill to fill wherever the fills have readings. */
-function fuelPerKmOf(vehicle, entries, km) {
-  const fills = entries.filter(isFill);
-  const main = fuelOf({}, vehicle);
-  const isMain = (fill) => fuelOf(fill, vehicle) === main;
-  const tanks = withoutGaps(tankStretches(fills, isMain), vehicle);
-  const loose = withoutGaps(readingStretches(fills), vehicle);
-  const stretches = totalOf(tanks, 'km') * 2 >= totalOf(loose, 'km') ? fullyPaid(tanks, isMain) : loose;
-  const covered = totalOf(stretches, 'km');
-  if (covered >= MIN_COST_KM) return sumInr(stretches, ({ burnt }) => sumInr(burnt)) / covered;
+/** The readings, and between them where each full tank with no reading must have been, going by the fuel that it took. */
+function knownPoints({ stops, tanks }) {
+  const placed = new Map();
+  for (const { from, burnt, kmPerUnit } of tanks) {
+    let totalKm = from.totalKm;
+    for (const stop of burnt) {
+      totalKm += stop.quantity * kmPerUnit;
+      if (stop.totalKm === null && stop.isMainFuel && stop.fill.fullTank) placed.set(stop, totalKm);
+    }
+  }
+  const points = [];
+  for (const stop of stops) {
+    const totalKm = stop.totalKm ?? placed.get(stop);
+    if (totalKm === undefined || (stop.totalKm === null && totalKm < points.at(-1).totalKm)) continue;
+    while (points.at(-1)?.totalKm > totalKm) points.pop();
+    points.push({ date: stop.date, totalKm });
+  }
+  return points;
+}
 
-  const burnt = fills.filter((fill) => fill !== entries.at(-1));
-  const estimates = entries.filter(({ isEstimate }) => isEstimate);
-  return (sumInr(burnt) || sumInr(fills) || sumInr(estimates)) / km;
+/** With no fills at all, fuel goes at the rate of the trips' estimates. */
+function estimatedFuel(costs, trips, km) {
+  const estimates = costs.filter(({ isEstimate }) => isEstimate);
+  const tripIds = new Set(estimates.map(({ tripId }) => tripId));
+  const estimated = trips.filter(({ id }) => tripIds.has(id));
+  const tripKm = estimated.length === estimates.length ? totalOf(estimated, 'distanceKm') : 0;
+  return estimates.length ? { measuredKm: 0, amountInr: roundTo((sumInr(estimates) * km) / (tripKm || km), 2) } : null;
 }
 
 /**
- * One vehicle's `{ km, perKm, fuelPerKm }` in rupees, from its `expenses` and `services`, over all time or within one
- * `month`. Null until there are two readings far enough apart, with some spending between them.
+ * One vehicle's running cost per km. Null until readings lie far enough apart and something tells what fuel costs.
+ * @param {{ expenses: object[], services?: object[], readings?: object[], trips?: object[] }} records
+ * @param {string | { from: string, to: string }} [period] A month, a year or any days; all time if left out.
+ * @returns {CostPerKm | null}
  */
-export function costPerKm(vehicle, { expenses, services }, month = '') {
-  const costs = datedIn(month, expenses).filter(isRunningCost);
-  const readings = datedIn(month, [...readingsOn(vehicle), ...services.filter(hasReading)]);
-  const entries = betweenReadings(inDrivenOrder(readings.concat(costs)));
-  const km = entries.length ? entries.at(-1).odometerKm - entries[0].odometerKm : 0;
-  if (km < MIN_COST_KM) return null;
-  const fuelPerKm = fuelPerKmOf(vehicle, entries, km);
-  const perKm = fuelPerKm + sumInr(entries.filter(({ category }) => category !== 'fuel')) / km;
-  return perKm >= PAISA ? { km, perKm, fuelPerKm } : null;
+export function costPerKm(vehicle, { trips = [], ...records }, period) {
+  const history = fuelHistoryOf(vehicle, records);
+  const readings = withoutLeaps(history.readings);
+  if (readings.length < 2) return null;
+  const running = records.expenses.filter(isRunningCost);
+  const days = period ? daysOf(period) : loggedDays(readings, running);
+  const isWithin = ({ date }) => date >= days.from && date <= days.to;
+  const costs = running.filter(isWithin);
+  const others = costs.filter(({ category }) => category !== 'fuel');
+
+  const points = knownPoints(history).filter(
+    ({ totalKm }) => totalKm >= readings[0].totalKm && totalKm <= readings.at(-1).totalKm,
+  );
+  const startKm = period ? kmAtStartOf(days.from, points, trips) : readings.find(isWithin).totalKm;
+  const endKm = kmAtStartOf(addDays(days.to, 1), points, trips);
+  if (endKm - startKm < MIN_COST_KM) return null;
+
+  // A cost from before the first reading or after the last brings its days along, at the vehicle's usual pace.
+  const first = readings[0].date;
+  const last = readings.at(-1).date;
+  const dates = [
+    first < days.from ? days.from : first,
+    last > days.to ? days.to : last,
+    ...others.map(({ date }) => date),
+  ].sort();
+  const pacedKm = (from, to) => Math.max(0, daysBetween(from, to)) * (recentKmPerDay(readings) ?? 0);
+  const span = [startKm - pacedKm(dates[0], first), endKm + pacedKm(last, dates.at(-1))].map(Math.round);
+  const km = span[1] - span[0];
+
+  const fuel = history.stops.some(({ fill }) => fill)
+    ? fuelCostOver(span, history, vehicle)
+    : estimatedFuel(costs, trips, km);
+  if (!fuel) return null;
+  const otherInr = sumInr(others);
+  const perKm = (fuel.amountInr + otherInr) / km;
+  if (perKm < PAISA) return null;
+
+  const own = readings.filter(isWithin);
+  const guessedKm = km - (own.length ? own.at(-1).totalKm - own[0].totalKm : 0);
+  // Fuel grows with the distance, so a guessed distance only matters for the other costs.
+  const doubt = ((km - fuel.measuredKm) * fuel.amountInr + guessedKm * otherInr) / (km * (fuel.amountInr + otherInr));
+  return {
+    km,
+    perKm,
+    fuelPerKm: fuel.amountInr / km,
+    fuelInr: fuel.amountInr,
+    otherInr,
+    isEstimate: doubt > ESTIMATED_SHARE,
+    from: dates[0],
+    to: dates.at(-1),
+    measuredKm: fuel.measuredKm,
+    guessedKm,
+  };
 }
 
 /** Several vehicles' `costPerKm` as one, or null if none of them has one. */

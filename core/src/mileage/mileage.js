@@ -1,68 +1,67 @@
-import { fuelOf, isFill } from '../expenses/index.js';
-import { outOfLine } from './outOfLine.js';
-import {
-  hasReading,
-  inDrivenOrder,
-  measured,
-  readingStretches,
-  tankStretches,
-  totalOf,
-  withoutGaps,
-} from './stretches.js';
+import { fuelHistoryOf } from './history.js';
+import { hasQuantities, hasReading, totalOf } from './stretches.js';
+import { isPossible } from './tanks.js';
 
 /** An estimate is off by up to a tankful, so it waits until this many fills have been burnt. */
-const FILLS_FOR_ESTIMATE = 3;
+export const FILLS_FOR_ESTIMATE = 3;
 
-// The range that a vehicle's own mileage may have. Outside it, a reading or a quantity was mistyped.
-const isPlausible = ({ kmPerUnit }) => kmPerUnit >= 0.5 && kmPerUnit <= 300;
+/**
+ * @typedef {{ id: string, date: string, km: number, quantity: number, kmPerUnit: number }} Tank Named by its last fill.
+ *
+ * @typedef {object} Mileage
+ * @property {'measured' | 'estimate' | 'none'} kind Measured between full tanks, or estimated from part-fills.
+ * @property {string} fuel
+ * @property {number} [kmPerUnit] It is `km` over `quantity`.
+ * @property {number} [km]
+ * @property {number} [quantity]
+ * @property {number} [fullTanks]
+ * @property {boolean} [hasOtherFuel] A second fuel drove part of the distance.
+ * @property {Tank[]} trend
+ * @property {Tank[]} leftOut The tanks whose figure cannot be right.
+ * @property {string[]} topUps The ids of fills that are marked as full but taken as part-fills.
+ * @property {'firstTank' | 'secondTank' | 'reading' | 'quantity'} [needs] What it lacks to be measured.
+ */
 
 /** Whole distance over whole quantity: an average of the stretches' figures would favour the short ones. */
-function overall(stretches, isOfFuel) {
+function overall(stretches) {
   const km = totalOf(stretches, 'km');
-  const hasOtherFuel = stretches.some(({ burnt }) => !burnt.every(isOfFuel));
-  return { km, kmPerUnit: km / totalOf(stretches, 'quantity'), hasOtherFuel };
+  const quantity = totalOf(stretches, 'quantity');
+  const hasOtherFuel = stretches.some(({ burnt }) => burnt.some(({ isMainFuel }) => !isMainFuel));
+  return { km, quantity, kmPerUnit: km / quantity, hasOtherFuel };
 }
 
-const figureOf = ({ to, kmPerUnit }) => ({ id: to.id, date: to.date, kmPerUnit });
+const tankOf = ({ to, km, quantity, kmPerUnit }) => ({ id: to.fill.id, date: to.date, km, quantity, kmPerUnit });
+const isMarkedFull = (stop) => Boolean(stop.fill.fullTank) && hasReading(stop);
+const endsOf = (tanks) => new Set(tanks.flatMap(({ from, to }) => [from, to]));
 
-/** What stands between these fills and a measured mileage. */
-function needOf(fills) {
-  const last = fills.at(-1);
-  const start = fills.map((fill) => Boolean(fill.fullTank) && hasReading(fill)).lastIndexOf(true);
-  if (last && !last.quantity && fills.length > 1) return 'quantity';
-  if (start >= 0 && fills.slice(start + 1).every((fill) => fill.quantity && !fill.missedFill)) return 'secondTank';
+function needOf(stops) {
+  const last = stops.at(-1);
+  const start = stops.findLastIndex(isMarkedFull);
+  if (last && !last.fill.quantity && stops.length > 1) return 'quantity';
+  if (start >= 0 && stops.slice(start + 1).every(({ fill }) => fill.quantity && !fill.missedFill)) return 'secondTank';
   return last && !hasReading(last) ? 'reading' : 'firstTank';
 }
 
 /**
- * A vehicle's real mileage on its main `fuel` (or on the one that it does buy), from its expenses. `kind` is:
- * - 'measured': `kmPerUnit` over `km`, from `fullTanks`, with a `trend` of `{ id, date, kmPerUnit }` for each tank.
- *   `leftOut` lists in the same way the tanks whose figure cannot be right.
- * - 'estimate': `kmPerUnit` over `km`, from part-fills.
- * - 'none'.
- * Unless it is measured, `needs` is 'firstTank', 'secondTank', 'reading' or 'quantity'.
- * `hasOtherFuel` says that a second fuel drove part of the distance.
+ * A vehicle's real mileage on its main fuel. Its `readings` and `services` let the figure run across meters.
+ * @returns {Mileage}
  */
-export function mileageOf(vehicle, expenses) {
-  const fills = inDrivenOrder(expenses.filter(isFill));
-  const main = fuelOf({}, vehicle);
-  const fuel = fills.some((fill) => fuelOf(fill, vehicle) === main) ? main : fuelOf(fills.at(-1) ?? {}, vehicle);
-  const isOfFuel = (fill) => fuelOf(fill, vehicle) === fuel;
+export function mileageOf(vehicle, expenses, { readings, services } = {}) {
+  const history = fuelHistoryOf(vehicle, { expenses, services, readings });
+  const tanks = history.tanks.filter(hasQuantities);
+  const common = {
+    fuel: history.fuel,
+    trend: tanks.map(tankOf),
+    leftOut: history.leftOut.filter(hasQuantities).map(tankOf),
+    topUps: history.topUps.map(({ fill }) => fill.id),
+  };
+  if (tanks.length) return { kind: 'measured', ...common, fullTanks: endsOf(tanks).size, ...overall(tanks) };
 
-  const everyTank = measured(tankStretches(fills, isOfFuel), isOfFuel);
-  const possible = withoutGaps(everyTank, vehicle).filter(isPlausible);
-  const odd = outOfLine(possible);
-  const tanks = possible.filter(({ to }) => !odd.has(to));
-  if (tanks.length) {
-    const fullTanks = new Set(tanks.flatMap(({ from, to }) => [from, to])).size;
-    const counted = new Set(tanks);
-    const leftOut = everyTank.filter((tank) => !counted.has(tank)).map(figureOf);
-    return { kind: 'measured', fuel, fullTanks, trend: tanks.map(figureOf), leftOut, ...overall(tanks, isOfFuel) };
-  }
-
-  const stretches = measured(withoutGaps(readingStretches(fills), vehicle), isOfFuel);
-  const estimate = overall(stretches, isOfFuel);
-  const hasEstimate = totalOf(stretches, 'fills') >= FILLS_FOR_ESTIMATE && isPlausible(estimate);
-  const unmeasured = { fuel, trend: [], leftOut: [], needs: needOf(fills.filter(isOfFuel)) };
-  return hasEstimate ? { kind: 'estimate', ...unmeasured, ...estimate } : { kind: 'none', ...unmeasured };
+  const stretches = history.loose.filter(hasQuantities);
+  const estimate = overall(stretches);
+  const burnt = stretches.flatMap((stretch) => stretch.burnt).filter(({ isMainFuel }) => isMainFuel);
+  const needs = needOf(history.stops.filter(({ isMainFuel }) => isMainFuel));
+  return burnt.length >= FILLS_FOR_ESTIMATE && isPossible(estimate.kmPerUnit, vehicle)
+    ? { kind: 'estimate', ...common, needs, ...estimate }
+    : { kind: 'none', ...common, needs };
 }

@@ -1,0 +1,117 @@
+// Which tanks to believe. A part-fill marked as full makes its tank look good and the next one poor. A fill that was
+// never logged makes its tank look good with no such rebound. A vehicle's other tanks give both away.
+import { daysBetween } from '../dates/index.js';
+import { hasQuantities, quantileOf, stretchOf, tankRangeKm, totalOf, withoutGaps } from './stretches.js';
+
+/** Of two tanks that differ, there is no telling which is right. */
+const FEWEST_TANKS = 3;
+const TANKS_TO_KNOW_SPREAD = 12;
+const LONGEST_RUN = 6;
+
+// Multiples of the vehicle's usual mileage.
+const MOST = 1.75;
+const MOST_IF_STEADY = 1.2;
+const MOST_ON_TOUR = 2.5;
+const LEAST = 1 / MOST_ON_TOUR;
+const ORDINARY_SWING = 0.12;
+const REBOUND = 0.8;
+
+/** A tour covers this many times the usual distance in a day. A missing fill leaves the daily distance as it was. */
+const TOUR_PACE = 3;
+
+/** More than any vehicle of its kind gets from a litre, a kilogram or a kWh. */
+const BEST_KM_PER_UNIT = { car: 60, bike: 120, autoRickshaw: 80 };
+
+export const isPossible = (kmPerUnit, vehicle) =>
+  kmPerUnit >= 0.5 && kmPerUnit <= (BEST_KM_PER_UNIT[vehicle.type] ?? 300);
+
+const medianOf = (items, valueOf) => quantileOf(items.map(valueOf), 0.5);
+const kmPerDay = ({ from, to, km }) => km / Math.max(1, daysBetween(from.date, to.date));
+const joined = (run) =>
+  stretchOf(
+    run[0].from,
+    run.at(-1).to,
+    run.flatMap(({ burnt }) => burnt),
+  );
+
+/** How many tanks from the start of `tanks` only moved fuel between them, so that together they are one ordinary tank. */
+function lengthOfEvenRun(tanks, usual) {
+  const swingOf = (run) => totalOf(run, 'km') / totalOf(run, 'quantity') / usual - 1;
+  const first = swingOf([tanks[0]]);
+  for (let length = 2; length <= tanks.length && tanks[length - 2].to === tanks[length - 1].from; length += 1) {
+    const run = tanks.slice(0, length);
+    const last = swingOf(run.slice(-1));
+    const swing = Math.max(Math.abs(first), length === 2 ? Math.abs(last) : 0);
+    if (swing <= ORDINARY_SWING) break;
+    const hidesMissingFill =
+      run.some(({ kmPerUnit }) => kmPerUnit > MOST * usual) &&
+      run.every(({ kmPerUnit }) => kmPerUnit > REBOUND * usual);
+    const isEven = Math.abs(swingOf(run)) <= Math.min(ORDINARY_SWING, swing / 4);
+    if (first * last < 0 && isEven && !hidesMissingFill) return length;
+  }
+  return 1;
+}
+
+/** Tanks joined into runs, where `lengthAt(tanks)` says how many from the start of those that remain belong together. */
+function joinRuns(tanks, lengthAt) {
+  const runs = [];
+  for (let start = 0; start < tanks.length;) {
+    const length = lengthAt(tanks.slice(start, start + LONGEST_RUN));
+    runs.push(length > 1 ? joined(tanks.slice(start, start + length)) : tanks[start]);
+    start += length;
+  }
+  return runs;
+}
+
+/** Of tanks, those whose figure some kind of driving explains. */
+function inLine(tanks) {
+  const usual = medianOf(tanks, ({ kmPerUnit }) => kmPerUnit);
+  const usualPace = medianOf(tanks, kmPerDay);
+  const spread = quantileOf(
+    tanks.map(({ kmPerUnit }) => kmPerUnit / usual - 1),
+    0.8,
+  );
+  const most = tanks.length < TANKS_TO_KNOW_SPREAD ? MOST : Math.min(MOST, Math.max(MOST_IF_STEADY, 1 + 5 * spread));
+  return tanks.filter((tank) => {
+    const ratio = tank.kmPerUnit / usual;
+    return ratio >= LEAST && (ratio <= most || (ratio <= MOST_ON_TOUR && kmPerDay(tank) >= TOUR_PACE * usualPace));
+  });
+}
+
+/**
+ * Sorts the stretches between fills marked as full. Gives the `tanks` that can be believed, those `leftOut`, and the
+ * `topUps`: fills that were not full after all, whose fuel counts towards the next tank.
+ */
+export function judgeTanks(stretches, vehicle) {
+  const possible = (tanks) =>
+    withoutGaps(tanks, vehicle).filter((tank) => !hasQuantities(tank) || isPossible(tank.kmPerUnit, vehicle));
+  const sample = possible(stretches);
+  const usual = sample.length >= FEWEST_TANKS ? medianOf(sample, ({ kmPerUnit }) => kmPerUnit) : null;
+  const expected = usual ?? vehicle.mileageKmpl ?? Infinity;
+  const tankful = quantileOf(
+    stretches.map(({ from }) => from.quantity),
+    0.75,
+  );
+
+  const endsInTopUp = (tank) =>
+    tank.to.quantity < tankful / 2 &&
+    tank.km <= tankRangeKm(vehicle) &&
+    (usual || hasQuantities(tank)) &&
+    tank.kmPerUnit > Math.min(MOST * expected, BEST_KM_PER_UNIT[vehicle.type] ?? Infinity);
+  function lengthToFullTank(tanks) {
+    let length = 1;
+    while (tanks[length]?.from === tanks[length - 1].to && endsInTopUp(joined(tanks.slice(0, length)))) length += 1;
+    return length;
+  }
+
+  const evened = usual ? joinRuns(stretches, (tanks) => lengthOfEvenRun(tanks, usual)) : stretches;
+  const whole = joinRuns(evened, lengthToFullTank).filter((tank) => !endsInTopUp(tank));
+  const tanks = usual ? inLine(possible(whole)) : possible(whole);
+  const believed = new Set(tanks);
+  const ends = new Set(whole.map(({ to }) => to));
+  return {
+    tanks,
+    leftOut: whole.filter((tank) => !believed.has(tank)),
+    topUps: stretches.map(({ to }) => to).filter((stop) => !ends.has(stop)),
+  };
+}
