@@ -6,6 +6,7 @@ import prisma from '@prisma/client';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+import { dropDeadConnections } from './deadConnections.js';
 import { busy } from './errors.js';
 import { createKeyedQueue } from './keyedQueue.js';
 import { createLog, errorCodeOf, jobLogger } from './log.js';
@@ -14,11 +15,22 @@ export const { Prisma } = prisma;
 
 /** @typedef {import('@prisma/client').PrismaClient} Db Prisma, on the whole pool or within one transaction. */
 
+const CONNECTION_WAIT_MS = 15_000;
 const TRANSACTION_MS = 60_000;
 const LOCK_WAIT_MS = 50;
 const LOCK_PATIENCE_MS = 20_000;
 const LOCK_NOT_AVAILABLE = '55P03';
 const UNIQUE_VIOLATION = '23505';
+const WRITES = [
+  'create',
+  'createMany',
+  'update',
+  'updateMany',
+  'updateManyAndReturn',
+  'upsert',
+  'delete',
+  'deleteMany',
+];
 
 const { DATE, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const DECODERS = {
@@ -32,7 +44,6 @@ const types = { getTypeParser: (id, format) => DECODERS[id] ?? pg.types.getTypeP
 
 /** What each `db` sends its SQL through: the pool, or the one connection of its transaction. */
 const senders = new WeakMap();
-const transactions = new WeakMap();
 const statementNames = new Map();
 
 /**
@@ -48,18 +59,6 @@ export async function runSql(db, { text, values }, { prepare = true } = {}) {
   return (await senders.get(db).query({ name: statementNames.get(text), text, values, types })).rows;
 }
 
-function attempt({ db, connections }, work, { isolationLevel, timeout = TRANSACTION_MS }) {
-  async function joinAndWork(tx) {
-    // Prisma does not say which connection it took, so PostgreSQL is asked.
-    const [{ pid }] = await tx.$queryRaw`
-      SELECT pg_backend_pid() AS "pid", set_config('lock_timeout', ${String(LOCK_WAIT_MS)}, true)`;
-    senders.set(tx, connections.get(pid));
-    transactions.set(connections.get(pid), tx);
-    return work(tx);
-  }
-  return db.$transaction(joinAndWork, { isolationLevel, timeout, maxWait: 15_000 });
-}
-
 /**
  * Runs `work(db)` whole or not at all. A transaction that meets a lock gives its connection back, waits, and starts
  * again, so `work` must do nothing outside the database that cannot be done twice.
@@ -70,46 +69,78 @@ function attempt({ db, connections }, work, { isolationLevel, timeout = TRANSACT
  * @param {string} [options.isolationLevel]
  * @param {number} [options.timeout] In ms.
  */
-export function transaction(ctx, work, { queue, ...options } = {}) {
-  async function untilUnlocked() {
-    const giveUpAt = performance.now() + LOCK_PATIENCE_MS;
-    for (let pause = LOCK_WAIT_MS; performance.now() < giveUpAt; pause = Math.min(2 * pause, 1000)) {
-      try {
-        return await attempt(ctx, work, options);
-      } catch (error) {
-        if (errorCodeOf(error) !== LOCK_NOT_AVAILABLE) throw error;
-      }
-      await sleep(pause * Math.random());
+export const transaction = (ctx, work, options) => ctx.db.$transaction(work, options);
+
+async function untilUnlocked(attempt) {
+  const giveUpAt = performance.now() + LOCK_PATIENCE_MS;
+  for (let pause = LOCK_WAIT_MS; performance.now() < giveUpAt; pause = Math.min(2 * pause, 1000)) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (errorCodeOf(error) !== LOCK_NOT_AVAILABLE) throw error;
     }
-    throw busy();
+    await sleep(pause * Math.random());
   }
-  return queue ? ctx.lockQueue(queue, untilUnlocked) : untilUnlocked();
+  throw busy();
 }
 
-/** Opens the database. `pool` is for libraries that need one; `connections` and `lockQueue` serve `transaction`. */
+function createTransactions(prismaClient, pool, pids) {
+  const lockQueue = createKeyedQueue({ atOnce: 1 });
+  const transactions = new WeakMap();
+  // Work that outlives its transaction must not write on a connection that has gone to someone else.
+  pool.on('release', (error, connection) => senders.delete(transactions.get(connection)));
+
+  async function join(db) {
+    // Prisma does not say which connection it took, so PostgreSQL is asked.
+    const [{ pid }] = await db.$queryRaw`
+      SELECT pg_backend_pid() AS "pid", set_config('lock_timeout', ${String(LOCK_WAIT_MS)}, true)`;
+    const connection = [...pids.keys()].find((open) => pids.get(open) === pid);
+    senders.set(db, connection);
+    transactions.set(connection, db);
+  }
+
+  return (work, { queue, isolationLevel, timeout = TRANSACTION_MS } = {}) => {
+    const options = { isolationLevel, timeout, maxWait: CONNECTION_WAIT_MS };
+    const run = () => untilUnlocked(() => prismaClient.$transaction((db) => join(db).then(() => work(db)), options));
+    return queue ? lockQueue(queue, run) : run();
+  };
+}
+
+/** Opens the database, and gives its part of the context. */
 export function connect(settings) {
   const log = createLog(settings);
   const noteLoss = (err) => log.warn({ err }, 'A database connection was lost');
-  const connections = new Map();
+  const pids = new Map();
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: 15_000,
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     // Prisma's adapter reads and writes times as UTC, whatever zone the database is set to.
     options: '-c TimeZone=UTC',
     async onConnect(client) {
-      const [{ pid }] = (await client.query('SELECT pg_backend_pid() AS "pid"')).rows;
-      connections.set(pid, client);
-      client.on('end', () => connections.delete(pid));
+      const { rows } = await client.query({
+        text: 'SELECT pg_backend_pid() AS "pid"',
+        query_timeout: CONNECTION_WAIT_MS,
+      });
+      pids.set(client, rows[0].pid);
     },
   });
   pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
-  // Work that outlives its transaction must not write on a connection that has gone to someone else.
-  pool.on('release', (error, client) => senders.delete(transactions.get(client)));
-  const db = new prisma.PrismaClient({ adapter: new PrismaPg(pool) });
+  pool.on('remove', (client) => pids.delete(client));
+  dropDeadConnections(pool, (client) => pids.get(client), log);
+
+  const client = new prisma.PrismaClient({ adapter: new PrismaPg(pool) });
+  const runTransaction = createTransactions(client, pool, pids);
+  // A lone write gets a transaction of its own, so that it too waits for a lock outside the pool.
+  const write = ({ model, operation, args }) => runTransaction((tx) => tx[model][operation](args));
+  const db = client.$extends({
+    client: { $transaction: runTransaction },
+    query: { $allModels: Object.fromEntries(WRITES.map((name) => [name, write])) },
+  });
   senders.set(db, pool);
-  const close = () => db.$disconnect().then(() => pool.end());
-  return { db, pool, connections, lockQueue: createKeyedQueue({ atOnce: 1 }), log, close };
+  return { db, pool, log, close: () => client.$disconnect().then(() => pool.end()) };
 }
 
 /** Brings a database up to date, and gives the names of the migrations that ran. */

@@ -30,6 +30,11 @@ export const notFound = (what = 'That', details) => new ApiError(404, 'notFound'
 
 export const conflict = (code, message, details) => new ApiError(409, code, message, details);
 
+export const tooLarge = (message) => new ApiError(413, 'tooLarge', message);
+
+/** `retryAfter` is in seconds. */
+export const tooMany = (message, retryAfter) => new ApiError(429, 'tooMany', message, { retryAfter });
+
 export const busy = () => new ApiError(503, 'busy', 'The server is busy. Try again in a moment.', { retryAfter: 5 });
 
 /** A stream failed only because whoever was downloading it has left. */

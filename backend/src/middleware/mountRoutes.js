@@ -1,11 +1,34 @@
 import { id } from '@pahiya/core/fields';
-import express from 'express';
 import { z } from 'zod';
 import { forbidden, invalidIssues, notFound, suspended } from '../errors.js';
+import { createKeyedQueue } from '../keyedQueue.js';
 import { authenticate } from '../services/auth/accessTokens.js';
 import { requireHandle } from '../services/community/people.js';
+import { parseJson, receiveJson } from './jsonBody.js';
 
-const readJson = express.json({ limit: '2mb' });
+/**
+ * @typedef {object} Route Its schemas check the request, and also describe it in /openapi.json.
+ * @property {'get' | 'post' | 'put' | 'patch' | 'delete'} method
+ * @property {string} path
+ * @property {keyof AUDIENCES} who
+ * @property {string} summary
+ * @property {z.ZodType} [params] By default, each is an id.
+ * @property {z.ZodType} [query]
+ * @property {z.ZodType} [body]
+ * @property {z.ZodType} [reply] With none, the route answers 204.
+ * @property {number} [status]
+ * @property {string} [consumes] A media type other than JSON. `before` then brings its parser.
+ * @property {string} [produces] A media type other than JSON. `handle` then writes `res` itself.
+ * @property {(ctx: object) => Function[]} [before] Middleware that runs once the caller is admitted.
+ * @property {(call: { ctx, user, params, query, body, req, res }) => unknown} handle Gives the reply. `user` is the
+ *   caller's row, as `runSql` reads it.
+ */
+
+// One account's requests can use this much of the database pool at once. Its others wait their turn.
+const POOL_SHARE = 0.25;
+const MAX_WAITING = 200;
+
+const takesJson = ({ body, consumes }) => Boolean(body) && !consumes;
 
 function requireActive(user) {
   if (user.deletionRequestedAt) throw forbidden('This account is being deleted. Cancel that first.');
@@ -31,7 +54,6 @@ const AUDIENCES = {
   },
 };
 
-/** A route's path parameters are ids unless it says otherwise. */
 export const paramsSchemaOf = (route) =>
   route.params ?? z.object(Object.fromEntries([...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [name, id])));
 
@@ -51,29 +73,47 @@ const admit = (ctx, allow) => async (req, res, next) => {
   next();
 };
 
-function answer(ctx, route) {
+function answer(ctx, route, accountQueue) {
   const paramsSchema = paramsSchemaOf(route);
-  return async (req, res) => {
+
+  async function respond(req, res) {
     const { data: params } = paramsSchema.safeParse(req.params);
     if (!params) throw notFound();
-    const input = { params, query: parse(route.query, req.query), body: parse(route.body, req.body) };
-    const result = await route.handle({ ctx, user: req.user, ...input, req, res });
+    const query = parse(route.query, req.query);
+    const body = parse(route.body, takesJson(route) ? parseJson(req.body) : req.body);
+    const result = await route.handle({ ctx, user: req.user, params, query, body, req, res });
     if (route.produces) return;
     if (route.reply) res.status(route.status ?? 200).json(result);
     else res.status(204).end();
+  }
+
+  return async (req, res) => {
+    if (!req.user) return respond(req, res);
+    // A place is taken once the body is here and left once a download starts, so a slow phone never blocks its owner.
+    let responding;
+    await accountQueue(req.user.id, () => {
+      const downloadStarts = new Promise((resolve) => res.once('pipe', resolve));
+      responding = respond(req, res);
+      return Promise.race([responding, downloadStarts]);
+    });
+    return responding;
   };
 }
 
-/**
- * A route is `{ method, path, who, summary, params?, query?, body?, reply?, status?, handle }`, with zod schemas.
- * `handle({ ctx, user, params, query, body, req, res })` returns the reply; a route with no `reply` answers 204.
- * A route that `produces` another media type writes `res` itself. One that `consumes` another brings its own parser
- * in `before(ctx)`, a list of middleware that runs once the caller is admitted.
- */
+/** @param {Route[]} routes */
 export function mountRoutes(app, ctx, routes) {
+  const atOnce = Math.ceil(ctx.settings.DATABASE_POOL_SIZE * POOL_SHARE);
+  const accountQueue = createKeyedQueue({ atOnce, maxWaiting: MAX_WAITING });
   for (const route of routes) {
     if (!Object.hasOwn(AUDIENCES, route.who)) throw new Error(`${route.method} ${route.path} must say who may call it`);
-    const parsers = [...(route.body && !route.consumes ? [readJson] : []), ...(route.before?.(ctx) ?? [])];
-    app[route.method](route.path, admit(ctx, AUDIENCES[route.who]), ...parsers, answer(ctx, route));
+    const json = takesJson(route) ? [receiveJson(route.who === 'anyone' ? '100kb' : '2mb')] : [];
+    const before = route.before?.(ctx) ?? [];
+    app[route.method](
+      route.path,
+      admit(ctx, AUDIENCES[route.who]),
+      ...json,
+      ...before,
+      answer(ctx, route, accountQueue),
+    );
   }
 }

@@ -10,10 +10,13 @@ const UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff\u0000-\u0008
 /** A refinement's options: `problem` is the key that the app translates, `message` is what the API says. */
 export const rule = (problem, message, path) => ({ error: message, params: { problem }, ...(path && { path }) });
 
+// Text that is this far over its limit is refused as it is, since tidying megabytes of it would hold up the server.
+const HOPELESS_EXCESS = 100_000;
+
 export const text = (max) =>
   z
     .string()
-    .overwrite((value) => value.replace(UNSTORABLE, '$1').trim())
+    .overwrite((value) => (value.length > max + HOPELESS_EXCESS ? value : value.replace(UNSTORABLE, '$1').trim()))
     .max(max);
 
 export const requiredText = (max) => text(max).min(1);

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, PHOTO_SIDES } from '@pahiya/core/photos';
 import sharp from 'sharp';
-import { ApiError, invalid } from '../../errors.js';
+import { invalid, tooLarge } from '../../errors.js';
+import { createKeyedQueue } from '../../keyedQueue.js';
 
 // JPEG, PNG and WebP, by their first bytes. Nothing else reaches a decoder.
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -9,14 +10,15 @@ const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 sharp.cache(false);
 
 // Uploads take turns in two buffers, so memory stays level however many arrive.
-const lanes = [0, 1].map(() => ({ room: Buffer.alloc(MAX_PHOTO_BYTES), last: Promise.resolve() }));
+const freeBuffers = [0, 1].map(() => Buffer.alloc(MAX_PHOTO_BYTES));
+const bufferQueue = createKeyedQueue({ atOnce: freeBuffers.length });
+const callerQueue = createKeyedQueue({ atOnce: 1 });
 
-function inLane(work) {
-  const { room, last } = lanes.shift();
-  const result = last.then(() => work(room));
-  lanes.push({ room, last: result.catch(() => {}) });
-  return result;
-}
+const withBuffer = (work) =>
+  bufferQueue('all', () => {
+    const buffer = freeBuffers.pop();
+    return work(buffer).finally(() => freeBuffers.push(buffer));
+  });
 
 function refuseDamaged() {
   throw invalid({ file: 'This photo is damaged and cannot be opened' });
@@ -33,7 +35,7 @@ async function convert(bytes) {
   const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
   const { width, height } = await image.metadata().catch(refuseDamaged);
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
-    throw new ApiError(413, 'tooLarge', `A photo can have at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
+    throw tooLarge(`A photo can have at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
   }
   const upright = image.autoOrient().flatten({ background: 'white' });
   const { data: display, info } = await asJpeg(upright, PHOTO_SIDES.display).catch(refuseDamaged);
@@ -46,11 +48,11 @@ export const uploadOf = (buffer) => ({ read: async (room) => room.subarray(0, bu
 
 /**
  * Judges an uploaded file by its content, and gives `{ width, height, thumb, display }`: two upright JPEGs with no
- * metadata. Anything else is refused with its cause.
+ * metadata. Anything else is refused with its cause. One caller has one image in work at a time.
  */
-export async function processImage(upload) {
+export async function processImage(upload, callerId) {
   if (!SIGNATURES.test((await upload.read(Buffer.alloc(12))).toString('hex'))) {
     throw invalid({ file: 'This is not a JPEG, PNG or WebP photo. Save HEIC and other kinds as JPEG first' });
   }
-  return inLane(async (room) => convert(await upload.read(room)));
+  return callerQueue(callerId, () => withBuffer(async (room) => convert(await upload.read(room))));
 }

@@ -1,9 +1,5 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { offThread } from '../offThread.js';
 
-/** Reads a CSV of 'mods' or 'prices' on a thread of its own. A long one takes seconds, and other requests must go on. */
-export async function readInWorker(kind, csv, options) {
-  const worker = new Worker(new URL('./sheetWorker.js', import.meta.url), { workerData: { kind, csv, options } });
-  const [sheet] = await once(worker, 'message');
-  return sheet;
-}
+/** Reads a CSV of 'mods' or 'prices' on another thread. A long one takes seconds, and other requests must go on. */
+export const readInWorker = (kind, csv, options) =>
+  offThread(new URL('./sheetWorker.js', import.meta.url), 'default', { kind, csv, options }, 'staff');
