@@ -53,13 +53,12 @@ export function createExchange({ ledger, link, storage, isUndoable, onProgress }
     isCheckDue = false;
   }
 
+  const replaceDamagedCopy = () => ledger.markCopyDamaged().then(replaceCopy);
+
   async function checkCopy(checksums) {
     const tables = ledger.serverTables();
     const differs = ([type, checksum]) => checksumOf(tables[type]?.values() ?? []) !== checksum;
-    if (Object.entries(checksums).some(differs)) {
-      await ledger.markCopyDamaged();
-      await replaceCopy();
-    }
+    if (Object.entries(checksums).some(differs)) await replaceDamagedCopy();
     isCheckDue = false;
   }
 
@@ -110,8 +109,9 @@ export function createExchange({ ledger, link, storage, isUndoable, onProgress }
         try {
           more = await round(batch);
         } catch (failure) {
-          if (!batch.length || !mayBeTheChanges(failure)) throw failure;
-          more = await singleOut(batch, failure);
+          if (isCheckDue && failure.fields?.cursor) await replaceDamagedCopy();
+          else if (batch.length && mayBeTheChanges(failure)) more = await singleOut(batch, failure);
+          else throw failure;
         }
       }
     },
