@@ -1,9 +1,8 @@
-import { addDays, newestFirst } from '../dates/index.js';
 // The expense that stands for a trip's estimated fuel.
 import { amount } from '../fields/index.js';
 import { recordsLinkedTo } from '../records/tables.js';
 import { tripCost } from '../trips/cost.js';
-import { fuelOf, isFill, lastFillOf } from './fills.js';
+import { fuelOf } from './fills.js';
 
 /** The fields of the expense that stands for a trip's estimated fuel. */
 export const tripEstimate = (trip, vehicle, amountInr) => ({
@@ -44,22 +43,3 @@ export const estimateFollowsTrip = {
     });
   },
 };
-
-const TANK_LASTS_DAYS = 45;
-
-/** The fills that may already have paid for a trip, newest first: those in the weeks before it, and the next one. */
-export function fillsAround(trip, expenses) {
-  const since = addDays(trip.date, -TANK_LASTS_DAYS);
-  const fills = expenses.filter((expense) => isFill(expense) && expense.date >= since).sort(newestFirst);
-  const later = fills.filter(({ date }) => date > trip.date);
-  return fills.slice(Math.max(0, later.length - 1));
-}
-
-/** The estimates whose fuel a new fill buys back: those of the same fuel since the fill before it. */
-export function estimatesCoveredBy(fill, vehicle, expenses) {
-  const fuel = fuelOf(fill, vehicle);
-  const earlier = expenses.filter(({ category, date }) => category === 'fuel' && date <= fill.date);
-  const estimates = earlier.filter((expense) => expense.isEstimate && fuelOf(expense, vehicle) === fuel);
-  const previous = estimates.length > 0 && lastFillOf(vehicle, earlier, fuel);
-  return estimates.filter((estimate) => !previous || newestFirst(estimate, previous) < 0);
-}

@@ -60,7 +60,10 @@ function doneJobOps({ before, after: service, tablesBefore, tables }, job) {
   const closes = followUp.closes.filter(({ id }) => tablesBefore.reminder?.has(id));
   if (!closes.length) return [];
   const { next } = followUp;
-  return settlingOps(service, job, { closes, next, interval: next ?? closes[0] }, { now: service.createdAt });
+  const interval = next ?? closes[0];
+  // A script may give no kilometres. A reminder that repeats by distance alone then runs on from its own target.
+  const estimatedKm = service.estimatedKm ?? (interval.everyMonths ? null : closes[0].dueOdometerKm);
+  return settlingOps({ ...service, estimatedKm }, job, { closes, next, interval }, { now: service.createdAt });
 }
 
 const serviceBookOf = ({ vehicleId }) =>

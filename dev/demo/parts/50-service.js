@@ -24,7 +24,7 @@ const VISITS = {
       workshop: 'Thump Garage, Kothrud',
       notes: '15W-50 oil and filter.',
     },
-    { daysAgo: 40, jobs: ['other'], costInr: 300, workshop: 'Thump Garage, Kothrud', notes: 'Chain cleaned and set.' },
+    { daysAgo: 40, jobs: ['chain'], costInr: 300, workshop: 'Thump Garage, Kothrud', notes: 'Chain cleaned and set.' },
   ],
   auto: [
     { daysAgo: 142, jobs: ['generalService', 'oilChange'], costInr: 1350, workshop: 'Shinde Auto Works' },

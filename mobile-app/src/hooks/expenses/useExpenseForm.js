@@ -1,127 +1,146 @@
-import { fuelOf, isFill, lastFillOf, priceFill, pricingOf } from '@pahiya/core/expenses';
+import { amountFor, figuresDisagree, isFill } from '@pahiya/core/expenses';
 import { fuelsBoughtBy } from '@pahiya/core/fuel';
-import { checkPrice } from '@pahiya/core/prices';
-import { RECORD_TYPES, recordsLinkedTo } from '@pahiya/core/records';
+import { RECORD_TYPES } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../components/dialogs';
+import {
+  fieldsFrom,
+  figuresOf,
+  FILL_FIGURES,
+  habitsOf,
+  isFreeCharge,
+  startFrom,
+  valuesOf,
+} from '../../libs/expenses/expenseValues';
 import { formatRate } from '../../libs/expenses/formatRate';
+import { fillUntyped, presentValues } from '../../libs/service/prefill';
 import { useAccount } from '../useAccount';
-import useEntryForm, { useFormValues } from '../useEntryForm';
+import useEntryForm, { useFormState } from '../useEntryForm';
 import useFormat from '../useFormat';
 import { useFuelPrice } from '../useFuelPrice';
 import { useVehicles } from '../useRecords';
-import { useSave } from '../useSave';
 import useToday from '../useToday';
-import useSaveFill from './useSaveFill';
+import useRateQuestion from './useRateQuestion';
+import useSaveExpense from './useSaveExpense';
 
-const { fields } = RECORD_TYPES.expense;
-const NOT_A_FILL = { fuelType: null, quantity: null, pricePerUnit: null, fullTank: false, missedFill: false };
-const NAMES = ['vehicleId', 'category', 'amountInr', 'date', 'odometerKm', 'note', 'receiptPhotoId'];
-const REPRICING = ['amountInr', 'pricePerUnit', 'quantity', 'category'];
+// The form's `chargePlace` may also be 'free', and its amount may be left to be worked out.
+const { chargePlace: _, amountInr: amount, ...otherFields } = RECORD_TYPES.expense.fields;
+const FIELDS = { ...otherFields, amountInr: amount.nullable() };
+const REPRICING = [...FILL_FIGURES, 'category', 'chargePlace'];
+
+/** The values that decide which fields show. The typed figures are left to the few parts that draw them. */
+function useChoices(form) {
+  const useValue = (name) => useFormState(form, ({ values }) => values[name]);
+  return {
+    vehicleId: useValue('vehicleId'),
+    category: useValue('category'),
+    fuelType: useValue('fuelType'),
+    chargePlace: useValue('chargePlace'),
+    date: useValue('date'),
+  };
+}
 
 /**
- * The form behind every expense. Gives it with its `values`, the chosen `vehicle`, the `local` price on offer and the
- * fill's `pricing`. Only a new fill is offered the local price: an old one was bought at another day's.
+ * The form behind every expense and free charge. Gives it with its `choices`, the chosen `vehicle` and the `local` price
+ * on offer. A saved fill is offered none: it has its own.
  */
-export default function useExpenseForm({ expense, vehicleId, fuelOnly }) {
+export default function useExpenseForm({ expense, trip, params, fuelOnly }) {
   const { t } = useTranslation('expenses');
-  const { inputs, inr, fuelUnit } = useFormat();
-  const [navigation, account, vehicles, today] = [useNavigation(), useAccount(), useVehicles(), useToday()];
-  const [save, saveFill] = [useSave(), useSaveFill()];
+  const format = useFormat();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const vehicles = useVehicles();
+  const today = useToday();
+  const { add, update } = useSaveExpense();
+  const acceptRate = useRateQuestion();
   const vehicleWith = (id) => vehicles.find((one) => one.id === id) ?? vehicles[0];
-  const lastFill = (vehicle, fuel) =>
-    lastFillOf(vehicle, recordsLinkedTo(account.state.getState().tables.expense, 'vehicleId', vehicle.id), fuel);
+  const habits = (vehicle, fuel) => habitsOf(account.state.getState().tables, vehicle, fuel);
 
-  const [opened] = useState(() => {
-    const vehicle = vehicleWith(expense?.vehicleId ?? vehicleId);
-    const fuelType = fuelOf(expense ?? {}, vehicle);
-    const last = expense ?? lastFill(vehicle, fuelType);
-    const start = expense ?? { vehicleId: vehicle.id, category: fuelOnly ? 'fuel' : 'other', date: today };
-    const switches = { fullTank: Boolean(last?.fullTank), missedFill: Boolean(start.missedFill) };
-    const plain = Object.fromEntries(NAMES.map((name) => [name, start[name]]));
-    return {
-      id: expense?.id ?? account.newId(),
-      initial: { ...plain, ...switches, ...pricingOf(start), fuelType },
-      wasAsked: Boolean(last && !last.quantity),
-    };
+  const [initial] = useState(() => {
+    const vehicle = vehicleWith((expense ?? trip)?.vehicleId ?? params.vehicleId);
+    if (expense) return valuesOf(expense, vehicle);
+    const start = { vehicleId: vehicle.id, category: fuelOnly ? 'fuel' : 'other', date: trip?.date ?? today };
+    return valuesOf(
+      { ...start, ...startFrom(params), ...habits(vehicle, fuelsBoughtBy(vehicle.fuelType)[0]) },
+      vehicle,
+    );
   });
 
-  const form = useEntryForm({
-    namespace: 'expenses',
-    initial: opened.initial,
-    fields,
-    inputs: {
-      amountInr: inputs.amount,
-      pricePerUnit: inputs.amount,
-      quantity: inputs.number,
-      odometerKm: inputs.odometer,
-    },
-    async onSubmit(values, changed) {
-      if (vehicle.id !== values.vehicleId) throw Object.assign(new Error('No such vehicle'), { code: 'vehicleGone' });
-      const fill = isFill({ ...expense, ...values }) && priceFill(values, local?.pricePerUnit);
-      if (fill && !fields.quantity.safeParse(fill.quantity).success) return { amountInr: t('problems.tooMuchFuel') };
-      const isTyped = (values.pricePerUnit || values.quantity) && REPRICING.some((name) => name in changed);
-      if (fill && isTyped && !(await acceptRate(fill.rate, values.fuelType))) return undefined;
-      const priced = fill && { fuelType: values.fuelType, quantity: fill.quantity, pricePerUnit: fill.pricePerUnit };
-      if (!(await (expense ? update(changed, priced) : add(values, priced)))) return undefined;
-      return navigation.goBack();
-    },
-  });
-  const values = useFormValues(form);
-  const vehicle = vehicleWith(values.vehicleId);
-  const price = useFuelPrice(values.fuelType);
-  const local = expense ? null : price;
-
-  /** A slip such as 9.5 for 95 would spoil this fill's quantity, and the next fills would start from it. */
-  function acceptRate(rate, fuel) {
-    if (checkPrice(fuel, rate).value) return true;
-    const words = (part) => t(`pricing.doubt.${part}`, { rate: formatRate(rate), unit: fuelUnit(fuel) });
-    return confirm({
-      title: words('title'),
-      message: words('message'),
-      action: words('action'),
-      cancel: words('cancel'),
-    });
+  function check(values) {
+    const { amountInr, quantity, pricePerUnit, fuelType } = values;
+    if (!isFill({ ...expense, ...values })) return { amountInr: !amountInr && t('problems.required') };
+    if (isFreeCharge(values)) return { quantity: !quantity && t('problems.required') };
+    if (figuresDisagree(values)) {
+      const sum = {
+        quantity: format.quantity(quantity, fuelType),
+        rate: formatRate(pricePerUnit),
+        amount: format.inr(amountFor(quantity, pricePerUnit)),
+      };
+      return { amountInr: t('problems.disagree', sum) };
+    }
+    const figures = figuresOf(values, local?.pricePerUnit);
+    if (!figures.amountInr) return { amountInr: t(quantity ? 'problems.amountOrPrice' : 'problems.required') };
+    const isPossible =
+      amount.safeParse(figures.amountInr).success && FIELDS.quantity.safeParse(figures.quantity).success;
+    return { amountInr: !isPossible && t('problems.tooMuchFuel') };
   }
 
-  function add(given, priced) {
-    if (priced) return saveFill(opened.id, { ...given, ...priced });
-    const op = { type: 'expense', id: opened.id, set: { ...given, ...NOT_A_FILL } };
-    return save([op], { message: t('savedAmount', { amount: inr(given.amountInr) }) });
+  async function onSubmit(values, changed) {
+    if (vehicle.id !== values.vehicleId) throw Object.assign(new Error('No such vehicle'), { code: 'vehicleGone' });
+    const figures = isFill({ ...expense, ...values }) && figuresOf(values, local?.pricePerUnit);
+    const isRepriced = figures ? REPRICING.some((name) => name in changed) : 'category' in changed;
+    if (figures && isRepriced && !(await acceptRate(figures.rate, values.fuelType))) return;
+    const following = fieldsFrom(values, figures);
+    const isSaved = expense
+      ? await update(expense, { ...changed, ...(isRepriced && following) })
+      : await add({ ...values, ...following, tripId: trip?.vehicleId === vehicle.id ? trip.id : null });
+    if (isSaved) navigation.goBack();
   }
 
-  function update(changed, priced) {
-    const follows = priced ? REPRICING.some((name) => name in changed) && priced : changed.category && NOT_A_FILL;
-    return save([{ type: 'expense', id: opened.id, set: { ...changed, ...follows } }], { message: t('saved') });
-  }
+  const { amount: rupees, number, odometer } = format.inputs;
+  const inputs = { amountInr: rupees, pricePerUnit: rupees, quantity: number, odometerKm: odometer };
+  const form = useEntryForm({ namespace: 'expenses', initial, fields: FIELDS, inputs, check, onSubmit });
+  const choices = useChoices(form);
+  const vehicle = vehicleWith(choices.vehicleId);
+  const price = useFuelPrice(choices.fuelType, { day: choices.date, chargePlace: choices.chargePlace });
+  const local = expense && !expense.isFree ? null : price;
 
-  /** A price, a quantity and the habit of filling up all belong to one fuel of one vehicle. */
+  /** A price, a quantity and the habits of filling all belong to one fuel of one vehicle. */
   function follow(vehicle, fuel) {
-    const known = fuel === opened.initial.fuelType ? opened.initial : {};
-    if (fuel !== values.fuelType) ['pricePerUnit', 'quantity'].forEach((name) => form.fill(name, known[name]));
+    if (fuel !== choices.fuelType) {
+      const known = fuel === initial.fuelType ? initial : {};
+      ['pricePerUnit', 'quantity', 'chargePlace'].forEach((name) => form.fill(name, known[name]));
+    }
     form.fill('fuelType', fuel);
-    if (!expense && !form.isTyped('fullTank')) form.fill('fullTank', Boolean(lastFill(vehicle, fuel)?.fullTank));
+    if (!expense) fillUntyped(form, habits(vehicle, fuel));
   }
 
   return {
     form,
-    values,
+    choices,
     vehicle,
     local,
-    pricing: priceFill(values, local?.pricePerUnit),
-    asksPrice: Boolean(local) && !local.isPending && !local.pricePerUnit && !opened.wasAsked,
     onFuelChange: (fuel) => follow(vehicle, fuel),
     onVehicleChange(id) {
       const fuels = fuelsBoughtBy(vehicleWith(id).fuelType);
-      follow(vehicleWith(id), expense && fuels.includes(values.fuelType) ? values.fuelType : fuels[0]);
+      follow(vehicleWith(id), expense && fuels.includes(choices.fuelType) ? choices.fuelType : fuels[0]);
     },
-    // Fields that the category hides must not keep half-typed values.
+    // Any two figures give the third, so a saved one makes room. What the owner has typed is never erased.
+    onFigureChange() {
+      if (!expense) return;
+      const values = presentValues(form);
+      const spare = FILL_FIGURES.every((name) => values[name]) && FILL_FIGURES.find((name) => !form.isTyped(name));
+      if (spare) form.fill(spare, null);
+    },
+    // Fields that a choice hides must not keep half-typed values.
+    onChargePlaceChange(place) {
+      if (place === 'free') ['amountInr', 'pricePerUnit'].forEach((name) => form.fill(name, initial[name]));
+    },
     onCategoryChange(category) {
       if (category === 'fuel') return;
-      ['pricePerUnit', 'quantity'].forEach((name) => form.fill(name, opened.initial[name]));
-      if (opened.initial.odometerKm == null) form.fill('odometerKm', null);
+      ['pricePerUnit', 'quantity'].forEach((name) => form.fill(name, initial[name]));
+      if (initial.odometerKm == null) form.fill('odometerKm', null);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { fuelOf } from '@pahiya/core/expenses';
-import { jobsOf } from '@pahiya/core/service';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { jobNames } from '../../libs/service/visitWords';
 import useFormat from '../useFormat';
 import { useFocusedTables } from '../useRecords';
 
@@ -21,16 +21,13 @@ export default function useExpenseWords() {
       const isCharge = fuel === 'electric';
       if (expense.isEstimate) return trip?.get(expense.tripId)?.title ?? word(isCharge ? 'charging' : 'estimate.title');
       if (!fuel) return null;
-      const name = word(isCharge ? 'charging' : `fuelTypes.${fuel}`);
+      const name = word(isCharge ? [`charge.titles.${expense.chargePlace}`, 'charging'] : `fuelTypes.${fuel}`);
       return expense.quantity ? `${name}, ${format.quantity(expense.quantity, fuel)}` : name;
     }
 
     function ownTitle(expense) {
       const service = maintenanceEvent?.get(expense.maintenanceId);
-      if (service)
-        return jobsOf(service)
-          .map((type) => word(`service:types.${type}`))
-          .join(', ');
+      if (service) return jobNames(word, service);
       return expense.category === 'fuel' ? fuelTitle(expense) : buildEntry?.get(expense.buildEntryId)?.title;
     }
 

@@ -1,55 +1,69 @@
 import { addMonths } from '@pahiya/core/dates';
-import { estimatesCoveredBy } from '@pahiya/core/expenses';
+import { expenseOps, fillsIn, topUpDoubt } from '@pahiya/core/expenses';
 import { mileageOf } from '@pahiya/core/mileage';
-import { sumInr } from '@pahiya/core/money';
-import { recordsLinkedTo } from '@pahiya/core/records';
 import { useTranslation } from 'react-i18next';
 import { choose } from '../../components/dialogs';
 import { useAccount } from '../useAccount';
 import useFormat from '../useFormat';
 import { useSave } from '../useSave';
 
+/** A vehicle's usual mileage shows in this many months of fills, so a save need not go through years of them. */
+const USUAL_MONTHS = 18;
+
 /** The tank that a new fill closes, if it closes one: its `kmPerUnit`, and whether it `isLeftOut`. */
-function tankClosedBy(fill, vehicle, expenses) {
+function tankClosedBy(fill, vehicle, fills) {
   if (!fill.fullTank || fill.odometerKm == null) return undefined;
-  const since = addMonths(fill.date, -18);
-  const { trend, leftOut } = mileageOf(vehicle, [...expenses.filter(({ date }) => date >= since), fill]);
+  const { trend, leftOut } = mileageOf(vehicle, [...fills, fill]);
   const tank = [...trend, ...leftOut].find(({ id }) => id === fill.id);
   return tank && { ...tank, isLeftOut: leftOut.includes(tank) };
 }
 
-/** Gives `saveFill(id, set)` for a new fill. It first offers to replace the trip estimates that the fill pays for. */
+/** Gives `saveFill(id, fields)` for a new fill. It first asks about a full tank that looks like a top-up. */
 export default function useSaveFill() {
   const { t } = useTranslation('expenses');
-  const [account, format, save] = [useAccount(), useFormat(), useSave()];
+  const account = useAccount();
+  const format = useFormat();
+  const save = useSave();
 
-  function askAbout(estimates) {
-    const figures = { count: estimates.length, amount: format.inr(sumInr(estimates)) };
+  /** Resolves to the fields that the owner's answer corrects, or to nothing if they back out. */
+  function askIfFull(fill, vehicle, fills) {
+    const doubt = fill.fullTank && topUpDoubt(fill, vehicle, fills, mileageOf(vehicle, fills).kmPerUnit);
+    if (!doubt) return {};
+    const ofFuel = { context: fill.fuelType };
+    const figures = {
+      quantity: format.quantity(doubt.quantity, fill.fuelType),
+      distance: format.distance(doubt.km, 0),
+    };
     return choose({
-      title: t('replace.title', figures),
-      message: t('replace.message', figures),
+      title: t('topUp.title', ofFuel),
+      message: t('topUp.message', figures),
       options: [
-        { value: estimates, label: t('replace.yes', figures), subtitle: t('replace.yesHint') },
-        { value: [], label: t('replace.no'), subtitle: t('replace.noHint') },
+        { value: { fullTank: false }, label: t('topUp.part') },
+        { value: { missedFill: true }, label: t('topUp.missed', ofFuel) },
+        { value: {}, label: t('topUp.full') },
       ],
     });
   }
 
-  return async (id, set) => {
-    const { tables } = account.state.getState();
-    const vehicle = tables.vehicle.get(set.vehicleId);
-    const expenses = recordsLinkedTo(tables.expense, 'vehicleId', set.vehicleId);
-    const estimates = estimatesCoveredBy(set, vehicle, expenses);
-    const replaced = estimates.length ? await askAbout(estimates) : [];
-    if (!replaced) return false;
+  function messageFor(fill, tank) {
+    const { amountInr, quantity, fuelType } = fill;
+    if (!tank)
+      return t('savedAmount', { amount: amountInr ? format.inr(amountInr) : format.quantity(quantity, fuelType) });
+    return t(tank.isLeftOut ? 'savedLeftOut' : 'savedWithMileage', {
+      mileage: format.mileage(tank.kmPerUnit, fuelType),
+    });
+  }
 
-    const tank = tankClosedBy({ ...set, id, createdAt: new Date().toISOString() }, vehicle, expenses);
-    const message = tank
-      ? t(tank.isLeftOut ? 'savedLeftOut' : 'savedWithMileage', {
-          mileage: format.mileage(tank.kmPerUnit, set.fuelType),
-        })
-      : t('savedAmount', { amount: format.inr(set.amountInr) });
-    const deletions = replaced.map((estimate) => ({ type: 'expense', id: estimate.id, delete: true }));
-    return save([{ type: 'expense', id, set }, ...deletions], { message, undoable: deletions.length > 0 });
+  return async (id, typed) => {
+    const { tables } = account.state.getState();
+    const vehicle = tables.vehicle.get(typed.vehicleId);
+    const since = addMonths(typed.date, -USUAL_MONTHS);
+    const fills = fillsIn(tables, vehicle.id).filter(({ date }) => date >= since);
+    const correction = await askIfFull(typed, vehicle, fills);
+    if (!correction) return false;
+
+    const fill = { ...typed, ...correction };
+    const tank = tankClosedBy({ ...fill, id, createdAt: new Date().toISOString() }, vehicle, fills);
+    return save(expenseOps(id, fill), { message: messageFor(fill, tank) });
   };
 }

@@ -2,6 +2,7 @@ import { RECORD_TYPES } from '@pahiya/core/records';
 import {
   billOf,
   estimatedKmOn,
+  expenseMatching,
   followUpOf,
   hasTarget,
   jobsOf,
@@ -27,8 +28,9 @@ import { useTables } from '../useRecords';
 import { useNewId, useSave } from '../useSave';
 import useToday from '../useToday';
 import useAskForNotifications from './useAskForNotifications';
+import useSameBillQuestion from './useSameBillQuestion';
 
-const PLAIN_NAMES = ['vehicleId', 'date', 'costInr', 'workshop', 'notes', 'receiptPhotoId'];
+const PLAIN_NAMES = ['vehicleId', 'title', 'date', 'costInr', 'workshop', 'notes', 'receiptPhotoId'];
 const { everyMonths, everyKm, dueOdometerKm } = RECORD_TYPES.reminder.fields;
 const FIELDS = { ...RECORD_TYPES.maintenanceEvent.fields, ...forEveryJob(() => ({ everyMonths, everyKm })) };
 
@@ -39,8 +41,13 @@ const plainFieldsOf = (values) =>
 export default function useMaintenanceForm({ service, reminder, vehicle }) {
   const { t } = useTranslation('service');
   const { inputs } = useFormat();
-  const [navigation, tables, today] = [useNavigation(), useTables(), useToday()];
-  const [save, newId, askForNotifications] = [useSave(), useNewId(), useAskForNotifications()];
+  const navigation = useNavigation();
+  const tables = useTables();
+  const today = useToday();
+  const save = useSave();
+  const newId = useNewId();
+  const askForNotifications = useAskForNotifications();
+  const askSameBill = useSameBillQuestion();
   const visitOf = (values) => ({ ...values, id: service?.id, reminderId: reminder?.id });
   const repeatFor = (values, job) => suggestedRepeat(tables, visitOf(values), job);
   const remindable = (values) => values.jobs.filter((job) => followUpOf(tables, visitOf(values), job).canRemind);
@@ -50,6 +57,7 @@ export default function useMaintenanceForm({ service, reminder, vehicle }) {
     const bill = billOf(tables, service?.id);
     const values = {
       ...plainFieldsOf(service ?? { ...RECORD_TYPES.maintenanceEvent.defaults, vehicleId: vehicle.id, date: today }),
+      title: service?.title ?? (reminder?.type === 'other' ? reminder.title : null),
       ...(bill && { costInr: bill.amountInr }),
       jobs: service || reminder ? jobsOf(service ?? reminder) : [],
       odometerKm: service ? serviceKm(service) : estimatedKmOn(tables, vehicle.id, today, today),
@@ -69,8 +77,22 @@ export default function useMaintenanceForm({ service, reminder, vehicle }) {
       : { [namesFor(job).everyMonths]: t('problems.noInterval') };
   }
 
+  /** Resolves to the `billId` of a saved expense that is this same bill, if any, or to nothing if the owner backs out. */
+  async function findBill(values, changed) {
+    const isNewCost = !service || 'costInr' in changed || 'logAsExpense' in changed;
+    const expense = isNewCost && !billOf(tables, service?.id) && expenseMatching(tables, values);
+    if (!expense) return {};
+    const answer = await askSameBill({
+      ...expense,
+      name: expense.note ?? t(`expenses:categories.${expense.category}`),
+    });
+    return answer && { billId: answer === 'same' ? expense.id : undefined };
+  }
+
   async function onSubmit(values, changed) {
-    const isKept = (job) =>
+    const bill = await findBill(values, changed);
+    if (!bill) return;
+    const isRepeatUntouched = (job) =>
       service &&
       initial.jobs.includes(job) &&
       !Object.values(namesFor(job)).some((name) => name in changed) &&
@@ -82,8 +104,12 @@ export default function useMaintenanceForm({ service, reminder, vehicle }) {
     const visit = visitOf({
       set: { ...plainFieldsOf(service ? changed : values), ...(hasNewKilometres && kilometres) },
       jobs: (service ? changed : values).jobs,
+      suggested: 'date' in changed ? [] : ['date'],
       logAsExpense: values.logAsExpense,
-      repeats: Object.fromEntries(values.jobs.map((job) => [job, isKept(job) ? undefined : intervalIn(values, job)])),
+      ...bill,
+      repeats: Object.fromEntries(
+        values.jobs.map((job) => [job, isRepeatUntouched(job) ? undefined : intervalIn(values, job)]),
+      ),
     });
     const ops = serviceOps(tables, visit, { now: new Date().toISOString(), today, newId });
     if (!(await save(ops, { message: t('visit.saved') }))) return;
@@ -111,12 +137,13 @@ export default function useMaintenanceForm({ service, reminder, vehicle }) {
   function suggestRepeats() {
     const values = presentValues(form);
     if (!tables.vehicle.has(values.vehicleId)) return;
-    const shown = remindable(values).filter((job) => intervalIn(values, job));
+    if (!values.jobs.includes('other')) form.fill('title', initial.title);
+    const repeating = remindable(values).filter((job) => intervalIn(values, job));
     for (const job of SERVICE_TYPES) {
       const { remind, ...interval } = repeatFor(values, job);
       fillUntyped(form, named(job, { remind, ...interval }));
       // A slip in a field that is now hidden must not hold the form up unseen.
-      const hidden = shown.includes(job) ? [] : Object.entries(named(job, interval));
+      const hidden = repeating.includes(job) ? [] : Object.entries(named(job, interval));
       hidden.filter(([name]) => form.isTyped(name) && values[name] === null).forEach((field) => form.fill(...field));
     }
   }

@@ -4,7 +4,7 @@ import useAgenda from './useAgenda';
 /** An open reminder as it first was seen, so that the form which settles it stays up while it is being closed. */
 export default function useOpenReminder(id) {
   const open = useAgenda().find((item) => item.id === id);
-  const [held, hold] = useState(open);
-  if (open && held?.id !== id) hold(open);
-  return held?.id === id ? held : open;
+  const [firstSeen, setFirstSeen] = useState(open);
+  if (open && firstSeen?.id !== id) setFirstSeen(open);
+  return firstSeen?.id === id ? firstSeen : open;
 }

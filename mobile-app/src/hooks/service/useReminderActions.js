@@ -1,5 +1,5 @@
-import { addDays } from '@pahiya/core/dates';
-import { isPaper } from '@pahiya/core/service';
+import { daysBetween } from '@pahiya/core/dates';
+import { isPaper, snoozeDays } from '@pahiya/core/service';
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -13,22 +13,25 @@ import { useSave } from '../useSave';
 import useToday from '../useToday';
 import useReminderWords from './useReminderWords';
 
-const SNOOZE_DAYS = [1, 3, 7, 30];
-
 /** What can be done with a reminder: `settle` and `snooze` (each `{ label, run }`), and menus of the rest or of all. */
 export default function useReminderActions(item) {
   const { t } = useTranslation('service');
-  const [navigation, save, format, today] = [useNavigation(), useSave(), useFormat(), useToday()];
+  const navigation = useNavigation();
+  const save = useSave();
+  const format = useFormat();
+  const today = useToday();
   const title = `${useReminderWords().name(item)} · ${item.vehicle.model}`;
   const { id } = item;
   const snoozeUntil = (snoozedUntil, message) => save([{ type: 'reminder', id, set: { snoozedUntil } }], { message });
 
   async function askSnooze() {
-    const options = SNOOZE_DAYS.map((days) => {
-      const value = addDays(today, days);
-      return { value, label: t('span.days', { count: days }), subtitle: format.weekdayDate(value) };
-    });
-    const until = await choose({ title: t('snooze.title'), options });
+    const options = snoozeDays(item, today).map((value) => ({
+      value,
+      label: t('span.days', { count: daysBetween(today, value) }),
+      subtitle: format.weekdayDate(value),
+    }));
+    const message = isPaper(item.type) ? t('snooze.paper') : undefined;
+    const until = await choose({ title: t('snooze.title'), message, options });
     if (until) await snoozeUntil(until, t('snooze.done', { date: format.date(until) }));
   }
 
@@ -39,10 +42,9 @@ export default function useReminderActions(item) {
         icon: Check,
         run: () => navigation.navigate('MaintenanceForm', { reminderId: id }),
       };
-  const snooze =
-    item.status === 'snoozed'
-      ? { label: t('actions.endSnooze'), icon: BellRing, run: () => snoozeUntil(null) }
-      : { label: t('actions.snooze'), icon: AlarmClock, run: askSnooze };
+  const snooze = item.isSnoozed
+    ? { label: t('actions.endSnooze'), icon: BellRing, run: () => snoozeUntil(null) }
+    : { label: t('actions.snooze'), icon: AlarmClock, run: askSnooze };
   const erase = () =>
     save([{ type: 'reminder', id, delete: true }], { message: t('reminders.deleted'), undoable: true });
   const rest = [

@@ -1,6 +1,7 @@
 import { odometerIn, RECORD_TYPES } from '@pahiya/core/records';
-import { hasTarget, isPaper, suggestedInterval, targetsAfter, targetsOf } from '@pahiya/core/service';
+import { hasTarget, isPaper, isSameJob, suggestedInterval, targetsAfter, targetsOf } from '@pahiya/core/service';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fillUntyped, presentValues } from '../../libs/service/prefill';
 import useEntryForm from '../useEntryForm';
@@ -18,8 +19,14 @@ const NO_TARGETS = { dueDate: null, dueOdometerKm: null };
 export default function useReminderForm({ item, ...start }) {
   const { t } = useTranslation('service');
   const { inputs } = useFormat();
-  const [navigation, tables, agenda, today] = [useNavigation(), useTables(), useAgenda(), useToday()];
-  const [save, newId, askForNotifications] = [useSave(), useNewId(), useAskForNotifications()];
+  const navigation = useNavigation();
+  const tables = useTables();
+  const agenda = useAgenda();
+  const today = useToday();
+  const save = useSave();
+  const newId = useNewId();
+  const askForNotifications = useAskForNotifications();
+  const [id] = useState(() => item?.id ?? newId());
   const service = tables.maintenanceEvent?.get(item?.maintenanceId);
 
   // A paper's date is never guessed: it is the one printed on it.
@@ -40,10 +47,13 @@ export default function useReminderForm({ item, ...start }) {
     return { ...changed, dueDate, dueOdometerKm, snoozedUntil: null, maintenanceId: stillFollows ? service.id : null };
   }
 
+  /** The vehicle's other open reminder for the same job. */
+  const twinOf = (values) =>
+    agenda.find((one) => one.id !== id && one.vehicleId === values.vehicleId && isSameJob(one, values));
+
   function check(values) {
-    const { vehicleId, type } = values;
-    const isDoubled = !item && isPaper(type) && agenda.some((one) => one.vehicleId === vehicleId && one.type === type);
-    if (isDoubled) return { dueDate: t('problems.paperDoubled') };
+    const { type } = values;
+    if (!item && isPaper(type) && twinOf(values)) return { dueDate: t('problems.paperDoubled') };
     return { dueDate: !hasTarget(values) && t(isPaper(type) ? 'problems.day' : 'problems.noTarget') };
   }
 
@@ -55,8 +65,7 @@ export default function useReminderForm({ item, ...start }) {
     check,
     async onSubmit(values, changed) {
       const set = item ? editOf(values, changed) : values;
-      if (!(await save([{ type: 'reminder', id: item?.id ?? newId(), set }], { message: t('reminders.saved') })))
-        return;
+      if (!(await save([{ type: 'reminder', id, set }], { message: t('reminders.saved') }))) return;
       navigation.goBack();
       askForNotifications();
     },
@@ -64,6 +73,7 @@ export default function useReminderForm({ item, ...start }) {
 
   return {
     form,
+    twinOf,
 
     /** After the vehicle or the type has changed. */
     suggest() {

@@ -41,11 +41,11 @@ function createWords(t, format) {
     /** Where a reminder stands, for under its name. `arrival` is when its distance should be reached. */
     detail(item, arrival) {
       const { status, isByDistance, daysLeft, dueDate, everyMonths } = item;
-      const standing = isByDistance
+      const remaining = isByDistance
         ? distanceLeft(item)
         : t(`detail.${sortOf(item)}.${sideOf(daysLeft)}`, { date: dueDate && format.date(dueDate) });
-      if (status === 'snoozed') return `${standing} · ${t('detail.snoozed', { date: format.date(item.snoozedUntil) })}`;
-      if (status !== 'upcoming') return standing;
+      if (item.isSnoozed) return `${remaining} · ${t('detail.snoozed', { date: format.date(item.snoozedUntil) })}`;
+      if (status !== 'upcoming') return remaining;
       if (arrival) return t('detail.around', { targets: targets(item), date: format.date(arrival.date) });
       return isPaper(item.type) && everyMonths ? `${targets(item)}, ${repeat(everyMonths)}` : targets(item);
     },

@@ -8,14 +8,18 @@ import { makeStyles, TYPE, useColors } from '../../theme';
 // An input cannot take the width of its text, and the ₹ must stay beside the digits, so the width is reckoned in ems.
 const emsOf = (text) => [...text].reduce((ems, character) => ems + (/[.,\s]/.test(character) ? 0.32 : 0.66), 0.15);
 
-/** The amount as one big figure, with anything that follows from it under it as `children`. */
-export default function AmountField({ ref, label, value, onChange, error, autoFocus, children }) {
+/**
+ * Rupees, or some other `unit`, as one big figure, with anything that follows from it under it as `children`.
+ * While it is empty it shows the figure that was `workedOut` for it.
+ */
+export default function AmountField({ ref, label, value, workedOut, unit, onChange, error, autoFocus, children }) {
   const styles = useStyles();
   const colors = useColors();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
   useAnnouncement(error && `${label}: ${error}`);
-  const ems = emsOf(value || '0');
+  const placeholder = workedOut || '0';
+  const ems = emsOf(value || placeholder);
   const variant = ems < 4 ? 'giant' : ems < 6.8 ? 'figure' : 'title';
 
   return (
@@ -24,9 +28,11 @@ export default function AmountField({ ref, label, value, onChange, error, autoFo
         {label}
       </Text>
       <Pressable accessible={false} tabIndex={-1} onPress={() => input.current.focus()} style={styles.figure}>
-        <Text aria-hidden variant={variant} allowFontScaling={false} style={styles.sign}>
-          ₹
-        </Text>
+        {!unit && (
+          <Text aria-hidden variant={variant} allowFontScaling={false} style={styles.sign}>
+            ₹
+          </Text>
+        )}
         <TextInput
           ref={input}
           aria-label={label}
@@ -35,13 +41,18 @@ export default function AmountField({ ref, label, value, onChange, error, autoFo
           autoComplete="off"
           autoFocus={autoFocus}
           allowFontScaling={false}
-          placeholder="0"
-          placeholderTextColor={colors.fieldBorder}
+          placeholder={placeholder}
+          placeholderTextColor={workedOut ? colors.quiet : colors.fieldBorder}
           cursorColor={colors.outline}
           value={value ?? ''}
           onChangeText={onChange}
           style={[{ ...TYPE[variant], lineHeight: undefined, width: ems * TYPE[variant].fontSize }, styles.input]}
         />
+        {Boolean(unit) && (
+          <Text aria-hidden variant="title" color="quiet" allowFontScaling={false} style={styles.sign}>
+            {unit}
+          </Text>
+        )}
       </Pressable>
       {Boolean(error) && (
         <Text role="alert" variant="tag" color="bad" align="center">

@@ -1,3 +1,4 @@
+import { freeChargeAsFill } from '@pahiya/core/expenses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import GoneScreen from '../../components/GoneScreen';
@@ -6,22 +7,24 @@ import { useRecord, useVehicles } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import ExpenseForm from './ExpenseForm';
 
-/** Adds an expense, or opens any by its id. `fuelOnly` leaves out the choice of category. */
+/** Adds an expense, or opens any expense or free charge by its id. `fuelOnly` leaves out the choice of category. */
 export default function ExpenseFormScreen({ navigation, route: { params = {} }, fuelOnly }) {
   const { t } = useTranslation('expenses');
   const save = useSave();
   const vehicles = useVehicles();
-  const expense = useRecord('expense', params.id);
+  const freeCharge = useRecord('freeCharge', params.id);
+  const expense = useRecord('expense', params.id) ?? (freeCharge && freeChargeAsFill(freeCharge));
+  const trip = useRecord('trip', params.tripId);
   const [isDeleting, setDeleting] = useState(false);
 
   async function erase() {
     setDeleting(true);
-    const ops = [{ type: 'expense', id: expense.id, delete: true }];
-    if (await save(ops, { message: t('deleted'), undoable: true })) navigation.goBack();
+    const ops = [{ type: freeCharge ? 'freeCharge' : 'expense', id: expense.id, delete: true }];
+    if (await save(ops, { message: t(freeCharge ? 'charge.deleted' : 'deleted'), undoable: true })) navigation.goBack();
     else setDeleting(false);
   }
 
   if (params.id && !expense) return isDeleting ? null : <GoneScreen />;
   if (!vehicles.length) return <NoVehiclesScreen title={t(fuelOnly ? 'addFuel' : 'addExpense')} />;
-  return <ExpenseForm key={params.id} {...{ expense, fuelOnly }} vehicleId={params.vehicleId} onDelete={erase} />;
+  return <ExpenseForm key={params.id} {...{ expense, trip, params, fuelOnly }} onDelete={erase} />;
 }

@@ -25,7 +25,7 @@ export default function ExpenseRow({ expense, title, notes }) {
         <Stack gap="none" align="flex-end">
           <Row gap="xs">
             <SyncMark id={expense.id} />
-            <Text variant="name">{format.inr(expense.amountInr)}</Text>
+            <Text variant="name">{expense.isFree ? t('charge.kinds.free') : format.inr(expense.amountInr)}</Text>
           </Row>
           {expense.isEstimate && <Badge tone="due" label={t('estimate.badge')} />}
         </Stack>

@@ -14,9 +14,11 @@ import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import useListedExpenses from '../../hooks/expenses/useListedExpenses';
 import { useExpenses } from '../../hooks/expenses/useSpending';
+import useWithFreeCharges from '../../hooks/expenses/useWithFreeCharges';
 import { useVehicles } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
 import CategoryCard from './CategoryCard';
+import ChargeSplitCard from './ChargeSplitCard';
 import ExpenseList from './ExpenseList';
 import ExpenseSearch from './ExpenseSearch';
 import MonthCard from './MonthCard';
@@ -34,7 +36,8 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
   const expenses = useExpenses(vehicleId);
   const totals = useMemo(() => categoryTotals(datedIn(month, expenses)), [month, expenses]);
   const category = totals.find((total) => total.category === picked)?.category;
-  const { listed, isFound } = useListedExpenses(expenses, { month, category, query });
+  const entries = useWithFreeCharges(expenses, vehicleId);
+  const { listed, isFound } = useListedExpenses(entries, { month, category, query });
   const isSearching = query !== null;
 
   if (!vehicles.length) return <NoVehiclesScreen title={t('tabs.Expenses')} />;
@@ -46,7 +49,8 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
     <>
       <MonthCard expenses={expenses} vehicleId={vehicleId} month={month} onChange={showMonth} />
       <CategoryCard totals={totals} value={category} onChange={pickCategory} />
-      {expenses.length > 0 && (
+      <ChargeSplitCard entries={entries} month={month} />
+      {entries.length > 0 && (
         <SectionTitle title={t(listTitle)}>
           {category && <Button kind="link" label={t('showAll')} onPress={() => pickCategory(null)} />}
           <IconButton icon={Search} label={t('search')} onPress={() => setQuery('')} />
@@ -72,7 +76,7 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
           isFound ? (
             <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')} />
           ) : isSearching ? null : (
-            <NoExpenses vehicleId={vehicleId} month={expenses.length ? month : null} />
+            <NoExpenses vehicleId={vehicleId} month={entries.length ? month : null} />
           )
         }
       />

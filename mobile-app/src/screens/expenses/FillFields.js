@@ -5,19 +5,22 @@ import SegmentedTabs from '../../components/SegmentedTabs';
 import FormField from '../../components/fields/FormField';
 import SwitchField from '../../components/fields/SwitchField';
 import ReadingDoubt from '../../components/garage/ReadingDoubt';
+import { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer } from '../../hooks/useRecords';
 
 /** Which fuel, the odometer beside the `dateField`, and whether the tank was filled. */
-export default function FillFields({ form, values, vehicle, onFuelChange, dateField, isNew }) {
+export default function FillFields({ form, choices, vehicle, onFuelChange, dateField, isNew }) {
   const { t } = useTranslation('expenses');
   const format = useFormat();
   const odometer = useOdometer(vehicle.id);
-  const ofFuel = { context: values.fuelType };
-  const fuels = [...new Set([...fuelsBoughtBy(vehicle.fuelType), values.fuelType])];
+  const odometerKm = useFormState(form, ({ values }) => form.valuesOf({ odometerKm: values.odometerKm }).odometerKm);
+  const isFull = useFormState(form, ({ values }) => values.fullTank);
+  const ofFuel = { context: choices.fuelType };
+  const fuels = [...new Set([...fuelsBoughtBy(vehicle.fuelType), choices.fuelType])];
   const lastKm = isNew ? odometer?.km : 0;
-  const furtherKm = lastKm ? values.odometerKm - lastKm : 0;
-  const lacksReading = values.fullTank && values.odometerKm === null;
+  const furtherKm = lastKm ? odometerKm - lastKm : 0;
+  const lacksReading = isFull && odometerKm === null;
 
   return (
     <>
@@ -44,7 +47,7 @@ export default function FillFields({ form, values, vehicle, onFuelChange, dateFi
         />
         {dateField}
       </Row>
-      <ReadingDoubt {...values} />
+      <ReadingDoubt vehicleId={vehicle.id} odometerKm={odometerKm} date={choices.date} />
       <FormField
         form={form}
         name="fullTank"

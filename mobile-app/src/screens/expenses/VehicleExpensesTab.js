@@ -11,9 +11,11 @@ import EmptyState from '../../components/EmptyState';
 import Figure from '../../components/Figure';
 import Row from '../../components/Row';
 import { useExpenses, useMileage } from '../../hooks/expenses/useSpending';
+import useWithFreeCharges from '../../hooks/expenses/useWithFreeCharges';
 import useFormat from '../../hooks/useFormat';
 import useToday from '../../hooks/useToday';
 import CategoryCard from './CategoryCard';
+import ChargeSplitCard from './ChargeSplitCard';
 import ExpenseList from './ExpenseList';
 
 /** All that one vehicle has cost. A full tank's row says what that tank gave, or that it was left out. */
@@ -29,9 +31,10 @@ export default function VehicleExpensesTab({ vehicle, header }) {
   const totals = useMemo(() => categoryTotals(expenses), [expenses]);
   const category = totals.find((total) => total.category === picked)?.category;
   const tanks = useMemo(() => new Map(trend.map(({ id, kmPerUnit }) => [id, kmPerUnit])), [trend]);
+  const entries = useWithFreeCharges(expenses, vehicle.id);
   const listed = useMemo(
-    () => expenses.filter((expense) => !category || expense.category === category).sort(newestFirst),
-    [expenses, category],
+    () => entries.filter((expense) => !category || expense.category === category).sort(newestFirst),
+    [entries, category],
   );
   const open = (screen) => () => navigation.navigate(screen, { vehicleId: vehicle.id });
 
@@ -59,6 +62,7 @@ export default function VehicleExpensesTab({ vehicle, header }) {
             </Row>
           </Card>
           <CategoryCard totals={totals} value={category} onChange={pickCategory} />
+          <ChargeSplitCard entries={entries} month={month} />
         </>
       }
     />

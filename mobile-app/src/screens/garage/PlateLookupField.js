@@ -11,6 +11,19 @@ import FieldFrame from '../../components/fields/FieldFrame';
 import TextField from '../../components/fields/TextField';
 import { TYPE } from '../../theme';
 
+const WORD_LISTS = { type: 'vehicleTypes', fuelType: 'fuelTypes' };
+
+function Found({ lookup: { differing, takeDiffering } }) {
+  const { t } = useTranslation('garage');
+  if (!differing.length) return <Banner tone="good" title={t('lookup.found')} message={t('lookup.check')} />;
+  const details = differing.map(({ name, value }) => (WORD_LISTS[name] ? t(`${WORD_LISTS[name]}.${value}`) : value));
+  return (
+    <Banner tone="link" title={t('lookup.found')} message={t('lookup.differs', { details: details.join(' · ') })}>
+      <Button small kind="outline" label={t('lookup.take')} onPress={takeDiffering} />
+    </Banner>
+  );
+}
+
 /** The plate, with "Look up" beside it and the outcome of `lookup` (from usePlateLookup) below. */
 export default function PlateLookupField({ lookup, value, error, onChange, ...input }) {
   const { t } = useTranslation('garage');
@@ -65,13 +78,7 @@ export default function PlateLookupField({ lookup, value, error, onChange, ...in
           onPress={() => type(formatPlate(plate.suggestion))}
         />
       )}
-      {lookup.data && (
-        <Banner
-          tone="good"
-          title={t('lookup.found')}
-          message={t(lookup.data.kept.length ? 'lookup.kept' : 'lookup.check')}
-        />
-      )}
+      {lookup.data && <Found lookup={lookup} />}
       {lookup.error && (
         <Banner title={t('lookup.failed')} message={t(`lookup.causes.${lookup.error.code}`, { defaultValue: '' })} />
       )}

@@ -63,6 +63,15 @@ function MaintenanceForm(subject) {
         options={jobs}
         onChange={suggestRepeats}
       />
+      {values.jobs.includes('other') && (
+        <FormField
+          form={form}
+          name="title"
+          label={t('fields.otherWork')}
+          placeholder={t('fields.titleExample')}
+          onChange={suggestRepeats}
+        />
+      )}
       <FormField
         form={form}
         name="costInr"
@@ -100,7 +109,7 @@ function MaintenanceForm(subject) {
         <NextReminderFields
           key={job}
           {...{ form, values, job }}
-          title={job === reminder?.type ? reminder.title : null}
+          title={job === 'other' ? values.title : null}
           onSwitch={suggestRepeats}
         />
       ))}

@@ -1,5 +1,6 @@
-import { isPaper, PAPER_TYPES, SERVICE_TYPES, typesFor } from '@pahiya/core/service';
+import { isPaper, isSameJob, PAPER_TYPES, SERVICE_TYPES, typesFor } from '@pahiya/core/service';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import SectionTitle from '../../components/SectionTitle';
@@ -10,6 +11,7 @@ import FormField from '../../components/fields/FormField';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import useOpenReminder from '../../hooks/service/useOpenReminder';
 import useReminderForm from '../../hooks/service/useReminderForm';
+import useReminderWords from '../../hooks/service/useReminderWords';
 import { useFormValues } from '../../hooks/useEntryForm';
 import { useRecord } from '../../hooks/useRecords';
 import DistanceTarget from './DistanceTarget';
@@ -22,11 +24,14 @@ const TYPES = [...SERVICE_TYPES, ...PAPER_TYPES];
 function ReminderForm({ item, firstVehicle, givenType }) {
   const { t } = useTranslation('service');
   const start = { vehicleId: firstVehicle.id, type: givenType ?? 'generalService' };
-  const { form, suggest, recount } = useReminderForm({ item, ...start });
-  const { vehicleId, type } = useFormValues(form);
+  const { form, twinOf, suggest, recount } = useReminderForm({ item, ...start });
+  const words = useReminderWords();
+  const values = useFormValues(form);
+  const { vehicleId, type } = values;
   const vehicle = useRecord('vehicle', vehicleId) ?? firstVehicle;
   const options = typesFor(vehicle, TYPES, [type]).map((value) => ({ value, label: t(`types.${value}`) }));
   const isJob = !isPaper(type);
+  const replaced = isJob && !(item && isSameJob(item, values)) && twinOf(values);
 
   return (
     <FormScreen
@@ -50,6 +55,7 @@ function ReminderForm({ item, firstVehicle, givenType }) {
       {(type === 'other' || Boolean(item?.title)) && (
         <FormField form={form} name="title" label={t('fields.title')} placeholder={t('fields.titleExample')} />
       )}
+      {replaced && <Banner message={t('reminders.replaces', { targets: words.targets(replaced) })} />}
       {isJob && <DistanceTarget form={form} vehicle={vehicle} />}
       <FormField
         form={form}

@@ -3,6 +3,7 @@ import { renewalOps, renewedUntil } from '@pahiya/core/service';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
+import { confirm } from '../../components/dialogs';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
 import useAskForNotifications from '../../hooks/service/useAskForNotifications';
@@ -17,10 +18,20 @@ import SubjectCard from './SubjectCard';
 
 function RenewalForm({ navigation, item }) {
   const { t } = useTranslation('service');
-  const [format, words, today] = [useFormat(), useReminderWords(), useToday()];
-  const [save, askForNotifications] = [useSave(), useAskForNotifications()];
+  const format = useFormat();
+  const words = useReminderWords();
+  const today = useToday();
+  const save = useSave();
+  const askForNotifications = useAskForNotifications();
   const { type, vehicle } = item;
   const suggestionFor = (date) => ({ validUntil: renewedUntil(item, vehicle, date) });
+
+  function acceptExpiry(validUntil) {
+    if (validUntil > item.dueDate) return true;
+    const dates = { old: format.fullDate(item.dueDate), next: format.fullDate(validUntil) };
+    const ask = (part) => t(`renewal.sooner.${part}`, dates);
+    return confirm({ title: ask('title'), message: ask('message'), action: ask('action'), cancel: ask('cancel') });
+  }
 
   const form = useEntryForm({
     initial: { date: today, amountInr: null, ...suggestionFor(today) },
@@ -28,8 +39,10 @@ function RenewalForm({ navigation, item }) {
     inputs: { amountInr: format.inputs.amount },
     check: ({ date, validUntil }) => ({ validUntil: validUntil <= date && t('problems.endsTooSoon') }),
     async onSubmit(values) {
+      if (!(await acceptExpiry(values.validUntil))) return;
+      const suggested = ['date', 'validUntil'].filter((name) => !form.isTyped(name));
       const note = t('renewal.note', { name: words.name(item) });
-      const ops = renewalOps(item, vehicle, { ...values, note }, new Date().toISOString());
+      const ops = renewalOps(item, vehicle, { ...values, note, suggested }, new Date().toISOString());
       const message = t('renewal.done', { date: format.fullDate(values.validUntil) });
       if (!(await save(ops, { message, undoable: true }))) return;
       navigation.goBack();

@@ -5,8 +5,8 @@ import ListRow from '../../components/ListRow';
 import SyncMark from '../../components/SyncMark';
 import Text from '../../components/Text';
 import useFormat from '../../hooks/useFormat';
+import { jobNames, kilometresOf } from '../../libs/service/visitWords';
 import { iconOf } from './looks';
-import { jobNames, kilometresOf } from './visitWords';
 
 /** The visit at `index` of a list of `services`. */
 export default function ServiceRow({ services, index, showsCost = true }) {
@@ -15,7 +15,12 @@ export default function ServiceRow({ services, index, showsCost = true }) {
   const service = services[index];
   const { id, type, date, workshop, notes, costInr } = service;
   // "Other work" says nothing by itself.
-  const facts = [format.date(date), kilometresOf(t, format, service), workshop, type === 'other' && notes];
+  const facts = [
+    format.date(date),
+    kilometresOf(t, format, service),
+    workshop,
+    type === 'other' && !service.title && notes,
+  ];
   return (
     <CardSlice first={index === 0} last={index === services.length - 1}>
       <ListRow

@@ -2,8 +2,8 @@ import { escapeHtml } from '@pahiya/core/html';
 import { sumInr } from '@pahiya/core/money';
 import { isPaper } from '@pahiya/core/service';
 import { formatPlate, vehicleName } from '@pahiya/core/vehicles';
+import { isEstimated, jobNames, kilometresOf } from '../../libs/service/visitWords';
 import { HISTORY_STYLES } from './historyStyles';
-import { isEstimated, jobNames, kilometresOf } from './visitWords';
 
 const MISSING = '—';
 

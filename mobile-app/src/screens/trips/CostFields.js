@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import NewerPriceButton from '../../components/expenses/NewerPriceButton';
 import FormField from '../../components/fields/FormField';
 import { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
@@ -27,10 +28,16 @@ export default function CostFields({
           label={t(fuelType === 'electric' ? 'fields.powerPrice' : 'fields.price')}
           prefix="₹"
           unit={t('fields.per', { unit: format.fuelUnit(fuelType) })}
-          hint={price && (isOwnPrice ? t('price.yours') : (price.origin ?? t('fields.noPrice')))}
+          hint={
+            price &&
+            (isOwnPrice
+              ? t('price.yours')
+              : (price.origin ?? t(price.hasFailed ? 'fields.priceFailed' : 'fields.noPrice')))
+          }
           inputMode="decimal"
         />
       )}
+      {price?.newer && !isOwnPrice && <NewerPriceButton form={form} name="fuelPricePerUnit" price={price.newer} />}
       {asksMileage && (
         <FormField
           form={form}

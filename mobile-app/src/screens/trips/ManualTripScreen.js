@@ -26,7 +26,7 @@ const reading = z.number().min(0).max(odometerKm.maxValue).nullable();
 const FIELDS = { distanceKm: tripKm.positive().nullable(), fromKm: reading, toKm: reading };
 const FIELDS_OF = { distance: ['distanceKm'], odometer: ['fromKm', 'toKm'] };
 
-function ManualTrip({ vehicle, price, frame }) {
+function ManualTrip({ vehicle, frame }) {
   const { t } = useTranslation('trips');
   const { inputs, distance, distanceUnit, kmPerUnit } = useFormat();
   const navigation = useNavigation();
@@ -44,9 +44,8 @@ function ManualTrip({ vehicle, price, frame }) {
     };
   }
 
-  const form = useNewTripForm({
+  const { form, price } = useNewTripForm({
     vehicle,
-    price,
     check,
     initial: { distanceKm: null, fromKm: null, toKm: null, date: today },
     fields: FIELDS,

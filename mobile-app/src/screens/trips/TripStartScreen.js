@@ -27,7 +27,7 @@ import AccessNotice from './AccessNotice';
 import CostFields from './CostFields';
 import NewTripFrame from './NewTripFrame';
 
-function TripStart({ vehicle, price, frame }) {
+function TripStart({ vehicle, frame }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const navigation = useNavigation();
@@ -35,9 +35,8 @@ function TripStart({ vehicle, price, frame }) {
   const controls = useTripControls();
   const elsewhere = useOpenTrips();
 
-  const form = useNewTripForm({
+  const { form, price } = useNewTripForm({
     vehicle,
-    price,
     async onSubmit(values) {
       if (await location.request()) await controls.start(vehicle, values);
     },

@@ -27,10 +27,7 @@ function TripSummary({ trip, vehicle, navigation }) {
   const form = useTripForm({
     initial: { title, notes, photoIds },
     async onSubmit(_, set) {
-      if (missing?.form.isDirty(missing.form.api.state.values)) {
-        await missing.form.submit();
-        if (!missing.form.api.state.isValid) return;
-      }
+      if (missing && !(await missing.saveTyped())) return;
       if (!(await save([{ type: 'trip', id: trip.id, set }]))) return;
       navigation.popTo('Tabs', { screen: 'Trips' });
       nextStep.current?.();

@@ -2,7 +2,7 @@ import { jobsOf, serviceKm } from '@pahiya/core/service';
 
 export const jobNames = (t, service) =>
   jobsOf(service)
-    .map((job) => t([`types.${job}`, 'types.other']))
+    .map((job) => (job === 'other' && service.title) || t([`service:types.${job}`, 'service:types.other']))
     .join(', ');
 
 export const isEstimated = ({ odometerKm, estimatedKm }) => odometerKm == null && estimatedKm != null;
