@@ -64,7 +64,7 @@ test('through any edits, a build entry has one matching expense if it is logged 
       let tables = { vehicle: tableOf([{ id: vehicleId }]), expense: new Map() };
       for (const [index, { set, logAsExpense }] of edits.entries()) {
         const first = index === 0 && { vehicleId, title: 'Horn', date: moment.today };
-        const ops = buildEntryOps(tables, { id, set: { ...first, ...set }, logAsExpense }, randomUUID);
+        const ops = buildEntryOps(tables, { id, set: { ...first, ...set }, logAsExpense });
         const checked = ops.map((op) =>
           op.delete ? op : checkOp(op, { before: tables[op.type]?.get(op.id), ...moment }).op,
         );

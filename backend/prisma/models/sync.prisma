@@ -4,6 +4,7 @@ model RecordVersion {
   type    String
   counter Int
   deleted Boolean
+  edits   Json    @default("[]")
 }
 
 model AppliedChange {

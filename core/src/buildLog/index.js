@@ -1,5 +1,5 @@
 import { sumInr } from '../money/index.js';
-import { recordsLinkedTo } from '../records/index.js';
+import { derivedId, recordsLinkedTo } from '../records/index.js';
 
 export const buildTotal = (entries) => sumInr(entries, ({ costInr }) => costInr);
 
@@ -7,7 +7,7 @@ export const buildTotal = (entries) => sumInr(entries, ({ costInr }) => costInr)
  * The one change that saves a build entry: `set` holds its fields (for an edit, those that were touched).
  * Once an entry is logged as an expense, applyOps keeps their amount, date and vehicle equal.
  */
-export function buildEntryOps(tables, { id, set, logAsExpense }, newId) {
+export function buildEntryOps(tables, { id, set, logAsExpense }) {
   const before = tables.buildEntry?.get(id);
   const { vehicleId, date, costInr, title } = { ...before, ...set };
   const [expense] = recordsLinkedTo(tables.expense, 'buildEntryId', id);
@@ -20,5 +20,5 @@ export function buildEntryOps(tables, { id, set, logAsExpense }, newId) {
     return followsTitle ? [entryOp, { type: 'expense', id: expense.id, set: { note: title } }] : [entryOp];
   }
   const bill = { vehicleId, date, amountInr: costInr, category: 'mod', note: title, buildEntryId: id };
-  return [entryOp, { type: 'expense', id: newId(), set: bill }];
+  return [entryOp, { type: 'expense', id: derivedId(id, 'expense'), set: bill, suggested: ['category', 'note'] }];
 }

@@ -11,11 +11,16 @@ import { idsIn } from './tables.js';
  * @property {object} [set] The fields to write.
  * @property {true} [delete]
  * @property {true} [create] Added by `checkOp` when the record is new. Without it, `set` makes no record.
+ * @property {object} [was] On an edit from a device, the values that it replaces.
+ * @property {string[] | 'all'} [suggested] Fields that the app filled in. They give way to another phone's values.
+ * @property {true} [isCascade] On a deletion that the server makes as part of a larger one. It starts no rule.
  * @property {true} [overRest] Added by the REST routes, for rules that trust a script more than a phone's old entry.
  *
  * @typedef {object} Change One action of one person, applied whole or not at all.
  * @property {string} id
  * @property {Op[]} ops
+ * @property {string} [device] Where it was made. Without it, the change is a plain write, which simply applies.
+ * @property {string | 0} [seen] The cursor of the last whole pull that its author had before them.
  */
 
 export const MAX_OPS_PER_CHANGE = 100;
@@ -35,13 +40,23 @@ const opSchema = z
     id,
     set: z.record(z.string(), z.unknown()).optional(),
     delete: z.literal(true).optional(),
+    create: z.literal(true).optional(),
+    was: z.record(z.string(), z.unknown()).optional(),
+    suggested: z.union([z.literal('all'), z.array(z.string()).max(100)]).optional(),
   })
   .refine((op) => Boolean(op.set) !== Boolean(op.delete), rule('invalid', 'An op has either set or delete'));
 
-export const changeSchema = z.object({ id, ops: z.array(opSchema).min(1).max(MAX_OPS_PER_CHANGE) });
+export const changeSchema = z.object({
+  id,
+  device: id.optional(),
+  ops: z.array(opSchema).min(1).max(MAX_OPS_PER_CHANGE),
+});
 
 /** The part of a device's stored change that the server is sent. */
 export const toWire = ({ id, ops, device, seen }) => ({ id, ops, device, seen });
+
+/** Release 1.0 marks no creation, but only a creation of its sets `createdAt`. */
+export const fromRelease1 = (op) => (op.set?.createdAt ? { ...op, create: true } : op);
 
 export const isRecordType = (type) => Object.hasOwn(RECORD_TYPES, type);
 
@@ -53,11 +68,24 @@ export const linksSetBy = ({ type, set }) =>
 export const idsNamedBy = (ops) =>
   ops.flatMap((op) => [op.id, ...linksSetBy(op).flatMap(({ field }) => idsIn(op.set[field]))]);
 
-/** Walks changes in order and tells which must wait because they touch or name the records of a refused one. */
-export function createBlocker() {
-  const stopped = new Set();
+/**
+ * Walks changes in order, and tells which must not overtake those that have stopped: one that touches their records,
+ * names a record that they make, or deletes a record that they may be moving something out of.
+ */
+export function createBlocker({ mayCreate = (op) => op.create } = {}) {
+  const touched = new Set();
+  const unmade = new Set();
+  const parentTypes = new Set();
+  const mustWait = (op) =>
+    touched.has(op.id) || (op.delete ? parentTypes.has(op.type) : idsNamedBy([op]).some((named) => unmade.has(named)));
   return {
-    add: ({ ops }) => ops.forEach((op) => stopped.add(op.id)),
-    blocks: ({ ops }) => stopped.size > 0 && idsNamedBy(ops).some((recordId) => stopped.has(recordId)),
+    add({ ops }) {
+      for (const op of ops) {
+        touched.add(op.id);
+        if (mayCreate(op)) unmade.add(op.id);
+        if (!op.create) linksSetBy(op).forEach(({ to, cascade }) => cascade && parentTypes.add(to));
+      }
+    },
+    blocks: ({ ops }) => touched.size > 0 && ops.some(mustWait),
   };
 }

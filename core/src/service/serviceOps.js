@@ -7,13 +7,13 @@ import { jobsInForce, settlingOps } from './reminderRules.js';
 
 const WORKED_OUT = ['title', 'dueDate', 'dueOdometerKm'];
 
-function billOps(tables, service, { logAsExpense, billId }, idOfNew) {
+function billOps(tables, service, { logAsExpense, billId }) {
   const { id, vehicleId, date, costInr, workshop } = service;
   const shared = { vehicleId, date, amountInr: costInr, maintenanceId: id };
   if (billId) return write('expense', billId, { ...shared, category: 'service' });
   const bill = billOf(tables, id);
   if (!logAsExpense || !costInr) return bill ? [erase('expense', bill)] : [];
-  if (!bill) return write('expense', idOfNew(), { ...shared, category: 'service', note: workshop });
+  if (!bill) return write('expense', derivedId(id, 'expense'), { ...shared, category: 'service', note: workshop });
   const isOwnNote = bill.note !== tables.maintenanceEvent.get(id).workshop;
   return [
     ...write('expense', bill.id, isOwnNote ? {} : { note: workshop }, bill),
@@ -63,9 +63,7 @@ export function serviceOps(tables, visit, { now, today, newId }) {
   if (billed && !('costInr' in set)) set.costInr = billed;
   if (visit.billId) set.costInr ??= before?.costInr ?? tables.expense.get(visit.billId).amountInr;
   const service = { ...before, ...set, id };
-  // A deleted id can never be used again, so an expense that is switched on later takes a new one.
-  const idOfNewBill = () => (before ? newId() : derivedId(id, 'expense'));
-  const own = [...write('maintenanceEvent', id, set, before), ...billOps(tables, service, visit, idOfNewBill)];
+  const own = [...write('maintenanceEvent', id, set, before), ...billOps(tables, service, visit)];
 
   return [
     ...own.map((op) => withSuggested(tables, op, visit.suggested)),

@@ -74,7 +74,7 @@ export default async function addPhotos(ctx, demo) {
   await Promise.all(Object.entries(PHOTOS).map(addPhoto));
 
   for (const { vehicle, daysAgo, photos, receipt, notes, set } of BUILD_LOG) {
-    const [id, expenseId] = ['build', 'buildExpense'].map((kind) => demo.idOf(`${kind}/${set.title}`));
+    const id = demo.idOf(`build/${set.title}`);
     const fields = {
       ...set,
       notes,
@@ -82,8 +82,9 @@ export default async function addPhotos(ctx, demo) {
       date: demo.dayAgo(daysAgo),
       photoIds: photos.map(photoId),
     };
-    await demo.save(buildEntryOps({}, { id, set: fields, logAsExpense: true }, () => expenseId));
-    if (receipt) await demo.save([{ type: 'expense', id: expenseId, set: { receiptPhotoId: photoId(receipt) } }]);
+    const ops = buildEntryOps({}, { id, set: fields, logAsExpense: true });
+    await demo.save(ops);
+    if (receipt) await demo.save([{ type: 'expense', id: ops.at(-1).id, set: { receiptPhotoId: photoId(receipt) } }]);
   }
   await demo.save([{ type: 'vehicle', id: demo.vehicles.bike.id, set: { coverPhotoId: photoId('monsoonRide') } }]);
 }

@@ -1,5 +1,6 @@
 import { MAX_OPS_PER_CHANGE, odometerWarning } from '@pahiya/core/records';
 import { onlineManager } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../components/toast';
 import { confirm } from '../components/dialogs';
@@ -12,17 +13,17 @@ import useFormat from './useFormat';
 export const useNewId = () => useAccount().newId;
 
 /**
- * Gives `save(ops, { message, undoable, onUndone })`, which stores one user action and resolves to whether it did.
+ * Gives `save(ops, { message, undoable, onUndone, replacing })`, which stores one user action and resolves to whether it did.
  * It asks before anything that lowers an odometer, shows `message` (with Undo if `undoable`), and shows a failure.
  * More ops than one change holds must not depend on each other, and cannot be undone.
  */
-export function useSave() {
+export function useSave(view) {
   const account = useAccount();
   const format = useFormat();
   const { t } = useTranslation();
 
   function acceptOdometer(ops) {
-    const warning = odometerWarning(account.state.getState().tables, ops, account.preview);
+    const warning = odometerWarning(account.state.getState().tables, ops, (given) => account.preview(given, view));
     if (!warning) return true;
     const figures = { from: format.distance(warning.fromKm, 0), to: format.distance(warning.toKm, 0) };
     const words = (part) => t(`odometer.${warning.kind}.${part}`, figures);
@@ -45,12 +46,14 @@ export function useSave() {
     else toast.info(t(`notYet.${visibility}`), { duration: UNDO_MS, ...options });
   }
 
-  return async (ops, { message, undoable, onUndone } = {}) => {
+  return async (ops, { message, undoable, onUndone, replacing } = {}) => {
     try {
       if (!(await acceptOdometer(ops))) return false;
       const visibility = visibilityAfter(account.state.getState().tables, ops);
       const isOneChange = ops.length <= MAX_OPS_PER_CHANGE;
-      const change = await (isOneChange ? account.save(ops, { undoable }) : account.saveMany(ops.map((op) => [op])));
+      const change = await (isOneChange
+        ? account.save(ops, { undoable, view, replacing })
+        : account.saveMany(ops.map((op) => [op])));
       if (message) announce(message, { ops, change, visibility, undoable, onUndone });
       return true;
     } catch (error) {
@@ -58,4 +61,10 @@ export function useSave() {
       return false;
     }
   };
+}
+
+/** `useSave` for a form. It shows records as they were when it opened, so its author has not seen what came since. */
+export function useFormSave() {
+  const [view] = useState(useAccount().state.getState);
+  return useSave(view);
 }

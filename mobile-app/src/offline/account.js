@@ -24,6 +24,7 @@ function createListeners() {
 /**
  * @typedef {object} AccountState
  * @property {Object<string, Map<string, object>>} tables The server's records with the outbox laid over them.
+ * @property {string | 0} seen The cursor of the last whole pull that `tables` show.
  * @property {object[]} changes The outbox, each change with its `status`.
  * @property {number} damagedChanges Unsent changes that could not be read.
  * @property {Object<string, number>} uploads Unsent files by kind: 'tracks' and 'photos'.
@@ -122,10 +123,13 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
     usedIds: ledger.usedIds,
     retry: thenSync(ledger.retry),
     discard: thenSync(ledger.discard),
-    moveToVehicle: thenSync(ledger.moveToVehicle),
+    insist: thenSync(ledger.insist),
+    lastKnown: ledger.lastKnown,
 
     /** Stores one user action as one change. An `undoable` one is not sent until its undo has run out. */
-    save: thenSync((ops, { undoable } = {}) => ledger.add(ops, undoable ? holdForUndo : undefined)),
+    save: thenSync((ops, { undoable, ...options } = {}) =>
+      ledger.add(ops, { ...options, beforeStoring: undoable ? holdForUndo : undefined }),
+    ),
 
     /** Stores more than one change holds. `groups` are lists of ops that must stay together. */
     saveMany: thenSync(async (groups, onProgress) => {

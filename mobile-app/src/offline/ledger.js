@@ -1,10 +1,19 @@
 import { localDay } from '@pahiya/core/dates';
-import { applyOps, checkOp, isDerivedId, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
+import {
+  applyOps,
+  checkOp,
+  isDerivedId,
+  MAX_OPS_PER_CHANGE,
+  MAX_OPS_PER_REQUEST,
+  withReplacedValues,
+} from '@pahiya/core/records';
 import { createStore } from 'zustand/vanilla';
 import { countOps, packChanges } from './batches';
-import { openOutbox, withStatuses } from './outbox';
+import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts';
+import { keepingDeleted, lastKnownIn, lineageOf } from './lastKnown';
+import { isConflict, openOutbox, withStatuses } from './outbox';
 import { opsLostInRestore } from './recovery';
-import { afterDeletingRefused, afterDiscarding, mendedBy, movedToVehicle } from './repairs';
+import { afterDeleting, afterDiscarding, afterMakingRoom, afterReplacing, mendedBy } from './repairs';
 import { openServerCopy } from './serverCopy';
 import { createTaskQueue } from './taskQueue';
 import { withdrawals } from './withdrawals';
@@ -14,6 +23,8 @@ export async function openLedger({ storage, newId, now }) {
   const [server, outbox] = await Promise.all([openServerCopy(storage), openOutbox(storage)]);
   const state = createStore(() => ({}));
   const enqueue = createTaskQueue();
+  // The name only has to outlast the changes that carry it: once they leave the outbox, a pull has covered them.
+  const device = outbox.changes().findLast((change) => change.device)?.device ?? newId();
   let published = {};
   let isBehind = false;
   let isClosed = false;
@@ -25,8 +36,9 @@ export async function openLedger({ storage, newId, now }) {
     state.setState({
       syncedAt: server.position().syncedAt,
       damagedChanges: outbox.damagedCount(),
+      ...(!isBehind && { seen: server.position().seen }),
       ...(isStale && {
-        tables: tables ?? applyOps(base, ...changes.map(({ ops }) => ops)),
+        tables: tables ?? applyOps(base, ...changes.map((change) => (isConflict(change) ? [] : change.ops))),
         changes: withStatuses(changes),
       }),
     });
@@ -55,24 +67,54 @@ export async function openLedger({ storage, newId, now }) {
     await server.store(reply, reply.more ? undefined : now().toISOString());
   }
 
-  function check(ops) {
+  function check(ops, view) {
     const { tables } = state.getState();
     const moment = { now: now().toISOString(), today: localDay(now()) };
     const latest = new Map();
     return ops.flatMap((op) => {
       if (op.delete) return [op];
-      const before = latest.get(op.id) ?? tables[op.type]?.get(op.id);
+      const { type, id } = op;
+      const seenRecord = view.tables[type]?.get(id);
+      const before = op.create ? undefined : (latest.get(id) ?? tables[type]?.get(id) ?? seenRecord);
       const checked = checkOp(op, { before, ...moment });
-      if (checked.issues)
-        throw Object.assign(new Error(`This ${op.type} is not valid`), { code: 'invalid', ...checked });
-      latest.set(op.id, { ...before, ...checked.op.set });
-      return Object.keys(checked.op.set).length ? [checked.op] : [];
+      if (checked.issues) throw Object.assign(new Error(`This ${type} is not valid`), { code: 'invalid', ...checked });
+      latest.set(id, { ...before, ...checked.op.set });
+      if (!Object.keys(checked.op.set).length) return [];
+      return [before && !op.was ? withReplacedValues(checked.op, seenRecord ?? before) : checked.op];
     });
   }
 
+  /** An unsent change hides what has since been pulled about its records, so ops on those have seen no more than it had. */
+  function seenFor(ops, view) {
+    const older = outbox
+      .changes()
+      .filter((change) => change.device && change.seen !== view.seen && !isConflict(change));
+    if (!older.length || view.seen !== state.getState().seen) return view.seen;
+    const find = lastKnownIn(outbox.changes(), server.tables());
+    const lineageIds = (list) => new Set(list.flatMap((op) => lineageOf(op, find).map(({ id }) => id)));
+    const meets = (list, ids) => list.some(({ id }) => ids.has(id));
+    const edits = ops.filter((op) => !op.create);
+    const own = lineageIds(edits);
+    const hiding = own.size && older.find((change) => meets(change.ops, own) || meets(edits, lineageIds(change.ops)));
+    return hiding ? hiding.seen : view.seen;
+  }
+
   const changeOf = (ops, order) => ({ id: newId(), order, savedAt: now().toISOString(), ops });
-  const find = (changeId) => outbox.changes().find(({ id }) => id === changeId);
-  const knockOnOf = (changeId) => afterDiscarding(find(changeId), outbox.changes(), server.tables());
+  const nextOrder = () => Math.floor(outbox.changes().at(-1)?.order ?? 0) + 1;
+  const findChange = (changeId) => outbox.changes().find(({ id }) => id === changeId);
+  const discarding = (changeId) =>
+    findChange(changeId) ? afterDiscarding(findChange(changeId), outbox.changes(), server.tables()) : [];
+  const hasStopped = () => outbox.changes().some(({ error }) => error);
+
+  function withCopiesOfDeleted({ records }) {
+    const deletedIds = new Set(records.filter(({ deleted }) => deleted).map(({ id }) => id));
+    return deletedIds.size ? keepingDeleted(outbox.changes(), ({ id }) => deletedIds.has(id), server.tables()) : [];
+  }
+
+  async function dropOutdatedBy(later) {
+    await rewrite(afterDeleting(later, outbox.changes(), server.tables()));
+    await rewrite(afterReplacing(later, outbox.changes()));
+  }
 
   function putFirst(ops, marks) {
     const packed = packChanges(ops.map((op) => [op]));
@@ -89,32 +131,56 @@ export async function openLedger({ storage, newId, now }) {
     markCopyDamaged: queued(server.markDamaged),
     dismissDamagedChanges: queued(outbox.removeDamaged),
 
-    /** The tables as they would be after ops. */
-    preview: (ops) => applyOps(state.getState().tables, check(ops)),
+    /** Gives `find(type, id)` for any record that the outbox is about, deleted or not. */
+    lastKnown: () => lastKnownIn(outbox.changes(), server.tables()),
 
-    /** Stores ops as one change, and gives it; or null if they change nothing. */
-    add: queued(async (given, beforeStoring) => {
-      const ops = check(given);
+    /** The tables as they would be after ops. */
+    preview: (ops, view = state.getState()) => applyOps(state.getState().tables, check(ops, view)),
+
+    /**
+     * Stores ops as one change, and gives it; or null if they change nothing. `view` is the state that their author had
+     * before them, if not the present one. `replacing` names a refused change whose place they take.
+     */
+    add: queued(async (given, { beforeStoring, view = state.getState(), replacing } = {}) => {
+      const ops = check(given, view);
       if (!ops.length) return null;
       if (ops.length > MAX_OPS_PER_CHANGE) throw new RangeError(`A change holds at most ${MAX_OPS_PER_CHANGE} ops`);
-      const change = changeOf(ops, (outbox.changes().at(-1)?.order ?? 0) + 1);
+      const { tables } = state.getState();
+      const replaced = findChange(replacing);
+      const place = replaced ? { ...replaced, ops, error: undefined } : changeOf(ops, nextOrder());
+      const plain = { ...place, device, seen: seenFor(ops, view) };
+      const isDeletedSince = ({ type, id }) => view.tables[type]?.has(id) && !tables[type]?.has(id);
+      const [change = plain] = view.tables === tables ? [] : keepingDeleted([plain], isDeletedSince, view.tables);
       beforeStoring?.(change);
       await putAll([...mendedBy(ops, outbox.changes()), change]);
-      publish(applyOps(state.getState().tables, ops));
+      if (!replaced) publish(applyOps(tables, ops));
       return change;
     }),
 
     /** How many later changes would go with this one. */
-    lostWith: (changeId) => knockOnOf(changeId).filter(({ ops }) => !ops.length).length,
+    lostWith: (changeId) => discarding(changeId).filter(({ id, ops }) => id !== changeId && !ops.length).length,
 
-    discard: queued(async (changeId) => {
-      if (find(changeId)) await rewrite([{ id: changeId, ops: [] }, ...knockOnOf(changeId)]);
+    /** Gives a change up. For one in conflict, that is choosing what was done elsewhere. */
+    discard: queued((changeId) => rewrite(discarding(changeId))),
+
+    /** Sends a change again as one whose author has seen the other side, bringing back any record that it needs. */
+    insist: queued(async (changeId) => {
+      const change = findChange(changeId);
+      if (!change?.error) return;
+      const { tables, seen } = state.getState();
+      const again = { ...change, error: undefined, device, seen };
+      if (!deletedIdsOf(change).length) return outbox.put({ ...again, order: nextOrder() });
+      const revival = revivalOf(change, tables);
+      if (!revival) return;
+      await putFirst(revival.parents, { device, seen });
+      await outbox.put({ ...again, ops: revival.ops });
     }),
 
-    /** Drops refused records that were since deleted, and lets what makes something private go ahead of a refusal. */
+    /** Drops what later changes have made pointless, and lets what makes something private go ahead of a refusal. */
     settleStopped: queued(async (isUndoable) => {
-      if (outbox.changes().some(isUndoable)) return;
-      await rewrite(afterDeletingRefused(outbox.changes(), server.tables()));
+      if (!hasStopped() || outbox.changes().some(isUndoable)) return;
+      await dropOutdatedBy(outbox.changes());
+      await rewrite(afterMakingRoom(outbox.changes()));
       await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), { isWithdrawal: true });
     }),
 
@@ -131,14 +197,20 @@ export async function openLedger({ storage, newId, now }) {
       ),
     ),
 
-    moveToVehicle: queued((fromId, toId) => putAll(movedToVehicle(outbox.changes(), fromId, toId))),
-
-    refuse: queued(async (changeId, error) => find(changeId) && outbox.put({ ...find(changeId), error })),
+    refuse: queued(async (changeId, error) => {
+      if (!findChange(changeId)) return;
+      const change = { ...findChange(changeId), error };
+      await rewrite(isConflict(change) ? splitConflict(change, server.tables()) : [change]);
+    }),
 
     /** Stores one page of a reply. Applied changes leave the outbox only after the last. */
     receive: queued(async (reply, appliedIds) => {
+      const isApplied = ({ id }) => appliedIds.has(id);
+      await putAll(withCopiesOfDeleted(reply).filter((change) => !isApplied(change)));
+      if (hasStopped()) await dropOutdatedBy(outbox.changes().filter(isApplied));
+      await putAll(reopenedBy(reply.records, outbox.changes()));
       await store(reply);
-      if (!reply.more) await outbox.remove(outbox.changes().filter(({ id }) => appliedIds.has(id)));
+      if (!reply.more) await outbox.remove(outbox.changes().filter(isApplied));
       // Laying a long outbox over the records anew after each reply would make sending it take quadratic time.
       if (countOps(outbox.changes()) > MAX_OPS_PER_REQUEST) {
         isBehind = true;
@@ -158,6 +230,9 @@ export async function openLedger({ storage, newId, now }) {
       for (const ops of opsLostInRestore(server.storedTables(), reply.records, { isWhole }).reverse()) {
         await putFirst(ops, { error: { code: 'restored' } });
       }
+      await putAll(withCopiesOfDeleted(reply));
+      // A restored server gives its counter's values out again, so they no longer tell what was seen.
+      await putAll(outbox.changes().flatMap((change) => (change.seen ? { ...change, seen: 0 } : [])));
       await server.startAgain();
       await store(reply);
     }),

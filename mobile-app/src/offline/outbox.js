@@ -1,4 +1,4 @@
-import { createBlocker } from '@pahiya/core/records';
+import { createBlocker, fromRelease1 } from '@pahiya/core/records';
 import { isObject } from './scopedStorage';
 
 const keyOf = ({ id }) => `outbox/${id}`;
@@ -7,13 +7,17 @@ const isOp = (op) => typeof op.type === 'string' && typeof op.id === 'string' &&
 const isChange = ({ id, order, savedAt, ops }) =>
   typeof id === 'string' && Number.isFinite(order) && Date.parse(savedAt) > 0 && ops.length > 0 && ops.every(isOp);
 
-/** Format 1 had no `create`: a creation was the op that set `createdAt`. */
-const fromFormat1 = (change) => ({
-  ...change,
-  ops: change.ops.map((op) => (op.set?.createdAt ? { ...op, create: true } : op)),
-});
+const fromFormat1 = (change) => (change.device ? change : { ...change, ops: change.ops.map(fromRelease1) });
 
-/** Changes that the server has not yet applied, in order: `{ id, order, savedAt, ops, error? }`. Each is one write. */
+/**
+ * @typedef {object} UnsentChange A `Change` of core's, with what only this device keeps about it.
+ * @property {number} order
+ * @property {string} savedAt
+ * @property {object} [error] The server's refusal.
+ * @property {Object<string, object>} [deletedElsewhere] By id, copies of deleted records that it needs.
+ */
+
+/** The changes that the server has not yet applied, in order. Each is stored with one write. */
 export async function openOutbox(storage) {
   const inOrder = (list) => list.sort((a, b) => a.order - b.order);
   let changes = inOrder((await storage.entries('outbox/', isChange)).map(([, change]) => fromFormat1(change)));
@@ -44,12 +48,16 @@ export async function openOutbox(storage) {
   };
 }
 
+/** Whether a change waits for its author to choose between it and what was done elsewhere. Until then it shows nowhere. */
+export const isConflict = ({ error }) => error?.code === 'conflict';
+
 /** Gives each change its `status`: 'refused', 'blocked' behind a refused one, or 'waiting' to be sent. */
 export function withStatuses(changes) {
   const blocker = createBlocker();
   return changes.map((change) => {
     const isStopped = Boolean(change.error) || blocker.blocks(change);
-    if (isStopped) blocker.add(change);
+    // A record in conflict can go on being used, unless it has been deleted.
+    if (isConflict(change) ? change.error.kind === 'deletedElsewhere' : isStopped) blocker.add(change);
     return { ...change, status: change.error ? 'refused' : isStopped ? 'blocked' : 'waiting' };
   });
 }

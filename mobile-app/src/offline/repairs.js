@@ -1,69 +1,113 @@
-// How the outbox is rewritten when its owner fixes or discards a refused change.
-import { idsIn, linksSetBy, withoutIds } from '@pahiya/core/records';
-import { withStatuses } from './outbox';
+// How the outbox is rewritten when a stopped change is fixed, discarded or made pointless by a later one.
+// Each function gives the changes that differ. One that is left with no ops is to be removed.
+import { createBlocker, idsIn, linksSetBy, MAX_OPS_PER_CHANGE, omitFields, withoutIds } from '@pahiya/core/records';
+import { lastKnownIn, lineageOf } from './lastKnown';
+import { isConflict, withStatuses } from './outbox';
 
-const newIdsIn = (changes, serverTables) =>
-  changes.flatMap(({ ops }) => ops.filter((op) => op.create && !serverTables[op.type]?.has(op.id)).map(({ id }) => id));
+const rewritten = (change, ops, error) =>
+  change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops, error }];
 
 /**
- * Changes as if some unsent records had never been made: ops that cannot exist without them go too, and other links
- * to them are cleared. Gives the changes that differ, each with its remaining `ops`.
+ * Changes as if some ops had never been made. Where such an op made a record, ops that cannot exist without it go too,
+ * and other links to it are cleared. `missingIds` are records that are gone already.
  */
-function withoutRecords(ids, changes, serverTables) {
-  const gone = new Set(ids);
-  const isGone = (id) => gone.has(id);
+export function withoutOps(isDropped, changes, serverTables, missingIds = []) {
+  const missing = new Set(missingIds);
+  const isMissing = (id) => missing.has(id);
 
   function remainderOf(op) {
-    const broken = linksSetBy(op).filter(({ field }) => idsIn(op.set[field]).some(isGone));
-    if (isGone(op.id) || broken.some(({ cascade }) => cascade)) {
-      newIdsIn([{ ops: [op] }], serverTables).forEach((id) => gone.add(id));
+    const broken = linksSetBy(op).filter(({ field }) => idsIn(op.set[field]).some(isMissing));
+    if (isDropped(op) || (isMissing(op.id) && !op.create) || broken.some(({ cascade }) => cascade)) {
+      if (op.create && !serverTables[op.type]?.has(op.id)) missing.add(op.id);
       return [];
     }
-    const cleared = broken.map(({ field }) => [field, withoutIds(op.set[field], isGone)]);
+    missing.delete(op.id);
+    const cleared = broken.map(({ field }) => [field, withoutIds(op.set[field], isMissing)]);
     return [cleared.length ? { ...op, set: { ...op.set, ...Object.fromEntries(cleared) } } : op];
   }
 
-  return changes.flatMap((change) => {
-    const ops = change.ops.flatMap(remainderOf);
-    return change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops, error: undefined }];
-  });
+  return changes.flatMap((change) => rewritten(change, change.ops.flatMap(remainderOf)));
 }
 
-/** What discarding a change does to later ones. */
+/** What discarding a change does to it and to later ones. */
 export function afterDiscarding(discarded, changes, serverTables) {
-  const later = changes.filter(({ order }) => order > discarded.order);
-  return withoutRecords(newIdsIn([discarded], serverTables), later, serverTables);
+  const leftDeleted = discarded.error?.kind === 'deletedElsewhere' ? discarded.ops.map(({ id }) => id) : [];
+  const isDropped = (op) =>
+    discarded.ops.includes(op) || (leftDeleted.includes(op.id) && !op.create && !serverTables[op.type]?.has(op.id));
+  return withoutOps(isDropped, changes.slice(changes.indexOf(discarded)), serverTables);
 }
 
-/** A refused record that its owner went on to delete is no longer wanted, and nor is its refusal. */
-export function afterDeletingRefused(changes, serverTables) {
+const opsAfter = ({ order }, changes) => changes.flatMap((change) => (change.order > order ? change.ops : []));
+
+/** What its owner went on to delete, in one of the `later` changes, is no longer wanted, and nor is its refusal. */
+export function afterDeleting(later, changes, serverTables) {
+  const deletions = later.map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete) }));
+  if (!deletions.some(({ ops }) => ops.length)) return [];
+  const find = lastKnownIn(changes, serverTables);
   const stopped = withStatuses(changes).filter(({ status }) => status !== 'waiting');
-  const deleted = new Set(stopped.flatMap(({ ops }) => ops.filter((op) => op.delete).map(({ id }) => id)));
-  const unwanted = newIdsIn(stopped, serverTables).filter((id) => deleted.has(id));
-  return unwanted.length ? withoutRecords(unwanted, changes, serverTables) : [];
+  const unwanted = new Set(
+    stopped.flatMap((change) => {
+      const deleted = new Set(opsAfter(change, deletions).map(({ id }) => id));
+      return change.ops.filter(
+        (op) => (op.create || change.error) && lineageOf(op, find).some(({ id }) => deleted.has(id)),
+      );
+    }),
+  );
+  return unwanted.size ? withoutOps((op) => unwanted.has(op), changes, serverTables) : [];
 }
 
-function rewritten(changes, fieldsFor) {
-  return changes.flatMap((change) => {
-    const fields = change.ops.map((op) => (op.set ? fieldsFor(op, change) : []));
-    if (!fields.some((pairs) => pairs.length)) return [];
-    const ops = change.ops.map((op, index) =>
-      op.set ? { ...op, set: { ...op.set, ...Object.fromEntries(fields[index]) } } : op,
-    );
-    return [{ ...change, ops, error: undefined }];
-  });
+/** A value in conflict needs no answer once its own author has replaced it, in one of the `later` changes. */
+export const afterReplacing = (later, changes) =>
+  changes
+    .filter((change) => isConflict(change) && change.error.kind !== 'deletedElsewhere')
+    .flatMap((change) => {
+      const edits = opsAfter(change, later);
+      const ops = change.ops.flatMap((op) => {
+        const replaced = edits.flatMap(({ id, set = {} }) => (id === op.id ? Object.keys(set) : []));
+        if (!op.set || !replaced.some((name) => name in op.set)) return op;
+        const set = omitFields(op.set, replaced);
+        return Object.keys(set).length ? { ...op, set } : [];
+      });
+      return rewritten(change, ops, change.error);
+    });
+
+/**
+ * A record over a plan's limit waits for room, while the deletion that would make it may have to wait for that record.
+ * As one change, with all between them, both go.
+ */
+export function afterMakingRoom(changes) {
+  const refused = changes.find(({ error }) => error?.limit);
+  if (!refused) return [];
+  const blocker = createBlocker();
+  blocker.add(refused);
+  const behind = [];
+  for (const change of changes.slice(changes.indexOf(refused) + 1).filter((one) => !isConflict(one))) {
+    if (!blocker.blocks(change)) continue;
+    blocker.add(change);
+    behind.push(change);
+    if (!change.ops.some((op) => op.delete && op.type === refused.error.limit)) continue;
+    const ops = [refused, ...behind].flatMap((one) => one.ops);
+    const others = changes.filter((one) => !behind.includes(one) && one !== refused && one.order < change.order);
+    const isFree = withStatuses([...others, { ops }]).at(-1).status === 'waiting';
+    // Within one change, deletions come last.
+    const keepsOrder = behind.every((one) => one === change || one.ops.every((op) => op.set));
+    if (!isFree || !keepsOrder || ops.length > MAX_OPS_PER_CHANGE) return [];
+    const joined = { ...refused, ops, error: undefined };
+    return [...behind.map((one) => ({ ...one, ops: [] })), joined];
+  }
+  return [];
 }
 
 /** Refused changes whose faulty fields a new edit sets, with those values in place and ready to go again. */
 export const mendedBy = (edits, changes) =>
-  rewritten(
-    changes.filter(({ error }) => error?.fields),
-    (op, { error }) =>
-      edits
-        .filter(({ id, set }) => id === op.id && set)
-        .flatMap(({ set }) => Object.entries(set).filter(([field]) => field in error.fields)),
-  );
-
-/** The changes that name one vehicle, moved to another and ready to go again. */
-export const movedToVehicle = (changes, fromId, toId) =>
-  rewritten(changes, ({ set }) => (set.vehicleId === fromId ? [['vehicleId', toId]] : []));
+  changes
+    .filter(({ error }) => error?.fields)
+    .flatMap((change) => {
+      const ops = change.ops.map((op) => {
+        const mended = edits
+          .flatMap(({ id, set = {} }) => (id === op.id && op.set ? Object.entries(set) : []))
+          .filter(([field]) => field in change.error.fields);
+        return mended.length ? { ...op, set: { ...op.set, ...Object.fromEntries(mended) } } : op;
+      });
+      return rewritten(change, ops);
+    });

@@ -83,5 +83,10 @@ export function createDevice(server) {
 
 const byId = (a, b) => a.id.localeCompare(b.id);
 
+export const recordsIn = (tables) =>
+  Object.values(tables)
+    .flatMap((table) => [...table.values()])
+    .sort(byId);
+
 /** Every record that a device shows. */
-export const shownOn = (device) => Object.keys(device.state().tables).flatMap(device.records).sort(byId);
+export const shownOn = (device) => recordsIn(device.state().tables);

@@ -1,8 +1,11 @@
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { findRecords } from '../../../backend/src/services/records/rows.js';
+import { runSql } from '../../../backend/src/database.js';
+import { selectRecords } from '../../../backend/src/services/records/rows.js';
+import { sql } from '../../../backend/src/services/sql.js';
 
 /** Every record of an owner's, straight from the database. */
-export async function storedOn({ ctx }, { id: ownerId }) {
-  const read = (type) => findRecords(ctx.db, type, { where: { ownerId }, omit: { ownerId: true } });
-  return (await Promise.all(Object.keys(RECORD_TYPES).map(read))).flat().sort((a, b) => a.id.localeCompare(b.id));
+export async function storedOn({ ctx }, owner) {
+  const read = (type) => runSql(ctx.db, sql`${selectRecords(type)} WHERE "ownerId" = ${owner.id}`);
+  const rows = (await Promise.all(Object.keys(RECORD_TYPES).map(read))).flat();
+  return rows.map(({ ownerId: _, ...record }) => record).sort((a, b) => a.id.localeCompare(b.id));
 }

@@ -1,6 +1,7 @@
 import { MAX_TRIP_POINTS, readMeter } from '@pahiya/core/trips';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { dropDatabase } from '../../../dev/database.js';
+import { opsMovedTo } from '../../../mobile-app/src/offline/conflicts.js';
 import { loadTrack } from '../../../mobile-app/src/offline/trips/trackTransfer.js';
 import { erase } from '../../support/ops.js';
 import { callerAt } from '../../support/people.js';
@@ -177,7 +178,8 @@ describe('while a trip is being recorded', () => {
     await reconnect(rider.phone);
     await soon(() => rider.notices).toEqual(['deleted']);
     await rider.launch();
-    await rider.phone.account.moveToVehicle(rider.vehicle.id, bike.id);
+    const { changes, tables } = rider.phone.state();
+    await rider.phone.account.save(opsMovedTo(bike.id, changes[0], tables), { replacing: changes[0].id });
     await soon(rider.tripOnServer).toMatchObject({ vehicleId: bike.id, status: 'completed', storedPoints: 301 });
   });
 

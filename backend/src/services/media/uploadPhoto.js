@@ -17,11 +17,8 @@ export async function uploadPhoto(ctx, user, upload, { id: knownId, ...fields })
   const ops = [{ type: 'photo', id, set, serverSet: { blobUrl: photoPath(id) } }];
 
   await storePhotoFiles(ctx, image, (attach) => {
-    async function guard(db) {
-      if (known) await find(db);
-      await attach(db, id);
-    }
-    return applyChange(ctx, user.id, { ops }, { guard });
+    const guard = known ? find : undefined;
+    return applyChange(ctx, user.id, { ops }, { guard, alsoWrite: (db) => attach(db, id) });
   });
   return find(ctx.db);
 }

@@ -1,7 +1,21 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { id as idSchema } from '@pahiya/core/fields';
-import { checkOp, idsIn, isRecordType, linksSetBy, RECORD_TYPES, withoutIds } from '@pahiya/core/records';
+import {
+  checkOp,
+  holdsTypedValue,
+  idsIn,
+  idsNamedBy,
+  isRecordType,
+  isUnseenBy,
+  lastEditOf,
+  linksSetBy,
+  mergeOp,
+  RECORD_TYPES,
+  typedValues,
+  withoutIds,
+} from '@pahiya/core/records';
 import { conflict, invalid, invalidIssues, notFound } from '../../errors.js';
+import { conflictOf } from './conflicts.js';
 
 /** Refuses unknown types and malformed ids, which must be known good before anything is looked up by them. */
 export const wellFormed = (ops) =>
@@ -17,11 +31,31 @@ export const wellFormed = (ops) =>
     return { ...op, id: tidy('id', idSchema, op.id), set: op.set && { ...op.set, ...Object.fromEntries(links) } };
   });
 
-function withCheckedLinks(op, standing) {
+/** For `type` and `id`, whether a record is 'live' once these ops have run, 'deleted', 'absent' or 'foreign'. */
+function statesAfter(ops, versions, { ownerId, author }) {
+  const named = new Set(idsNamedBy(ops));
+  const made = new Map();
+  for (const { type, id, set, create } of ops) {
+    const version = versions.get(id);
+    // Only someone who has seen a deletion can make the record again.
+    const isMadeAgain = version?.deleted && create && author && !isUnseenBy(author, version.edits[0]);
+    if (set && (!version || isMadeAgain)) made.set(id, type);
+  }
+  return (type, id) => {
+    const version = versions.get(id);
+    if (version && (version.ownerId !== ownerId || version.type !== type)) return 'foreign';
+    if (made.get(id) === type) return 'live';
+    // A merge can bring in links that the ops do not name, from records that the server already has.
+    if (!version) return named.has(id) ? 'absent' : 'live';
+    return version.deleted ? 'deleted' : 'live';
+  };
+}
+
+function withCheckedLinks(op, stateOf) {
   const set = { ...op.set };
   for (const { field, to, cascade } of linksSetBy(op)) {
-    const isDeleted = (id) => standing(to, id) === 'deleted';
-    if (idsIn(set[field]).some((id) => standing(to, id) !== 'live' && !isDeleted(id))) {
+    const isDeleted = (id) => stateOf(to, id) === 'deleted';
+    if (idsIn(set[field]).some((id) => stateOf(to, id) !== 'live' && !isDeleted(id))) {
       throw notFound(`That ${to}`, { fields: { [field]: 'Not found' } });
     }
     if (cascade && isDeleted(set[field])) {
@@ -32,33 +66,49 @@ function withCheckedLinks(op, standing) {
   return { ...op, set };
 }
 
-/** Checks a change's ops against what its owner has. Gives the ops to apply, or throws the refusal. */
-export function admitOps(ops, { tables, versions }, ownerId, now) {
-  const created = new Map(ops.filter((op) => op.set && !versions.has(op.id)).map((op) => [op.id, op.type]));
-  const latest = new Map();
+/** Writes to deleted records are dropped, unless that would lose something that a person typed. */
+function refuseLostWrites(ops, author, clock) {
+  const lost = ops.filter((op) => (author ? holdsTypedValue(op) : checkOp(op, clock).op));
+  if (!lost.length) return;
+  if (!author) throw conflict('deleted', `That ${lost[0].type} was deleted.`);
+  throw conflictOf('deletedElsewhere', { disputed: lost.map(({ id }) => ({ id })) });
+}
 
-  function standing(type, id) {
-    const version = versions.get(id);
-    if (!version) return created.get(id) === type ? 'live' : 'absent';
-    if (version.ownerId !== ownerId || version.type !== type) return 'foreign';
-    return version.deleted ? 'deleted' : 'live';
-  }
+/**
+ * Merges a change's ops with what the server has, and checks them. Gives the ops to apply, each with the values that
+ * its author `typed`, or throws the refusal.
+ */
+export function admitOps(ops, { tables, versions }, { ownerId, author, now }) {
+  const clock = { now: now.toISOString(), today: indiaDay(now) };
+  const stateOf = statesAfter(ops, versions, { ownerId, author });
+  const inState = (state) => ops.filter(({ type, id }) => stateOf(type, id) === state);
+  const [stranger] = [...inState('foreign'), ...inState('absent').filter(({ set }) => set)];
+  if (stranger) throw notFound(`That ${stranger.type}`);
+  refuseLostWrites(
+    inState('deleted').filter(({ set }) => set),
+    author,
+    clock,
+  );
 
-  return ops.flatMap((op) => {
-    const state = standing(op.type, op.id);
-    if (state === 'foreign' || (state === 'absent' && op.set)) throw notFound(`That ${op.type}`);
-    if (op.delete) return state === 'live' ? [op] : [];
+  const written = new Map();
+  const server = {
+    recordOf: (type, id) => written.get(id) ?? tables[type].get(id),
+    isUnseen: (id, field) => isUnseenBy(author, lastEditOf(versions.get(id)?.edits ?? [], field)),
+  };
+  const disputed = [];
+  const admitted = inState('live').flatMap((op) => {
+    if (op.delete) return op;
+    const merged = mergeOp(op, server);
+    if (merged.disputed.length) disputed.push({ id: op.id, fields: merged.disputed });
+    if (disputed.length || !merged.set) return [];
 
-    const before = latest.get(op.id) ?? tables[op.type].get(op.id);
-    const checked = checkOp(op, { before, now: now.toISOString(), today: indiaDay(now) });
-    if (state === 'deleted') {
-      // Deletion wins over an edit. A whole new record under a deleted id is refused, so that its owner hears of it.
-      if (checked.op) throw conflict('deleted', `That ${op.type} was deleted.`);
-      return [];
-    }
+    const before = server.recordOf(op.type, op.id);
+    const checked = checkOp({ ...op, set: merged.set }, { before, ...clock });
     if (checked.issues) throw invalidIssues(checked.issues);
-    latest.set(op.id, { ...before, ...checked.op.set });
-    const admitted = withCheckedLinks(checked.op, standing);
-    return [{ ...admitted, set: { ...admitted.set, ...op.serverSet } }];
+    const { set, ...rest } = withCheckedLinks(checked.op, stateOf);
+    written.set(op.id, { ...before, ...set });
+    return { ...rest, set: { ...set, ...op.serverSet }, typed: typedValues(before ? op : { ...rest, set }) };
   });
+  if (disputed.length) throw conflictOf('editedElsewhere', { disputed });
+  return admitted;
 }

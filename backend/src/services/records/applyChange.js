@@ -1,10 +1,16 @@
+// Every write to a synced record goes through here.
 import { randomUUID } from 'node:crypto';
 import { hasPremium, limitOf } from '@pahiya/core/plans';
 import { applyOps, RECORD_TYPES } from '@pahiya/core/records';
-import { ApiError, notFound, unauthorized } from '../../errors.js';
+import { runSql, transaction } from '../../database.js';
+import { ApiError, busy, unauthorized } from '../../errors.js';
+import { lockRow, sql } from '../sql.js';
 import { epochOf } from '../sync/cursor.js';
 import { admitOps, wellFormed } from './admitOps.js';
-import { upsertRows } from './rows.js';
+import { partsThatDelete, unseenAmong, wouldDelete } from './conflicts.js';
+import { deleteInPages, mayBeLargeDeletion } from './largeDeletions.js';
+import { deleteRecords, tableNameOf, upsertInto } from './rows.js';
+import { findVersions, versionsAfter } from './versions.js';
 import { loadWorkingSet } from './workingSet.js';
 
 function effectsOf(before, after, ops) {
@@ -29,54 +35,87 @@ async function checkLimit(db, owner, { type, growth }, now) {
   throw new ApiError(403, code, `${plan} holds ${limit} ${type}s.`, { limit: type });
 }
 
-async function store(db, owner, effects, change) {
-  const stamp = { ownerId: owner.id, updatedAt: change.appliedAt };
-  const versions = effects
-    .flatMap(({ type, written, deleted }) => [
-      ...written.map(({ id }) => ({ id, type, deleted: false })),
-      ...deleted.map((id) => ({ id, type, deleted: true })),
-    ])
-    .map((version, index) => ({ ...version, ownerId: owner.id, counter: owner.syncCounter + index + 1 }));
-  // Fewer rows means that another account took one of the new ids a moment ago.
-  if ((await upsertRows(db, 'recordVersion', versions)) < versions.length) throw notFound('That record');
+/** Works out all that ops would write, or throws their refusal. It writes nothing. */
+async function plan(db, formed, { owner, author, now }) {
+  const working = await loadWorkingSet(db, owner.id, formed);
+  const { tables, versions } = working;
+  const ops = admitOps(formed, working, { ownerId: owner.id, author, now });
+  const after = applyOps(tables, ops);
+  const effects = effectsOf(tables, after, ops);
 
+  const reached = effects.flatMap(({ type, written, deleted }) =>
+    [...written.map(({ id }) => id), ...deleted].filter((id) => tables[type].has(id) && !versions.has(id)),
+  );
+  if (reached.length) for (const version of await findVersions(db, reached)) versions.set(version.id, version);
+  const doomed = effects.flatMap(({ deleted }) => deleted.flatMap((id) => versions.get(id) ?? []));
+  const unseen = unseenAmong(doomed, author);
+  const disputed = unseen.length ? partsThatDelete(unseen, ops, tables) : [];
+  if (disputed.length) throw wouldDelete(disputed, unseen);
+
+  for (const effect of effects) await checkLimit(db, owner, effect, now);
+  return { effects, versions: versionsAfter({ ops, effects, after }, working, { owner, author }) };
+}
+
+async function store(db, owner, changeId, { effects, versions }) {
+  const [applied] = await runSql(
+    db,
+    sql`WITH versions AS (${upsertInto('RecordVersion', versions)} RETURNING 1)
+      INSERT INTO "AppliedChange" ("ownerId", "id", "appliedAt") VALUES (${owner.id}, ${changeId}, clock_timestamp())
+      RETURNING "id", "appliedAt", (SELECT count(*)::int FROM versions) AS "count"`,
+  );
+  // Fewer rows means that another account took one of the new ids a moment ago. The next try is told so.
+  if (applied.count < versions.length) throw busy();
+
+  const stamp = { ownerId: owner.id, updatedAt: applied.appliedAt };
   for (const { type, written } of effects.filter((effect) => effect.written.length)) {
-    await upsertRows(
-      db,
-      type,
-      written.map((record) => ({ ...record, ...stamp })),
-    );
+    const rows = written.map((record) => ({ ...record, ...stamp }));
+    await runSql(db, upsertInto(tableNameOf(type), rows));
   }
-  for (const { type, deleted } of effects.filter((effect) => effect.deleted.length)) {
-    await db[type].deleteMany({ where: { id: { in: deleted } } });
-  }
-  await db.user.updateMany({
-    where: { id: owner.id },
-    data: { syncCounter: owner.syncCounter + versions.length, syncEpoch: epochOf(change) },
-  });
+  for (const { type, deleted } of effects.filter((effect) => effect.deleted.length))
+    await deleteRecords(db, type, deleted);
+  return { syncCounter: owner.syncCounter + versions.length, syncEpoch: epochOf(applied) };
 }
 
 /**
- * Applies one change whole or not at all, under its owner's row lock; one that was applied before does nothing.
- * Every write to a synced record goes through here. An op made by the server may carry `serverSet`, fields that
- * owners cannot set. `guard(db)` runs first within the transaction, and may throw to refuse.
+ * Runs `work({ db, owner, apply })` in one transaction, under the owner's row lock.
+ * `apply(change, author)` applies a change whole, or throws its refusal having written nothing, so that `work` may go on.
  */
-export function applyChange(ctx, ownerId, { id = randomUUID(), ops: given }, { guard } = {}) {
-  return ctx.db.$transaction(async (db) => {
-    const [owner] = await db.$queryRaw`SELECT * FROM "User" WHERE "id" = ${ownerId}::uuid FOR NO KEY UPDATE`;
+export function withOwnerLock(ctx, ownerId, work) {
+  async function locked(db) {
+    const owner = await lockRow(db, 'User', ownerId);
     if (!owner) throw unauthorized();
-    const [change] = await db.$queryRaw`
-      INSERT INTO "AppliedChange" VALUES (${ownerId}::uuid, ${id}::uuid, clock_timestamp())
-      ON CONFLICT DO NOTHING RETURNING *`;
-    if (!change) return;
-    await guard?.(db);
-
-    const now = ctx.clock.now();
-    const formed = wellFormed(given);
-    const working = await loadWorkingSet(db, ownerId, formed);
-    const ops = admitOps(formed, working, ownerId, now);
-    const effects = effectsOf(working.tables, applyOps(working.tables, ops), ops);
-    for (const effect of effects) await checkLimit(db, owner, effect, now);
-    await store(db, owner, effects, change);
-  });
+    const epochBefore = owner.syncEpoch;
+    async function apply({ id, ops: given }, author) {
+      const ops = wellFormed(given);
+      // A refusal midway through a large deletion takes back its writes, so the owner moves on only at the end.
+      const moved = { ...owner };
+      async function write(part, changeId = randomUUID()) {
+        const planned = await plan(db, part, { owner: moved, author, now: ctx.clock.now() });
+        Object.assign(moved, await store(db, moved, changeId, planned));
+      }
+      await (mayBeLargeDeletion(ops, owner) ? deleteInPages(db, ownerId, { id, ops }, write) : write(ops, id));
+      Object.assign(owner, moved);
+    }
+    const result = await work({ db, owner, apply });
+    const { syncCounter, syncEpoch } = owner;
+    if (syncEpoch !== epochBefore) {
+      await runSql(
+        db,
+        sql`UPDATE "User" SET "syncCounter" = ${syncCounter}, "syncEpoch" = ${syncEpoch} WHERE "id" = ${ownerId}`,
+      );
+    }
+    return result;
+  }
+  return transaction(ctx, locked, { queue: ownerId });
 }
+
+/**
+ * Applies a plain write. An op that the server makes may carry `serverSet`, fields that owners cannot set. In the same
+ * transaction, `guard(db)` runs first and may throw to refuse, and `alsoWrite(db)` runs last.
+ */
+export const applyChange = (ctx, ownerId, { ops }, { guard, alsoWrite } = {}) =>
+  withOwnerLock(ctx, ownerId, async ({ db, apply }) => {
+    await guard?.(db);
+    await apply({ ops });
+    await alsoWrite?.(db);
+  });

@@ -3,9 +3,9 @@ import { RECORD_TYPES } from '@pahiya/core/records';
 import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
-import { columnsOf, ownColumns, pageBy, raw, sql } from '../sql.js';
+import { ownColumns, pageBy, raw, sql } from '../sql.js';
 import { withDerived } from './derived.js';
-import { findRecords, tableName } from './rows.js';
+import { findRecords, selectRecords } from './rows.js';
 
 const byCreation = keyPaging({ createdAt: moment, id: idSchema });
 const byDate = keyPaging({ date: day, createdAt: moment, id: idSchema });
@@ -19,18 +19,15 @@ export async function listRecords(ctx, user, type, { cursor, limit, ...links }) 
     sql`"ownerId" = ${user.id}`,
   );
   const page = pageBy(ownColumns(paging.columns), { cursor, limit });
-  const rows = await runSql(
-    ctx.db,
-    sql`SELECT ${columnsOf(ctx.db[type].name)} FROM ${raw(tableName(type))} WHERE ${conditions} ${page}`,
-  );
+  const rows = await runSql(ctx.db, sql`${selectRecords(type)} WHERE ${conditions} ${page}`);
   const { items, nextCursor } = paging.page(rows, { limit });
   return { items: await withDerived(ctx, user.id, type, items), nextCursor };
 }
 
 /** One of an owner's records as it is stored. Someone else's is not found. */
 export async function ownRecord(db, ownerId, type, id) {
-  const [record] = await findRecords(db, type, { where: { id, ownerId } });
-  if (!record) throw notFound(`That ${type}`);
+  const [record] = await findRecords(db, type, [id]);
+  if (record?.ownerId !== ownerId) throw notFound(`That ${type}`);
   return record;
 }
 

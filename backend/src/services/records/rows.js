@@ -1,34 +1,29 @@
-import { day } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { Prisma } from '../../database.js';
+import { runSql } from '../../database.js';
+import { columnsOf, insertInto, raw, sql } from '../sql.js';
 
-export const tableName = (model) => `"${model[0].toUpperCase()}${model.slice(1)}"`;
+export const tableNameOf = (type) => `${type[0].toUpperCase()}${type.slice(1)}`;
 
-const isDayField = (schema) => schema === day || schema?.unwrap?.() === day;
+/** The start of a query for whole records of a type. */
+export const selectRecords = (type) =>
+  sql`SELECT ${columnsOf(tableNameOf(type))} FROM ${raw(`"${tableNameOf(type)}"`)}`;
 
-/** A database row as the record that devices and the API see. */
-export function recordOf(type, row) {
-  const record = { ...row };
-  for (const field in row) {
-    const value = row[field];
-    if (value instanceof Date) {
-      record[field] = value.toISOString().slice(0, isDayField(RECORD_TYPES[type].fields[field]) ? 10 : undefined);
-    } else if (Prisma.Decimal.isDecimal(value)) record[field] = value.toNumber();
-  }
-  return record;
+export const findRecords = (db, type, ids) => runSql(db, sql`${selectRecords(type)} WHERE "id" = ANY (${ids})`);
+
+/** An owner's records whose link `field` names one of `ids`. */
+export function findLinkedRecords(db, ownerId, { type, field, ids, limit = null }) {
+  const { isList } = RECORD_TYPES[type].links.find((link) => link.field === field);
+  const names = isList ? sql`&& ${ids}::uuid[]` : sql`= ANY (${ids})`;
+  return runSql(
+    db,
+    sql`${selectRecords(type)} WHERE "ownerId" = ${ownerId} AND ${raw(`"${field}"`)} ${names} LIMIT ${limit}`,
+  );
 }
 
-/** Records by the argument of Prisma's `findMany`. */
-export const findRecords = async (db, type, args) => (await db[type].findMany(args)).map((row) => recordOf(type, row));
+/** A statement that inserts or replaces whole rows. It leaves alone those of another owner, and unknown columns. */
+export const upsertInto = (table, rows) => sql`
+  ${insertInto(table, rows)} ON CONFLICT ("id") DO UPDATE SET (${columnsOf(table)}) = (${columnsOf(table, 'EXCLUDED')})
+  WHERE ${raw(`"${table}"`)}."ownerId" = EXCLUDED."ownerId"`;
 
-/** Inserts or replaces whole rows in one statement, which is about ten times as fast as `createMany`. */
-export function upsertRows(db, model, rows) {
-  const table = Prisma.raw(tableName(model));
-  const assignments = Object.keys(db[model].fields)
-    .filter((column) => column !== 'id')
-    .map((column) => `"${column}" = EXCLUDED."${column}"`);
-  return db.$executeRaw`
-    INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, ${JSON.stringify(rows)}::json)
-    ON CONFLICT ("id") DO UPDATE SET ${Prisma.raw(assignments.join(', '))}
-    WHERE ${table}."ownerId" = EXCLUDED."ownerId"`;
-}
+export const deleteRecords = (db, type, ids) =>
+  runSql(db, sql`DELETE FROM ${raw(`"${tableNameOf(type)}"`)} WHERE "id" = ANY (${ids})`);

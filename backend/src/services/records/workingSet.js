@@ -1,20 +1,24 @@
-import { idsNamedBy, linksTo, RECORD_TYPES, recordsOf, tableOf } from '@pahiya/core/records';
-import { findRecords } from './rows.js';
+import { hasFollowUp, idsNamedBy, linksSetBy, linksTo, RECORD_TYPES, tableOf } from '@pahiya/core/records';
+import { findLinkedRecords, findRecords } from './rows.js';
+import { findVersions } from './versions.js';
+
+const TYPES = Object.keys(RECORD_TYPES);
+
+const idsOfType = (items, type) => items.filter((item) => item.type === type).map(({ id }) => id);
 
 /**
- * Loads every record that ops can reach: those that they touch or name, the other half of a shared bill, and all
- * that a deletion spreads to. `versions` also knows ids that are deleted or that belong to someone else.
+ * Loads every record that ops can reach: those that they touch or name, what their types' rules need, the other half
+ * of a shared bill, and all that a deletion spreads to. `versions` also knows ids that are deleted or someone else's.
  */
 export async function loadWorkingSet(db, ownerId, ops) {
-  const versions = tableOf(await db.recordVersion.findMany({ where: { id: { in: [...new Set(idsNamedBy(ops))] } } }));
-  const types = Object.keys(RECORD_TYPES);
-  const tables = Object.fromEntries(types.map((type) => [type, new Map()]));
+  const versions = tableOf(await findVersions(db, [...new Set(idsNamedBy(ops))]));
+  const tables = Object.fromEntries(TYPES.map((type) => [type, new Map()]));
 
-  async function load(type, field, ids) {
+  async function load(type, field, wanted) {
+    const ids = [...new Set(wanted)].filter((id) => id && !(field === 'id' && tables[type].has(id)));
     if (!ids.length) return [];
-    const isList = RECORD_TYPES[type].links.some((link) => link.field === field && link.isList);
-    const match = isList ? { hasSome: ids } : { in: ids };
-    const records = await findRecords(db, type, { where: { ownerId, [field]: match } });
+    const found = field === 'id' ? findRecords(db, type, ids) : findLinkedRecords(db, ownerId, { type, field, ids });
+    const records = (await found).filter((record) => record.ownerId === ownerId);
     records.forEach((record) => tables[type].set(record.id, record));
     return records.map(({ id }) => id);
   }
@@ -27,31 +31,33 @@ export async function loadWorkingSet(db, ownerId, ops) {
     }
   }
 
-  const idsOfType = (items, type) => items.filter((item) => item.type === type).map(({ id }) => id);
-  const live = recordsOf(versions).filter(({ deleted }) => !deleted);
-  const deletions = ops.filter((op) => op.delete);
+  const live = [...versions.values()].filter(({ deleted }) => !deleted);
+  for (const type of new Set(live.map((version) => version.type))) await load(type, 'id', idsOfType(live, type));
 
-  for (const type of types) await load(type, 'id', idsOfType(live, type));
-  const needs = ops.flatMap((op) => {
-    const { type, id, set } = op;
-    const before = tables[type].get(id);
-    const states = [before, set && { ...before, ...set, id }].filter(Boolean);
-    return states.flatMap((record) => RECORD_TYPES[type].followUp?.needs(record, op) ?? []).filter((need) => need.id);
+  const needs = ops.filter(hasFollowUp).flatMap((op) => {
+    const before = tables[op.type].get(op.id);
+    const states = [before, op.set && { ...before, ...op.set, id: op.id }].filter(Boolean);
+    return states.flatMap((record) => RECORD_TYPES[op.type].followUp.needs(record, op));
   });
   for (const { type, field } of new Map(needs.map((need) => [`${need.type}.${need.field}`, need])).values()) {
-    const alike = needs.filter((need) => need.type === type && need.field === field);
-    await load(type, field, [...new Set(alike.map(({ id }) => id))]);
+    const onField = needs.filter((need) => need.field === field);
+    await load(type, field, idsOfType(onField, type));
   }
-  for (const type of types) {
+
+  for (const type of TYPES.filter((one) => tables[one].size)) {
     for (const { field, to } of RECORD_TYPES[type].links.filter(({ shares }) => shares)) {
-      const partners = [...tables[type].values()].map((record) => record[field]);
-      await load(
-        to,
-        'id',
-        partners.filter((id) => id && !tables[to].has(id)),
-      );
+      const partnerIds = [...tables[type].values()].map((record) => record[field]);
+      await load(to, 'id', partnerIds);
     }
   }
-  for (const type of types) await loadDependants(type, idsOfType(deletions, type));
+
+  // A new bill follows its source to a vehicle that the ops do not name, if that was moved unseen.
+  for (const { to } of new Set(ops.flatMap(linksSetBy).filter(({ shares }) => shares))) {
+    const vehicleIds = [...tables[to].values()].map(({ vehicleId }) => vehicleId);
+    await load('vehicle', 'id', vehicleIds);
+  }
+
+  const deletions = ops.filter((op) => op.delete);
+  for (const type of new Set(deletions.map((op) => op.type))) await loadDependants(type, idsOfType(deletions, type));
   return { tables, versions };
 }

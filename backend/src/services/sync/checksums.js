@@ -1,7 +1,7 @@
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { CHECKSUM_MODULUS } from '@pahiya/core/sync';
-import { Prisma } from '../../database.js';
-import { tableName } from '../records/rows.js';
+import { Prisma, runSql } from '../../database.js';
+import { tableNameOf } from '../records/rows.js';
 import { raw, sql } from '../sql.js';
 
 /**
@@ -12,8 +12,8 @@ export async function checksumsFor(db, readerId) {
   const ofType = (type) => sql`
     SELECT ${type}::text AS "type", count(*) || ':' ||
       coalesce(sum(floor(extract(epoch FROM r."updatedAt") * 1000)::bigint % ${raw(String(CHECKSUM_MODULUS))}), 0) AS "checksum"
-    FROM "RecordVersion" v JOIN ${raw(tableName(type))} r ON r."id" = v."id"
+    FROM "RecordVersion" v JOIN ${raw(`"${tableNameOf(type)}"`)} r ON r."id" = v."id"
     WHERE v."ownerId" = ${readerId}::uuid AND v."type" = ${type} AND NOT v."deleted"`;
-  const rows = await db.$queryRaw(Prisma.join(Object.keys(RECORD_TYPES).map(ofType), ' UNION ALL '));
+  const rows = await runSql(db, Prisma.join(Object.keys(RECORD_TYPES).map(ofType), ' UNION ALL '));
   return Object.fromEntries(rows.map(({ type, checksum }) => [type, checksum]));
 }

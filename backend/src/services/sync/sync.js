@@ -1,25 +1,51 @@
-import { createBlocker, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
+import { createBlocker, fromRelease1, isDerivedId, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { isOlderRelease } from '@pahiya/core/sync';
-import { ApiError, conflict } from '../../errors.js';
-import { applyChange } from '../records/applyChange.js';
-import { isKnownEpoch, readCursor, writeCursor } from './cursor.js';
-import { pull } from './pull.js';
+import { runSql, transaction } from '../../database.js';
+import { ApiError, conflict, unauthorized } from '../../errors.js';
+import { withOwnerLock } from '../records/applyChange.js';
+import { sql } from '../sql.js';
+import { appliedAmong, isKnownEpoch, readCursor, writeCursor } from './cursor.js';
+import { readPage } from './pull.js';
 
-async function push(ctx, ownerId, changes) {
-  const blocker = createBlocker();
+function applySent({ id, ops, device, seen = 0 }, apply) {
+  if (device) return apply({ id, ops }, { device, seen: readCursor(seen).counter });
+  // Even in a plain write, a generated record that is made again must not blank the first with its defaults.
+  return apply({ id, ops: ops.map((op) => (isDerivedId(op.id) ? fromRelease1(op) : op)) });
+}
+
+async function push({ db, owner, apply }, changes) {
+  const ids = changes.map(({ id }) => id);
+  const applied = new Set((await appliedAmong(db, owner.id, ids)).map(({ id }) => id));
+  // A plain write does not say which of its records are new.
+  const blocker = createBlocker({ mayCreate: ({ set }) => set });
+  // The device resends at once whatever it can of a change in conflict, and nothing may get ahead of that.
+  let hasConflict = false;
   const results = [];
   for (const change of changes) {
     try {
-      if (blocker.blocks(change)) throw conflict('waiting', 'An earlier change to the same records was refused.');
-      await applyChange(ctx, ownerId, change);
+      if (!applied.has(change.id)) {
+        if (hasConflict || blocker.blocks(change)) throw conflict('waiting', 'An earlier change was refused.');
+        await applySent(change, apply);
+        applied.add(change.id);
+      }
       results.push({ id: change.id, status: 'applied' });
     } catch (error) {
-      if (!(error instanceof ApiError) || error.status === 401 || error.status >= 500) throw error;
+      if (!(error instanceof ApiError) || error.status >= 500) throw error;
       blocker.add(change);
+      hasConflict ||= error.code === 'conflict';
       results.push({ id: change.id, status: 'refused', error });
     }
   }
   return results;
+}
+
+function pull(ctx, ownerId, since, options) {
+  async function fromSnapshot(db) {
+    const [owner] = await runSql(db, sql`SELECT "id", "syncCounter", "syncEpoch" FROM "User" WHERE "id" = ${ownerId}`);
+    if (!owner) throw unauthorized();
+    return readPage(db, owner, since, options);
+  }
+  return transaction(ctx, fromSnapshot, { isolationLevel: 'RepeatableRead' });
 }
 
 export async function sync(ctx, user, { cursor, changes, release, limit, check }) {
@@ -37,5 +63,9 @@ export async function sync(ctx, user, { cursor, changes, release, limit, check }
   if (!changes.length && !check && counter === user.syncCounter) {
     return { results: [], records: [], cursor: writeCursor(counter, user.syncEpoch), more: false };
   }
-  return { results: await push(ctx, user.id, changes), ...(await pull(ctx, user.id, counter, { limit, check })) };
+  if (!changes.length) return { results: [], ...(await pull(ctx, user.id, counter, { limit, check })) };
+  return withOwnerLock(ctx, user.id, async (locked) => ({
+    results: await push(locked, changes),
+    ...(await readPage(locked.db, locked.owner, counter, { limit, check })),
+  }));
 }

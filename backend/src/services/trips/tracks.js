@@ -11,17 +11,11 @@ export async function storeTrack(ctx, user, tripId, packed) {
   if (points.length > MAX_TRIP_POINTS) {
     throw new ApiError(413, 'tooLarge', `A trip holds at most ${MAX_TRIP_POINTS} points.`);
   }
-  async function guard(db) {
-    await ownRecord(db, user.id, 'trip', tripId);
-    await db.tripTrack.upsert({
-      where: { tripId },
-      create: { tripId, packed },
-      update: { packed },
-      omit: { packed: true },
-    });
-  }
+  const guard = (db) => ownRecord(db, user.id, 'trip', tripId);
+  const alsoWrite = (db) =>
+    db.tripTrack.upsert({ where: { tripId }, create: { tripId, packed }, update: { packed }, omit: { packed: true } });
   const ops = [{ type: 'trip', id: tripId, set: {}, serverSet: { storedPoints: points.length } }];
-  await applyChange(ctx, user.id, { ops }, { guard });
+  await applyChange(ctx, user.id, { ops }, { guard, alsoWrite });
 }
 
 export async function ownTrack({ db }, user, tripId) {

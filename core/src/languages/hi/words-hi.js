@@ -10,5 +10,6 @@ export { default as mods } from './mods.json' with { type: 'json' };
 export { default as pages } from './pages.json' with { type: 'json' };
 export { default as photos } from './photos.json' with { type: 'json' };
 export { default as service } from './service.json' with { type: 'json' };
+export { default as sync } from './sync.json' with { type: 'json' };
 export { default as transfer } from './transfer.json' with { type: 'json' };
 export { default as trips } from './trips.json' with { type: 'json' };

@@ -32,7 +32,7 @@ export default function useBuildEntryForm(entry, start, onSaved) {
     inputs: { costInr: inputs.amount },
     async onSubmit(values, changed) {
       const { logAsExpense: _, ...set } = entry ? changed : values;
-      const ops = buildEntryOps(tables, { id: entry?.id ?? newId(), set, logAsExpense: values.logAsExpense }, newId);
+      const ops = buildEntryOps(tables, { id: entry?.id ?? newId(), set, logAsExpense: values.logAsExpense });
       if (!(await save(ops, { message: t('build.saved') }))) return;
       await onSaved?.(values);
       navigation.goBack();

@@ -1,12 +1,13 @@
-import { vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import useConflictSides from '../../hooks/sync/useConflictSides';
+import useRecordWords from '../../hooks/sync/useRecordWords';
 import useFormat from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecords';
+import ConflictSides from './ConflictSides';
 import RefusalActions from './RefusalActions';
 
 const TONES = { waiting: 'due', blocked: 'quiet', refused: 'bad' };
@@ -16,43 +17,42 @@ function verbOf(op) {
   return op.create ? 'added' : 'changed';
 }
 
-function detailsOf(record, format) {
-  const amount = record.amountInr ?? record.costInr;
-  return [
-    record.make && vehicleName(record),
-    record.title ?? record.name ?? record.note,
-    amount && format.inr(amount),
-    record.distanceKm && format.distance(record.distanceKm),
-    record.date && format.date(record.date),
-  ].filter(Boolean);
+function Trouble({ change }) {
+  const { t } = useTranslation('sync');
+  const sides = useConflictSides(change);
+  if (sides) return <ConflictSides change={change} {...sides} />;
+  const reason = t([`reasons.${change.error.code}`, 'reasons.other']);
+  if (change.error.code === 'setAside') return <Text color="quiet">{reason}</Text>;
+  return (
+    <>
+      <Text color="bad">{reason}</Text>
+      <RefusalActions change={change} />
+    </>
+  );
 }
 
 export default function ChangeCard({ change }) {
-  const { t } = useTranslation('garage');
+  const { t } = useTranslation('sync');
   const format = useFormat();
+  const words = useRecordWords();
   const [op, ...others] = change.ops;
-  const details = detailsOf({ ...useRecord(op.type, op.id), ...op.set }, format);
-  if (others.length) details.push(t('sync.andMore', { count: others.length }));
+  const status = change.error?.code === 'setAside' ? 'waiting' : change.status;
+  const summary = words.summary(op.type, op.id);
+  const saved = t('saved', { when: format.ago(change.savedAt) });
 
   return (
-    <Card>
-      <Row align="flex-start">
-        <Stack gap="none" grow>
-          <Text variant="strong">
-            {t(`sync.${verbOf(op)}`, { record: t([`sync.records.${op.type}`, 'sync.records.other']) })}
-          </Text>
-          <Text variant="small" color="quiet" numberOfLines={3}>
-            {[...details, t('sync.saved', { when: format.ago(change.savedAt) })].join(' · ')}
-          </Text>
-        </Stack>
-        <Badge tone={TONES[change.status]} label={t([`sync.standings.${change.status}`, 'sync.standings.held'])} />
-      </Row>
-      {change.error && (
-        <>
-          <Text color="bad">{t([`sync.reasons.${change.error.code}`, 'sync.reasons.other'])}</Text>
-          <RefusalActions change={change} />
-        </>
-      )}
+    <Card testID="change">
+      <Stack gap="none">
+        <Row align="flex-start" between wrap>
+          <Text variant="strong">{t(`titles.${verbOf(op)}`, { record: words.typeName(op.type) })}</Text>
+          <Badge tone={TONES[status]} label={t(`statuses.${status}`)} />
+        </Row>
+        {Boolean(summary) && <Text numberOfLines={3}>{summary}</Text>}
+        <Text variant="small" color="quiet">
+          {others.length ? `${saved} · ${t('andMore', { count: others.length })}` : saved}
+        </Text>
+      </Stack>
+      {change.error && <Trouble change={change} />}
     </Card>
   );
 }
