@@ -1,4 +1,3 @@
-import { v5 as uuidV5 } from 'uuid';
 import { z } from 'zod';
 import { id, rule } from '../fields/index.js';
 import { RECORD_TYPES } from './recordTypes.js';
@@ -23,16 +22,11 @@ import { idsIn } from './tables.js';
  * @property {string | 0} [seen] The cursor of the last whole pull that its author had before them.
  */
 
+export * from './derivedId.js';
+
 export const MAX_OPS_PER_CHANGE = 100;
 export const MAX_OPS_PER_REQUEST = 500;
 export const MAX_RECORDS_PER_REPLY = 2000;
-
-const ID_NAMESPACE = '3f1d6c0a-8b52-4e7d-9a41-6c2e0b7f5d93';
-
-/** The id of a record that is generated from another, so that two phones generate the same one. */
-export const derivedId = (sourceId, purpose) => uuidV5(`${sourceId}/${purpose}`, ID_NAMESPACE);
-
-export const isDerivedId = (recordId) => recordId.split('-')[2].startsWith('5');
 
 const opSchema = z
   .object({

@@ -13,6 +13,8 @@ import { moment } from '../fields/index.js';
  * @property {FollowUp} [followUp] What follows for other records.
  * @property {string[][]} [mergeAsOne] Fields that make sense only together, so two phones' values are never mixed.
  * @property {string[]} [automatic] Stamps and worked-out fields. No one types them, so they never conflict.
+ * @property {(field, { set, record }) => 'mine' | 'theirs' | undefined} [settle] Decides without a question between an
+ *   op's value and one that its author had not seen.
  * @property {string} [publicFlag] The field that shows the record to other people.
  *
  * @typedef {object} Link
@@ -38,7 +40,9 @@ export function defineType({ fields, defaults, links = {}, checks = [], ...decla
     prepare: () => ({}),
     mergeAsOne: [],
     automatic: [],
+    settle: () => undefined,
     ...declaration,
+    checks,
     fields: shape,
     links: Object.entries(links).map(([field, link]) => ({
       field,
@@ -47,6 +51,7 @@ export function defineType({ fields, defaults, links = {}, checks = [], ...decla
     })),
     defaults: { ...Object.fromEntries(nullable.map((name) => [name, null])), ...defaults },
     schema: checks.reduce((schema, check) => schema.refine(...check), z.strictObject(shape)),
+    editSchema: z.lazy(() => z.strictObject(shape).partial()),
   };
 }
 

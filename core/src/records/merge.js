@@ -52,7 +52,7 @@ const mergedList = (theirs, mine, was) => [
 ];
 
 function mergeInto(record, op, isUnseen) {
-  const { fields, automatic, publicFlag, settle } = RECORD_TYPES[op.type];
+  const { fields, links, automatic, publicFlag, settle } = RECORD_TYPES[op.type];
   const typed = typedFields(op);
   const was = replacedBy(op);
 
@@ -60,14 +60,19 @@ function mergeInto(record, op, isUnseen) {
     const group = groupOf(op.type, name).filter((member) => member in op.set);
     const isStill = (values) => group.every((member) => isSameValue(record[member], values[member]));
     if (name === publicFlag && op.set[name] === false) return 'mine';
+    const settled = !op.create && isUnseen(name) && settle(name, { set: op.set, record });
+    if (settled) return settled;
+    // A second creation only fills in a stamp. An empty link was cleared on purpose.
+    const mayStamp = !op.create || (record[name] === null && !links.some(({ field }) => field === name));
+    if (automatic.includes(name)) return mayStamp ? 'mine' : 'theirs';
     if (!group.some((member) => typed.includes(member))) {
-      return op.create || (isUnseen(name) && !automatic.includes(name)) ? 'theirs' : 'mine';
+      return op.create || isUnseen(name) ? 'theirs' : 'mine';
     }
     if (!group.some(isUnseen) || isStill(op.set)) return 'mine';
     // To be private again looks the same as to be private still, but someone meant it.
     if (name === publicFlag) return 'ask';
     if (isStill(was)) return 'mine';
-    return settle?.(name, { set: op.set, record }) ?? ([op.set[name], was[name]].every(Array.isArray) ? 'both' : 'ask');
+    return [op.set[name], was[name]].every(Array.isArray) ? 'both' : 'ask';
   }
 
   const set = {};
@@ -78,9 +83,7 @@ function mergeInto(record, op, isUnseen) {
     if (verdict === 'ask' || (verdict === 'both' && !fields[name].safeParse(value).success)) disputed.push(name);
     else if (verdict !== 'theirs') set[name] = value;
   }
-  if (disputed.length) return { set, disputed: [...disputed, ...stampsFor(disputed, op, record)] };
-  const stamps = op.create ? pickFields(op.set, stampsFor(Object.keys(set), op, record)) : {};
-  return { set: { ...set, ...stamps }, disputed };
+  return { set, disputed: disputed.length ? [...disputed, ...stampsFor(disputed, op, record)] : [] };
 }
 
 /** An op that joins two records as one bill copies its values to the other, so it first takes those that it had not seen. */

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../components/toast';
 import { confirm } from '../components/dialogs';
+import { reportFailure } from '../i18n/messages';
 import { UNDO_MS } from '../offline/account';
 import { reachesServer, visibilityAfter } from '../offline/visibility';
 import { useAccount } from './useAccount';
@@ -57,7 +58,7 @@ export function useSave(view) {
       if (message) announce(message, { ops, change, visibility, undoable, onUndone });
       return true;
     } catch (error) {
-      toast.error(t(error.code === 'invalid' ? 'errors.notSaved' : 'errors.storage'));
+      toast.error(error.code === 'invalid' ? t('errors.notSaved') : reportFailure(t, error, 'save'));
       return false;
     }
   };

@@ -32,7 +32,7 @@ export function useSyncStatus() {
 /** What an owner can do with the outbox. A write that fails is shown, and leaves the change where it was. */
 export function useSyncActions() {
   const { t } = useTranslation();
-  const { syncNow, dismissDamagedChanges, retry, discard, lostWith, moveToVehicle } = useAccount();
+  const { syncNow, dismissDamagedChanges, retry } = useAccount();
   const attempt =
     (write) =>
     (...input) =>
@@ -40,9 +40,6 @@ export function useSyncActions() {
   return {
     syncNow,
     dismissDamagedChanges: attempt(dismissDamagedChanges),
-    lostWith,
     retry: attempt(retry),
-    discard: attempt(discard),
-    moveToVehicle: attempt(moveToVehicle),
   };
 }

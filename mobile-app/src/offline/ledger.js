@@ -7,6 +7,8 @@ import {
   MAX_OPS_PER_REQUEST,
   withReplacedValues,
 } from '@pahiya/core/records';
+import { withReadingRecords } from '@pahiya/core/service';
+import { withoutUnknownValues } from '@pahiya/core/sync';
 import { createStore } from 'zustand/vanilla';
 import { countOps, packChanges } from './batches';
 import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts';
@@ -38,7 +40,9 @@ export async function openLedger({ storage, newId, now }) {
       damagedChanges: outbox.damagedCount(),
       ...(!isBehind && { seen: server.position().seen }),
       ...(isStale && {
-        tables: tables ?? applyOps(base, ...changes.map((change) => (isConflict(change) ? [] : change.ops))),
+        tables:
+          tables ??
+          applyOps(withReadingRecords(base), ...changes.map((change) => (isConflict(change) ? [] : change.ops))),
         changes: withStatuses(changes),
       }),
     });
@@ -76,7 +80,7 @@ export async function openLedger({ storage, newId, now }) {
       const { type, id } = op;
       const seenRecord = view.tables[type]?.get(id);
       const before = op.create ? undefined : (latest.get(id) ?? tables[type]?.get(id) ?? seenRecord);
-      const checked = checkOp(op, { before, ...moment });
+      const checked = checkOp(withoutUnknownValues(op), { before, ...moment });
       if (checked.issues) throw Object.assign(new Error(`This ${type} is not valid`), { code: 'invalid', ...checked });
       latest.set(id, { ...before, ...checked.op.set });
       if (!Object.keys(checked.op.set).length) return [];

@@ -3,11 +3,11 @@ import { isTimedAfter, planMoveBack } from '@pahiya/core/odometer';
 import { ENTRY_TYPES } from '@pahiya/core/records';
 import { runSql } from '../../database.js';
 import { raw, sql } from '../sql.js';
-import { tableName } from './rows.js';
+import { tableNameOf } from './rows.js';
 
 const MOMENTS = raw(
   [
-    ...['reading', ...ENTRY_TYPES].map((type) => `SELECT "ownerId", "odometerAt" AS "at" FROM ${tableName(type)}`),
+    ...['reading', ...ENTRY_TYPES].map((type) => `SELECT "ownerId", "odometerAt" AS "at" FROM "${tableNameOf(type)}"`),
     'SELECT "ownerId", COALESCE("endedAt", "startedAt") FROM "Trip"',
   ].join(' UNION ALL '),
 );

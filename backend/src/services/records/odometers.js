@@ -2,12 +2,12 @@
 import { ENTRY_TYPES, odometerIn, tableOf } from '@pahiya/core/records';
 import { runSql } from '../../database.js';
 import { raw, sql } from '../sql.js';
-import { tableName } from './rows.js';
+import { tableNameOf } from './rows.js';
 
 const ENTRIES = ENTRY_TYPES.map(
   (type) => `
     SELECT "id", "date", "odometerKm", "odometerAt", "mayLower", NULL::integer AS "oldMeterKm", NULL::uuid AS "tripId"
-    FROM ${tableName(type)} WHERE "vehicleId" = v."id" AND "odometerKm" IS NOT NULL`,
+    FROM "${tableNameOf(type)}" WHERE "vehicleId" = v."id" AND "odometerKm" IS NOT NULL`,
 );
 const RECORDS = `
   SELECT "id", NULL, "odometerKm", "odometerAt", "mayLower", "oldMeterKm", "tripId" FROM "Reading" WHERE "vehicleId" = v."id"`;

@@ -3,6 +3,7 @@ import { isOlderRelease } from '@pahiya/core/sync';
 import { runSql, transaction } from '../../database.js';
 import { ApiError, conflict, unauthorized } from '../../errors.js';
 import { withOwnerLock } from '../records/applyChange.js';
+import { movedBackToNow, yieldingToUnseen } from '../records/arrivingReadings.js';
 import { sql } from '../sql.js';
 import { appliedAmong, isKnownEpoch, readCursor, writeCursor } from './cursor.js';
 import { readPage } from './pull.js';
@@ -64,8 +65,10 @@ export async function sync(ctx, user, { cursor, changes, release, limit, check }
     return { results: [], records: [], cursor: writeCursor(counter, user.syncEpoch), more: false };
   }
   if (!changes.length) return { results: [], ...(await pull(ctx, user.id, counter, { limit, check })) };
+  const seenByAll = Math.min(...changes.map(({ seen = cursor }) => readCursor(seen).counter));
+  const arrived = await movedBackToNow(ctx, user.id, await yieldingToUnseen(ctx, user, seenByAll, changes));
   return withOwnerLock(ctx, user.id, async (locked) => ({
-    results: await push(locked, changes),
+    results: await push(locked, arrived),
     ...(await readPage(locked.db, locked.owner, counter, { limit, check })),
   }));
 }

@@ -14,6 +14,8 @@ import { allFollowUps } from '../defineType.js';
 import { readingFollowsTrip } from '../readingRules.js';
 import vehicle from './vehicle.js';
 
+const RECORDED = ['status', 'endedAt', 'distanceKm', 'movingSeconds', 'route', 'progress', 'pointCount'];
+
 export default {
   path: '/trips',
   fields: {
@@ -48,6 +50,12 @@ export default {
   // `pointCount` is what the phone recorded. `storedPoints` is what the server holds: null until they arrive.
   readOnly: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable(), storedPoints: z.int().nullable() },
   links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' } },
+  // The recording phone's figures win over those of a phone that ended its trip for it.
+  settle(field, { set, record }) {
+    if (field === 'mileageKmpl' && set.pointCount) return 'theirs';
+    if (!set.status || !RECORDED.includes(field)) return undefined;
+    return record.pointCount && !set.pointCount ? 'theirs' : 'mine';
+  },
   prepare(set, { before, now, today }) {
     const startedAt = moment.safeParse(set.startedAt).data;
     const date = startedAt ? indiaDay(startedAt) : (day.safeParse(set.date).data ?? today);

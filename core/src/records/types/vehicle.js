@@ -31,7 +31,9 @@ export default {
   defaults: { odometerKm: 0, isPublic: false },
   readOnly: { isDefault: z.boolean() },
   links: { coverPhotoId: { to: 'photo' } },
-  automatic: ['odometerKm', 'odometerAt', 'firstOdometerKm', 'firstOdometerAt', 'defaultAt'],
+  // Each `odometerKm` becomes a reading of its own, and two readings never conflict.
+  settle: (field) => (field === 'odometerKm' ? 'mine' : undefined),
+  automatic: ['odometerAt', 'firstOdometerKm', 'firstOdometerAt', 'defaultAt'],
   publicFlag: 'isPublic',
   followUp: allFollowUps(readingsFollowVehicle, tripsKeepMileage),
   prepare(set, { before, now }) {
