@@ -26,7 +26,7 @@ async function buildServiceWorker(folder) {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     // There is no other route, so requests to the API always go to the network and are never stored.
     navigateFallback: 'index.html',
-    importScripts: ['notification-clicks.js', 'keep-language.js'],
+    importScripts: ['notification-clicks.js', 'shared-text.js', 'keep-language.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -70,7 +70,7 @@ test('wrong files are refused, and a spreadsheet waits for its answers', async (
   await owner.add('vehicle');
   await signIn(page, server, owner, 'import');
   await choose(page, 'PK\u0003\u0004workbook');
-  await expect(text(page, 'This is an Excel workbook or a ZIP')).toBeVisible();
+  await expect(text(page, "a workbook that we can't open")).toBeVisible();
   await choose(page, 'x'.repeat(11e6));
   await expect(text(page, 'This file is over 10 MB')).toBeVisible();
 

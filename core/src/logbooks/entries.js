@@ -1,97 +1,130 @@
-// Turns read rows, `{ draft, figures }`, into the fields of records.
-import { z } from 'zod';
-import { compareDates } from '../dates/index.js';
-import { sumInr } from '../money/index.js';
-import { RECORD_TYPES } from '../records/index.js';
+// Turns ticked rows into the fields of records.
+import { EXPENSE_CATEGORIES } from '../expenses/index.js';
+import { text } from '../fields/index.js';
+import { MAX_AMOUNT_INR, sumInr } from '../money/index.js';
+import { groupedBy } from './samples.js';
 import { jobsNamedIn, joinNotes } from './words.js';
 
-const SHOWN_CELLS = 5;
-const SHOWN_CHARACTERS = 80;
-const REASONS = { odometerKm: 'badOdometer', quantity: 'badQuantity', costInr: 'amountTooBig' };
+const QUOTED_CELLS = 5;
+const QUOTED_CHARACTERS = 80;
 const SAYS_NOTHING_MORE =
   /^(fuel|gas|petrol|diesel|cng|lpg|tolls?|parking|wash(ing)?|fines?|insurance|service|others?)$/i;
+// A fill that is left out for one of these reasons leaves no hole in this vehicle's fuel.
+const LEAVES_NO_GAP = ['total', 'repeated', 'twin', 'alreadyThere', 'otherVehicle', 'failed', 'notPayment'];
 
-const schemaOf = (type) => z.object(RECORD_TYPES[type].fields).partial();
-const [EXPENSE, SERVICE] = [schemaOf('expense'), schemaOf('maintenanceEvent')];
+const storable = text(Infinity);
 
-const clipped = (text, max) => (text.length > max ? `${text.slice(0, max - 1)}…` : text || null);
-const labelOf = ({ label = '' }) => (SAYS_NOTHING_MORE.test(label) ? '' : label);
-
-function expenseOf([{ draft, figures }], followsSkippedFill) {
-  const { quantity, ...common } = figures;
-  const fill = draft.category === 'fuel' && {
-    quantity,
-    fuelType: draft.fuelType ?? null,
-    fullTank: Boolean(draft.fullTank),
-    missedFill: Boolean(draft.missedFill) || followsSkippedFill,
-    isEstimate: Boolean(draft.isEstimate),
-  };
-  return { ...common, ...fill, category: draft.category, note: clipped(joinNotes([labelOf(draft), draft.note]), 500) };
+function clipped(words, max) {
+  if (!words) return null;
+  return storable.parse(words.length > max ? `${words.slice(0, max - 1)}…` : words) || null;
 }
 
-function serviceOf(rows) {
-  const drafts = rows.map(({ draft }) => draft);
-  const named = drafts.flatMap(({ jobs, label, note }) => jobs ?? jobsNamedIn(label || note || ''));
-  const [type = drafts[0].usualJob ?? 'other', ...otherTypes] = new Set(named);
-  const { date, odometerKm } = rows[0].figures;
+const labelOf = ({ label = '' }) => (SAYS_NOTHING_MORE.test(label) ? '' : label);
+const noteOf = (row) => clipped(joinNotes([labelOf(row), row.note, row.place, row.isStatement && row.time]), 500);
+
+/** The start of a row as its file has it. */
+export const quoteOf = ({ source }) =>
+  clipped(source.cells.filter(Boolean).slice(0, QUOTED_CELLS).join(' · '), QUOTED_CHARACTERS);
+
+/** Where an entry came from: its first `line`, the ids of its `rows`, and any `plate` that they name. */
+const originOf = (rows) => ({
+  line: rows[0].source.line,
+  rowIds: rows.map(({ id }) => id),
+  ...(rows[0].plate && { plate: rows[0].plate }),
+});
+
+function expenseOf(row, followsGap) {
+  const { kind: category, date, amountInr, odometerKm, quantity, fuelType, fullTank, isEstimate, chargePlace } = row;
+  const expense = Object.assign(originOf([row]), { date, category, amountInr, odometerKm, note: noteOf(row) });
+  if (category !== 'fuel') return expense;
+  return Object.assign(
+    expense,
+    { quantity, fuelType, fullTank, isEstimate, missedFill: row.missedFill || followsGap },
+    chargePlace && { chargePlace },
+  );
+}
+
+function freeChargeOf(row, followsGap) {
+  const { category, amountInr, fuelType, isEstimate, chargePlace, ...charge } = expenseOf(row, followsGap);
+  return charge;
+}
+
+function serviceOf(visit) {
+  const rows = [...visit].sort((a, b) => a.source.line - b.source.line);
+  const named = rows.flatMap(({ jobs, label, note }) => jobs ?? jobsNamedIn(label || note || ''));
+  const [{ date, odometerKm, title, usualJob = 'other', logAsExpense = true }] = rows;
+  const [type = usualJob, ...otherTypes] = new Set(named);
   return {
+    ...originOf(rows),
     type,
     otherTypes,
     date,
     odometerKm,
-    costInr: sumInr(rows, ({ figures }) => figures.amountInr) || null,
-    workshop: clipped(joinNotes(drafts.map(({ workshop }) => workshop)), 100),
-    notes: clipped(joinNotes([joinNotes(drafts.map(labelOf), ', '), ...drafts.map(({ note }) => note)]), 2000),
+    logAsExpense,
+    ...(title && { title: clipped(title, 80) }),
+    costInr: sumInr(rows) || null,
+    workshop: clipped(joinNotes(rows.map(({ place }) => place)), 100),
+    notes: clipped(joinNotes([joinNotes(rows.map(labelOf), ', '), ...rows.map(({ note }) => note)]), 2000),
   };
 }
 
-/** Rows by date. One day's rows, and a row with no date, keep their place among their neighbours. */
-function oldestFirst(rows) {
-  let date = rows.find(({ figures }) => figures.date)?.figures.date;
-  const placed = rows.map((row) => ({ row, date: (date = row.figures.date ?? date) }));
-  const trend = placed.reduce((sum, one, index) => sum + compareDates(one.date, placed[index - 1]?.date), 0);
-  return (trend < 0 ? placed.reverse() : placed).sort((a, b) => compareDates(a.date, b.date)).map(({ row }) => row);
+const isWork = ({ kind, isExpense }) => kind === 'service' && !isExpense;
+
+/** The rows of each visit to a workshop. One whose bill would be over the cap stays as its rows. */
+const visitsIn = (ticked) =>
+  [...groupedBy(ticked.filter(isWork), (row) => row.visit ?? row).values()].flatMap((visit) =>
+    sumInr(visit) > MAX_AMOUNT_INR ? visit.map((row) => [row]) : [visit],
+  );
+
+/** What a plan's ticked rows come to. Earnings and a purchase price are kept `apart` from spending. */
+export function tallyOf(rows) {
+  const ticked = rows.filter(({ reason }) => !reason);
+  const totals = [...groupedBy(ticked, ({ kind }) => kind)].map(([kind, own]) => ({ kind, amountInr: sumInr(own) }));
+  return {
+    ticked: ticked.length,
+    from: ticked[0]?.date,
+    to: ticked.at(-1)?.date,
+    vehicleIds: [...new Set(ticked.map(({ vehicleId }) => vehicleId))],
+    spentInr: sumInr(totals.filter(({ kind }) => EXPENSE_CATEGORIES.includes(kind))),
+    apart: totals.filter(({ kind }) => kind === 'earning' || kind === 'purchase'),
+  };
 }
 
-/** Each row by itself, but for the rows of one workshop visit, which come together in the file's order. */
-function inVisits(rows) {
-  const visits = new Map();
-  for (const row of rows) {
-    const key = (!row.figures.reason && row.draft.visit) || row;
-    if (visits.has(key)) visits.get(key).push(row);
-    else visits.set(key, [row]);
-  }
-  return [...visits.values()].map((visit) => visit.sort((a, b) => a.draft.row.line - b.draft.row.line));
+/** How many entries the ticked rows make. */
+export function countEntries(rows) {
+  const ticked = rows.filter(({ reason }) => !reason);
+  return ticked.filter((row) => !isWork(row)).length + visitsIn(ticked).length;
 }
 
+/**
+ * The entries that the ticked rows make, oldest first, by the record that each becomes.
+ * @param {import('./rows.js').Row[]} rows
+ */
 export function entriesOf(rows) {
-  const [expenses, maintenance, skipped] = [[], [], []];
+  const entries = { expenses: [], freeCharges: [], readings: [], earnings: [], purchases: [] };
   // Mileage across a fill that was left out would be too good, so the next fill is marked.
   const fuelsWithGap = new Set();
-
-  function skip(visit, reason, value = '') {
-    for (const { draft } of visit) {
-      const text = clipped(draft.row.cells.filter(Boolean).slice(0, SHOWN_CELLS).join(' · '), SHOWN_CHARACTERS);
-      skipped.push({ line: draft.row.line, reason, value: clipped(String(value), SHOWN_CHARACTERS), text });
-      const wasBought = /[1-9]/.test(`${draft.quantity}${draft.amount}`) && reason !== 'total';
-      if (draft.category === 'fuel' && wasBought) fuelsWithGap.add(draft.fuelType);
-    }
+  for (const row of rows) {
+    const { kind, reason, date, amountInr, odometerKm } = row;
+    if (reason) {
+      if (kind === 'fuel' && row.wasBought && !LEAVES_NO_GAP.includes(reason)) fuelsWithGap.add(row.fuelType);
+    } else if (kind === 'reading') entries.readings.push({ ...originOf([row]), date, odometerKm });
+    else if (kind === 'earning') entries.earnings.push({ ...originOf([row]), date, amountInr, note: noteOf(row) });
+    else if (kind === 'purchase') entries.purchases.push({ ...originOf([row]), date, amountInr });
+    else if (row.isFree) entries.freeCharges.push(freeChargeOf(row, fuelsWithGap.delete(row.fuelType)));
+    else if (!isWork(row)) entries.expenses.push(expenseOf(row, kind === 'fuel' && fuelsWithGap.delete(row.fuelType)));
   }
-
-  for (const visit of inVisits(oldestFirst(rows))) {
-    const [{ draft, figures }] = visit;
-    const isService = draft.category === 'service' && !draft.isExpense;
-    if (figures.reason || !(isService || figures.amountInr)) {
-      skip(visit, figures.reason ?? 'noAmount', figures.value);
-      continue;
-    }
-    const { data, error } = isService
-      ? SERVICE.safeParse(serviceOf(visit))
-      : EXPENSE.safeParse(expenseOf(visit, draft.category === 'fuel' && fuelsWithGap.delete(draft.fuelType)));
-    const [field] = error?.issues[0].path ?? [];
-    if (error) skip(visit, REASONS[field] ?? 'badAmount', figures[field]);
-    else if (isService) maintenance.push({ line: draft.row.line, ...data, logAsExpense: draft.logAsExpense ?? true });
-    else expenses.push({ line: draft.row.line, ...data });
-  }
-  return { expenses, maintenance, skipped: skipped.sort((a, b) => a.line - b.line) };
+  return { ...entries, maintenance: visitsIn(rows.filter(({ reason }) => !reason)).map(serviceOf) };
 }
+
+/** `{ line, reason, value, text }` for each row that is left out, in the file's order. */
+export const skippedOf = (rows) =>
+  rows
+    .filter(({ reason }) => reason)
+    .map((row) => ({
+      line: row.source.line,
+      reason: row.reason,
+      value: clipped(row.value, QUOTED_CHARACTERS),
+      text: quoteOf(row),
+    }))
+    .sort((a, b) => a.line - b.line);

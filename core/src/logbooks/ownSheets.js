@@ -39,6 +39,7 @@ export const OWN_SHEETS = {
     missedFill: ['Missed a fill', ifFuel],
     isEstimate: ['Trip estimate', ifFuel],
     note: ['Note'],
+    chargePlace: ['Charged at', spelled],
   }),
   services: sheet('maintenanceEvent', {
     ...dated,
@@ -48,6 +49,7 @@ export const OWN_SHEETS = {
     odometerKm: ['Odometer (km)'],
     workshop: ['Workshop'],
     notes: ['Notes'],
+    title: ['Other work'],
   }),
   trips: sheet('trip', {
     ...dated,

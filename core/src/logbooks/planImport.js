@@ -1,123 +1,154 @@
-import { odometerOf, readingMoment } from '../odometer/index.js';
-import { derivedId, recordsLinkedTo } from '../records/index.js';
+import { indiaDay } from '../dates/index.js';
+import { readingMoment } from '../odometer/index.js';
+import { derivedId, odometerIn, recordsLinkedTo, recordsOf } from '../records/index.js';
+import { entriesOf } from './entries.js';
+import { matchEntries, poolOf } from './matching.js';
+import { groupedBy } from './samples.js';
+import { createVehicleFinder } from './vehicles.js';
 
-const IDENTITY = {
-  expense: ({ date, category, amountInr }) => `${date}/${category}/${amountInr}`,
-  maintenanceEvent: ({ date, type, costInr }) => `${date}/${costInr ?? type}`,
-};
+// The reasons that depend on the garage and the day, which every plan works out afresh.
+const PLANNED_REASONS = ['alreadyThere', 'twin', 'future', 'otherVehicle'];
 
-/** Gives `take(entry)`, which hands out each record once, to an entry that it could be. */
-function poolOf(type, records) {
-  const byIdentity = new Map();
-  for (const record of records) {
-    const identity = IDENTITY[type](record);
-    if (byIdentity.has(identity)) byIdentity.get(identity).push(record);
-    else byIdentity.set(identity, [record]);
-  }
-  return (entry, fits = () => true) => {
-    const alike = byIdentity.get(IDENTITY[type](entry)) ?? [];
-    const index = alike.findIndex(fits);
-    return index < 0 ? undefined : alike.splice(index, 1)[0];
-  };
-}
-
-/**
- * The entries that a vehicle lacks, each with its `id`. An id comes from the entry and its place among its equals,
- * so two phones make the same one, and a row that was imported and then edited is still known. Spent ids are passed over.
- */
-function missingEntries(type, entries, { tables, vehicleId, usedIds }) {
-  const places = new Map();
-  const isLive = (id) => Boolean(tables[type]?.has(id));
-  const identified = entries.map((entry) => {
-    const name = `import/${type}/${IDENTITY[type](entry)}/${entry.odometerKm}`;
-    let id;
-    do {
-      places.set(name, (places.get(name) ?? 0) + 1);
-      id = derivedId(vehicleId, `${name}/${places.get(name)}`);
-    } while (usedIds.has(id) && !isLive(id));
-    return { ...entry, id };
-  });
-
-  // The rest may have been typed in, or have come from another file, with or without a reading.
-  const known = new Set(identified.map(({ id }) => id));
-  const others = recordsLinkedTo(tables[type], 'vehicleId', vehicleId).filter(({ id }) => !known.has(id));
-  const take = poolOf(type, others);
-  // Of two equal rows the first may have been edited since. Its id then names the second, and it is another row now.
-  const isEdited = (entry) => isLive(entry.id) && IDENTITY[type](tables[type].get(entry.id)) !== IDENTITY[type](entry);
-  const edited = identified.filter((entry) => isEdited(entry) && take(entry)).map(({ id }) => tables[type].get(id));
-  const takeEdited = poolOf(type, edited);
-  return identified
-    .filter((entry) => !isLive(entry.id) && !takeEdited(entry))
-    .filter((entry) => !take(entry, ({ odometerKm }) => odometerKm === entry.odometerKm))
-    .filter((entry) => !take(entry, ({ odometerKm }) => odometerKm == null || entry.odometerKm == null));
+/** Readings that were added up from distances join the vehicle's own nearest reading, before them or else after. */
+function placeCountedReadings(rows, own) {
+  const counted = rows.filter(({ countedKm }) => countedKm);
+  if (!counted.length) return;
+  const [first] = counted;
+  const known = ['reading', 'expense', 'maintenanceEvent']
+    .flatMap(own)
+    .flatMap(({ odometerKm: km, odometerAt, date }) => (km ? { km, date: date ?? indiaDay(odometerAt) } : []))
+    .sort((a, b) => a.km - b.km);
+  const before = known.find(({ date }) => date === first.date) ?? known.filter(({ date }) => date < first.date).at(-1);
+  const after = known.find(({ date }) => date > first.date);
+  const reached = ({ date }) =>
+    counted.filter((row) => row.date <= date).at(date === first.date ? 0 : -1)?.countedKm ?? 0;
+  const anchor = before ?? after;
+  const startKm = anchor ? Math.max(0, anchor.km - reached(anchor)) : 0;
+  counted.forEach((row) => Object.assign(row, { odometerKm: startKm + row.countedKm }));
 }
 
 const billFor = ({ date, costInr, workshop }) => ({ date, category: 'service', amountInr: costInr, note: workshop });
+const billKey = ({ date, category, amountInr }) => `${date}/${category}/${amountInr}`;
 
-/**
- * What importing a logbook into a vehicle would do. `usedIds` holds the ids of deleted records, at least. Gives:
- * - `groups`: lists of ops that belong together;
- * - the new `expenses` (the services' bills among them) and `services`, and how many entries are `alreadyThere`;
- * - `skipped`: the logbook's, and rows dated after `today`, whose readings would hold the odometer still;
- * - `odometer`: `{ fromKm, toKm }`, and `highestKm`, the highest new reading.
- */
-export function planImport(logbook, { tables, vehicleId, usedIds, now, today }) {
-  const isAhead = ({ date }) => date > today && logbook.format !== 'pahiya';
-  const ahead = [...logbook.expenses, ...logbook.maintenance].filter(isAhead);
-  const missing = (type, entries) =>
-    missingEntries(
-      type,
-      entries.filter((entry) => !isAhead(entry)),
-      { tables, vehicleId, usedIds },
-    );
-  const [expenses, services] = [missing('expense', logbook.expenses), missing('maintenanceEvent', logbook.maintenance)];
+/** The odometer before some groups of ops, and after. */
+function odometerAround(groups, { tables, vehicleId, now, today }) {
+  const read = groups.map(([op]) => op).filter(({ set }) => set.odometerKm);
+  const after = { ...tables };
+  for (const [type, ops] of groupedBy(read, ({ type }) => type)) {
+    after[type] = new Map(tables[type]);
+    ops.forEach(({ id, set }) => after[type].set(id, { id, odometerAt: readingMoment(set.date, now, today), ...set }));
+  }
+  return {
+    odometer: { fromKm: odometerIn(tables, vehicleId).km, toKm: odometerIn(after, vehicleId).km },
+    highestKm: read.reduce((highest, { set }) => Math.max(highest, set.odometerKm), 0),
+  };
+}
+
+/** Plans one vehicle's rows, and marks in place those that it has already. */
+function planVehicle(rows, allRows, context) {
+  const { tables, vehicleId, now, today } = context;
   const own = (type) => recordsLinkedTo(tables[type], 'vehicleId', vehicleId);
+  placeCountedReadings(rows, own);
+  const { expenses, maintenance, freeCharges, readings } = entriesOf(rows);
+  const entriesByType = {
+    expense: expenses,
+    maintenanceEvent: maintenance,
+    freeCharge: freeCharges,
+    reading: readings,
+  };
+  for (const entry of Object.values(entriesByType).flat()) {
+    const { overruled, isStatement } = allRows[entry.rowIds[0]];
+    entry.isAnother = overruled === 'alreadyThere';
+    entry.isExact = isStatement || overruled === 'twin' || entry.isAnother;
+  }
+  const reasons = matchEntries(entriesByType, context);
+  reasons.forEach((reason, { rowIds }) => rowIds.forEach((id) => Object.assign(allRows[id], { reason })));
 
   // A day's entries are listed in the order in which they were made, so each is made a millisecond after the last.
-  let createdAt = Date.parse(now) - expenses.length - 2 * services.length;
-  const create = (type, { id, line, logAsExpense, ...fields }) => ({
-    type,
-    id,
-    create: true,
-    set: { ...fields, vehicleId, createdAt: new Date(createdAt++).toISOString() },
-  });
+  let createdAt = Date.parse(now) - 2 * rows.length;
+  function create(type, { id, line, rowIds, plate, isAnother, isExact, logAsExpense, date, ...fields }) {
+    const when = type === 'reading' ? { odometerAt: readingMoment(date, now, today) } : { date };
+    return {
+      type,
+      id,
+      create: true,
+      suggested: 'all',
+      set: Object.assign(fields, when, { vehicleId, createdAt: new Date(createdAt++).toISOString() }),
+    };
+  }
 
-  const bills = [];
   const takeLooseBill = poolOf(
-    'expense',
-    own('expense').filter((one) => !one.maintenanceId && !one.buildEntryId),
+    own('expense').filter((one) => one.category === 'service' && !one.maintenanceId && !one.buildEntryId),
+    billKey,
   );
   function billOps(service) {
     if (!service.costInr || !service.logAsExpense) return [];
     const loose = takeLooseBill(billFor(service));
     if (loose) return [{ type: 'expense', id: loose.id, set: { maintenanceId: service.id } }];
-    bills.push({ ...billFor(service), id: derivedId(service.id, 'expense'), maintenanceId: service.id });
-    return [create('expense', bills.at(-1))];
+    return [
+      create('expense', { ...billFor(service), id: derivedId(service.id, 'expense'), maintenanceId: service.id }),
+    ];
   }
-  const groups = [
-    ...expenses.map((expense) => [create('expense', expense)]),
-    ...services.map((service) => [create('maintenanceEvent', service), ...billOps(service)]),
-  ];
 
-  const kmWith = (added) =>
-    odometerOf(tables.vehicle.get(vehicleId), {
-      trips: own('trip'),
-      entries: [...own('maintenanceEvent'), ...own('expense'), ...added],
-    }).km;
-  const added = [...expenses, ...services].map((entry) => ({
-    ...entry,
-    odometerAt: readingMoment(entry.date, now, today),
-  }));
+  const groups = Object.entries(entriesByType).flatMap(([type, entries]) =>
+    entries.filter((entry) => !reasons.has(entry)).map((entry) => [create(type, entry), ...billOps(entry)]),
+  );
+  const alreadyThere = [...reasons.values()].filter((reason) => reason === 'alreadyThere').length;
+  return { vehicleId, groups, alreadyThere, ...odometerAround(groups, context) };
+}
+
+/**
+ * @typedef {object} Plan What importing would do.
+ * @property {import('../records/changes.js').Op[][]} groups Lists of ops that belong together, one for each entry.
+ * @property {import('./rows.js').Row[]} rows The logbook's, each with its `vehicleId`, and unticked if it is not new.
+ * @property {object[]} expenses The new ones, with the services' bills.
+ * @property {object[]} services
+ * @property {number} alreadyThere How many entries are.
+ * @property {object[]} skipped The logbook's, with twins, strangers' plates and rows dated after today.
+ * @property {{ vehicleId: string, groups: object[][], odometer: object, highestKm: number }[]} vehicles Each that gains.
+ * @property {{ fromKm: number, toKm: number }} odometer The chosen vehicle's.
+ */
+
+/**
+ * Plans a logbook's ticked rows. Each goes to the vehicle whose plate it names, or else to `vehicleId`. A plan's rows,
+ * changed by the owner, can be planned again.
+ * @param {import('./logbook.js').Logbook} logbook
+ * @param {{ tables: object, vehicleId: string, usedIds: Set<string>, now: string, today: string }} context `usedIds`
+ * holds the ids of deleted records, at least.
+ * @returns {Plan}
+ */
+export function planImport({ rows: read = [], skipped, format }, context) {
+  const vehicleIdOf = createVehicleFinder(read, recordsOf(context.tables.vehicle), context.vehicleId);
+  const rows = read.map((row) => {
+    const ownReason = PLANNED_REASONS.includes(row.reason) ? null : row.reason;
+    // A reading dated ahead would hold the odometer still.
+    const isAhead = row.date > context.today && format !== 'pahiya';
+    const isStrangers = !vehicleIdOf(row) && !row.overruled;
+    const reason = ownReason ?? ((isAhead && 'future') || (isStrangers && 'otherVehicle') || null);
+    return { ...row, reason, vehicleId: vehicleIdOf(row) ?? context.vehicleId };
+  });
+  const byVehicle = new Map([[context.vehicleId, []], ...groupedBy(rows, ({ vehicleId }) => vehicleId)]);
+  const plans = [...byVehicle].map(([vehicleId, own]) => planVehicle(own, rows, { ...context, vehicleId }));
+
+  const groups = plans.flatMap((plan) => plan.groups);
+  const created = (wanted) =>
+    groups.flat().flatMap(({ type, id, set, create }) => (create && type === wanted ? { id, ...set } : []));
+  const leftOut = rows
+    .filter(({ reason }) => reason !== 'alreadyThere' && PLANNED_REASONS.includes(reason))
+    .map(({ source, reason, date, plate }) => ({
+      line: source.line,
+      reason,
+      value: reason === 'otherVehicle' ? plate : date,
+    }));
   return {
     groups,
-    services,
-    expenses: [...expenses, ...bills],
-    alreadyThere: logbook.expenses.length + logbook.maintenance.length - ahead.length - groups.length,
-    skipped: [...logbook.skipped, ...ahead.map(({ line, date }) => ({ line, reason: 'future', value: date }))].sort(
-      (a, b) => a.line - b.line,
-    ),
-    odometer: { fromKm: kmWith([]), toKm: kmWith(added) },
-    highestKm: added.reduce((highest, { odometerKm }) => Math.max(highest, odometerKm ?? 0), 0),
+    rows,
+    expenses: created('expense'),
+    services: created('maintenanceEvent'),
+    alreadyThere: plans.reduce((count, plan) => count + plan.alreadyThere, 0),
+    skipped: [...skipped, ...leftOut].sort((a, b) => a.line - b.line),
+    vehicles: plans.filter((plan) => plan.groups.length),
+    odometer: plans[0].odometer,
   };
 }
 

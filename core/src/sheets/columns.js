@@ -1,7 +1,6 @@
 import { searchKey } from '../input/index.js';
-import { readRows, SHEET_PROBLEMS } from './rows.js';
+import { readRows, ROWS_ABOVE_HEADER, SHEET_PROBLEMS } from './rows.js';
 
-const ROWS_ABOVE_HEADER = 30;
 const TOTAL = /^(([a-z]{3,9}[ -]?)?totals?( (spent|amount|cost|expenses?))?|sum|कुल( योग| खर्च)?|योग) ?:?$/i;
 
 /** A column's name as it is matched: whole, and without what it has in brackets, such as a unit. */

@@ -18,7 +18,7 @@ const MONTHS = [
 ].map((names) => new RegExp(`^(${names})$`, 'i'));
 
 const WEEKDAY = /\(?(\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(सोम|मंगल|बुध|गुरु|गुरू|शुक्र|शनि|रवि)(वार)?)\)?/i;
-const TIME = /(t|\s+(at\s+)?)\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]\.?m\.?)?\s*(ist)?$/i;
+const TIME = /(t|:|\s+(at\s+)?)\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]\.?m\.?)?\s*(ist|hrs)?$/i;
 const ZONED = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
@@ -71,6 +71,14 @@ export function findDateOrder(cells) {
     else proven.add(dayFirst ? 'dayFirst' : 'monthFirst');
   }
   return proven.size === 1 ? { order: [...proven][0] } : { order: 'dayFirst', doubt };
+}
+
+/** The time of day that a cell holds, such as '09:10', if any. Spreadsheets write midnight where there was none. */
+export function readCellTime(cell) {
+  const [, hour, minute, half] = /(\d{1,2}):([0-5]\d)(?::[\d.]+)?\s*(?:([ap])\.?m\b)?/i.exec(cell) ?? [];
+  const hours = half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
+  const time = `${String(hours).padStart(2, '0')}:${minute}`;
+  return hours < 24 && time !== '00:00' && !ZONED.test(cell) ? time : undefined;
 }
 
 /** A cell's calendar day, or null. `order` settles only what could be read either way. */

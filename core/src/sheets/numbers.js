@@ -2,10 +2,16 @@ import { plainText, readAmount } from '../input/index.js';
 
 const LONGEST_NUMBER = 40;
 const BARE = /^-?\d+(\.\d+)?$/;
-const NOTHING = /^(|[-–—]+|n\/?a|n\.a\.?|nil|null|none)$/i;
+const NOTHING = /^(|[-–—]+|n\/?a|n\.a\.?|nil|null|none|nan)$/i;
+const RUPEES = '₹|rs\\.?|inr|rupees?|रुपये|र[ुू]\\.?';
+const OTHER_SIGNS = '(?:us|[acrs])?\\$|[€£¥₽₩₺₱฿₫₪₴৳]|zł|kč|руб';
+const OTHER_CODES =
+  'usd|eur|euros?|gbp|aed|sar|qar|omr|kwd|bhd|[acn][uaz]d|sgd|myr|chf|jpy|cny|zar|[nlp][pk]r|bdt|sek|nok|dkk|pln|czk|kc|kr|zl|huf|brl|thb|idr|php|rub|dollars?|pounds|pence';
+const OTHER_CURRENCY = new RegExp(`(${OTHER_SIGNS})|(?:^|[^a-z])(${OTHER_CODES})(?![a-z])`, 'i');
 // A file saved in a Windows code page has "?" where the rupee sign was.
-const CURRENCY = /^(-?)\s*(₹|rs\.?|inr|रु\.?|रू\.?|[?$€£\ufffd]|r\$|usd|eur|gbp)\s*/i;
-const CURRENCY_AFTER = /\s*(\/[-=]|₹|rs\.?|inr|rupees?|रुपये|रु\.?|[$€£]|usd|eur|gbp)$/i;
+const CURRENCY = new RegExp(`^(-?)\\s*(${RUPEES}|[?\\ufffd]|${OTHER_SIGNS}|${OTHER_CODES})\\s*`, 'i');
+const CURRENCY_AFTER = new RegExp(`\\s*(/[-=]|${RUPEES}|${OTHER_SIGNS}|${OTHER_CODES})$`, 'i');
+const SIDE = /^([dc])r\b\.?\s*|\s*\(?([dc])r\.?\)?$/i;
 const UNITS = {
   litre: 'l|lt|ltrs?|lit|litres?|liters?|लीटर',
   gallon: 'gal|gallons?',
@@ -28,17 +34,26 @@ const POINT_DECIMAL = /^-?[\d, ]*\.\d+$|^-?\d{1,3}(,\d{2,3})+,\d{3}$/;
 /** Whether a cell is empty, or says that it is. */
 export const isBlankCell = (cell) => NOTHING.test(cell);
 
+/** The sign or name of a currency other than the rupee, if a text has one. */
+export const otherCurrencyIn = (text) => OTHER_CURRENCY.exec(text)?.slice(1).join('').toUpperCase();
+
 function splitNumber(cell) {
   if (cell.length > LONGEST_NUMBER) return { digits: '' };
   if (BARE.test(cell)) return { digits: cell };
-  const text = plainText(cell);
+  const side = SIDE.exec(cell)?.slice(1).join('').toLowerCase();
+  // Accountants put a negative amount in brackets.
+  const text = plainText(cell.replace(SIDE, ''))
+    .replace(/^(\D*)\((.+)\)$/, '-$1$2')
+    .replace(/^[−–]/, '-')
+    .replace(/^\+\s*|^(-)\s+/, '$1');
   const [suffix = '', per, ...named] = UNIT.exec(text) ?? [];
   const digits = text
     .slice(0, text.length - suffix.length)
     .replace(CURRENCY, '$1')
     .replace(CURRENCY_AFTER, '')
     .replace(/(\d)['’](?=\d{3})/g, '$1');
-  return { digits, unit: per ? undefined : Object.keys(UNITS)[named.findIndex(Boolean)] };
+  const unit = per ? undefined : Object.keys(UNITS)[named.findIndex(Boolean)];
+  return { digits, unit, side: { d: 'debit', c: 'credit' }[side] };
 }
 
 /**
@@ -60,13 +75,14 @@ export function findDecimalMark(cells, separator) {
 }
 
 /**
- * A cell's number, whatever currency sign, grouping or unit is typed with it: `{ value, unit? }` or `{ problem }`.
- * A blank cell's value is null. `unit` is 'litre', 'gallon', 'kg', 'kwh', 'km' or 'mile'.
+ * A cell's number, whatever currency sign, grouping or unit is typed with it: `{ value, unit?, side? }` or
+ * `{ problem }`. A blank cell's value is null. `unit` is 'litre', 'gallon', 'kg', 'kwh', 'km' or 'mile'. `side` is
+ * 'debit' or 'credit', for a statement's "85.00 Dr".
  */
 export function readCellNumber(cell, mark = 'point') {
   if (isBlankCell(cell)) return { value: null };
-  const { digits, unit } = splitNumber(cell);
+  const { digits, unit, side } = splitNumber(cell);
   const pointed = mark === 'comma' ? digits.replace(/[.,]/g, (sign) => (sign === ',' ? '.' : ',')) : digits;
   const read = /^-?\d+(\.\d+)?(e[+-]?\d{1,2})?$/i.test(pointed) ? { value: Number(pointed) } : readAmount(pointed);
-  return unit && !read.problem ? { ...read, unit } : read;
+  return (unit || side) && !read.problem ? { ...read, unit, side } : read;
 }

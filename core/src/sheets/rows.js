@@ -3,6 +3,7 @@ import { withoutFormulaGuard } from './formulaGuard.js';
 
 export const MAX_SHEET_BYTES = 10 * 1024 * 1024;
 const MAX_ROWS = 100_000;
+export const ROWS_ABOVE_HEADER = 30;
 // Blank lines count too, up to a few more than a spreadsheet can hold.
 const MAX_LINES = 1_100_000;
 const MAX_COLUMNS = 200;
@@ -14,7 +15,8 @@ const CONTROL_CHARACTERS = /[\u0000-\u0008\u000e-\u001a]/g;
 export const SHEET_PROBLEMS = {
   tooLarge: 'The file is over 10 MB. Split it into smaller files.',
   tooManyRows: 'The file has over 1,00,000 rows. Split it into smaller files.',
-  workbook: 'This is an Excel workbook or a ZIP. Save the sheet as "CSV UTF-8" and choose that file.',
+  workbook: 'This is an Excel workbook or a ZIP that cannot be opened here. Save the sheet as "CSV UTF-8".',
+  workbookTooLarge: 'The workbook is too large to open. Copy the rows that you need into a new one.',
   notText: 'This is not a CSV file in UTF-8. Save the sheet as "CSV UTF-8" and choose that file.',
   empty: 'The file has no rows.',
 };
@@ -53,6 +55,7 @@ function mendQuotes(text, separator) {
   );
 }
 
+const startsWithDigit = (cell) => /^\d/.test(cell);
 const isFiller = (cells) => cells.every((cell) => !cell) || cells[0].startsWith('```');
 
 /**
@@ -70,7 +73,7 @@ export function readRows(fileText) {
 
   const rows = [];
   let line = 1;
-  const isTooLong = () => rows.length > MAX_ROWS || line > MAX_LINES;
+  const isTooLong = (headRows) => rows.length - headRows > MAX_ROWS || line > MAX_LINES;
   Papa.parse(mendQuotes(body, separator), {
     delimiter: separator,
     newline: '\n',
@@ -78,9 +81,11 @@ export function readRows(fileText) {
       const cells = data.slice(0, MAX_COLUMNS).map((cell) => withoutFormulaGuard(cell.trim()));
       if (!isFiller(cells)) rows.push({ line, cells });
       line += data.join('').split('\n').length;
-      if (isTooLong()) parser.abort();
+      if (isTooLong(ROWS_ABOVE_HEADER)) parser.abort();
     },
   });
-  if (isTooLong()) return { problem: 'tooManyRows' };
+  // The titles and the header, which come before the first figure, do not count.
+  const firstFigure = rows.slice(0, ROWS_ABOVE_HEADER + 1).findIndex(({ cells }) => cells.some(startsWithDigit));
+  if (isTooLong(Math.max(0, firstFigure))) return { problem: 'tooManyRows' };
   return rows.length ? { rows, separator } : { problem: 'empty' };
 }

@@ -1,6 +1,7 @@
 // Drivvo translates its headers and repeats their names, so columns go by position.
 import { readCellFuel } from '../../sheets/index.js';
-import { categoryNamedIn, distanceUnitIn, isYes, joinNotes, volumeUnitIn } from '../words.js';
+import { categoryNamedIn } from '../kinds.js';
+import { distanceUnitIn, isYes, joinNotes, volumeUnitIn } from '../words.js';
 import { sectionsOf } from './sections.js';
 
 // Each of up to three fuels has five cells: name, price, total, volume and whether the tank was filled.
@@ -34,7 +35,7 @@ function fillsIn({ header, body }) {
       unitPrice,
       amount,
       quantity,
-      category: 'fuel',
+      kind: 'fuel',
       fuelType: readCellFuel(name),
       fullTank: isYes(full) || Boolean(no && full && !full.normalize('NFKC').toLowerCase().startsWith(no)),
       volumeUnit: volumeUnitIn(header.cells[3]),
@@ -49,32 +50,32 @@ function expensesIn({ header, body }) {
   return body.map((row) => {
     const [, , amount, label, place] = row.cells;
     const note = joinNotes([row.cells[at.note], place]);
-    return { row, amount, label, note, category: categoryNamedIn(label) ?? 'other', vehicle: row.cells[at.vehicle] };
+    return { row, amount, label, note, kind: categoryNamedIn(label) ?? 'other', vehicle: row.cells[at.vehicle] };
   });
 }
 
 function servicesIn({ header, body }) {
   const at = laterColumns(header, 7, 10);
   return body.map((row) => {
-    const [odometer, time, amount, label, workshop] = row.cells;
-    const [note, vehicle] = [row.cells[at.note], row.cells[at.vehicle]];
+    const [odometer, time, amount, label, place] = row.cells;
+    const vehicle = row.cells[at.vehicle];
     return {
       row,
       amount,
       label,
-      workshop,
-      note,
+      place,
+      note: row.cells[at.note],
       vehicle,
-      category: 'service',
+      kind: 'service',
       visit: [vehicle, time, odometer].join(),
     };
   });
 }
 
 const skipped =
-  (skip) =>
+  (reason) =>
   ({ body }) =>
-    body.map((row) => ({ row, skip }));
+    body.map((row) => ({ row, reason }));
 
 const READERS = new Map([
   ['refuelling', fillsIn],

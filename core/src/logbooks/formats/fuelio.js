@@ -1,5 +1,6 @@
-import { findColumns, findTable, valuesOf } from '../../sheets/index.js';
-import { categoryNamedIn, distanceUnitIn, isYes, joinNotes, volumeUnitIn } from '../words.js';
+import { findColumns, findTable, readCellDay, valuesOf } from '../../sheets/index.js';
+import { categoryNamedIn } from '../kinds.js';
+import { distanceUnitIn, hasFigure, isYes, joinNotes, volumeUnitIn } from '../words.js';
 import { sectionsOf } from './sections.js';
 
 const COLUMNS = {
@@ -34,6 +35,8 @@ const COLUMNS = {
     amount: ['Cost'],
     isTemplate: ['isTemplate'],
     isIncome: ['isIncome'],
+    remindKm: ['RemindOdo'],
+    remindDate: ['RemindDate'],
   },
 };
 
@@ -72,7 +75,7 @@ function fillsIn(section, vehicle) {
     const isSecond = codeOf(tank) === 2;
     return {
       ...fill,
-      category: 'fuel',
+      kind: 'fuel',
       fuelType: fuelOfCode(fuelCode) ?? fuelOfCode(isSecond ? vehicle.tank2 : vehicle.tank1),
       // A 2 is a part-fill with an estimate of the tank's level.
       fullTank: isYes(full),
@@ -84,14 +87,17 @@ function fillsIn(section, vehicle) {
 }
 
 const costsIn = (section, categoryNames) =>
-  recordsIn(section).map(({ categoryId, isTemplate, isIncome, label, ...cost }) => {
+  recordsIn(section).map(({ categoryId, isTemplate, isIncome, remindKm, remindDate, label, ...cost }) => {
     const name = categoryNames.get(codeOf(categoryId));
+    // Fuelio writes a day in 2011 where no reminder is set.
+    const reminds = hasFigure(remindKm) || readCellDay(remindDate) > '2012';
+    const isOnlyReminder = reminds && !hasFigure(cost.amount) && !hasFigure(cost.odometer);
     return {
       ...cost,
       label: label || name,
-      category: CATEGORIES[codeOf(categoryId)] ?? categoryNamedIn(name) ?? categoryNamedIn(label) ?? 'other',
+      kind: CATEGORIES[codeOf(categoryId)] ?? categoryNamedIn(name) ?? categoryNamedIn(label) ?? 'other',
       usualJob: codeOf(categoryId) === 1 ? 'generalService' : undefined,
-      skip: isYes(isTemplate) ? 'template' : isYes(isIncome) && 'income',
+      reason: (isYes(isTemplate) && 'template') || (isYes(isIncome) && 'income') || (isOnlyReminder && 'reminder'),
     };
   });
 
@@ -127,7 +133,7 @@ export default function readFuelio(rows) {
       case 'costs':
         return ofVehicle(costsIn(section, categoryNames));
       case 'triplog':
-        return ofVehicle(section.body.map((row) => ({ row, skip: 'trip' })));
+        return ofVehicle(section.body.map((row) => ({ row, reason: 'trip' })));
       default:
         return [];
     }

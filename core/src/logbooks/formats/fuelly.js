@@ -1,5 +1,6 @@
 import { findTable, overflowTest, valuesOf } from '../../sheets/index.js';
-import { categoryNamedIn, isYes, joinNotes } from '../words.js';
+import { categoryNamedIn } from '../kinds.js';
+import { isYes, joinNotes } from '../words.js';
 
 const COLUMNS = {
   fillDate: ['fuelup_date'],
@@ -21,7 +22,7 @@ const COLUMNS = {
 
 const fillOf = ({ fillDate, price, gallons, litres, partial, missed, note, brand }) => ({
   date: fillDate,
-  category: 'fuel',
+  kind: 'fuel',
   unitPrice: price,
   quantity: litres || gallons,
   volumeUnit: litres ? 'litre' : 'gallon',
@@ -39,8 +40,8 @@ function serviceOf({ serviceDate, serviceType, jobs, price, note }) {
     amount: price,
     note,
     label: joinNotes(names, ', '),
-    category: (named.size === 1 && [...named][0]) || usual,
-    skip: /^(bought|sold|note)/i.test(serviceType) && 'notSpending',
+    kind: /^bought/i.test(serviceType) ? 'purchase' : (named.size === 1 && [...named][0]) || usual,
+    reason: /^(sold|note)/i.test(serviceType) && 'notSpending',
   };
 }
 
@@ -56,7 +57,7 @@ export default function readFuelly(rows) {
   const drafts = table.body.map((row) => {
     const values = valuesOf(row, table.positions, Object.keys(COLUMNS));
     const { vehicle, odometer } = values;
-    const own = overflows(row) ? { skip: 'extraCells' } : isFills ? fillOf(values) : serviceOf(values);
+    const own = overflows(row) ? { reason: 'extraCells' } : isFills ? fillOf(values) : serviceOf(values);
     return { row, vehicle, odometer, distanceUnit, ...own };
   });
   return { format: 'fuelly', drafts };

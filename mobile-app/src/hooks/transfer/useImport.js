@@ -1,98 +1,145 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { localDay } from '@pahiya/core/dates';
-import { planImport, readLogbook, undoImport } from '@pahiya/core/logbooks';
-import { MAX_SHEET_BYTES } from '@pahiya/core/sheets';
-import pickTextFile from '../../services/pickTextFile';
+import { planImport, undoImport, withChoice } from '@pahiya/core/logbooks';
+import { withLowering } from '@pahiya/core/records';
+import { openSheets } from '@pahiya/core/sheets';
+import { readSource, vehicleOfLogbook } from '../../libs/transfer/sources';
 import { useAccount } from '../useAccount';
+import { useVehicles } from '../useRecords';
+import pickFile from '../../services/pickFile';
+import sharedText from '../../services/sharedText';
 
 // Reading a long file holds the screen still, so the screen first gets a moment to show that it is busy.
 const PAINT_MS = 30;
+// Up to this many rows, planning again after each tick goes unnoticed.
+const ROWS_PLANNED_AT_ONCE = 1000;
+
+const paint = () => new Promise((resolve) => setTimeout(resolve, PAINT_MS));
+const loadWorkbooks = () => import('@pahiya/core/workbooks');
 
 /**
- * One import into a vehicle: the chosen `file`, its `logbook` and `plan` under the `answers` so far, `progress` from
- * 0 to 1 while saving, and then the plan that was `saved`. `save` and `undo` reject if storage fails.
+ * One import: its `source`, the `answers` so far, the `logbook` that they give and the `vehicle` that it goes to. Once
+ * nothing is left to ask there are the `proposed` rows, the `rows` as the owner has changed them and their `plan`,
+ * which a long file lacks between a change and Save. Then `progress` runs from 0 to 1, and last comes the plan that was
+ * `saved`. `save` and `undo` reject if storage fails. `onLoneExpense` gets what a single message comes to.
  */
-export default function useImport(vehicleId) {
+export default function useImport(usualVehicleId, onLoneExpense) {
   const account = useAccount();
-  const [file, setFile] = useState(null);
-  const [reading, setReading] = useState(null);
-  const [progress, setProgress] = useState(null);
-  const [saved, setSaved] = useState(null);
+  const vehicles = useVehicles();
+  const [state, setState] = useState({});
+  const latestRead = useRef(0);
+  const update = (changes) => setState((before) => ({ ...before, ...changes }));
+  const vehicleWith = (wanted) => vehicles.find(({ id }) => id === wanted);
 
-  const planFor = useCallback(
-    async (logbook) => {
-      const [usedIds, now] = [await account.usedIds(), new Date()];
-      const { tables } = account.state.getState();
-      const moment = { now: now.toISOString(), today: localDay(now) };
-      return { tables, vehicleId, ...planImport(logbook, { tables, vehicleId, usedIds, ...moment }) };
-    },
-    [account, vehicleId],
-  );
-
-  useEffect(() => {
-    if (!file) return undefined;
-    let isWanted = true;
-    async function read() {
-      const logbook = file.problem ? file : readLogbook(file.text, file.answers);
-      return { logbook, plan: logbook.problem || logbook.questions.length ? null : await planFor(logbook) };
-    }
-    const timer = setTimeout(async () => {
-      const result = await read().catch(() => ({ logbook: { problem: 'unreadable' } }));
-      if (isWanted) setReading({ file, vehicleId, ...result });
-    }, PAINT_MS);
-    return () => {
-      isWanted = false;
-      clearTimeout(timer);
+  async function contextFor(vehicleId) {
+    const usedIds = await account.usedIds();
+    const now = new Date();
+    return {
+      tables: account.state.getState().tables,
+      vehicleId,
+      usedIds,
+      now: now.toISOString(),
+      today: localDay(now),
     };
-  }, [file, vehicleId, planFor]);
+  }
 
-  const reread = (answers) => setFile((before) => ({ ...before, answers: { ...before.answers, ...answers } }));
+  async function prepare({ source, answers, pickedId, logbook: known, rows }) {
+    const logbook = known ?? readSource(source, answers, { vehicles, today: localDay(new Date()) });
+    const vehicle =
+      vehicleWith(pickedId) ?? vehicleOfLogbook(logbook, vehicles) ?? vehicleWith(usualVehicleId) ?? vehicles[0];
+    const read = { source, answers, pickedId, logbook, vehicleId: vehicle.id };
+    if (logbook.problem || logbook.questions.length) return read;
+    const context = await contextFor(vehicle.id);
+    const plan = planImport({ ...logbook, rows: rows ?? logbook.rows }, context);
+    return { ...read, context, plan, proposed: plan.rows, rows: plan.rows };
+  }
+
+  async function show(wanted) {
+    const turn = ++latestRead.current;
+    update({ source: wanted.source, answers: wanted.answers, isReading: true, saved: null });
+    await paint();
+    if (turn !== latestRead.current) return {};
+    const prepared = await prepare(wanted).catch(() => ({ source: wanted.source, logbook: { problem: 'unreadable' } }));
+    if (turn === latestRead.current) setState(prepared);
+    return prepared;
+  }
+
+  function open(source) {
+    setState({});
+    return show({ source, answers: {} });
+  }
+
+  async function openMessages(messages) {
+    const { plan } = await open({ messages });
+    if (plan?.rows.length !== 1 || !plan.expenses.length) return;
+    setState({});
+    onLoneExpense({ ...plan.expenses[0], note: plan.expenses[0].note ?? plan.rows[0].label });
+  }
+
+  const takeShared = useEffectEvent(async () => {
+    const text = await sharedText.take();
+    if (text?.trim()) await openMessages(text);
+  });
+  const hasVehicles = vehicles.length > 0;
+  useEffect(() => void (hasVehicles && takeShared()), [hasVehicles]);
 
   async function store(groups) {
-    setProgress(0);
+    update({ progress: 0 });
     try {
-      await account.saveMany(groups, setProgress);
-    } catch (error) {
-      reread();
-      throw error;
+      await account.saveMany(groups, (progress) => update({ progress }));
     } finally {
-      setProgress(null);
+      update({ progress: null });
     }
   }
 
-  function backToPreview(answers) {
-    setSaved(null);
-    setReading(null);
-    reread(answers);
-  }
+  const { source, answers, logbook, rows, context } = state;
+  const without = (...ids) => Object.fromEntries(Object.entries(answers).filter(([id]) => !ids.includes(id)));
 
   return {
-    file,
-    progress,
-    saved,
-    logbook: reading?.logbook,
-    plan: reading?.plan,
-    isReading: Boolean(file) && (reading?.file !== file || reading.vehicleId !== vehicleId),
-    answer: (id, value) => reread({ [id]: value }),
-    nextVehicle: () => backToPreview({ vehicle: undefined }),
+    ...state,
+    vehicle: vehicleWith(state.vehicleId) ?? vehicles[0],
+    openMessages,
+    startAgain: () => setState({}),
+    pickVehicle: (pickedId) => show({ ...state, pickedId }),
+    nextVehicle: () => show({ source, answers: without('vehicle') }),
+    nextSheet: () => open(source),
 
-    async choose() {
-      const chosen = await pickTextFile(MAX_SHEET_BYTES).catch(() => ({ problem: 'unreadable' }));
-      if (!chosen) return;
-      setFile(chosen);
-      backToPreview();
+    async chooseFile() {
+      const chosen = await pickFile((file) => openSheets(file, loadWorkbooks)).catch(() => ({ problem: 'unreadable' }));
+      if (chosen) await open(chosen);
     },
 
-    async save() {
-      const isFresh = reading.plan.tables === account.state.getState().tables;
-      const plan = isFresh ? reading.plan : await planFor(reading.logbook);
-      await store(plan.groups);
-      setSaved(plan);
+    answer(id, value) {
+      // Another sheet has its own columns, and another vehicle's rows look for their own vehicle.
+      if (id === 'sheet') return show({ source, answers: { sheet: value } });
+      return show({ source, answers: { ...answers, [id]: value }, pickedId: id === 'vehicle' ? null : state.pickedId });
+    },
+
+    changeRows(chosen, choice) {
+      const changed = withChoice(rows, chosen, choice);
+      update({
+        rows: changed,
+        plan: rows.length > ROWS_PLANNED_AT_ONCE ? null : planImport({ ...logbook, rows: changed }, context),
+      });
+    },
+
+    /** `accept(plan)` has the last word. */
+    async save(accept) {
+      await paint();
+      const isFresh = state.plan && context.tables === account.state.getState().tables;
+      const plan = isFresh ? state.plan : planImport({ ...logbook, rows }, await contextFor(state.vehicleId));
+      if (!(await accept(plan))) return;
+      const groups = plan.vehicles.flatMap(({ groups: own, odometer }) =>
+        own.map((ops) => withLowering(context.tables, ops, odometer.toKm < odometer.fromKm)),
+      );
+      await store(groups).catch((error) => show(state).then(() => Promise.reject(error)));
+      if (plan.groups.length) update({ saved: plan });
+      else await show(state);
     },
 
     async undo() {
-      await store(undoImport(saved.groups));
-      backToPreview();
+      await store(undoImport(state.saved.groups));
+      await show(state);
     },
   };
 }

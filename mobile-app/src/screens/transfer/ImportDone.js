@@ -1,21 +1,35 @@
+import { categoryTotals, monthTotals } from '@pahiya/core/expenses';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
-import { monthTotals } from '@pahiya/core/expenses';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import ListRow from '../../components/ListRow';
+import RowCard from '../../components/RowCard';
+import Text from '../../components/Text';
 import { confirm } from '../../components/dialogs';
-import { counted } from './counted';
+import { toast } from '../../components/toast';
+import useFormat from '../../hooks/useFormat';
+import { reportFailure } from '../../i18n/messages';
+import { counted } from '../../libs/transfer/counted';
+import { CATEGORY_ICONS } from '../expenses/categories';
 import ImportTotals from './ImportTotals';
 
-export default function ImportDone({ importing: { saved, logbook, choose, nextVehicle, undo }, vehicle }) {
+export default function ImportDone({ importing }) {
   const { t } = useTranslation('transfer');
+  const format = useFormat();
   const navigation = useNavigation();
-  const entries = { ...counted(saved.groups.length), vehicle: vehicle.model };
+  const { source, saved, logbook, context } = importing;
+  const vehicleIds = saved.vehicles.map(({ vehicleId }) => vehicleId);
+  const names = vehicleIds.map((id) => context.tables.vehicle.get(id)?.model).join(', ');
+  const entries = { ...counted(saved.groups.length), vehicle: names };
+  const categories = useMemo(() => categoryTotals(saved.expenses), [saved]);
+  const wasAsked = (wanted) => logbook.asked.some(({ id }) => id === wanted);
 
   function seeExpenses() {
     const [{ month } = {}] = monthTotals(saved.expenses);
-    navigation.popTo('Tabs', { screen: 'Expenses', params: { vehicleId: vehicle.id, month } });
+    const vehicleId = vehicleIds.length === 1 ? vehicleIds[0] : undefined;
+    navigation.popTo('Tabs', { screen: 'Expenses', params: { vehicleId, month } });
   }
 
   async function askToUndo() {
@@ -24,18 +38,32 @@ export default function ImportDone({ importing: { saved, logbook, choose, nextVe
       message: t('import.undo.message', entries),
       action: t('import.undo.action'),
     };
-    if (await confirm({ ...question, danger: true })) await undo().catch(() => toast.error(t('errors.storage')));
+    if (await confirm({ ...question, danger: true }))
+      await importing.undo().catch((error) => toast.error(reportFailure(t, error, 'import')));
   }
 
   return (
     <>
       <Banner tone="good" title={t('import.done', entries)} />
-      <ImportTotals plan={saved} vehicle={vehicle} label={t('import.added')} />
+      <ImportTotals rows={saved.rows} plan={saved} tables={context.tables} wording="added" />
+      <RowCard>
+        {categories.map(({ category, amountInr }) => (
+          <ListRow
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            title={t(`expenses:categories.${category}`)}
+            trailing={<Text variant="name">{format.inr(amountInr)}</Text>}
+          />
+        ))}
+      </RowCard>
       <Button label={t('import.seeExpenses')} onPress={seeExpenses} />
-      {logbook.asked.some(({ id }) => id === 'vehicle') && (
-        <Button kind="outline" label={t('import.nextVehicle')} onPress={nextVehicle} />
+      {wasAsked('vehicle') && <Button kind="outline" label={t('import.nextVehicle')} onPress={importing.nextVehicle} />}
+      {wasAsked('sheet') && <Button kind="outline" label={t('import.nextSheet')} onPress={importing.nextSheet} />}
+      {source.messages ? (
+        <Button kind="outline" label={t('import.more')} onPress={importing.startAgain} />
+      ) : (
+        <Button kind="outline" label={t('import.another')} onPress={() => void importing.chooseFile()} />
       )}
-      <Button kind="outline" label={t('import.another')} onPress={() => void choose()} />
       <Button kind="link" label={t('import.undo.action')} onPress={askToUndo} />
     </>
   );

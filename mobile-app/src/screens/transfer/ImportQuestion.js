@@ -1,31 +1,75 @@
+import { readAmount } from '@pahiya/core/input';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import TextField from '../../components/fields/TextField';
+import useImportWords from '../../hooks/transfer/useImportWords';
 import useFormat from '../../hooks/useFormat';
 
+// The rest of a column's meanings are in the list of columns below.
+const LIKELY_MEANINGS = 6;
+
+function NumberAnswer({ label, value, onChange }) {
+  const { t } = useTranslation('transfer');
+  const [text, setText] = useState(value ? String(value) : '');
+  const [problem, setProblem] = useState(null);
+
+  function submit() {
+    const read = readAmount(text);
+    setProblem(read.value > 0 ? null : (read.problem ?? 'amountTooSmall'));
+    if (read.value > 0) onChange(read.value);
+  }
+
+  return (
+    <Stack gap="sm">
+      <TextField
+        label={label}
+        prefix="₹"
+        inputMode="decimal"
+        value={text}
+        error={problem && t(`common:problems.${problem}`)}
+        onChange={setText}
+        onSubmitEditing={submit}
+      />
+      {text !== '' && !(value && readAmount(text).value === value) && (
+        <Button small kind="outline" label={t('import.useNumber')} onPress={submit} />
+      )}
+    </Stack>
+  );
+}
+
 /** One of readLogbook's questions. */
-export default function ImportQuestion({ question: { id, options, example, column }, value, onChange }) {
+export default function ImportQuestion({ question, value, onChange }) {
   const { t } = useTranslation('transfer');
   const format = useFormat();
-  const title = t(`import.questions.${id}.title`, { example, column });
+  const { kindName, columnName, meaningName } = useImportWords();
+  const { id, topic = id, options, example, column, position, currency, takesNumber } = question;
+  const words = (part) =>
+    t(`import.questions.${topic}.${part}`, { example, currency, column: columnName(column, position) });
+  const title = words(currency ? 'named' : 'title');
 
   function labelOf(option) {
-    if (option.label) return option.label;
-    if (id === 'category') return t(`expenses:categories.${option.value}`);
-    if (typeof option.value === 'number') return t('import.column', { number: option.value + 1 });
-    return t(`import.questions.${id}.${id === 'vehicle' ? 'all' : option.value}`);
+    if (topic === 'category') return kindName(option.value);
+    if (topic === 'column') return meaningName(option.value);
+    if ('label' in option) return columnName(option.label, option.value);
+    return words(takesNumber || topic === 'vehicle' ? 'otherwise' : option.value);
   }
 
   return (
     <Card>
+      <Text variant="name">{title}</Text>
+      {takesNumber && (
+        <NumberAnswer label={words('number')} value={value !== options[0].value && value} onChange={onChange} />
+      )}
       <Stack gap="none" role="radiogroup" aria-label={title}>
-        <Text variant="name">{title}</Text>
-        {options.map((option) => (
+        {(topic === 'column' ? options.slice(0, LIKELY_MEANINGS) : options).map((option) => (
           <ListRow
             key={option.value}
             role="radio"

@@ -1,37 +1,82 @@
 import Archive from 'lucide-react-native/icons/archive';
-import Sheet from 'lucide-react-native/icons/sheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import SheetIcon from 'lucide-react-native/icons/sheet';
+import Signpost from 'lucide-react-native/icons/signpost';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
+import Screen from '../../components/Screen';
+import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
+import TextField from '../../components/fields/TextField';
 
-const SOURCES = Object.entries({ apps: Smartphone, spreadsheet: Sheet, pahiya: Archive });
+const SOURCES = Object.entries({ spreadsheet: SheetIcon, fastag: Signpost, apps: Smartphone, pahiya: Archive });
 
-/** What can be imported, under the `problem` with the last file if it had one. */
-export default function ImportSources({ fileName, problem }) {
+// Not a form, since a form keeps a draft and messages are never stored.
+function PasteSheet({ onRead, onClose }) {
   const { t } = useTranslation('transfer');
+  const [text, setText] = useState('');
   return (
+    <Sheet title={t('import.paste.title')} onClose={onClose}>
+      <TextField
+        multiline
+        autoFocus
+        rows={7}
+        autoCorrect={false}
+        spellCheck={false}
+        autoComplete="off"
+        label={t('import.paste.label')}
+        hint={t('import.paste.private')}
+        value={text}
+        onChange={setText}
+      />
+      <Button label={t('import.paste.read')} disabled={!text.trim()} onPress={() => void onRead(text)} />
+    </Sheet>
+  );
+}
+
+/** What can be imported, under the problem with the last file if it had one. */
+export default function ImportSources({ importing: { source, logbook, chooseFile, openMessages } }) {
+  const { t } = useTranslation('transfer');
+  const [isPasting, setPasting] = useState(false);
+  const footer = (
     <>
-      {problem ? (
-        <Banner tone="bad" title={fileName} message={t(`import.problems.${problem}`)} />
+      <Button
+        kind="outline"
+        icon={MessageSquareText}
+        label={t('import.paste.title')}
+        onPress={() => setPasting(true)}
+      />
+      {/* Older browsers never tell of a picker that was closed, so the button does not wait for it. */}
+      <Button icon={FileUp} label={t('import.choose')} onPress={() => void chooseFile()} />
+    </>
+  );
+  return (
+    <Screen title={t('import.title')} footer={footer}>
+      {logbook?.problem ? (
+        <Banner tone="bad" title={source.name} message={t(`import.problems.${logbook.problem}`)} />
       ) : (
         <Text color="quiet">{t('import.about')}</Text>
       )}
       <RowCard>
-        {SOURCES.map(([source, icon]) => (
+        {SOURCES.map(([name, icon]) => (
           <ListRow
-            key={source}
+            key={name}
             icon={icon}
-            title={t(`import.sources.${source}.title`)}
-            subtitle={t(`import.sources.${source}.about`)}
+            title={t(`import.sources.${name}.title`)}
+            subtitle={t(`import.sources.${name}.about`)}
           />
         ))}
       </RowCard>
       <Text variant="small" color="quiet">
         {t('import.promise')}
       </Text>
-    </>
+      {isPasting && <PasteSheet onRead={openMessages} onClose={() => setPasting(false)} />}
+    </Screen>
   );
 }

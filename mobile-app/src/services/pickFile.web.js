@@ -1,9 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-export default async function pickTextFile(maxBytes) {
+export default async function pickFile(read) {
   const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
   if (!assets?.length) return null;
   const [{ name, uri, file }] = assets;
   URL.revokeObjectURL(uri);
-  return file.size > maxBytes ? { name, problem: 'tooLarge' } : { name, text: await file.text() };
+  return read({
+    name,
+    size: file.size,
+    text: () => file.text(),
+    bytes: async () => new Uint8Array(await file.arrayBuffer()),
+  });
 }
