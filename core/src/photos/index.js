@@ -1,2 +1,2 @@
 export * from './albums.js';
-export * from './sizes.js';
+export * from './sizes/index.js';

@@ -1,13 +1,19 @@
 import axios from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { openSettings, openURL } from 'expo-linking';
 import { API_URL } from '../constants/addresses';
 import diagnostics from './diagnostics';
+import exportFile from './exportFile';
 import files from './files';
 import locale from './locale';
 import location from './location';
 import network from './network';
 import notifications from './notifications';
+import openInBrowser from './openInBrowser';
+import * as photoPicker from './photoPicker';
+import printer from './print';
+import shareFile from './shareFile';
 import storage from './storage';
 import tokens from './tokens';
 
@@ -18,11 +24,18 @@ export const deviceServices = {
   release: Constants.expoConfig?.version,
   billing: null,
   diagnostics,
+  exportFile,
   files,
   locale,
   location,
   network,
   notifications,
+  openInBrowser,
+  openLink: openURL,
+  openSettings,
+  photoPicker,
+  printer,
+  shareFile,
   storage,
   tokens,
 };

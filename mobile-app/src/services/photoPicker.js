@@ -1,4 +1,4 @@
-import { PHOTO_SIDES, shrunkTo } from '@pahiya/core/photos';
+import { PHOTO_SIDES, shrunkTo } from '@pahiya/core/photos/sizes';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';

@@ -1,4 +1,4 @@
-import { PHOTO_SIDES, shrunkTo } from '@pahiya/core/photos';
+import { PHOTO_SIDES, shrunkTo } from '@pahiya/core/photos/sizes';
 
 const askForFiles = (attributes) =>
   new Promise((resolve) => {

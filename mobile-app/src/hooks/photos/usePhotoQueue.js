@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/toast';
-import { interruptedPicks, shrink } from '../../services/photoPicker';
+import { useServices } from '../useServices';
 import usePhotoLibrary from './usePhotoLibrary';
 
 /** Runs the upload queue, and rescues a photo that was being taken when the phone closed the app. */
 export default function usePhotoQueue() {
   const { t } = useTranslation('photos');
+  const { interruptedPicks, shrink } = useServices().photoPicker;
   const library = usePhotoLibrary();
 
   const rescue = useEffectEvent(async () => {

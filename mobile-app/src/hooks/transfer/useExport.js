@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { exportFileName } from '@pahiya/core/logbooks';
-import exportFile from '../../services/exportFile';
-import shareFile from '../../services/shareFile';
 import { useAccount } from '../useAccount';
 import { useRefreshProfile } from '../useProfile';
+import { useServices } from '../useServices';
 import useToday from '../useToday';
 
 /**
@@ -12,6 +11,7 @@ import useToday from '../useToday';
  */
 export default function useExport() {
   const account = useAccount();
+  const { exportFile, shareFile } = useServices();
   const refreshProfile = useRefreshProfile();
   const name = exportFileName(useToday());
   const [state, setState] = useState({ step: 'idle' });
@@ -55,10 +55,4 @@ export default function useExport() {
     saveCopy:
       exportFile.saveCopy && (() => exportFile.saveCopy(state.file).catch(() => noteFailure({ code: 'storage' }))),
   };
-}
-
-/** An export holds everything of its owner's, so it leaves the device with the rest when they sign out. */
-export function useDiscardExportOnSignOut() {
-  const account = useAccount();
-  useEffect(() => account.onClear(exportFile.discard), [account]);
 }

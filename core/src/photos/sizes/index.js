@@ -1,3 +1,4 @@
+// A subpath of its own, since the photo picker loads before sign-in and the rest of this subject needs the records.
 export const MAX_PHOTO_MB = 15;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 2 ** 20;
 export const MAX_PHOTO_MEGAPIXELS = 50;
