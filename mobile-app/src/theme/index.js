@@ -21,3 +21,16 @@ export function makeStyles(build) {
     return (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
   };
 }
+
+/**
+ * Gives a function from a few props, each with a few values, to their style. Each style is made once, which spares a
+ * browser from writing it into every element and a phone from comparing it at every render.
+ */
+export function styleCache(build) {
+  const styles = new Map();
+  return (...props) => {
+    const key = props.join();
+    if (!styles.has(key)) styles.set(key, StyleSheet.create({ style: build(...props) }).style);
+    return styles.get(key);
+  };
+}
