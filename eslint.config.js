@@ -52,6 +52,7 @@ export default [
   },
   { files: ['test/**', 'staff-console/src/**', '**/*.web.js'], languageOptions: { globals: globals.browser } },
   { files: ['mobile-app/test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['mobile-app/src/navigation/chunks/**'], languageOptions: { globals: { require: 'readonly' } } },
   {
     files: ['{mobile-app,staff-console,dev/app}/**/*.{js,jsx}'],
     plugins: { react, 'react-hooks': reactHooks },

@@ -15,7 +15,13 @@ const { result } = concurrently(
       name: 'app',
       command: `expo start --port ${ADDRESSES.app.port}`,
       cwd: 'dev/app',
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: ADDRESSES.api.origin, ...process.env },
+      env: {
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_METRO_LAZY: '1',
+        EXPO_PUBLIC_API_URL: ADDRESSES.api.origin,
+        ...process.env,
+      },
     },
     {
       name: 'console',

@@ -9,18 +9,25 @@ import ErrorBoundary from './components/ErrorBoundary';
 import { useLanguageReady } from './hooks/useLanguage';
 import useLaunch from './hooks/useLaunch';
 import { Services } from './hooks/useServices';
-import LazySignedInApp from './navigation/LazySignedInApp';
+import LazySignedInApp, { loadSignedInApp } from './navigation/LazySignedInApp';
 import SignInScreen from './screens/auth/SignInScreen';
 import LaunchProblemScreen from './screens/launch/LaunchProblemScreen';
 import { COLUMN_WIDTH, FONT_FILES, makeStyles, Scheme } from './theme';
 
 const InChosenLanguage = ({ children }) => useLanguageReady() && children;
 
+/** While a visitor signs in, the rest of the app is fetched. After a failure, LazySignedInApp tries again. */
+function SignIn({ services }) {
+  useEffect(() => void loadSignedInApp(services).catch(() => {}), [services]);
+  return <SignInScreen />;
+}
+
 function Content({ services }) {
   const styles = useStyles();
   const { stage, retry } = useLaunch(services);
   const user = useStore(services.session.state, (state) => state.user);
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  // The released page declares smaller copies of the fonts itself.
+  const [hasFonts, fontError] = useFonts(services.webApp ? {} : FONT_FILES);
   // A browser draws with its own font until ours arrive. A phone reads them from the app, and must have them first.
   const canDraw = stage !== 'opening' && (hasFonts || Boolean(fontError) || Platform.OS === 'web');
 
@@ -35,7 +42,7 @@ function Content({ services }) {
                 key={user?.id}
                 fallback={(reset) => <LaunchProblemScreen problem="failed" onRetry={reset} />}
               >
-                {user ? <LazySignedInApp user={user} /> : <SignInScreen />}
+                {user ? <LazySignedInApp user={user} /> : <SignIn services={services} />}
                 <DialogHost />
               </ErrorBoundary>
             )}

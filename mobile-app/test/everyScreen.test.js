@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { tourOf } from '../../test/support/tour';
 import { SCREENS, TABS } from '../src/navigation/areas';
+import { componentOf } from '../src/navigation/lazyScreens';
 import { record, renderApp, USER } from './support/renderApp';
 
 const vehicle = record('vehicle', { odometerKm: 9600, mileageKmpl: 18, plate: 'MH12AB1234' });
@@ -23,14 +24,14 @@ const tour = tourOf({
   post: randomUUID(),
   community: randomUUID(),
 });
-const components = Object.fromEntries([...TABS, ...SCREENS].map(({ name, component }) => [name, component]));
+const routes = Object.fromEntries([...TABS, ...SCREENS].map((route) => [route.name, route]));
 
 test('the tour has every screen', () => {
-  expect(Object.keys(components).filter((name) => !(name in tour))).toEqual([]);
+  expect(Object.keys(routes).filter((name) => !(name in tour))).toEqual([]);
 });
 
 test.each(Object.entries(tour))('%s mounts with no network', async (name, path) => {
   await renderApp({ records, path });
   await act(async () => {});
-  expect(screen.UNSAFE_getAllByType(components[name.split(' ')[0]])).toHaveLength(1);
+  expect(screen.UNSAFE_getAllByType(componentOf(routes[name.split(' ')[0]]))).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 // These run against the released build, which alone has the service worker and has no billing.
-import { cp, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildServiceWorker, RELEASE_SITES } from '../support/buildSites.js';
@@ -23,15 +23,37 @@ const comeToFront = (page) => page.evaluate(() => document.dispatchEvent(new Eve
 
 const firstScript = (page) => page.locator('script[src*="/index-"]');
 
-/** Replaces the served build with one whose first script has a new name, as any change to the code would. */
+/** Replaces the served build with one whose first script and Hindi have new names, as a change to them would. */
 async function release(site, name) {
-  const html = await readFile(path.join(site, 'index.html'), 'utf8');
-  const [script] = /_expo\/.*?\.js/.exec(html);
-  const renamed = script.replace(/index-\w+/, `index-${name}`);
-  await rename(path.join(site, script), path.join(site, renamed));
-  await writeFile(path.join(site, 'index.html'), html.replace(script, renamed));
+  const scripts = path.join(site, '_expo/static/js/web');
+  const files = await readdir(scripts);
+  async function renameScript(stem, namedIn) {
+    const before = files.find((file) => file.startsWith(`${stem}-`) && file.endsWith('.js'));
+    const after = `${stem}-${name}.js`;
+    await rename(path.join(scripts, before), path.join(scripts, after));
+    await writeFile(namedIn, (await readFile(namedIn, 'utf8')).replaceAll(before, after));
+    return path.join(scripts, after);
+  }
+  await renameScript('words-hi', await renameScript('index', path.join(site, 'index.html')));
   buildServiceWorker(site);
 }
+
+/** Closes the app, and opens a tab that has only what the service worker stored. */
+async function goOffline(page) {
+  const context = page.context();
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.close();
+  await context.setOffline(true);
+  return context.newPage();
+}
+
+const storedFiles = (page) =>
+  page.evaluate(async () => {
+    const lists = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
+    return lists.flat().map(({ url }) => new URL(url).pathname);
+  });
+
+const hasWaitingRelease = (page) => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
 
 async function fillVehicle(page, model) {
   await button(page, 'Add vehicle').click();
@@ -69,11 +91,8 @@ test('it opens and saves with no network, and caches nothing of the API', async 
   await signIn(page, server, owner);
   await expect(page.getByTestId('vehicle-card')).toHaveCount(1);
   await readyForOffline(page);
-  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-  await page.close();
 
-  await context.setOffline(true);
-  const offline = await context.newPage();
+  const offline = await goOffline(page);
   await offline.goto(`${server.url}/app/privacy`);
   await expect(text(offline, 'Your data is never sold.')).toBeVisible();
   await button(offline, 'Back').click();
@@ -90,11 +109,62 @@ test('it opens and saves with no network, and caches nothing of the API', async 
 
   await context.setOffline(false);
   await expect(text(offline, 'All backed up')).toBeVisible();
-  const cached = await offline.evaluate(async () => {
-    const lists = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
-    return lists.flat().map(({ url }) => new URL(url).pathname.split('/')[1]);
-  });
+  const cached = (await storedFiles(offline)).map((file) => file.split('/')[1]);
   expect(new Set(cached)).toEqual(new Set(['app']));
+});
+
+test('it stores the code of screens that were never opened, and no other language', async ({
+  page,
+  server,
+  sites,
+  owner,
+}) => {
+  await signIn(page, server, owner);
+  await readyForOffline(page);
+  const stored = (await storedFiles(page)).map((file) => path.basename(file));
+  const built = await readdir(path.join(sites.app, '_expo/static/js/web'));
+  const left = built.filter((file) => file.endsWith('.js') && !stored.includes(file));
+  expect(left).toEqual(built.filter((file) => /^words-.*\.js$/.test(file)));
+  expect(left).not.toEqual([]);
+});
+
+test('the chosen language comes with a release that is first opened offline', async ({
+  page,
+  server,
+  sites,
+  owner,
+}) => {
+  await signIn(page, server, owner, 'settings');
+  await readyForOffline(page);
+  await button(page, /^Language/).click();
+  await answer(page, 'हिन्दी');
+  await expect.poll(async () => (await owner.get('/me')).body.language).toBe('hi');
+
+  await release(sites.app, 'fourth');
+  await comeToFront(page);
+  await expect.poll(() => hasWaitingRelease(page)).toBe(true);
+  expect(await storedFiles(page)).toContainEqual(expect.stringContaining('words-hi-fourth'));
+  const offline = await goOffline(page);
+  await expect(async () => {
+    await offline.goto('about:blank');
+    await offline.goto(`${server.url}/app/settings`);
+    expect(await firstScript(offline).getAttribute('src')).toContain('fourth');
+  }).toPass();
+  await expect(button(offline, /^भाषा/)).toBeVisible();
+});
+
+test.describe('before the service worker has stored the release', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a language that could not be fetched comes on reconnecting', async ({ page, context, server, owner }) => {
+    await signIn(page, server, owner, 'settings');
+    await button(page, /^Language/).click();
+    await context.setOffline(true);
+    await answer(page, 'हिन्दी');
+    await expect(text(page, 'This language will show once it has downloaded')).toBeVisible();
+    await context.setOffline(false);
+    await expect(button(page, /^भाषा/)).toBeVisible();
+  });
 });
 
 test('a new release waits for an open form, and keeps the queued changes', async ({
@@ -112,8 +182,7 @@ test('a new release waits for an open form, and keeps the queued changes', async
 
   await release(sites.app, 'second');
   await comeToFront(page);
-  const isWaiting = () => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
-  await expect.poll(isWaiting).toBe(true);
+  await expect.poll(() => hasWaitingRelease(page)).toBe(true);
   await field(page, 'Model').pressSequentially('va');
   await expect(field(page, 'Model')).toHaveValue('Activa');
   await expect(text(page, 'A new version is ready')).toHaveCount(0);

@@ -16,15 +16,18 @@ const run = (workspace, ...command) =>
     env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
   });
 
+const runScript = (name, site) => execFileSync(process.execPath, [folder(`mobile-app/scripts/${name}.js`), site]);
+
+export const finishWebBuild = (site) => runScript('finishWebBuild', site);
+
 /** Writes the service worker for the files that are now in a build's folder. */
-export const buildServiceWorker = (site) =>
-  execFileSync(process.execPath, [folder('mobile-app/scripts/buildServiceWorker.js'), site]);
+export const buildServiceWorker = (site) => runScript('buildServiceWorker', site);
 
 /** Builds both, and the console. SKIP_BUILD=1 reuses the last builds. */
 export default function buildSites() {
   if (process.env.SKIP_BUILD) return;
   for (const workspace of ['dev/app', 'mobile-app']) run(workspace, 'expo', 'export', '-p', 'web');
-  buildServiceWorker(RELEASE_SITES.app);
+  finishWebBuild(RELEASE_SITES.app);
   run('staff-console', 'vite', 'build', '--logLevel', 'error');
   process.env.SKIP_BUILD = '1';
 }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
+import serveCompressed from 'express-static-gzip';
 
 const built = (workspace) => fileURLToPath(new URL(`../../../${workspace}/dist`, import.meta.url));
 
@@ -18,6 +19,9 @@ export function serveSites(app, sites) {
       if (!path.extname(req.path)) req.url = '/index.html';
       next();
     };
+    // The app's build compresses its scripts far better than could be done while a request waits.
+    const brotli = { enableBrotli: true, orderPreference: ['br'], index: false, serveStatic: { setHeaders } };
+    app.use(`/${name}/_expo`, serveCompressed(path.join(root, '_expo'), brotli));
     app.use(`/${name}`, files, pageForScreens, files);
   }
   app.get('/', (req, res) => res.redirect('/app/'));

@@ -1,3 +1,4 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
@@ -7,20 +8,24 @@ const UNDER_HEADER = 60;
 // The library's own animations are worklets, which a browser cannot run.
 const FADES = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
-export default function ToastHost() {
+/** Draws toasts over its children. */
+export default function ToastHost({ children }) {
   const styles = useStyles();
   // Given an offset, the library leaves the status bar out of account.
   const { top } = useSafeAreaInsets();
   return (
-    <Toaster
-      theme={useScheme()}
-      position="top-center"
-      offset={top + UNDER_HEADER}
-      animation={FADES}
-      duration={2500}
-      visibleToasts={1}
-      toastOptions={styles}
-    />
+    <GestureHandlerRootView>
+      {children}
+      <Toaster
+        theme={useScheme()}
+        position="top-center"
+        offset={top + UNDER_HEADER}
+        animation={FADES}
+        duration={2500}
+        visibleToasts={1}
+        toastOptions={styles}
+      />
+    </GestureHandlerRootView>
   );
 }
 

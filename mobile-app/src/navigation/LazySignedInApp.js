@@ -1,12 +1,22 @@
 import { useEffect, useState } from 'react';
 import Loading from '../components/Loading';
+import { useServices } from '../hooks/useServices';
 
-/** Everything behind sign-in is one chunk. A failed download goes to the error boundary, whose retry tries again. */
+/** Fetches and runs what Garage needs. Only the released web app leaves the other screens' code for later. */
+export async function loadSignedInApp({ webApp }) {
+  await webApp?.fetchSignedInScripts();
+  const { default: SignedInApp, fetchChunks } = await import('./SignedInApp');
+  if (!webApp) await fetchChunks();
+  return { SignedInApp };
+}
+
+/** A failed download goes to the error boundary, whose retry tries again. */
 export default function LazySignedInApp({ user }) {
-  const [{ default: SignedInApp, error }, setOutcome] = useState({});
+  const services = useServices();
+  const [{ SignedInApp, error }, setOutcome] = useState({});
   useEffect(() => {
-    import('./SignedInApp').then(setOutcome, (failure) => setOutcome({ error: failure }));
-  }, []);
+    loadSignedInApp(services).then(setOutcome, (failure) => setOutcome({ error: failure }));
+  }, [services]);
   if (error) throw error;
   return SignedInApp ? <SignedInApp user={user} /> : <Loading />;
 }

@@ -1,15 +1,17 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import ErrorBoundary from '../components/ErrorBoundary';
 import { useUser } from '../hooks/useAccount';
 import { useReturnToDraft } from '../hooks/useFormDraft';
 import { useFuelPrices } from '../hooks/useFuelPrice';
 import { useAccountLanguage, useFreshProfile } from '../hooks/useProfile';
+import { useServices } from '../hooks/useServices';
 import { useColors, useScheme } from '../theme';
-import { AREAS, SCREENS, TABS } from './areas';
+import { GATES, HOSTS, SCREENS, TABS } from './areas';
 import { STACK_PROPS } from './coveredScreens';
 import { takeFirstStop } from './firstStop';
+import { componentOf, prepareScreens } from './lazyScreens';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -21,19 +23,27 @@ const linking = {
   config: { path: 'app', initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
 };
 
+/** Once Garage is on screen, fetches the other screens and has a browser store the release. */
+function usePreparedScreens() {
+  const { webApp } = useServices();
+  useEffect(() => {
+    const stop = new AbortController();
+    prepareScreens(stop.signal).then(webApp?.storeRelease);
+    return () => stop.abort();
+  }, [webApp]);
+}
+
 function Hosts() {
   useFreshProfile();
   useAccountLanguage();
   useFuelPrices();
   useReturnToDraft();
-  return AREAS.map(
-    ({ Host }, index) =>
-      Host && (
-        <ErrorBoundary key={index} place="background">
-          <Host />
-        </ErrorBoundary>
-      ),
-  );
+  usePreparedScreens();
+  return HOSTS.map((Host, index) => (
+    <ErrorBoundary key={index} place="background">
+      <Host />
+    </ErrorBoundary>
+  ));
 }
 
 export default function MainNavigator() {
@@ -41,7 +51,7 @@ export default function MainNavigator() {
   const colors = useColors();
   const container = useNavigationContainerRef();
   const [readyFor, setReadyFor] = useState(null);
-  const gate = AREAS.find((area) => area.gate?.when(user))?.gate;
+  const gate = GATES.find(({ when }) => when(user));
   const stage = gate?.name ?? 'app';
   const theme = {
     ...DefaultTheme,
@@ -66,8 +76,8 @@ export default function MainNavigator() {
       onReady={onReady}
     >
       <Stack.Navigator {...STACK_PROPS}>
-        {(gate ? [gate] : [{ name: 'Tabs', component: TabNavigator }, ...SCREENS]).map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {(gate ? [gate] : [{ name: 'Tabs', component: TabNavigator }, ...SCREENS]).map((route) => (
+          <Stack.Screen key={route.name} name={route.name} getComponent={() => componentOf(route)} />
         ))}
       </Stack.Navigator>
       {!gate && readyFor === stage && <Hosts />}

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import ScreenBoundary from '../components/ScreenBoundary';
 import { TABS } from './areas';
+import { componentOf } from './lazyScreens';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -23,8 +24,8 @@ export default function TabNavigator() {
       )}
       tabBar={(props) => <TabBar tabs={TABS} {...props} />}
     >
-      {TABS.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {TABS.map((tab) => (
+        <Tabs.Screen key={tab.name} name={tab.name} getComponent={() => componentOf(tab)} />
       ))}
     </Tabs.Navigator>
   );

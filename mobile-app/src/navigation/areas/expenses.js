@@ -1,12 +1,10 @@
 import Wallet from 'lucide-react-native/icons/wallet';
-import ExpenseFormScreen from '../../screens/expenses/ExpenseFormScreen';
-import ExpensesScreen from '../../screens/expenses/ExpensesScreen';
-import FuelFormScreen from '../../screens/expenses/FuelFormScreen';
 
 export default {
-  tab: { name: 'Expenses', component: ExpensesScreen, path: 'expenses', icon: Wallet },
+  chunk: () => import('../chunks/expenses'),
+  tab: { name: 'Expenses', path: 'expenses', icon: Wallet, isDaily: true },
   screens: {
-    FuelForm: { component: FuelFormScreen, path: 'fuel-form' },
-    ExpenseForm: { component: ExpenseFormScreen, path: 'expense-form' },
+    FuelForm: { path: 'fuel-form', isDaily: true },
+    ExpenseForm: { path: 'expense-form', isDaily: true },
   },
 };

@@ -9,16 +9,30 @@ import transfer from './transfer';
 import trips from './trips';
 
 /**
- * The app's areas, in the order of their tabs. Each declares:
- * - `screens`: `{ Name: { component, path } }`. Params are plain strings, so that links and reloads work.
- * - `tab`: `{ name, component, path, icon }`, if it has one.
- * - `gate`: `{ name, component, when(user) }`, a screen that stands in for the whole app while `when` holds.
- * - `Host`: a component that stays mounted while signed in, for work that belongs to no screen.
+ * @typedef {object} Route
+ * @property {string} name
+ * @property {string} [path] Its params are plain strings, so that links and reloads work.
+ * @property {() => Promise<object>} [chunk] The file in ../chunks/ that gives its component. By default, its area's.
+ * @property {Function} [component] Given only for the first screens, which come with the signed-in app.
+ * @property {boolean} [isDaily] Its code is run in an idle moment after launch, so that the first tap is quick.
  */
-export const AREAS = [account, garage, trips, expenses, mods, community, service, photos, transfer];
 
-export const TABS = AREAS.flatMap(({ tab }) => tab ?? []);
+/**
+ * The app's areas, in the order of their tabs. Each declares its `chunk`, and:
+ * - `screens`: its routes, by name.
+ * - `tab`: a route with an `icon`, if it has one.
+ * - `gate`: a route with `when(user)`, which stands in for the whole app while that holds.
+ * - `Host`: a component that stays mounted while signed in, for work that belongs to no screen. All that it imports
+ *   is fetched before Garage.
+ */
+const AREAS = [account, garage, trips, expenses, mods, community, service, photos, transfer];
 
-export const SCREENS = AREAS.flatMap(({ screens }) =>
-  Object.entries(screens).map(([name, screen]) => ({ name, ...screen })),
-);
+const routesOf = (pick) => AREAS.flatMap((area) => pick(area).map((route) => ({ chunk: area.chunk, ...route })));
+
+export const TABS = routesOf(({ tab }) => (tab ? [tab] : []));
+
+export const GATES = routesOf(({ gate }) => (gate ? [gate] : []));
+
+export const SCREENS = routesOf(({ screens }) => Object.entries(screens).map(([name, route]) => ({ name, ...route })));
+
+export const HOSTS = AREAS.flatMap(({ Host }) => Host ?? []);

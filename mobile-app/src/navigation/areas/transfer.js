@@ -1,11 +1,10 @@
 import ExportHost from '../../screens/transfer/ExportHost';
-import ExportScreen from '../../screens/transfer/ExportScreen';
-import ImportScreen from '../../screens/transfer/ImportScreen';
 
 export default {
+  chunk: () => import('../chunks/transfer'),
   Host: ExportHost,
   screens: {
-    Import: { component: ImportScreen, path: 'import' },
-    Export: { component: ExportScreen, path: 'export' },
+    Import: { path: 'import' },
+    Export: { path: 'export' },
   },
 };

@@ -1,26 +1,18 @@
 import Route from 'lucide-react-native/icons/route';
-import JournalScreen from '../../screens/trips/JournalScreen';
-import ManualTripScreen from '../../screens/trips/ManualTripScreen';
-import PlaceFormScreen from '../../screens/trips/PlaceFormScreen';
-import SavedPlacesScreen from '../../screens/trips/SavedPlacesScreen';
-import TripDetailScreen from '../../screens/trips/TripDetailScreen';
-import TripFormScreen from '../../screens/trips/TripFormScreen';
 import TripHost from '../../screens/trips/TripHost';
-import TripLiveScreen from '../../screens/trips/TripLiveScreen';
-import TripStartScreen from '../../screens/trips/TripStartScreen';
-import TripSummaryScreen from '../../screens/trips/TripSummaryScreen';
 
 export default {
-  tab: { name: 'Trips', component: JournalScreen, path: 'trips', icon: Route },
+  chunk: () => import('../chunks/trips'),
+  tab: { name: 'Trips', path: 'trips', icon: Route },
   Host: TripHost,
   screens: {
-    TripStart: { component: TripStartScreen, path: 'trip-start' },
-    TripLive: { component: TripLiveScreen, path: 'trip-live' },
-    ManualTrip: { component: ManualTripScreen, path: 'manual-trip' },
-    TripDetail: { component: TripDetailScreen, path: 'trips/:id' },
-    TripSummary: { component: TripSummaryScreen, path: 'trips/:id/summary' },
-    TripForm: { component: TripFormScreen, path: 'trips/:id/edit' },
-    SavedPlaces: { component: SavedPlacesScreen, path: 'places' },
-    PlaceForm: { component: PlaceFormScreen, path: 'places/:id' },
+    TripStart: { path: 'trip-start' },
+    TripLive: { path: 'trip-live', chunk: () => import('../chunks/gestures') },
+    ManualTrip: { path: 'manual-trip' },
+    TripDetail: { path: 'trips/:id' },
+    TripSummary: { path: 'trips/:id/summary' },
+    TripForm: { path: 'trips/:id/edit' },
+    SavedPlaces: { path: 'places' },
+    PlaceForm: { path: 'places/:id' },
   },
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import usePagerGestures from '../../hooks/photos/usePagerGestures';
 import PhotoPage from './PhotoPage';
 
@@ -23,24 +23,26 @@ export default function PhotoPager({ ids, index, onTurn }) {
     layout.width && setFrame({ width: layout.width, height: layout.height });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View testID="photo-pager" collapsable={false} onLayout={measure} style={styles.frame}>
-        {[index - 1, index, index + 1]
-          .filter((page) => ids[page])
-          .map((page) => (
-            <PhotoPage
-              key={ids[page]}
-              id={ids[page]}
-              label={t('photoOf', { place: page + 1, total: ids.length })}
-              page={page}
-              isOpen={page === index}
-              width={frame.width}
-              onShape={(shape) => setShapes((known) => ({ ...known, [ids[page]]: shape }))}
-              {...motion}
-            />
-          ))}
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View testID="photo-pager" collapsable={false} onLayout={measure} style={styles.frame}>
+          {[index - 1, index, index + 1]
+            .filter((page) => ids[page])
+            .map((page) => (
+              <PhotoPage
+                key={ids[page]}
+                id={ids[page]}
+                label={t('photoOf', { place: page + 1, total: ids.length })}
+                page={page}
+                isOpen={page === index}
+                width={frame.width}
+                onShape={(shape) => setShapes((known) => ({ ...known, [ids[page]]: shape }))}
+                {...motion}
+              />
+            ))}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

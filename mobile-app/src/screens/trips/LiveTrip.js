@@ -19,7 +19,7 @@ import { makeStyles, space } from '../../theme';
 import LiveControls from './LiveControls';
 import LiveNotice from './LiveNotice';
 import RecordingBadge from './RecordingBadge';
-import SavePlaceSheet from './SavePlaceSheet';
+import { SavePlaceSheet } from './SavePlaceSheet';
 import TripFigures from './TripFigures';
 import { stopwatch } from './wording';
 

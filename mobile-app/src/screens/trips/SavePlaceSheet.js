@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm } from '../../components/dialogs';
 import SubmitButton from '../../components/fields/SubmitButton';
@@ -19,7 +20,8 @@ import { makeStyles, radius, space } from '../../theme';
 import NearbyPlaces from './NearbyPlaces';
 import PlaceFields from './PlaceFields';
 
-export default function SavePlaceSheet({ tripId, onClose }) {
+// Not a default export, which Metro would run, animation libraries and all, as soon as the live screen opens.
+export function SavePlaceSheet({ tripId, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('trips');
   const { top, bottom } = useSafeAreaInsets();
@@ -55,7 +57,7 @@ export default function SavePlaceSheet({ tripId, onClose }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <View role="dialog" aria-label={t('places.save')} style={styles.fill}>
+      <GestureHandlerRootView role="dialog" aria-label={t('places.save')} style={styles.fill}>
         <Tappable aria-label={t('cancel')} onPress={close} style={styles.fill} />
         <BottomSheet
           accessible={false}
@@ -81,7 +83,7 @@ export default function SavePlaceSheet({ tripId, onClose }) {
             </Stack>
           </BottomSheetScrollView>
         </BottomSheet>
-      </View>
+      </GestureHandlerRootView>
     </KeyboardAvoidingView>
   );
 }

@@ -1,0 +1,1 @@
+module.exports = require('@pahiya/mobile-app/scripts/metroConfig')(__dirname);

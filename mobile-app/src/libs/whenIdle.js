@@ -1,0 +1,9 @@
+const LONGEST_WAIT_MS = 1000;
+const SAFARI_WAIT_MS = 50;
+
+/** Resolves once the app has drawn and has nothing else to do. Safari cannot tell, so there it is a short pause. */
+export const whenIdle = () =>
+  new Promise((resolve) => {
+    if (globalThis.requestIdleCallback) globalThis.requestIdleCallback(() => resolve(), { timeout: LONGEST_WAIT_MS });
+    else setTimeout(resolve, SAFARI_WAIT_MS);
+  });

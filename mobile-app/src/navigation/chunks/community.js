@@ -1,0 +1,16 @@
+export default {
+  Community: () => require('../../screens/community/CommunityScreen').default,
+  CommunitySearch: () => require('../../screens/community/CommunitySearchScreen').default,
+  CommunityPage: () => require('../../screens/community/CommunityPageScreen').default,
+  CommunityForm: () => require('../../screens/community/CommunityFormScreen').default,
+  DecisionLog: () => require('../../screens/community/DecisionLogScreen').default,
+  Bans: () => require('../../screens/community/BansScreen').default,
+  Decision: () => require('../../screens/community/DecisionScreen').default,
+  Compose: () => require('../../screens/community/ComposeScreen').default,
+  Post: () => require('../../screens/community/PostScreen').default,
+  Profile: () => require('../../screens/community/ProfileScreen').default,
+  Follows: () => require('../../screens/community/FollowsScreen').default,
+  PublicVehicle: () => require('../../screens/community/PublicVehicleScreen').default,
+  EditProfile: () => require('../../screens/community/EditProfileScreen').default,
+  BlockedPeople: () => require('../../screens/community/BlockedPeopleScreen').default,
+};
