@@ -22,8 +22,6 @@ import { idsIn } from './tables.js';
  * @property {string | 0} [seen] The cursor of the last whole pull that its author had before them.
  */
 
-export * from './derivedId.js';
-
 export const MAX_OPS_PER_CHANGE = 100;
 export const MAX_OPS_PER_REQUEST = 500;
 export const MAX_RECORDS_PER_REPLY = 2000;

@@ -1,6 +1,7 @@
 export * from './applyOps.js';
 export * from './changes.js';
 export * from './checkOp.js';
+export * from './derivedId.js';
 export * from './edits.js';
 export * from './merge.js';
 export * from './odometerWarning.js';

@@ -1,6 +1,6 @@
 // How reminders follow services and each other. The record types name these rules, so they hold for every write.
 import { compareDates, indiaDay } from '../dates/index.js';
-import { derivedId } from '../records/changes.js';
+import { derivedId } from '../records/derivedId.js';
 import { recordsLinkedTo } from '../records/tables.js';
 import { serviceKm, targetsAfter } from './intervals.js';
 import { followUpOf, isOvertaken, isSameJob, jobsOf, openRemindersFor, remindersAfter } from './jobs.js';

@@ -5,6 +5,7 @@ import {
   isDerivedId,
   MAX_OPS_PER_CHANGE,
   MAX_OPS_PER_REQUEST,
+  RECORD_TYPES,
   withReplacedValues,
 } from '@pahiya/core/records';
 import { withReadingRecords } from '@pahiya/core/service';
@@ -84,7 +85,9 @@ export async function openLedger({ storage, newId, now }) {
       if (checked.issues) throw Object.assign(new Error(`This ${type} is not valid`), { code: 'invalid', ...checked });
       latest.set(id, { ...before, ...checked.op.set });
       if (!Object.keys(checked.op.set).length) return [];
-      return [before && !op.was ? withReplacedValues(checked.op, seenRecord ?? before) : checked.op];
+      // A form that meant to generate a record may find that another phone just has. It saw no values on it.
+      const replaced = seenRecord ?? (tables[type]?.has(id) ? RECORD_TYPES[type].defaults : before);
+      return [before && !op.was ? withReplacedValues(checked.op, replaced) : checked.op];
     });
   }
 
@@ -185,7 +188,11 @@ export async function openLedger({ storage, newId, now }) {
       if (!hasStopped() || outbox.changes().some(isUndoable)) return;
       await dropOutdatedBy(outbox.changes());
       await rewrite(afterMakingRoom(outbox.changes()));
-      await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), { isWithdrawal: true });
+      await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), {
+        isWithdrawal: true,
+        device,
+        seen: state.getState().seen,
+      });
     }),
 
     /** The ids that a generated record cannot take: those in use, and generated ones that were deleted. */

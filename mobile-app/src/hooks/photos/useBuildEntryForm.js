@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import useEntryForm from '../useEntryForm';
 import useFormat from '../useFormat';
 import { useTables } from '../useRecords';
-import { useNewId, useSave } from '../useSave';
+import { useFormSave, useNewId } from '../useSave';
 import useToday from '../useToday';
 
 const { fields } = RECORD_TYPES.buildEntry;
@@ -14,7 +14,7 @@ const NAMES = ['vehicleId', 'title', 'photoIds', 'date', 'costInr', 'part', 'mod
 export default function useBuildEntryForm(entry, start, onSaved) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
-  const [save, newId, tables, today, { inputs }] = [useSave(), useNewId(), useTables(), useToday(), useFormat()];
+  const [save, newId, tables, today, { inputs }] = [useFormSave(), useNewId(), useTables(), useToday(), useFormat()];
   const stored = entry ?? {
     ...start,
     modId: fields.modId.safeParse(start.modId).data,

@@ -25,7 +25,7 @@ import {
 import useEntryForm, { useFormValues } from '../useEntryForm';
 import useFormat from '../useFormat';
 import { useTables } from '../useRecords';
-import { useNewId, useSave } from '../useSave';
+import { useFormSave, useNewId } from '../useSave';
 import useToday from '../useToday';
 import useAskForNotifications from './useAskForNotifications';
 import useSameBillQuestion from './useSameBillQuestion';
@@ -44,7 +44,7 @@ export default function useMaintenanceForm({ service, reminder, vehicle }) {
   const navigation = useNavigation();
   const tables = useTables();
   const today = useToday();
-  const save = useSave();
+  const save = useFormSave();
   const newId = useNewId();
   const askForNotifications = useAskForNotifications();
   const askSameBill = useSameBillQuestion();

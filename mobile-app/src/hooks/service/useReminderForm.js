@@ -7,7 +7,7 @@ import { fillUntyped, presentValues } from '../../libs/service/prefill';
 import useEntryForm from '../useEntryForm';
 import useFormat from '../useFormat';
 import { useTables } from '../useRecords';
-import { useNewId, useSave } from '../useSave';
+import { useFormSave, useNewId } from '../useSave';
 import useToday from '../useToday';
 import useAgenda from './useAgenda';
 import useAskForNotifications from './useAskForNotifications';
@@ -23,7 +23,7 @@ export default function useReminderForm({ item, ...start }) {
   const tables = useTables();
   const agenda = useAgenda();
   const today = useToday();
-  const save = useSave();
+  const save = useFormSave();
   const newId = useNewId();
   const askForNotifications = useAskForNotifications();
   const [id] = useState(() => item?.id ?? newId());

@@ -7,11 +7,11 @@ import FormField from '../../components/fields/FormField';
 import useEntryForm from '../../hooks/useEntryForm';
 import useLimit from '../../hooks/useLimit';
 import { useRecord, useVehicles } from '../../hooks/useRecords';
-import { useNewId, useSave } from '../../hooks/useSave';
+import { useFormSave, useNewId } from '../../hooks/useSave';
 
 function AlbumForm({ navigation, album, vehicleId }) {
   const { t } = useTranslation('photos');
-  const [save, newId, vehicles, hasRoom] = [useSave(), useNewId(), useVehicles(), useLimit('album')];
+  const [save, newId, vehicles, hasRoom] = [useFormSave(), useNewId(), useVehicles(), useLimit('album')];
 
   const form = useEntryForm({
     initial: {

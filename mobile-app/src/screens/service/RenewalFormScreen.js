@@ -11,7 +11,7 @@ import useOpenReminder from '../../hooks/service/useOpenReminder';
 import useReminderWords from '../../hooks/service/useReminderWords';
 import useEntryForm from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
-import { useSave } from '../../hooks/useSave';
+import { useFormSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import { fillUntyped } from '../../libs/service/prefill';
 import SubjectCard from './SubjectCard';
@@ -21,7 +21,7 @@ function RenewalForm({ navigation, item }) {
   const format = useFormat();
   const words = useReminderWords();
   const today = useToday();
-  const save = useSave();
+  const save = useFormSave();
   const askForNotifications = useAskForNotifications();
   const { type, vehicle } = item;
   const suggestionFor = (date) => ({ validUntil: renewedUntil(item, vehicle, date) });

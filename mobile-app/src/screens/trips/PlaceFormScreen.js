@@ -6,13 +6,13 @@ import GoneScreen from '../../components/GoneScreen';
 import IconButton from '../../components/IconButton';
 import useEntryForm from '../../hooks/useEntryForm';
 import { useRecord } from '../../hooks/useRecords';
-import { useSave } from '../../hooks/useSave';
+import { useFormSave } from '../../hooks/useSave';
 import OsmCredit from './OsmCredit';
 import PlaceFields from './PlaceFields';
 
 function PlaceForm({ navigation, place }) {
   const { t } = useTranslation('trips');
-  const save = useSave();
+  const save = useFormSave();
   const { id, category, name, note } = place;
 
   async function saveAndLeave(op, options) {
