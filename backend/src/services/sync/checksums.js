@@ -11,7 +11,7 @@ import { raw, sql } from '../sql.js';
 export async function checksumsFor(db, readerId) {
   const ofType = (type) => sql`
     SELECT ${type}::text AS "type", count(*) || ':' ||
-      coalesce(sum(floor(extract(epoch FROM r."updatedAt") * 1000)::bigint % ${raw(String(CHECKSUM_MODULUS))}), 0) AS "checksum"
+      coalesce(sum(round(date_part('epoch', r."updatedAt") * 1000)::bigint % ${raw(String(CHECKSUM_MODULUS))}), 0) AS "checksum"
     FROM "RecordVersion" v JOIN ${raw(`"${tableNameOf(type)}"`)} r ON r."id" = v."id"
     WHERE v."ownerId" = ${readerId}::uuid AND v."type" = ${type} AND NOT v."deleted"`;
   const rows = await runSql(db, Prisma.join(Object.keys(RECORD_TYPES).map(ofType), ' UNION ALL '));

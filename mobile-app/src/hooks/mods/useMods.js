@@ -1,3 +1,4 @@
+import { OTHER } from '@pahiya/core/sync';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../useAccount';
 
@@ -9,7 +10,8 @@ const modsIn = ({ pages }) => [...new Map(pages.flatMap(({ items }) => items).ma
 /** The mods that pass some filters. A vehicle is described rather than named, since it may not have synced yet. */
 export function useMods({ vehicle, ...filters }) {
   const api = useApi();
-  const params = { ...filters, vehicleType: vehicle?.type, make: vehicle?.make, model: vehicle?.model };
+  const vehicleType = vehicle?.type === OTHER ? undefined : vehicle?.type;
+  const params = { ...filters, vehicleType, make: vehicle?.make, model: vehicle?.model };
   return useInfiniteQuery({
     queryKey: [...LISTS, params],
     queryFn: ({ pageParam }) => api.get('/mods', { ...params, cursor: pageParam }),

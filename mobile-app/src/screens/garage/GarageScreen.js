@@ -15,6 +15,7 @@ import Avatar from '../../components/photos/Avatar';
 import { useUser } from '../../hooks/useAccount';
 import useAddVehicle from '../../hooks/useAddVehicle';
 import { useVehicles } from '../../hooks/useRecords';
+import { useIsFirstPull } from '../../hooks/useSyncStatus';
 import { TARGET } from '../../theme';
 import MonthSpend from '../expenses/MonthSpend';
 import DueBanner from '../service/DueBanner';
@@ -28,6 +29,8 @@ export default function GarageScreen({ navigation }) {
   const user = useUser();
   const vehicles = useVehicles();
   const addVehicle = useAddVehicle();
+  const isFirstPull = useIsFirstPull();
+  const syncCard = <SyncCard onPress={() => navigation.navigate('Sync')} />;
 
   const openAccountMenu = () =>
     showMenu(`@${user.handle}`, [
@@ -53,6 +56,8 @@ export default function GarageScreen({ navigation }) {
         <NoVehicles />
       ) : (
         <>
+          {/* The figures below are not whole yet, which is said first. */}
+          {isFirstPull && syncCard}
           <HeroCard>
             <MonthSpend />
             <Button icon={Navigation} label={t('startTrip')} onPress={() => navigation.navigate('TripStart')} />
@@ -67,7 +72,7 @@ export default function GarageScreen({ navigation }) {
           ))}
         </>
       )}
-      <SyncCard onPress={() => navigation.navigate('Sync')} />
+      {!isFirstPull && syncCard}
     </Screen>
   );
 }

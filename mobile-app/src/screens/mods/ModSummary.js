@@ -12,7 +12,7 @@ import { useVehicles } from '../../hooks/useRecords';
 export default function ModSummary({ mod, fitted }) {
   const { t } = useTranslation('mods');
   const hasVehicles = useVehicles().length > 0;
-  const caution = t(`cautions.${mod.category}`);
+  const caution = t(`cautions.${mod.category}`, { defaultValue: '' });
   return (
     <>
       <Stack gap="xs">
