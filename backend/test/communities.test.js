@@ -171,3 +171,37 @@ test('someone who is leaving shows to no one, and their erasure mends counts and
     creatorId: null,
   });
 });
+
+test('a people search gives handles, then names, then matches in the middle, each once across pages', async () => {
+  const people = [
+    ['zoya_a', 'Zoya Khan'],
+    ['zoya_b', null],
+    ['biker_one', 'Zoya Ali'],
+    ['biker_two', 'ZOYA Shah'],
+    ['ms_zoya', 'Anita'],
+    ['biker_three', 'Farah Zoya शर्मा'],
+  ];
+  for (const [handle, displayName] of people) await server.signUp({ handle, displayName });
+  const me = await server.signUp();
+  const found = [];
+  for (let next = ''; next !== null;) {
+    const { body } = await me.get(`/users?q=Zoya&limit=1${next && `&cursor=${next}`}`).expect(200);
+    found.push(...body.items.map(({ handle }) => handle));
+    next = body.nextCursor;
+  }
+  expect(found).toEqual(people.map(([handle]) => handle));
+  expect(await itemsOf(me, `/users?q=${encodeURIComponent('शर्मा')}`)).toMatchObject([{ handle: 'biker_three' }]);
+});
+
+test('the member count drops as someone asks for deletion, and returns if they cancel', async () => {
+  const [owner, member] = await crowdOf(server, 2);
+  const community = await addCommunity(owner);
+  await join(member, community);
+  for (const [deletionRequestedAt, memberCount] of [
+    [new Date(), 1],
+    [null, 2],
+  ]) {
+    await server.ctx.db.user.update({ where: { id: member.id }, data: { deletionRequestedAt } });
+    expect(await itemsOf(owner, '/communities?joined=true')).toMatchObject([{ memberCount }]);
+  }
+});

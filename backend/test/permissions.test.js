@@ -116,6 +116,7 @@ function candidatesFor(collection) {
     media: [things.photo],
     users: [owner],
     members: [owner],
+    bans: [owner],
     communities: [things.community],
     posts: [things.post, things.hidden],
     comments: [things.comment],
@@ -130,7 +131,7 @@ function pathsFor(path) {
 }
 
 /** No query, and each filter of the route's that can be pointed at the owner. */
-function queriesFor(route) {
+function queriesFor(route, isStaff) {
   const filters = [
     { authorId: owner.id },
     { userId: owner.id },
@@ -140,6 +141,7 @@ function queriesFor(route) {
     { vehicleId: things.privateVehicle.id },
     { tripId: things.trip.id },
     HOME,
+    ...(isStaff ? [] : [{ reason: 'spam' }]),
   ];
   const usable = filters.filter((filter) => Object.keys(filter)[0] in (route.query?.shape ?? {}));
   return ['', ...usable.map((filter) => `?${new URLSearchParams(filter)}`)];
@@ -185,10 +187,10 @@ describe.each(Object.entries(CALLERS))('%s', (kind, { make, prepare, refused, is
       ...(mayReview ? [] : [HIDDEN_TEXT]),
       ...(isBlocked ? [owner.handle, things.post.text] : []),
     ];
-    // Staff may rename any community, which would only make the owner's view differ at the end.
-    const body = isStaff && method === 'patch' ? {} : bodyFor(route);
+    // Staff may rename or ban anything, which would only make the owner's view differ at the end.
+    const body = isStaff && (method === 'patch' || /bans|name-reset/.test(path)) ? {} : bodyFor(route);
 
-    for (const url of pathsFor(path).flatMap((one) => queriesFor(route).map((query) => one + query))) {
+    for (const url of pathsFor(path).flatMap((one) => queriesFor(route, isStaff).map((query) => one + query))) {
       const reply = await caller[method](url, body);
       if (refused[route.who]) expect(reply.body.error?.code, url).toBe(refused[route.who]);
       else if (route.who !== 'anyone') expect(['unauthorized', 'suspended'], url).not.toContain(reply.body.error?.code);

@@ -145,7 +145,7 @@ test('a shared photo is named nowhere until its bytes arrive', async () => {
   expect(await namingIt(paths, other)).toEqual(paths);
 });
 
-test('blocking a moderator does not hide a photo from them while it is reported', async () => {
+test('blocking a moderator does not hide a photo that was posted to their community', async () => {
   await share(true);
   const community = await addCommunity(other);
   const member = await server.signUp();
@@ -158,5 +158,53 @@ test('blocking a moderator does not hide a photo from them while it is reported'
 
   const decision = { targetType: 'post', targetId: post.id, action: 'dismiss', reason: 'Breaks no rule' };
   await other.post('/moderation/actions', decision).expect(204);
+  expect(await isSeenBy(other)).toBe(true);
+  await owner.delete(`/posts/${post.id}`).expect(204);
   expect(await isSeenBy(other)).toBe(false);
+});
+
+describe('a photo that is shared only for a post or an avatar', () => {
+  const attach = (fields) => ({ photoIds: [photo.id], sharePhotoIds: [photo.id], ...fields });
+  const isShared = async () => (await owner.get(`/photos/${photo.id}`)).body.isShared;
+
+  test('is private again once the last of them has gone', async () => {
+    const posts = [await addPost(owner, attach()), await addPost(owner, { photoIds: [photo.id] })];
+    await owner.patch('/me', { avatarPhotoId: photo.id }).expect(200);
+    for (const { id } of posts) {
+      await owner.delete(`/posts/${id}`).expect(204);
+      expect(await isSeenBy(other)).toBe(true);
+    }
+    const next = await addPhoto(owner);
+    await owner.patch('/me', { avatarPhotoId: next.id, shareAvatar: true }).expect(200);
+    expect(await isShared()).toBe(false);
+    await other.get(photo.blobUrl).expect(404);
+    await other.get(next.blobUrl).expect(200);
+  });
+
+  test('is not shared by a post or a profile that is refused', async () => {
+    await owner.post('/posts', attach({ id: (await addPost(other)).id })).expect(409);
+    await owner.patch('/me', { avatarPhotoId: photo.id, shareAvatar: true, handle: other.handle }).expect(409);
+    expect(await isShared()).toBe(false);
+  });
+
+  test('stays shared if its owner has since shared it for its own sake', async () => {
+    const post = await addPost(owner, attach());
+    await share(false);
+    await share(true);
+    await owner.delete(`/posts/${post.id}`).expect(204);
+    expect(await isSeenBy(other)).toBe(true);
+  });
+
+  test('leaves the profile while its post is hidden', async () => {
+    const post = await addPost(owner, attach());
+    const staff = await server.signUp({ role: 'platformModerator' });
+    const decide = (action) =>
+      staff
+        .post('/moderation/actions', { targetType: 'post', targetId: post.id, action, reason: 'Checking' })
+        .expect(204);
+    await decide('hide');
+    expect(await Promise.all([other, staff].map(isSeenBy))).toEqual([false, true]);
+    await decide('restore');
+    expect(await isSeenBy(other)).toBe(true);
+  });
 });

@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { addComment, addCommunity, addPost, crowdOf, follow, itemsOf, join } from '../../test/support/community.js';
+import {
+  addComment,
+  addCommunity,
+  addPost,
+  crowdOf,
+  follow,
+  itemsOf,
+  join,
+  report,
+} from '../../test/support/community.js';
 import { addPhoto } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
 
@@ -63,12 +72,13 @@ test('a post or comment that is sent twice is made once, and its id gives no one
   await other.post(`/posts/${post.id}/comments`, comment).expect(409);
 });
 
-test('only their authors delete posts and comments, and the count follows', async () => {
+test('people delete their posts, their comments and comments on their posts, and the count follows', async () => {
   const [author, reader] = await crowdOf(server, 2);
   const post = await addPost(author);
   const comment = await addComment(reader, post);
-  await addComment(author, post, 'Thanks');
-  await author.delete(`/posts/${post.id}/comments/${comment.id}`).expect(403);
+  const thanks = await addComment(author, post, 'Thanks');
+  await reader.delete(`/posts/${post.id}/comments/${thanks.id}`).expect(403);
+  await author.delete(`/posts/${post.id}/comments/${(await addComment(reader, post)).id}`).expect(204);
   await reader.delete(`/posts/${post.id}/comments/${comment.id}`).expect(204);
   expect(await itemsOf(reader, `/posts/${post.id}/comments`)).toMatchObject([
     { text: 'Thanks', author: { handle: author.handle } },
@@ -149,4 +159,31 @@ test('only members post to a community', async () => {
   const [owner, outsider] = await crowdOf(server, 2);
   await outsider.post('/posts', { text: 'Hello', communityId: (await addCommunity(owner)).id }).expect(403);
   await outsider.post('/posts', { text: 'Hello', communityId: randomUUID() }).expect(404);
+});
+
+test('a post or comment that is sent again with a correction stays one, unless it is rewritten or reported', async () => {
+  const [author, reader] = await crowdOf(server, 2);
+  const { id } = await addPost(author, { text: 'Hello' });
+  await addPost(author, { id, text: 'Hello.' });
+  const comment = await addComment(reader, { id }, 'Hi');
+  await reader.post(`/posts/${id}/comments`, { id: comment.id, text: 'Hi.' }).expect(201);
+  expect(await feedOf(author)).toEqual(['Hello.']);
+  expect(await itemsOf(author, `/posts/${id}/comments`)).toMatchObject([{ text: 'Hi.' }]);
+
+  await author.post('/posts', { id, text: 'Another subject' }).expect(409);
+  await report(reader, { id });
+  expect((await author.post('/posts', { id, text: 'Hello!' }).expect(409)).body.error.code).toBe('alreadySent');
+  expect(await feedOf(author)).toEqual(['Hello.']);
+});
+
+test.each(['author', 'commenter'])('a block by the %s takes a comment off the post for everyone', async (blocker) => {
+  const [author, commenter, reader] = await crowdOf(server, 3);
+  const post = await addPost(author);
+  await addComment(commenter, post);
+  const [one, other] = blocker === 'author' ? [author, commenter] : [commenter, author];
+  await one.post(`/users/${other.id}/blocks`).expect(204);
+  expect(await itemsOf(reader, `/posts/${post.id}/comments`)).toEqual([]);
+  expect((await read(reader, post)).commentCount).toBe(0);
+  await one.delete(`/users/${other.id}/blocks`).expect(204);
+  expect(await itemsOf(reader, `/posts/${post.id}/comments`)).toHaveLength(1);
 });

@@ -116,3 +116,13 @@ describe('importing', () => {
     await send('import', FILE).expect(400);
   });
 });
+
+test("an edit that would overwrite a colleague's is refused, with what they wrote", async () => {
+  const seen = await addMod(staff, { sellerLinks: [{ seller: 'Shop', url: 'https://shop.example/part' }] });
+  const edit = (fields, from) =>
+    staff.put(`/staff/mods/${seen.id}`, { ...from, ...fields, seen: from, reason: 'Edit' });
+  const { body: first } = await edit({ priceMaxInr: 3000, sellerLinks: [] }, seen).expect(200);
+  const { error } = (await edit({ description: 'Washable' }, seen).expect(409)).body;
+  expect([error.code, error.current]).toEqual(['stale', { priceMaxInr: 3000, sellerLinks: [] }]);
+  expect((await edit({ description: 'Washable' }, first).expect(200)).body.priceMaxInr).toBe(3000);
+});

@@ -1,7 +1,16 @@
-import { decodeRoute, haversineKm } from '@pahiya/core/trips';
+import { decodeRoute } from '@pahiya/core/trips';
 import { beforeEach, expect, test } from 'vitest';
-import { addPost, addRecordedTrip, crowdOf, driveThrough, fromHome, HOME } from '../../test/support/community.js';
+import {
+  addPost,
+  addRecordedTrip,
+  crowdOf,
+  driveThrough,
+  fromHome,
+  HOME,
+  nearestKm,
+} from '../../test/support/community.js';
 import { useServer } from '../../test/support/useServer.js';
+import recutJob from '../src/jobs/recutStories.js';
 
 const server = useServer();
 let author, reader, vehicle;
@@ -15,12 +24,6 @@ const drive = (...corners) => addRecordedTrip(author, vehicle.id, driveThrough(.
 const preview = async (trip) => (await author.get(`/trips/${trip.id}/story`).expect(200)).body;
 const share = (trip) => addPost(author, { kind: 'tripStory', tripId: trip.id });
 const storyIn = async (post) => (await reader.get(`/posts/${post.id}`).expect(200)).body.story;
-const nearestKm = ({ route }, place) =>
-  Math.min(
-    ...decodeRoute(route)
-      .flat()
-      .map((point) => haversineKm(point, place)),
-  );
 
 test('others get exactly the preview: no ends, no places near them, and figures of the cut line', async () => {
   const trip = await drive([0, 0], [10, 0], [10, 10]);
@@ -77,4 +80,46 @@ test('a trip is not shared while it is under way, before its points arrive, or b
   const active = await author.add('trip', { vehicleId: vehicle.id, status: 'active' });
   await author.post('/posts', { tripId: active.id }).expect(400);
   await reader.post('/posts', { tripId: waiting.id }).expect(404);
+});
+
+/** From 8 km south to home, where the recording runs on all night, and then 7 km east. */
+function forgetStop() {
+  const points = driveThrough([-8, 0], [0, 0], [0, 7]);
+  const overnight = (point, index) => (index > 80 ? { ...point, ts: point.ts + 12 * 3_600_000 } : point);
+  return addRecordedTrip(author, vehicle.id, points.map(overnight));
+}
+
+test('a home in the middle of a trip is hidden, and a place there shows only in the post that ticks it', async () => {
+  const trip = await forgetStop();
+  const lunch = await author.add('savedPlace', { tripId: trip.id, name: 'Lunch', ...fromHome(0.1) });
+  await author.add('savedPlace', { tripId: trip.id, name: 'Home', ...HOME });
+  const elsewhere = await author.add('savedPlace', { tripId: (await drive([0, 0], [3, 0])).id });
+  const plain = await share(trip);
+  const ticked = await addPost(author, { tripId: trip.id, tickedPlaceIds: [lunch.id, elsewhere.id] });
+  expect(nearestKm(await storyIn(plain), HOME)).toBeGreaterThan(0.5);
+  expect((await storyIn(plain)).places).toEqual([]);
+  expect(await storyIn(ticked)).toEqual({
+    ...(await storyIn(plain)),
+    places: [expect.objectContaining({ name: 'Lunch' })],
+  });
+  await author.patch(`/saved-places/${lunch.id}`, HOME).expect(200);
+  expect((await storyIn(ticked)).places).toEqual([]);
+});
+
+test('a story that was cut only at its ends shows no line or place until the job has hidden its rests', async () => {
+  const trip = await forgetStop();
+  const addPlace = async (name, north) =>
+    (await author.add('savedPlace', { tripId: trip.id, name, ...fromHome(north) })).id;
+  const placeIds = [await addPlace('Dhaba', -4), await addPlace('Home', 0)];
+  const post = await share(trip);
+  await addPlace('Added after posting', -5);
+  await server.ctx.db.privacyZone.deleteMany({ where: { ownerId: author.id } });
+  await server.ctx.db.tripStory.update({ where: { tripId: trip.id }, data: { placeIds, needsCut: true, route: null } });
+  expect(await storyIn(post)).toMatchObject({ route: null, places: [] });
+
+  await recutJob.run(server.ctx);
+  const story = await storyIn(post);
+  expect(decodeRoute(story.route)).toHaveLength(2);
+  expect(nearestKm(story, HOME)).toBeGreaterThan(0.5);
+  expect(story.places).toMatchObject([{ name: 'Dhaba' }]);
 });

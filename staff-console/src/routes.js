@@ -12,6 +12,7 @@ export const ROUTES = [
     children: [
       page('', () => import('./pages/dashboard/DashboardPage')),
       page('reports', () => import('./pages/reports/ReportsPage')),
+      page('word-list', () => import('./pages/reports/WordListPage')),
       page('users', () => import('./pages/users/UsersPage')),
       page('deletions', () => import('./pages/users/DeletionsPage')),
       page('log', () => import('./pages/log/ActionLogPage')),

@@ -34,6 +34,7 @@ model Membership {
   userId      String   @db.Uuid
   role        String
   joinedAt    DateTime @db.Timestamptz(3)
+  isLeaving   Boolean  @default(false)
 
   @@id([communityId, userId])
 }
@@ -47,6 +48,8 @@ model Post {
   photoIds     String[] @default([]) @db.Uuid
   vehicleId    String?  @db.Uuid
   tripId       String?  @db.Uuid
+  tickedPlaceIds String[] @default([]) @db.Uuid
+  revision     Int      @default(0)
   likeCount    Int      @default(0)
   commentCount Int      @default(0)
   status       String   @default("visible")
@@ -60,6 +63,7 @@ model Comment {
   postId       String   @db.Uuid
   authorId     String   @db.Uuid
   text         String
+  revision     Int      @default(0)
   status       String   @default("visible")
   statusBy     String?
   statusReason String?
@@ -79,6 +83,7 @@ model PrivacyZone {
   lat     Float
   lng     Float
   radiusM Float
+  isApplied Boolean @default(false)
 }
 
 model TripStory {
@@ -88,6 +93,7 @@ model TripStory {
   movingSeconds Int?
   route         String?
   placeIds      String[] @db.Uuid
+  needsCut      Boolean  @default(false)
 }
 
 model Report {
@@ -114,4 +120,26 @@ model ModerationAction {
   communityId String?  @db.Uuid
   reason      String
   createdAt   DateTime @default(now()) @db.Timestamptz(3)
+}
+
+model AttachedPhoto {
+  photoId String @id @db.Uuid
+  ownerId String @db.Uuid
+}
+
+model Ban {
+  communityId String   @db.Uuid
+  userId      String   @db.Uuid
+  createdAt   DateTime @db.Timestamptz(3)
+
+  @@id([communityId, userId])
+}
+
+model HiddenVehicle {
+  vehicleId String @id @db.Uuid
+}
+
+model ListedWord {
+  key  String @id
+  word String
 }

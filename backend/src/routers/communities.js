@@ -1,4 +1,4 @@
-import { communityFields, MEMBER_ROLES } from '@pahiya/core/community';
+import { communityFields, MEMBER_ROLES, reasonFields } from '@pahiya/core/community';
 import { id, moment, text } from '@pahiya/core/fields';
 import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import { z } from 'zod';
@@ -10,10 +10,15 @@ import {
   suggestCommunities,
 } from '../services/community/communityViews.js';
 import { joinCommunity, leaveCommunity, listMembers, memberPaging, setRole } from '../services/community/members.js';
+import { ban, expelMember, listBans, unban } from '../services/moderation/bans.js';
+import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
+import { seenSchema } from '../services/staleEdit.js';
 import { community, person } from './replies/community.js';
 
 const role = z.enum(MEMBER_ROLES);
+const withReason = z.object(reasonFields);
+const personIn = (params, { reason }) => ({ communityId: params.id, userId: params.userId, reason });
 const filters = z.object({ q: text(80), vehicleType: z.enum(VEHICLE_TYPES), joined: z.stringbool() }).partial();
 
 export default [
@@ -57,7 +62,10 @@ export default [
     path: '/communities/:id',
     who: 'member',
     summary: 'Change a community, as its owner or as staff',
-    body: z.object(communityFields).partial(),
+    body: z
+      .object(communityFields)
+      .partial()
+      .extend({ seen: seenSchema(communityFields) }),
     reply: community,
     handle: ({ ctx, user, params, body }) => updateCommunity(ctx, user, params.id, body),
   },
@@ -92,5 +100,38 @@ export default [
     summary: 'Give a member another role, as the owner',
     body: z.object({ role }),
     handle: ({ ctx, user, params, body }) => setRole(ctx, user, params.id, params.userId, body.role),
+  },
+  {
+    method: 'delete',
+    path: '/communities/:id/members/:userId',
+    who: 'member',
+    summary: 'Remove a member whose role is below yours. They may join again',
+    query: withReason,
+    handle: ({ ctx, user, params, query }) => expelMember(ctx, user, personIn(params, query)),
+  },
+  {
+    method: 'get',
+    path: '/communities/:id/bans',
+    who: 'member',
+    summary: 'Who is banned from a community that you moderate, the latest first',
+    query: z.object(newestPaging.query),
+    reply: pageOf(person),
+    handle: ({ ctx, user, params, query }) => listBans(ctx, user, params.id, query),
+  },
+  {
+    method: 'put',
+    path: '/communities/:id/bans/:userId',
+    who: 'member',
+    summary: 'Stop someone joining, posting, commenting and liking in a community that you moderate',
+    body: withReason,
+    handle: ({ ctx, user, params, body }) => ban(ctx, user, personIn(params, body)),
+  },
+  {
+    method: 'delete',
+    path: '/communities/:id/bans/:userId',
+    who: 'member',
+    summary: 'Lift a ban',
+    query: withReason,
+    handle: ({ ctx, user, params, query }) => unban(ctx, user, personIn(params, query)),
   },
 ];

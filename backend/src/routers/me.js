@@ -22,6 +22,7 @@ export default [
     body: profileSchema
       .extend({
         avatarPhotoId: id.nullable(),
+        shareAvatar: z.boolean().describe('Shares a private photo for as long as it is the avatar'),
         acceptTerms: z.literal(true),
         language: languageTag.transform((tag) => pickLanguage(tag)),
       })

@@ -95,7 +95,7 @@ export default [
     method: 'delete',
     path: '/posts/:id/comments/:commentId',
     who: 'signedIn',
-    summary: 'Delete a comment of yours',
+    summary: 'Delete a comment of yours, or any on a post of yours',
     handle: ({ ctx, user, params }) => deleteComment(ctx, user, params.id, params.commentId),
   },
   {

@@ -8,6 +8,7 @@ import { planModImport, writeMods } from '../services/mods/importMods.js';
 import { findMod, modSchema } from '../services/mods/present.js';
 import { pageOf } from '../services/paging.js';
 import { reason } from '../services/staff/reason.js';
+import { seenSchema } from '../services/staleEdit.js';
 import { csvImportRoutes } from './staff/csvImportRoutes.js';
 
 const modWithReason = modFieldsSchema.safeExtend({ reason });
@@ -50,7 +51,7 @@ export default [
     path: '/staff/mods/:id',
     who: 'staff',
     summary: "Replace a mod's details, fits and sellers",
-    body: modWithReason,
+    body: modWithReason.safeExtend({ seen: seenSchema(modFieldsSchema.shape) }),
     reply: modSchema,
     handle: ({ ctx, user, params, body }) => editMod(ctx, user, params.id, body),
   },

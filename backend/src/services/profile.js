@@ -3,7 +3,8 @@ import { photoPath } from '@pahiya/core/photos';
 import { hasPremium } from '@pahiya/core/plans';
 import { findCity } from '@pahiya/core/regions';
 import { isUniqueViolation } from '../database.js';
-import { conflict, invalid, notFound } from '../errors.js';
+import { conflict, suspended } from '../errors.js';
+import { attachPhotos, unshareDetachedPhotos } from './media/sharing.js';
 
 export const avatarUrlOf = ({ avatarPhotoId }) => avatarPhotoId && photoPath(avatarPhotoId);
 
@@ -14,21 +15,24 @@ export const presentAccount = ({ clock }, user) => ({
   isPremium: hasPremium(user, clock.now()),
 });
 
-async function checkAvatar({ db }, user, id) {
-  const photo = await db.photo.findFirst({ where: { id, ownerId: user.id } });
-  if (!photo) throw notFound('That photo');
-  if (!photo.isShared) throw invalid({ avatarPhotoId: 'Share the photo first' });
+const PUBLIC_FIELDS = ['handle', 'displayName', 'avatarPhotoId'];
+
+function refuseTakenHandle(error) {
+  if (!isUniqueViolation(error)) throw error;
+  const message = 'Someone already has that handle.';
+  throw conflict('handleTaken', message, { fields: { handle: message } });
 }
 
-export async function updateProfile(ctx, user, { acceptTerms, ...data }) {
-  if (data.avatarPhotoId) await checkAvatar(ctx, user, data.avatarPhotoId);
+export async function updateProfile(ctx, user, { acceptTerms, shareAvatar, ...data }) {
+  if (user.suspended && PUBLIC_FIELDS.some((name) => data[name] && data[name] !== user[name])) throw suspended();
   if (data.city) data.city = findCity(data.city, data.state ?? user.state)?.name ?? data.city;
   if (acceptTerms) data.termsAcceptedAt = user.termsAcceptedAt ?? ctx.clock.now();
-  try {
-    return presentAccount(ctx, await ctx.db.user.update({ where: { id: user.id }, data }));
-  } catch (error) {
-    if (!isUniqueViolation(error)) throw error;
-    const message = 'Someone already has that handle.';
-    throw conflict('handleTaken', message, { fields: { handle: message } });
-  }
+
+  const ids = data.avatarPhotoId ? [data.avatarPhotoId] : [];
+  let updated;
+  await attachPhotos(ctx, user.id, { ids, agreedIds: shareAvatar ? ids : [], field: 'avatarPhotoId' }, async (db) => {
+    updated = await db.user.update({ where: { id: user.id }, data });
+  }).catch(refuseTakenHandle);
+  if ('avatarPhotoId' in data) await unshareDetachedPhotos(ctx, user.id);
+  return presentAccount(ctx, updated);
 }

@@ -5,6 +5,7 @@ import { VEHICLE_TYPES } from '../vehicles/index.js';
 export const POST_KINDS = ['general', 'build', 'tripStory'];
 export const MAX_POST_LENGTH = 2000;
 export const MAX_POST_PHOTOS = 10;
+export const MAX_STORY_PLACES = 200;
 
 export const postFields = {
   kind: z.enum(POST_KINDS).default('general'),
@@ -13,12 +14,21 @@ export const postFields = {
   communityId: id.nullish(),
   vehicleId: id.nullish(),
   tripId: id.nullish(),
+  tickedPlaceIds: z
+    .array(id)
+    .max(MAX_STORY_PLACES)
+    .default([])
+    .describe('Places of the trip to show although its story hides them'),
 };
 
 export const hasContent = (post) => Boolean(post.text?.trim() || post.photoIds?.length || post.tripId);
 
 export const newPostSchema = z
-  .object({ id: id.optional(), ...postFields })
+  .object({
+    id: id.optional(),
+    ...postFields,
+    sharePhotoIds: postFields.photoIds.describe('Those of its private photos to share for as long as the post stands'),
+  })
   .refine(hasContent, rule('emptyPost', 'Write something, or add a photo or a trip', ['text']));
 
 export const commentFields = { text: requiredText(500) };

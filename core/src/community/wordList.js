@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { requiredText, rule } from '../fields/index.js';
 import { searchKey } from '../input/index.js';
 
-const MAX_LISTED_WORDS = 1000;
+export const MAX_LISTED_WORDS = 1000;
 
 // Soft hyphens and zero-width characters would split a word that reads as whole.
 const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 // Anything but Latin and Indian letters, digits and accents. U+0964 and U+0965 are full stops.
-const BETWEEN_WORDS = /[^a-z0-9\u0300-\u036f\u0900-\u0963\u0966-\u0dff]+/i;
+const BETWEEN_WORDS = /[^\u0300-\u036f\u0900-\u0963\u0966-\u0dffa-z0-9]+/i;
 
 /** A text's words, each as its search key, with one space between them. */
 const wordsOf = (text) =>

@@ -5,6 +5,7 @@ import { follow } from '../../../backend/src/services/community/follows.js';
 import { joinCommunity } from '../../../backend/src/services/community/members.js';
 import { createPost, setLiked } from '../../../backend/src/services/community/posts.js';
 import { moderate } from '../../../backend/src/services/moderation/actions.js';
+import { ban } from '../../../backend/src/services/moderation/bans.js';
 import { createReport } from '../../../backend/src/services/moderation/reports.js';
 import { COMMUNITIES, PEOPLE, postsFor } from '../communityCast.js';
 
@@ -64,5 +65,7 @@ export default async function addCommunity(ctx, demo) {
     if (removedFor)
       await moderate(later, people.owner, { targetType: 'post', targetId: id, action: 'remove', reason: removedFor });
   }
+  const spammer = { communityId: communityIds.riders, userId: people.spammer.id };
+  await ban(hoursAgo(10), people.owner, { ...spammer, reason: 'No adverts (rule 3)' });
   await createReport(hoursAgo(20), people.tourer, { targetType: 'user', targetId: people.spammer.id, reason: 'scam' });
 }

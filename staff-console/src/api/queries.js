@@ -16,6 +16,14 @@ export const usePages = (url, params) =>
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
 
-/** A write. It is over once the page has been read again, which even a refusal may show to be out of date. */
+export const rereadPage = () => queryClient.invalidateQueries({ queryKey: ['read'] });
+
+/** Someone else changed the thing first. */
+export const isOvertaken = (error) => ['decided', 'stale'].includes(error?.code);
+
+/**
+ * A write. It is over once the page has been read again, which even a refusal may show to be out of date. After one
+ * that was overtaken the caller rereads, since that can take away the very dialog that says what happened.
+ */
 export const useWrite = (mutationFn) =>
-  useMutation({ mutationFn, onSettled: () => queryClient.invalidateQueries({ queryKey: ['read'] }) });
+  useMutation({ mutationFn, onSettled: (_, error) => (isOvertaken(error) ? undefined : rereadPage()) });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWrite } from '../api/queries';
+import { isOvertaken, rereadPage, useWrite } from '../api/queries';
 import Button from './Button';
 import Dialog from './Dialog';
 import Field from './Field';
@@ -25,6 +25,20 @@ export default function ReasonDialog({ title, message, action, danger, reasons =
         onDone?.(result);
       },
     });
+  }
+
+  if (isOvertaken(write.error)) {
+    const showNewState = () => rereadPage().then(onClose);
+    return (
+      <Dialog title={title} onClose={showNewState}>
+        <div className="flex flex-col gap-4">
+          <Notice>{write.error.message}</Notice>
+          <Button kind="primary" onClick={showNewState}>
+            See it as it is now
+          </Button>
+        </div>
+      </Dialog>
+    );
   }
 
   return (

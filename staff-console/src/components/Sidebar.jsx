@@ -1,4 +1,4 @@
-import { Flag, Fuel, LayoutDashboard, Menu, ScrollText, Sparkles, Users, UserX, X } from 'lucide-react';
+import { Flag, Fuel, LayoutDashboard, Menu, ScrollText, Sparkles, Users, UserX, WholeWord, X } from 'lucide-react';
 import { useState } from 'react';
 import { NavLink } from 'react-router';
 import Brand from './Brand';
@@ -9,6 +9,7 @@ const GROUPS = {
   Overview: [['/', 'Dashboard', LayoutDashboard]],
   People: [
     ['/reports', 'Reports', Flag],
+    ['/word-list', 'Word list', WholeWord],
     ['/users', 'Users', Users],
     ['/deletions', 'Deletion requests', UserX],
     ['/log', 'Action log', ScrollText],

@@ -3,6 +3,7 @@
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { readMeter } from '@pahiya/core/trips';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import recutJob from '../../../backend/src/jobs/recutStories.js';
 import { startSession } from '../../../backend/src/services/auth/sessions.js';
 import { runOn } from '../../../dev/database.js';
 import { createRecorder } from '../../../mobile-app/src/offline/trips/recorder.js';
@@ -28,6 +29,7 @@ describe.each(readdirSync(import.meta.dirname).filter((name) => name.startsWith(
   test('the database and its photos open whole once migrated', async () => {
     cpSync(`${folder}/media`, server.env.MEDIA_DIR, { recursive: true });
     const api = callerAt(server.url, (await startSession(server.ctx, owner)).accessToken);
+    await recutJob.run(server.ctx);
     for (const [path, reply] of Object.entries(replies)) expect((await api.get(path)).body).toMatchObject(reply);
     await api.get(replies['/photos'].items[0].blobUrl).expect(200).expect('Content-Type', 'image/jpeg');
   });

@@ -17,7 +17,7 @@ export const person = z.object({
 export const publicVehicle = partOf(
   'vehicle',
   'type make model variant fuelType year bhp torqueNm mileageKmpl coverPhotoId',
-).extend({ ownerId: id });
+).extend({ ownerId: id, isHidden: z.boolean() });
 
 export const publicBuildEntry = partOf('buildEntry', 'vehicleId title notes date modId part photoIds');
 
@@ -33,6 +33,7 @@ export const community = z.object({
   memberCount: z.int(),
   createdAt: moment,
   myRole: z.enum(MEMBER_ROLES).nullable(),
+  isBanned: z.boolean(),
 });
 
 export const communityName = community.pick({ id: true, name: true }).nullable();
@@ -51,8 +52,9 @@ export const comment = z.object({
   author: person,
   text: z.string(),
   status: z.enum(CONTENT_STATUSES),
-  statusBy: z.enum(['reports', 'moderator', 'staff']).nullable(),
+  statusBy: z.enum(['reports', 'words', 'moderator', 'staff']).nullable(),
   statusReason: z.string().nullable(),
+  revision: z.int(),
   createdAt: moment,
 });
 

@@ -1,21 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { id as idSchema, moment } from '@pahiya/core/fields';
 import { runSql, transaction } from '../../database.js';
-import { conflict, forbidden, notFound } from '../../errors.js';
+import { forbidden, notFound } from '../../errors.js';
+import { requireUnbanned } from '../moderation/bans.js';
 import { keyPaging } from '../paging.js';
 import { spend } from '../rateLimit.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
 import { lockPost } from './postLock.js';
 import { getPost } from './postViews.js';
-import { columnsOf, isReadableBy, pageBy, personOf, sql } from './sql.js';
+import { columnsOf, isCommentReadableBy, pageBy, personOf, sql } from './sql.js';
+import { storeContent } from './storeContent.js';
 
 export const commentPaging = keyPaging({ createdAt: moment, id: idSchema }, 'asc');
 
 const selectComments = (ctx, viewer, rest) =>
   runSql(
     ctx.db,
-    sql`SELECT ${columnsOf('Comment', 'c')}, ${personOf(viewer, 'c."authorId"')} AS "author" FROM "Comment" c WHERE ${isReadableBy(viewer, 'c')} ${rest}`,
+    sql`SELECT ${columnsOf('Comment', 'c')}, ${personOf(viewer, 'c."authorId"')} AS "author"
+    FROM "Comment" c JOIN "Post" p ON p."id" = c."postId" WHERE ${isCommentReadableBy(viewer)} ${rest}`,
   );
 
 /** A comment that the viewer may read, on a post that they may read. */
@@ -32,24 +35,23 @@ export async function listComments(ctx, viewer, postId, query) {
   return commentPaging.page(await selectComments(ctx, viewer, sql`AND c."postId" = ${postId} ${page}`), query);
 }
 
-/** Sending the same `id` again gives the comment that it made the first time. */
+/** Sending the same `id` again never makes a second comment: see `storeContent`. */
 export async function createComment(ctx, user, postId, { id = randomUUID(), text }) {
-  await getPost(ctx, user, postId);
+  const { communityId } = await getPost(ctx, user, postId);
+  await requireUnbanned(ctx.db, user, communityId);
   await spend(ctx, LIMITS.comments, user.id);
-  const data = { id, postId, text, authorId: user.id, createdAt: ctx.clock.now() };
-  await linked(ctx.db.comment.createMany({ data, skipDuplicates: true }));
-  const comment = await getComment(ctx, user, id);
-  if (comment.authorId !== user.id || comment.postId !== postId) throw conflict('exists', 'That id is already in use.');
-  return comment;
+  const identity = { id, postId, authorId: user.id, createdAt: ctx.clock.now() };
+  await linked(transaction(ctx, (db) => storeContent(db, 'comment', identity, { text }), { queue: postId }));
+  return getComment(ctx, user, id);
 }
 
 export async function deleteComment(ctx, user, postId, id) {
-  const where = { id, postId, authorId: user.id };
   const { count } = await transaction(ctx, async (db) => {
-    await lockPost(db, postId);
-    return db.comment.deleteMany({ where });
+    const isOnOwnPost = (await lockPost(db, postId))?.authorId === user.id;
+    return db.comment.deleteMany({ where: { id, postId, ...(!isOnOwnPost && { authorId: user.id }) } });
   });
   if (count) return;
   const comment = await getComment(ctx, user, id);
-  throw comment.postId === postId ? forbidden('Only its author may delete a comment.') : notFound('That comment');
+  if (comment.postId !== postId) throw notFound('That comment');
+  throw forbidden('Only its author, or the post’s, may delete a comment.');
 }

@@ -5,8 +5,10 @@ import { isUniqueViolation, transaction } from '../../database.js';
 import { conflict, forbidden, invalid } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { spend } from '../rateLimit.js';
+import { refuseStaleEdit } from '../staleEdit.js';
 import { getCommunity, vehicleKey } from './communityViews.js';
 import { LIMITS } from './limits.js';
+import { changeCommunity } from './succession.js';
 
 function rowOf({ name, vehicleType, description, rules, ...typed }) {
   if (typed.model && !typed.make) throw invalid({ make: 'A model needs its make' });
@@ -42,18 +44,19 @@ export async function createCommunity(ctx, user, fields) {
   return getCommunity(ctx, user, await transaction(ctx, found).catch(refuseTakenName));
 }
 
-export async function updateCommunity(ctx, user, id, fields) {
+export async function updateCommunity(ctx, user, id, { seen, ...fields }) {
   const community = await getCommunity(ctx, user, id);
   const isOwner = community.myRole === 'owner';
   if (!isOwner && !isStaff(user)) throw forbidden('Only its owner may change a community.');
-  const data = rowOf({ ...community, ...fields });
-  const changed = Object.keys(fields).filter((name) => data[name] !== community[name]);
-  async function edit(db) {
+  async function edit(db, stored) {
+    refuseStaleEdit(stored, fields, seen);
+    const data = rowOf({ ...stored, ...fields });
+    const changed = Object.keys(fields).filter((name) => data[name] !== stored[name]);
     await db.community.updateMany({ where: { id }, data });
     if (isOwner || !changed.length) return;
     const reason = `Changed ${changed.join(', ')} of ${community.name}`;
     await logAction(db, { actorId: user.id, action: 'editCommunity', targetType: 'community', targetId: id, reason });
   }
-  await transaction(ctx, edit).catch(refuseTakenName);
+  await changeCommunity(ctx, id, edit).catch(refuseTakenName);
   return getCommunity(ctx, user, id);
 }

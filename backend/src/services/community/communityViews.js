@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
-import { MEMBER_COUNT } from './counts.js';
 import { andIf, pageBy, raw, sql } from './sql.js';
 
 const SUGGESTIONS = 6;
@@ -20,7 +19,8 @@ const selectCommunities = (ctx, viewer, rest) =>
     ctx.db,
     sql`
     SELECT c."id", c."name", c."vehicleType", c."make", c."model", c."description", c."rules", c."creatorId",
-      ${raw(MEMBER_COUNT)} AS "memberCount", c."createdAt", m."role" AS "myRole"
+      c."memberCount", c."createdAt", m."role" AS "myRole",
+      c."id" = ANY (ARRAY(SELECT "communityId" FROM "Ban" WHERE "userId" = ${viewer.id})) AS "isBanned"
     FROM "Community" c LEFT JOIN "Membership" m ON m."communityId" = c."id" AND m."userId" = ${viewer.id} ${rest}`,
   );
 
@@ -40,8 +40,8 @@ export async function listCommunities(ctx, viewer, { q, vehicleType, joined, ...
   const rest = sql`
     WHERE true ${andIf(q, matches(q ?? ''))}
     ${andIf(vehicleType, sql`c."vehicleType" = ${vehicleType}`)}
-    ${andIf(joined !== undefined, sql`(m."role" IS NOT NULL) = ${joined}`)}
-    ${pageBy({ memberCount: MEMBER_COUNT, id: 'c."id"' }, query)}`;
+    ${andIf(joined !== undefined, raw(`m."userId" IS ${joined ? 'NOT NULL' : 'NULL'}`))}
+    ${pageBy({ memberCount: 'c."memberCount"', id: 'c."id"' }, query)}`;
   return communityPaging.page(await selectCommunities(ctx, viewer, rest), query);
 }
 

@@ -1,20 +1,16 @@
-// The database counts every row. People who have asked for deletion are taken off as a count is read, so that
-// asking and cancelling need write nothing but their own row.
-const LEAVING = '(SELECT "id" FROM "User" WHERE "deletionRequestedAt" IS NOT NULL)';
+// The database counts every like and comment of the Post `p`. Those that do not show are taken off as a count is read,
+// so that asking for deletion, or blocking, need write nothing but its own row.
+import { blocksOf, raw, sql } from './sql.js';
+
+const LEAVING = sql`SELECT "id" FROM "User" WHERE "deletionRequestedAt" IS NOT NULL`;
 
 const less = (stored, rows) =>
-  `(CASE ${stored} WHEN 0 THEN 0 ELSE ${stored} - (SELECT count(*)::int FROM ${rows}) END)`;
+  sql`(CASE ${raw(stored)} WHEN 0 THEN 0 ELSE ${raw(stored)} - (SELECT count(*)::int FROM ${rows}) END)`;
 
-/** Of the Post `p`. */
-export const LIKE_COUNT = less('p."likeCount"', `"Like" WHERE "postId" = p."id" AND "userId" IN ${LEAVING}`);
+export const LIKE_COUNT = less('p."likeCount"', sql`"Like" WHERE "postId" = p."id" AND "userId" IN (${LEAVING})`);
 
 export const COMMENT_COUNT = less(
   'p."commentCount"',
-  `"Comment" WHERE "postId" = p."id" AND "status" = 'visible' AND "authorId" IN ${LEAVING}`,
-);
-
-/** Of the Community `c`. */
-export const MEMBER_COUNT = less(
-  'c."memberCount"',
-  `"Membership" WHERE "communityId" = c."id" AND "userId" IN ${LEAVING}`,
+  sql`"Comment" WHERE "postId" = p."id" AND "status" = 'visible'
+    AND "authorId" IN (${LEAVING} UNION ALL ${blocksOf(raw('p."authorId"'))})`,
 );

@@ -1,6 +1,6 @@
 import { newestPaging } from '../newestPaging.js';
 import { selectPosts } from './postViews.js';
-import { isOpenTo, isReadableBy, isShownTo, pageBy, sql } from './sql.js';
+import { isOpenTo, isPostReadableBy, isShownTo, pageBy, sql } from './sql.js';
 
 /**
  * The viewer's own posts with those of the people and communities that they follow. Each source gives at most one
@@ -21,7 +21,7 @@ export async function listFeed(ctx, viewer, query) {
         UNION ALL
         SELECT p.* FROM "Membership" m, LATERAL (
           SELECT p."createdAt", p."id" FROM "Post" p
-          WHERE p."communityId" = m."communityId" AND ${isReadableBy(viewer, 'p')} ${page}
+          WHERE p."communityId" = m."communityId" AND ${isPostReadableBy(viewer)} ${page}
         ) p WHERE m."userId" = ${viewer.id}
       ) p WHERE true ${page}
     ) chosen JOIN "Post" p ON p."id" = chosen."id"

@@ -5,7 +5,7 @@ import { spend } from '../rateLimit.js';
 import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
 import { getPerson, listedPerson, requireHandle } from './people.js';
-import { isShownTo, pageBy, raw, sql } from './sql.js';
+import { isFollowShownTo, pageBy, raw, sql } from './sql.js';
 
 export async function follow(ctx, user, followeeId) {
   requireHandle(user);
@@ -25,7 +25,7 @@ const lister = (given, listed) => async (ctx, viewer, id, query) => {
     ctx.db,
     sql`
     SELECT ${listedPerson(viewer)}, f."createdAt" FROM "Follow" f JOIN "User" u ON u."id" = ${raw(listed)}
-    WHERE ${raw(given)} = ${id} AND ${isShownTo(viewer, listed)}
+    WHERE ${raw(given)} = ${id} AND ${isFollowShownTo(viewer, listed)}
     ${pageBy({ createdAt: 'f."createdAt"', id: listed }, query)}`,
   );
   return newestPaging.page(rows, query);

@@ -1,41 +1,47 @@
+import { isStaff, moderates } from '@pahiya/core/community';
 import { id, moment } from '@pahiya/core/fields';
 import { z } from 'zod';
 import { runSql, transaction } from '../../database.js';
 import { conflict, forbidden, notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
+import { requireUnbanned } from '../moderation/bans.js';
 import { getCommunity } from './communityViews.js';
 import { requireHandle } from './people.js';
-import { columnsOf, isShownTo, isStaying, pageBy, personOf, sql } from './sql.js';
-import { lockCommunity, removeMember } from './succession.js';
+import { isShownTo, isStaying, isUnsuspendedFor, pageBy, personOf, raw, sql } from './sql.js';
+import { changeCommunity, removeMember } from './succession.js';
+
+// An index has exactly this expression.
+const RANK = `array_position('{owner,moderator,member}', m."role")`;
 
 export const memberPaging = keyPaging({ rank: z.int32(), joinedAt: moment, userId: id }, 'asc');
 
 /** The owner, then moderators, then members, each by how long they have belonged. */
 export async function listMembers(ctx, viewer, communityId, query) {
   const { myRole } = await getCommunity(ctx, viewer, communityId);
-  // A moderator must not be able to keep the role by blocking the owner.
-  const isAppointed = sql`${myRole === 'owner'} AND m."role" = 'moderator' AND ${isStaying('m."userId"')}`;
+  const seesAll = !viewer.suspended && (moderates(myRole) || isStaff(viewer));
+  const member = 'm."userId"';
+  const isListed = seesAll
+    ? isStaying(member)
+    : sql`${isShownTo(viewer, member)} AND ${isUnsuspendedFor(viewer, member)}`;
   const rows = await runSql(
     ctx.db,
     sql`
-    SELECT ${columnsOf('Membership', 'm')}, m."rank", ${personOf(viewer, 'm."userId"')} AS "user"
-    FROM (SELECT *, array_position('{owner,moderator,member}', "role") AS "rank" FROM "Membership") m
-    WHERE m."communityId" = ${communityId} AND (${isShownTo(viewer, 'm."userId"')} OR ${isAppointed})
-    ${pageBy({ rank: 'm."rank"', joinedAt: 'm."joinedAt"', userId: 'm."userId"' }, query, 'ASC')}`,
+    SELECT m."communityId", m."userId", m."role", m."joinedAt", ${raw(RANK)} AS "rank",
+      ${personOf(viewer, 'm."userId"')} AS "user"
+    FROM "Membership" m
+    WHERE m."communityId" = ${communityId} AND ${isListed}
+    ${pageBy({ rank: RANK, joinedAt: 'm."joinedAt"', userId: 'm."userId"' }, query, 'ASC')}`,
   );
   return memberPaging.page(rows, query);
 }
 
-const inTurn = (ctx, communityId, change) =>
-  transaction(ctx, async (db) => {
-    if (!(await lockCommunity(db, communityId))) throw notFound('That community');
-    await change(db);
-  });
-
 export async function joinCommunity(ctx, user, communityId) {
   requireHandle(user);
   const data = { communityId, userId: user.id, role: 'member', joinedAt: ctx.clock.now() };
-  await inTurn(ctx, communityId, (db) => db.membership.createMany({ data, skipDuplicates: true }));
+  await changeCommunity(ctx, communityId, async (db) => {
+    await requireUnbanned(db, user, communityId);
+    await db.membership.createMany({ data, skipDuplicates: true });
+  });
   return getCommunity(ctx, user, communityId);
 }
 
@@ -44,7 +50,7 @@ export const leaveCommunity = (ctx, user, communityId) =>
 
 /** An owner who makes someone else the owner stays on as a moderator. */
 export const setRole = (ctx, user, communityId, userId, role) =>
-  inTurn(ctx, communityId, async (db) => {
+  changeCommunity(ctx, communityId, async (db) => {
     const owner = { communityId, userId: user.id, role: 'owner' };
     if (!(await db.membership.count({ where: owner }))) throw forbidden('Only the owner may appoint people.');
     if (userId === user.id && role !== 'owner') throw conflict('lastOwner', 'Make someone else the owner first.');

@@ -3,14 +3,31 @@ import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { newestPaging } from '../newestPaging.js';
 import { COMMENT_COUNT, LIKE_COUNT } from './counts.js';
-import { andIf, communityOf, isReadableBy, objectOf, pageBy, personOf, raw, sharedPhotos, sql } from './sql.js';
+import {
+  andIf,
+  communityOf,
+  isModeratedBy,
+  isPostReadableBy,
+  isUnsuspendedFor,
+  isVehicleShownTo,
+  objectOf,
+  pageBy,
+  personOf,
+  sharedPhotos,
+  sql,
+} from './sql.js';
 
-const PUBLIC_VEHICLE = objectOf(sql`
-  SELECT v."id", v."type", v."make", v."model" FROM "Vehicle" v WHERE v."id" = p."vehicleId" AND v."isPublic"`);
+const vehicleFor = (viewer) =>
+  objectOf(sql`
+  SELECT v."id", v."type", v."make", v."model" FROM "Vehicle" v
+  WHERE v."id" = p."vehicleId" AND ${isVehicleShownTo(viewer)}`);
 
-const STORY = objectOf(sql`
+const storyFor = (viewer) =>
+  objectOf(sql`
   SELECT s."distanceKm", s."movingSeconds", s."route", ARRAY(SELECT to_json(place) FROM (
-    SELECT "id", "category", "name", "lat", "lng" FROM "SavedPlace" WHERE "id" = ANY (s."placeIds")
+    SELECT "id", "category", "name", "lat", "lng" FROM "SavedPlace"
+    WHERE "id" = ANY (s."placeIds" || p."tickedPlaceIds") AND s."route" IS NOT NULL
+      AND ${isUnsuspendedFor(viewer, 'p."authorId"')}
     ORDER BY "createdAt", "id") place) AS "places"
   FROM "TripStory" s WHERE s."tripId" = p."tripId"`);
 
@@ -20,13 +37,13 @@ export async function selectPosts(ctx, viewer, rest) {
     ctx.db,
     sql`
     SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."status",
-      p."statusBy", p."statusReason", p."createdAt",
-      ${raw(LIKE_COUNT)} AS "likeCount", ${raw(COMMENT_COUNT)} AS "commentCount",
+      p."statusBy", p."statusReason", p."revision", p."createdAt",
+      ${LIKE_COUNT} AS "likeCount", ${COMMENT_COUNT} AS "commentCount",
       ${sharedPhotos(viewer, 'p."photoIds"')} AS "photoIds", ${personOf(viewer, 'p."authorId"')} AS "author",
-      ${communityOf('p."communityId"')} AS "community", ${PUBLIC_VEHICLE} AS "vehicle", ${STORY} AS "story",
+      ${communityOf('p."communityId"')} AS "community", ${vehicleFor(viewer)} AS "vehicle",
+      ${storyFor(viewer)} AS "story",
       EXISTS (SELECT FROM "Like" WHERE "postId" = p."id" AND "userId" = ${viewer.id} OFFSET 0) AS "isLiked",
-      p."communityId" = ANY (ARRAY(
-        SELECT "communityId" FROM "Membership" WHERE "userId" = ${viewer.id} AND "role" <> 'member')) AS "canModerate"
+      ${isModeratedBy(viewer, 'p."communityId"')} AS "canModerate"
     ${rest}`,
   );
   for (const post of rows) {
@@ -36,7 +53,7 @@ export async function selectPosts(ctx, viewer, rest) {
   return rows;
 }
 
-const oneReadable = (viewer, postId) => sql`FROM "Post" p WHERE p."id" = ${postId} AND ${isReadableBy(viewer, 'p')}`;
+const oneReadable = (viewer, postId) => sql`FROM "Post" p WHERE p."id" = ${postId} AND ${isPostReadableBy(viewer)}`;
 
 export async function getPost(ctx, viewer, postId) {
   const [post] = await selectPosts(ctx, viewer, oneReadable(viewer, postId));
@@ -46,7 +63,7 @@ export async function getPost(ctx, viewer, postId) {
 
 export async function listPosts(ctx, viewer, { authorId, communityId, ...query }) {
   const rest = sql`
-    FROM "Post" p WHERE ${isReadableBy(viewer, 'p')}
+    FROM "Post" p WHERE ${isPostReadableBy(viewer)}
     ${andIf(communityId, sql`p."communityId" = ${communityId}`)}
     ${andIf(authorId || !communityId, sql`p."authorId" = ${authorId ?? viewer.id}`)}
     ${pageBy({ createdAt: 'p."createdAt"', id: 'p."id"' }, query)}`;

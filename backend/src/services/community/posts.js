@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { transaction } from '../../database.js';
-import { conflict, forbidden, invalid, notFound } from '../../errors.js';
+import { forbidden } from '../../errors.js';
+import { attachPhotos, unshareDetachedPhotos } from '../media/sharing.js';
+import { requireUnbanned } from '../moderation/bans.js';
+import { reportRemainingPhotos } from '../moderation/reports.js';
 import { spend } from '../rateLimit.js';
 import { ownRecord } from '../records/read.js';
 import { getCommunity } from './communityViews.js';
@@ -8,42 +11,62 @@ import { LIMITS } from './limits.js';
 import { linked } from './linked.js';
 import { lockPost } from './postLock.js';
 import { getPost } from './postViews.js';
+import { hasSameContent, storeContent } from './storeContent.js';
 import { publishStory } from './stories.js';
 
-async function checkLinks(ctx, user, { communityId, vehicleId, photoIds }) {
+async function checkLinks(ctx, user, { communityId, vehicleId }) {
   if (communityId && !(await getCommunity(ctx, user, communityId)).myRole) {
+    await requireUnbanned(ctx.db, user, communityId);
     throw forbidden('Join the community first.');
   }
   if (vehicleId) await ownRecord(ctx.db, user.id, 'vehicle', vehicleId);
-  const photos = await ctx.db.photo.findMany({ where: { id: { in: photoIds }, ownerId: user.id } });
-  if (photos.length < photoIds.length) throw notFound('That photo');
-  if (photos.some(({ isShared }) => !isShared)) throw invalid({ photoIds: 'Share the photo first' });
 }
 
-async function insertPost(ctx, user, post) {
-  await checkLinks(ctx, user, post);
+/** Those of some places that the author saved on this trip. A draft may still name one of another. */
+async function placesOfTrip({ db }, user, tripId, ids = []) {
+  if (!tripId || !ids.length) return [];
+  const where = { id: { in: ids }, tripId, ownerId: user.id };
+  return (await db.savedPlace.findMany({ where, orderBy: { id: 'asc' } })).map(({ id }) => id);
+}
+
+/** Sending the same `id` again never makes a second post: see `storeContent`. */
+export async function createPost(ctx, user, { id = randomUUID(), sharePhotoIds = [], ...given }) {
+  const content = {
+    kind: given.kind,
+    text: given.text ?? '',
+    photoIds: [...new Set(given.photoIds)],
+    communityId: given.communityId ?? null,
+    vehicleId: given.vehicleId ?? null,
+    tripId: given.tripId ?? null,
+    tickedPlaceIds: await placesOfTrip(ctx, user, given.tripId, given.tickedPlaceIds),
+  };
+  const earlier = await ctx.db.post.findFirst({ where: { id, authorId: user.id } });
+  if (earlier && hasSameContent(earlier, content)) return getPost(ctx, user, id);
+
+  await checkLinks(ctx, user, content);
   await spend(ctx, LIMITS.posts, user.id);
-  if (post.tripId) await publishStory(ctx, user, post.tripId);
-  const data = { ...post, authorId: user.id, createdAt: ctx.clock.now() };
-  await linked(ctx.db.post.createMany({ data, skipDuplicates: true }));
-}
-
-/** Sending the same `id` again gives the post that it made the first time. */
-export async function createPost(ctx, user, { id = randomUUID(), text, photoIds, ...links }) {
-  const earlier = await ctx.db.post.findUnique({ where: { id } });
-  if (earlier && earlier.authorId !== user.id) throw conflict('exists', 'That id is already in use.');
-  if (!earlier) await insertPost(ctx, user, { id, text: text ?? '', photoIds: [...new Set(photoIds)], ...links });
+  if (content.tripId) await publishStory(ctx, user, content.tripId);
+  const photos = { ids: content.photoIds, agreedIds: sharePhotoIds, field: 'photoIds' };
+  const identity = { id, authorId: user.id, createdAt: ctx.clock.now() };
+  await linked(attachPhotos(ctx, user.id, photos, (db) => storeContent(db, 'post', identity, content)));
+  if (earlier) await unshareDetachedPhotos(ctx, user.id);
   return getPost(ctx, user, id);
 }
 
 export async function deletePost(ctx, user, id) {
   const { authorId } = await getPost(ctx, user, id);
   if (authorId !== user.id) throw forbidden('Only its author may delete a post.');
-  await ctx.db.post.deleteMany({ where: { id } });
+  await transaction(ctx, async (db) => {
+    const post = await lockPost(db, id);
+    if (post) await reportRemainingPhotos(db, post);
+    await db.post.deleteMany({ where: { id } });
+  });
+  await unshareDetachedPhotos(ctx, user.id);
 }
 
 export async function setLiked(ctx, user, postId, isLiked) {
-  await getPost(ctx, user, postId);
+  const { communityId } = await getPost(ctx, user, postId);
+  if (isLiked) await requireUnbanned(ctx.db, user, communityId);
   const like = { postId, userId: user.id };
   if (isLiked) await linked(ctx.db.like.createMany({ data: like, skipDuplicates: true }));
   else {

@@ -8,10 +8,26 @@ export * from '../sql.js';
 export const isStaying = (column) =>
   raw(`NOT EXISTS (SELECT FROM "User" gone WHERE gone."id" = ${column} AND gone."deletionRequestedAt" IS NOT NULL)`);
 
-/** Neither the person in `column` nor the viewer has blocked the other. */
-const isUnblocked = (viewer, column) => sql`${raw(column)} <> ALL (ARRAY(
-  SELECT "blockedId" FROM "Block" WHERE "blockerId" = ${viewer.id}
-  UNION ALL SELECT "blockerId" FROM "Block" WHERE "blockedId" = ${viewer.id}))`;
+/** A query for everyone who has blocked `person` or is blocked by them. */
+export const blocksOf = (person) => sql`
+  SELECT "blockedId" FROM "Block" WHERE "blockerId" = ${person}
+  UNION ALL SELECT "blockerId" FROM "Block" WHERE "blockedId" = ${person}`;
+
+const isUnblocked = (viewer, column) => sql`${raw(column)} <> ALL (ARRAY(${blocksOf(viewer.id)}))`;
+
+const isActiveStaff = (viewer) => raw(String(isStaff(viewer) && !viewer.suspended));
+
+/** The viewer moderates the community in `column`, so no block hides anything in it from them. */
+export function isModeratedBy(viewer, column) {
+  if (viewer.suspended) return raw('false');
+  if (isStaff(viewer)) return raw(`${column} IS NOT NULL`);
+  return sql`${raw(column)} = ANY (ARRAY(
+    SELECT "communityId" FROM "Membership" WHERE "userId" = ${viewer.id} AND "role" <> 'member'))`;
+}
+
+/** The person in `column` is not suspended, or the viewer is that person or staff. For what they can still change. */
+export const isUnsuspendedFor = (viewer, column) => sql`(${isActiveStaff(viewer)} OR ${raw(column)} = ${viewer.id}
+  OR NOT (SELECT "suspended" FROM "User" WHERE "id" = ${raw(column)}))`;
 
 export const isShownTo = (viewer, column) => sql`${isStaying(column)} AND ${isUnblocked(viewer, column)}`;
 
@@ -19,33 +35,54 @@ export const isShownTo = (viewer, column) => sql`${isStaying(column)} AND ${isUn
 export const isOpenTo = (viewer, alias) =>
   sql`(${raw(alias)}."status" = 'visible' OR ${raw(alias)}."authorId" = ${viewer.id})`;
 
-export const isReadableBy = (viewer, alias) =>
-  sql`${isOpenTo(viewer, alias)} AND ${isShownTo(viewer, `${alias}."authorId"`)}`;
+/** Of the Follow `f`, in a list of the people in `column`. A suspended person can still follow, but unseen. */
+export const isFollowShownTo = (viewer, column) =>
+  sql`${isShownTo(viewer, column)} AND ${isUnsuspendedFor(viewer, 'f."followerId"')}`;
 
-/** The photos of the reported posts that wait in the communities that the viewer moderates. */
-const photosToReview = (viewer) => sql`ARRAY(
-  SELECT unnest(reported."photoIds") FROM "Report" report JOIN "Post" reported ON reported."id" = report."targetId"
-  JOIN "Membership" held USING ("communityId")
-  WHERE report."status" = 'open' AND held."userId" = ${viewer.id} AND held."role" <> 'member')`;
+/** Of the Post `p`. */
+export const isPostReadableBy = (viewer) => sql`${isOpenTo(viewer, 'p')} AND ${isStaying('p."authorId"')}
+  AND (${isUnblocked(viewer, 'p."authorId"')} OR ${isModeratedBy(viewer, 'p."communityId"')})`;
 
 /**
- * The Photo `shown` is shared with the viewer. This decides both where a photo is listed and whether its file is served.
- * A block or a suspension hides it, but neither may hide a reported photo from review.
+ * Of the Comment `c` on the Post `p`. A block between their authors, either way, takes the comment off the post for
+ * everyone but its moderators, and for a moderator too if it is their own post and their own block.
  */
-export const isSharedWith = (viewer) => sql`shown."isShared" AND shown."blobUrl" IS NOT NULL AND (
-  SELECT sharer."deletionRequestedAt" IS NULL AND (${raw(`${isStaff(viewer)}`)} OR sharer."id" = ${viewer.id}
-    OR (NOT sharer."suspended" AND ${isUnblocked(viewer, 'sharer."id"')}) OR shown."id" = ANY (${photosToReview(viewer)}))
-  FROM "User" sharer WHERE sharer."id" = shown."ownerId")`;
+export const isCommentReadableBy = (viewer) => sql`${isOpenTo(viewer, 'c')} AND ${isStaying('c."authorId"')} AND (
+  (${isUnblocked(viewer, 'c."authorId"')} AND c."authorId" <> ALL (ARRAY(${blocksOf(raw('p."authorId"'))})))
+  OR (${isModeratedBy(viewer, 'p."communityId"')} AND NOT (p."authorId" = ${viewer.id}
+    AND EXISTS (SELECT FROM "Block" WHERE "blockerId" = p."authorId" AND "blockedId" = c."authorId"))))`;
+
+export const IS_HIDDEN_VEHICLE = raw('EXISTS (SELECT FROM "HiddenVehicle" WHERE "vehicleId" = v."id")');
+
+/** Of the Vehicle `v`. One that staff hid, or whose owner is suspended, shows only to its owner and to staff. */
+export const isVehicleShownTo = (viewer) => sql`v."isPublic" AND ${isUnsuspendedFor(viewer, 'v."ownerId"')}
+  AND (${isActiveStaff(viewer)} OR v."ownerId" = ${viewer.id} OR NOT ${IS_HIDDEN_VEHICLE})`;
+
+const isInPost = (condition) => sql`EXISTS (SELECT FROM "Post" showing
+  WHERE showing."photoIds" @> ARRAY[photo."id"] AND showing."authorId" = photo."ownerId" AND ${condition})`;
+
+/**
+ * The Photo `photo` is shared with the viewer. This decides both where a photo is listed and whether its file is served.
+ * A block or a suspension hides it, and one that is shared only for posts is hidden with them. None of that hides it
+ * from staff, or from the moderators of a community that it was posted to.
+ */
+export const isSharedWith = (viewer) => sql`photo."isShared" AND photo."blobUrl" IS NOT NULL AND (
+  SELECT sharer."deletionRequestedAt" IS NULL AND (${isActiveStaff(viewer)} OR sharer."id" = ${viewer.id}
+    OR (NOT sharer."suspended" AND ${isUnblocked(viewer, 'sharer."id"')} AND (sharer."avatarPhotoId" = photo."id"
+      OR NOT EXISTS (SELECT FROM "AttachedPhoto" WHERE "photoId" = photo."id" OFFSET 0)
+      OR ${isInPost(sql`showing."status" = 'visible'`)}))
+    OR ${isInPost(isModeratedBy(viewer, 'showing."communityId"'))})
+  FROM "User" sharer WHERE sharer."id" = photo."ownerId")`;
 
 /** The photo in `column` while it is shared with the viewer, or else null. */
 export const sharedPhoto = (viewer, column) =>
-  sql`(SELECT shown."id" FROM "Photo" shown WHERE shown."id" = ${raw(column)} AND ${isSharedWith(viewer)})`;
+  sql`(SELECT photo."id" FROM "Photo" photo WHERE photo."id" = ${raw(column)} AND ${isSharedWith(viewer)})`;
 
 /** Those of the photos in `column` that are shared with the viewer now, in their order. */
 export const sharedPhotos = (viewer, column) =>
-  sql`to_json(ARRAY(SELECT shown."id" FROM "Photo" shown
-    WHERE ${raw(column)} <> '{}' AND shown."id" = ANY (${raw(column)}) AND ${isSharedWith(viewer)}
-    ORDER BY array_position(${raw(column)}, shown."id")))`;
+  sql`to_json(ARRAY(SELECT photo."id" FROM "Photo" photo
+    WHERE ${raw(column)} <> '{}' AND photo."id" = ANY (${raw(column)}) AND ${isSharedWith(viewer)}
+    ORDER BY array_position(${raw(column)}, photo."id")))`;
 
 /** All that the viewer sees of the User `u`. */
 export const personColumns = (viewer) =>

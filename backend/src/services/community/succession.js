@@ -1,15 +1,23 @@
-import { runSql } from '../../database.js';
+import { runSql, transaction } from '../../database.js';
+import { notFound } from '../../errors.js';
 import { lockRow, sql } from './sql.js';
 
-/** Changes to one community's members take turns. Gives nothing if the community is gone. */
-export const lockCommunity = (db, id) => lockRow(db, 'Community', id);
+/** Runs `change(db, community)` under the community's lock, so that changes to it and its members take turns. */
+export function changeCommunity(ctx, id, change) {
+  async function lockAndChange(db) {
+    const community = await lockRow(db, 'Community', id);
+    if (!community) throw notFound('That community');
+    return change(db, community);
+  }
+  return transaction(ctx, lockAndChange, { queue: id });
+}
 
 /**
  * Takes a person out of a community, within a transaction. An owner's place goes to the longest-standing moderator,
  * or else member, who is in good standing. A community with no one left closes, and its posts stay on their profiles.
  */
 export async function removeMember(db, communityId, userId) {
-  await lockCommunity(db, communityId);
+  await lockRow(db, 'Community', communityId);
   await db.membership.deleteMany({ where: { communityId, userId } });
   if (await db.membership.count({ where: { communityId, role: 'owner' } })) return;
 

@@ -17,6 +17,7 @@ export const OTHER_ROWS = {
   followers: { model: 'follow', mine: 'followeeId', key: 'followerId', label: handleOf('followerId') },
   blocked: { model: 'block', mine: 'blockerId', key: 'blockedId', label: handleOf('blockedId') },
   memberships: { model: 'membership', mine: 'userId', key: 'communityId', label: nameOf('communityId', 'community') },
+  bans: { model: 'ban', mine: 'userId', key: 'communityId', label: nameOf('communityId', 'community') },
   'communities-created': {
     model: 'community',
     mine: 'creatorId',
@@ -25,6 +26,7 @@ export const OTHER_ROWS = {
   },
   'reports-made': { model: 'report', mine: 'reporterId', key: 'id' },
   'moderation-actions': { model: 'moderationAction', mine: 'actorId', key: 'id' },
+  'attached-photos': { model: 'attachedPhoto', mine: 'ownerId', key: 'photoId' },
   'shared-trips': { model: 'tripStory', mine: 'ownerId', key: 'tripId' },
   'privacy-zones': { model: 'privacyZone', mine: 'ownerId', key: 'id' },
   purchases: { model: 'purchase', mine: 'userId', key: 'id' },

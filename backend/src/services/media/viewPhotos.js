@@ -8,7 +8,7 @@ import { openPhotoFile } from './photoFiles.js';
 export async function viewPhoto(ctx, user, id, size) {
   const [photo] = await runSql(
     ctx.db,
-    sql`SELECT "id" FROM "Photo" shown WHERE "id" = ${id} AND ("ownerId" = ${user.id} OR ${isSharedWith(user)})`,
+    sql`SELECT "id" FROM "Photo" photo WHERE "id" = ${id} AND ("ownerId" = ${user.id} OR ${isSharedWith(user)})`,
   );
   const stream = photo && (await openPhotoFile(ctx, photo, size));
   if (!stream) throw notFound('That photo');
@@ -19,7 +19,7 @@ export async function listSharedPhotos(ctx, user, { userId, ...query }) {
   const rows = await runSql(
     ctx.db,
     sql`
-    SELECT "id", "width", "height", "blobUrl", "createdAt" FROM "Photo" shown
+    SELECT "id", "width", "height", "blobUrl", "createdAt" FROM "Photo" photo
     WHERE "ownerId" = ${userId} AND ${isSharedWith(user)} ${pageBy(ownColumns(newestPaging.columns), query)}`,
   );
   return newestPaging.page(rows, query);

@@ -1,3 +1,4 @@
+import { isStaff } from '@pahiya/core/community';
 import { id, moment } from '@pahiya/core/fields';
 import { runSql } from '../../database.js';
 import {
@@ -21,18 +22,18 @@ export const queuePaging = keyPaging({ reportedAt: moment, targetId: id }, 'asc'
 // Moderators see what was reported whatever its status, and whoever has blocked them.
 const JOIN_TARGET = sql`
   LEFT JOIN LATERAL (
-    SELECT "id" AS "postId", "authorId", "text", "photoIds", "status", "statusBy", "createdAt"
+    SELECT "id" AS "postId", "authorId", "text", "photoIds", "status", "statusBy", "revision", "createdAt"
     FROM "Post" WHERE item."targetType" = 'post' AND "id" = item."targetId"
-    UNION ALL SELECT "postId", "authorId", "text", '{}', "status", "statusBy", "createdAt"
+    UNION ALL SELECT "postId", "authorId", "text", '{}', "status", "statusBy", "revision", "createdAt"
     FROM "Comment" WHERE item."targetType" = 'comment' AND "id" = item."targetId"
   ) target ON ${isStaying('target."authorId"')}`;
 
 const contentFor = (viewer) =>
   objectOf(sql`
   SELECT target."postId", target."text", ${sharedPhotos(viewer, 'target."photoIds"')} AS "photoIds", target."status",
-    target."statusBy", target."createdAt", ARRAY(
+    target."statusBy", target."revision", target."createdAt", ARRAY(
       SELECT place."name" FROM "Post" p JOIN "TripStory" s USING ("tripId")
-      JOIN "SavedPlace" place ON place."id" = ANY (s."placeIds")
+      JOIN "SavedPlace" place ON place."id" = ANY (s."placeIds" || p."tickedPlaceIds")
       WHERE item."targetType" = 'post' AND p."id" = target."postId") AS "placeNames"
   WHERE target."postId" IS NOT NULL`);
 
@@ -41,7 +42,7 @@ const authorOf = (viewer, column) =>
     sql`SELECT ${personColumns(viewer)}, u."suspended" FROM "User" u WHERE u."id" = ${raw(column)} AND ${isStaying('u."id"')}`,
   );
 
-/** Everything with open reports, the longest wait first. */
+/** Everything with open reports, the longest wait first. A removed post that has some waits for staff alone. */
 export async function listQueue(ctx, user, { communityId, targetType, ...query }) {
   const scope = await scopeOf(ctx.db, user, communityId);
   const rows = await runSql(
@@ -52,6 +53,7 @@ export async function listQueue(ctx, user, { communityId, targetType, ...query }
       FROM "Report" r LEFT JOIN "Post" p ON p."id" = r."postId"
       WHERE r."status" = 'open' AND ${isStaying('r."subjectId"')}
       ${andIf(scope, sql`p."communityId" = ANY (${scope})`)} ${andIf(targetType, sql`r."targetType" = ${targetType}`)}
+      ${andIf(!isStaff(user), sql`NOT (r."targetType" = 'post' AND p."status" = 'removed')`)}
       GROUP BY 1, 2, 3, 4, 5
     ), item AS (
       SELECT "targetType", "targetId", "subjectId", "communityId", min("min") AS "reportedAt",

@@ -1,4 +1,4 @@
-import { REPORTS_TO_HIDE } from '@pahiya/core/community';
+import { PHOTO_REPORT_REASONS, REPORTS_TO_HIDE } from '@pahiya/core/community';
 import { runSql, transaction } from '../../database.js';
 import { invalid } from '../../errors.js';
 import { getComment } from '../community/comments.js';
@@ -54,5 +54,28 @@ async function openReport(ctx, user, { targetType, targetId, reason }) {
 }
 
 /** A person reports a thing once. A repeat gives their first report, whatever became of it, and opens nothing. */
-export const createReport = async (ctx, user, report) =>
-  (await reportBy(ctx.db, user, report)) ?? openReport(ctx, user, report);
+export async function createReport(ctx, user, report) {
+  const earlier = await reportBy(ctx.db, user, report);
+  return { ...(earlier ?? (await openReport(ctx, user, report))), isRepeat: Boolean(earlier) };
+}
+
+export const closeReports = (db, { targetType, targetId }, status) =>
+  db.report.updateMany({ where: { targetType, targetId, status: 'open' }, data: { status } });
+
+/** The open reports of a post that may be about its photos. A comment has none. */
+export const openPhotoReports = async (db, { id, photoIds }) =>
+  photoIds?.length
+    ? db.report.findMany({
+        where: { targetType: 'post', targetId: id, status: 'open', reason: { in: PHOTO_REPORT_REASONS } },
+      })
+    : [];
+
+/** Before its author deletes a post: reports of photos that will stay on the profile become reports of the profile. */
+export async function reportRemainingPhotos(db, post) {
+  const reports = await openPhotoReports(db, post);
+  if (!reports.length) return;
+  const shared = await db.photo.count({ where: { id: { in: post.photoIds }, isShared: true } });
+  if (shared === (await db.attachedPhoto.count({ where: { photoId: { in: post.photoIds } } }))) return;
+  const data = reports.map(({ id, postId, ...report }) => ({ ...report, targetType: 'user', targetId: post.authorId }));
+  await db.report.createMany({ data, skipDuplicates: true });
+}

@@ -5,6 +5,7 @@ import { conflict, notFound } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { keyPaging } from '../paging.js';
 import { lockRow } from '../sql.js';
+import { refuseStaleEdit } from '../staleEdit.js';
 import { MOD_SELECT } from './present.js';
 
 export const cataloguePaging = keyPaging({ nameKey: text(2000) }, 'asc');
@@ -54,8 +55,11 @@ export const createMod = (ctx, staff, { reason, ...mod }) =>
     db.mod.create({ data: { ...withKeys(mod), createdAt: ctx.clock.now() }, select: MOD_SELECT }),
   );
 
-export const editMod = (ctx, staff, id, { reason, ...mod }) =>
-  changeMod(ctx, id, { action: 'editMod', actorId: staff.id, reason }, () => withKeys(mod));
+export const editMod = (ctx, staff, id, { reason, seen, ...mod }) =>
+  changeMod(ctx, id, { action: 'editMod', actorId: staff.id, reason }, (stored) => {
+    refuseStaleEdit(stored, mod, seen);
+    return withKeys(mod);
+  });
 
 export const setModListed = (ctx, staff, id, { reason, active }) =>
   changeMod(ctx, id, { action: active ? 'relistMod' : 'retireMod', actorId: staff.id, reason }, () => ({ active }));

@@ -9,12 +9,12 @@ import Row from '../Row';
 import Stack from '../Stack';
 import Text from '../Text';
 
-/** Camera and Gallery, side by side. `onAdded(ids)` follows unless the picker was closed. */
-export default function AddPhotoButtons({ most, albumId, onAdded }) {
+/** Camera and Gallery, side by side. `onAdded(ids)` follows unless the picker was closed. See useAddPhotos for the rest. */
+export default function AddPhotoButtons({ onAdded, ...options }) {
   const { t } = useTranslation('photos');
   const { add, progress } = useAddPhotos();
   // Some browsers never say that their picker was closed, so the buttons do not wait for it.
-  const from = (place) => () => void add(place, { most, albumId }).then((ids) => ids && onAdded?.(ids));
+  const from = (place) => () => void add(place, options).then((ids) => ids && onAdded?.(ids));
 
   if (progress) {
     const words = t('add.progress', { place: progress.done + 1, total: progress.total });

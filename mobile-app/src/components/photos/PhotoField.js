@@ -1,13 +1,13 @@
 import { idsIn } from '@pahiya/core/records';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { toast } from 'sonner-native';
-import useAskToShare from '../../hooks/photos/useAskToShare';
-import usePhotoChanges, { deleteOps } from '../../hooks/photos/usePhotoChanges';
+import { toast } from '../toast';
 import useViewPhotos from '../../hooks/photos/useViewPhotos';
+import { useSave } from '../../hooks/useSave';
+import { deleteOps } from '../../libs/photos/photoOps';
 import { BORDER, makeStyles, radius, space } from '../../theme';
 import FieldFrame from '../fields/FieldFrame';
 import Icon from '../Icon';
@@ -20,40 +20,52 @@ import PhotoTile from './PhotoTile';
 const TILE = 90;
 
 /**
- * A FormField control for one photo (`value` is an id or null) or up to `max` (a list of ids). With `mustShare` a
- * private photo is taken only if its owner shares it; with `offerShare` they are asked, and it is taken either way.
+ * A FormField control for one photo (`value` is an id or null) or up to `max` (a list of ids). With `consent`, from
+ * useConsentToShare, a private photo is taken only if its owner agrees to its being shared.
  */
-export default function PhotoField({ value, onChange, max = 10, mustShare, offerShare, label, hint, error }) {
+export default function PhotoField({ value, onChange, max = 10, consent, label, hint, error }) {
   const styles = useStyles();
   const { t } = useTranslation('photos');
-  const [askToShare, save, view] = [useAskToShare(), usePhotoChanges(), useViewPhotos()];
+  const save = useSave();
+  const view = useViewPhotos();
   const [isPicking, setPicking] = useState(false);
+  const [tooMany, setTooMany] = useState(null);
   const addedHere = useRef(new Set());
   const isMany = Array.isArray(value);
   const ids = idsIn(value);
   const action = t(isMany ? 'field.addMany' : ids.length ? 'field.change' : 'field.add');
+  const setIds = (next) => onChange(isMany ? next.slice(0, max) : (next.at(-1) ?? null));
+
+  // Undo comes seconds later, when the field may hold other photos.
+  const putBack = useRef(null);
+  useEffect(() => {
+    putBack.current = (restored) => setIds([...ids, ...restored]);
+  });
 
   function change(next) {
-    onChange(isMany ? next : (next[0] ?? null));
+    setIds(next);
     // A photo that was added here and then taken out would only use up the plan's room.
-    save(deleteOps(ids.filter((id) => !next.includes(id) && addedHere.current.delete(id))));
+    const erased = ids.filter((id) => !next.includes(id) && addedHere.current.has(id));
+    if (!erased.length) return;
+    const message = t('erase.done', { count: erased.length });
+    save(deleteOps(erased), { message, undoable: true, onUndone: () => putBack.current(erased) });
   }
 
   function open() {
     Keyboard.dismiss();
+    setTooMany(null);
     setPicking(true);
   }
 
   async function take(picked, { areNew } = {}) {
     setPicking(false);
+    if (consent && !(await consent(picked))) return void toast.info(t('field.keptPrivate'));
     if (areNew) picked.forEach((id) => addedHere.current.add(id));
-    const isShared = (mustShare || offerShare) && (await askToShare(picked));
-    if (mustShare && !isShared) toast.info(t('field.keptPrivate'));
-    else if (picked.length) change(isMany ? [...ids, ...picked] : picked);
+    if (picked.length) change(isMany ? [...ids, ...picked] : picked);
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={tooMany ?? hint} error={error}>
       <Row wrap role="group" aria-label={label}>
         {ids.map((id, index) => (
           <PhotoTile
@@ -84,6 +96,7 @@ export default function PhotoField({ value, onChange, max = 10, mustShare, offer
           most={isMany ? max - ids.length : 1}
           taken={ids}
           onPick={take}
+          onTooMany={setTooMany}
           onClose={() => setPicking(false)}
         />
       )}

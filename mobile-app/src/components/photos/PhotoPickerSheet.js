@@ -12,7 +12,7 @@ import AddPhotoButtons from './AddPhotoButtons';
 import PhotoGrid from './PhotoGrid';
 
 /** Picks up to `most` photos from the camera, the gallery or the owner's albums, leaving out those `taken`. */
-export default function PhotoPickerSheet({ title, most, taken, onPick, onClose }) {
+export default function PhotoPickerSheet({ title, most, taken, onPick, onTooMany, onClose }) {
   const { t } = useTranslation('photos');
   const [albumId, setAlbumId] = useState('all');
   const [chosen, setChosen] = useState([]);
@@ -64,7 +64,7 @@ export default function PhotoPickerSheet({ title, most, taken, onPick, onClose }
       {chosen.length ? (
         <Button label={t('add.use', { count: chosen.length })} onPress={() => onPick(chosen)} />
       ) : (
-        <AddPhotoButtons most={most} onAdded={(ids) => onPick(ids, { areNew: true })} />
+        <AddPhotoButtons most={most} onTooMany={onTooMany} onAdded={(ids) => onPick(ids, { areNew: true })} />
       )}
     </Sheet>
   );

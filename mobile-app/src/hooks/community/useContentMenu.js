@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Trash from 'lucide-react-native/icons/trash';
+import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '../../components/dialogs';
@@ -9,18 +10,22 @@ import useAsk from './useAsk';
 import useAttempt from './useAttempt';
 import useSafetyActions from './useSafetyActions';
 
-/** Gives a function that opens the menu of a post, or of a comment on `post`. `erase(id)` deletes one's own. */
+/** Gives a function that opens the menu of a post, or of a comment on `post`. `erase(id)` deletes it. */
 export default function useContentMenu(targetType, { post, erase, onGone }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const [user, ask, attempt, safetyActions] = [useUser(), useAsk(), useAttempt(), useSafetyActions()];
 
-  return ({ id: targetId, author, community }) => {
-    async function deleteOwn() {
+  return ({ id: targetId, author, community, revision }) => {
+    async function askToErase() {
       if ((await ask(`erase.${targetType}`)) && (await attempt(erase(targetId), t('erase.done')))) onGone?.();
     }
-    const moderate = () => navigation.navigate('Decision', { targetType, targetId, action: 'remove' });
+    const deciding = (decision) => () => navigation.navigate('Decision', decision);
+    const remove = deciding({ targetType, targetId, action: 'remove', revision });
+    const ban = deciding({ targetType: 'user', targetId: author.id, action: 'ban', communityId: post.communityId });
     const isOwn = author.id === user.id;
+    const mayErase = isOwn || post.authorId === user.id;
+    const mayModerate = !isOwn && post.canModerate;
 
     return showMenu(t(`menu.${targetType}`), [
       community && {
@@ -29,8 +34,10 @@ export default function useContentMenu(targetType, { post, erase, onGone }) {
         run: () => navigation.navigate('CommunityPage', { id: community.id }),
       },
       ...(isOwn ? [] : safetyActions({ targetType, targetId }, author, onGone)),
-      isOwn && { label: t('delete'), icon: Trash, danger: true, run: deleteOwn },
-      !isOwn && post.canModerate && { label: t('menu.remove'), icon: ShieldX, danger: true, run: moderate },
+      mayErase && { label: t('delete'), icon: Trash, danger: true, run: askToErase },
+      mayModerate && { label: t('menu.remove'), icon: ShieldX, danger: true, run: remove },
+      mayModerate &&
+        post.communityId && { label: t('bans.named', { handle: author.handle }), icon: UserX, danger: true, run: ban },
     ]);
   };
 }

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import usePhotosOnServer from '../photos/usePhotosOnServer';
-import { useApi } from '../useAccount';
+import { useAccount, useApi } from '../useAccount';
 import { useUpdateProfile } from '../useProfile';
 import useCommunityCache from './useCommunityCache';
 import usePagedList from './usePagedList';
@@ -37,12 +37,15 @@ export function usePeopleActions() {
 
 /** Gives `(fields)`, which changes how the signed-in person appears to others. */
 export function useEditPublicProfile() {
+  const { sync } = useAccount();
   const updateProfile = useUpdateProfile();
   const putPhotosOnServer = usePhotosOnServer();
   const cache = useCommunityCache();
   return async (fields) => {
     if (fields.avatarPhotoId) await putPhotosOnServer([fields.avatarPhotoId]);
     await updateProfile(fields);
+    // The server shares a new avatar, and makes private an old one that was shared only for that.
+    if ('avatarPhotoId' in fields) await sync();
     cache.refresh();
   };
 }

@@ -1,6 +1,6 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useApi } from '../useAccount';
+import { useAccount, useApi } from '../useAccount';
 import useCommunityCache, { keyOf } from './useCommunityCache';
 import usePagedList from './usePagedList';
 import useSubject from './useSubject';
@@ -69,10 +69,12 @@ export function useLike(post) {
 }
 
 export function useDeletePost() {
-  const api = useApi();
+  const { api, sync } = useAccount();
   const cache = useCommunityCache();
   return async (id) => {
     await api.delete(`/posts/${id}`);
+    // The server has made private the photos that were shared only for it.
+    sync();
     drop(cache, id);
     cache.refresh('profile', 'moderation');
   };

@@ -38,6 +38,7 @@ export function usePublishPost() {
     await putOnServer(account, post);
     if (post.photoIds.length) await putPhotosOnServer(post.photoIds);
     const published = await account.api.post('/posts', post);
+    if (post.sharePhotoIds.length) account.sync();
     cache.editOne('post', published.id, published);
     cache.refresh('posts', 'profile');
     return published;

@@ -20,7 +20,8 @@ export default function useSafetyActions() {
     async function sendReport() {
       const options = REPORT_REASONS.map((value) => ({ value, label: t(`reasons.${value}`) }));
       const reason = await choose({ title: t('report.title'), message: t('report.message'), options });
-      if (reason) await attempt(report({ ...target, reason }), t('report.done'));
+      const thanks = ({ isRepeat }) => t(isRepeat ? 'report.repeat' : 'report.done');
+      if (reason) await attempt(report({ ...target, reason }), thanks);
     }
 
     async function block() {

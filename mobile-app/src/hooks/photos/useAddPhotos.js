@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
 import { choosePhotos, shrink, takePhoto } from '../../services/photoPicker';
 import useLimit from '../useLimit';
 import usePhotoLibrary from './usePhotoLibrary';
@@ -10,8 +10,9 @@ const MOST_AT_ONCE = 50;
 const LINGERING = { duration: 7000 };
 
 /**
- * Gives `add(from, { most, albumId })`, where `from` is 'camera' or 'library'. It resolves to the new photos' ids, or
+ * Gives `add(from, { most, albumId, onTooMany })`, where `from` is 'camera' or 'library'. It resolves to the new photos' ids, or
  * to null if the picker was closed, and says why any was left out. `progress` is `{ done, total }` while it works.
+ * `onTooMany(words)` is for a caller that shows those words itself, where a sheet or a question would cover a toast.
  */
 export default function useAddPhotos() {
   const { t } = useTranslation('photos');
@@ -38,7 +39,10 @@ export default function useAddPhotos() {
     return ids;
   }
 
-  async function add(from, { most = MOST_AT_ONCE, ...fields } = {}) {
+  async function add(
+    from,
+    { most = MOST_AT_ONCE, onTooMany = (words) => toast.error(words, LINGERING), ...fields } = {},
+  ) {
     if (!hasRoom()) return [];
     const picked = await (from === 'camera' ? takePhoto() : choosePhotos(most)).catch(() => null);
     if (!picked) {
@@ -46,7 +50,7 @@ export default function useAddPhotos() {
       toast.error(t(`add.refused.${from}`), { ...LINGERING, action });
       return [];
     }
-    if (picked.length > most) toast.error(t('add.tooMany', { count: most }), LINGERING);
+    if (picked.length > most) onTooMany(t('add.tooMany', { count: most }));
     return picked.length ? keep(picked.slice(0, most), fields) : null;
   }
 

@@ -4,14 +4,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { choose, showMenu } from '../../components/dialogs';
+import { deleteOps } from '../../libs/photos/photoOps';
+import { useSave } from '../useSave';
 import usePhotoActions from './usePhotoActions';
-import usePhotoChanges, { deleteOps } from './usePhotoChanges';
 
 /** Gives a function that opens an album's menu: rename, and delete with or without its photos. */
 export default function useAlbumMenu(album, photos) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
-  const save = usePhotoChanges();
+  const save = useSave();
   const { confirmErase } = usePhotoActions();
 
   /** The ids of the photos that go with the album, or undefined if the owner thinks better of it. */

@@ -3,14 +3,20 @@ import FolderMinus from 'lucide-react-native/icons/folder-minus';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { choose, confirm } from '../../components/dialogs';
+import { deleteOps, editOps } from '../../libs/photos/photoOps';
 import { useAccount, useUser } from '../useAccount';
-import usePhotoChanges, { deleteOps, editOps } from './usePhotoChanges';
+import { useSave } from '../useSave';
+import useAskToShare from './useAskToShare';
 import { useAlbums } from './usePhotos';
 
 /** What an owner can do to a list of photo ids. Each action resolves to whether it was done. */
 export default function usePhotoActions() {
   const { t } = useTranslation('photos');
-  const [account, user, albums, save] = [useAccount(), useUser(), useAlbums(), usePhotoChanges()];
+  const account = useAccount();
+  const user = useUser();
+  const albums = useAlbums();
+  const save = useSave();
+  const askToShare = useAskToShare();
 
   /** "a trip, an expense's receipt": where these photos show, or an empty string. */
   function placesOf(ids) {
@@ -34,7 +40,9 @@ export default function usePhotoActions() {
     canMove: albums.length > 0,
 
     setShared: (ids, isShared) =>
-      save(editOps(ids, { isShared }), { message: t(isShared ? 'share.done' : 'share.undone', { count: ids.length }) }),
+      isShared
+        ? askToShare(ids)
+        : save(editOps(ids, { isShared }), { message: t('share.undone', { count: ids.length }) }),
 
     async move(ids, fromId) {
       const options = [

@@ -5,7 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import FormField from '../../components/fields/FormField';
-import { useKeptIn } from '../../hooks/community/useDraft';
+import { useStoredIn } from '../../hooks/community/useDraft';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
 import { space, TARGET } from '../../theme';
 
@@ -16,11 +16,11 @@ export default function CommentForm({ draft, onSend }) {
     initial: draft.values ?? { text: null },
     fields: commentFields,
     async onSubmit(values) {
-      await onSend({ id: draft.idFor(values), ...values });
+      await draft.send({ values }, (id) => onSend({ id, ...values }));
       await draft.forget();
     },
   });
-  useKeptIn(draft, form);
+  useStoredIn(draft, form);
   const isSending = useFormState(form, ({ isSubmitting }) => isSubmitting);
   const isBlank = useFormState(form, ({ values }) => !values.text?.trim());
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
@@ -19,7 +20,7 @@ export default function CommunityCard({ community }) {
   const navigation = useNavigation();
   const [format, ask, attempt] = [useFormat(), useAsk(), useAttempt()];
   const { leave } = useCommunityActions();
-  const { id, name, description, myRole, memberCount } = community;
+  const { id, name, description, myRole, memberCount, isBanned } = community;
 
   async function askToLeave() {
     const isLast = memberCount === 1;
@@ -36,6 +37,7 @@ export default function CommunityCard({ community }) {
           {Boolean(description) && <Text color="quiet">{description}</Text>}
         </Stack>
       </Row>
+      {isBanned && <Banner message={t('errors.banned')} />}
       {myRole ? (
         <Row between>
           <Badge label={t(`youAre.${myRole}`)} />

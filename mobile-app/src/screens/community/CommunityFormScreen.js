@@ -1,6 +1,7 @@
 import { communityFields } from '@pahiya/core/community';
 import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import ChipsField from '../../components/fields/ChipsField';
@@ -18,16 +19,26 @@ function CommunityForm({ community: { id, name, vehicleType, make, model, descri
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const { create, update } = useCommunityActions();
+  const initial = { name, vehicleType, make, model, description, rules };
+  const seen = useRef(initial);
+
+  function showOthersEdit(failure) {
+    if (failure.code === 'stale') {
+      seen.current = { ...seen.current, ...failure.current };
+      for (const [field, value] of Object.entries(failure.current)) form.fill(field, value);
+    }
+    throw failure;
+  }
 
   async function store(values, changed) {
     if (!id) return navigation.replace('CommunityPage', { id: (await create(values)).id });
-    await update(id, changed);
+    await update(id, { ...changed, seen: seen.current }).catch(showOthersEdit);
     return navigation.goBack();
   }
 
   const form = useEntryForm({
     namespace: 'community',
-    initial: { name, vehicleType, make, model, description, rules },
+    initial,
     fields: communityFields,
     check: (values) => ({ make: values.model && !values.make && t('form.makeNeeded') }),
     onSubmit: store,

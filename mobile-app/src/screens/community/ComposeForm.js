@@ -1,9 +1,12 @@
 import { hasContent, MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_KINDS, postFields } from '@pahiya/core/community';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
+import { toast } from '../../components/toast';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -12,9 +15,9 @@ import FormField from '../../components/fields/FormField';
 import SubmitButton from '../../components/fields/SubmitButton';
 import PhotoField from '../../components/photos/PhotoField';
 import useAsk from '../../hooks/community/useAsk';
-import { useKeptIn } from '../../hooks/community/useDraft';
+import { useStoredIn } from '../../hooks/community/useDraft';
 import { usePublishPost } from '../../hooks/community/usePublishing';
-import useAskToShare from '../../hooks/photos/useAskToShare';
+import { useConsentToShare } from '../../hooks/photos/useAskToShare';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useTables } from '../../hooks/useRecords';
@@ -36,12 +39,18 @@ const postFrom = ({ tripId, vehicleId, photoIds, ...values }, tables) => ({
 });
 
 /** With `opensPost`, posting leads on to the post, since the screen behind has no list to show it in. */
-export default function ComposeForm({ draft, initial, opensPost }) {
+export default function ComposeForm({ draft, origin: originNow, initial, opensPost }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const [tables, format, ask] = [useTables(), useFormat(), useAsk()];
-  const askToShare = useAskToShare();
+  const consent = useConsentToShare('post');
   const publish = usePublishPost();
+  // The fields do not follow their source while the form is open, so neither does what they are said to start from.
+  const [origin] = useState(originNow);
+  const [earlierText, setEarlierText] = useState(() => {
+    const typed = draft.values?.text;
+    return typed !== initial.text && typed !== draft.origin?.text && typed;
+  });
 
   const form = useEntryForm({
     namespace: 'community',
@@ -54,16 +63,17 @@ export default function ComposeForm({ draft, initial, opensPost }) {
     },
     async onSubmit(values) {
       const post = postFrom(values, tables);
-      if (!(await askToShare(post.photoIds))) return { photoIds: t('compose.photosPrivate') };
-      await draft.keep(values);
-      const { id } = await publish({ id: draft.idFor(post), ...post });
-      toast.success(t('compose.done'));
+      const sharePhotoIds = await consent(post.photoIds);
+      if (!sharePhotoIds) return { photoIds: t('compose.photosPrivate') };
+      const deliver = (postId) => publish({ id: postId, ...post, sharePhotoIds });
+      const { id, status } = await draft.send({ values, origin }, deliver);
+      toast.success(t(status === 'visible' ? 'compose.done' : 'compose.inReview'));
       if (navigation.isFocused())
         navigation.dispatch(opensPost ? StackActions.replace('Post', { id }) : StackActions.pop());
       return draft.forget();
     },
   });
-  useKeptIn(draft, form);
+  useStoredIn(draft, form, origin);
   const post = postFrom(
     useFormState(form, ({ values }) => values),
     tables,
@@ -76,6 +86,11 @@ export default function ComposeForm({ draft, initial, opensPost }) {
     await draft.forget();
   }
 
+  function restoreText() {
+    form.api.setFieldValue('text', earlierText);
+    setEarlierText(null);
+  }
+
   return (
     <Screen
       title={t('compose.title')}
@@ -83,6 +98,11 @@ export default function ComposeForm({ draft, initial, opensPost }) {
       footer={<SubmitButton form={form} label={t('compose.submit')} />}
     >
       <SuspendedBanner />
+      {Boolean(earlierText) && (
+        <Banner tone="link" message={t('compose.sourceChanged')}>
+          <Button small kind="outline" label={t('compose.earlierText')} onPress={restoreText} />
+        </Banner>
+      )}
       <FormField
         form={form}
         name="kind"
@@ -120,9 +140,9 @@ export default function ComposeForm({ draft, initial, opensPost }) {
         value={post.photoIds}
         label={t('compose.photos')}
         max={MAX_POST_PHOTOS}
-        mustShare
+        consent={consent}
       />
-      {hasContent(post) && <PostPreview post={post} />}
+      {hasContent(post) && <PostPreview post={post} onTick={(ids) => form.api.setFieldValue('tickedPlaceIds', ids)} />}
     </Screen>
   );
 }

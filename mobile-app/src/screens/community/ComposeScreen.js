@@ -15,20 +15,32 @@ function startingValues({ kind, vehicleId, communityId }, trip, entry) {
     communityId: communityId ?? null,
     vehicleId: source?.vehicleId ?? vehicleId ?? null,
     tripId: trip?.id ?? null,
+    tickedPlaceIds: [],
   };
 }
 
-export default function ComposeScreen({ route: { params = {} } }) {
+/** A draft's fields, except those that have changed at their source since: what was taken out there must not return. */
+function resumedValues(draft, origin) {
+  const isChanged = ([name, value]) => draft.origin && JSON.stringify(draft.origin[name]) !== JSON.stringify(value);
+  return { ...origin, ...draft.values, ...Object.fromEntries(Object.entries(origin).filter(isChanged)) };
+}
+
+export default function ComposeScreen({ route }) {
   const { t } = useTranslation('community');
-  const trip = useRecord('trip', params.tripId);
-  const entry = useRecord('buildEntry', params.buildEntryId);
-  const draft = useDraft(`post/${trip?.id ?? entry?.id ?? params.communityId ?? params.vehicleId ?? 'new'}`);
+  const { kind, vehicleId, communityId, tripId, buildEntryId } = route.params ?? {};
+  const trip = useRecord('trip', tripId);
+  const entry = useRecord('buildEntry', buildEntryId);
+  const origin = startingValues({ kind, vehicleId, communityId }, trip, entry);
+  const name = `post/${trip?.id ?? entry?.id ?? communityId ?? vehicleId ?? 'new'}`;
+  const draft = useDraft(name);
   if (!draft.id) return <UnloadedScreen title={t('compose.title')} query={draft.query} />;
+
   return (
     <ComposeForm
       key={draft.id}
       draft={draft}
-      initial={draft.values ?? startingValues(params, trip, entry)}
+      origin={origin}
+      initial={resumedValues(draft, origin)}
       opensPost={Boolean(trip ?? entry)}
     />
   );

@@ -3,10 +3,11 @@ import Button from '../../components/Button';
 import useAttempt from '../../hooks/community/useAttempt';
 import { useCommunityActions } from '../../hooks/community/useCommunities';
 
-export default function JoinButton({ community: { id, name }, ...props }) {
+export default function JoinButton({ community: { id, name, isBanned }, ...props }) {
   const { t } = useTranslation('community');
   const { join } = useCommunityActions();
   const attempt = useAttempt();
+  if (isBanned) return null;
   return (
     <Button
       key={id}

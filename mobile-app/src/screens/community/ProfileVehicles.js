@@ -22,7 +22,11 @@ export default function ProfileVehicles({ vehicles, isOwn }) {
             key={vehicle.id}
             leading={<VehicleCover vehicle={vehicle} style={styles.cover} />}
             title={vehicleName(vehicle)}
-            subtitle={[vehicle.variant, vehicle.year, t(`fuelTypes.${vehicle.fuelType}`)].filter(Boolean).join(' · ')}
+            subtitle={
+              vehicle.isHidden
+                ? t('profile.vehicleHidden')
+                : [vehicle.variant, vehicle.year, t(`fuelTypes.${vehicle.fuelType}`)].filter(Boolean).join(' · ')
+            }
             onPress={() => navigation.navigate('PublicVehicle', { ownerId: vehicle.ownerId, id: vehicle.id })}
           />
         ))}

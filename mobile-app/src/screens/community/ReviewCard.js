@@ -21,7 +21,7 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
   if (!content)
     return (
       <Card>
-        <Text color="quiet">{t('review.deleted')}</Text>
+        {author ? <Byline author={author} /> : <Text color="quiet">{t('review.deleted')}</Text>}
         {children}
       </Card>
     );
@@ -59,7 +59,9 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
                 grow
                 kind={action === 'remove' ? 'danger' : 'plain'}
                 label={t(`decide.${action}.action`)}
-                onPress={() => navigation.navigate('Decision', { targetType, targetId, action })}
+                onPress={() =>
+                  navigation.navigate('Decision', { targetType, targetId, action, revision: content.revision })
+                }
               />
             ))}
           </Row>

@@ -15,9 +15,8 @@ import Screen from '../../components/Screen';
 import AddPhotoButtons from '../../components/photos/AddPhotoButtons';
 import PhotoGrid from '../../components/photos/PhotoGrid';
 import useAlbumMenu from '../../hooks/photos/useAlbumMenu';
-import useAskToShare from '../../hooks/photos/useAskToShare';
 import usePhotoActions from '../../hooks/photos/usePhotoActions';
-import { usePhotosIn } from '../../hooks/photos/usePhotos';
+import { useSteadyPhotosIn } from '../../hooks/photos/usePhotos';
 import useBackButton from '../../hooks/useBackButton';
 import { useRecord } from '../../hooks/useRecords';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
@@ -28,8 +27,9 @@ import SelectionBar from './SelectionBar';
 export default function AlbumScreen({ navigation, route }) {
   const { t } = useTranslation('photos');
   const albumId = route.params.id;
-  const [album, photos, isFirstPull] = [useRecord('album', albumId), usePhotosIn(albumId), useIsFirstPull()];
-  const [openMenu, askToShare, { setShared }] = [useAlbumMenu(album, photos), useAskToShare(), usePhotoActions()];
+  const [album, photos, isFirstPull] = [useRecord('album', albumId), useSteadyPhotosIn(albumId), useIsFirstPull()];
+  const openMenu = useAlbumMenu(album, photos);
+  const { setShared } = usePhotoActions();
   const [selection, setSelection] = useState(null);
   const stopSelecting = () => setSelection(null);
   useBackButton(useIsFocused() && Boolean(selection), stopSelecting);
@@ -54,7 +54,7 @@ export default function AlbumScreen({ navigation, route }) {
       'aria-checked': isShared,
       icon: isShared ? Users : Lock,
       ground: isShared ? 'action' : 'scrim',
-      onPress: () => (isShared ? setShared([id], false) : askToShare([id])),
+      onPress: () => setShared([id], !isShared),
     },
   });
 

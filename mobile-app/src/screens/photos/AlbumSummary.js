@@ -1,10 +1,12 @@
 import { usesOf } from '@pahiya/core/photos';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import UploadBanner from '../../components/photos/UploadBanner';
-import { useUser } from '../../hooks/useAccount';
+import { usePhotosStillVisible } from '../../hooks/photos/usePhotos';
+import { useAccountState, useUser } from '../../hooks/useAccount';
 import useOnline from '../../hooks/useOnline';
 import { useTables } from '../../hooks/useRecords';
 
@@ -12,10 +14,14 @@ import { useTables } from '../../hooks/useRecords';
 export default function AlbumSummary({ albumId, photos, isSelecting, onSelect }) {
   const { t } = useTranslation('photos');
   const [tables, user, isOnline] = [useTables(), useUser(), useOnline()];
+  const isSending = useAccountState(({ failure }) => !failure) && isOnline;
   const isLoose = albumId === 'loose';
   // A shared photo may be in a post, which this device cannot tell.
   const unused = isLoose ? photos.filter(({ id, isShared }) => !isShared && !usesOf(tables, user, id).length) : [];
   const shared = photos.filter(({ isShared }) => isShared).length;
+  const stillVisibleIds = usePhotosStillVisible();
+  const stillVisible = photos.filter(({ id }) => stillVisibleIds.has(id)).length;
+  const privacy = shared ? t('album.shared', { shared }) : !stillVisible && t('album.private');
 
   return (
     <>
@@ -29,10 +35,9 @@ export default function AlbumSummary({ albumId, photos, isSelecting, onSelect })
         />
       )}
       <UploadBanner failuresOnly={isOnline} />
+      {stillVisible > 0 && !isSending && <Banner message={t('share.stillVisible', { count: stillVisible })} />}
       <Row between>
-        <Text color="quiet">
-          {`${t('count', { count: photos.length })} · ${shared ? t('album.shared', { shared }) : t('album.private')}`}
-        </Text>
+        <Text color="quiet">{[t('count', { count: photos.length }), privacy].filter(Boolean).join(' · ')}</Text>
         <Button
           kind="link"
           label={t(isSelecting ? 'select.all' : 'select.start')}

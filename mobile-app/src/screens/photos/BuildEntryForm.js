@@ -7,6 +7,7 @@ import FormField from '../../components/fields/FormField';
 import SwitchField from '../../components/fields/SwitchField';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import PhotoField from '../../components/photos/PhotoField';
+import { useShareOnSave } from '../../hooks/photos/useAskToShare';
 import useBuildEntryForm from '../../hooks/photos/useBuildEntryForm';
 import { useFormValues } from '../../hooks/useEntryForm';
 import { useRecord } from '../../hooks/useRecords';
@@ -15,7 +16,8 @@ import ModField from '../mods/ModField';
 
 export default function BuildEntryForm({ entry, start }) {
   const { t } = useTranslation('photos');
-  const form = useBuildEntryForm(entry, start);
+  const { consent, shareAgreed } = useShareOnSave();
+  const form = useBuildEntryForm(entry, start, ({ photoIds }) => shareAgreed(photoIds));
   const { vehicleId, costInr } = useFormValues(form);
   const [vehicle, today] = [useRecord('vehicle', vehicleId), useToday()];
   const field = (name) => ({ form, name, label: t(`build.fields.${name}`) });
@@ -34,7 +36,7 @@ export default function BuildEntryForm({ entry, start }) {
     >
       {vehicle?.isPublic && <Banner tone="link" message={t('build.isPublic')} />}
       <FormField {...field('title')} placeholder={t('build.titleExample')} autoFocus={!entry && !start.part} required />
-      <FormField {...field('photoIds')} as={PhotoField} offerShare={vehicle?.isPublic} />
+      <FormField {...field('photoIds')} as={PhotoField} consent={vehicle?.isPublic && consent} />
       <Row align="flex-start">
         <FormField {...field('costInr')} prefix="₹" inputMode="decimal" hint={t('build.costIsPrivate')} grow />
         <FormField {...field('date')} as={DateField} max={today} grow />

@@ -6,6 +6,7 @@ import Text from '../../components/Text';
 import SwitchField from '../../components/fields/SwitchField';
 import UploadBanner from '../../components/photos/UploadBanner';
 import usePhotoActions from '../../hooks/photos/usePhotoActions';
+import { usePhotosStillVisible } from '../../hooks/photos/usePhotos';
 import useFormat from '../../hooks/useFormat';
 
 /** Under one's own photo in the viewer: when it was added, where it shows, and who can see it. */
@@ -14,6 +15,7 @@ export default function PhotoDetails({ photo }) {
   const format = useFormat();
   const { placesOf, setShared } = usePhotoActions();
   const places = placesOf([photo.id]);
+  const privacy = usePhotosStillVisible().has(photo.id) ? t('notYet.private') : t('share.isOff');
   return (
     <>
       <UploadBanner id={photo.id} />
@@ -23,7 +25,7 @@ export default function PhotoDetails({ photo }) {
       <SwitchField
         icon={photo.isShared ? Users : Lock}
         label={t('share.toggle')}
-        hint={t(photo.isShared ? 'share.isOn' : 'share.isOff')}
+        hint={photo.isShared ? t('share.isOn') : privacy}
         value={photo.isShared}
         onChange={(isShared) => setShared([photo.id], isShared)}
       />

@@ -9,7 +9,7 @@ import IconButton from '../../components/IconButton';
 import LightStatusBar from '../../components/LightStatusBar';
 import Screen from '../../components/Screen';
 import usePhotoMenu from '../../hooks/photos/usePhotoMenu';
-import { usePhotosIn } from '../../hooks/photos/usePhotos';
+import { useSteadyPhotosIn } from '../../hooks/photos/usePhotos';
 import { useRecord } from '../../hooks/useRecords';
 import { Scheme } from '../../theme';
 import PhotoDetails from './PhotoDetails';
@@ -17,23 +17,15 @@ import PhotoPager from './PhotoPager';
 
 const idsListed = (list) => [...new Set(list.split(','))].filter((id) => idSchema.safeParse(id).success);
 
-/** Among the shared photos, one that is made private stays, or its switch would pass to the next photo, still on. */
-function useIdsIn(albumId) {
-  const isAmongShared = albumId === 'shared';
-  const photos = usePhotosIn(isAmongShared ? 'all' : albumId);
-  const [wereShared] = useState(() => new Set(photos.filter(({ isShared }) => isShared).map(({ id }) => id)));
-  return useMemo(
-    () => photos.filter(({ id, isShared }) => !isAmongShared || isShared || wereShared.has(id)).map(({ id }) => id),
-    [photos, isAmongShared, wereShared],
-  );
-}
-
 /** Shows the photo `id`, among those of `albumId` or among `ids`, a list with commas. */
 export default function PhotoViewerScreen({ navigation, route }) {
   const { t } = useTranslation('photos');
   const { id, albumId, ids: listed = id } = route.params;
-  const inAlbum = useIdsIn(albumId);
-  const ids = useMemo(() => (albumId ? inAlbum : idsListed(listed)), [albumId, inAlbum, listed]);
+  const inAlbum = useSteadyPhotosIn(albumId);
+  const ids = useMemo(
+    () => (albumId ? inAlbum.map((photo) => photo.id) : idsListed(listed)),
+    [albumId, inAlbum, listed],
+  );
 
   // When the open photo is moved or deleted, the one that takes its place shows.
   const [lastIndex, setLastIndex] = useState(-1);

@@ -8,7 +8,6 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import useAskToShare from '../../hooks/photos/useAskToShare';
 import usePhotoActions from '../../hooks/photos/usePhotoActions';
 import useBusy from '../../hooks/useBusy';
 import { space } from '../../theme';
@@ -16,12 +15,11 @@ import { space } from '../../theme';
 /** What can be done to the selected photos of an album. `onDone` follows an action that was carried out. */
 export default function SelectionBar({ ids, albumId, onDone }) {
   const { t } = useTranslation('photos');
-  const askToShare = useAskToShare();
   const { canMove, move, setShared, erase } = usePhotoActions();
   const [isBusy, act] = useBusy(async (run) => (await run()) && onDone());
 
   const actions = [
-    { name: 'share', icon: Users, run: () => askToShare(ids) },
+    { name: 'share', icon: Users, run: () => setShared(ids, true) },
     { name: 'unshare', icon: Lock, run: () => setShared(ids, false) },
     canMove && { name: 'move', icon: FolderInput, run: () => move(ids, albumId) },
     { name: 'erase', icon: Trash, color: 'bad', run: () => erase(ids) },

@@ -15,6 +15,9 @@ import RowsCard from './RowsCard';
 export default function ModForm({ mod, reasons, save, onSaved }) {
   const [edited, setEdited] = useState(null);
   const [stage, setStage] = useState('editing');
+  const [seen, setSeen] = useState(mod);
+  // The form follows the stored mod only until it is edited.
+  if (!edited && seen !== mod) setSeen(mod);
   const draft = edited ?? draftOf(mod);
   const errors = (stage === 'refused' && readDraft(draft).errors) || {};
   const form = { draft, errors, set: (field, value) => setEdited({ ...draft, [field]: value }) };
@@ -28,6 +31,16 @@ export default function ModForm({ mod, reasons, save, onSaved }) {
       setStage(readDraft(tidied).errors ? 'refused' : 'asking');
     });
     event.currentTarget.querySelector('[aria-invalid=true]')?.focus();
+  }
+
+  /** Takes in the fields that someone else has changed meanwhile, and leaves what was typed in the others. */
+  function showOthersEdit(error) {
+    if (error.code === 'stale') {
+      const theirs = draftOf(error.current);
+      setSeen({ ...seen, ...error.current });
+      setEdited({ ...draft, ...Object.fromEntries(Object.keys(error.current).map((name) => [name, theirs[name]])) });
+    }
+    throw error;
   }
 
   function finish(saved) {
@@ -88,7 +101,7 @@ export default function ModForm({ mod, reasons, save, onSaved }) {
           title="Save this mod?"
           action="Save"
           reasons={reasons}
-          run={(reason) => save({ ...readDraft(draft).mod, reason })}
+          run={(reason) => save({ ...readDraft(draft).mod, seen, reason }).catch(showOthersEdit)}
           onClose={() => setStage('editing')}
           onDone={finish}
         />

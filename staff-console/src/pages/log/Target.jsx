@@ -7,6 +7,7 @@ const WITH_NOTHING_TO_SHOW = {
   catalogue: 'The catalogue',
   community: 'A community',
   fuelPrices: 'Fuel prices',
+  wordList: 'The word list',
   user: 'A deleted account',
   post: 'A deleted post',
   comment: 'A deleted comment',

@@ -4,17 +4,25 @@ import Card from '../../components/Card';
 import Facts from '../../components/Facts';
 import PersonLink from '../../components/PersonLink';
 import { formatMoment } from '../../format';
+import NameResetButton from '../users/NameResetButton';
 import SuspensionButton from '../users/SuspensionButton';
 import DecisionButton from './DecisionButton';
 import ReportedContent from './ReportedContent';
 import { REASONS, TARGETS } from './reportWords';
 
-const HIDDEN_BY = { reports: 'Hidden by its reports', moderator: 'Hidden by a moderator', staff: 'Hidden by staff' };
+const HIDDEN_BY = {
+  reports: 'Hidden by its reports',
+  moderator: 'Hidden by a moderator',
+  staff: 'Hidden by staff',
+  words: 'Held by the word list',
+};
 
 export default function ReportDetail({ item }) {
   const { targetType, author, community, content, reasons, reportedAt } = item;
   const status = content?.statusBy ? (
-    <Badge>{HIDDEN_BY[content.statusBy]}</Badge>
+    <Badge>
+      {content.status === 'removed' ? 'Removed by a moderator: check its photos' : HIDDEN_BY[content.statusBy]}
+    </Badge>
   ) : (
     <Badge tone="link">Still visible</Badge>
   );
@@ -33,6 +41,7 @@ export default function ReportDetail({ item }) {
         {actionsFor(item).map((action) => (
           <DecisionButton key={action} item={item} action={action} />
         ))}
+        {!content && <NameResetButton person={author} />}
         <span className="sm:ml-auto">
           <SuspensionButton person={author} />
         </span>

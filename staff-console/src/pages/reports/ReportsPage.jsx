@@ -40,6 +40,7 @@ export default function ReportsPage() {
       <p className="text-xs text-quiet">
         {countOf(reportCount, 'report')} · {REASONS[reasons[0].reason]}
         {content?.status === 'hidden' && ' · Hidden'}
+        {content?.status === 'removed' && ' · Removed: check its photos'}
       </p>
     </PickRow>
   );

@@ -12,8 +12,8 @@ export default function SuspensionButton({ person: { id, displayName, suspended 
       title={`${label} ${displayName ?? 'this account'}?`}
       message={
         suspended
-          ? 'They can post again, and their shared photos show again.'
-          : 'They can still read and use their garage, but cannot post, and their shared photos are hidden.'
+          ? 'They can post again, and their photos, vehicles and follows show again.'
+          : 'They can still read and use their garage, but cannot post or change their name, and their photos, vehicles and follows are hidden.'
       }
       action={label}
       danger={!suspended}

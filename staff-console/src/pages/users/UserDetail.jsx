@@ -5,7 +5,9 @@ import Facts from '../../components/Facts';
 import QueryState from '../../components/QueryState';
 import { formatDate } from '../../format';
 import History from '../log/History';
+import NameResetButton from './NameResetButton';
 import PremiumButton from './PremiumButton';
+import PublicVehicles from './PublicVehicles';
 import SuspensionButton from './SuspensionButton';
 import UserBadges from './UserBadges';
 
@@ -33,9 +35,11 @@ export default function UserDetail({ id }) {
             />
             <div className="flex flex-wrap gap-2 border-t border-hairline pt-4">
               <PremiumButton user={user} />
+              {user.handle && <NameResetButton person={user} />}
               <SuspensionButton person={user} />
             </div>
           </Card>
+          {user.handle && !user.deletionRequestedAt && <PublicVehicles ownerId={user.id} />}
           <History targetId={user.id} />
         </>
       )}
