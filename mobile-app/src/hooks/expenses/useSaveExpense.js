@@ -6,7 +6,7 @@ import { jobNames } from '../../libs/service/visitWords';
 import useSameBillQuestion from '../service/useSameBillQuestion';
 import { useAccount } from '../useAccount';
 import useFormat from '../useFormat';
-import { useSave } from '../useSave';
+import { useFormSave } from '../useSave';
 import useToday from '../useToday';
 import useSaveFill from './useSaveFill';
 
@@ -16,7 +16,7 @@ export default function useSaveExpense() {
   const { inr } = useFormat();
   const account = useAccount();
   const today = useToday();
-  const save = useSave();
+  const save = useFormSave();
   const saveFill = useSaveFill();
   const askSameBill = useSameBillQuestion();
   const [id] = useState(account.newId);
