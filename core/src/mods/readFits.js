@@ -4,11 +4,12 @@ import { VEHICLE_TYPES } from '../vehicles/index.js';
 
 const TYPE_WORDS = {
   car: 'car|(?:4|four)[ -]?wheeler',
-  bike: 'bike|motor ?(?:bike|cycle)|scooter|(?:2|two)[ -]?wheeler',
+  bike: 'bike|motor ?(?:bike|cycle)|scoot(?:er|y)|(?:2|two)[ -]?wheeler',
   autoRickshaw: 'auto[ _-]?rickshaw|auto|rickshaw|(?:3|three)[ -]?wheeler',
 };
 const TYPE_GROUPS = VEHICLE_TYPES.map((type) => `(${TYPE_WORDS[type]})`).join('|');
 const LEADING_TYPE = new RegExp(`^(?:all |any )?(?:${TYPE_GROUPS})s?\\b ?[:/>–-]? ?`, 'i');
+const LONGEST_ENTRY = 200;
 const EVERYTHING = /^(all|any|universal|\*)( vehicles?| makes?| models?)?$/i;
 
 const theOnly = (values) => (new Set(values).size === 1 ? values[0] : undefined);
@@ -52,9 +53,25 @@ const typeOfMake = (make) => theOnly(MODELS.filter((one) => one.make === make).m
 function readEntry(entry) {
   if (EVERYTHING.test(entry)) return VEHICLE_TYPES.map((vehicleType) => ({ vehicleType }));
   const [lead = '', ...types] = LEADING_TYPE.exec(entry) ?? [];
+  const rest = entry.slice(lead.length).replace(/^(&|\+|and\b|or\b) ?/i, '');
+  // "Car/Bike" is two types, and no make called Bike.
+  if (lead && LEADING_TYPE.test(rest)) {
+    const others = readEntry(rest);
+    return others && [{ ...others[0], vehicleType: VEHICLE_TYPES[types.findIndex(Boolean)] }, ...others];
+  }
   const names = splitNames(entry.slice(lead.length), /[/>]/.test(lead));
   const vehicleType = names && (VEHICLE_TYPES[types.findIndex(Boolean)] ?? listedType(names));
   return vehicleType && [{ vehicleType, ...names }];
+}
+
+/** One Fits cell from a row's cell of types and its columns of makes and models, each of which may list several. */
+export function joinFits({ fits, make, model }) {
+  if (!make && !model) return fits;
+  const listed = (cell) => cell.split(/[;|,/\n]/, 100).map((name) => name.trim());
+  const names = listed(make).flatMap((one) => listed(model).map((other) => [one, other].filter(Boolean).join(' / ')));
+  const { value = [{ make: fits }] } = readFits(fits);
+  if (value.some((fit) => fit.make || fit.model)) return [fits, ...names].join(';');
+  return names.map((name) => (value.length === 1 ? `${fits} / ${name}` : name)).join(';');
 }
 
 /** A cell such as "Bike; Car / Tata; maruti WagonR", as `{ value }`, or `{ unread }` with the entry in doubt. */
@@ -62,7 +79,7 @@ export function readFits(cell) {
   const value = [];
   for (const piece of plainText(cell).split(/[;|,\n]/)) {
     const entry = piece.trim().replace(/\s+/g, ' ');
-    const fits = entry ? readEntry(entry) : [];
+    const fits = entry ? entry.length <= LONGEST_ENTRY && readEntry(entry) : [];
     if (!fits) return { unread: entry };
     value.push(...fits);
   }

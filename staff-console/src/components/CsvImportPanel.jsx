@@ -1,4 +1,5 @@
-import { MAX_SHEET_BYTES, SHEET_PROBLEMS } from '@pahiya/core/sheets';
+import { MAKES } from '@pahiya/core/catalogue';
+import { describeSheet, openSheets, SHEET_PROBLEMS } from '@pahiya/core/sheets';
 import { useMutation } from '@tanstack/react-query';
 import { Download, Upload } from 'lucide-react';
 import { useState } from 'react';
@@ -7,27 +8,82 @@ import { countOf } from '../format';
 import ActionButton from './ActionButton';
 import Button from './Button';
 import Card from './Card';
+import Field from './Field';
 import FileButton from './FileButton';
+import ImportColumns from './ImportColumns';
 import ImportPreview from './ImportPreview';
 import Notice from './Notice';
 
-const post = (url, csv, params) => api.post(url, csv, { params, timeout: 0, headers: { 'Content-Type': 'text/csv' } });
+/**
+ * @typedef {object} Upload A chosen file, and what staff have said of it.
+ * @property {string} name
+ * @property {{ name?: string, text: string }[]} sheets
+ * @property {number} sheet Which of them is wanted.
+ * @property {string[]} [columns] The field at each position.
+ * @property {Record<string, string>} [makes] What each unknown make should be.
+ */
 
-async function previewFile(path, file) {
-  if (file.size > MAX_SHEET_BYTES) throw new Error(SHEET_PROBLEMS.tooLarge);
-  const csv = await file.text();
-  return { name: file.name, csv, ...(await post(`${path}/preview`, csv)) };
+function post(url, { sheets, sheet, columns, makes }, reason) {
+  const params = { reason, columns: columns?.join(), makes: makes && JSON.stringify(makes) };
+  return api.post(url, sheets[sheet].text, { params, timeout: 0, headers: { 'Content-Type': 'text/csv' } });
 }
 
-/** Previews a CSV at `path`, and writes it only once that is confirmed. `columns` show its rows, as in Table. */
-export default function CsvImportPanel({ path, noun, columns, template, help }) {
+async function openFile(file) {
+  const bytes = async () => new Uint8Array(await file.arrayBuffer());
+  const content = { name: file.name, size: file.size, text: () => file.text(), bytes };
+  const { problem, ...opened } = await openSheets(content, () => import('@pahiya/core/workbooks'));
+  if (problem) throw new Error(SHEET_PROBLEMS[problem]);
+  return { ...opened, sheet: 0 };
+}
+
+function MakeQuestions({ errors, makes = {}, onChange }) {
+  const suggestions = new Map(
+    errors.flatMap(({ question }) => (question ? [[question.make, question.suggestion]] : [])),
+  );
+  return [...new Set([...Object.keys(makes), ...suggestions.keys()])].map((make) => (
+    <Field
+      key={make}
+      className="max-w-md"
+      label={`Which make is “${make}”?`}
+      value={makes[make] ?? ''}
+      options={{
+        ...(!makes[make] && { '': 'Choose…' }),
+        ...(suggestions.get(make) && { [suggestions.get(make)]: suggestions.get(make) }),
+        [make]: 'A new make, spelt just so',
+        ...Object.fromEntries(MAKES.toSorted().map((listed) => [listed, listed])),
+      }}
+      onChange={(answer) => onChange({ ...makes, [make]: answer })}
+    />
+  ));
+}
+
+/**
+ * Previews a CSV or Excel file of a SheetFormat at `path`, and writes it only once that is confirmed. `columns` show its
+ * rows, as in Table.
+ */
+export default function CsvImportPanel({ path, noun, format, columns, template, help }) {
   const [imported, setImported] = useState(null);
-  const check = useMutation({ mutationFn: (file) => previewFile(path, file), onMutate: () => setImported(null) });
-  const preview = check.data;
+  const [checked, setChecked] = useState(null);
+  const check = useMutation({
+    async mutationFn(pending) {
+      const upload = await pending;
+      const preview = await post(`${path}/preview`, upload);
+      return { upload, preview, layout: describeSheet(upload.sheets[upload.sheet].text, format) };
+    },
+    onMutate: () => setImported(null),
+  });
+  const { upload, preview, layout } = checked ?? {};
+  const show = (next) => check.mutate(next, { onSuccess: setChecked });
   const changes = preview ? preview.counts.added + preview.counts.updated : 0;
+  const isUnderstood = upload?.columns || layout?.columns.every(({ field, samples }) => field || !samples.length);
+
+  function pick([file]) {
+    setChecked(null);
+    show(openFile(file));
+  }
 
   function finish({ counts }) {
-    check.reset();
+    setChecked(null);
     setImported(counts);
   }
 
@@ -44,9 +100,9 @@ export default function CsvImportPanel({ path, noun, columns, template, help }) 
       <FileButton
         label="Choose CSV"
         icon={Upload}
-        accept=".csv,.tsv,.txt,text/csv"
+        accept=".csv,.tsv,.txt,.xlsx,text/csv"
         busy={check.isPending}
-        onPick={([file]) => check.mutate(file)}
+        onPick={pick}
       />
     </>
   );
@@ -62,15 +118,34 @@ export default function CsvImportPanel({ path, noun, columns, template, help }) 
       )}
       {preview && (
         <>
-          <ImportPreview preview={preview} columns={columns} />
+          {upload.sheets.length > 1 && (
+            <Field
+              className="max-w-md"
+              label="Sheet"
+              value={upload.sheet}
+              options={upload.sheets.map(({ name }) => name)}
+              onChange={(sheet) => show({ ...upload, sheet: Number(sheet), columns: undefined })}
+            />
+          )}
+          <ImportColumns
+            {...layout}
+            chosen={upload.columns}
+            onChange={(chosen) => show({ ...upload, columns: chosen })}
+          />
+          <MakeQuestions
+            errors={preview.errors}
+            makes={upload.makes}
+            onChange={(makes) => show({ ...upload, makes })}
+          />
+          <ImportPreview preview={{ ...preview, name: upload.name }} columns={columns} />
           <div className="flex flex-wrap items-center justify-end gap-2">
             <p className="grow text-quiet">
               {changes ? 'Nothing has been saved yet.' : 'This file would change nothing.'}
             </p>
-            <Button kind="plain" onClick={check.reset}>
+            <Button kind="plain" onClick={() => setChecked(null)}>
               Discard
             </Button>
-            {changes > 0 && (
+            {changes > 0 && isUnderstood && !check.isPending && (
               <ActionButton
                 kind="primary"
                 label={`Import ${countOf(changes, 'row')}`}
@@ -79,7 +154,7 @@ export default function CsvImportPanel({ path, noun, columns, template, help }) 
                   preview.counts.refused > 0 &&
                   `${countOf(preview.counts.refused, 'row')} with errors will be left out.`
                 }
-                run={(reason) => post(path, preview.csv, { reason })}
+                run={(reason) => post(path, upload, reason)}
                 onDone={finish}
               />
             )}

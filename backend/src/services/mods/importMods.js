@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { modNameKey } from '@pahiya/core/mods';
+import { completeMod, modNameKey } from '@pahiya/core/mods';
 import { runSql } from '../../database.js';
 import { sql } from '../sql.js';
 import { readInWorker } from '../staff/readInWorker.js';
@@ -14,21 +14,48 @@ function changeTo(stored, mod) {
   return Object.keys(mod).every((field) => isDeepStrictEqual(stored[field], mod[field])) ? 'unchanged' : 'updated';
 }
 
-/** What a file would do to the catalogue. A row updates the mod of the same name, or else adds one. */
-export async function planModImport({ db }, csv) {
-  const { rows, errors } = await readInWorker('mods', csv);
-  const keys = rows.map(({ mod }) => modNameKey(mod.name));
+async function storedMods(db, names) {
   const found = await runSql(
     db,
     sql`SELECT "nameKey", "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks", "active"
-     FROM "Mod" WHERE "nameKey" = ANY (${keys})`,
+     FROM "Mod" WHERE "nameKey" = ANY (${names.map(modNameKey)})`,
   );
-  const storedByKey = new Map(found.map(({ nameKey, ...stored }) => [nameKey, stored]));
-  const planned = rows.map(({ line, mod }, index) => {
-    const stored = storedByKey.get(keys[index]);
-    return { line, change: changeTo(stored, mod), ...UNSTATED, ...stored, ...mod };
-  });
-  return { rows: planned, errors };
+  const byKey = new Map(found.map(({ nameKey, ...stored }) => [nameKey, stored]));
+  return ({ name }) => byKey.get(modNameKey(name));
+}
+
+/** Staff are asked about an unlisted make once: from then on the catalogue has it. */
+async function readMods(db, csv, answers) {
+  const readWith = (catalogueMakes) => readInWorker('mods', csv, { ...answers, catalogueMakes });
+  const sheet = await readWith([]);
+  if (!sheet.errors.some(({ question }) => question)) return sheet;
+  const inUse = await runSql(
+    db,
+    sql`SELECT DISTINCT fit ->> 'make' AS "make" FROM "Mod", jsonb_array_elements("fits") fit`,
+  );
+  return readWith(inUse.flatMap(({ make }) => make ?? []));
+}
+
+/** What a file would do to the catalogue. A row updates the mod of the same name, or else adds one. */
+export async function planModImport({ db }, csv, answers) {
+  const { rows, errors, partial = [] } = await readMods(db, csv, answers);
+  const storedAs = await storedMods(db, [
+    ...rows.map(({ mod }) => mod.name),
+    ...partial.map(({ given }) => given.name),
+  ]);
+
+  const byLine = new Map([...rows, ...errors].map((result) => [result.line, result]));
+  for (const { line, given } of partial) {
+    if (storedAs(given)) byLine.set(line, { line, ...completeMod(given, storedAs(given)) });
+  }
+  const results = [...byLine.values()].sort((a, b) => a.line - b.line);
+  const planned = results
+    .filter(({ mod }) => mod)
+    .map(({ line, mod }) => {
+      const stored = storedAs(mod);
+      return { line, change: changeTo(stored, mod), ...UNSTATED, ...stored, ...mod, previous: stored ?? null };
+    });
+  return { rows: planned, errors: results.filter(({ message }) => message) };
 }
 
 export async function writeMods(db, mods, { clock }) {

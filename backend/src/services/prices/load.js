@@ -42,10 +42,10 @@ export const writePrices = (db, prices) =>
   );
 
 /** What a file from staff would do. Its prices for today count from now, so they correct anything loaded earlier today. */
-export async function planPriceImport({ db, clock }, csv) {
+export async function planPriceImport({ db, clock }, csv, { columns } = {}) {
   const now = clock.now();
   const today = indiaDay(now);
-  const { rows, errors } = await readInWorker('prices', csv, { today });
+  const { rows, errors } = await readInWorker('prices', csv, { today, columns });
   const planned = await againstTable(
     db,
     rows.map((row) => ({ ...row, fetchedAt: row.date === today ? now : morningOf(row.date, now) })),

@@ -20,11 +20,11 @@ function summaryOf({ rows, errors }) {
   return { counts, rows: changesFirst.slice(0, LISTED_ROWS), errors: errors.slice(0, LISTED_ERRORS) };
 }
 
-export const previewImport = async (ctx, { plan }, csv) => summaryOf(await plan(ctx, csv));
+export const previewImport = async (ctx, { plan }, csv, answers) => summaryOf(await plan(ctx, csv, answers));
 
 /** Writes a file's new and changed rows, all or none, and leaves out those with errors. */
-export async function confirmImport(ctx, { plan, write, action, targetType }, { csv, actorId, reason }) {
-  const planned = await plan(ctx, csv);
+export async function confirmImport(ctx, { plan, write, action, targetType }, { csv, actorId, reason, ...answers }) {
+  const planned = await plan(ctx, csv, answers);
   if (!planned.rows.length) throw invalid({ '': planned.errors[0]?.message ?? 'The file has no rows.' });
   await transaction(
     ctx,

@@ -1,20 +1,42 @@
-import { categoryName, fitText, formatPriceRange, MOD_CATEGORIES, modSheetTemplate } from '@pahiya/core/mods';
+import {
+  categoryName,
+  fitText,
+  formatPriceRange,
+  MOD_CATEGORIES,
+  MOD_SHEET,
+  modSheetTemplate,
+} from '@pahiya/core/mods';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CsvImportPanel from '../../components/CsvImportPanel';
 import Page from '../../components/Page';
 import Table from '../../components/Table';
 
+/** A column that shows a changed value under the one that it replaces. */
+const withOldValue = ({ show, ...column }) => ({
+  ...column,
+  show: (row) => (
+    <>
+      {row.previous && show(row.previous) !== show(row) && <del className="block text-quiet">{show(row.previous)}</del>}
+      {show(row)}
+    </>
+  ),
+});
+
 const PREVIEW = [
   { title: 'Name', show: ({ name, active }) => (active ? name : `${name} (retired)`) },
   { title: 'Category', show: ({ category }) => categoryName(category) },
   { title: 'Fits', show: ({ fits }) => fits.map(fitText).join('; ') },
-  { title: 'Sellers', show: ({ sellerLinks }) => sellerLinks.map(({ seller }) => seller).join('; ') || 'None' },
+  {
+    title: 'Sellers',
+    show: ({ sellerLinks }) => sellerLinks.map(({ seller, url }) => `${seller} ${url}`).join('; ') || 'None',
+  },
+  { title: 'Description', show: ({ description }) => description },
   { title: 'Price', end: true, show: formatPriceRange },
-];
+].map(withOldValue);
 
 const FORMAT = Object.entries({
-  Name: 'A row with the name of an existing mod updates it.',
+  Name: 'A row with the name of an existing mod updates it, and its blank cells change nothing.',
   Category: `${MOD_CATEGORIES.map(categoryName).join(', ')}.`,
   'Lowest price': 'In rupees, such as 900 or ₹1,200.',
   'Highest price': 'Leave the cell empty for a single price.',
@@ -42,9 +64,10 @@ export default function ImportModsPage() {
       <CsvImportPanel
         path="/staff/mods/import"
         noun="mods"
+        format={MOD_SHEET}
         columns={PREVIEW}
         template={modSheetTemplate()}
-        help="Save your sheet as CSV and choose it. You'll see what would change before anything is saved."
+        help="Choose a CSV or Excel file. You'll see what would change before anything is saved."
       />
       <Card title="The columns">
         <Table label="The columns" columns={FORMAT_COLUMNS} rows={FORMAT} />

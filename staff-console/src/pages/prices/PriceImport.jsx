@@ -1,4 +1,4 @@
-import { PRICED_FUELS } from '@pahiya/core/prices';
+import { PRICE_SHEET, PRICED_FUELS } from '@pahiya/core/prices';
 import { STATES } from '@pahiya/core/regions';
 import { writeSheet } from '@pahiya/core/sheets';
 import CsvImportPanel from '../../components/CsvImportPanel';
@@ -22,9 +22,10 @@ export default function PriceImport() {
     <CsvImportPanel
       path="/staff/fuel-prices/import"
       noun="prices"
+      format={PRICE_SHEET}
       columns={COLUMNS}
       template={TEMPLATE}
-      help="Give a State, a City or both, then a column for each fuel, or a Fuel and a Price column. A row with no city is its state's price. Dates are read day first, and a price with no date is today's."
+      help="In a CSV or Excel file, give a State, a City or both, then a column for each fuel, or a Fuel and a Price column. A row with no city is its state's price. Dates are read day first, and a price with no date is today's."
     />
   );
 }
