@@ -1,8 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { planImport, readLogbook, undoImport } from '@pahiya/core/logbooks';
+import {
+  planImport,
+  readLogbook,
+  readMessages,
+  rowsLike,
+  undoImport,
+  vehicleNamed,
+  withChoice,
+} from '@pahiya/core/logbooks';
 import { sumInr } from '@pahiya/core/money';
 import { applyOps, checkOp, odometerIn, recordsOf } from '@pahiya/core/records';
+import { importFile } from '../../test/support/imports.js';
 import { FUELIO } from '../../test/support/logbooks.js';
 import { SAMPLES } from '../../test/support/samples.js';
 
@@ -16,7 +25,8 @@ function garage() {
     tables: {},
     all: (type) => recordsOf(self.tables[type]),
     total: () => sumInr(self.all('expense')),
-    plan: (text) => planImport(readLogbook(text), { tables: self.tables, vehicleId, usedIds, ...moment }),
+    planOf: (logbook) => planImport(logbook, { tables: self.tables, vehicleId, usedIds, ...moment }),
+    plan: (text) => self.planOf(readLogbook(String(text))),
     add: (type, set, id = randomUUID()) => self.save([[{ type, id, set }]]),
     save(groups) {
       for (const ops of groups) {
@@ -104,4 +114,84 @@ test('of two equal rows one is corrected, and neither the old file nor a new exp
   expect(own.plan(tolls(100, 100)).groups).toEqual([]);
   expect(own.plan(tolls(150, 100)).groups).toEqual([]);
   expect(own.plan(tolls(100, 100, 150)).expenses).toMatchObject([{ amountInr: 150 }]);
+});
+
+const reasonsIn = ({ rows }) => rows.map(({ reason }) => reason);
+const DIARY =
+  'Date,Item,Amount,Odometer\n13/03/2026,Petrol,500,1000\n15/03/2026,Toll,85,\n20/03/2026,Oil change,900,1200';
+
+test.each([
+  ['500', '550', 0],
+  ['1000', '1010', 0],
+  ['13/03', '14/03', 0],
+  ['85', '185', 1],
+  ['15/03', '16/03', 1],
+  ['Toll', 'Parking', 1],
+  ['900', '950', 2],
+])('a sheet imported again with %s corrected to %s has a twin, which the owner may tick', (from, to, index) => {
+  const phone = garage();
+  phone.save(phone.plan(DIARY).groups);
+  const logbook = readLogbook(DIARY.replace(from, to));
+  const { rows, groups } = phone.planOf(logbook);
+  expect([groups, rows[index].reason]).toEqual([[], 'twin']);
+  expect(phone.planOf({ ...logbook, rows: withChoice(rows, [rows[index]], { isTicked: true }) }).groups).toHaveLength(
+    1,
+  );
+});
+
+test('a sheet that has only grown has no twins', () => {
+  const phone = garage();
+  phone.save(phone.plan(DIARY).groups);
+  expect(phone.plan(`${DIARY}\n21/03/2026,Toll,85,\n22/03/2026,Petrol,500,1300`).groups).toHaveLength(2);
+});
+
+test("each toll goes to its plate's vehicle, and a stranger's is left out", () => {
+  const phone = garage();
+  phone.add('vehicle', { plate: 'MH12AB0002' }, vehicleId);
+  expect(reasonsIn(phone.plan(importFile('fastag-axis.csv')))).toEqual(['otherVehicle', 'recharge', null]);
+  const otherId = randomUUID();
+  phone.add('vehicle', { ...SAMPLES.vehicle(), plate: 'MH12AB0001' }, otherId);
+  expect(phone.plan(importFile('fastag-axis.csv')).expenses).toMatchObject([
+    { vehicleId, amountInr: 40 },
+    { vehicleId: otherId, amountInr: 85 },
+  ]);
+});
+
+test('messages and statements that overlap add each toll once, and the way back is another toll', () => {
+  const phone = garage();
+  const paste = (time) =>
+    phone.planOf(readMessages(`Rs.85 paid at Sample Ghat on 15-03-2026 ${time} with FASTag`, moment));
+  phone.save(paste('18:30').groups);
+  phone.save(paste('09:12').groups);
+  for (const name of ['icici', 'idfc', 'one-amount', 'paytm-tag'])
+    phone.save(phone.plan(importFile(`fastag-${name}.csv`)).groups);
+  expect(phone.total()).toBe(85 + 85 + 40);
+});
+
+test('rows given another kind are saved as it, and do not come back', () => {
+  const phone = garage();
+  const logbook = readLogbook(
+    'Date,Item,Amount\n13/03/2026,Water service 1,300\n20/03/2026,Water service 2,300\n21/03/2026,Service,900',
+  );
+  const rows = withChoice(logbook.rows, rowsLike(logbook.rows, logbook.rows[0]), { kind: 'washing' });
+  phone.save(phone.planOf({ ...logbook, rows }).groups);
+  expect(phone.all('expense').map(({ category }) => category)).toEqual(['washing', 'washing', 'service']);
+  expect(phone.planOf(logbook).groups).toEqual([]);
+});
+
+test("each tank's distance runs on from the vehicle's own reading", () => {
+  const phone = garage();
+  phone.save(phone.plan('Date,Odometer\n2026-02-20,50000').groups);
+  phone.save(phone.plan(importFile('trip-meter.csv')).groups);
+  expect(odometerIn(phone.tables, vehicleId).km).toBe(50_000 + 420 + 450 + 375);
+  expect(phone.plan(importFile('trip-meter.csv')).groups).toEqual([]);
+});
+
+test("a file's name for a vehicle finds it in the garage", () => {
+  const vehicles = [
+    { make: 'Maruti Suzuki', model: 'Swift' },
+    { make: 'Maruti Suzuki', model: 'Wagon R', plate: 'DL1CA1234' },
+  ];
+  const names = ['Maruti Suzuki Swift', 'my wagonr', 'DL 01 CA 1234', 'Maruti Suzuki Alto'];
+  expect(names.map((name) => vehicleNamed(name, vehicles)?.model)).toEqual(['Swift', 'Wagon R', 'Wagon R', undefined]);
 });

@@ -8,7 +8,7 @@ import { jobsNamedIn, joinNotes } from './words.js';
 const QUOTED_CELLS = 5;
 const QUOTED_CHARACTERS = 80;
 const SAYS_NOTHING_MORE =
-  /^(fuel|gas|petrol|diesel|cng|lpg|tolls?|parking|wash(ing)?|fines?|insurance|service|others?)$/i;
+  /^(fuel|gas|petrol|diesel|cng|lpg|tolls?|parking|wash(ing)?|fines?|insurance|service|expense|others?)$/i;
 // A fill that is left out for one of these reasons leaves no hole in this vehicle's fuel.
 const LEAVES_NO_GAP = ['total', 'repeated', 'twin', 'alreadyThere', 'otherVehicle', 'failed', 'notPayment'];
 

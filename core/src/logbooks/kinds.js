@@ -23,8 +23,8 @@ const REPAIR = anyOf(
 const REPLACEMENT =
   /replac|\bchang(e|ed|ing)\b|\bfix|fitting|flush|bleed|adjust|inspect|check.?up|\bparts?\b|spare|बदल/i;
 const VEHICLE_PARTS = anyOf(
-  /\bt[yi]res?\b|brake|clutch|engine|coolant|radiator|gear|suspension|shock|strut|steering|wiper|winds[hc]|bumper/,
-  /spark|carbur|injector|alternator|silencer|muffler|align|wheels?\b|sprocket|axle|head ?l(ight|amp)|\bhorn|\bmobil\b/,
+  /\bt[yi]res?\b|brake|clutch|engine\b|coolant|radiator|gear ?(box|oil)|suspension|shock|\bstruts?\b|steering|wiper|winds[hc]|bumper/,
+  /spark ?plug|carbur|injector|alternator|silencer|muffler|align|wheels?\b|sprocket|axle|head ?l(ight|amp)|\bhorns?\b|\bmobil\b/,
   /transmission|टायर|इंजन|ब्रेक|क्लच|मोबिल/,
 );
 const OTHER_PARTS = anyOf(
@@ -32,7 +32,7 @@ const OTHER_PARTS = anyOf(
   /\blube|greas|additive|adblue|\bleak|cylinder|hydro|\ba\/?c (gas|re|comp|cool)|(fuel|water) (pump|line|cap|lid)/,
 );
 const FUEL_SELLERS =
-  /indian ?oil|(bharat|hindustan) ?petroleum|\b(iocl?|hpcl|bpcl|nayara|jio.?bp)\b|(filling|service) st(atio)?n/gi;
+  /indian ?oil|(bharat|hindustan) ?petroleum|\b(iocl?|hpcl|bpcl|nayara|jio.?bp)\b|(filling|service) st(atio)?n|^(hp|shell|essar)$/gi;
 const FUEL_WORD = /\b(re)?fuel|\bgas\b|\bfill(ed)?.?ups?\b|^fill(ed|ing)?$|full tank|tank full|ईंधन|तेल|गैस/i;
 // What people write around the name of a fuel when it is fuel that they bought.
 const ABOUT_A_FILL = anyOf(
@@ -42,10 +42,10 @@ const ABOUT_A_FILL = anyOf(
   new RegExp(VEHICLE),
 );
 const HOUSEHOLD = anyOf(
-  /food|lunch|dinner|breakfast|snack|\btea\b|chai|coffee|restaurant|grocer|vegetable|fruit|\bmilk|kirana|swiggy|zomato/,
-  /house|\bhome\b|kitchen|cooking|\bmaid|laundry|society|family|school|tuition|education|medic|doctor|health|pharma/,
-  /cloth|apparel|shopping|beauty|salon|\bgift|movie|entertain|subscription|netflix|mobile|phone|internet|broadband/,
-  /(electric\w*|water|gas|power) bill|utilit|(life|term) (insur|plan)|\blic\b|\btrain\b|flight|hotel|खाना|राशन|सब्ज|दूध|दवा|घर/,
+  /food|eating|lunch|dinner|breakfast|snack|\btea\b|\bchai\b|coffee|restaurant|grocer|vegetable|fruit|\bmilk|kirana|swiggy|zomato/,
+  /\bhouse|\bhome\b(?! ?charg|$)|kitchen|cooking|\bmaid|laundry|society|family|school|tuition|education|medic|doctor|health(?! check)|pharma/,
+  /cloth|toiletr|\b(taxi|cab|bus|metro|pets?)\b|apparel|shopping|beauty|salon|\bgift|movie|entertain|subscription|netflix|\b(mobile|phone)(?! (hold|mount|charger))|internet|broadband/,
+  /(electric\w*|water|gas|power) bill|(gas|lpg) cylinder$|utilit|(life|term) (insur|plan)|\blic\b|\btrain\b|flight|hotel|खाना|राशन|सब्ज|दूध|दवा|घर/,
 );
 
 // The first match wins. Work comes before what it was done on or with: a "fuel pump repair" is no fill, and a
@@ -101,6 +101,7 @@ const ONLY_OF_VEHICLES = anyOf(
  * @property {string} [reason] Why it is not a vehicle's spending.
  * @property {boolean} [isVague] Any other words of the row say more, as they do beside "Misc".
  * @property {boolean} [isGuess]
+ * @property {boolean} [mayBePart] It is guessed to be fuel, but reads like "fuel sender".
  * @property {boolean} isOfVehicle It could not be a household's.
  */
 
@@ -112,10 +113,14 @@ export function meaningOf(text) {
     .replace(/service (charge|tax|fee)s?/gi, '')
     .replace(/(\S) (before|after|near|at|on the way)\b.*/i, '$1')
     .trim();
-  const meaning = MEANINGS.find(([words]) => words.test(subject))?.[1];
+  const isOfVehicle = ONLY_OF_VEHICLES.test(subject);
+  const named = MEANINGS.find(([words]) => words.test(subject))?.[1];
+  // "Life insurance", "house rent" and a "gas bill" only borrow a vehicle's words.
+  const meaning = named?.kind && !isOfVehicle && HOUSEHOLD.test(subject) ? { reason: 'household' } : named;
   // With other words beside it, the name of a fuel may only describe a part that we have never heard of.
   const isGuess = meaning?.kind === 'fuel' && Boolean(subject.replace(new RegExp(ABOUT_A_FILL, 'gi'), ''));
-  return { ...meaning, isGuess, isOfVehicle: ONLY_OF_VEHICLES.test(subject) };
+  const mayBePart = isGuess && /\b(fuel|gas) [a-z]/i.test(text);
+  return { ...meaning, isGuess, mayBePart, isOfVehicle };
 }
 
 /** The expense category that a text names, if any. */

@@ -11,7 +11,7 @@ function isRepeat(one, other) {
     return one.reference === other.reference && one.label === other.label && agree(one, other, 'time');
   if (!['time', 'odometerKm', 'quantity', 'fuelType'].every((field) => agree(one, other, field))) return false;
   if (one.kind === 'fuel') return Boolean(one.odometerKm || other.odometerKm || one.amountInr % 10);
-  if (one.isStatement) return Boolean(one.time) && one.label === other.label;
+  if (one.isStatement) return Boolean(one.time && other.time);
   return (
     ['service', 'insurance', 'reading', 'purchase'].includes(one.kind) &&
     one.label === other.label &&

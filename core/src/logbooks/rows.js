@@ -58,7 +58,7 @@ function obstacleTo(kind, { amountInr, odometerKm, isFree }) {
 
 function kindOf(draft, { amountInr, quantity, odometerKm }, { lacksAmounts }, ask) {
   const { kind, label } = draft;
-  const saysNothing = !kind || (kind === 'fuel' && (lacksAmounts || !quantity));
+  const saysNothing = !kind || (kind === 'other' && draft.isGuess) || (kind === 'fuel' && (lacksAmounts || !quantity));
   if (!amountInr && odometerKm && saysNothing) return 'reading';
   if (kind === 'purchase' && amountInr < LEAST_PURCHASE_INR) return 'other';
   if (kind || !amountInr) return kind;

@@ -10,10 +10,12 @@ import locale from './locale';
 import location from './location';
 import network from './network';
 import notifications from './notifications';
+import pickFile from './pickFile';
 import openInBrowser from './openInBrowser';
 import * as photoPicker from './photoPicker';
 import printer from './print';
 import shareFile from './shareFile';
+import sharedText from './sharedText';
 import storage from './storage';
 import tokens from './tokens';
 
@@ -30,12 +32,14 @@ export const deviceServices = {
   location,
   network,
   notifications,
+  pickFile,
   openInBrowser,
   openLink: openURL,
   openSettings,
   photoPicker,
   printer,
   shareFile,
+  sharedText,
   storage,
   tokens,
 };

@@ -50,7 +50,10 @@ function reasonAgainst(text, money) {
 /** What a payment was for. With no `kind` and no `reason`, the owner is asked. */
 function purposeOf(text, payee, isAlone) {
   // Money that goes to a FASTag, and not from one, only fills it.
-  if (/fast ?t?ag|netc/i.test(payee) && !/toll|plaza|parking/i.test(text)) return { reason: 'recharge' };
+  const goesToTag =
+    /fast ?t?ag|netc/i.test(payee) ||
+    /\b(to|towards) (\S+ ){0,3}\S*(fastag|netc)/i.test(text.replace(ADVICE, '').replace(/to recharge.*/i, ''));
+  if (goesToTag && !/toll|plaza|parking/i.test(text)) return { reason: 'recharge' };
   if (FUEL_SHOP.test(payee)) return { kind: 'fuel' };
   if (TAG.test(text.replace(/toll.?free/gi, ''))) return { kind: /parking/i.test(text) ? 'parking' : tagKindAt(payee) };
   const named = meaningOf(payee);

@@ -21,11 +21,12 @@ const FUEL_SOLD_BY = { kg: 'cng', kwh: 'electric' };
 // The words that a statement puts before the name of a plaza.
 const BEFORE_PLAZA = /^.*?(plaza name\s*[:-]|\bat( plaza)?\s)\s*/i;
 
+const ownersFirst = (columns) => [...columns].sort((a, b) => Boolean(b.chosen) - Boolean(a.chosen));
+
 /** A reader of rows, which gives their cells by meaning. `texts` has those that may say what the money was for. */
 function cellReader(columns) {
   const used = columns.filter(({ meaning }) => meaning !== 'ignore' && !KIND_AMOUNTS[meaning]);
-  const ownersFirst = [...used.filter(({ chosen }) => chosen), ...used.filter(({ chosen }) => !chosen)];
-  const byMeaning = [...groupedBy(ownersFirst, ({ meaning }) => meaning)];
+  const byMeaning = [...groupedBy(ownersFirst(used), ({ meaning }) => meaning)];
   const worded = WORDED.flatMap((wanted) => used.filter(({ meaning }) => meaning === wanted));
   return (row) => {
     const textsIn = (some) =>
@@ -76,7 +77,7 @@ function withWhatIsAbove(rows, { title, columns }) {
 
 /** Which way a row's money went, and how much, without any sign that only says so. */
 function moneyIn(cells, sign) {
-  const { amount = '', credit } = cells;
+  const { total = '', amount = total, credit } = cells;
   if (!hasFigure(amount) && hasFigure(credit)) return { side: 'credit', amount: credit };
   const marked = /[dc]r/i.test(amount) ? readCellNumber(amount.replace(/[\d.,]+/, '1')).side : undefined;
   const side = marked ?? (cells.side && sideIn(cells.side));
@@ -88,9 +89,7 @@ function moneyIn(cells, sign) {
 /** @returns {import('../rows.js').Draft[]} */
 export function draftsIn(table) {
   const { columns, body } = table;
-  const column = (wanted) =>
-    columns.find(({ meaning, chosen }) => meaning === wanted && chosen) ??
-    columns.find(({ meaning }) => meaning === wanted);
+  const column = remembering((wanted) => ownersFirst(columns).find(({ meaning }) => meaning === wanted));
   const kindColumns = columns.filter(({ meaning }) => KIND_AMOUNTS[meaning]);
   const meter = column('odometer') ?? column('distance');
   const volume = column('quantity');
@@ -101,7 +100,11 @@ export function draftsIn(table) {
   const fuelNamedIn = remembering(readCellFuel);
   const overflows = overflowTest(table);
   const rows = withWhatIsAbove(body.map(cellReader(columns)), table);
-  const { kindOf, isStatement } = createRowJudge(table, rows);
+  const sign = column('amount')?.unit;
+  rows.forEach((cells) => Object.assign(cells, { money: moneyIn(cells, sign) }));
+  const { kindOf, sort } = createRowJudge(table, rows);
+  const isStatement = sort === 'tag' || (sort === 'ledger' && Boolean(column('reference')));
+  const loneKind = !column('amount') && kindColumns.length === 1 ? KIND_AMOUNTS[kindColumns[0].meaning] : undefined;
 
   function draftOf(cells, own, name) {
     const { row, date, continued = cells } = cells;
@@ -145,29 +148,36 @@ export function draftsIn(table) {
     };
   }
 
+  /** `kind` is that of the amount's column, if it has one. A FASTag's "Toll" column holds its recharges too. */
+  function judged(cells, { side, ...money }, kind) {
+    const goesByColumn = kind && sort !== 'tag' && (kind === 'earning' || side !== 'credit');
+    const own = goesByColumn ? { kind } : kindOf(cells, side);
+    return {
+      ...money,
+      ...own,
+      kind: own.kind ?? loneKind,
+      reason: FAILED.test(cells.status ?? '') ? 'failed' : own.reason,
+    };
+  }
+
   return rows.flatMap((cells) => {
     const { row } = cells;
     if (cells.isTotal) return { row, reason: 'total' };
     if (overflows(row)) return { row, reason: 'extraCells' };
     const parts = kindColumns
       .filter(({ position }) => hasFigure(row.cells[position]))
-      .map(({ meaning, position, title }) =>
-        draftOf(
-          cells,
-          { kind: KIND_AMOUNTS[meaning], amount: row.cells[position] },
-          isTotalsRow({ cells: [title] }) ? '' : title,
-        ),
-      );
+      .map(({ meaning, position, title, words, unit }) => {
+        const money = moneyIn({ amount: row.cells[position], side: cells.side }, unit);
+        return draftOf(cells, judged(cells, money, KIND_AMOUNTS[meaning]), /total/.test(words) ? '' : title);
+      });
     const hasFill = !column('fuelAmount') && hasFigure(cells.quantity);
     if (parts.length && !hasFigure(cells.amount) && !hasFigure(cells.credit) && !hasFill) return parts;
-
-    const { side, ...money } = moneyIn(
-      parts.length ? cells : { ...cells, amount: cells.amount ?? cells.total },
-      column('amount')?.unit,
-    );
-    const judged = kindOf(cells, side);
-    const loneKind = !column('amount') && kindColumns.length === 1 ? KIND_AMOUNTS[kindColumns[0].meaning] : undefined;
-    const reason = FAILED.test(cells.status ?? '') ? 'failed' : judged.reason;
-    return [draftOf(cells, { ...money, ...judged, kind: judged.kind ?? loneKind, reason }, cells.category), ...parts];
+    const own = judged(cells, cells.money);
+    // A ledger's "Transportation" says less than the kind that was found.
+    const isNamed = sort === 'ledger' && !own.reason && own.kind !== 'other';
+    return [
+      { ...draftOf(cells, own, cells.category), ...(isNamed && !isStatement && { label: cells.label }) },
+      ...parts,
+    ];
   });
 }

@@ -1,11 +1,11 @@
 // What a column is by itself, from its title and its cells.
-import { isBlankCell, readCellFuel, readCellNumber } from '../../sheets/index.js';
+import { isBlankCell, otherCurrencyIn, readCellFuel, readCellNumber } from '../../sheets/index.js';
 import { meaningOf } from '../kinds.js';
 import { isNumber, mostly, shareOf } from '../samples.js';
 import { isYes, plateIn } from '../words.js';
 import { countsRows, valuesIn } from './evidence.js';
 import { amountsOfKind } from './meanings.js';
-import { figureMeaning, flagMeaning, namesAmount, namesDate, wordMeaning } from './titles.js';
+import { figureMeaning, flagMeaning, namesAmount, namesDate, namesMoney, wordMeaning } from './titles.js';
 
 const NO = /^(n|no|false|0([.,]0*)?|part(ial)?|nahi|नहीं)$/i;
 const SIDES = Object.entries({
@@ -13,6 +13,7 @@ const SIDES = Object.entries({
   credit: /^(c|cr|credit(ed)?|income|in|received|deposit|जमा|आय)\.?$/i,
   transfer: /^transfer/i,
 });
+const LENGTHS = ['length', 'distance', 'odometer'];
 const MEANING_OF_UNIT = {
   litre: 'quantity',
   gallon: 'quantity',
@@ -29,6 +30,7 @@ const BY_CELLS = Object.entries({
   time: (cell) => /^\d{1,2}:\d\d(:\d\d)?\s*([ap]m)?$/i.test(cell),
   volumeUnit: (cell) => /^((us|uk|imp\w*)\.? )?(l|ltrs?|lit(re|er)s?|gal(lon)?s?|kg|kwh)\b[^\d/]*$/i.test(cell),
   distanceUnit: (cell) => /^(kms?|kilomet(er|re)s?|mi|miles?)$/i.test(cell),
+  currency: (cell) => cell.length <= 4 && otherCurrencyIn(cell),
   side: sideIn,
   vehicle: (cell) => cell.length < 15 && plateIn(cell),
 });
@@ -44,8 +46,10 @@ function ofWords({ words, cells }) {
 
 function ofFigures(column) {
   const { words, cells } = column;
-  const named = figureMeaning(words);
   const { kind } = meaningOf(words);
+  // "Trip cost" and "Meter fare" are no distances.
+  const isMoney = namesMoney(words) || kind === 'earning';
+  const named = [figureMeaning(words)].find((meaning) => !(isMoney && LENGTHS.includes(meaning)));
   // "Toll price" and "Fare received" are amounts of a kind, but "Fuel price" may be a litre's.
   if (kind && (!named || (kind !== 'fuel' && (named === 'price' || named === 'credit')))) return amountsOfKind(kind);
   if (named) return named;

@@ -128,28 +128,38 @@ function settleLengths({ all, one, set, askAbout }) {
   else if (!distance) set(one('startOdometer'), 'odometer');
 }
 
-/** Beside a column for each kind, an amount is their total. Beside parts and labour, it is the bill. */
-function settleKindAmounts({ all, one, set, kindAmounts, unknown }) {
-  const spent = kindAmounts().filter(({ meaning }) => meaning !== 'earningAmount');
-  if (spent.length && !one('amount')) all('credit').forEach((column) => set(column, 'earningAmount'));
-  for (const total of all('amount')) {
-    const isTotal = isSumOf(total, spent) || (spent.length > 1 && /total|sum|कुल/.test(total.words));
-    if (spent.length && spent.every(({ meaning }) => meaning === 'serviceAmount') && !one('quantity')) {
-      spent.forEach((part) => set(part, 'ignore'));
-      set(total, (one('work') ?? one('category')) ? 'amount' : 'serviceAmount');
-    } else if (spent.length && unknown().length && isSumOf(total, [...spent, ...unknown()])) {
-      unknown().forEach((part) => set(part, 'otherAmount'));
-      set(total, 'total');
-    } else if (
-      isTotal ||
-      (spent.length > 1 && one('fuelAmount')) ||
-      isSumOf(total, [...spent, ...all('amount').filter((other) => other !== total)])
-    ) {
-      set(total, spent.length ? 'total' : 'amount');
-    }
+const namesTotal = ({ words }) => /total|sum|कुल/.test(words);
+
+/** Beside "Uber", "Ola" and "Cash", or "Parts" and "Labour", only their total counts. */
+function settleParts({ all, one, set, kindAmounts, unknown }) {
+  if (kindAmounts().length && !one('amount')) {
+    all('credit').forEach((column) => /income|received/.test(column.words) && set(column, 'earningAmount'));
   }
-  // A row that has only its total still counts.
-  all('total').forEach((total) => set(total, !one('amount') && standsAlone(total, spent) ? 'total' : 'ignore'));
+  const isBill = kindAmounts().length > 0 && kindAmounts().length === all('serviceAmount').length && !one('quantity');
+  const bill = isBill && all('amount').find((column) => namesTotal(column) || isSumOf(column, all('serviceAmount')));
+  if (bill) {
+    all('serviceAmount').forEach((part) => set(part, 'ignore'));
+    set(bill, (one('work') ?? one('category')) ? 'amount' : 'serviceAmount');
+  }
+  for (const total of kindAmounts().filter(namesTotal)) {
+    const parts = kindAmounts().filter((column) => column !== total && column.meaning === total.meaning);
+    const withUnknown = unknown().filter((column) => parts.length && isSumOf(total, [...parts, column]));
+    [...parts, ...withUnknown].forEach((part) => set(part, 'ignore'));
+  }
+}
+
+/** Beside a column for each kind, an amount is their total. It counts only in a row that has nothing else. */
+function settleRowTotal({ all, set, askAbout, kindAmounts, unknown }) {
+  const spent = kindAmounts().filter(({ meaning }) => meaning !== 'earningAmount');
+  for (const column of spent.length ? all('amount') : []) {
+    const parts = [...spent, ...all('amount').filter((other) => other !== column)];
+    const includesUnknown =
+      unknown().length > 0 && !isSumOf(column, parts) && isSumOf(column, [...parts, ...unknown()]);
+    if (includesUnknown) unknown().forEach((part) => set(part, 'otherAmount'));
+    if (includesUnknown || isSumOf(column, parts) || (spent.length > 1 && namesTotal(column))) {
+      set(column, standsAlone(column, parts) ? 'total' : 'ignore');
+    } else if (spent.length > 1 && all('fuelAmount').length) askAbout(column, 'ignore', 'amount');
+  }
 }
 
 function settleAmount({ all, one, set, pick, askHere, kindAmounts, unknown }) {
@@ -165,7 +175,10 @@ function settleAmount({ all, one, set, pick, askHere, kindAmounts, unknown }) {
   }
   const hasMoney = one('amount') || kindAmounts().length || (one('unitPrice') && one('quantity'));
   const candidates = unknown().filter((column) => valuesIn(column).length < 3 || !holdsReadings(column));
-  if (!hasMoney) pick('amount', candidates, 'amountColumn', { isDoubtful: true });
+  if (hasMoney) return;
+  pick('amount', candidates, 'amountColumn', { isDoubtful: true });
+  // One of the others may be the litres.
+  if (!one('quantity')) candidates.forEach((column) => column.meaning === 'ignore' && set(column, undefined));
 }
 
 /** No column of figures is left out unasked, unless it is known to be of no use. */
@@ -199,7 +212,7 @@ function signOf({ rows, position }) {
 
 function unitOf(column) {
   const { meaning, words, cells } = column;
-  if (meaning === 'amount') return signOf(column);
+  if (meaning === 'amount' || KIND_AMOUNTS[meaning]) return signOf(column);
   const typed = readCellNumber(cells[0]).unit;
   if (meaning !== 'quantity') return distanceUnitIn(words) ?? typed;
   if (/ or /.test(words)) return undefined;
@@ -214,8 +227,8 @@ function unitOf(column) {
 export function columnsWithMeanings(table, index, interview) {
   const layout = createLayout(table, index, interview);
   if (!settleDate(layout) && !layout.columns.some(({ chosen }) => chosen)) return null;
-  [settleByProduct, settleFuelColumn, settleLengths, settleKindAmounts, settleAmount, settleTheRest].forEach((settle) =>
-    settle(layout),
+  [settleByProduct, settleFuelColumn, settleLengths, settleParts, settleRowTotal, settleAmount, settleTheRest].forEach(
+    (settle) => settle(layout),
   );
   return layout.columns.map((column) => {
     const units = COLUMN_UNITS[column.meaning];

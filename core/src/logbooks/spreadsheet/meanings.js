@@ -38,7 +38,7 @@ const LENGTHS = ['km', 'mile'];
 
 /** The units that a meaning comes in. An amount's is the sign that spending has. */
 export const COLUMN_UNITS = {
-  amount: ['positive', 'negative'],
+  ...Object.fromEntries(['amount', ...Object.keys(KIND_AMOUNTS)].map((meaning) => [meaning, ['positive', 'negative']])),
   quantity: ['litre', 'kg', 'kwh', 'gallon', 'ukGallon'],
   odometer: LENGTHS,
   distance: LENGTHS,

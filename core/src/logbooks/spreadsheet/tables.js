@@ -58,7 +58,7 @@ function headerIndexes(rows) {
 
 /** A second row of titles, such as the units, belongs to the header. */
 function withWholeHeader({ header, body }) {
-  if (body.length < 2 || !couldBeHeader(body[0]) || /\d/.test(textOf([body[0]]))) return { header, body };
+  if (body.length < 2 || !couldBeHeader(body[0]) || /\d|^\W*$/.test(textOf([body[0]]))) return { header, body };
   const cells = body[0].cells.map((cell, position) => `${header.cells[position] ?? ''} ${cell}`.trim());
   return { header: { ...header, cells: [...cells, ...header.cells.slice(cells.length)] }, body: body.slice(1) };
 }

@@ -10,7 +10,7 @@ const METER = 'odo[a-z]*|readings?|meter|metre|speedo[a-z]*|ओडोमीट�
 const FUEL = 'fuel|petrol|diesel|cng|lpg|gas';
 const RUPEES = 'rs|inr|rupees?|र[ुू]प(ये|ए|या)';
 const PAID = `costs?|paid|spen[dt]|expen[a-z]+|debit(ed)?|dr|withdrawals?|charges?|bill|fees?|money|kharcha?|खर्चा?|पैसे|${RUPEES}`;
-const AMOUNT = `${PAID}|amount|amt|total|sum|value|राशि|रकम|कुल`;
+const AMOUNT = `${PAID}|amount|amt|total|sum|value|kosten|betrag|valor|importe|राशि|रकम|कुल`;
 const OTHER_DATE = anyWord('due|next|expiry|expires?|valid|until|remind[a-z]*');
 const DATE = anyWord('[a-z]*date|datetime|dated|dt|timestamp|datum|fecha|tarikh|तारीख|दिनांक');
 const DAY_PARTS = { day: /^(day|dd|दिन)$/, month: /^(month|mm|महीना)$/, year: /^(year|yyyy|yr|साल)$/ };
@@ -45,9 +45,9 @@ const OF_FIGURES = [
   ['distance', anyWord('trip ?(meter|odo[a-z]*)?|dist|distance|driven|travell?ed|covered|run|since|diff[a-z]*|दूरी')],
   ['odometer', anyWord(`${METER}|(end|ending|closing|current|final) (${LENGTH})`)],
   ['length', anyWord(LENGTH)],
-  ['quantity', anyWord(`${VOLUME}|qty|quantity|vol|volume|units|मात्रा`)],
+  ['quantity', anyWord(`${VOLUME}|qty|quantity|vol|volume|units|[a-z]*menge|मात्रा`)],
   ['credit', anyWord('credit(ed)?|cr|deposits?|income|received|money in|refunds?|जमा')],
-  ['ignore', anyWord('[cs]?gst|vat|discount|savings?|points')],
+  ['ignore', anyWord('[cs]?gst|vat|discount|savings?|points|profit|बचत')],
   ['price', anyWord('price|कीमत|दाम')],
 ];
 

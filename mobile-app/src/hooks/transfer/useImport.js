@@ -6,8 +6,7 @@ import { openSheets } from '@pahiya/core/sheets';
 import { readSource, vehicleOfLogbook } from '../../libs/transfer/sources';
 import { useAccount } from '../useAccount';
 import { useVehicles } from '../useRecords';
-import pickFile from '../../services/pickFile';
-import sharedText from '../../services/sharedText';
+import { useServices } from '../useServices';
 
 // Reading a long file holds the screen still, so the screen first gets a moment to show that it is busy.
 const PAINT_MS = 30;
@@ -25,6 +24,7 @@ const loadWorkbooks = () => import('@pahiya/core/workbooks');
  */
 export default function useImport(usualVehicleId, onLoneExpense) {
   const account = useAccount();
+  const { pickFile, sharedText } = useServices();
   const vehicles = useVehicles();
   const [state, setState] = useState({});
   const latestRead = useRef(0);

@@ -1,0 +1,38 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { readLogbook } from '@pahiya/core/logbooks';
+import { readWorkbook } from '@pahiya/core/workbooks';
+import { importFile } from '../../test/support/imports.js';
+
+// Saved by LibreOffice Calc, with formulas and with dates that could be read either way round.
+const WORKBOOK = importFile('two-sheets.xlsx');
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+function changed(name, change) {
+  const parts = unzipSync(WORKBOOK);
+  return zipSync({ ...parts, [name]: strToU8(change(strFromU8(parts[name]))) }, { level: 1 });
+}
+
+test('each sheet with anything in it is a logbook, whose dates need no question', async () => {
+  const { sheets } = await readWorkbook(WORKBOOK);
+  expect(sheets.map((sheet) => readLogbook(sheet.text, {}, sheet))).toMatchObject([
+    { expenses: [{ line: 4, date: '2026-02-01', amountInr: 2082, note: 'दफ़्तर' }, { amountInr: 3123 }], questions: [] },
+    { expenses: [{ category: 'toll', date: '2026-03-04', amountInr: 85 }], questions: [] },
+  ]);
+});
+
+test('a currency that only the format shows is asked about', async () => {
+  const inEuros = changed('xl/styles.xml', (xml) => xml.replace('"General"', '"[$€-407] 0.00"'));
+  const [sheet] = (await readWorkbook(inEuros)).sheets;
+  expect(readLogbook(sheet.text, {}, sheet).questions[0]).toMatchObject({ id: 'currency', currency: '€' });
+});
+
+test.each([
+  ['workbook', () => WORKBOOK.subarray(0, 900)],
+  ['workbook', () => zipSync({ 'expenses.csv': strToU8('Date') })],
+  ['workbookTooLarge', () => changed(SHEET, (xml) => xml + ' '.repeat(65 * 2 ** 20))],
+  [
+    'workbookTooLarge',
+    () => changed(SHEET, (xml) => xml.replace('</sheetData>', '<row r="99999"><c r="XFD99999"><v>1</v></c></row>$&')),
+  ],
+])('a file is refused as %s', async (problem, bytes) => expect(await readWorkbook(bytes())).toEqual({ problem }));
