@@ -13,7 +13,8 @@ export const isNearerOldMeter = (km, change) => Math.abs(km - change.oldMeterKm)
 export function onPresentMeter({ km, date, typedAt }, meterChanges) {
   // Owners record a change late, and until then may go by either meter.
   const isBefore = (change) =>
-    date < change.date || ((date === change.date || typedAt < change.source.createdAt) && isNearerOldMeter(km, change));
+    date < change.date ||
+    ((date === change.date || typedAt <= change.source.createdAt) && isNearerOldMeter(km, change));
   const first = meterChanges.findIndex(isBefore);
   return first < 0 ? km : meterChanges.slice(first).reduce((sum, change) => sum - change.oldMeterKm + change.km, km);
 }

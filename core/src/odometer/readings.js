@@ -27,7 +27,8 @@ export const justAfter = (moment) => shifted(moment, 1);
 export const justBefore = (moment) => shifted(moment, -1);
 
 function readingOn(source) {
-  const { id, odometerKm: km, odometerAt, date = indiaDay(odometerAt), oldMeterKm = null } = source;
+  const { id, odometerKm: km, odometerAt, oldMeterKm = null } = source;
+  const date = source.date ?? indiaDay(odometerAt);
   return { id, source, km, totalKm: km, at: odometerAt ?? noonOn(date), date, oldMeterKm, isHistory: false };
 }
 
@@ -54,13 +55,21 @@ export function firstIndexWhere(items, isPast) {
   return low;
 }
 
-// On the day that a meter was changed, the number tells which meter an entry was read from.
-const comesAfter = (record, entry) =>
-  isMeterChange(record) && record.date === entry.date ? isNearerOldMeter(entry.km, record) : record.at >= entry.at;
+/** On the day that a meter was changed, an entry's number tells which meter it was read from, whenever it was typed. */
+function placingMoment({ at, date, km }, meterChanges) {
+  const change = meterChanges.find((one) => one.date === date);
+  if (!change) return at;
+  if (isNearerOldMeter(km, change)) return at < change.at ? at : change.at;
+  return at > change.at ? at : justAfter(change.at);
+}
 
 function inOrder(records, entries) {
+  const meterChanges = records.filter(isMeterChange);
   const between = Array.from({ length: records.length + 1 }, () => []);
-  for (const entry of entries) between[firstIndexWhere(records, (record) => comesAfter(record, entry))].push(entry);
+  for (const entry of entries) {
+    const moment = placingMoment(entry, meterChanges);
+    between[firstIndexWhere(records, ({ at }) => at >= moment)].push(entry);
+  }
   const ordered = [];
   between.forEach((group, index) => {
     group.sort(byDayAndKm).forEach((entry) => ordered.push(entry));

@@ -27,11 +27,14 @@ export const withLowering = (tables, ops, isConfirmed) =>
     return says ? { ...op, set: { mayLower: isConfirmed, ...op.set } } : op;
   });
 
-/** The reading of another day that this one contradicts, if there is one. */
+/** The sound reading just before or after this one that it contradicts, if there is one. */
 function contradictedBy(reading, readings) {
-  const others = withoutSlips(readings.filter((other) => other !== reading));
-  const earlier = others.findLast(({ date }) => date < reading.date);
-  const later = others.find(({ date }) => date > reading.date);
+  const index = readings.indexOf(reading);
+  const isAmiss = readings[index - 1]?.totalKm > reading.totalKm || readings[index + 1]?.totalKm < reading.totalKm;
+  if (!isAmiss) return undefined;
+  const sound = new Set(withoutSlips(readings.filter((other) => other !== reading)));
+  const earlier = readings.slice(0, index).findLast((other) => sound.has(other));
+  const later = readings.slice(index).find((other) => sound.has(other));
   if (earlier?.totalKm > reading.totalKm) return earlier;
   return later?.totalKm < reading.totalKm ? later : undefined;
 }

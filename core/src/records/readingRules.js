@@ -18,7 +18,7 @@ const setsAny = ({ set }, fields) => fields.some((field) => set?.[field] !== und
 const recordsIn = (tables, vehicleId) => recordsLinkedTo(tables.reading, 'vehicleId', vehicleId);
 
 /** The reading that a typed trip ended at, if it was typed as two readings. */
-export const endReadingOf = (tables, tripId) => recordsLinkedTo(tables.reading, 'tripId', tripId)[0];
+const endReadingOf = (tables, tripId) => recordsLinkedTo(tables.reading, 'tripId', tripId)[0];
 
 function odometerFields(records) {
   const counted = readingsOf({}, [], records).filter(({ isHistory }) => !isHistory);
@@ -72,17 +72,19 @@ function afterReadingOp({ before, after, tables }) {
 }
 
 /**
- * A typed trip's end reading follows its distance and its day, unless the same change sets the reading itself. It was
+ * A typed trip's end reading follows its day, and its distance unless the same change sets the reading itself. It was
  * read from one vehicle's meter, so it stays behind if the trip moves to another.
  */
 function afterTripOp({ before, after, tablesBefore, tables }) {
   const reading = before && endReadingOf(tablesBefore, before.id);
   if (!reading) return [];
   if (!after) return withVehicleOp(tables, reading.vehicleId);
-  if (!after.isManual || tables.reading.get(reading.id) !== reading) return [];
+  if (!after.isManual || !tables.reading.has(reading.id)) return [];
+  const isRetyped = tables.reading.get(reading.id) !== reading;
   const startKm = reading.odometerKm - Math.round(before.distanceKm);
   const set = {
-    ...(after.distanceKm !== before.distanceKm && { odometerKm: Math.max(0, startKm + Math.round(after.distanceKm)) }),
+    ...(after.distanceKm !== before.distanceKm &&
+      !isRetyped && { odometerKm: Math.max(0, startKm + Math.round(after.distanceKm)) }),
     ...(after.startedAt !== before.startedAt && { odometerAt: justAfter(after.endedAt ?? after.startedAt) }),
     ...(after.vehicleId !== before.vehicleId && { tripId: null }),
   };

@@ -13,7 +13,8 @@ import { readingIdOf } from '../records/readingRules.js';
 const NEAR_DAYS = 7;
 
 /** A vehicle's typed readings, earliest first, from whole tables. */
-export const readingsIn = (tables, vehicleId) => odometerIn(tables, vehicleId).readings;
+export const readingsIn = (tables, vehicleId) =>
+  tables.vehicle?.has(vehicleId) ? odometerIn(tables, vehicleId).readings : [];
 
 /** What the meter showed on a day, judged from the readings on either side of it. Null if they all came much later. */
 export function estimatedKmOn(tables, vehicleId, day, today) {
@@ -61,7 +62,7 @@ export function unexplainedFall(readings) {
 }
 
 /** The moment of a meter change on a day: before that day's first reading from the new meter, if it has one. */
-export function meterChangeMoment(tables, { id, vehicleId, date, oldMeterKm, odometerKm }, { now, today }) {
+function meterChangeMoment(tables, { id, vehicleId, date, oldMeterKm, odometerKm }, { now, today }) {
   const ofDay = readingsIn(tables, vehicleId).filter((reading) => reading.date === date && reading.id !== id);
   const [firstOnNew] = ofDay
     .filter(({ km }) => !isNearerOldMeter(km, { oldMeterKm, km: odometerKm }))

@@ -1,4 +1,4 @@
-import { MAX_OPS_PER_CHANGE, odometerWarning } from '@pahiya/core/records';
+import { MAX_OPS_PER_CHANGE, odometerWarning, withLowering } from '@pahiya/core/records';
 import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,12 +23,18 @@ export function useSave(view) {
   const format = useFormat();
   const { t } = useTranslation();
 
-  function acceptOdometer(ops) {
-    const warning = odometerWarning(account.state.getState().tables, ops, (given) => account.preview(given, view));
-    if (!warning) return true;
-    const figures = { from: format.distance(warning.fromKm, 0), to: format.distance(warning.toKm, 0) };
-    const words = (part) => t(`odometer.${warning.kind}.${part}`, figures);
-    return confirm({ title: words('title'), message: words('message'), action: words('action') });
+  /** Resolves to the ops with the owner's answer in them, or to null if the owner backs out. */
+  async function askAboutOdometer(ops) {
+    const { tables } = account.state.getState();
+    const warning = odometerWarning(tables, withLowering(tables, ops, true), (given) => account.preview(given, view));
+    const answered = withLowering(tables, ops, warning?.kind === 'lower');
+    if (!warning) return answered;
+    const { kind, fromKm, toKm, date } = warning;
+    const figures = { from: format.distance(fromKm, 0), to: format.distance(toKm, 0), date: date && format.date(date) };
+    const words = (part) => t(`odometer.${kind}.${part}`, figures);
+    return (await confirm({ title: words('title'), message: words('message'), action: words('action') }))
+      ? answered
+      : null;
   }
 
   async function undo(change, onUndone) {
@@ -47,9 +53,10 @@ export function useSave(view) {
     else toast.info(t(`notYet.${visibility}`), { duration: UNDO_MS, ...options });
   }
 
-  return async (ops, { message, undoable, onUndone, replacing } = {}) => {
+  return async (given, { message, undoable, onUndone, replacing } = {}) => {
     try {
-      if (!(await acceptOdometer(ops))) return false;
+      const ops = await askAboutOdometer(given);
+      if (!ops) return false;
       const visibility = visibilityAfter(account.state.getState().tables, ops);
       const isOneChange = ops.length <= MAX_OPS_PER_CHANGE;
       const change = await (isOneChange

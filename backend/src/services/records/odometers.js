@@ -6,11 +6,13 @@ import { tableNameOf } from './rows.js';
 
 const ENTRIES = ENTRY_TYPES.map(
   (type) => `
-    SELECT "id", "date", "odometerKm", "odometerAt", "mayLower", NULL::integer AS "oldMeterKm", NULL::uuid AS "tripId"
+    SELECT "id", "date", "odometerKm", "odometerAt", "mayLower", "createdAt",
+      NULL::integer AS "oldMeterKm", NULL::uuid AS "tripId"
     FROM "${tableNameOf(type)}" WHERE "vehicleId" = v."id" AND "odometerKm" IS NOT NULL`,
 );
 const RECORDS = `
-  SELECT "id", NULL, "odometerKm", "odometerAt", "mayLower", "oldMeterKm", "tripId" FROM "Reading" WHERE "vehicleId" = v."id"`;
+  SELECT "id", NULL, "odometerKm", "odometerAt", "mayLower", "createdAt",
+      "oldMeterKm", "tripId" FROM "Reading" WHERE "vehicleId" = v."id"`;
 
 const EVERY_READING = [...ENTRIES, RECORDS];
 const LATEST_AND_HIGHEST = [
@@ -41,10 +43,10 @@ export async function odometersOf({ db }, vehicles) {
   const rows = await runSql(db, readingRows(LATEST_AND_HIGHEST, ids));
   let tables = tablesOf(vehicles, rows);
 
-  // A latest reading that is also the highest counts whatever came before it.
+  // On one meter, a latest reading that is also the highest counts whatever came before it.
   const unsettled = ids.filter((id) => {
-    const { readings } = odometerIn(tables, id);
-    return readings.some(({ km }) => km > readings.at(-1).km);
+    const { readings, meterChanges } = odometerIn(tables, id);
+    return meterChanges.length > 0 || readings.some(({ km }) => km > readings.at(-1).km);
   });
   if (unsettled.length)
     tables = tablesOf(vehicles, rows.concat(await runSql(db, readingRows(EVERY_READING, unsettled))));
