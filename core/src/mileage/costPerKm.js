@@ -34,6 +34,14 @@ function daysOf(period) {
   return { from, to: addDays(addMonths(from, period.length === 4 ? 12 : 1), -1) };
 }
 
+/** What is more than a year away from a period says nothing about it, and would slow every save of an old account. */
+function around({ from, to }, { expenses, services, readings }) {
+  const since = addMonths(from, -12);
+  const until = addMonths(to, 12);
+  const isNear = ({ odometerAt, date = odometerAt }) => date >= since && date <= until;
+  return { expenses: expenses.filter(isNear), services: services?.filter(isNear), readings: readings?.filter(isNear) };
+}
+
 /** From the reading at which logging began to the latest reading. */
 function loggedDays(readings, costs) {
   const firstDay = costs.reduce((day, { date }) => (date < day ? date : day), readings.at(-1).date);
@@ -77,7 +85,7 @@ function estimatedFuel(costs, trips, km) {
  * @returns {CostPerKm | null}
  */
 export function costPerKm(vehicle, { trips = [], ...records }, period) {
-  const history = fuelHistoryOf(vehicle, records);
+  const history = fuelHistoryOf(vehicle, period ? around(daysOf(period), records) : records);
   const readings = withoutLeaps(history.readings);
   if (readings.length < 2) return null;
   const running = records.expenses.filter(isRunningCost);
@@ -106,7 +114,7 @@ export function costPerKm(vehicle, { trips = [], ...records }, period) {
   const km = span[1] - span[0];
 
   const fuel = history.stops.some(({ fill }) => fill)
-    ? fuelCostOver(span, history, vehicle)
+    ? fuelCostOver(span, history, vehicle, history.stops.filter(isWithin))
     : estimatedFuel(costs, trips, km);
   if (!fuel) return null;
   const otherInr = sumInr(others);

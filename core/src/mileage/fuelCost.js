@@ -1,5 +1,5 @@
 // What the fuel burnt between two points cost, whenever it was bought.
-import { roundTo } from '../money/index.js';
+import { roundTo, sumInr } from '../money/index.js';
 import { FILLS_FOR_ESTIMATE } from './mileage.js';
 import { mainAmountOf, tankRangeKm, totalOf } from './stretches.js';
 
@@ -42,8 +42,9 @@ function nearestTo([start, end], stretches, fills) {
  * and the rest goes at the nearby rate.
  * @param {import('./history.js').FuelHistory} history
  * @param {[number, number]} span
+ * @param {import('./stretches.js').Stop[]} stops Those of the days on which the span was driven.
  */
-export function fuelCostOver(span, { tanks, leftOut, loose }, vehicle) {
+export function fuelCostOver(span, { tanks, leftOut, loose }, vehicle, stops) {
   // A tank that went far on a second fuel has no mileage, but it has paid for that distance.
   const onTwoFuels = leftOut.filter((tank) => tank.amountInr >= 2 * mainAmountOf(tank) && tank.amountInr > 0);
   const paid = [...tanks, ...onTwoFuels];
@@ -59,5 +60,14 @@ export function fuelCostOver(span, { tanks, leftOut, loose }, vehicle) {
   const isEnough =
     hasTanks || fillsIn(nearby) >= FILLS_FOR_ESTIMATE || nearbyKm >= ENOUGH_OF_A_TANK * tankRangeKm(vehicle);
   if (!isEnough || !nearbyKm) return null;
-  return { measuredKm, amountInr: roundTo(measuredInr + (restKm * totalOf(nearby, 'amountInr')) / nearbyKm, 2) };
+
+  // The fills of those days price the rest, as far as they go.
+  const part = restKm / nearbyKm;
+  const counted = new Set(within.flatMap(({ burnt }) => burnt));
+  const own = stops.filter((stop) => stop.isMainFuel && !counted.has(stop) && stop.totalKm !== span[0]);
+  const ownQuantity = totalOf(own, 'quantity');
+  const nearbyQuantity = totalOf(nearby, 'quantity');
+  const dearerBy = mainAmountOf({ burnt: own }) / ownQuantity - sumInr(nearby, mainAmountOf) / nearbyQuantity || 0;
+  const restInr = part * totalOf(nearby, 'amountInr') + dearerBy * Math.min(ownQuantity, part * nearbyQuantity);
+  return { measuredKm, amountInr: roundTo(measuredInr + restInr, 2) };
 }

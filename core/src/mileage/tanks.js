@@ -10,10 +10,10 @@ const LONGEST_RUN = 6;
 
 // Multiples of the vehicle's usual mileage.
 const MOST = 1.75;
-const MOST_IF_STEADY = 1.2;
 const MOST_ON_TOUR = 2.5;
 const LEAST = 1 / MOST_ON_TOUR;
 const ORDINARY_SWING = 0.12;
+const STEADY_SWING = 0.2;
 const REBOUND = 0.8;
 
 /** A tour covers this many times the usual distance in a day. A missing fill leaves the daily distance as it was. */
@@ -71,11 +71,22 @@ function inLine(tanks) {
     tanks.map(({ kmPerUnit }) => kmPerUnit / usual - 1),
     0.8,
   );
-  const most = tanks.length < TANKS_TO_KNOW_SPREAD ? MOST : Math.min(MOST, Math.max(MOST_IF_STEADY, 1 + 5 * spread));
-  return tanks.filter((tank) => {
+  const knowsSpread = tanks.length >= TANKS_TO_KNOW_SPREAD;
+  // A steady vehicle gives a missing fill away sooner, and driving evens out over a tank of many fills.
+  const mostFor = ({ burnt }) =>
+    knowsSpread
+      ? Math.min(MOST, 1 + Math.max(ORDINARY_SWING, Math.max(STEADY_SWING, 5 * spread) / Math.sqrt(burnt.length)))
+      : MOST;
+
+  const believed = [];
+  for (const tank of tanks) {
     const ratio = tank.kmPerUnit / usual;
-    return ratio >= LEAST && (ratio <= most || (ratio <= MOST_ON_TOUR && kmPerDay(tank) >= TOUR_PACE * usualPace));
-  });
+    // A poor tank may only be making up for a start that was not full, unless the tank before vouches for that start.
+    const least = knowsSpread && believed.at(-1)?.to !== tank.from ? 1 / mostFor(tank) : LEAST;
+    const isTour = () => ratio <= MOST_ON_TOUR && kmPerDay(tank) >= TOUR_PACE * usualPace;
+    if (ratio >= least && (ratio <= mostFor(tank) || isTour())) believed.push(tank);
+  }
+  return believed;
 }
 
 /**
