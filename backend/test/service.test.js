@@ -13,7 +13,8 @@ const openReminders = async (owner) => (await listOf(owner, '/reminders')).filte
 
 /** A phone that has pulled everything once, and sends what is worked out from those records. */
 async function phoneOf(owner) {
-  const { records } = (await owner.post('/sync', { cursor: 0, changes: [] })).body;
+  const { records, cursor: seen } = (await owner.post('/sync', { cursor: 0, changes: [] })).body;
+  const device = randomUUID();
   const tables = {};
   for (const { type, id, data } of records) if (data) (tables[type] ??= new Map()).set(id, { ...data, id });
 
@@ -21,7 +22,8 @@ async function phoneOf(owner) {
     const ops = given.map((op) =>
       op.delete ? op : checkOp(op, { before: tables[op.type]?.get(op.id), ...moment() }).op,
     );
-    const { results } = (await owner.post('/sync', { cursor: 0, changes: [{ id: randomUUID(), ops }] })).body;
+    const { results } = (await owner.post('/sync', { cursor: 0, changes: [{ id: randomUUID(), ops, device, seen }] }))
+      .body;
     expect(results).toMatchObject([{ status: 'applied' }]);
     return ops[0].id;
   }
@@ -95,4 +97,27 @@ test('a reminder needs a target, and a paper needs a date', async () => {
     const { body } = await owner.post('/reminders', { vehicleId: vehicle.id, ...fields }).expect(400);
     expect(Object.keys(body.error.fields)).toEqual(['dueDate']);
   }
+});
+
+test('a service that is added over REST settles its reminder, and deleting it brings that back', async () => {
+  const { owner, vehicle } = await ownerWithReminder();
+  for (let round = 0; round < 2; round += 1) {
+    const { id } = await owner.add('maintenanceEvent', { vehicleId: vehicle.id, odometerKm: 9800 });
+    expect(await openReminders(owner)).toMatchObject([{ dueOdometerKm: 14_800, maintenanceId: id }]);
+    await owner.delete(`/maintenance/${id}`).expect(204);
+    expect(await openReminders(owner)).toMatchObject([{ dueOdometerKm: 10_000 }]);
+  }
+});
+
+test('two offline phones that each add an oil reminder leave one open, the one made later', async () => {
+  const owner = await server.signUp();
+  const { id: vehicleId } = await owner.add('vehicle');
+  const made = [
+    { phone: await phoneOf(owner), dueOdometerKm: 12_000, createdAt: '2026-05-02T06:00:00.000Z' },
+    { phone: await phoneOf(owner), dueOdometerKm: 10_000, createdAt: '2026-05-01T06:00:00.000Z' },
+  ];
+  for (const { phone, ...fields } of made) {
+    await phone.send([{ type: 'reminder', id: randomUUID(), set: { vehicleId, type: 'oilChange', ...fields } }]);
+  }
+  expect(await openReminders(owner)).toMatchObject([{ dueOdometerKm: 12_000 }]);
 });

@@ -1,9 +1,14 @@
+import { tableOf } from '@pahiya/core/records';
 import {
   estimatedKmOn,
+  expenseMatching,
   jobsOf,
+  joinedBillOps,
+  redatedBillOps,
   readingOps,
   SERVICE_TYPES,
   serviceDeletionOps,
+  serviceMatching,
   workshopsOf,
 } from '@pahiya/core/service';
 import fc from 'fast-check';
@@ -30,6 +35,45 @@ describe('a service and its expense', () => {
     book.edit('expense', book.all('expense')[0], { note: 'Paid by UPI' });
     book.visit({ id, set: { workshop: null }, logAsExpense: true });
     expect(book.all('expense')).toMatchObject([{ note: 'Paid by UPI' }]);
+  });
+
+  test('a ₹1,200 Service expense and then a ₹1,200 service that day can be one bill', () => {
+    const book = serviceBook();
+    const typed = { vehicleId: book.vehicleId, date: book.today, costInr: 1200 };
+    book.add('expense', { category: 'fuel', amountInr: 1200, date: book.today });
+    book.add('expense', { category: 'service', amountInr: 1200, date: '2026-12-07' });
+    expect(expenseMatching(book.tables, typed)).toBeUndefined();
+
+    const expense = book.add('expense', { category: 'service', amountInr: 1200, date: book.today });
+    const service = book.visit({
+      ...OIL,
+      set: typed,
+      logAsExpense: true,
+      billId: expenseMatching(book.tables, typed).id,
+    });
+    expect([service.expenseId, book.all('expense').length]).toEqual([expense.id, 3]);
+  });
+
+  test.each([
+    ['that has its expense', { costInr: 1200 }, true],
+    ['that has none', { costInr: 1200 }, false],
+    ['with no cost', {}, true],
+  ])('a service %s and then a ₹1,200 expense can be one bill', (_, set, logAsExpense) => {
+    const book = serviceBook();
+    book.visit({ ...OIL, set, logAsExpense });
+    const typed = { vehicleId: book.vehicleId, category: 'service', amountInr: 1200, date: book.today, note: 'UPI' };
+    book.save(joinedBillOps(book.tables, serviceMatching(book.tables, typed), crypto.randomUUID(), typed));
+    expect(book.all('expense')).toMatchObject([{ amountInr: 1200, note: 'UPI' }]);
+    expect(book.all('maintenanceEvent')).toMatchObject([{ costInr: 1200, expenseId: book.all('expense')[0].id }]);
+  });
+
+  test("a date that is corrected on the expense moves the service's estimated kilometres", () => {
+    const book = serviceBook({ odometerKm: 2000 });
+    book.add('expense', { date: '2026-12-28', odometerKm: 1000 });
+    const { expenseId } = book.visit({ ...OIL, set: { costInr: 1200, estimatedKm: 2000 }, logAsExpense: true });
+    const following = redatedBillOps(book.tables, book.tables.expense.get(expenseId), '2027-01-02', book.today);
+    book.save([{ type: 'expense', id: expenseId, set: { date: '2027-01-02' } }, ...following]);
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-07-02', dueOdometerKm: 6500 }]);
   });
 
   test('after any edits from either side there is one matching expense, or none, and no id is used twice', () => {
@@ -127,6 +171,29 @@ describe('a service and its reminders', () => {
     book.edit('reminder', reminder, { doneAt: null });
     book.visit({ ...OIL, reminderId: reminder.id });
     expect(book.all('maintenanceEvent').map(({ type }) => type)).toEqual(['battery', 'oilChange', 'oilChange']);
+  });
+
+  test('a reminder that is added today is settled by that job dated yesterday', () => {
+    const book = serviceBook();
+    book.add('reminder', { dueDate: '2026-12-20', dueOdometerKm: null });
+    book.visit({ ...OIL, set: { date: '2027-01-06' } });
+    expect(book.agenda()).toMatchObject([{ dueDate: '2027-07-06', status: 'upcoming' }]);
+  });
+
+  test('a second reminder for a job replaces the first, and named work is one job only under one name', () => {
+    const book = serviceBook();
+    for (const dueOdometerKm of [10_000, 12_000]) book.add('reminder', { dueOdometerKm });
+    for (const title of ['Timing belt', 'Wipers', 'timing  belt']) book.add('reminder', { type: 'other', title });
+    const open = book.agenda().map(({ title, dueOdometerKm }) => title ?? dueOdometerKm);
+    expect(open.sort()).toEqual([12_000, 'Wipers', 'timing  belt']);
+  });
+
+  test('marking done one of two stored reminders for a job leaves only the next', () => {
+    const book = serviceBook();
+    const first = book.add('reminder', HALF_YEARLY);
+    book.tables = { ...book.tables, reminder: tableOf([first, { ...first, id: crypto.randomUUID() }]) };
+    book.visit({ ...OIL, reminderId: first.id, set: { odometerKm: 10_000 } });
+    expect(book.agenda()).toMatchObject([{ dueOdometerKm: 15_000 }]);
   });
 
   test('old history neither settles a reminder nor adds one', () => {

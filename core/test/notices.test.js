@@ -1,5 +1,5 @@
 import { addDays, HOUR_MS } from '@pahiya/core/dates';
-import { planNotices } from '@pahiya/core/service';
+import { needsAttention, planNotices } from '@pahiya/core/service';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';
@@ -76,6 +76,22 @@ test('a snooze silences everything up to one notice at its end', () => {
   const first = plan();
   expect([first.show, kindsOf(first.schedule)]).toEqual([[], ['awake', 'reading']]);
   expect(plan(at('2027-01-10', '10:00')).show).toEqual([]);
+});
+
+test("a snooze never silences a paper's expiry", () => {
+  const book = serviceBook();
+  book.edit('reminder', addPaper(book, '2027-01-13'), { snoozedUntil: '2027-02-07' });
+  expect(kindsOf(deviceFor(book)().schedule)).toEqual(['today', 'passed', 'awake']);
+});
+
+test('a chain that is oiled every 500 km is due at once, but nags only near the end', () => {
+  const book = serviceBook({ type: 'bike', odometerKm: 9000 });
+  book.add('reminder', { type: 'chain', dueOdometerKm: 9500, everyKm: 500 });
+  const plan = deviceFor(book);
+  const state = () => [book.agenda()[0].status, needsAttention(book.agenda()[0]), kindsOf(plan().show)];
+  expect(state()).toEqual(['due', false, []]);
+  book.add('expense', { date: book.today, odometerKm: 9420, odometerAt: `${book.today}T09:00:00.000Z` });
+  expect(state()).toEqual(['due', true, ['near']]);
 });
 
 test('a reminder that comes back with Undo is not announced again', () => {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { currentPrice, readPriceSheet, withArrivals } from '@pahiya/core/prices';
+import { localPrices } from '@pahiya/core/fuel';
+import { currentPrice, newerStatePrice, priceOnDay, readPriceSheet, withArrivals } from '@pahiya/core/prices';
 import { tableOf } from '@pahiya/core/records';
 
 const read = (text) => readPriceSheet(text, { today: '2027-01-07' });
@@ -73,10 +74,11 @@ describe('the price that a form starts from', () => {
   const fill = (day, pricePerUnit, more) => entry(day, { category: 'fuel', pricePerUnit, ...more });
   const listing = (day, pricePerUnit, city) => ({ fuelType: 'cng', pricePerUnit, city, fetchedAt: at(day, 6) });
 
-  function priceFrom({ fills = [], trips = [], listed, fuel = 'cng' }) {
+  function priceFrom({ fills = [], trips = [], listed, fuel = 'cng', day }) {
     const vehicle = tableOf([{ id: 'auto', fuelType: 'cng' }]);
     const tables = { vehicle, expense: tableOf(fills), trip: tableOf(trips) };
-    return currentPrice(fuel, { listed, tables, today: dayOf(7) });
+    const sources = { listed, tables, today: dayOf(7) };
+    return day ? priceOnDay(fuel, day, sources) : currentPrice(fuel, sources);
   }
 
   test('is that of the latest fill or trip on the fuel, dated from when it was first typed', () => {
@@ -100,6 +102,25 @@ describe('the price that a form starts from', () => {
     const { cng: listed } = withArrivals(moved, [listing(1, 92, 'Kanpur')], at(6, 9));
     expect(priceFrom({ listed, fills: [fill(3, 95)] }).city).toBe('Kanpur');
     expect(priceFrom({ listed, fills: [fill(3, 95), fill(5, 93)] }).pricePerUnit).toBe(93);
+  });
+
+  test("is one from near its day for a back-dated fill, and never today's for last year's", () => {
+    const known = { listed: listing(7, 95, 'Lucknow'), fills: [fill(1, 78, { date: '2026-01-20' })] };
+    const prices = ['2026-01-07', '2026-06-01', dayOf(6)].map((day) => priceFrom({ ...known, day })?.pricePerUnit);
+    expect(prices).toEqual([78, undefined, 95]);
+  });
+
+  test("is the city's though it is 200 days old, with the state's newer one beside it", () => {
+    const old = { ...listing(7, 88, 'Lucknow'), fetchedAt: '2026-06-21T06:00:00.000Z' };
+    const [listed] = localPrices([listing(7, 95, ''), old], 'Lucknow');
+    expect(priceFrom({ listed }).pricePerUnit).toBe(88);
+    expect(newerStatePrice(priceFrom({ listed }))).toMatchObject({ pricePerUnit: 95, date: dayOf(7) });
+  });
+
+  test("is not one that staff have removed, but may be another state's as the last one known", () => {
+    const stored = withArrivals(null, [{ ...listing(1, 95), state: 'Goa' }], at(2, 9), 'Goa');
+    expect(withArrivals(stored, [], at(3, 9), 'Goa')).toEqual({});
+    expect(withArrivals(stored, [], at(3, 9), 'Kerala')).toEqual(stored);
   });
 
   test('is otherwise what a recent fill paid, if that is believable', () => {

@@ -10,6 +10,7 @@ import {
   renewalOps,
   renewedUntil,
   SERVICE_TYPES,
+  snoozeDays,
   suggestedInterval,
   typesFor,
 } from '@pahiya/core/service';
@@ -184,6 +185,19 @@ describe('papers', () => {
     const paper = book.add('reminder', byDate('puc', '2026-11-03', { everyMonths: 6 }));
     expect(renew(book, paper, today)).toMatchObject([{ dueDate: '2027-07-07', everyMonths: 6 }]);
     expect(book.all('expense')).toEqual([]);
+  });
+
+  test('a PUC that ends on 28 January and is renewed on the 8th runs a year from its test', () => {
+    const book = serviceBook();
+    const [paper] = [1, 2].map(() => book.add('reminder', byDate('puc', '2027-01-28', { everyMonths: 12 })));
+    expect(renew(book, paper, '2027-01-08')).toMatchObject([{ dueDate: '2028-01-08' }]);
+  });
+
+  test('insurance that ends on 13 January cannot be snoozed past it, and shows as expired even if it was', () => {
+    const paper = byDate('insurance', '2027-01-13', { snoozedUntil: '2027-02-07' });
+    expect(snoozeDays(paper, '2027-01-08')).toEqual(['2027-01-09', '2027-01-11', '2027-01-13']);
+    const statuses = ['12', '13', '18'].map((day) => reminderStatus(paper, { today: `2027-01-${day}`, odometerKm: 0 }));
+    expect(statuses).toEqual(['snoozed', 'due', 'overdue']);
   });
 
   test('fitness turns yearly once the vehicle is eight', () => {

@@ -78,3 +78,26 @@ test('a plate outside the format is explained or mended, and an unknown state as
   await answer(page, 'Look up anyway');
   await expect(text(page, 'Found it')).toBeVisible();
 });
+
+test("DL01 and DL1 are one plate, and a corrected plate's differing details are offered", async ({
+  page,
+  server,
+  owner,
+}) => {
+  await owner.add('vehicle', { plate: 'DL01CA1234' });
+  const { id } = await owner.add('vehicle', { make: 'Maruti', model: 'Alto', year: 2015 });
+  page.on('dialog', (leaving) => leaving.accept());
+  await page.goto(`${server.url}/app/vehicle-form?id=${id}`);
+  await field(page, 'Number plate').fill('DL1CA1234');
+  await button(page, 'Save vehicle').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'Maruti Suzuki Swift' })).toBeVisible();
+
+  await field(page, 'Number plate').fill('MH2AB1234');
+  await button(page, 'Look up').click();
+  await expect(text(page, 'The register says: Swift · 2019.')).toBeVisible();
+  await button(page, "Use the register's details").click();
+  await button(page, 'Save vehicle').click();
+  await expect
+    .poll(async () => (await owner.get(`/vehicles/${id}`)).body)
+    .toMatchObject({ plate: 'MH2AB1234', model: 'Swift', year: 2019 });
+});

@@ -251,3 +251,19 @@ test('the service history prints, with text as text and costs only when chosen',
   await printHistory(page);
   await expect(sheet).toContainText('₹1,200');
 });
+
+test('a named job keeps its name, and joins the expense that was typed for it', async ({ page, server, owner }) => {
+  const { id: vehicleId } = await owner.add('vehicle', { odometerKm: 9900 });
+  await owner.add('reminder', { vehicleId, type: 'other', title: 'Timing belt' });
+  await owner.add('expense', { vehicleId, category: 'service', amountInr: 1200 });
+  await signIn(page, server, owner, 'reminders');
+  await button(page, 'Mark done').click();
+  await field(page, 'Cost').fill('1200');
+  await button(page, 'Save service').click();
+  await answer(page, /^Yes, one bill/);
+  await expect(text(page, 'Service saved')).toBeVisible();
+
+  await page.goto(`${server.url}/app/expenses`);
+  await expect(page.getByTestId('expense-row')).toContainText(['Timing belt']);
+  await expect(page.getByTestId('month-total')).toHaveText('₹1,200');
+});

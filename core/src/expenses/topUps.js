@@ -17,7 +17,7 @@ export function topUpDoubt(fill, vehicle, fills, usualKmPerUnit) {
   const fuel = fuelOf(fill, vehicle);
   const earlier = fills.filter(({ date, odometerKm }) => date <= fill.date && !(odometerKm > fill.odometerKm));
   const lastFull = earlier.sort(newestFirst).findIndex(({ fullTank, odometerKm }) => fullTank && odometerKm != null);
-  if (lastFull < 0) return null;
+  if (lastFull < 0 || fuelOf(earlier[lastFull], vehicle) !== fuel) return null;
 
   const refills = [fill, ...earlier.slice(0, lastFull)];
   if (refills.some((one) => !one.quantity || one.missedFill || fuelOf(one, vehicle) !== fuel)) return null;

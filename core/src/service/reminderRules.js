@@ -7,6 +7,19 @@ import { followUpOf, isOvertaken, isSameJob, jobsOf, openRemindersFor, reminders
 import { isPaper } from './kinds.js';
 import { erase, write } from './ops.js';
 
+const REOPENED_FIELDS = [
+  'vehicleId',
+  'type',
+  'title',
+  'dueDate',
+  'dueOdometerKm',
+  'retargetedAt',
+  'everyMonths',
+  'everyKm',
+  'maintenanceId',
+  'createdAt',
+];
+
 /** The jobs of a service that reminders may count from. A corrected date can make one old history. */
 export function jobsInForce(tables, service, before) {
   const fellBehind = (job) => before && isOvertaken(tables, service, job) && !isOvertaken(tables, before, job);
@@ -46,9 +59,8 @@ function undoneJobOps({ before: service, tablesBefore, tables }, job) {
   const isErased = ({ id }) => erasing.some((op) => op.id === id);
   if (!openRemindersFor(tables, service.vehicleId, closed).every(isErased)) return erasing;
 
-  const { vehicleId, type, title, dueDate, dueOdometerKm, everyMonths, everyKm, createdAt } = closed;
-  const { maintenanceId } = tables.reminder.get(closed.id);
-  const set = { vehicleId, type, title, dueDate, dueOdometerKm, everyMonths, everyKm, maintenanceId, createdAt };
+  const reminder = tables.reminder.get(closed.id);
+  const set = Object.fromEntries(REOPENED_FIELDS.map((name) => [name, reminder[name]]));
   // It comes back under a new id, so that a phone which still holds what was derived from the old one cannot disturb it.
   return [...erasing, erase('reminder', closed), ...write('reminder', derivedId(closed.id, 'reopened'), set)];
 }
@@ -66,8 +78,12 @@ function doneJobOps({ before, after: service, tablesBefore, tables }, job) {
   return settlingOps({ ...service, estimatedKm }, job, { closes, next, interval }, { now: service.createdAt });
 }
 
-const serviceBookOf = ({ vehicleId }) =>
-  ['reminder', 'maintenanceEvent'].map((type) => ({ type, field: 'vehicleId', id: vehicleId }));
+// The vehicle too, since a reminder that is made without it would be taken for an orphan.
+const serviceBookOf = ({ vehicleId }) => [
+  { type: 'vehicle', field: 'id', id: vehicleId },
+  { type: 'reminder', field: 'vehicleId', id: vehicleId },
+  { type: 'maintenanceEvent', field: 'vehicleId', id: vehicleId },
+];
 
 /** @type {import('../records/defineType.js').FollowUp} */
 export const remindersFollowService = {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { applyOps, checkOp, odometerIn, recordsOf } from '@pahiya/core/records';
+import { applyOps, checkOp, isDerivedId, odometerIn, recordsOf } from '@pahiya/core/records';
 import { agendaOf, serviceOps } from '@pahiya/core/service';
 import { SAMPLES } from '../../../test/support/samples.js';
 
-/** One vehicle's records, changed by checked ops. Like the server, it refuses an id that was ever deleted. */
+/** One vehicle's records, changed by checked ops. Like the server, it refuses a deleted id, unless that is a derived one. */
 export function serviceBook(vehicleFields, today = '2027-01-07') {
   const usedIds = new Set();
   const vehicleId = randomUUID();
@@ -21,7 +21,8 @@ export function serviceBook(vehicleFields, today = '2027-01-07') {
       const checked = ops.map((op) => {
         if (op.delete) return op;
         const before = book.tables[op.type]?.get(op.id);
-        if (!before && usedIds.has(op.id)) throw new Error(`The id of a deleted ${op.type} was used again`);
+        if (!before && usedIds.has(op.id) && !isDerivedId(op.id))
+          throw new Error(`The id of a deleted ${op.type} was used again`);
         usedIds.add(op.id);
         const result = checkOp(op, { before, now: book.now(), today: book.today });
         if (result.issues) throw new Error(JSON.stringify(result.issues));

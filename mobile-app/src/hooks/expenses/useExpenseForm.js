@@ -1,4 +1,4 @@
-import { amountFor, figuresDisagree, isFill } from '@pahiya/core/expenses';
+import { amountFor, figuresDisagree, isFill, likelyChargePlace } from '@pahiya/core/expenses';
 import { fuelsBoughtBy } from '@pahiya/core/fuel';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
@@ -43,7 +43,7 @@ function useChoices(form) {
 
 /**
  * The form behind every expense and free charge. Gives it with its `choices`, the chosen `vehicle` and the `local` price
- * on offer. A saved fill is offered none: it has its own.
+ * on offer. A saved fill has its own, and is offered one only if it turns out to be from another charger.
  */
 export default function useExpenseForm({ expense, trip, params, fuelOnly }) {
   const { t } = useTranslation('expenses');
@@ -104,7 +104,7 @@ export default function useExpenseForm({ expense, trip, params, fuelOnly }) {
   const choices = useChoices(form);
   const vehicle = vehicleWith(choices.vehicleId);
   const price = useFuelPrice(choices.fuelType, { day: choices.date, chargePlace: choices.chargePlace });
-  const local = expense && !expense.isFree ? null : price;
+  const local = expense && choices.chargePlace === initial.chargePlace ? null : price;
 
   /** A price, a quantity and the habits of filling all belong to one fuel of one vehicle. */
   function follow(vehicle, fuel) {
@@ -133,8 +133,15 @@ export default function useExpenseForm({ expense, trip, params, fuelOnly }) {
       const spare = FILL_FIGURES.every((name) => values[name]) && FILL_FIGURES.find((name) => !form.isTyped(name));
       if (spare) form.fill(spare, null);
     },
-    // Fields that a choice hides must not keep half-typed values.
     onChargePlaceChange(place) {
+      // A charge that was saved under the wrong place took that place's rate.
+      const keepsRate = [initial.chargePlace, likelyChargePlace(initial.pricePerUnit)].includes(place);
+      fillUntyped(form, {
+        pricePerUnit: keepsRate ? initial.pricePerUnit : null,
+        quantity: (place === 'free' && expense?.quantity) || initial.quantity,
+      });
+      if (!expense) form.controls.get('amountInr')?.focus();
+      // Fields that a choice hides must not keep half-typed values.
       if (place === 'free') ['amountInr', 'pricePerUnit'].forEach((name) => form.fill(name, initial[name]));
     },
     onCategoryChange(category) {

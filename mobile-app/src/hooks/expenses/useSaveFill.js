@@ -1,6 +1,7 @@
 import { addMonths } from '@pahiya/core/dates';
 import { expenseOps, fillsIn, topUpDoubt } from '@pahiya/core/expenses';
 import { mileageOf } from '@pahiya/core/mileage';
+import { recordsLinkedTo } from '@pahiya/core/records';
 import { useTranslation } from 'react-i18next';
 import { choose } from '../../components/dialogs';
 import { useAccount } from '../useAccount';
@@ -11,9 +12,9 @@ import { useSave } from '../useSave';
 const USUAL_MONTHS = 18;
 
 /** The tank that a new fill closes, if it closes one: its `kmPerUnit`, and whether it `isLeftOut`. */
-function tankClosedBy(fill, vehicle, fills) {
+function tankClosedBy(fill, vehicle, fills, readings) {
   if (!fill.fullTank || fill.odometerKm == null) return undefined;
-  const { trend, leftOut } = mileageOf(vehicle, [...fills, fill]);
+  const { trend, leftOut } = mileageOf(vehicle, [...fills, fill], { readings });
   const tank = [...trend, ...leftOut].find(({ id }) => id === fill.id);
   return tank && { ...tank, isLeftOut: leftOut.includes(tank) };
 }
@@ -63,7 +64,8 @@ export default function useSaveFill() {
     if (!correction) return false;
 
     const fill = { ...typed, ...correction };
-    const tank = tankClosedBy({ ...fill, id, createdAt: new Date().toISOString() }, vehicle, fills);
+    const readings = recordsLinkedTo(tables.reading, 'vehicleId', vehicle.id);
+    const tank = tankClosedBy({ ...fill, id, createdAt: new Date().toISOString() }, vehicle, fills, readings);
     return save(expenseOps(id, fill), { message: messageFor(fill, tank) });
   };
 }
