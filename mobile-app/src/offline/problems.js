@@ -44,7 +44,10 @@ function describe(error) {
     .split('\n')
     .map((line) => FRAME.exec(line))
     .filter(Boolean)
-    .map(([, v8Name, otherName, place]) => `${v8Name || otherName || '?'} ${place.replace(/\?[^:]*/, '')}`);
+    .map(
+      ([, v8Name, otherName, place]) =>
+        `${v8Name || otherName || '?'} ${place.replace(/\?[^:]*|[\da-f]{25}(?=\.js)/g, '')}`,
+    );
   return {
     summary: ENGINE_MESSAGE.test(message)
       ? `${name}: ${message.replace(/[^\s']*[\d@][^\s']*/g, '#').slice(0, 160)}`

@@ -11,18 +11,18 @@ function moveTo(folder, name, file) {
 }
 
 /**
- * One account's pictures on this device, by name. A kept one outlives a restart; one that was let go stays only
+ * One account's pictures on this device, by name. A permanent one outlives a restart; a cached one stays only
  * while there is room. `find` and `fetch` give a source for expo-image.
  */
 function folderOf(accountId) {
-  const [kept, spare] = [Paths.document, Paths.cache].map((root) => new Directory(root, 'photos', accountId));
-  const copiesOf = (name) => [new File(kept, name), new File(spare, name)];
+  const [permanent, cached] = [Paths.document, Paths.cache].map((root) => new Directory(root, 'photos', accountId));
+  const copiesOf = (name) => [new File(permanent, name), new File(cached, name)];
   const uriOf = (name) => copiesOf(name).find(({ exists }) => exists)?.uri;
 
   return {
-    list: async () => ({ kept: namesIn(kept), spare: namesIn(spare) }),
-    keep: async (name, uri) => moveTo(kept, name, new File(uri)),
-    letGo: async (name) => moveTo(spare, name, new File(kept, name)),
+    list: async () => ({ permanent: namesIn(permanent), cached: namesIn(cached) }),
+    add: async (name, uri) => moveTo(permanent, name, new File(uri)),
+    moveToCache: async (name) => moveTo(cached, name, new File(permanent, name)),
     remove: async (name) => copiesOf(name).forEach(erase),
     formPart: async (name) => ({ uri: uriOf(name), name, type: 'image/jpeg' }),
 
@@ -38,7 +38,7 @@ function folderOf(accountId) {
     },
 
     async clear() {
-      [kept, spare].forEach(erase);
+      [permanent, cached].forEach(erase);
       await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     },
   };

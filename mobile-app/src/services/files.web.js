@@ -1,14 +1,16 @@
 import { reopeningDatabase } from './reopeningDatabase.web';
 
-const STORES = ['kept', 'spare'];
-const MAX_SPARE_FILES = 1000;
+const PERMANENT = 'kept';
+const CACHE = 'spare';
+const STORES = [PERMANENT, CACHE];
+const MAX_CACHED_FILES = 1000;
 
 // An address holds its picture in memory until it is revoked, which is done once nothing holds its source.
 const addresses = new FinalizationRegistry((uri) => URL.revokeObjectURL(uri));
 
 const withDatabase = reopeningDatabase('pahiya-photos', (db) => {
-  db.createObjectStore('kept');
-  db.createObjectStore('spare').createIndex('savedAt', 'savedAt');
+  db.createObjectStore(PERMANENT);
+  db.createObjectStore(CACHE).createIndex('savedAt', 'savedAt');
 });
 
 const blobOf = (bytes) => new Blob([bytes], { type: 'image/jpeg' });
@@ -19,12 +21,12 @@ function sourceOf(bytes) {
   return source;
 }
 
-const putSpare = (key, bytes) =>
+const putInCache = (key, bytes) =>
   withDatabase(async (db) => {
-    await db.put('spare', { bytes, savedAt: Date.now() }, key);
-    if ((await db.count('spare')) <= MAX_SPARE_FILES) return;
-    const oldest = await db.getAllKeysFromIndex('spare', 'savedAt', null, MAX_SPARE_FILES / 10);
-    await Promise.all(oldest.map((old) => db.delete('spare', old)));
+    await db.put(CACHE, { bytes, savedAt: Date.now() }, key);
+    if ((await db.count(CACHE)) <= MAX_CACHED_FILES) return;
+    const oldest = await db.getAllKeysFromIndex(CACHE, 'savedAt', null, MAX_CACHED_FILES / 10);
+    await Promise.all(oldest.map((old) => db.delete(CACHE, old)));
   });
 
 const inEachStore = (work) => withDatabase((db) => Promise.all(STORES.map(async (store) => work(db, store))));
@@ -39,19 +41,19 @@ function folderOf(accountId) {
   return {
     async list() {
       const keys = await inEachStore((db, store) => db.getAllKeys(store, everything));
-      const [kept, spare] = keys.map((list) => list.map(([, name]) => name));
-      return { kept, spare };
+      const [permanent, cached] = keys.map((list) => list.map(([, name]) => name));
+      return { permanent, cached };
     },
-    async keep(name, blob) {
+    async add(name, blob) {
       const bytes = await blob.arrayBuffer();
       await withDatabase((db) => {
-        const { store, done } = db.transaction('kept', 'readwrite', { durability: 'strict' });
+        const { store, done } = db.transaction(PERMANENT, 'readwrite', { durability: 'strict' });
         return Promise.all([store.put({ bytes }, keyOf(name)), done]);
       });
     },
-    async letGo(name) {
-      await putSpare(keyOf(name), await read(name));
-      await withDatabase((db) => db.delete('kept', keyOf(name)));
+    async moveToCache(name) {
+      await putInCache(keyOf(name), await read(name));
+      await withDatabase((db) => db.delete(PERMANENT, keyOf(name)));
     },
     remove: (name) => inEachStore((db, store) => db.delete(store, keyOf(name))),
     formPart: async (name) => blobOf(await read(name)),
@@ -64,7 +66,7 @@ function folderOf(accountId) {
       const blob = await api.get(path, undefined, { responseType: 'blob', timeout: 120_000, signal });
       const bytes = await blob.arrayBuffer();
       // A picture that there is no room for is still shown.
-      if (cacheAs && !isCleared) await putSpare(keyOf(cacheAs), bytes).catch(() => {});
+      if (cacheAs && !isCleared) await putInCache(keyOf(cacheAs), bytes).catch(() => {});
       return sourceOf(bytes);
     },
     clear() {

@@ -32,7 +32,8 @@ function copyOf(bitmap, side) {
 export async function shrink(file) {
   const bitmap = await createImageBitmap(file);
   try {
-    const [thumb, display] = [await copyOf(bitmap, PHOTO_SIDES.thumb), await copyOf(bitmap, PHOTO_SIDES.display)];
+    const thumb = await copyOf(bitmap, PHOTO_SIDES.thumb);
+    const display = await copyOf(bitmap, PHOTO_SIDES.display);
     return { ...shrunkTo(bitmap, PHOTO_SIDES.display), thumb, display };
   } finally {
     bitmap.close();

@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { toast } from '../toast';
+import { PickingFor, useRescuedFor } from '../../hooks/photos/useInterruptedPick';
 import useViewPhotos from '../../hooks/photos/useViewPhotos';
 import { useSave } from '../../hooks/useSave';
 import { deleteOps } from '../../libs/photos/photoOps';
@@ -64,6 +65,8 @@ export default function PhotoField({ value, onChange, max = 10, consent, label, 
     if (picked.length) change(isMany ? [...ids, ...picked] : picked);
   }
 
+  useRescuedFor(label, (rescued) => take(rescued, { areNew: true }));
+
   return (
     <FieldFrame label={label} hint={tooMany ?? hint} error={error}>
       <Row wrap role="group" aria-label={label}>
@@ -91,14 +94,16 @@ export default function PhotoField({ value, onChange, max = 10, consent, label, 
         )}
       </Row>
       {isPicking && (
-        <PhotoPickerSheet
-          title={action}
-          most={isMany ? max - ids.length : 1}
-          taken={ids}
-          onPick={take}
-          onTooMany={setTooMany}
-          onClose={() => setPicking(false)}
-        />
+        <PickingFor value={label}>
+          <PhotoPickerSheet
+            title={action}
+            most={isMany ? max - ids.length : 1}
+            taken={ids}
+            onPick={take}
+            onTooMany={setTooMany}
+            onClose={() => setPicking(false)}
+          />
+        </PickingFor>
       )}
     </FieldFrame>
   );

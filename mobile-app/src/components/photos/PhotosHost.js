@@ -1,6 +1,10 @@
-import usePhotoQueue from '../../hooks/photos/usePhotoQueue';
+import { useEffect } from 'react';
+import { useRescuePhotos } from '../../hooks/photos/useInterruptedPick';
+import usePhotoLibrary from '../../hooks/photos/usePhotoLibrary';
 
 export default function PhotosHost() {
-  usePhotoQueue();
+  const library = usePhotoLibrary();
+  useEffect(() => library.start(), [library]);
+  useRescuePhotos();
   return null;
 }

@@ -1,7 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useAccount } from '../useAccount';
-import { useFormState } from '../useEntryForm';
 
 /**
  * A post or comment that is half-written, stored on this device until it is sent. However often it is sent, even edited
@@ -9,41 +7,30 @@ import { useFormState } from '../useEntryForm';
  * Beside its `values` a draft may hold their `origin`: the values that it started from.
  */
 export default function useDraft(name) {
-  const { storage, newId } = useAccount();
-  const key = `drafts/${name}`;
-  const [renewedIds, setRenewedIds] = useState({});
+  const { drafts, newId } = useAccount();
+  const open = () => ({ id: newId(), values: null, ...drafts.get(name), name });
+  const [opened, setOpened] = useState(open);
+  if (opened.name !== name) setOpened(open);
+  const id = opened.renewedId ?? opened.id;
 
-  const open = async () => (await storage.read(key)) ?? { id: newId(), values: null };
-  const query = useQuery({ queryKey: [key], queryFn: open, staleTime: Infinity, gcTime: 0 });
-  const id = renewedIds[query.data?.id] ?? query.data?.id;
-
-  // With storage full, the words are still on the screen and can still be sent.
-  const store = useCallback(
-    (values, origin) => storage.write(key, { id, values, origin }).catch(() => {}),
-    [storage, key, id],
-  );
+  const store = (values, origin) => drafts.put(name, { id, values, origin });
 
   /** Gives what `deliver(id)` does. If the first version can no longer be corrected, the next try is a new one. */
   async function send({ values, origin }, deliver) {
     await store(values, origin);
     return deliver(id).catch((failure) => {
-      if (failure.code === 'alreadySent') setRenewedIds({ [query.data.id]: newId() });
+      if (failure.code === 'alreadySent') setOpened({ ...opened, renewedId: newId() });
       throw failure;
     });
   }
 
   async function forget() {
-    await storage.remove([key]);
-    await query.refetch();
+    await drafts.remove(name);
+    setOpened(open);
   }
 
-  return { ...query.data, query, store, send, forget };
-}
+  /** The `draft` for a useEntryForm form that opens with `initial`. */
+  const forForm = (initial, origin) => ({ name: id, save: (typed) => store(typed?.values ?? initial, origin) });
 
-/** Stores a useEntryForm form in a draft from its first change on. */
-export function useStoredIn({ store }, form, origin) {
-  const values = useFormState(form, (state) => state.isDirty && state.values);
-  useEffect(() => {
-    if (values) store(values, origin);
-  }, [values, origin, store]);
+  return { ...opened, send, forget, forForm };
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { toast } from '../../components/toast';
-import { choosePhotos, shrink, takePhoto } from '../../services/photoPicker';
+import { reportFailure } from '../../i18n/messages';
 import useLimit from '../useLimit';
+import { useServices } from '../useServices';
+import { useWhilePicking } from './useInterruptedPick';
 import usePhotoLibrary from './usePhotoLibrary';
 
 const MOST_AT_ONCE = 50;
@@ -16,43 +17,47 @@ const LINGERING = { duration: 7000 };
  */
 export default function useAddPhotos() {
   const { t } = useTranslation('photos');
+  const { photoPicker, openSettings } = useServices();
+  const whilePicking = useWhilePicking();
   const { copies } = usePhotoLibrary();
   const hasRoom = useLimit('photo');
   const [progress, setProgress] = useState(null);
 
-  async function keep(picked, fields) {
+  async function store(picked, fields) {
     const ids = [];
     let unreadable = 0;
     try {
       for (const [done, file] of picked.entries()) {
         if (!hasRoom()) break;
         setProgress({ done, total: picked.length });
-        const picture = await shrink(file).catch(() => null);
+        const picture = await photoPicker.shrink(file).catch(() => null);
         if (picture) ids.push(await copies.add(picture, fields));
         else unreadable += 1;
       }
-    } catch {
-      toast.error(t('errors.storage'), LINGERING);
+    } catch (error) {
+      toast.error(reportFailure(t, error, 'photo'), LINGERING);
     }
     setProgress(null);
     if (unreadable) toast.error(t('add.unreadable', { count: unreadable }), LINGERING);
     return ids;
   }
 
-  async function add(
-    from,
-    { most = MOST_AT_ONCE, onTooMany = (words) => toast.error(words, LINGERING), ...fields } = {},
-  ) {
+  async function pickAndStore(from, { most, onTooMany, fields }) {
     if (!hasRoom()) return [];
-    const picked = await (from === 'camera' ? takePhoto() : choosePhotos(most)).catch(() => null);
+    const picked = await (from === 'camera' ? photoPicker.takePhoto() : photoPicker.choosePhotos(most)).catch(
+      () => null,
+    );
     if (!picked) {
-      const action = { label: t('openSettings'), onClick: () => Linking.openSettings() };
+      const action = { label: t('openSettings'), onClick: () => openSettings() };
       toast.error(t(`add.refused.${from}`), { ...LINGERING, action });
       return [];
     }
     if (picked.length > most) onTooMany(t('add.tooMany', { count: most }));
-    return picked.length ? keep(picked.slice(0, most), fields) : null;
+    return picked.length ? store(picked.slice(0, most), fields) : null;
   }
+
+  const add = (from, { most = MOST_AT_ONCE, onTooMany = (words) => toast.error(words, LINGERING), ...fields } = {}) =>
+    whilePicking(fields, () => pickAndStore(from, { most, onTooMany, fields }));
 
   return { add, progress };
 }

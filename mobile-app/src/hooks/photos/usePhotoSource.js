@@ -9,12 +9,12 @@ import usePhotoLibrary from './usePhotoLibrary';
 export default function usePhotoSource(id, size) {
   const { copies } = usePhotoLibrary();
   const own = useRecord('photo', id);
-  const isKept = useStore(copies.state, ({ kept }) => kept.has(id));
+  const isPermanent = useStore(copies.state, ({ permanent }) => permanent.has(id));
   const [broken, setBroken] = useState(null);
   const whenLacking = ({ state }) => (state.error || state.data === broken ? 'always' : !own);
 
   const { data, error, refetch } = useQuery({
-    queryKey: ['photo', id, size, own && (isKept ? 'kept' : Boolean(own.blobUrl))],
+    queryKey: ['photo', id, size, own && (isPermanent ? 'permanent' : Boolean(own.blobUrl))],
     queryFn: ({ signal }) => copies.sourceOf(id, size, signal),
     placeholderData: (previous, query) => (own && query?.queryKey[1] === id ? previous : undefined),
     structuralSharing: false,

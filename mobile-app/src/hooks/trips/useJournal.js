@@ -1,7 +1,7 @@
 import { compareDates } from '@pahiya/core/dates';
 import { matchesQuery } from '@pahiya/core/input';
 import { recordsLinkedTo, recordsOf } from '@pahiya/core/records';
-import { journalRows, yearTotals } from '@pahiya/core/trips';
+import { FINISHED_TRIP_STATUSES, journalRows, yearTotals } from '@pahiya/core/trips';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import tripTitle from '../../libs/trips/tripTitle';
@@ -18,7 +18,9 @@ export function useJournal(vehicleId, typed) {
 
   const finished = useMemo(
     () =>
-      recordsOf(trips).filter((trip) => trip.status === 'completed' && (!vehicleId || trip.vehicleId === vehicleId)),
+      recordsOf(trips).filter(
+        (trip) => FINISHED_TRIP_STATUSES.includes(trip.status) && (!vehicleId || trip.vehicleId === vehicleId),
+      ),
     [trips, vehicleId],
   );
 

@@ -12,5 +12,5 @@ export default function tripTitle(t, trip, vehicle) {
   if (trip.isManual) return t('trips:titles.manual');
   const hour = new Date(trip.startedAt).getHours();
   const [, part] = PARTS_OF_DAY.find(([until]) => hour < until);
-  return t(`trips:titles.${vehicle?.type ?? 'car'}`, { when: t(`trips:titles.${part}`) });
+  return t([`trips:titles.${vehicle?.type}`, 'trips:titles.car'], { when: t(`trips:titles.${part}`) });
 }

@@ -9,35 +9,37 @@ const wholeIn = (names) => new Set(names.filter((name) => name === nameOf(idOf(n
 
 /**
  * The bytes of an account's photos on this device. `state` holds the ids that are `here` at full size, and those
- * `kept` safe because the server lacks them.
+ * `permanent` because the server lacks them.
  */
 export function openCopies(account, folder) {
-  const state = createStore(() => ({ here: new Set(), kept: new Set() }));
+  const state = createStore(() => ({ here: new Set(), permanent: new Set() }));
   // Tidying never runs between a new photo's files and its record.
   const enqueue = createTaskQueue();
 
   async function publish() {
-    const { kept, spare } = await folder.list();
-    state.setState({ here: wholeIn([...kept, ...spare]), kept: wholeIn(kept) });
+    const { permanent, cached } = await folder.list();
+    state.setState({ here: wholeIn([...permanent, ...cached]), permanent: wholeIn(permanent) });
   }
 
   async function add({ width, height, ...sizes }, fields) {
     const id = account.newId();
-    for (const size of PHOTO_SIZES) await orStorageFailure(folder.keep(nameOf(id, size), sizes[size]));
-    state.setState(({ here, kept }) => ({ here: new Set(here).add(id), kept: new Set(kept).add(id) }));
+    for (const size of PHOTO_SIZES) await orStorageFailure(folder.add(nameOf(id, size), sizes[size]));
+    state.setState(({ here, permanent }) => ({ here: new Set(here).add(id), permanent: new Set(permanent).add(id) }));
     await account.save([{ type: 'photo', id, set: { width, height, ...fields } }]);
     return id;
   }
 
   async function tidy() {
-    const { kept, spare } = await folder.list();
+    const { permanent, cached } = await folder.list();
     const { tables, changes } = account.state.getState();
     // A deletion that is still in the outbox may yet be undone.
     const unsettled = new Set(changes.flatMap(({ ops }) => ops.map(({ id }) => id)));
-    const gone = [...kept, ...spare].filter((name) => !tables.photo?.has(idOf(name)) && !unsettled.has(idOf(name)));
-    const uploaded = kept.filter((name) => tables.photo?.get(idOf(name))?.blobUrl);
+    const gone = [...permanent, ...cached].filter(
+      (name) => !tables.photo?.has(idOf(name)) && !unsettled.has(idOf(name)),
+    );
+    const uploaded = permanent.filter((name) => tables.photo?.get(idOf(name))?.blobUrl);
     for (const name of gone) await folder.remove(name);
-    for (const name of uploaded) await folder.letGo(name);
+    for (const name of uploaded) await folder.moveToCache(name);
     if (gone.length || uploaded.length) await publish();
   }
 

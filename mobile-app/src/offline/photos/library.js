@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { createRetrier } from '../retrier';
 import { openCopies } from './copies';
 import { putOnServer } from './onServer';
@@ -57,6 +58,8 @@ export function openLibrary(account, files) {
     copies,
     uploads,
     start,
+    /** The `ids` of photos whose picking a kill interrupted, and the `label` of the field that they were for. */
+    rescued: createStore(() => ({})),
     putOnServer: (ids) => putOnServer({ account, copies, uploads }, ids),
 
     /** Tries again every photo that was refused, as a record or as bytes. */

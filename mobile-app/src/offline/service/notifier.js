@@ -1,5 +1,6 @@
 import { DAY_MS } from '@pahiya/core/dates';
 import { planNotices } from '@pahiya/core/service';
+import { isObject } from '../scopedStorage';
 import { createTaskQueue } from '../taskQueue';
 
 const KEY = 'notices';
@@ -11,7 +12,7 @@ export function createNotifier({ notifications, storage }) {
   let timer;
   let isCleared = false;
 
-  async function hold(messages, wanted, channelName) {
+  async function reschedule(messages, wanted, channelName) {
     const schedule = JSON.stringify([messages, wanted, channelName]);
     if (schedule === lastSchedule) return;
     await notifications.prepare?.(channelName);
@@ -23,11 +24,12 @@ export function createNotifier({ notifications, storage }) {
     const { agenda, isOn, messageOf, channelName } = request;
     clearTimeout(timer);
     if (isCleared) return;
-    const [now, handed] = [Date.now(), (await storage.read(KEY)) ?? {}];
+    const now = Date.now();
+    const handed = (await storage.read(KEY, isObject)) ?? {};
     const plan = planNotices(agenda, { now, handed, isOn, capacity: notifications.capacity });
-    // Noted first: after a kill, what was to be held is handed over again, but nothing is shown again.
+    // Noted first: after a kill, what was to be scheduled is handed over again, but nothing is shown again.
     if (JSON.stringify(plan.handed) !== JSON.stringify(handed)) await storage.write(KEY, plan.handed);
-    await hold(plan.schedule.map(messageOf), plan.wanted, channelName);
+    await reschedule(plan.schedule.map(messageOf), plan.wanted, channelName);
     for (const notice of plan.show) await notifications.show(messageOf(notice));
     if (plan.nextAt - now <= DAY_MS) timer = setTimeout(() => update(request), plan.nextAt - Date.now());
   }

@@ -77,7 +77,7 @@ export function createRecorder({ storage, location }) {
     }),
   );
 
-  async function keep(recording) {
+  async function saveRecording(recording) {
     await storeOf().putRecording(recording);
     state.setState(
       recording.status === 'stopped'
@@ -90,7 +90,7 @@ export function createRecorder({ storage, location }) {
     await location.start(notice).catch((cause) => {
       throw Object.assign(new Error('Location updates did not start'), { code: 'noLocation', cause });
     });
-    await keep({ ...recording, status: 'active', resumedAt: Date.now() }).catch(async (error) => {
+    await saveRecording({ ...recording, status: 'active', resumedAt: Date.now() }).catch(async (error) => {
       await stopFixes();
       throw error;
     });
@@ -100,7 +100,7 @@ export function createRecorder({ storage, location }) {
     const { recording, meter } = state.getState();
     if (!recording) return;
     await append(unwritten);
-    await keep({ ...recording, earlierSeconds: runSeconds(recording, meter, Date.now()), ...changes });
+    await saveRecording({ ...recording, earlierSeconds: runSeconds(recording, meter, Date.now()), ...changes });
     await stopFixes();
   }
 

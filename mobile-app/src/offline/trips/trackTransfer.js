@@ -34,12 +34,13 @@ export async function uploadTracks(account) {
 /** After a sync, frees the points of trips that are gone for good, and of older ones that the server holds. */
 export async function sweepTracks(account, liveTripId) {
   const store = trackStore(account.storage);
-  const [held, whole] = [await store.tripIds(), await store.wholeTripIds()];
+  const stored = await store.tripIds();
+  const whole = await store.wholeTripIds();
   const waiting = account.state.getState().changes.flatMap(({ ops }) => ops);
   const mayReturn = (tripId) => tripId === liveTripId() || waiting.some((op) => op.delete || op.id === tripId);
   const isGone = (tripId) => (tripIn(account, tripId)?.status ?? 'discarded') === 'discarded' && !mayReturn(tripId);
   const old = whole.filter((tripId) => tripIn(account, tripId)?.storedPoints).slice(CACHED_TRACKS);
-  for (const tripId of [...held.filter(isGone), ...old]) await store.remove(tripId);
+  for (const tripId of [...stored.filter(isGone), ...old]) await store.remove(tripId);
 }
 
 /** A trip's points: from this device, or else fetched once and kept. None if no phone has sent them yet. */

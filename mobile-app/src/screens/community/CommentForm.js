@@ -5,22 +5,22 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
 import FormField from '../../components/fields/FormField';
-import { useStoredIn } from '../../hooks/community/useDraft';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
 import { space, TARGET } from '../../theme';
 
 export default function CommentForm({ draft, onSend }) {
   const { t } = useTranslation('community');
+  const initial = draft.values ?? { text: null };
   const form = useEntryForm({
     namespace: 'community',
-    initial: draft.values ?? { text: null },
+    initial,
+    draft: draft.forForm(initial),
     fields: commentFields,
     async onSubmit(values) {
       await draft.send({ values }, (id) => onSend({ id, ...values }));
       await draft.forget();
     },
   });
-  useStoredIn(draft, form);
   const isSending = useFormState(form, ({ isSubmitting }) => isSubmitting);
   const isBlank = useFormState(form, ({ values }) => !values.text?.trim());
 

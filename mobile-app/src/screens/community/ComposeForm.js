@@ -15,7 +15,6 @@ import FormField from '../../components/fields/FormField';
 import SubmitButton from '../../components/fields/SubmitButton';
 import PhotoField from '../../components/photos/PhotoField';
 import useAsk from '../../hooks/community/useAsk';
-import { useStoredIn } from '../../hooks/community/useDraft';
 import { usePublishPost } from '../../hooks/community/usePublishing';
 import { useConsentToShare } from '../../hooks/photos/useAskToShare';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
@@ -55,6 +54,7 @@ export default function ComposeForm({ draft, origin: originNow, initial, opensPo
   const form = useEntryForm({
     namespace: 'community',
     initial,
+    draft: draft.forForm(initial, origin),
     fields: postFields,
     check(values) {
       const post = postFrom(values, tables);
@@ -73,7 +73,6 @@ export default function ComposeForm({ draft, origin: originNow, initial, opensPo
       return draft.forget();
     },
   });
-  useStoredIn(draft, form, origin);
   const post = postFrom(
     useFormState(form, ({ values }) => values),
     tables,

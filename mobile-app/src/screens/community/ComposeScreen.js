@@ -1,9 +1,7 @@
 import { MAX_POST_PHOTOS, POST_KINDS } from '@pahiya/core/community';
-import { useTranslation } from 'react-i18next';
 import useDraft from '../../hooks/community/useDraft';
 import { useRecord } from '../../hooks/useRecords';
 import ComposeForm from './ComposeForm';
-import UnloadedScreen from './UnloadedScreen';
 
 /** A new post's fields, from the trip or build entry that is being shared, if any. */
 function startingValues({ kind, vehicleId, communityId }, trip, entry) {
@@ -26,14 +24,12 @@ function resumedValues(draft, origin) {
 }
 
 export default function ComposeScreen({ route }) {
-  const { t } = useTranslation('community');
   const { kind, vehicleId, communityId, tripId, buildEntryId } = route.params ?? {};
   const trip = useRecord('trip', tripId);
   const entry = useRecord('buildEntry', buildEntryId);
   const origin = startingValues({ kind, vehicleId, communityId }, trip, entry);
   const name = `post/${trip?.id ?? entry?.id ?? communityId ?? vehicleId ?? 'new'}`;
   const draft = useDraft(name);
-  if (!draft.id) return <UnloadedScreen title={t('compose.title')} query={draft.query} />;
 
   return (
     <ComposeForm

@@ -55,11 +55,7 @@ function Thread({ post, comments }) {
       <SectionTitle title={t('comments.title')} />
     </>
   );
-  const footer = suspended ? (
-    <SuspendedBanner />
-  ) : (
-    draft.id && <CommentForm key={draft.id} draft={draft} onSend={send} />
-  );
+  const footer = suspended ? <SuspendedBanner /> : <CommentForm key={draft.id} draft={draft} onSend={send} />;
 
   return (
     <Screen title={t('post.title')} scrolls={false} footer={footer}>

@@ -32,7 +32,7 @@ export default function ModSummary({ mod, fitted }) {
       {isRegulated(mod.category) ? (
         <Banner icon={Scale} title={t('checkRules')} message={`${caution} ${t('law')}`} />
       ) : (
-        <Banner tone="link" message={caution} />
+        Boolean(caution) && <Banner tone="link" message={caution} />
       )}
     </>
   );

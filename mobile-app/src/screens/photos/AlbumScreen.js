@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import GoneScreen from '../../components/GoneScreen';
 import IconButton from '../../components/IconButton';
-import Loading from '../../components/Loading';
+import FirstPull from '../../components/sync/FirstPull';
 import Screen from '../../components/Screen';
 import AddPhotoButtons from '../../components/photos/AddPhotoButtons';
 import PhotoGrid from '../../components/photos/PhotoGrid';
@@ -82,7 +82,7 @@ export default function AlbumScreen({ navigation, route }) {
           )
         }
         empty={
-          isFirstPull ? <Loading /> : <EmptyState icon={ImagePlus} title={t('album.empty.title')} message={advice} />
+          isFirstPull ? <FirstPull /> : <EmptyState icon={ImagePlus} title={t('album.empty.title')} message={advice} />
         }
       />
     </Screen>

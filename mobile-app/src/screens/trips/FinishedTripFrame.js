@@ -1,3 +1,4 @@
+import { FINISHED_TRIP_STATUSES } from '@pahiya/core/trips';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ export default function FinishedTripFrame({ as: Content }) {
   const vehicle = useRecord('vehicle', trip?.vehicleId);
   const stoppedTripId = useRecorderState((state) => state.stoppedTripId);
   if (!vehicle || trip.status === 'discarded') return <GoneScreen />;
-  if (trip.status === 'completed')
+  if (FINISHED_TRIP_STATUSES.includes(trip.status))
     return <Content key={trip.id} trip={trip} vehicle={vehicle} navigation={navigation} />;
   return (
     <Screen title={tripTitle(t, trip, vehicle)}>
