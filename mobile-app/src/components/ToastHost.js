@@ -1,12 +1,9 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { makeStyles, radius, space, TARGET, TYPE, useScheme } from '../theme';
 
 const UNDER_HEADER = 60;
-// The library's own animations are worklets, which a browser cannot run.
-const FADES = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
 /** Draws toasts over its children. */
 export default function ToastHost({ children }) {
@@ -20,7 +17,6 @@ export default function ToastHost({ children }) {
         theme={useScheme()}
         position="top-center"
         offset={top + UNDER_HEADER}
-        animation={FADES}
         duration={2500}
         visibleToasts={1}
         toastOptions={styles}
