@@ -1,7 +1,6 @@
 // Turns ticked rows into the fields of records.
-import { EXPENSE_CATEGORIES } from '../expenses/index.js';
 import { text } from '../fields/index.js';
-import { MAX_AMOUNT_INR, sumInr } from '../money/index.js';
+import { MAX_AMOUNT_INR, sumInr, toPaise } from '../money/index.js';
 import { groupedBy } from './samples.js';
 import { jobsNamedIn, joinNotes } from './words.js';
 
@@ -70,31 +69,37 @@ function serviceOf(visit) {
 
 const isWork = ({ kind, isExpense }) => kind === 'service' && !isExpense;
 
-/** The rows of each visit to a workshop. One whose bill would be over the cap stays as its rows. */
-const visitsIn = (ticked) =>
-  [...groupedBy(ticked.filter(isWork), (row) => row.visit ?? row).values()].flatMap((visit) =>
-    sumInr(visit) > MAX_AMOUNT_INR ? visit.map((row) => [row]) : [visit],
-  );
+/** The ticked rows of each visit to a workshop. One whose bill would be over the cap stays as its rows. */
+const visitsIn = (rows) =>
+  [
+    ...groupedBy(
+      rows.filter((row) => isWork(row) && !row.reason),
+      (row) => row.visit ?? row,
+    ).values(),
+  ].flatMap((visit) => (sumInr(visit) > MAX_AMOUNT_INR ? visit.map((row) => [row]) : [visit]));
 
 /** What a plan's ticked rows come to. Earnings and a purchase price are kept `apart` from spending. */
 export function tallyOf(rows) {
-  const ticked = rows.filter(({ reason }) => !reason);
-  const totals = [...groupedBy(ticked, ({ kind }) => kind)].map(([kind, own]) => ({ kind, amountInr: sumInr(own) }));
-  return {
-    ticked: ticked.length,
-    from: ticked[0]?.date,
-    to: ticked.at(-1)?.date,
-    vehicleIds: [...new Set(ticked.map(({ vehicleId }) => vehicleId))],
-    spentInr: sumInr(totals.filter(({ kind }) => EXPENSE_CATEGORIES.includes(kind))),
-    apart: totals.filter(({ kind }) => kind === 'earning' || kind === 'purchase'),
-  };
+  const paise = {};
+  const vehicleIds = [];
+  const tally = { ticked: 0 };
+  // One plain pass, since it runs over every row after each tick.
+  for (const { reason, kind, amountInr, date, vehicleId } of rows) {
+    if (reason) continue;
+    tally.ticked += 1;
+    tally.from ??= date;
+    tally.to = date;
+    paise[kind] = (paise[kind] ?? 0) + toPaise(amountInr);
+    if (!vehicleIds.includes(vehicleId)) vehicleIds.push(vehicleId);
+  }
+  const totals = Object.keys(paise).map((kind) => ({ kind, amountInr: paise[kind] / 100 }));
+  const apart = totals.filter(({ kind }) => kind === 'earning' || kind === 'purchase');
+  return { ...tally, vehicleIds, apart, spentInr: sumInr(totals.filter((total) => !apart.includes(total))) };
 }
 
 /** How many entries the ticked rows make. */
-export function countEntries(rows) {
-  const ticked = rows.filter(({ reason }) => !reason);
-  return ticked.filter((row) => !isWork(row)).length + visitsIn(ticked).length;
-}
+export const countEntries = (rows) =>
+  rows.reduce((count, row) => (row.reason || isWork(row) ? count : count + 1), visitsIn(rows).length);
 
 /**
  * The entries that the ticked rows make, oldest first, by the record that each becomes.
@@ -114,7 +119,7 @@ export function entriesOf(rows) {
     else if (row.isFree) entries.freeCharges.push(freeChargeOf(row, fuelsWithGap.delete(row.fuelType)));
     else if (!isWork(row)) entries.expenses.push(expenseOf(row, kind === 'fuel' && fuelsWithGap.delete(row.fuelType)));
   }
-  return { ...entries, maintenance: visitsIn(rows.filter(({ reason }) => !reason)).map(serviceOf) };
+  return { ...entries, maintenance: visitsIn(rows).map(serviceOf) };
 }
 
 /** `{ line, reason, value, text }` for each row that is left out, in the file's order. */

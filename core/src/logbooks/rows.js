@@ -73,6 +73,8 @@ function rowOf(draft, conventions, ask) {
   const fault = figures.reason ?? (isOtherMoney ? 'otherCurrency' : undefined);
   return {
     id: 0,
+    vehicleId: null,
+    overruled: null,
     source: draft.row,
     kind,
     isGuess: Boolean(draft.isGuess),

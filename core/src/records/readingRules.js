@@ -32,12 +32,19 @@ function odometerFields(records) {
   };
 }
 
+// Each of an import's thousands of readings asks about the same list.
+const fieldsByRecords = new WeakMap();
+
 /** Ops that write a vehicle's readings, followed by the one that brings its own odometer fields up to date. */
 function withVehicleOp(tables, vehicleId, readingOps = []) {
   const vehicle = tables.vehicle?.get(vehicleId);
   if (!vehicle) return [];
-  const untouched = recordsIn(tables, vehicleId).filter(({ id }) => !readingOps.some((op) => op.id === id));
-  const set = odometerFields([...untouched, ...readingOps.map((op) => ({ ...tables.reading?.get(op.id), ...op.set }))]);
+  const records = readingOps.reduce(
+    (others, op) => [...others.filter(({ id }) => id !== op.id), { ...tables.reading?.get(op.id), ...op.set }],
+    recordsIn(tables, vehicleId),
+  );
+  if (!fieldsByRecords.has(records)) fieldsByRecords.set(records, odometerFields(records));
+  const set = fieldsByRecords.get(records);
   const isBehind = Object.keys(set).some((name) => set[name] !== vehicle[name]);
   return isBehind ? [...readingOps, { type: 'vehicle', id: vehicleId, set }] : readingOps;
 }

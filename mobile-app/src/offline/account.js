@@ -1,5 +1,4 @@
 import { ApiFailure } from '../api/request';
-import { packChanges } from './batches';
 import { openDrafts } from './drafts';
 import { createExchange, isSetAside } from './exchange';
 import { openLedger } from './ledger';
@@ -132,13 +131,7 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
     ),
 
     /** Stores more than one change holds. `groups` are lists of ops that must stay together. */
-    saveMany: thenSync(async (groups, onProgress) => {
-      const changes = packChanges(groups);
-      for (const [index, ops] of changes.entries()) {
-        await ledger.add(ops);
-        onProgress?.((index + 1) / changes.length);
-      }
-    }),
+    saveMany: thenSync(ledger.addMany),
 
     /** Takes an undoable change back. Gives false if it is too late. */
     undo: thenSync(async ({ id }) => {

@@ -14,7 +14,7 @@ import { createStore } from 'zustand/vanilla';
 import { countOps, packChanges } from './batches';
 import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts';
 import { keepingDeleted, lastKnownIn, lineageOf } from './lastKnown';
-import { isConflict, openOutbox, withStatuses } from './outbox';
+import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
 import { opsLostInRestore } from './recovery';
 import { afterDeleting, afterDiscarding, afterMakingRoom, afterReplacing, mendedBy } from './repairs';
 import { openServerCopy } from './serverCopy';
@@ -41,9 +41,7 @@ export async function openLedger({ storage, newId, now }) {
       damagedChanges: outbox.damagedCount(),
       ...(!isBehind && { seen: server.position().seen }),
       ...(isStale && {
-        tables:
-          tables ??
-          applyOps(withReadingRecords(base), ...changes.map((change) => (isConflict(change) ? [] : change.ops))),
+        tables: tables ?? applyOps(withReadingRecords(base), ...opsToShow(changes)),
         changes: withStatuses(changes),
       }),
     });
@@ -162,6 +160,18 @@ export async function openLedger({ storage, newId, now }) {
       await putAll([...mendedBy(ops, outbox.changes()), change]);
       if (!replaced) publish(applyOps(tables, ops));
       return change;
+    }),
+
+    /** Stores groups of ops in as many changes as they need, and shows them all at once. */
+    addMany: queued(async (groups, onProgress) => {
+      const view = state.getState();
+      const packed = packChanges(groups);
+      const marks = { device, seen: seenFor(groups.flat(), view), partOf: newId() };
+      for (const [index, given] of packed.entries()) {
+        const ops = check(given, view);
+        if (ops.length) await outbox.put({ ...changeOf(ops, nextOrder()), ...marks });
+        onProgress?.((index + 1) / packed.length);
+      }
     }),
 
     /** How many later changes would go with this one. */

@@ -13,6 +13,7 @@ const fromFormat1 = (change) => (change.device ? change : { ...change, ops: chan
  * @typedef {object} UnsentChange A `Change` of core's, with what only this device keeps about it.
  * @property {number} order
  * @property {string} savedAt
+ * @property {string} [partOf] The same for the changes that one large action, such as an import, was split into.
  * @property {object} [error] The server's refusal.
  * @property {Object<string, object>} [deletedElsewhere] By id, copies of deleted records that it needs.
  */
@@ -50,6 +51,16 @@ export async function openOutbox(storage) {
 
 /** Whether a change waits for its author to choose between it and what was done elsewhere. Until then it shows nowhere. */
 export const isConflict = ({ error }) => error?.code === 'conflict';
+
+/** The ops to lay over the server's records, by action. Tables are copied for each, so a large one is joined again. */
+export function opsToShow(changes) {
+  const actions = [];
+  for (const change of changes.filter((one) => !isConflict(one))) {
+    if (change.partOf && change.partOf === actions.at(-1)?.[0].partOf) actions.at(-1).push(change);
+    else actions.push([change]);
+  }
+  return actions.map((parts) => parts.flatMap(({ ops }) => ops));
+}
 
 /** Gives each change its `status`: 'refused', 'blocked' behind a refused one, or 'waiting' to be sent. */
 export function withStatuses(changes) {

@@ -13,6 +13,7 @@ import { distanceUnitIn, hasFigure, isYes, joinNotes, plateIn, volumeUnitIn } fr
 import { sideIn } from './firstLook.js';
 import { KIND_AMOUNTS } from './meanings.js';
 import { createRowJudge } from './rowKinds.js';
+import { dateRank } from './titles.js';
 
 const WORDED = ['category', 'work', 'label', 'note'];
 const SUMMARY = /\b(sub)?totals?\b|\b(sum|average|avg|balance)\b|कुल/i;
@@ -27,6 +28,7 @@ const ownersFirst = (columns) => [...columns].sort((a, b) => Boolean(b.chosen) -
 function cellReader(columns) {
   const used = columns.filter(({ meaning }) => meaning !== 'ignore' && !KIND_AMOUNTS[meaning]);
   const byMeaning = [...groupedBy(ownersFirst(used), ({ meaning }) => meaning)];
+  const spareDates = columns.filter(({ holds, words, chosen }) => holds === 'dates' && dateRank(words) && !chosen);
   const worded = WORDED.flatMap((wanted) => used.filter(({ meaning }) => meaning === wanted));
   return (row) => {
     const textsIn = (some) =>
@@ -36,6 +38,8 @@ function cellReader(columns) {
       cells[meaning] =
         some.length > 1 && WORDED.includes(meaning) ? joinNotes(textsIn(some)) : (textsIn(some)[0] ?? '');
     }
+    // A statement's recharge has no time at a plaza, only the bank's own.
+    cells.date ||= textsIn(spareDates)[0] ?? '';
     if (cells.day) cells.date = `${cells.year?.padStart(4, '20')}-${cells.month}-${cells.day}`;
     return cells;
   };
@@ -165,7 +169,7 @@ export function draftsIn(table) {
     if (cells.isTotal) return { row, reason: 'total' };
     if (overflows(row)) return { row, reason: 'extraCells' };
     const parts = kindColumns
-      .filter(({ position }) => hasFigure(row.cells[position]))
+      .filter(({ position }) => hasFigure(row.cells[position]) || row.cells[position]?.startsWith('#'))
       .map(({ meaning, position, title, words, unit }) => {
         const money = moneyIn({ amount: row.cells[position], side: cells.side }, unit);
         return draftOf(cells, judged(cells, money, KIND_AMOUNTS[meaning]), /total/.test(words) ? '' : title);
