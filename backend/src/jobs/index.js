@@ -24,7 +24,8 @@ const taskOf = (job, ctx) => async () => {
 const startRunner = (ctx) =>
   run({
     pgPool: ctx.pool,
-    concurrency: 1,
+    // So that a long purge does not hold up the restore list.
+    concurrency: 2,
     noHandleSignals: true,
     logger: jobLogger(ctx.log),
     taskList: Object.fromEntries(JOBS.map((job) => [job.name, taskOf(job, ctx)])),

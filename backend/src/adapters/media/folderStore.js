@@ -1,12 +1,15 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export function createFolderStore(folder) {
   const fileOf = (key) => path.join(folder, key);
+  const draftOf = (key) => `${fileOf(key)}.part`;
   return {
     async put(key, buffer) {
       await mkdir(path.dirname(fileOf(key)), { recursive: true });
-      await writeFile(fileOf(key), buffer, { mode: 0o640, flush: true });
+      // A crash or a full disk must not damage the file that this replaces.
+      await writeFile(draftOf(key), buffer, { mode: 0o640, flush: true });
+      await rename(draftOf(key), fileOf(key));
     },
     async get(key) {
       try {
@@ -16,6 +19,6 @@ export function createFolderStore(folder) {
         throw error;
       }
     },
-    remove: (keys) => Promise.all(keys.map((key) => rm(fileOf(key), { force: true }))),
+    remove: (keys) => Promise.all([...keys.map(fileOf), ...keys.map(draftOf)].map((file) => rm(file, { force: true }))),
   };
 }

@@ -1,18 +1,21 @@
 import { isPastGrace } from '@pahiya/core/deletion';
-import { runSql, transaction } from '../../database.js';
-import { eraseFromCommunity } from '../community/erasure.js';
+import { transaction } from '../../database.js';
+import { deleteInSteps } from '../deleteInSteps.js';
 import { sweepMedia } from '../media/photoFiles.js';
-import { sql } from '../sql.js';
+import { saveRestoreList } from '../restore/restoreList.js';
+import { lockRow } from '../sql.js';
+import { closeAccount } from './erasure.js';
 
-const erase = (ctx, id) =>
-  transaction(ctx, async (db) => {
+async function erase(ctx, id) {
+  const isClosed = await transaction(ctx, async (db) => {
     // Read again under the lock, in case the owner cancelled at the last moment.
-    const [user] = await runSql(db, sql`SELECT "deletionRequestedAt" FROM "User" WHERE "id" = ${id}::uuid FOR UPDATE`);
-    if (!user || !isPastGrace(user, ctx.clock.now())) return;
-    await eraseFromCommunity(db, id);
-    // Every other row of theirs goes with this one, and their photos' files are queued for the sweep.
-    await db.user.delete({ where: { id } });
+    const user = await lockRow(db, 'User', id);
+    if (!user || !isPastGrace(user, ctx.clock.now())) return false;
+    await closeAccount(db, id);
+    return true;
   });
+  if (isClosed) await deleteInSteps(ctx, 'User', id);
+}
 
 /** Erases every account whose time to cancel has run out. One that fails holds up no other, and is thrown last. */
 export async function purgeAccounts(ctx) {
@@ -25,5 +28,6 @@ export async function purgeAccounts(ctx) {
     await erase(ctx, id).catch((error) => failures.push(error));
   }
   await sweepMedia(ctx);
+  await saveRestoreList(ctx);
   if (failures.length) throw failures[0];
 }

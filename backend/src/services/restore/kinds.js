@@ -1,0 +1,36 @@
+import { runSql } from '../../database.js';
+import { closeAccount } from '../account/erasure.js';
+import { sql } from '../sql.js';
+
+/**
+ * How each kind of entry is put in force again, or lifted, in a database that has not heard of it. Its rows may be
+ * absent. To add a kind, add it here and give its table a `list_row_for_restore` trigger.
+ * @type {Record<string, (db: object, entry: { ids: string[], isInForce: boolean, at: string }) => Promise<unknown>>}
+ */
+export const REAPPLY = {
+  async erasure(db, { ids: [id] }) {
+    await closeAccount(db, id);
+    await runSql(db, sql`SELECT FROM graphile_worker.add_job('purgeAccounts', job_key := 'purgeAccounts')`);
+  },
+
+  deletionRequest: (db, { ids: [id], isInForce, at }) =>
+    db.user.updateMany({ where: { id }, data: { deletionRequestedAt: isInForce ? at : null } }),
+
+  suspension: (db, { ids: [id], isInForce }) => db.user.updateMany({ where: { id }, data: { suspended: isInForce } }),
+
+  signOut: (db, { ids: [userId, id] }) => db.session.deleteMany({ where: { id, userId } }),
+
+  async block(db, { ids, isInForce, at }) {
+    const [blockerId, blockedId] = ids;
+    const both = { in: ids };
+    if (!isInForce) await db.block.deleteMany({ where: { blockerId, blockedId } });
+    else if ((await db.user.count({ where: { id: both } })) === 2) {
+      await db.block.createMany({ data: { blockerId, blockedId, createdAt: at }, skipDuplicates: true });
+      await db.follow.deleteMany({ where: { followerId: both, followeeId: both } });
+    }
+  },
+
+  deletedPost: (db, { ids: [authorId, id] }) => db.post.deleteMany({ where: { id, authorId } }),
+
+  deletedComment: (db, { ids: [authorId, id] }) => db.comment.deleteMany({ where: { id, authorId } }),
+};
