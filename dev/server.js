@@ -22,7 +22,7 @@ const ctx = createContext(settings, { ...createAdapters(settings), ...adapters }
 
 await migrate(ctx);
 await loadDemo(ctx);
-controls.inbox.on('message', ({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`));
+controls.inbox.on('message', ({ to, code }) => code && console.log(`Sign-in code for ${to}: ${code}`));
 await serve(express().use('/dev', pages).use(createApp(ctx)), ctx);
 
 console.log(`

@@ -182,6 +182,14 @@ describe('the SMS adapter', () => {
     expect(read(provider.requests[0])).toEqual(sent);
   });
 
+  test('the notice of a changed contact goes under its own template, and only once its text is set', async () => {
+    expect(adaptersFor(SMS).sms.sendNotice).toBeUndefined();
+    const notice = { SMS_NOTICE_TEXT: 'It changed', SMS_NOTICE_BODY: { ...SMS_BODY, template: '2' } };
+    provider.reply = [200, 'success'];
+    await adaptersFor({ ...SMS, SMS_BODY, ...notice }).sms.sendNotice({ phone: '+919876543210' });
+    expect(JSON.parse(provider.requests[0].body)).toEqual({ ...sent, message: 'It changed', template: '2' });
+  });
+
   test('a failure with status 200 is a failure, and a timeout is not sent again', async () => {
     provider.reply = [200, 'error | template mismatch'];
     await expect(send()).rejects.toThrow('replyNotMatched');

@@ -27,6 +27,20 @@ test('a renewal extends premium, and the older receipt then takes nothing back',
   expect((await accountOf(owner)).premiumUntil).toBe(inDays(60).toISOString());
 });
 
+test('a purchase that staff ended no longer counts, and a new payment does', async () => {
+  const [owner, staff] = await Promise.all([server.signUp(), server.signUp({ role: 'platformModerator' })]);
+  const end = () => staff.put(`/staff/users/${owner.id}/premium`, { isPremium: false, reason: 'Refunded' }).expect(204);
+  const id = randomUUID();
+  await send(owner, receiptFor(365, id)).expect(200);
+  await end();
+  expect((await send(owner, receiptFor(365, id))).body.error.code).toBe('receiptExpired');
+  expect((await accountOf(owner)).isPremium).toBe(false);
+
+  expect((await send(owner, receiptFor(30))).body.premiumUntil).toBe(inDays(30).toISOString());
+  await end();
+  expect((await send(owner, receiptFor(370, id))).body.isPremium).toBe(true);
+});
+
 test('of several purchases sent at once, the longest counts', async () => {
   const owner = await server.signUp();
   await Promise.all([365, 30, 60, 90, 10].map((days) => send(owner, receiptFor(days)).expect(200)));

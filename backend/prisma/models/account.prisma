@@ -1,5 +1,6 @@
 model Purchase {
-  id        String   @id
-  userId    String   @db.Uuid
-  expiresAt DateTime @db.Timestamptz(3)
+  id           String    @id
+  userId       String    @db.Uuid
+  expiresAt    DateTime  @db.Timestamptz(3)
+  endedThrough DateTime? @db.Timestamptz(3)
 }

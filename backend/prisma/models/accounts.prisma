@@ -20,10 +20,13 @@ model User {
 }
 
 model SignInCode {
-  address   String   @id
+  address   String
   hash      String
   tries     Int      @default(0)
+  isSent    Boolean  @default(true)
   expiresAt DateTime @db.Timestamptz(3)
+
+  @@id([address, hash])
 }
 
 model Session {

@@ -16,3 +16,7 @@ model PriceFeedRun {
   failure     String?
   rowErrors   String[]  @default([])
 }
+
+model PriceEdition {
+  stamp String @id @db.Uuid
+}

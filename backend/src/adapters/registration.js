@@ -20,6 +20,7 @@ export default {
     ...requestSettings('RC'),
     RC_FIELDS: jsonSetting(paths.refine(({ model }) => model, 'must give the path of model')).optional(),
     RC_FOUND: jsonSetting(z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]))).default({}),
+    RC_DAILY_LIMIT: z.coerce.number().int().min(1).default(1000),
     RC_UNKNOWN_STATUS: z.coerce.number().int().optional(),
   },
   together: ['RC_URL', 'RC_FIELDS'],

@@ -1,28 +1,14 @@
-import { languageTag, userSchema } from '@pahiya/core/accounts';
-import { rule, typed } from '@pahiya/core/fields';
-import { readEmail, readPhone, readSignInCode } from '@pahiya/core/input';
+import { codeSchema, contactSchema, languageTag, userSchema } from '@pahiya/core/accounts';
 import cookieParser from 'cookie-parser';
 import { z } from 'zod';
 import { endSession, refreshSession, SESSION_MS, startSession } from '../services/auth/sessions.js';
 import { redeemCode, sendCode } from '../services/auth/signInCodes.js';
 
-const contact = (fields) =>
-  z
-    .object({
-      email: typed(readEmail, 'Must be an email address').optional(),
-      phone: typed(readPhone, 'Must be a ten-digit Indian mobile number').optional(),
-      ...fields,
-    })
-    .refine(
-      ({ email, phone }) => Boolean(email) !== Boolean(phone),
-      rule('required', 'Give either email or phone', ['email']),
-    );
-
 const cookie = z
   .enum(['app', 'console'])
   .optional()
   .describe('Browsers keep the refresh token in this HttpOnly cookie');
-const heldToken = z.object({ refreshToken: z.string().max(200).optional(), cookie });
+const refreshProof = z.object({ refreshToken: z.string().max(200).optional(), cookie });
 const signedIn = z.object({ accessToken: z.string(), refreshToken: z.string().optional(), user: userSchema });
 
 const cookieName = (body) => `pahiya_${body.cookie}`;
@@ -41,7 +27,7 @@ export default [
     path: '/auth/otp',
     who: 'anyone',
     summary: 'Send a sign-in code',
-    body: contact({
+    body: contactSchema({
       language: languageTag.optional().describe("Of the mail. Without one that we have: the account's, or English"),
     }),
     reply: z.object({ expiresInSeconds: z.int() }),
@@ -52,7 +38,7 @@ export default [
     path: '/auth/verify',
     who: 'anyone',
     summary: 'Sign in with a code, making the account if it is new',
-    body: contact({ code: typed(readSignInCode, 'Must be six digits'), cookie }),
+    body: contactSchema({ code: codeSchema, cookie }),
     reply: signedIn,
     async handle(call) {
       const user = await redeemCode(call.ctx, call.body, call.req.ip);
@@ -65,7 +51,7 @@ export default [
     who: 'anyone',
     summary: 'Swap a refresh token for a new access token and its successor',
     before: () => [cookieParser()],
-    body: heldToken,
+    body: refreshProof,
     reply: signedIn,
     handle: async (call) => deliver(await refreshSession(call.ctx, tokenOf(call)), call),
   },
@@ -75,7 +61,7 @@ export default [
     who: 'anyone',
     summary: 'Sign out the device that holds a refresh token',
     before: () => [cookieParser()],
-    body: heldToken,
+    body: refreshProof,
     async handle(call) {
       await endSession(call.ctx, tokenOf(call));
       if (call.body.cookie) call.res.clearCookie(cookieName(call.body), cookieOptions(call.req));

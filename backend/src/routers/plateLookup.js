@@ -18,6 +18,6 @@ export default [
       ...Object.fromEntries(LOOKED_UP_FIELDS.map((name) => [name, fields[name].nullable()])),
       papers: z.partialRecord(z.enum(PAPER_TYPES), day),
     }),
-    handle: ({ ctx, user, body }) => lookUpPlate(ctx, user, body.plate),
+    handle: ({ ctx, user, body, req }) => lookUpPlate(ctx, user, body.plate, req.ip),
   },
 ];

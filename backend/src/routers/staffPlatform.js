@@ -1,6 +1,7 @@
 import { userSchema } from '@pahiya/core/accounts';
 import { day, moment, text } from '@pahiya/core/fields';
 import { z } from 'zod';
+import { PAID_SERVICES } from '../services/ceilings.js';
 import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
 import { dashboard, SETUP_STEPS } from '../services/staff/dashboard.js';
@@ -20,7 +21,7 @@ export default [
     method: 'get',
     path: '/staff/dashboard',
     who: 'staff',
-    summary: 'Counts by day, open reports, the age of the fuel prices, and what is not set up yet',
+    summary: "Counts by day, open reports, the age of the fuel prices, today's paid calls, and what is not set up yet",
     query: z.object({ days: z.coerce.number().int().min(1).max(366).default(30) }),
     reply: z.object({
       days: z.array(day),
@@ -28,6 +29,8 @@ export default [
       reports: z.object({ open: z.int(), oldestAt: moment.nullable() }),
       prices: z.object({ count: z.int(), newestAt: moment.nullable(), oldestAt: moment.nullable() }),
       notSetUp: z.array(z.enum(SETUP_STEPS)),
+      paidCalls: z.array(z.object({ service: z.enum(PAID_SERVICES), used: z.int(), ceiling: z.int() })),
+      restoreListLostAt: moment.nullable(),
     }),
     handle: ({ ctx, query }) => dashboard(ctx, query),
   },

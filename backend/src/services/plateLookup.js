@@ -1,22 +1,16 @@
-import { addDays, indiaDay } from '@pahiya/core/dates';
 import { readRegistration } from '@pahiya/core/vehicles';
 import { ApiError } from '../errors.js';
-import { spend } from './rateLimit.js';
+import { paidAllowances } from './ceilings.js';
+import { networkOf, spendOn } from './rateLimit.js';
 
-const LOOKUPS_A_DAY = 10;
 const FILL_MANUALLY = "Couldn't fetch details, fill manually";
+const PER_ACCOUNT = { name: 'lookup', uses: 10, isDaily: true, message: FILL_MANUALLY };
 
-function spendLookup(ctx, user) {
-  const now = ctx.clock.now();
-  const today = indiaDay(now);
-  const seconds = Math.ceil((Date.parse(`${addDays(today, 1)}T00:00+05:30`) - now) / 1000);
-  return spend(ctx, { name: 'lookup', uses: LOOKUPS_A_DAY, seconds, message: FILL_MANUALLY }, `${user.id}/${today}`);
-}
-
-export async function lookUpPlate(ctx, user, plate) {
+export async function lookUpPlate(ctx, user, plate, ip) {
   if (!ctx.registration) throw new ApiError(503, 'lookupNotSetUp', FILL_MANUALLY);
-  await spendLookup(ctx, user);
-  const raw = await ctx.registration.lookUp(plate).catch((err) => {
+  const allowances = [[PER_ACCOUNT, user.id], ...paidAllowances(ctx, 'lookup', networkOf(ip), FILL_MANUALLY)];
+  const raw = await spendOn(ctx, allowances, () => ctx.registration.lookUp(plate)).catch((err) => {
+    if (err instanceof ApiError) throw err;
     ctx.log.warn({ err }, 'The registration provider failed');
     throw new ApiError(503, 'lookupFailed', FILL_MANUALLY);
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { id, moment, requiredText, typed } from '../fields/index.js';
-import { plainText } from '../input/index.js';
+import { id, moment, requiredText, rule, typed } from '../fields/index.js';
+import { plainText, readEmail, readPhone, readSignInCode } from '../input/index.js';
 import { findState } from '../regions/index.js';
 
 export function readHandle(text) {
@@ -18,6 +18,21 @@ function readState(text) {
   const state = findState(text);
   return state ? { value: state.name } : { problem: 'state' };
 }
+
+/** Either an `email` or a `phone`, beside other `fields`. */
+export const contactSchema = (fields) =>
+  z
+    .object({
+      email: typed(readEmail, 'Must be an email address').optional(),
+      phone: typed(readPhone, 'Must be a ten-digit Indian mobile number').optional(),
+      ...fields,
+    })
+    .refine(
+      ({ email, phone }) => Boolean(email) !== Boolean(phone),
+      rule('required', 'Give either email or phone', ['email']),
+    );
+
+export const codeSchema = typed(readSignInCode, 'Must be six digits');
 
 export const profileSchema = z.object({
   handle: typed(readHandle, 'Use 3 to 20 letters, digits or underscores'),

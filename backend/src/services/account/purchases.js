@@ -7,6 +7,8 @@ import { lockRow, sql } from '../sql.js';
 
 const CHECKS = { name: 'receipts', uses: 60, seconds: 3600, message: 'Too many receipts. Try again later.' };
 
+const purchaseEnded = () => new ApiError(400, 'receiptExpired', 'That purchase has ended.');
+
 async function checkWithStore(ctx, user, receipt) {
   if (!ctx.purchases) throw conflict('noBilling', 'This server takes no purchases.');
   await spend(ctx, CHECKS, user.id);
@@ -15,7 +17,7 @@ async function checkWithStore(ctx, user, receipt) {
     throw new ApiError(503, 'storeUnavailable', 'The store does not answer. Try again in a moment.');
   });
   if (!purchase) throw new ApiError(400, 'receiptRefused', 'The store does not accept that receipt.');
-  if (purchase.expiresAt <= ctx.clock.now()) throw new ApiError(400, 'receiptExpired', 'That purchase has ended.');
+  if (purchase.expiresAt <= ctx.clock.now()) throw purchaseEnded();
   return purchase;
 }
 
@@ -29,14 +31,15 @@ export async function redeemReceipt(ctx, user, { receipt, renewalOnly }) {
 
   const granted = await transaction(ctx, async (db) => {
     const current = await lockRow(db, 'User', user.id);
-    const [isTheirs] = await runSql(
+    const [purchase] = await runSql(
       db,
       sql`
       INSERT INTO "Purchase" AS p ("id", "userId", "expiresAt") VALUES (${id}, ${user.id}::uuid, ${expiresAt})
       ON CONFLICT ("id") DO UPDATE SET "expiresAt" = GREATEST(p."expiresAt", EXCLUDED."expiresAt")
-      WHERE p."userId" = EXCLUDED."userId" RETURNING true`,
+      WHERE p."userId" = EXCLUDED."userId" RETURNING "endedThrough"`,
     );
-    if (!isTheirs) throw conflict('receiptUsed', 'That purchase serves another account.');
+    if (!purchase) throw conflict('receiptUsed', 'That purchase serves another account.');
+    if (purchase.endedThrough && expiresAt <= new Date(purchase.endedThrough)) throw purchaseEnded();
     if (premiumCovers(current, { expiresAt })) return current;
     return db.user.update({ where: { id: user.id }, data: { isPremium: true, premiumUntil: expiresAt } });
   });

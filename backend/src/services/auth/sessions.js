@@ -51,14 +51,14 @@ async function rotate(ctx, db, token) {
 }
 
 export async function refreshSession(ctx, token) {
-  const rotated = await transaction(ctx, (db) => rotate(ctx, db, token));
+  const rotated = await transaction(ctx, (db) => rotate(ctx, db, token), { queue: token });
   if (!rotated) throw unauthorized();
   return signedIn(ctx, rotated);
 }
 
 export async function endSession(ctx, token) {
-  const held = await ctx.db.refreshToken.findUnique({ where: { hash: hashOf(ctx, token) } });
-  if (held) await ctx.db.session.deleteMany({ where: { id: held.sessionId } });
+  const stored = await ctx.db.refreshToken.findUnique({ where: { hash: hashOf(ctx, token) } });
+  if (stored) await ctx.db.session.deleteMany({ where: { id: stored.sessionId } });
 }
 
 export const endAllSessions = ({ db }, userId) => db.session.deleteMany({ where: { userId } });

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@pahiya/core/dates';
 import { PHOTO_SIZES } from '@pahiya/core/photos';
+import { ApiError } from '../../errors.js';
 
 const HOLD_MS = 15 * MINUTE_MS;
 const SWEEP_BATCH = 25;
@@ -12,6 +13,15 @@ async function erase({ db, mediaStore }, fileIds) {
   await mediaStore.remove(fileIds.flatMap((id) => PHOTO_SIZES.map((size) => keyOf(id, size))));
   await db.photoFile.deleteMany({ where: { id: { in: fileIds } } });
 }
+
+// A store that is full or away fails for every photo, so phones are told to stop sending for a while.
+const put = ({ mediaStore, log }, key, bytes) =>
+  mediaStore.put(key, bytes).catch((err) => {
+    log.error({ err }, 'The media store took no file');
+    throw new ApiError(503, 'mediaUnavailable', 'Photos cannot be stored right now. Try again later.', {
+      retryAfter: 60,
+    });
+  });
 
 /** One size of a photo as a stream of JPEG, or null if its bytes have not arrived. The caller checks who may see it. */
 export async function openPhotoFile({ db, mediaStore }, photo, size) {
@@ -34,7 +44,7 @@ export async function storePhotoFiles(ctx, image, commit) {
   }
 
   try {
-    for (const size of PHOTO_SIZES) await ctx.mediaStore.put(keyOf(id, size), image[size]);
+    for (const size of PHOTO_SIZES) await put(ctx, keyOf(id, size), image[size]);
     await commit(attach);
   } finally {
     const { photoId } = await ctx.db.photoFile.upsert({ where: { id }, create: { id }, update: { heldUntil: null } });

@@ -1,5 +1,7 @@
 import { addDays, indiaDay } from '@pahiya/core/dates';
 import { runSql } from '../../database.js';
+import { paidCallsToday } from '../ceilings.js';
+import { restoreListLostAt } from '../restore/restoreList.js';
 import { sql } from '../sql.js';
 import { COUNTED_TABLES, growthOf } from './growth.js';
 
@@ -21,6 +23,7 @@ const priceAges = (db) =>
 
 const SET_UP = {
   sms: ({ sms }) => sms,
+  smsNotice: ({ sms }) => !sms || sms.sendNotice,
   lookup: ({ registration }) => registration,
   prices: ({ db }) => db.fuelPrice.findFirst(),
   priceFeed: ({ priceFeed }) => priceFeed,
@@ -39,5 +42,13 @@ export async function dashboard(ctx, { days: length }) {
   const notSetUp = [];
   for (const step of SETUP_STEPS) if (!(await SET_UP[step](ctx))) notSetUp.push(step);
   const [[reports], [prices]] = await Promise.all([openReports(db), priceAges(db)]);
-  return { days, growth, reports, prices, notSetUp };
+  return {
+    days,
+    growth,
+    reports,
+    prices,
+    notSetUp,
+    paidCalls: await paidCallsToday(ctx),
+    restoreListLostAt: await restoreListLostAt(ctx),
+  };
 }

@@ -1,12 +1,14 @@
 import { addMonths, indiaDay } from '@pahiya/core/dates';
 import { id, moment } from '@pahiya/core/fields';
 import { readEmail, readPhone } from '@pahiya/core/input';
-import { transaction } from '../../database.js';
+import { runSql, transaction } from '../../database.js';
 import { notFound } from '../../errors.js';
+import { maskEmail, maskPhone } from '../account/contacts.js';
 import { logAction } from '../moderation/actionLog.js';
 import { newestPaging } from '../newestPaging.js';
 import { keyPaging } from '../paging.js';
 import { presentAccount } from '../profile.js';
+import { sql } from '../sql.js';
 
 export const deletionPaging = keyPaging({ deletionRequestedAt: moment, id }, 'asc');
 
@@ -16,16 +18,16 @@ export const USER_GROUPS = {
   staff: () => ({ role: 'platformModerator' }),
 };
 
-// Staff get enough of an email or number to tell two accounts apart, and never the whole of it.
 const forStaff = (ctx, user) => ({
   ...presentAccount(ctx, user),
-  email: user.email?.replace(/^(.).*@(.).*(\.[^.]+)$/, '$1•••@$2•••$3') ?? null,
-  phone: user.phone && `+91 ••••• ••${user.phone.slice(-3)}`,
+  email: user.email && maskEmail(user.email),
+  phone: user.phone && maskPhone(user.phone),
 });
 
 /** A name or handle may be partial. An email or number must be whole, or searching would undo the mask. */
 function matching(q) {
-  const [email, phone] = [readEmail(q).value, readPhone(q).value];
+  const email = readEmail(q).value;
+  const phone = readPhone(q).value;
   const part = { contains: q.replace(/^@/, '').replace(/[\\%_]/g, '\\$&'), mode: 'insensitive' };
   return { OR: [email && { email }, phone && { phone }, { handle: part }, { displayName: part }].filter(Boolean) };
 }
@@ -57,6 +59,9 @@ export const setPremium = (ctx, staff, userId, { isPremium, months, reason }) =>
     const premiumUntil = lastDay ? new Date(`${lastDay}T23:59:59+05:30`) : null;
     const { count } = await db.user.updateMany({ where: { id: userId }, data: { isPremium, premiumUntil } });
     if (!count) throw notFound('That person');
+    // The buyer's phone would otherwise send its receipt again, and have Premium back.
+    if (!isPremium)
+      await runSql(db, sql`UPDATE "Purchase" SET "endedThrough" = "expiresAt" WHERE "userId" = ${userId}`);
     const action = isPremium ? 'grantPremium' : 'endPremium';
     await logAction(db, { actorId: staff.id, action, targetType: 'user', targetId: userId, reason });
   });

@@ -1,10 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useRead } from '../../api/queries';
 import Field from '../../components/Field';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import QueryState from '../../components/QueryState';
+import { formatDate } from '../../format';
 import useParam from '../../hooks/useParam';
 import Growth from './Growth';
+import PaidCallsCard from './PaidCallsCard';
 import PricesCard from './PricesCard';
 import ReportsCard from './ReportsCard';
 import SetupCard from './SetupCard';
@@ -25,10 +28,20 @@ export default function DashboardPage() {
       <QueryState query={query}>
         {(figures) => (
           <>
+            {figures.restoreListLostAt && (
+              <Notice>
+                <strong>The list of deletions was missing on {formatDate(figures.restoreListLostAt)}.</strong> If a
+                backup was restored, accounts that were deleted, suspended or signed out after it are back. Stop the
+                servers, copy <code>restore-list/</code> from the old media store over the new one, and start them.
+              </Notice>
+            )}
             <Growth days={figures.days} growth={figures.growth} />
             <div className="grid gap-4 sm:grid-cols-2">
               <ReportsCard {...figures.reports} />
               <PricesCard {...figures.prices} />
+              {figures.paidCalls.map((calls) => (
+                <PaidCallsCard key={calls.service} {...calls} />
+              ))}
             </div>
             <SetupCard notSetUp={figures.notSetUp} />
           </>

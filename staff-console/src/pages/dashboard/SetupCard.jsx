@@ -5,6 +5,11 @@ import TextLink from '../../components/TextLink';
 
 const STEPS = {
   sms: { name: 'SMS', effect: 'People can sign in by email only.', fix: 'Set the SMS_ settings' },
+  smsNotice: {
+    name: 'SMS notice',
+    effect: "A number is not told when its account's number or email changes.",
+    fix: 'Set SMS_NOTICE_TEXT',
+  },
   lookup: { name: 'Plate lookup', effect: "Owners type their vehicle's details.", fix: 'Set the RC_ settings' },
   prices: {
     name: 'Fuel prices',
