@@ -83,6 +83,19 @@ export default [
       ],
     },
   },
+  {
+    files: ['backend/src/**'],
+    ignores: ['backend/src/database.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['$transaction', '$queryRaw', '$executeRaw', '$queryRawUnsafe', '$executeRawUnsafe'].map((property) => ({
+          property,
+          message: 'Use transaction or runSql from database.js.',
+        })),
+      ],
+    },
+  },
   layer(['*/src/**', 'mobile-app/index.js']),
   layer(['core/src/**'], never('^(node:|react|expo)', 'Core is pure: no I/O and no React.')),
   layer(['backend/src/routers/**'], never('prisma|^pg$|/(database\\.js|adapters/)', 'Routers call services.')),

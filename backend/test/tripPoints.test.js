@@ -1,10 +1,12 @@
-import { MAX_TRIP_POINTS, packPoints } from '@pahiya/core/trips';
+import { MAX_TRIP_POINTS, packPoints, unpackPoints } from '@pahiya/core/trips';
 import { expect, test } from 'vitest';
 import { drive, ORIGIN, parked } from '../../test/support/tracks.js';
 import { useServer } from '../../test/support/useServer.js';
-import { trackOf } from '../src/services/trips/tracks.js';
 
 const server = useServer();
+
+const storedPoints = async (tripId) =>
+  (await server.ctx.db.tripTrack.findMany({ where: { tripId } })).flatMap(({ packed }) => unpackPoints(packed));
 const packed = packPoints(drive({ km: 1 }));
 
 async function ownerWithTrip(fields) {
@@ -20,7 +22,7 @@ test('points can be sent again, even twice at once, and outlast an edit of their
   const { body } = await owner.patch(`/trips/${trip.id}`, { title: 'Ghats', storedPoints: 0 }).expect(200);
   expect(body).toMatchObject({ storedPoints: 101, distanceKm: 20 });
   await owner.get(path).expect(200, { tripId: trip.id, packed });
-  expect(await trackOf(server.ctx, trip.id)).toHaveLength(101);
+  expect(await storedPoints(trip.id)).toHaveLength(101);
 });
 
 test("another person can neither read nor replace a trip's points", async () => {
@@ -37,7 +39,7 @@ test('points go with their vehicle, and a late upload does not bring them back',
   await owner.put(path, { packed });
   await owner.delete(`/vehicles/${trip.vehicleId}`).expect(204);
   await owner.put(path, { packed }).expect(404);
-  expect(await trackOf(server.ctx, trip.id)).toEqual([]);
+  expect(await storedPoints(trip.id)).toEqual([]);
 });
 
 test('damaged points and too many points are refused', async () => {

@@ -50,6 +50,8 @@ CREATE TRIGGER list_sign_out AFTER DELETE ON "Session" FOR EACH ROW WHEN (OLD."e
   EXECUTE FUNCTION list_row_for_restore('signOut', 'DELETE', 'userId', 'id');
 CREATE TRIGGER list_block AFTER INSERT OR DELETE ON "Block" FOR EACH ROW
   EXECUTE FUNCTION list_row_for_restore('block', 'INSERT', 'blockerId', 'blockedId');
+CREATE TRIGGER list_ban AFTER INSERT OR DELETE ON "Ban" FOR EACH ROW
+  EXECUTE FUNCTION list_row_for_restore('ban', 'INSERT', 'userId', 'communityId');
 CREATE TRIGGER list_deleted_post AFTER DELETE ON "Post" FOR EACH ROW
   EXECUTE FUNCTION list_row_for_restore('deletedPost', 'DELETE', 'authorId', 'id');
 -- Comments that go with their post need no entries of their own.

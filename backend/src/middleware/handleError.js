@@ -1,4 +1,4 @@
-import { ApiError, notFound } from '../errors.js';
+import { ApiError, notFound, tooLarge } from '../errors.js';
 import { errorCodeOf } from '../log.js';
 
 // PostgreSQL's codes for being read-only, cut off, out of room or shutting down, and those for not reaching it.
@@ -16,7 +16,7 @@ export function refuseUnknownPath() {
 
 function refusalFor(error) {
   if (error instanceof ApiError) return error;
-  if (error.status === 413) return new ApiError(413, 'tooLarge', 'The request is too large.');
+  if (error.status === 413) return tooLarge('The request is too large.');
   if (error.status >= 400 && error.status < 500) return new ApiError(400, 'invalid', 'The request could not be read.');
   return null;
 }

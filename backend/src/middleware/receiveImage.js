@@ -7,12 +7,12 @@ import { callbackify } from 'node:util';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MB } from '@pahiya/core/photos';
 import multer from 'multer';
 import { z } from 'zod';
-import { ApiError, invalid } from '../errors.js';
+import { invalid, tooLarge } from '../errors.js';
 
 // Some clients hear no reply until they have sent everything, so a body up to this size is read out before refusing.
 const MAX_HEARD_OUT_BYTES = 4 * MAX_PHOTO_BYTES;
 
-const tooLarge = () => new ApiError(413, 'tooLarge', `A photo can be at most ${MAX_PHOTO_MB} MB.`);
+const photoTooLarge = () => tooLarge(`A photo can be at most ${MAX_PHOTO_MB} MB.`);
 const malformed = () => invalid({ file: 'Send one photo as the multipart field "file"' });
 
 /** Holds an upload in a file that has no name, so that it takes no memory and not even a crash leaves it behind. */
@@ -31,10 +31,10 @@ const parse = multer({
 }).single('file');
 
 function receive(req, res, next) {
-  if (req.get('Content-Length') > MAX_HEARD_OUT_BYTES) throw tooLarge();
+  if (req.get('Content-Length') > MAX_HEARD_OUT_BYTES) throw photoTooLarge();
   parse(req, res, (error) => {
     if (error?.syscall && !req.readableAborted) next(error);
-    else if (error?.code === 'LIMIT_FILE_SIZE') next(tooLarge());
+    else if (error?.code === 'LIMIT_FILE_SIZE') next(photoTooLarge());
     else next(error || !req.file ? malformed() : undefined);
   });
 }

@@ -40,7 +40,8 @@ const page = ({ render, refused, ...route }) => ({
 const unreadable = (field) => new ApiError(400, field, `The ${field} could not be read.`);
 
 function contactIn(body) {
-  const [email, phone] = [readEmail(body.contact).value, readPhone(body.contact).value];
+  const email = readEmail(body.contact).value;
+  const phone = readPhone(body.contact).value;
   if (!email && !phone) throw unreadable('contact');
   return email ? { email } : { phone };
 }
@@ -73,7 +74,8 @@ export default [
     path: '/delete-account',
     summary: 'Ask for deletion with that code',
     async render({ ctx, body, req }, language) {
-      const [contact, code] = [contactIn(body), readSignInCode(body.code).value];
+      const contact = contactIn(body);
+      const code = readSignInCode(body.code).value;
       if (!code) throw unreadable('code');
       await requestDeletionByCode(ctx, contact, code, req.ip);
       return donePage(language);

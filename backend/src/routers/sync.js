@@ -2,6 +2,7 @@ import { id } from '@pahiya/core/fields';
 import { changeSchema, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { RELEASE } from '@pahiya/core/sync';
 import { z } from 'zod';
+import { stampsFor } from '../services/account/stamps.js';
 import { cursorSchema } from '../services/sync/cursor.js';
 import { sync } from '../services/sync/sync.js';
 
@@ -37,7 +38,10 @@ export default [
       remaining: z.int().optional().describe('How many records the later pages hold'),
       checksums: z.record(z.string(), z.string()).optional().describe('For each type, to hold a copy against'),
       restored: z.literal(true).optional().describe('The server was restored from a backup: records start again'),
+      stamps: z
+        .object({ me: z.string(), fuelPrices: z.string() })
+        .describe('Each changes when its route would answer differently'),
     }),
-    handle: ({ ctx, user, body }) => sync(ctx, user, body),
+    handle: async ({ ctx, user, body }) => ({ ...(await sync(ctx, user, body)), stamps: await stampsFor(ctx, user) }),
   },
 ];

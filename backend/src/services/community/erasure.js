@@ -2,10 +2,7 @@ import { runSql } from '../../database.js';
 import { sql } from './sql.js';
 import { removeMember } from './succession.js';
 
-/**
- * Hands a person's communities on and forgets the moderation of what they wrote. Call it in the transaction that then
- * deletes their User row: everything else follows that row, and the counts mend themselves.
- */
+/** Hands a person's communities on and forgets the moderation of what they wrote. The rest goes with their User row. */
 export async function eraseFromCommunity(db, userId) {
   const memberships = await db.membership.findMany({ where: { userId }, orderBy: { communityId: 'asc' } });
   for (const { communityId } of memberships) await removeMember(db, communityId, userId);

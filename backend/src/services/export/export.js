@@ -2,19 +2,18 @@ import { indiaDay } from '@pahiya/core/dates';
 import { exportFileName, OWN_SHEETS } from '@pahiya/core/logbooks';
 import { hasPremium } from '@pahiya/core/plans';
 import { sheetLines, writeSheet } from '@pahiya/core/sheets';
-import { decodeRoute, trailOf } from '@pahiya/core/trips';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { ApiError } from '../../errors.js';
-import { inTurns } from '../inTurns.js';
 import { openPhotoFile } from '../media/photoFiles.js';
+import { offThread } from '../offThread.js';
 import { spend } from '../rateLimit.js';
-import { meterInTurns, trackOf } from '../trips/tracks.js';
-import { gpxOf } from './gpx.js';
-import { jsonFiles, jsonList } from './jsonFiles.js';
+import { jsonFiles } from './jsonFiles.js';
 import { recordPages } from './pages.js';
 import { writeZip } from './zip.js';
 
 const EXPORTS = { name: 'export', uses: 20, seconds: 3600, message: 'Too many exports. Try again in an hour.' };
+
+const TRIP_FILES = new URL('./tripFiles.js', import.meta.url);
 
 const README = `Your Pahiya data
 
@@ -63,25 +62,20 @@ async function* csvFiles(ctx, ownerId) {
   for (const [name, sheet] of Object.entries(OWN_SHEETS)) yield { name: `csv/${name}.csv`, content: linesOf(sheet) };
 }
 
-/** A trip whose points never reached the server still has its simplified line. */
-async function linesOfTrip(trip, points) {
-  const lines = [];
-  for (const point of trailOf(await meterInTurns(points))) {
-    if (lines.length && lines.at(-1)[0].segment === point.segment) lines.at(-1).push(point);
-    else lines.push([point]);
-  }
-  return lines.length ? lines : decodeRoute(trip.route);
-}
-
 async function* tripFiles(ctx, ownerId) {
   for await (const trips of recordPages(ctx, ownerId, 'trip')) {
     const saved = await ctx.db.savedPlace.findMany({ where: { tripId: { in: trips.map(({ id }) => id) } } });
     for (const trip of trips) {
-      const points = trip.storedPoints ? await trackOf(ctx, trip.id) : [];
-      if (points.length) yield { name: `json/trip-points/${trip.id}.json`, content: jsonList(inTurns(points)) };
-      const [lines, places] = [await linesOfTrip(trip, points), saved.filter(({ tripId }) => tripId === trip.id)];
-      if (!lines.length && !places.length) continue;
-      yield { name: `trips/${slugOf(trip.date, trip.title, trip.id)}.gpx`, content: await gpxOf(trip, lines, places) };
+      const track = trip.storedPoints ? await ctx.db.tripTrack.findUnique({ where: { tripId: trip.id } }) : null;
+      const places = saved.filter(({ tripId }) => tripId === trip.id);
+      const { json, gpx } = await offThread(
+        TRIP_FILES,
+        'filesOfTrip',
+        { trip, places, packed: track?.packed },
+        ownerId,
+      );
+      if (json) yield { name: `json/trip-points/${trip.id}.json`, content: json };
+      if (gpx) yield { name: `trips/${slugOf(trip.date, trip.title, trip.id)}.gpx`, content: gpx };
     }
   }
 }

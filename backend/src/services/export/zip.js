@@ -8,15 +8,22 @@ const BLOCK_BYTES = 65_536;
 
 // The archiver writes each field of a header by itself, and each would otherwise be a chunk on the wire.
 async function* inBlocks(chunks) {
-  let [block, bytes] = [[], 0];
+  let block = [];
+  let bytes = 0;
   for await (const chunk of chunks) {
     block.push(chunk);
     bytes += chunk.length;
     if (bytes < BLOCK_BYTES) continue;
     yield Buffer.concat(block);
-    [block, bytes] = [[], 0];
+    block = [];
+    bytes = 0;
   }
   yield Buffer.concat(block);
+}
+
+// The archiver sums each chunk without a break, so a large one would hold up other requests.
+function* blocksOf(bytes) {
+  for (let start = 0; start < bytes.length; start += BLOCK_BYTES) yield bytes.subarray(start, start + BLOCK_BYTES);
 }
 
 /**
@@ -29,7 +36,8 @@ export async function writeZip(files, out) {
   const sent = pipeline(zip, inBlocks, out);
 
   function streamOf(content) {
-    const stream = content instanceof Readable ? content : Readable.from(content, { objectMode: false });
+    const chunks = content instanceof Uint8Array ? blocksOf(content) : content;
+    const stream = chunks instanceof Readable ? chunks : Readable.from(chunks, { objectMode: false });
     return stream.on('error', (error) => zip.destroy(error));
   }
 

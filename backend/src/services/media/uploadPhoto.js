@@ -12,7 +12,7 @@ export async function uploadPhoto(ctx, user, upload, { id: knownId, ...fields })
   const known = knownId && (await find(ctx.db));
   if (known?.blobUrl) return known;
 
-  const image = await processImage(upload);
+  const image = await processImage(upload, user.id);
   const set = known ? {} : { ...fields, width: image.width, height: image.height };
   const ops = [{ type: 'photo', id, set, serverSet: { blobUrl: photoPath(id) } }];
 

@@ -31,7 +31,8 @@ async function loadFeed({ db, priceFeed }, now) {
   const rowErrors = errors
     .slice(0, KEPT_ERRORS)
     .map(({ line, message }) => text(500).parse(`Line ${line}: ${message}`));
-  const [bad, all] = [countLines(errors), countLines(errors.concat(rows))];
+  const bad = countLines(errors);
+  const all = countLines(errors.concat(rows));
   if (bad > all * BAD_SHARE) return { failure: `Too many rows have errors: ${bad} of ${all}.`, rowErrors };
 
   const dated = rows.map((row) => ({ ...row, fetchedAt: morningOf(row.date, now) }));

@@ -1,6 +1,9 @@
 import { runSql } from '../../database.js';
 import { closeAccount } from '../account/erasure.js';
+import { removeMember } from '../community/succession.js';
 import { sql } from '../sql.js';
+
+const exists = (model, id) => model.count({ where: { id } });
 
 /**
  * How each kind of entry is put in force again, or lifted, in a database that has not heard of it. Its rows may be
@@ -24,9 +27,17 @@ export const REAPPLY = {
     const [blockerId, blockedId] = ids;
     const both = { in: ids };
     if (!isInForce) await db.block.deleteMany({ where: { blockerId, blockedId } });
-    else if ((await db.user.count({ where: { id: both } })) === 2) {
+    else if ((await exists(db.user, blockerId)) && (await exists(db.user, blockedId))) {
       await db.block.createMany({ data: { blockerId, blockedId, createdAt: at }, skipDuplicates: true });
       await db.follow.deleteMany({ where: { followerId: both, followeeId: both } });
+    }
+  },
+
+  async ban(db, { ids: [userId, communityId], isInForce, at }) {
+    if (!isInForce) await db.ban.deleteMany({ where: { communityId, userId } });
+    else if ((await exists(db.user, userId)) && (await exists(db.community, communityId))) {
+      await db.ban.createMany({ data: { communityId, userId, createdAt: at }, skipDuplicates: true });
+      await removeMember(db, communityId, userId);
     }
   },
 

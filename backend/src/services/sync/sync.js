@@ -1,7 +1,7 @@
 import { createBlocker, fromRelease1, isDerivedId, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { isOlderRelease } from '@pahiya/core/sync';
 import { runSql, transaction } from '../../database.js';
-import { ApiError, conflict, unauthorized } from '../../errors.js';
+import { ApiError, conflict, tooLarge, unauthorized } from '../../errors.js';
 import { withOwnerLock } from '../records/applyChange.js';
 import { movedBackToNow, yieldingToUnseen } from '../records/arrivingReadings.js';
 import { sql } from '../sql.js';
@@ -55,7 +55,7 @@ export async function sync(ctx, user, { cursor, changes, release, limit, check }
     throw new ApiError(426, 'updateRequired', `Update the app to release ${oldest} or later to back up.`);
   }
   if (changes.reduce((count, { ops }) => count + ops.length, 0) > MAX_OPS_PER_REQUEST) {
-    throw new ApiError(413, 'tooLarge', `Send at most ${MAX_OPS_PER_REQUEST} ops at a time.`);
+    throw tooLarge(`Send at most ${MAX_OPS_PER_REQUEST} ops at a time.`);
   }
   const { counter, epoch } = readCursor(cursor);
   if (!(await isKnownEpoch(ctx.db, user, epoch))) {

@@ -1,20 +1,18 @@
-import { EMPTY_METER, MAX_TRIP_POINTS, stepMeter, unpackPoints } from '@pahiya/core/trips';
-import { ApiError, invalid, notFound } from '../../errors.js';
-import { inTurns } from '../inTurns.js';
+import { MAX_TRIP_POINTS } from '@pahiya/core/trips';
+import { invalid, notFound, tooLarge } from '../../errors.js';
+import { offThread } from '../offThread.js';
 import { applyChange } from '../records/applyChange.js';
 import { ownRecord } from '../records/read.js';
 
 /** Replaces a trip's points. The trip notes that they are here, so a device can tell when a restore has lost them. */
 export async function storeTrack(ctx, user, tripId, packed) {
-  const points = unpackPoints(packed);
-  if (!points?.length) throw invalid({ packed: 'Must be one or more packed points' });
-  if (points.length > MAX_TRIP_POINTS) {
-    throw new ApiError(413, 'tooLarge', `A trip holds at most ${MAX_TRIP_POINTS} points.`);
-  }
+  const storedPoints = await offThread(new URL('./countPoints.js', import.meta.url), 'countPoints', packed, user.id);
+  if (!storedPoints) throw invalid({ packed: 'Must be one or more packed points' });
+  if (storedPoints > MAX_TRIP_POINTS) throw tooLarge(`A trip holds at most ${MAX_TRIP_POINTS} points.`);
   const guard = (db) => ownRecord(db, user.id, 'trip', tripId);
   const alsoWrite = (db) =>
     db.tripTrack.upsert({ where: { tripId }, create: { tripId, packed }, update: { packed }, omit: { packed: true } });
-  const ops = [{ type: 'trip', id: tripId, set: {}, serverSet: { storedPoints: points.length } }];
+  const ops = [{ type: 'trip', id: tripId, set: {}, serverSet: { storedPoints } }];
   await applyChange(ctx, user.id, { ops }, { guard, alsoWrite });
 }
 
@@ -23,17 +21,4 @@ export async function ownTrack({ db }, user, tripId) {
   const track = await db.tripTrack.findUnique({ where: { tripId } });
   if (!track) throw notFound("That trip's route");
   return track;
-}
-
-/** A trip's points as they were recorded, unfiltered, or none. The caller checks who may see them. */
-export async function trackOf({ db }, tripId) {
-  const track = await db.tripTrack.findUnique({ where: { tripId } });
-  return track ? unpackPoints(track.packed) : [];
-}
-
-/** The meter after all of a trip's points. The longest trip takes half a second, so others are answered meanwhile. */
-export async function meterInTurns(points) {
-  let meter = EMPTY_METER;
-  for await (const slice of inTurns(points)) meter = slice.reduce(stepMeter, meter);
-  return meter;
 }
