@@ -1,5 +1,6 @@
 import { indiaDay } from '../dates/index.js';
-import { checkOp } from './checkOp.js';
+import { checkOp, pickFields } from './checkOp.js';
+import { typedFields } from './merge.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import { idsIn } from './tables.js';
 
@@ -78,9 +79,12 @@ function share(draft, { type, id, set, create }, { field, to, shares }) {
 function write(draft, ops) {
   const written = [];
   for (const op of ops) {
-    if (op.delete || !(op.create || draft.get(op.type, op.id))) continue;
-    draft.patch(op.type, op.id, op.set);
-    written.push(op);
+    const exists = Boolean(draft.get(op.type, op.id));
+    if (op.delete || !(op.create || exists)) continue;
+    // When two phones generate one record, the defaults of the second do not hide what was typed on the first.
+    const set = op.create && exists && RECORD_TYPES[op.type] ? pickFields(op.set, typedFields(op)) : op.set;
+    draft.patch(op.type, op.id, set);
+    written.push({ ...op, set });
   }
   for (const type of Object.keys(RECORD_TYPES)) {
     const deleted = ops.filter((op) => op.delete && op.type === type).map(({ id }) => id);

@@ -7,7 +7,7 @@ import { RECORD_TYPES } from './recordTypes.js';
 const replacedBy = (op) => (op.create ? RECORD_TYPES[op.type].defaults : (op.was ?? {}));
 
 /** The fields of an op that a person chose, as opposed to defaults, stamps and values that were left as they were. */
-function typedFields(op) {
+export function typedFields(op) {
   if (op.suggested === 'all') return [];
   const { fields, automatic } = RECORD_TYPES[op.type];
   const untyped = ['createdAt', ...automatic, ...(op.suggested ?? [])];

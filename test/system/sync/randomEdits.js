@@ -1,63 +1,103 @@
 import { addDays } from '@pahiya/core/dates';
-import { derivedId, RECORD_TYPES } from '@pahiya/core/records';
+import { derivedId } from '@pahiya/core/records';
 import { edit, erase, make } from '../../support/ops.js';
+
+const DELETABLE = 'expense expense maintenanceEvent buildEntry reminder trip savedPlace photo album reading'.split(' ');
+
+let lastNumber = 100;
+/** No two typed values are alike, so that each can be looked for afterwards. */
+const unique = () => (lastNumber += 1);
 
 /** The ops of one thing that an owner might do with what their device shows. */
 export function randomEdit(device, { pick, below, chance }) {
-  const any = (type) => pick(device.records(type));
-  const target = (type) => any(type) && { type, id: any(type).id };
-  const amount = () => (1 + below(500_000)) / 100;
-  const date = addDays('2026-01-01', below(365));
-  const words = () => `शब्द ${below(1e6)} `.repeat(1 + below(30)).trim();
-  const vehicleId = any('vehicle')?.id;
-  if (!vehicleId || chance(0.02)) return [make('vehicle', { odometerKm: below(50_000) })];
-  // A garage that only grew would make a long run slow without testing anything more.
-  if (device.records('vehicle').length > 5 && chance(0.05)) return [erase(target('vehicle'))];
-
-  function service(id = make('maintenanceEvent').id) {
-    const costInr = amount();
-    const bill = make('expense', { vehicleId, date, amountInr: costInr, maintenanceId: id });
-    return [
-      { ...make('maintenanceEvent', { vehicleId, date, costInr }), id },
-      { ...bill, id: derivedId(id, 'expense') },
-    ];
+  // Mostly one of a few records, the same on every phone, so that the phones get in each other's way.
+  function any(type, isFit = () => true) {
+    const records = device.records(type).filter(isFit);
+    const favourites = records.filter(({ id }) => id < '2');
+    const record = pick(favourites.length && chance(0.7) ? favourites : records);
+    return record && { ...record, type };
   }
-  const change = (type, set) => () => target(type) && [edit(target(type), set)];
-  const open = device.records('reminder').find(({ doneAt }) => !doneAt);
-  const doomed = target(pick(Object.keys(RECORD_TYPES).filter((type) => type !== 'vehicle' || chance(0.15))));
+  const amount = () => unique() / 100;
+  const words = () => `शब्द ${unique()}`;
+  const date = addDays('2026-01-01', below(365));
+  const vehicleId = any('vehicle')?.id;
+  if (!vehicleId || chance(0.015)) return [make('vehicle', { odometerKm: unique(), variant: words() })];
+  // A garage that only grew would make a long run slow without testing anything more.
+  const isCrowded = device.records('vehicle').length > 4 || device.records('expense').length > 150;
+  if (chance(isCrowded ? 0.05 : 0.003)) return [erase(any('vehicle'))];
+  const clutter = ['photo', 'album'].find((type) => device.records(type).length > 40);
+  if (clutter && chance(0.2)) return [erase(any(clutter))];
+
+  const on = (type, opsFor, isFit) => () => {
+    const record = any(type, isFit);
+    return record && opsFor(record);
+  };
+  const change = (type, ...choices) => on(type, (record) => [edit(record, pick(choices)())]);
+  const billOf = (source, link, amountInr) => ({
+    ...make('expense', { vehicleId: source.vehicleId, date: source.date, amountInr, [link]: source.id }),
+    id: derivedId(source.id, 'expense'),
+  });
+
+  // Every phone generates the same service and next reminder, each with its own day as the date's default.
+  function markDone(reminder) {
+    const typed = pick([{}, { workshop: words() }, { costInr: amount(), workshop: words(), odometerKm: unique() }]);
+    const id = derivedId(reminder.id, 'service');
+    const service = { ...make('maintenanceEvent', { vehicleId: reminder.vehicleId, date, ...typed }), id };
+    const next = make('reminder', { vehicleId: reminder.vehicleId, maintenanceId: id, dueDate: addDays(date, 180) });
+    const bills = typed.costInr ? [billOf({ id, ...service.set }, 'maintenanceId', typed.costInr)] : [];
+    const made = [service, ...bills, { ...next, id: derivedId(reminder.id, 'next') }];
+    if (made.some((op) => device.state().tables[op.type]?.has(op.id))) return undefined;
+    return [...made.map((op) => ({ ...op, suggested: ['date', 'dueDate'] })), edit(reminder, { status: 'done' })];
+  }
+
+  function logCost(entry) {
+    const costInr = amount();
+    return [edit(entry, { costInr }), ...(entry.expenseId ? [] : [billOf(entry, 'buildEntryId', costInr)])];
+  }
+
+  function addPhoto(record) {
+    const photo = make('photo');
+    return [photo, edit(record, { photoIds: [...record.photoIds, photo.id] })];
+  }
 
   const ops = pick([
-    () => [
-      make('expense', {
-        vehicleId,
-        date,
-        amountInr: amount(),
-        tripId: any('trip')?.id,
-        receiptPhotoId: any('photo')?.id,
-      }),
-    ],
-    () => Array.from({ length: chance(0.05) ? 100 : 2 }, () => make('expense', { vehicleId, date, note: words() })),
-    () => [
-      make('trip', {
-        vehicleId,
-        distanceKm: below(300),
-        photoIds: device
-          .records('photo')
-          .slice(0, 2)
-          .map(({ id }) => id),
-      }),
-    ],
-    () => any('trip') && [make('savedPlace', { tripId: any('trip').id })],
-    () => [chance(0.3) ? make('album', { vehicleId }) : make('photo', { albumId: any('album')?.id })],
+    () => [make('expense', { vehicleId, date, amountInr: amount(), tripId: any('trip')?.id })],
+    () => Array.from({ length: chance(0.02) ? 100 : 2 }, () => make('expense', { vehicleId, date, note: words() })),
+    () => [make('trip', { vehicleId, distanceKm: below(300), title: words() })],
+    on('trip', ({ id }) => [make('savedPlace', { tripId: id, note: words() })]),
+    () => [chance(0.3) ? make('album', { vehicleId, name: words() }) : make('photo', { albumId: any('album')?.id })],
     () => [make('reminder', { vehicleId })],
-    () => service(),
-    () => open && [edit({ ...open, type: 'reminder' }, { status: 'done' }), ...service(derivedId(open.id, 'service'))],
-    change('expense', { amountInr: amount() }),
-    change('expense', pick([{ note: words() }, { vehicleId }, { odometerKm: below(90_000) }])),
-    change('maintenanceEvent', pick([{ costInr: amount(), date }, { costInr: null }, { notes: words() }])),
-    change('vehicle', pick([{ variant: words().slice(0, 20) }, { isDefault: true }, { odometerKm: below(90_000) }])),
-    () => doomed && [erase(doomed)],
-    () => doomed && [erase(doomed)],
+    () => [make('buildEntry', { vehicleId, date, title: words() })],
+    on('reminder', markDone, ({ doneAt }) => !doneAt),
+    on('buildEntry', logCost),
+    on('buildEntry', addPhoto, ({ photoIds }) => photoIds.length < 3),
+    on(
+      'buildEntry',
+      (entry) => [edit(entry, { photoIds: entry.photoIds.slice(1) })],
+      ({ photoIds }) => photoIds.length,
+    ),
+    on('photo', (photo) => [edit(photo, { isShared: !photo.isShared })]),
+    change('expense', () => ({ amountInr: amount() })),
+    change(
+      'expense',
+      () => ({ note: words() }),
+      () => ({ vehicleId }),
+      () => ({ odometerKm: unique() }),
+    ),
+    change(
+      'maintenanceEvent',
+      () => ({ costInr: amount(), date }),
+      () => ({ costInr: null }),
+      () => ({ notes: words() }),
+    ),
+    change(
+      'vehicle',
+      () => ({ variant: words(), odometerKm: unique() }),
+      () => ({ isDefault: true }),
+    ),
+    change('vehicle', () => ({ odometerKm: unique() })),
+    on(pick(DELETABLE), (record) => [erase(record)]),
+    on(pick(DELETABLE), (record) => [erase(record)]),
   ])();
-  return ops ?? [make('expense', { vehicleId, date })];
+  return ops ?? [make('expense', { vehicleId, date, amountInr: amount() })];
 }
