@@ -4,6 +4,7 @@ import { figuresOf, isInGallons, showsCommaGroups } from './figures.js';
 import { mostly, remembering } from './samples.js';
 import { hasFigure } from './words.js';
 
+const ABOUT_AMOUNTS = ['amountColumn', 'priceIs', 'decimalMark'];
 const SAMPLE_FILLS = 200;
 const MOST_RUPEES_A_UNIT = 400;
 
@@ -67,9 +68,9 @@ function hasForeignPrices(fills, spelling) {
 /** @returns {Conventions} */
 export function conventionsOf(file, { ask, results }) {
   const drafts = file.drafts.filter(({ date }) => date);
-  // While it is not known which column is the amount, its size says nothing.
-  const areColumnsKnown = !results().questions.some(({ topic }) => topic === 'amountColumn' || topic === 'priceIs');
   const spelling = spellingOf(drafts, file, ask);
+  // While the amounts themselves are in doubt, their size says nothing.
+  const areAmountsKnown = !results().questions.some(({ id, topic = id }) => ABOUT_AMOUNTS.includes(topic));
   const fills = drafts.filter(({ kind }) => kind === 'fuel');
   const isPaid = ({ amount, unitPrice }) => hasFigure(amount) || hasFigure(unitPrice);
 
@@ -81,7 +82,7 @@ export function conventionsOf(file, { ask, results }) {
   const currency = isSigned ? currencyOf(signed[0]) : file.currency;
   const isForeign =
     Boolean(currency) ||
-    (file.format !== 'pahiya' && areColumnsKnown && !paid.some(saysRupees) && hasForeignPrices(fills, spelling));
+    (file.format !== 'pahiya' && areAmountsKnown && !paid.some(saysRupees) && hasForeignPrices(fills, spelling));
   const lacksAmounts = fills.some(({ quantity }) => hasFigure(quantity)) && !fills.some(isPaid);
   return {
     ...spelling,

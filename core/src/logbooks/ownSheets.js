@@ -38,8 +38,8 @@ export const OWN_SHEETS = {
     fullTank: ['Full tank', ifFuel],
     missedFill: ['Missed a fill', ifFuel],
     isEstimate: ['Trip estimate', ifFuel],
-    note: ['Note'],
     chargePlace: ['Charged at', spelled],
+    note: ['Note'],
   }),
   services: sheet('maintenanceEvent', {
     ...dated,

@@ -3,6 +3,7 @@ import { readingMoment } from '../odometer/index.js';
 import { derivedId, odometerIn, recordsLinkedTo, recordsOf } from '../records/index.js';
 import { entriesOf } from './entries.js';
 import { matchEntries, poolOf } from './matching.js';
+import { hasRecord } from './rows.js';
 import { groupedBy } from './samples.js';
 import { createVehicleFinder } from './vehicles.js';
 
@@ -124,7 +125,9 @@ export function planImport({ rows: read = [], skipped, format }, context) {
     // A reading dated ahead would hold the odometer still.
     const isAhead = row.date > context.today && format !== 'pahiya';
     const isStrangers = !vehicleIdOf(row) && !row.overruled;
-    const reason = ownReason ?? ((isAhead && 'future') || (isStrangers && 'otherVehicle') || null);
+    const reason =
+      ownReason ??
+      ((!hasRecord(row.kind) && 'notSpending') || (isAhead && 'future') || (isStrangers && 'otherVehicle') || null);
     return { ...row, reason, vehicleId: vehicleIdOf(row) ?? context.vehicleId };
   });
   const byVehicle = new Map([[context.vehicleId, []], ...groupedBy(rows, ({ vehicleId }) => vehicleId)]);

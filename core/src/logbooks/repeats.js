@@ -10,8 +10,8 @@ function isRepeat(one, other) {
   if (one.reference && other.reference)
     return one.reference === other.reference && one.label === other.label && agree(one, other, 'time');
   if (!['time', 'odometerKm', 'quantity', 'fuelType'].every((field) => agree(one, other, field))) return false;
-  if (one.kind === 'fuel') return Boolean(one.odometerKm || other.odometerKm || one.amountInr % 10);
   if (one.isStatement) return Boolean(one.time && other.time);
+  if (one.kind === 'fuel') return Boolean(one.odometerKm || other.odometerKm || one.amountInr % 10);
   return (
     ['service', 'insurance', 'reading', 'purchase'].includes(one.kind) &&
     one.label === other.label &&

@@ -118,10 +118,13 @@ export function rowsOf(drafts, conventions, ask) {
   return rows;
 }
 
+/** Earnings and purchase prices are read, but no record holds them. */
+export const hasRecord = (kind) => kind !== 'earning' && kind !== 'purchase';
+
 /** The kinds that the owner may give a row. One with none cannot be ticked. */
 export const kindsFor = (row) =>
   row.isReadable && row.reason !== 'future' && (row.amountInr || row.odometerKm || row.isFree || row.kind === 'service')
-    ? ROW_KINDS.filter((kind) => !obstacleTo(kind, row))
+    ? ROW_KINDS.filter((kind) => hasRecord(kind) && !obstacleTo(kind, row))
     : [];
 
 const firstReason = ({ reason, overruled }) => overruled ?? (reason === 'unticked' ? null : reason);
@@ -141,7 +144,7 @@ export function withChoice(rows, chosen, { kind, isTicked = true }) {
   for (const { id } of chosen) {
     const row = rows[id];
     const kinds = kindsFor(row);
-    const wanted = kind ?? (kinds.includes(row.kind) ? row.kind : kinds[0]);
+    const wanted = kind ?? [row.kind, 'other', ...kinds].find((one) => kinds.includes(one));
     if (!kinds.includes(wanted)) continue;
     changed[id] = isTicked
       ? { ...row, kind: wanted, isGuess: row.isGuess && !kind, reason: null, overruled: firstReason(row) }

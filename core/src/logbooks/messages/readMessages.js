@@ -1,4 +1,5 @@
 import { plainText } from '../../input/index.js';
+import { readCellTime } from '../../sheets/index.js';
 import { createInterview } from '../interview.js';
 import { meaningOf, tagKindAt } from '../kinds.js';
 import { logbookOf } from '../logbook.js';
@@ -83,7 +84,8 @@ function draftOf({ line, text }, today, isAlone) {
     amount: money.amount,
     label: payee,
     plate: plateIn(text),
-    reference: referenceIn(text),
+    // With neither a number nor a time, only the same words show that a message was pasted twice.
+    reference: referenceIn(text) ?? (readCellTime(rest) ? undefined : text),
     isStatement: true,
   };
 }
