@@ -1,14 +1,26 @@
 // An attached photo is one that is shared only for the sake of a post or an avatar.
 import { runSql, transaction } from '../../database.js';
 import { invalid, notFound } from '../../errors.js';
-import { applyChange } from '../records/applyChange.js';
+import { withOwnerLock } from '../records/applyChange.js';
 import { sql } from '../sql.js';
 
-/** Shares or unshares some of an owner's photos once the transaction `work(db)` is done. */
-export async function setSharedWith(ctx, ownerId, { ids, isShared }, work) {
-  const ops = ids.map((id) => ({ type: 'photo', id, set: { isShared } }));
-  await transaction(ctx, work);
-  if (ops.length) await applyChange(ctx, ownerId, { ops });
+const sharingOps = (ids, isShared) => ids.map((id) => ({ type: 'photo', id, set: { isShared } }));
+
+/** Runs `work(db)`, and then in the same transaction shares or unshares some of an owner's photos. */
+export function setSharedWith(ctx, ownerId, { ids, isShared }, work) {
+  if (!ids.length) return transaction(ctx, work);
+  return withOwnerLock(ctx, ownerId, async ({ db, apply }) => {
+    await work(db);
+    // A post goes on naming a photo that was deleted.
+    const photos = await db.photo.findMany({ where: { id: { in: ids }, ownerId } });
+    if (photos.length)
+      await apply({
+        ops: sharingOps(
+          photos.map(({ id }) => id),
+          isShared,
+        ),
+      });
+  });
 }
 
 /**
@@ -29,14 +41,14 @@ export function attachPhotos(ctx, ownerId, { ids, agreedIds, field }, write) {
 }
 
 /** Makes private the attached photos that nothing shows any more. Others lost sight of them as their last use went. */
-export async function unshareDetachedPhotos(ctx, ownerId) {
-  const detached = await runSql(
-    ctx.db,
-    sql`
-    SELECT a."photoId" FROM "AttachedPhoto" a JOIN "User" u ON u."id" = a."ownerId"
-    WHERE a."ownerId" = ${ownerId} AND u."avatarPhotoId" IS DISTINCT FROM a."photoId"
-      AND NOT EXISTS (SELECT FROM "Post" WHERE "photoIds" @> ARRAY[a."photoId"] AND "authorId" = a."ownerId")`,
-  );
-  const ops = detached.map(({ photoId }) => ({ type: 'photo', id: photoId, set: { isShared: false } }));
-  if (ops.length) await applyChange(ctx, ownerId, { ops });
-}
+export const unshareDetachedPhotos = (ctx, ownerId) =>
+  withOwnerLock(ctx, ownerId, async ({ db, owner, apply }) => {
+    const unposted = await runSql(
+      db,
+      sql`
+      SELECT a."photoId" FROM "AttachedPhoto" a WHERE a."ownerId" = ${ownerId}
+        AND NOT EXISTS (SELECT FROM "Post" WHERE "photoIds" @> ARRAY[a."photoId"] AND "authorId" = a."ownerId")`,
+    );
+    const ids = unposted.map(({ photoId }) => photoId).filter((id) => id !== owner.avatarPhotoId);
+    if (ids.length) await apply({ ops: sharingOps(ids, false) });
+  });

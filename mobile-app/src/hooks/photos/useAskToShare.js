@@ -56,23 +56,19 @@ export function useConsentToShare(purpose) {
 
 /**
  * For a form whose record is public. `consent` offers to share each one as it is picked, and
- * takes it either way. `shareAgreed(ids)` is for once the form is saved.
+ * takes it either way. `shareOps(ids)` are to be saved with the form.
  */
 export function useShareOnSave() {
   const consent = useConsentToShare();
-  const save = useSave();
   const agreedIds = useRef([]);
   return {
     async consent(ids) {
       agreedIds.current.push(...((await consent(ids)) ?? []));
       return true;
     },
-    shareAgreed: (ids) =>
-      save(
-        editOps(
-          ids.filter((id) => agreedIds.current.includes(id)),
-          { isShared: true },
-        ),
-      ),
+    shareOps(ids) {
+      const agreed = ids.filter((id) => agreedIds.current.includes(id));
+      return editOps(agreed, { isShared: true });
+    },
   };
 }

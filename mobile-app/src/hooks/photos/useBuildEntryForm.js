@@ -11,7 +11,7 @@ import useToday from '../useToday';
 const { fields } = RECORD_TYPES.buildEntry;
 const NAMES = ['vehicleId', 'title', 'photoIds', 'date', 'costInr', 'part', 'modId', 'notes'];
 
-export default function useBuildEntryForm(entry, start, onSaved) {
+export default function useBuildEntryForm(entry, start, shareOps) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
   const [save, newId, tables, today, { inputs }] = [useFormSave(), useNewId(), useTables(), useToday(), useFormat()];
@@ -33,8 +33,7 @@ export default function useBuildEntryForm(entry, start, onSaved) {
     async onSubmit(values, changed) {
       const { logAsExpense: _, ...set } = entry ? changed : values;
       const ops = buildEntryOps(tables, { id: entry?.id ?? newId(), set, logAsExpense: values.logAsExpense });
-      if (!(await save(ops, { message: t('build.saved') }))) return;
-      await onSaved?.(values);
+      if (!(await save([...ops, ...shareOps(values.photoIds)], { message: t('build.saved') }))) return;
       navigation.goBack();
     },
   });

@@ -57,11 +57,7 @@ export default function MembersTab({ community, header }) {
     <PersonRow person={member.user}>
       {moderates(member.role) && <Badge tone="link" label={t(`roles.${member.role}`)} />}
       {mayActOn(member) && (
-        <IconButton
-          icon={Ellipsis}
-          label={t('page.memberMenu', { handle: member.user.handle })}
-          onPress={() => openMenu(member)}
-        />
+        <IconButton icon={Ellipsis} label={menuTitle(member.user)} onPress={() => openMenu(member)} />
       )}
     </PersonRow>
   );

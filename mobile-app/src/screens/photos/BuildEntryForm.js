@@ -16,8 +16,8 @@ import ModField from '../mods/ModField';
 
 export default function BuildEntryForm({ entry, start }) {
   const { t } = useTranslation('photos');
-  const { consent, shareAgreed } = useShareOnSave();
-  const form = useBuildEntryForm(entry, start, ({ photoIds }) => shareAgreed(photoIds));
+  const { consent, shareOps } = useShareOnSave();
+  const form = useBuildEntryForm(entry, start, shareOps);
   const { vehicleId, costInr } = useFormValues(form);
   const [vehicle, today] = [useRecord('vehicle', vehicleId), useToday()];
   const field = (name) => ({ form, name, label: t(`build.fields.${name}`) });
