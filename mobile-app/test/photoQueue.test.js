@@ -84,6 +84,17 @@ test('a photo that the server fails on backs off, and holds up no other', async 
   expect(unsent()).toBe(0);
 });
 
+test('a full media store gets one photo at ever longer intervals, however often the phone syncs', async () => {
+  server.refusal = () => new ApiFailure({ code: 'mediaUnavailable' }, 503);
+  for (let count = 0; count < 5; count += 1) await library.copies.add(picture());
+  for (let minute = 0; minute < 60; minute += 1) await account.sync().then(() => pass(60_000));
+  expect(server.uploads.length).toBeLessThan(8);
+
+  server.refusal = () => null;
+  await pass(3_600_000);
+  expect(unsent()).toBe(0);
+});
+
 test.each([
   [400, 'invalid'],
   [403, 'forbidden'],

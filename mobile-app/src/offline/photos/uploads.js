@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '@pahiya/core/dates';
 import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../../api/request';
 import { isObject } from '../scopedStorage';
@@ -6,6 +7,7 @@ const FAILURES_KEY = 'photos/failures';
 const UPLOAD_TIMEOUT_MS = 180_000;
 // Sending the same bytes again would get the same answer, so these wait for their owner.
 const FINAL_STATUSES = [400, 403, 413];
+const NO_PAUSE = { ms: MINUTE_MS / 2, since: -Infinity };
 
 /** Sends photos' bytes once sync has made their records. `state` holds `progress` (0 to 1) and `failures` by id. */
 export function openUploads(account, copies) {
@@ -13,6 +15,8 @@ export function openUploads(account, copies) {
   const inFlight = new Map();
   // Each record's `updatedAt` when its bytes went up, which stands in for `blobUrl` until a sync brings that.
   const sent = new Map();
+  // A server that cannot store one photo can store none, and each try costs its owner data, so syncs do not end this.
+  let pause = NO_PAUSE;
   const photoOf = (id) => account.state.getState().tables.photo?.get(id);
   const note = (part, id, value) => state.setState((now) => ({ [part]: { ...now[part], [id]: value } }));
   const keepFailures = () => account.storage.write(FAILURES_KEY, state.getState().failures);
@@ -31,8 +35,11 @@ export function openUploads(account, copies) {
       const reply = await account.api.post('/media', form, { timeout: UPLOAD_TIMEOUT_MS, onUploadProgress });
       if (!reply?.blobUrl) throw new ApiFailure({ code: 'offline' });
       sent.set(id, updatedAt);
+      pause = NO_PAUSE;
     } catch (failure) {
       note('progress', id, undefined);
+      if (failure.code === 'mediaUnavailable')
+        pause = { failure, since: Date.now(), ms: Math.min(2 * pause.ms, HOUR_MS) };
       if (FINAL_STATUSES.includes(failure.status)) {
         note('failures', id, failure.code);
         await keepFailures();
@@ -65,7 +72,8 @@ export function openUploads(account, copies) {
         const photo = photoOf(id);
         // Only a record that came back from the server has `updatedAt`.
         if (!isWanted() || !photo?.updatedAt || isOnServer(photo) || state.getState().failures[id]) continue;
-        const failure = await send(photo).catch((thrown) => thrown);
+        const isPaused = Math.abs(Date.now() - pause.since) < pause.ms;
+        const failure = isPaused ? pause.failure : await send(photo).catch((thrown) => thrown);
         if (!failure) hasSent = true;
         else if (!FINAL_STATUSES.includes(failure.status)) passing = failure;
         if (passing?.code === 'offline') break;
