@@ -1,3 +1,5 @@
+import { DAY_MS } from '@pahiya/core/dates';
+import { purgeAccounts } from '../../backend/src/services/account/purge.js';
 import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
 
 const storedKeys = async (context) => {
@@ -35,6 +37,27 @@ test('deleting in the app clears the phone, and signing in again offers to keep 
   await button(page, 'Keep my account').click();
   await expect(page.getByTestId('vehicle-card')).toBeVisible();
   await expect(text(page, 'All backed up')).toBeVisible();
+});
+
+test('another phone keeps its copy while the deletion can be cancelled, and clears it after the erasure', async ({
+  page,
+  context,
+  server,
+  owner,
+}) => {
+  await owner.add('vehicle');
+  await signIn(page, server, owner);
+  await expect(page.getByTestId('vehicle-card')).toHaveCount(1);
+  await owner.delete('/me').expect(200);
+  await page.reload();
+  await expect(text(page, 'Everything you saved is still on this phone')).toBeVisible();
+  expect(await storedKeys(context)).toContain(owner.id);
+
+  server.clock.advance(14 * DAY_MS);
+  await purgeAccounts(server.ctx);
+  await page.reload();
+  await expect(text(page, 'This account was deleted')).toBeVisible();
+  expect(await storedKeys(context)).not.toContain(owner.id);
 });
 
 test('an account can be deleted from the public page, with no app and no script', async ({

@@ -21,6 +21,24 @@ test('units, theme and language take effect at once and outlast a reload', async
   await expect(page.getByTestId('spec-odometer')).toContainText('10,000 mi');
 });
 
+test("a number is added with its code, unless it is another account's", async ({ page, server, owner }) => {
+  await server.signUp({ phone: '+919800000001' });
+  await signIn(page, server, owner, 'settings');
+  await button(page, /^Add a mobile number/).click();
+  async function enter(number) {
+    await field(page, 'Mobile number').fill(number);
+    await button(page, 'Send code').click();
+    await field(page, 'Code').waitFor();
+    await field(page, 'Code').fill(server.inbox.codeFor(`+91${number}`));
+  }
+  await enter('9800000001');
+  await expect(text(page, 'This belongs to another Pahiya account')).toBeVisible();
+  await button(page, 'Change number').click();
+  await enter('9800000002');
+  await expect(button(page, /^Mobile number/)).toContainText('+91 98000 00002');
+  expect(server.inbox.messages.at(-1).to).toBe(owner.email);
+});
+
 test('the notifications switch is on only while the browser allows them', async ({ page, context, server, owner }) => {
   await context.grantPermissions([]);
   await signIn(page, server, owner, 'settings');

@@ -50,16 +50,29 @@ export function useAccountLanguage() {
   }, [language, isOnline]);
 }
 
-/** Keeps the account fresh (staff may change it), and resends what the free limits refused once it is premium. */
+/** Follows what staff change, in the account or the fuel prices, and resends what the free limits refused once premium. */
 export function useFreshProfile() {
   const { session } = useServices();
   const account = useAccount();
   const { isPremium } = useUser();
+  const queryClient = useQueryClient();
   const { data } = useQuery({ queryKey: ME, queryFn: () => account.api.get('/me'), staleTime: 5 * MINUTE_MS });
 
   useEffect(() => {
     if (data) session.updateUser(data).catch(() => {});
   }, [data, session]);
+
+  // Each stamp of a sync is named as the query that it dates. A launch has just made those, so the first dates nothing.
+  useEffect(
+    () =>
+      account.state.subscribe(({ stamps }, before) => {
+        if (stamps === before.stamps || !before.stamps) return;
+        for (const name in stamps) {
+          if (stamps[name] !== before.stamps[name]) queryClient.invalidateQueries({ queryKey: [name] });
+        }
+      }),
+    [account, queryClient],
+  );
 
   useEffect(() => {
     const isOverLimit = ({ error }) => error?.code === 'premiumRequired';

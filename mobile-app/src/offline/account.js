@@ -28,6 +28,7 @@ function createListeners() {
  * @property {number} damagedChanges Unsent changes that could not be read.
  * @property {Object<string, number>} uploads Unsent files by kind: 'tracks' and 'photos'.
  * @property {?string} syncedAt Null while the device lacks a whole copy of the server's records.
+ * @property {{ me: string, fuelPrices: string }} [stamps] From the last sync. Each changes with what it names.
  * @property {boolean} isSyncing
  * @property {?{ left: number, total: number }} progress In entries, while a sync needs more than one request.
  * @property {?string} failure The kind of error that ended the last sync: see `kindOf`.

@@ -1,4 +1,5 @@
 import { checksumOf } from '@pahiya/core/sync';
+import { shallow } from 'zustand/vanilla/shallow';
 import { countOps, firstBatch } from './batches';
 import { openFreshCopy } from './freshCopy';
 
@@ -65,6 +66,8 @@ export function createExchange({ ledger, link, storage, isUndoable, onProgress }
   /** Sends one request and stores its reply. Gives whether there are more pages. */
   async function round(changes) {
     const reply = await link.send({ cursor: ledger.cursor(), changes, check: isCheckDue || undefined });
+    const { stamps } = reply;
+    if (!shallow(stamps, ledger.state.getState().stamps)) ledger.state.setState({ stamps });
     if (reply.restored) return addToFreshCopy(reply).then(replaceCopy);
     for (const { id, status, error } of reply.results) {
       suspects.delete(id);

@@ -67,3 +67,8 @@ export function scopedStorage(service, prefix) {
 
 /** All that this device stores for one account. Signing out clears it. */
 export const accountStorage = (service, userId) => scopedStorage(service, `account/${userId}/`);
+
+export async function storedAccountIds(service) {
+  const names = await scopedStorage(service, 'account/').keys();
+  return [...new Set(names.map((name) => name.split('/')[0]))];
+}

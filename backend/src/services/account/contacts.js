@@ -1,5 +1,5 @@
 import { isUniqueViolation } from '../../database.js';
-import { conflict, invalid } from '../../errors.js';
+import { conflict } from '../../errors.js';
 import { translator } from '../../translate.js';
 import { checkCode, sendCode, smsAllowances } from '../auth/signInCodes.js';
 import { presentAccount } from '../profile.js';
@@ -11,12 +11,10 @@ const CODES = { name: 'contactCodes', uses: 10, isDaily: true, message: 'Too man
 export const maskEmail = (email) => email.replace(/^(.).*@(.).*(\.[^.]+)$/, '$1•••@$2•••$3');
 export const maskPhone = (phone) => `+91 ••••• ••${phone.slice(-3)}`;
 
-const fieldOf = ({ email }) => (email ? 'email' : 'phone');
-
 /** It answers alike whoever has the contact, so that it cannot be used to find out who has an account. */
 export function sendContactCode(ctx, user, contact, ip) {
-  const field = fieldOf(contact);
-  if (user[field] === contact[field]) throw invalid({ [field]: 'Your account already has this' });
+  const field = contact.email ? 'email' : 'phone';
+  if (user[field] === contact[field]) throw conflict('contactUnchanged', 'Your account already has this.');
   const request = { ...contact, language: user.language, forUserId: user.id };
   return spendOn(ctx, [[CODES, user.id]], () => sendCode(ctx, request, ip));
 }

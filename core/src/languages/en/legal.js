@@ -53,7 +53,7 @@ export default {
     sections: [
       [
         'What we keep',
-        'Your email or mobile number, to sign you in. Your name and handle, for your profile. Your city and state, for fuel prices. If you buy Premium, the id and end date of the purchase, but no card or UPI details.',
+        'Your email, mobile number or both, to sign you in. Your name and handle, for your profile. Your city and state, for fuel prices. If you buy Premium, the id and end date of the purchase, but no card or UPI details.',
         'What you add: vehicles, trips and their routes, places, service, reminders, expenses, photos, your wishlist, and what you do in the community. Your garage is kept on your phone and backed up on our server.',
       ],
       [
@@ -79,7 +79,7 @@ export default {
       [
         'Changing and deleting your data',
         'You can edit or delete any record in the app. With Premium you can export everything.',
-        `You can delete your account in Settings, or from the Delete account page of our website. You are signed out everywhere, and your profile, posts and comments vanish at once. Sign in within ${GRACE_DAYS} days to cancel. After that we erase your records and photos from our server for good. A community that you made passes to one of its members, and reports that you made stay without your name.`,
+        `You can delete your account in Settings, or from the Delete account page of our website. You are signed out everywhere, and your profile, posts and comments vanish at once. Sign in within ${GRACE_DAYS} days to cancel. After that we erase your records and photos from our server for good, and keep only the account’s random id, so that your other phones and our backups know it is gone. A community that you made passes to one of its members, and reports that you made stay without your name.`,
         'Signing out clears your data from that phone. On any other phone, remove the app or clear its data.',
       ],
     ],

@@ -11,6 +11,7 @@ export default {
     Premium: { path: 'premium' },
     Settings: { path: 'settings' },
     City: { path: 'settings/city' },
+    Contact: { path: 'settings/contact' },
     ProblemLog: { path: 'settings/problems' },
     DeleteAccount: { path: 'settings/delete-account' },
     Terms: { path: 'terms' },

@@ -1,3 +1,4 @@
+import useErasedAccounts from '../../hooks/account/useErasedAccounts';
 import { useFinishPurchases } from '../../hooks/account/usePremium';
 import { useKeptStorage, useUpdateOffer } from '../../hooks/account/useWebApp';
 import useRereadAfterSharing from '../../hooks/community/useRereadAfterSharing';
@@ -7,5 +8,6 @@ export default function AccountHost() {
   useUpdateOffer();
   useKeptStorage();
   useRereadAfterSharing();
+  useErasedAccounts();
   return null;
 }

@@ -12,6 +12,7 @@ import AboutSettings from './AboutSettings';
 import DataSettings from './DataSettings';
 import LeavingSettings from './LeavingSettings';
 import PreferenceSettings from './PreferenceSettings';
+import SignInSettings from './SignInSettings';
 import WebAppSettings from './WebAppSettings';
 
 export default function SettingsScreen({ navigation }) {
@@ -25,7 +26,7 @@ export default function SettingsScreen({ navigation }) {
         <ListRow
           leading={<Avatar user={user} size={40} />}
           title={user.displayName}
-          subtitle={`@${user.handle}\n${user.email ?? user.phone}`}
+          subtitle={`@${user.handle}`}
           accessibilityHint={t('settings.editProfile')}
           onPress={() => navigation.navigate('EditProfile')}
         />
@@ -39,6 +40,7 @@ export default function SettingsScreen({ navigation }) {
       </RowCard>
       <WebAppSettings />
       <PreferenceSettings />
+      <SignInSettings />
       <DataSettings />
       <AboutSettings />
       <LeavingSettings />

@@ -1,16 +1,23 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Banner from '../../components/Banner';
 import Stack from '../../components/Stack';
+import CodeStep from '../../components/account/CodeStep';
 import LegalLinks from '../../components/account/LegalLinks';
 import FieldScroll from '../../components/fields/FieldScroll';
+import useErasedAccounts from '../../hooks/account/useErasedAccounts';
 import useBackButton from '../../hooks/useBackButton';
+import { useSignIn } from '../../hooks/useSignIn';
 import { space } from '../../theme';
-import CodeStep from './CodeStep';
 import ContactStep from './ContactStep';
 import WelcomeBand from './WelcomeBand';
 
 export default function SignInScreen() {
+  const { t } = useTranslation('auth');
+  const { hasExpired, sendCode, verify } = useSignIn();
+  const wasErased = useErasedAccounts();
   const { bottom } = useSafeAreaInsets();
   const [contact, setContact] = useState({});
   const [isSent, setSent] = useState(false);
@@ -28,9 +35,19 @@ export default function SignInScreen() {
         <WelcomeBand isCompact={isSent} />
         <Stack gap="lg" style={styles.form}>
           {isSent ? (
-            <CodeStep contact={contact} onBack={changeContact} />
+            <CodeStep
+              contact={contact}
+              action={t('signIn')}
+              sendCode={sendCode}
+              verify={verify}
+              onBack={changeContact}
+            />
           ) : (
-            <ContactStep last={contact} onSent={onSent} />
+            <>
+              {wasErased && <Banner title={t('erased.title')} message={t('erased.message')} />}
+              {hasExpired && wasErased === false && <Banner message={t('expired')} />}
+              <ContactStep last={contact} sendCode={sendCode} onSent={onSent} />
+            </>
           )}
         </Stack>
         <LegalLinks />

@@ -2,20 +2,20 @@ import { readSignInCode } from '@pahiya/core/input';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Button from '../../components/Button';
-import TextField from '../../components/fields/TextField';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
 import useBusy from '../../hooks/useBusy';
-import { useSignIn } from '../../hooks/useSignIn';
 import { failureMessage } from '../../i18n/messages';
+import { formatContact } from '../../libs/account/formatContact';
 import { TYPE } from '../../theme';
+import Button from '../Button';
+import TextField from '../fields/TextField';
+import Row from '../Row';
+import Text from '../Text';
 
 const RESEND_SECONDS = 30;
 
-export default function CodeStep({ contact, onBack }) {
+/** Takes the code that was sent to `contact`, for `verify(contact, code)`. `action` labels its button. */
+export default function CodeStep({ contact, action, sendCode, verify, onBack }) {
   const { t } = useTranslation('auth');
-  const { sendCode, verify } = useSignIn();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
   const [seconds, setSeconds] = useState(RESEND_SECONDS);
@@ -45,9 +45,7 @@ export default function CodeStep({ contact, onBack }) {
 
   return (
     <>
-      <Text variant="lead">
-        {t('sentTo', { address: contact.email ?? contact.phone.replace(/(\d{5})(\d{5})$/, '\u00a0$1\u00a0$2') })}
-      </Text>
+      <Text variant="lead">{t('sentTo', { address: formatContact(contact) })}</Text>
       <TextField
         autoFocus
         label={t('code')}
@@ -59,7 +57,7 @@ export default function CodeStep({ contact, onBack }) {
         autoComplete="one-time-code"
         style={styles.code}
       />
-      <Button label={t('signIn')} busy={isChecking} onPress={submit} />
+      <Button label={action} busy={isChecking} onPress={submit} />
       <Row between wrap>
         <Button kind="link" label={t(contact.email ? 'changeEmail' : 'changePhone')} onPress={onBack} />
         <Button
