@@ -208,7 +208,7 @@ test('an owner who never fills up sees an estimate, marked as one', async () => 
     }),
   );
   await renderApp({ records: [bike, ...fills], path: `vehicles/${bike.id}` });
-  expect(await screen.findByTestId('mileage-card')).toHaveTextContent(/40 km\/LEstimate.*Cost per km₹2.50/);
+  expect(await screen.findByTestId('mileage-card')).toHaveTextContent(/40 km\/LEstimate.*Estimated cost per km₹2.50/);
 });
 
 test('a fill that becomes a toll still shows its reading, which can be cleared', async () => {

@@ -33,7 +33,7 @@ test('Acceptance 4: trip cost', async ({ page, server, owner }) => {
 
   await expect(figure(page, 'distance')).toHaveText('Distance20 km');
   await expect(figure(page, 'fuel')).toHaveText('Fuel0.5 L');
-  await expect(figure(page, 'cost')).toHaveText('Cost₹50');
+  await expect(figure(page, 'cost')).toHaveText('Estimated fuel cost₹50');
   await field(page, 'Title').fill('To the lake');
   await button(page, 'Done').click();
   await expect(figure(page, 'card')).toHaveText(/To the lake.*20 km · 27 min · ₹50/);
@@ -142,7 +142,7 @@ test("the browser's own GPS records through a reload and a pause, with the scree
   await expect(figure(page, 'cost')).toHaveText('Cost—');
   await field(page, 'Mileage').fill('8');
   await button(page, 'Work out the cost').click();
-  await expect(figure(page, 'cost')).toHaveText(/^Cost₹(2|1\.99)/);
+  await expect(figure(page, 'cost')).toHaveText(/^Estimated fuel cost₹(2|1\.99)/);
   await expect.poll(() => listed(owner, '/vehicles')).toMatchObject([{ mileageKmpl: 8 }]);
 });
 

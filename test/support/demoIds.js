@@ -12,7 +12,10 @@ export async function demoIds({ db }) {
     post: { status: 'visible', commentCount: { gt: 0 } },
     mod: { active: true },
     ...Object.fromEntries(
-      ['savedPlace', 'album', 'expense', 'maintenanceEvent', 'buildEntry'].map((type) => [type, { ownerId }]),
+      ['reading', 'savedPlace', 'album', 'expense', 'maintenanceEvent', 'buildEntry'].map((type) => [
+        type,
+        { ownerId },
+      ]),
     ),
   };
   const ids = { user: ownerId, community: communityId };

@@ -13,8 +13,7 @@ import { readingIdOf } from '../records/readingRules.js';
 const NEAR_DAYS = 7;
 
 /** A vehicle's typed readings, earliest first, from whole tables. */
-export const readingsIn = (tables, vehicleId) =>
-  tables.vehicle?.has(vehicleId) ? odometerIn(tables, vehicleId).readings : [];
+export const readingsIn = (tables, vehicleId) => odometerIn(tables, vehicleId).readings;
 
 /** What the meter showed on a day, judged from the readings on either side of it. Null if they all came much later. */
 export function estimatedKmOn(tables, vehicleId, day, today) {

@@ -26,6 +26,13 @@ export default async function addVehicles(ctx, demo) {
     const createdAt = demo.momentAgo(HISTORY_DAYS, `06:0${index}`);
     await demo.save([{ type: 'vehicle', id, set: { ...set, ...figures, createdAt, odometerAt: createdAt } }]);
     const odometerAgo = (days) => figures.odometerKm + (HISTORY_DAYS - days) * kmPerDay;
+    await demo.save(
+      [150, 100, 50].map((days) => ({
+        type: 'reading',
+        id: demo.idOf(`reading/${name}/${days}`),
+        set: { vehicleId: id, odometerKm: odometerAgo(days), odometerAt: demo.momentAgo(days) },
+      })),
+    );
     demo.vehicles[name] = { id, ...set, ...figures, odometerAgo };
   }
 }

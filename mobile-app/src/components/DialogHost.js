@@ -17,12 +17,13 @@ export default function DialogHost() {
   const dialog = useStore(dialogQueue, ({ dialogs }) => dialogs[0]);
   useEffect(() => dismissAll, []);
   if (!dialog) return null;
-  const { title, message, options, action, cancel, danger, answer } = dialog;
+  const { title, message, content, options, action, cancel, danger, answer } = dialog;
 
   return (
     <Sheet title={title} onClose={() => answer()}>
       {Boolean(message) && <Text color="quiet">{message}</Text>}
-      {options ? (
+      {content}
+      {options && (
         <RowCard>
           {options.map((option, index) => (
             <ListRow
@@ -36,10 +37,9 @@ export default function DialogHost() {
             />
           ))}
         </RowCard>
-      ) : (
-        <Button kind={danger ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />
       )}
-      <Button kind="plain" label={cancel ?? t('cancel')} onPress={() => answer()} />
+      {Boolean(action) && <Button kind={danger ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />}
+      <Button kind="plain" label={cancel ?? t(content ? 'done' : 'cancel')} onPress={() => answer()} />
     </Sheet>
   );
 }

@@ -19,6 +19,9 @@ export const confirm = async (question) => Boolean(await open(question));
 /** Offers `{ title, message?, options, value? }`, each option `{ value, label, subtitle?, icon?, danger? }`. */
 export const choose = (question) => open(question);
 
+/** Shows `content` under a `title`, with nothing to decide. */
+export const explain = (title, content) => open({ title, content });
+
 /** Offers actions `{ label, icon, danger?, run }` and runs the chosen one. Falsy entries are left out. */
 export async function showMenu(title, actions) {
   const run = await choose({

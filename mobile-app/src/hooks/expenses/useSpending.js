@@ -1,6 +1,7 @@
-import { combinedCostPerKm, costPerKm, mileageOf } from '@pahiya/core/mileage';
+import { countedExpenses, coveredEstimates, freeChargeAsFill } from '@pahiya/core/expenses';
+import { costPerKm, mileageOf } from '@pahiya/core/mileage';
 import { recordsLinkedTo, recordsOf } from '@pahiya/core/records';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useFocusedTables } from '../useRecords';
 
 const ownedBy = (vehicleId, table) => recordsLinkedTo(table, 'vehicleId', vehicleId);
@@ -11,23 +12,49 @@ export function useExpenses(vehicleId) {
   return vehicleId ? ownedBy(vehicleId, expense) : recordsOf(expense);
 }
 
-export function useMileage(vehicle) {
-  const expenses = useExpenses(vehicle.id);
-  return useMemo(() => mileageOf(vehicle, expenses), [vehicle, expenses]);
+/** The expenses that totals are made of. */
+export function useCountedExpenses(vehicleId) {
+  const expenses = useExpenses(vehicleId);
+  return useMemo(() => countedExpenses(expenses), [expenses]);
 }
 
-/**
- * The cost per km of one vehicle or the whole garage, in one month or over all time. When some vehicles lack the
- * readings, `only` lists those that it covers.
- */
-export function useCostPerKm({ vehicleId, month }) {
-  const { vehicle, expense, maintenanceEvent } = useFocusedTables();
+/** The set of the garage's trip estimates that count in no total. */
+export function useCoveredEstimates() {
+  const expenses = useExpenses();
+  return useMemo(() => coveredEstimates(expenses), [expenses]);
+}
+
+/** Gives a function from a vehicle's id to the records that its figures come from. */
+function useFigureRecords() {
+  const { expense, freeCharge, maintenanceEvent, reading, trip } = useFocusedTables();
+  return useCallback(
+    (id) => ({
+      expenses: ownedBy(id, expense).concat(ownedBy(id, freeCharge).map(freeChargeAsFill)),
+      services: ownedBy(id, maintenanceEvent),
+      readings: ownedBy(id, reading),
+      trips: ownedBy(id, trip),
+    }),
+    [expense, freeCharge, maintenanceEvent, reading, trip],
+  );
+}
+
+export function useMileage(vehicle) {
+  const recordsFor = useFigureRecords();
   return useMemo(() => {
-    const costOf = (one) =>
-      costPerKm(one, { expenses: ownedBy(one.id, expense), services: ownedBy(one.id, maintenanceEvent) }, month);
-    const wanted = recordsOf(vehicle).filter(({ id }) => !vehicleId || id === vehicleId);
-    const costs = wanted.map(costOf);
-    const cost = combinedCostPerKm(costs);
-    return cost && { ...cost, only: costs.every(Boolean) ? null : wanted.filter((_, index) => costs[index]) };
-  }, [vehicle, expense, maintenanceEvent, vehicleId, month]);
+    const records = recordsFor(vehicle.id);
+    return mileageOf(vehicle, records.expenses, records);
+  }, [vehicle, recordsFor]);
+}
+
+/** `{ vehicle, cost }` for one vehicle or for each in the garage, in one month or over all time. */
+export function useCostsPerKm({ vehicleId, month }) {
+  const vehicles = recordsOf(useFocusedTables().vehicle);
+  const recordsFor = useFigureRecords();
+  return useMemo(
+    () =>
+      vehicles
+        .filter(({ id }) => !vehicleId || id === vehicleId)
+        .map((vehicle) => ({ vehicle, cost: costPerKm(vehicle, recordsFor(vehicle.id), month) })),
+    [vehicles, recordsFor, vehicleId, month],
+  );
 }

@@ -21,16 +21,18 @@ function createWords(t, format) {
   const repeat = (months) =>
     months % 12 ? t('repeat.months', { count: months }) : t('repeat.years', { count: months / 12 });
 
+  const target = (km) => (km < 0 ? t('odometer:meter.oldTarget') : distance(km));
+
   /** "at 15,000 km or 2 Jun" */
   function targets({ dueDate, dueOdometerKm }, showDate = format.date) {
     const date = dueDate && showDate(dueDate);
     if (dueOdometerKm === null) return date;
-    return t(date ? 'targets.both' : 'targets.km', { date, km: distance(dueOdometerKm) });
+    return t(date ? 'targets.both' : 'targets.km', { date, km: target(dueOdometerKm) });
   }
 
   /** "400 km left, at 10,000 km" */
   const distanceLeft = ({ kmLeft, dueOdometerKm }) =>
-    t(`detail.km.${sideOf(kmLeft)}`, { left: distance(kmLeft), km: distance(dueOdometerKm) });
+    t(`detail.km.${sideOf(kmLeft)}`, { left: distance(kmLeft), km: target(dueOdometerKm) });
 
   return {
     name,

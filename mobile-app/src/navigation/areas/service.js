@@ -6,7 +6,6 @@ export default {
   screens: {
     MaintenanceForm: { path: 'service-form' },
     ServiceHistory: { path: 'service-history/:vehicleId' },
-    OdometerForm: { path: 'odometer/:vehicleId' },
     Reminders: { path: 'reminders' },
     ReminderForm: { path: 'reminder-form' },
     Papers: { path: 'papers' },

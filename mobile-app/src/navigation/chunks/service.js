@@ -1,7 +1,6 @@
 export default {
   MaintenanceForm: () => require('../../screens/service/MaintenanceFormScreen').default,
   ServiceHistory: () => require('../../screens/service/ServiceHistoryScreen').default,
-  OdometerForm: () => require('../../screens/service/OdometerFormScreen').default,
   Reminders: () => require('../../screens/service/RemindersScreen').default,
   ReminderForm: () => require('../../screens/service/ReminderFormScreen').default,
   Papers: () => require('../../screens/service/PapersScreen').default,

@@ -1,22 +1,53 @@
+import { datedIn } from '@pahiya/core/expenses';
+import { combinedCostPerKm } from '@pahiya/core/mileage';
 import { vehicleName } from '@pahiya/core/vehicles';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { explain } from '../../components/dialogs';
+import Explained from '../../components/Explained';
 import Text from '../../components/Text';
-import { useCostPerKm } from '../../hooks/expenses/useSpending';
+import { useCostsPerKm, useExpenses } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
 import { formatRate } from '../../libs/expenses/formatRate';
+import CostSum from './CostSum';
 
-/** A month's distance between readings and its cost per km, or else the `fallback` words. */
+/** The caption of a month's total: its cost per km and distance, or else the `fallback` words. */
 export default function CostLine({ vehicleId, month, fallback }) {
-  const { t } = useTranslation('expenses');
-  const { distance, distanceUnit: unit, kmPerUnit } = useFormat();
-  const cost = useCostPerKm({ vehicleId, month });
-  const figures = cost && { distance: distance(cost.km, 0), rate: formatRate(cost.perKm * kmPerUnit), unit };
-  const names = cost?.only?.map(vehicleName).join(', ');
-  return (
+  const { t } = useTranslation('figures');
+  const format = useFormat();
+  const unit = format.distanceUnit;
+  const expenses = useExpenses(vehicleId);
+  const all = useCostsPerKm({ vehicleId, month });
+  const known = all.filter(({ cost }) => cost);
+  const caption = (words) => (
     <Text variant="small" color="quiet">
-      {cost
-        ? [names, t('cost.line', figures)].filter(Boolean).join(': ')
-        : (fallback ?? t('cost.noneInMonth', { unit }))}
+      {words}
     </Text>
+  );
+  if (!known.length) return caption(fallback ?? t('cost.noneInMonth', { unit }));
+
+  // A total for several vehicles takes a rate only if that rate is of them all.
+  const spenders = new Set(datedIn(month, expenses).map((expense) => expense.vehicleId));
+  const isOfAll =
+    all.length === 1 || (known.length > 1 && all.every(({ vehicle, cost }) => cost || !spenders.has(vehicle.id)));
+  const { km, perKm } = combinedCostPerKm(known.map(({ cost }) => cost));
+  const line = known.some(({ cost }) => cost.isEstimate) ? 'cost.estimatedLine' : 'cost.line';
+  const figures = { distance: format.distance(km, 0), rate: formatRate(perKm * format.kmPerUnit), unit };
+
+  const showSums = () =>
+    explain(
+      t('cost.inMonth', { unit, month: format.monthName(month) }),
+      known.map(({ vehicle, cost }) => (
+        <Fragment key={vehicle.id}>
+          {all.length > 1 && <Text variant="strong">{vehicleName(vehicle)}</Text>}
+          <CostSum vehicle={vehicle} cost={cost} />
+        </Fragment>
+      )),
+    );
+
+  return (
+    <Explained testID="cost-line" isCaption onPress={showSums}>
+      {caption(t(isOfAll ? line : 'cost.byVehicle', figures))}
+    </Explained>
   );
 }

@@ -4,6 +4,7 @@ import CardSlice from '../../components/CardSlice';
 import List from '../../components/List';
 import Text from '../../components/Text';
 import useExpenseWords from '../../hooks/expenses/useExpenseWords';
+import { useCoveredEstimates } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
 import { space } from '../../theme';
 import ExpenseRow from './ExpenseRow';
@@ -15,6 +16,7 @@ import ExpenseRow from './ExpenseRow';
 export default function ExpenseList({ expenses, namedMonth, noteOf, ...props }) {
   const format = useFormat();
   const wordsOf = useExpenseWords();
+  const covered = useCoveredEstimates();
 
   function renderItem({ item, index }) {
     const month = monthOf(item.date);
@@ -34,7 +36,12 @@ export default function ExpenseList({ expenses, namedMonth, noteOf, ...props }) 
           </Text>
         )}
         <CardSlice first={first} last={last}>
-          <ExpenseRow expense={item} title={title} notes={[noteOf ? noteOf(item) : vehicle, detail]} />
+          <ExpenseRow
+            expense={item}
+            isCovered={covered.has(item)}
+            title={title}
+            notes={[noteOf ? noteOf(item) : vehicle, detail]}
+          />
         </CardSlice>
       </>
     );

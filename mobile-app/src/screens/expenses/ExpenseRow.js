@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
@@ -9,8 +10,8 @@ import Text from '../../components/Text';
 import useFormat from '../../hooks/useFormat';
 import { iconOf } from './categories';
 
-/** `notes` follow the date under the title. Empty ones are left out. */
-export default function ExpenseRow({ expense, title, notes }) {
+/** `notes` follow the date under the title. Empty ones are left out. An estimate that `isCovered` is in no total. */
+export default function ExpenseRow({ expense, title, notes, isCovered }) {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
   const format = useFormat();
@@ -19,17 +20,23 @@ export default function ExpenseRow({ expense, title, notes }) {
       testID="expense-row"
       icon={iconOf(expense)}
       title={title}
-      subtitle={[format.day(expense.date), ...notes].filter(Boolean).join(' · ')}
+      subtitle={[format.day(expense.date), ...notes, isCovered && t('estimate.covered', { context: expense.fuelType })]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => navigation.navigate('ExpenseForm', { id: expense.id })}
       trailing={
         <Stack gap="none" align="flex-end">
           <Row gap="xs">
             <SyncMark id={expense.id} />
-            <Text variant="name">{expense.isFree ? t('charge.kinds.free') : format.inr(expense.amountInr)}</Text>
+            <Text variant="name" color={isCovered ? 'quiet' : undefined} style={isCovered && styles.covered}>
+              {expense.isFree ? t('charge.kinds.free') : format.inr(expense.amountInr)}
+            </Text>
           </Row>
-          {expense.isEstimate && <Badge tone="due" label={t('estimate.badge')} />}
+          {expense.isEstimate && <Badge tone={isCovered ? 'quiet' : 'due'} label={t('estimate.badge')} />}
         </Stack>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ covered: { textDecorationLine: 'line-through' } });

@@ -5,13 +5,16 @@ import SearchField from '../../components/fields/SearchField';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { useCoveredEstimates } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
 
 /** The search box, and the count and total of what it `found`. Closing it changes the query to null. */
 export default function ExpenseSearch({ query, onChange, found }) {
   const { t } = useTranslation('expenses');
   const format = useFormat();
-  const figures = found && { number: format.number(found.length), amount: format.inr(sumInr(found)) };
+  const covered = useCoveredEstimates();
+  const countedInr = (expense) => (covered.has(expense) ? 0 : expense.amountInr);
+  const figures = found && { number: format.number(found.length), amount: format.inr(sumInr(found, countedInr)) };
   return (
     <>
       <Row gap="xs">

@@ -13,7 +13,7 @@ import SectionTitle from '../../components/SectionTitle';
 import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import useListedExpenses from '../../hooks/expenses/useListedExpenses';
-import { useExpenses } from '../../hooks/expenses/useSpending';
+import { useCountedExpenses, useExpenses } from '../../hooks/expenses/useSpending';
 import useWithFreeCharges from '../../hooks/expenses/useWithFreeCharges';
 import { useVehicles } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
@@ -34,7 +34,8 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
   const [picked, pickCategory] = useState(null);
 
   const expenses = useExpenses(vehicleId);
-  const totals = useMemo(() => categoryTotals(datedIn(month, expenses)), [month, expenses]);
+  const counted = useCountedExpenses(vehicleId);
+  const totals = useMemo(() => categoryTotals(datedIn(month, counted)), [month, counted]);
   const category = totals.find((total) => total.category === picked)?.category;
   const entries = useWithFreeCharges(expenses, vehicleId);
   const { listed, isFound } = useListedExpenses(entries, { month, category, query });
@@ -47,7 +48,7 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
   const listTitle = category ? `categories.${category}` : month === thisMonth ? 'recent' : 'entries';
   const summary = (
     <>
-      <MonthCard expenses={expenses} vehicleId={vehicleId} month={month} onChange={showMonth} />
+      <MonthCard vehicleId={vehicleId} month={month} onChange={showMonth} />
       <CategoryCard totals={totals} value={category} onChange={pickCategory} />
       <ChargeSplitCard entries={entries} month={month} />
       {entries.length > 0 && (

@@ -5,19 +5,25 @@ import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import { explain } from '../../components/dialogs';
+import Explained from '../../components/Explained';
 import Figure from '../../components/Figure';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useMileage } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
 import { useSave } from '../../hooks/useSave';
+import MileageSum from './MileageSum';
 import MileageTrend from './MileageTrend';
 import RunningCost from './RunningCost';
 
 export default function MileageCard({ vehicle }) {
   const { t } = useTranslation('expenses');
-  const [navigation, format, save] = [useNavigation(), useFormat(), useSave()];
-  const { kind, fuel, kmPerUnit, km, fullTanks, trend, leftOut, needs, hasOtherFuel } = useMileage(vehicle);
+  const navigation = useNavigation();
+  const format = useFormat();
+  const save = useSave();
+  const result = useMileage(vehicle);
+  const { kind, fuel, kmPerUnit, km, fullTanks, trend, leftOut, needs, hasOtherFuel } = result;
   const context = fuel;
   const mileageKmpl = kind === 'none' ? null : roundTo(kmPerUnit, 1);
   const mileage = format.mileage(mileageKmpl, fuel);
@@ -39,15 +45,23 @@ export default function MileageCard({ vehicle }) {
     suitsTrips && mileageKmpl === vehicle.mileageKmpl && t('mileage.inUse'),
   ].filter(Boolean);
 
+  const figure = (
+    <Figure
+      size="title"
+      label={t('mileage.title')}
+      value={mileageKmpl ? format.distanceValue(mileageKmpl, 1) : mileage}
+      unit={mileageKmpl && format.mileageUnit(fuel)}
+    />
+  );
+
   return (
     <Card testID="mileage-card">
       <Row between wrap>
-        <Figure
-          size="title"
-          label={t('mileage.title')}
-          value={mileageKmpl ? format.distanceValue(mileageKmpl, 1) : mileage}
-          unit={mileageKmpl && format.mileageUnit(fuel)}
-        />
+        {kind === 'none' ? (
+          figure
+        ) : (
+          <Explained onPress={() => explain(t('mileage.title'), <MileageSum mileage={result} />)}>{figure}</Explained>
+        )}
         {kind === 'measured' && <Badge label={t('mileage.from', { context, number: format.number(fullTanks) })} />}
         {kind === 'estimate' && <Badge tone="due" label={t('estimate.badge')} />}
       </Row>

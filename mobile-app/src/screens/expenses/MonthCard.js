@@ -6,13 +6,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { choose } from '../../components/dialogs';
+import { choose, explain } from '../../components/dialogs';
 import Figure from '../../components/Figure';
 import HeroCard from '../../components/HeroCard';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
+import Sum from '../../components/Sum';
+import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
+import { useCountedExpenses } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
 import useToday from '../../hooks/useToday';
 import { space } from '../../theme';
@@ -20,9 +23,10 @@ import CostLine from './CostLine';
 import MonthBars from './MonthBars';
 
 /** A month's total over a six-month chart, with the running totals for its year and for all time. */
-export default function MonthCard({ expenses, vehicleId, month, onChange }) {
+export default function MonthCard({ vehicleId, month, onChange }) {
   const { t } = useTranslation('expenses');
   const format = useFormat();
+  const expenses = useCountedExpenses(vehicleId);
   const totals = useMemo(() => monthTotals(expenses), [expenses]);
   const lastMonth = [monthOf(useToday()), totals[0]?.month ?? month, month].sort().at(-1);
   const bars = chartMonths(month, lastMonth).map((one) => ({ month: one, amountInr: spentIn(totals, one) }));
@@ -38,6 +42,21 @@ export default function MonthCard({ expenses, vehicleId, month, onChange }) {
     if (within === undefined) return;
     const offered = months.filter((one) => one.startsWith(within));
     onChange((await pick(t('pickMonth'), offered, format.month)) ?? month);
+  }
+
+  /** A year's total, which opens as its months; or with no year, that of all time, which opens as its years. */
+  function runningTotal(testID, label, ofYear = '') {
+    function showSum() {
+      const months = totals.map((total) => total.month).filter((one) => one.startsWith(ofYear));
+      const parts = ofYear ? months : [...new Set(months.map((one) => one.slice(0, 4)))];
+      const terms = parts.map((part) => ({ label: ofYear ? format.monthName(part) : part, value: spent(part) }));
+      explain(label, <Sum terms={terms} result={{ label: t('figures:total'), value: spent(ofYear) }} />);
+    }
+    return (
+      <Tappable testID={testID} style={styles.total} onPress={showSum}>
+        <Figure label={label} value={spent(ofYear)} />
+      </Tappable>
+    );
   }
 
   return (
@@ -65,8 +84,8 @@ export default function MonthCard({ expenses, vehicleId, month, onChange }) {
         <>
           <MonthBars bars={bars} value={month} onChange={onChange} />
           <Row between wrap>
-            <Figure testID="year-total" label={t('yearTotal', { year })} value={spent(year)} />
-            <Figure testID="running-total" label={t('allTime')} value={spent()} />
+            {runningTotal('year-total', t('yearTotal', { year }), year)}
+            {runningTotal('running-total', t('allTime'))}
           </Row>
         </>
       )}
@@ -75,5 +94,6 @@ export default function MonthCard({ expenses, vehicleId, month, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  total: { minHeight: 44 },
   steps: { marginTop: -space.md, marginRight: -space.sm, marginBottom: -space.sm, zIndex: 1 },
 });

@@ -4,9 +4,10 @@ import { sumInr } from '@pahiya/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Figure from '../../components/Figure';
 import Tappable from '../../components/Tappable';
-import { useExpenses } from '../../hooks/expenses/useSpending';
+import { useCountedExpenses } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
 import useToday from '../../hooks/useToday';
 import CostLine from './CostLine';
@@ -18,7 +19,7 @@ export default function MonthSpend() {
   const format = useFormat();
   const month = monthOf(useToday());
   const lastMonth = shiftMonth(month, -1);
-  const expenses = useExpenses();
+  const expenses = useCountedExpenses();
   const [spent, spentBefore] = useMemo(
     () => [month, lastMonth].map((one) => sumInr(datedIn(one, expenses))),
     [expenses, month, lastMonth],
@@ -27,9 +28,11 @@ export default function MonthSpend() {
   const fallback = spentBefore ? before : spent ? undefined : t('nothingYet');
 
   return (
-    <Tappable testID="month-spend" onPress={() => navigation.navigate('Tabs', { screen: 'Expenses', params: {} })}>
-      <Figure size="figure" label={t('spentIn', { month: format.monthName(month) })} value={format.inr(spent)} />
+    <View testID="month-spend">
+      <Tappable onPress={() => navigation.navigate('Tabs', { screen: 'Expenses', params: {} })}>
+        <Figure size="figure" label={t('spentIn', { month: format.monthName(month) })} value={format.inr(spent)} />
+      </Tappable>
       <CostLine month={month} fallback={fallback} />
-    </Tappable>
+    </View>
   );
 }

@@ -10,7 +10,7 @@ import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Figure from '../../components/Figure';
 import Row from '../../components/Row';
-import { useExpenses, useMileage } from '../../hooks/expenses/useSpending';
+import { useCountedExpenses, useExpenses, useMileage } from '../../hooks/expenses/useSpending';
 import useWithFreeCharges from '../../hooks/expenses/useWithFreeCharges';
 import useFormat from '../../hooks/useFormat';
 import useToday from '../../hooks/useToday';
@@ -25,10 +25,11 @@ export default function VehicleExpensesTab({ vehicle, header }) {
   const format = useFormat();
   const month = monthOf(useToday());
   const expenses = useExpenses(vehicle.id);
-  const { trend, leftOut, fuel } = useMileage(vehicle);
+  const counted = useCountedExpenses(vehicle.id);
+  const { trend, leftOut, topUps, fuel } = useMileage(vehicle);
   const [picked, pickCategory] = useState(null);
 
-  const totals = useMemo(() => categoryTotals(expenses), [expenses]);
+  const totals = useMemo(() => categoryTotals(counted), [counted]);
   const category = totals.find((total) => total.category === picked)?.category;
   const tanks = useMemo(() => new Map(trend.map(({ id, kmPerUnit }) => [id, kmPerUnit])), [trend]);
   const entries = useWithFreeCharges(expenses, vehicle.id);
@@ -40,6 +41,7 @@ export default function VehicleExpensesTab({ vehicle, header }) {
 
   function noteOf({ id }) {
     if (tanks.has(id)) return format.mileage(tanks.get(id), fuel);
+    if (topUps.includes(id)) return t('mileage.topUp');
     return leftOut.some((tank) => tank.id === id) && t('mileage.notCounted');
   }
 
@@ -53,7 +55,7 @@ export default function VehicleExpensesTab({ vehicle, header }) {
           {header}
           <Card>
             <Row between wrap>
-              <Figure label={format.monthName(month)} value={format.inr(sumInr(datedIn(month, expenses)))} />
+              <Figure label={format.monthName(month)} value={format.inr(sumInr(datedIn(month, counted)))} />
               <Figure label={t('allTime')} value={format.inr(sumInr(totals))} />
             </Row>
             <Row align="stretch">

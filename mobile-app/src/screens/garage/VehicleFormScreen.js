@@ -1,6 +1,6 @@
 import { findMake, findModel, isElectricOnly } from '@pahiya/core/catalogue';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { PAPER_TYPES, paperReminderOps, typesFor } from '@pahiya/core/service';
+import { PAPER_TYPES, paperReminderOps, readingOps, typesFor } from '@pahiya/core/service';
 import { isSamePlate, LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
@@ -14,8 +14,8 @@ import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import useLimit from '../../hooks/useLimit';
 import usePlateLookup from '../../hooks/usePlateLookup';
-import { useLinkedRecords, useOdometer, useRecord, useVehicles } from '../../hooks/useRecords';
-import { useNewId, useSave } from '../../hooks/useSave';
+import { useLinkedRecords, useOdometer, useRecord, useTables, useVehicles } from '../../hooks/useRecords';
+import { useFormSave, useNewId } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import PlateLookupField from './PlateLookupField';
 import VehicleFigureFields from './VehicleFigureFields';
@@ -35,14 +35,13 @@ const spelledAsListed = ({ make, model }, set) => ({
 function VehicleForm({ navigation, vehicle }) {
   const { t } = useTranslation('garage');
   const { inputs, fullDate } = useFormat();
-  const [save, newId, hasRoom, askForNotifications] = [
-    useSave(),
-    useNewId(),
-    useLimit('vehicle'),
-    useAskForNotifications(),
-  ];
+  const save = useFormSave();
+  const newId = useNewId();
+  const hasRoom = useLimit('vehicle');
+  const askForNotifications = useAskForNotifications();
   const others = useVehicles().filter(({ id }) => id !== vehicle?.id);
   const reminders = useLinkedRecords('reminder', 'vehicleId', vehicle?.id);
+  const tables = useTables();
   const odometer = useOdometer(vehicle?.id);
   const lastYear = Number(useToday().slice(0, 4)) + 1;
   const askToShare = useAskToShare();
@@ -74,8 +73,10 @@ function VehicleForm({ navigation, vehicle }) {
       const id = vehicle?.id ?? newId();
       const { odometerKm, remind, ...set } = spelledAsListed(values, vehicle ? changed : values);
       const papers = values.remind ? paperReminderOps({ ...values, id }, expiries, { reminders, newId }) : [];
-      if (!(await save([{ type: 'vehicle', id, set: { ...set, odometerKm: odometerKm ?? undefined } }, ...papers])))
-        return;
+      // Only a reading of its own can say whether the owner agreed to lower the odometer.
+      const reading = vehicle && odometerKm != null ? readingOps(tables, id, odometerKm, new Date().toISOString()) : [];
+      if (!vehicle) set.odometerKm = odometerKm ?? undefined;
+      if (!(await save([{ type: 'vehicle', id, set }, ...reading, ...papers]))) return;
       if (vehicle?.isPublic && changed.coverPhotoId) await askToShare([changed.coverPhotoId]);
       if (vehicle) navigation.goBack();
       else navigation.replace('VehicleDetail', { id });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Explained from '../../components/Explained';
 import Figure from '../../components/Figure';
 import List from '../../components/List';
 import Row from '../../components/Row';
@@ -22,7 +23,6 @@ export default function VehicleSpecsTab({ vehicle, header }) {
   const { bhp, torqueNm, mileageKmpl, fuelType, year, variant } = vehicle;
 
   const specs = {
-    odometer: [odometer && format.distanceValue(odometer.km, 0), format.distanceUnit],
     bhp: [bhp && format.number(bhp, 1), t('units.bhp')],
     torque: [torqueNm && format.number(torqueNm, 1), t('units.nm')],
     mileage: [mileageKmpl && format.distanceValue(mileageKmpl, 1), format.mileageUnit(fuelType)],
@@ -36,6 +36,19 @@ export default function VehicleSpecsTab({ vehicle, header }) {
       {header}
       <Card>
         <Row wrap align="flex-start">
+          <View style={styles.odometer}>
+            <Explained
+              accessibilityHint={t('odometer:history.title')}
+              onPress={() => navigation.navigate('Readings', { vehicleId: vehicle.id })}
+            >
+              <Figure
+                testID="spec-odometer"
+                label={t('fields.odometer')}
+                value={format.distanceValue(odometer?.km ?? 0, 0)}
+                unit={format.distanceUnit}
+              />
+            </Explained>
+          </View>
           {Object.entries(specs).map(([name, [value, unit]]) => (
             <Figure
               key={name}
@@ -62,4 +75,7 @@ export default function VehicleSpecsTab({ vehicle, header }) {
   return <List header={content} data={NO_ROWS} renderItem={null} />;
 }
 
-const styles = StyleSheet.create({ spec: { flexGrow: 1, flexBasis: '30%', minWidth: 96 } });
+const styles = StyleSheet.create({
+  odometer: { flexGrow: 1, minWidth: '30%' },
+  spec: { flexGrow: 1, flexBasis: '30%', minWidth: 96 },
+});

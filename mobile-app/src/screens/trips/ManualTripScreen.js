@@ -1,12 +1,9 @@
-import { odometerKm } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { manualTripOps, MAX_TRIP_KM, mileageOps } from '@pahiya/core/trips';
+import { manualTripOps, mileageOps } from '@pahiya/core/trips';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import FormScreen from '../../components/FormScreen';
-import Row from '../../components/Row';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
@@ -19,30 +16,25 @@ import { useNewId, useSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import CostFields from './CostFields';
 import NewTripFrame from './NewTripFrame';
+import ReadingFields, { checkReadings, READING_FIELDS } from './ReadingFields';
 
 const { distanceKm: tripKm } = RECORD_TYPES.trip.fields;
-// Many odometers show tenths of a kilometre.
-const reading = z.number().min(0).max(odometerKm.maxValue).nullable();
-const FIELDS = { distanceKm: tripKm.positive().nullable(), fromKm: reading, toKm: reading };
+const FIELDS = { distanceKm: tripKm.positive().nullable(), ...READING_FIELDS };
 const FIELDS_OF = { distance: ['distanceKm'], odometer: ['fromKm', 'toKm'] };
 
 function ManualTrip({ vehicle, frame }) {
   const { t } = useTranslation('trips');
-  const { inputs, distance, distanceUnit, kmPerUnit } = useFormat();
+  const format = useFormat();
+  const { inputs, distanceUnit, kmPerUnit } = format;
   const navigation = useNavigation();
   const [save, newId, tables, today] = [useSave(), useNewId(), useTables(), useToday()];
   const odometer = useOdometer(vehicle.id);
   const [way, setWay] = useState('distance');
 
-  function check(values) {
-    const missing = FIELDS_OF[way].filter((name) => values[name] === null);
-    if (missing.length || way === 'distance')
-      return Object.fromEntries(missing.map((name) => [name, t('problems.required')]));
-    const km = values.toKm - values.fromKm;
-    return {
-      toKm: km <= 0 ? t('manual.backward') : km > MAX_TRIP_KM && t('manual.tooFar', { limit: distance(MAX_TRIP_KM) }),
-    };
-  }
+  const check = (values) =>
+    way === 'distance'
+      ? { distanceKm: values.distanceKm === null && t('problems.required') }
+      : checkReadings(values, t, format);
 
   const { form, price } = useNewTripForm({
     vehicle,
@@ -82,7 +74,6 @@ function ManualTrip({ vehicle, frame }) {
   }, [way, vehicle.id]);
 
   const typed = useFormValues(form);
-  const kmField = { form, unit: distanceUnit, inputMode: 'decimal', required: true };
 
   return (
     <FormScreen {...frame} form={form} submitLabel={t('saveTrip')}>
@@ -92,12 +83,17 @@ function ManualTrip({ vehicle, frame }) {
         onChange={chooseWay}
       />
       {way === 'distance' ? (
-        <FormField {...kmField} name="distanceKm" label={t('distance')} autoFocus />
+        <FormField
+          form={form}
+          name="distanceKm"
+          unit={distanceUnit}
+          inputMode="decimal"
+          required
+          label={t('distance')}
+          autoFocus
+        />
       ) : (
-        <Row align="flex-start">
-          <FormField {...kmField} name="fromKm" label={t('manual.from')} grow />
-          <FormField {...kmField} name="toKm" label={t('manual.to')} autoFocus grow />
-        </Row>
+        <ReadingFields form={form} autoFocus />
       )}
       <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />
       <ReadingDoubt vehicleId={vehicle.id} odometerKm={typed.toKm} date={typed.date} />

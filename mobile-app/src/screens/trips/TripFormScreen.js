@@ -1,4 +1,5 @@
-import { mileageOps, redatedTiming } from '@pahiya/core/trips';
+import { roundTo } from '@pahiya/core/money';
+import { endReadingOp, mileageOps, redatedTiming, tripReadings } from '@pahiya/core/trips';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import DateField from '../../components/fields/DateField';
@@ -7,30 +8,44 @@ import VehiclePicker from '../../components/garage/VehiclePicker';
 import { useTripForm } from '../../hooks/trips/useTripForm';
 import { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
-import { useTables } from '../../hooks/useRecords';
-import { useSave } from '../../hooks/useSave';
+import { useLinkedRecords, useTables } from '../../hooks/useRecords';
+import { useFormSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import CostFields from './CostFields';
 import FinishedTripFrame from './FinishedTripFrame';
+import ReadingFields, { checkReadings, READING_FIELDS } from './ReadingFields';
 import StoryFields from './StoryFields';
 
 const NAMES = ['vehicleId', 'title', 'notes', 'photoIds', 'date', 'distanceKm', 'fuelPricePerUnit', 'mileageKmpl'];
 
 function TripForm({ trip, vehicle: savedVehicle, navigation }) {
   const { t } = useTranslation('trips');
-  const { distanceUnit } = useFormat();
-  const [save, tables, today] = [useSave(), useTables(), useToday()];
+  const format = useFormat();
+  const save = useFormSave();
+  const tables = useTables();
+  const today = useToday();
+  const [reading] = useLinkedRecords('reading', 'tripId', trip.id);
 
   const form = useTripForm({
-    initial: Object.fromEntries(NAMES.map((name) => [name, trip[name]])),
+    initial: {
+      ...Object.fromEntries(NAMES.map((name) => [name, trip[name]])),
+      ...(reading && tripReadings(trip, reading)),
+    },
+    fields: READING_FIELDS,
+    inputs: { fromKm: format.inputs.distance, toKm: format.inputs.distance },
+    check: (values) => reading && checkReadings(values, t, format),
     fuelTypeOf: ({ vehicleId }) => (vehicleId === trip.vehicleId && trip.fuelType) || vehicle.fuelType,
-    async onSubmit(_, changed) {
+    async onSubmit(values, { fromKm, toKm, ...changed }) {
       const set = {
         ...changed,
+        ...((fromKm ?? toKm) !== undefined && { distanceKm: roundTo(values.toKm - values.fromKm, 3) }),
         ...(changed.vehicleId && { fuelType: vehicle.fuelType }),
         ...(changed.date && redatedTiming(tables, trip, changed.date, { now: new Date().toISOString(), today })),
       };
-      const following = mileageOps(vehicle, set.mileageKmpl);
+      const following = [
+        ...mileageOps(vehicle, set.mileageKmpl),
+        ...(reading && set.distanceKm ? [endReadingOp(reading, values.toKm)] : []),
+      ];
       if (await save([{ type: 'trip', id: trip.id, set }, ...following])) navigation.goBack();
     },
   });
@@ -50,15 +65,19 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
   return (
     <FormScreen form={form} title={t('editTrip')} actions={picker} submitLabel={t('saveTrip')}>
       <StoryFields form={form} trip={trip} vehicle={vehicle} />
-      <FormField
-        form={form}
-        name="distanceKm"
-        label={t('distance')}
-        unit={distanceUnit}
-        hint={!trip.isManual && t('fields.distanceHint')}
-        inputMode="decimal"
-        required
-      />
+      {reading ? (
+        <ReadingFields form={form} />
+      ) : (
+        <FormField
+          form={form}
+          name="distanceKm"
+          label={t('distance')}
+          unit={format.distanceUnit}
+          hint={!trip.isManual && t('fields.distanceHint')}
+          inputMode="decimal"
+          required
+        />
+      )}
       {trip.isManual && <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />}
       <CostFields form={form} vehicle={vehicle} trip={vehicle.id === trip.vehicleId ? trip : undefined} asksMileage />
     </FormScreen>

@@ -1,21 +1,22 @@
 import { odometerKm } from '@pahiya/core/fields';
 import { readingOps } from '@pahiya/core/service';
-import { vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
-import Figure from '../../components/Figure';
+import Button from '../../components/Button';
 import FormScreen from '../../components/FormScreen';
-import HeroCard from '../../components/HeroCard';
+import GoneScreen from '../../components/GoneScreen';
 import FormField from '../../components/fields/FormField';
 import ReadingDoubt from '../../components/garage/ReadingDoubt';
 import useEntryForm, { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
-import { useOdometer, useTables } from '../../hooks/useRecords';
+import { useOdometer, useRecord, useTables } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
-import WithVehicle from './WithVehicle';
+import OdometerCard from './OdometerCard';
 
 function OdometerForm({ navigation, vehicle }) {
-  const { t } = useTranslation('service');
-  const [format, tables, save] = [useFormat(), useTables(), useSave()];
+  const { t } = useTranslation('odometer');
+  const format = useFormat();
+  const tables = useTables();
+  const save = useSave();
   const { km, reading } = useOdometer(vehicle.id);
 
   const form = useEntryForm({
@@ -24,28 +25,20 @@ function OdometerForm({ navigation, vehicle }) {
     inputs: { odometerKm: format.inputs.odometer },
     async onSubmit(values) {
       const ops = readingOps(tables, vehicle.id, values.odometerKm, new Date().toISOString());
-      if (await save(ops, { message: t('reading.saved') })) navigation.goBack();
+      if (await save(ops, { message: t('update.saved') })) navigation.goBack();
     },
   });
 
   const typed = useFormValues(form);
-  const last = reading && { km: format.distance(reading.km, 0), date: format.date(reading.date) };
+  const openInstead = (screen) => () => navigation.popTo(screen, { vehicleId: vehicle.id });
   return (
-    <FormScreen form={form} title={t('reading.title')} submitLabel={t('reading.save')}>
-      <HeroCard>
-        <Figure
-          size="figure"
-          label={vehicleName(vehicle)}
-          value={reading ? format.distanceValue(km, 0) : '—'}
-          unit={format.distanceUnit}
-          note={reading ? t(km > reading.km ? 'reading.lastAndTrips' : 'reading.last', last) : t('reading.none')}
-        />
-      </HeroCard>
+    <FormScreen form={form} title={t('update.title')} submitLabel={t('save')}>
+      <OdometerCard vehicle={vehicle} />
       <FormField
         form={form}
         name="odometerKm"
-        label={t('fields.odometer')}
-        hint={t('reading.hint')}
+        label={t('field')}
+        hint={t('update.hint')}
         unit={format.distanceUnit}
         inputMode="numeric"
         autoFocus
@@ -53,14 +46,17 @@ function OdometerForm({ navigation, vehicle }) {
         onSubmitEditing={form.submit}
       />
       <ReadingDoubt {...typed} vehicleId={vehicle.id} />
+      {Boolean(reading) && (
+        <>
+          <Button kind="link" label={t('history.title')} onPress={openInstead('Readings')} />
+          <Button kind="link" label={t('meter.open')} onPress={openInstead('MeterForm')} />
+        </>
+      )}
     </FormScreen>
   );
 }
 
 export default function OdometerFormScreen({ navigation, route }) {
-  return (
-    <WithVehicle id={route.params.vehicleId}>
-      {(vehicle) => <OdometerForm key={vehicle.id} navigation={navigation} vehicle={vehicle} />}
-    </WithVehicle>
-  );
+  const vehicle = useRecord('vehicle', route.params.vehicleId);
+  return vehicle ? <OdometerForm key={vehicle.id} navigation={navigation} vehicle={vehicle} /> : <GoneScreen />;
 }
