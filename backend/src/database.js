@@ -68,6 +68,7 @@ export async function runSql(db, { text, values }, { prepare = true } = {}) {
  * @param {string} [options.queue] The id of the row that `work` locks first. Those with one id run one at a time.
  * @param {string} [options.isolationLevel]
  * @param {number} [options.timeout] In ms.
+ * @param {boolean} [options.sqlOnly] Gives a `db` that serves `runSql` alone, for far less CPU than Prisma's takes.
  */
 export const transaction = (ctx, work, options) => ctx.db.$transaction(work, options);
 
@@ -99,9 +100,29 @@ function createTransactions(prismaClient, pool, pids) {
     transactions.set(connection, db);
   }
 
-  return (work, { queue, isolationLevel, timeout = TRANSACTION_MS } = {}) => {
+  async function withoutPrisma(work, isolationLevel) {
+    const connection = await pool.connect();
+    const db = {};
+    senders.set(db, connection);
+    transactions.set(connection, db);
+    try {
+      const level = isolationLevel ? `ISOLATION LEVEL ${isolationLevel.replace(/\B[A-Z]/g, ' $&')}` : '';
+      await connection.query(`BEGIN ${level}; SET LOCAL lock_timeout = ${LOCK_WAIT_MS}`);
+      const result = await work(db);
+      await connection.query('COMMIT');
+      connection.release();
+      return result;
+    } catch (error) {
+      // A connection that cannot roll back is closed.
+      await connection.query('ROLLBACK').then(() => connection.release(), connection.release);
+      throw error;
+    }
+  }
+
+  return (work, { queue, isolationLevel, timeout = TRANSACTION_MS, sqlOnly } = {}) => {
     const options = { isolationLevel, timeout, maxWait: CONNECTION_WAIT_MS };
-    const run = () => untilUnlocked(() => prismaClient.$transaction((db) => join(db).then(() => work(db)), options));
+    const withPrisma = () => prismaClient.$transaction((db) => join(db).then(() => work(db)), options);
+    const run = () => untilUnlocked(sqlOnly ? () => withoutPrisma(work, isolationLevel) : withPrisma);
     return queue ? lockQueue(queue, run) : run();
   };
 }

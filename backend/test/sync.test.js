@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { derivedId } from '@pahiya/core/records';
 import { describe, expect, test } from 'vitest';
 import { change, edit, erase, make } from '../../test/support/ops.js';
 import { useServer } from '../../test/support/useServer.js';
@@ -132,5 +133,66 @@ describe('POST /sync', () => {
     await sync(owner, [change(edit(car, { year: 2001 }))]);
     const reply = await sync(owner, [change(edit(car, { year: 2002 }))], cursor);
     expect(reply).toMatchObject({ restored: true, results: [], records: [{ data: { year: 2001 } }] });
+  });
+});
+
+describe('a deletion of more than a page of records', () => {
+  test('is whole, or waits whole for something unseen', async () => {
+    const { owner, car, vehicleId } = await ownerWithCar();
+    const hundred = () => change(...Array.from({ length: 100 }, () => make('expense', { vehicleId })));
+    let cursor;
+    for (let round = 0; round < 3; round += 1)
+      ({ cursor } = await sync(owner, Array.from({ length: 5 }, hundred), cursor));
+    const trip = make('trip', { vehicleId });
+    const latest = await sync(owner, [change(trip)], cursor);
+    const deleteHavingSeen = (seen) =>
+      sync(owner, [{ ...change(erase(car)), device: randomUUID(), seen }], latest.cursor);
+
+    for (const seen of [0, cursor]) {
+      const { results, records } = await deleteHavingSeen(seen);
+      expect([results[0].error, records]).toMatchObject([{ kind: 'wouldDelete', disputed: [{ id: car.id }] }, []]);
+    }
+    expect(await server.ctx.db.expense.count({ where: { vehicleId } })).toBe(1500);
+    const { records } = await deleteHavingSeen(latest.cursor);
+    expect(records.filter(({ deleted }) => deleted)).toHaveLength(1502);
+  });
+});
+
+describe('when releases overlap', () => {
+  test('a column that is added under a running server breaks no read or write, and keeps its values', async () => {
+    const { pool } = server.ctx;
+    const { owner, vehicleId } = await ownerWithCar();
+    const toll = make('expense', { vehicleId });
+    await sync(owner, [change(toll)]);
+    async function useEveryPath() {
+      const { id } = await owner.add('expense', { vehicleId });
+      await owner.patch(`/expenses/${id}`, { note: 'Toll' }).expect(200);
+      await owner.get('/expenses').expect(200);
+      await owner.delete(`/expenses/${id}`).expect(204);
+      expect(outcomes(await sync(owner, [change(edit(toll, { note: id }))]))).toEqual(['applied']);
+    }
+    await useEveryPath();
+    for (const table of ['User', 'Vehicle', 'Expense', 'RecordVersion', 'AppliedChange']) {
+      await pool.query(`ALTER TABLE "${table}" ADD COLUMN "later" integer NOT NULL DEFAULT 1`);
+    }
+    await pool.query('UPDATE "Expense" SET "later" = 2 WHERE "id" = $1', [toll.id]);
+    await useEveryPath();
+    expect((await pool.query('SELECT "later" FROM "Expense" WHERE "id" = $1', [toll.id])).rows).toEqual([{ later: 2 }]);
+  });
+
+  test('a record with a value that this release does not know can be edited and made private', async () => {
+    const { owner, car } = await ownerWithCar({ isPublic: true });
+    await server.ctx.db.vehicle.update({ where: { id: car.id }, data: { fuelType: 'hydrogen' } });
+    const reply = await sync(owner, [change(edit(car, { isPublic: false, year: 2030 }))]);
+    expect(find(reply, car).data).toMatchObject({ fuelType: 'hydrogen', isPublic: false, year: 2030 });
+  });
+
+  test('a service that release 1.0 generates a second time does not blank the first with its defaults', async () => {
+    const { owner, vehicleId } = await ownerWithCar();
+    const id = derivedId(randomUUID(), 'service');
+    const markDone = (set) => change({ ...make('maintenanceEvent', { vehicleId, createdAt: new Date(), ...set }), id });
+    await sync(owner, [markDone({ costInr: 1800, workshop: null })]);
+    const reply = await sync(owner, [markDone({ costInr: null, workshop: 'Sai Motors' })]);
+    expect(find(reply, { id }).data).toMatchObject({ costInr: 1800, workshop: 'Sai Motors' });
   });
 });

@@ -5,15 +5,16 @@ export const { sql, raw } = Prisma;
 
 const LIMIT_STEP = 20;
 
-const columnNames = (table) => Object.keys(Prisma[`${table}ScalarFieldEnum`]).map((name) => `"${name}"`);
+const columnLists = {};
+
+function listColumns(table, prefix) {
+  const names = Object.keys(Prisma[`${table}ScalarFieldEnum`]);
+  return raw(names.map((name) => `${prefix}"${name}"`).join());
+}
 
 /** In place of `*`: the columns that this release knows of a table such as 'User', under an `alias` if it has one. */
 export const columnsOf = (table, alias) =>
-  raw(
-    columnNames(table)
-      .map((name) => (alias ? `${alias}.${name}` : name))
-      .join(),
-  );
+  (columnLists[`${table} ${alias}`] ??= listColumns(table, alias ? `${alias}.` : ''));
 
 /** The start of an INSERT of whole rows. Any number of them make one statement, about ten times as fast as Prisma's. */
 export const insertInto = (table, rows) => sql`

@@ -9,7 +9,7 @@ import { epochOf } from '../sync/cursor.js';
 import { admitOps, wellFormed } from './admitOps.js';
 import { partsThatDelete, unseenAmong, wouldDelete } from './conflicts.js';
 import { deleteInPages, mayBeLargeDeletion } from './largeDeletions.js';
-import { deleteRecords, tableNameOf, upsertInto } from './rows.js';
+import { countRecords, deleteRecords, tableNameOf, upsertInto } from './rows.js';
 import { findVersions, versionsAfter } from './versions.js';
 import { loadWorkingSet } from './workingSet.js';
 
@@ -30,7 +30,7 @@ function effectsOf(before, after, ops) {
 async function checkLimit(db, owner, { type, growth }, now) {
   const limit = limitOf(type, owner, now);
   if (growth <= 0 || limit === Infinity) return;
-  if ((await db[type].count({ where: { ownerId: owner.id } })) + growth <= limit) return;
+  if ((await countRecords(db, type, owner.id)) + growth <= limit) return;
   const [code, plan] = hasPremium(owner, now) ? ['limitReached', 'Premium'] : ['premiumRequired', 'The free plan'];
   throw new ApiError(403, code, `${plan} holds ${limit} ${type}s.`, { limit: type });
 }
@@ -80,7 +80,7 @@ async function store(db, owner, changeId, { effects, versions }) {
  * Runs `work({ db, owner, apply })` in one transaction, under the owner's row lock.
  * `apply(change, author)` applies a change whole, or throws its refusal having written nothing, so that `work` may go on.
  */
-export function withOwnerLock(ctx, ownerId, work) {
+export function withOwnerLock(ctx, ownerId, work, options) {
   async function locked(db) {
     const owner = await lockRow(db, 'User', ownerId);
     if (!owner) throw unauthorized();
@@ -106,7 +106,7 @@ export function withOwnerLock(ctx, ownerId, work) {
     }
     return result;
   }
-  return transaction(ctx, locked, { queue: ownerId });
+  return transaction(ctx, locked, { ...options, queue: ownerId });
 }
 
 /**

@@ -4,11 +4,20 @@ import { columnsOf, insertInto, raw, sql } from '../sql.js';
 
 export const tableNameOf = (type) => `${type[0].toUpperCase()}${type.slice(1)}`;
 
+const quotedTable = (type) => raw(`"${tableNameOf(type)}"`);
+
 /** The start of a query for whole records of a type. */
-export const selectRecords = (type) =>
-  sql`SELECT ${columnsOf(tableNameOf(type))} FROM ${raw(`"${tableNameOf(type)}"`)}`;
+export const selectRecords = (type) => sql`SELECT ${columnsOf(tableNameOf(type))} FROM ${quotedTable(type)}`;
 
 export const findRecords = (db, type, ids) => runSql(db, sql`${selectRecords(type)} WHERE "id" = ANY (${ids})`);
+
+export async function countRecords(db, type, ownerId) {
+  const [{ count }] = await runSql(
+    db,
+    sql`SELECT count(*)::int FROM ${quotedTable(type)} WHERE "ownerId" = ${ownerId}`,
+  );
+  return count;
+}
 
 /** An owner's records whose link `field` names one of `ids`. */
 export function findLinkedRecords(db, ownerId, { type, field, ids, limit = null }) {
@@ -26,4 +35,4 @@ export const upsertInto = (table, rows) => sql`
   WHERE ${raw(`"${table}"`)}."ownerId" = EXCLUDED."ownerId"`;
 
 export const deleteRecords = (db, type, ids) =>
-  runSql(db, sql`DELETE FROM ${raw(`"${tableNameOf(type)}"`)} WHERE "id" = ANY (${ids})`);
+  runSql(db, sql`DELETE FROM ${quotedTable(type)} WHERE "id" = ANY (${ids})`);

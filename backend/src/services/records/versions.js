@@ -36,8 +36,9 @@ export function versionsAfter({ ops, effects, after }, { tables, versions }, { o
       : [deletionBy(author, counter)];
     return { id, ownerId: owner.id, type, counter, deleted: !record, edits };
   }
-  return effects.flatMap(({ type, written, deleted }) => [
-    ...written.map((record) => versionOf(type, record.id, record)),
-    ...deleted.map((id) => versionOf(type, id)),
-  ]);
+  // A page may end anywhere, so a record comes after those that it rests on, and goes before them.
+  return [
+    ...effects.flatMap(({ type, written }) => written.map((record) => versionOf(type, record.id, record))),
+    ...effects.toReversed().flatMap(({ type, deleted }) => deleted.map((id) => versionOf(type, id))),
+  ];
 }

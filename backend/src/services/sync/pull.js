@@ -5,6 +5,14 @@ import { sql } from '../sql.js';
 import { checksumsFor } from './checksums.js';
 import { writeCursor } from './cursor.js';
 
+async function countAfter(db, ownerId, counter) {
+  const [{ count }] = await runSql(
+    db,
+    sql`SELECT count(*)::int FROM "RecordVersion" WHERE "ownerId" = ${ownerId} AND "counter" > ${counter}`,
+  );
+  return count;
+}
+
 /** One page of the records written since a counter value. `db` and `owner` must show one moment of the account. */
 export async function readPage(db, owner, since, { limit = MAX_RECORDS_PER_REPLY, check }) {
   const versions = await runSql(
@@ -21,14 +29,13 @@ export async function readPage(db, owner, since, { limit = MAX_RECORDS_PER_REPLY
   }
   const reached = versions.at(-1)?.counter ?? owner.syncCounter;
   const more = reached < owner.syncCounter;
-  const later = { ownerId: owner.id, counter: { gt: reached } };
   return {
     records: versions.map(({ type, id, deleted }) =>
       deleted ? { type, id, deleted } : { type, id, data: found.get(id) },
     ),
     cursor: writeCursor(reached, owner.syncEpoch),
     more,
-    ...(more && { remaining: await db.recordVersion.count({ where: later }) }),
+    ...(more && { remaining: await countAfter(db, owner.id, reached) }),
     ...(!more && check && { checksums: await checksumsFor(db, owner.id) }),
   };
 }

@@ -46,7 +46,7 @@ function pull(ctx, ownerId, since, options) {
     if (!owner) throw unauthorized();
     return readPage(db, owner, since, options);
   }
-  return transaction(ctx, fromSnapshot, { isolationLevel: 'RepeatableRead' });
+  return transaction(ctx, fromSnapshot, { isolationLevel: 'RepeatableRead', sqlOnly: true });
 }
 
 export async function sync(ctx, user, { cursor, changes, release, limit, check }) {
@@ -67,8 +67,9 @@ export async function sync(ctx, user, { cursor, changes, release, limit, check }
   if (!changes.length) return { results: [], ...(await pull(ctx, user.id, counter, { limit, check })) };
   const seenByAll = Math.min(...changes.map(({ seen = cursor }) => readCursor(seen).counter));
   const arrived = await movedBackToNow(ctx, user.id, await yieldingToUnseen(ctx, user, seenByAll, changes));
-  return withOwnerLock(ctx, user.id, async (locked) => ({
+  const pushAndPull = async (locked) => ({
     results: await push(locked, arrived),
     ...(await readPage(locked.db, locked.owner, counter, { limit, check })),
-  }));
+  });
+  return withOwnerLock(ctx, user.id, pushAndPull, { sqlOnly: true });
 }

@@ -32,7 +32,7 @@ function editedSides({ ops }, { t, tables, words }) {
 }
 
 function wouldDeleteSides({ ops, error }, { t, tables, words }) {
-  const summaryOf = ({ type, id }) => words.summary(type, id) || words.typeName(type);
+  const summaryOf = ({ type, id }) => words.brief(type, id);
   const news = error.unseen.map((one) => t(one.isNew ? 'lines.added' : 'lines.changed', { what: summaryOf(one) }));
   const deleted = ops.filter((op) => op.delete).map((op) => t('lines.deleted', { what: summaryOf(op) }));
   return {
@@ -51,14 +51,14 @@ function deletedSides(change, { t, tables, words }) {
   const gone = revival?.parents[0] ?? change.error.parent ?? change.ops[0];
   const what = words.name(gone.type, gone.id);
   const lines = change.ops.flatMap(({ type, id, set = {}, was = {}, create }) => {
-    if (create) return t('lines.added', { what: words.summary(type, id) || words.typeName(type) });
+    if (create) return t('lines.added', { what: words.brief(type, id) });
     const edited = Object.keys(set).filter(
       (name) => !RECORD_TYPES[type].automatic.includes(name) && !isSameValue(set[name], was[name]),
     );
     return edited.map((name) => words.field(type, name, { ...change.deletedElsewhere?.[id], ...set }));
   });
   return {
-    question: t('deleted.question', { what }),
+    question: t(revival && gone.type === 'vehicle' ? 'deleted.vehicle' : 'deleted.question', { what }),
     theirs: { lines: [t('lines.deleted', { what })], action: t('deleted.theirs'), danger: true },
     mine: { lines, action: revival && t('deleted.mine', { what }) },
   };

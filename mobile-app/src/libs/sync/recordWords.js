@@ -67,25 +67,32 @@ export function createRecordWords({ t, format, find }) {
     return link ? name(link.to, stored) : String(stored);
   }
 
+  function details(type, record) {
+    const amount = record.amountInr ?? record.costInr;
+    const distance = record.distanceKm && format.distance(record.distanceKm);
+    return [
+      ownName(type, record),
+      record.note,
+      amount && format.inr(amount),
+      distance,
+      record.date && format.date(record.date),
+    ];
+  }
+  const dotted = (parts) => parts.filter(Boolean).join(' · ');
+
   return {
     typeName,
     name,
 
-    /** Such as "Toll · ₹900 · 8 Jan · Honda Activa". */
+    /** Such as "Toll · ₹900 · 8 Jan". */
+    brief: (type, id) => (find(type, id) && dotted(details(type, find(type, id)))) || typeName(type),
+
+    /** The same with its vehicle, or nothing for a record that this device never knew. */
     summary(type, id) {
       const record = find(type, id);
       if (!record) return '';
-      const amount = record.amountInr ?? record.costInr;
       const vehicle = find('vehicle', record.vehicleId ?? find('trip', record.tripId)?.vehicleId);
-      const parts = [
-        ownName(type, record),
-        record.note,
-        amount && format.inr(amount),
-        record.distanceKm && format.distance(record.distanceKm),
-        record.date && format.date(record.date),
-        vehicle && vehicleName(vehicle),
-      ];
-      return parts.filter(Boolean).join(' · ');
+      return dotted([...details(type, record), vehicle && vehicleName(vehicle)]);
     },
 
     /** Such as "Variant: ZXi". */
