@@ -14,7 +14,10 @@ import useSafetyActions from './useSafetyActions';
 export default function useContentMenu(targetType, { post, erase, onGone }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const [user, ask, attempt, safetyActions] = [useUser(), useAsk(), useAttempt(), useSafetyActions()];
+  const user = useUser();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const safetyActions = useSafetyActions();
 
   return ({ id: targetId, author, community, revision }) => {
     async function askToErase() {

@@ -12,7 +12,9 @@ import { usePeopleActions } from './usePeople';
 /** Gives `(target, person, onBlocked?)`, the menu entries that report something of a person's and block them. */
 export default function useSafetyActions() {
   const { t } = useTranslation('community');
-  const [user, ask, attempt] = [useUser(), useAsk(), useAttempt()];
+  const user = useUser();
+  const ask = useAsk();
+  const attempt = useAttempt();
   const { report } = useModerationActions();
   const { setBlocked } = usePeopleActions();
 

@@ -14,7 +14,11 @@ const NAMES = ['vehicleId', 'title', 'photoIds', 'date', 'costInr', 'part', 'mod
 export default function useBuildEntryForm(entry, start, shareOps) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
-  const [save, newId, tables, today, { inputs }] = [useFormSave(), useNewId(), useTables(), useToday(), useFormat()];
+  const save = useFormSave();
+  const newId = useNewId();
+  const tables = useTables();
+  const today = useToday();
+  const { inputs } = useFormat();
   const stored = entry ?? {
     ...start,
     modId: fields.modId.safeParse(start.modId).data,

@@ -10,7 +10,9 @@ import { useSave } from '../useSave';
 /** Gives a function that opens a build entry's menu: edit, share as a post, delete. */
 export default function useBuildEntryMenu({ id, title, vehicleId, expenseId, costInr, photoIds }) {
   const { t } = useTranslation('photos');
-  const [navigation, save, format] = [useNavigation(), useSave(), useFormat()];
+  const navigation = useNavigation();
+  const save = useSave();
+  const format = useFormat();
   const share = () => navigation.navigate('Compose', { kind: 'build', buildEntryId: id, vehicleId });
 
   async function erase() {

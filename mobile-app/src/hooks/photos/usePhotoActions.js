@@ -25,7 +25,8 @@ export default function usePhotoActions() {
   }
 
   function confirmErase(ids) {
-    const [count, places] = [ids.length, placesOf(ids)];
+    const count = ids.length;
+    const places = placesOf(ids);
     return confirm({
       title: t('erase.title', { count }),
       message: [t('erase.message', { count }), places && t('erase.inUse', { places })].filter(Boolean).join(' '),

@@ -12,7 +12,9 @@ import usePhotoActions from './usePhotoActions';
 /** Gives a function that opens a photo's menu: use as a cover, move, delete. */
 export default function usePhotoMenu(photo, { onRemoved }) {
   const { t } = useTranslation('photos');
-  const [vehicles, save, askToShare] = [useVehicles(), useSave(), useAskToShare()];
+  const vehicles = useVehicles();
+  const save = useSave();
+  const askToShare = useAskToShare();
   const { canMove, move, erase } = usePhotoActions();
   const removing = (action) => async () => (await action([photo.id], photo.albumId ?? 'loose')) && onRemoved();
 

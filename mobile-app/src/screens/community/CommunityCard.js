@@ -18,7 +18,9 @@ import describeCommunity from './describeCommunity';
 export default function CommunityCard({ community }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const [format, ask, attempt] = [useFormat(), useAsk(), useAttempt()];
+  const format = useFormat();
+  const ask = useAsk();
+  const attempt = useAttempt();
   const { leave } = useCommunityActions();
   const { id, name, description, myRole, memberCount, isBanned } = community;
 

@@ -41,7 +41,9 @@ const postFrom = ({ tripId, vehicleId, photoIds, ...values }, tables) => ({
 export default function ComposeForm({ draft, origin: originNow, initial, opensPost }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const [tables, format, ask] = [useTables(), useFormat(), useAsk()];
+  const tables = useTables();
+  const format = useFormat();
+  const ask = useAsk();
   const consent = useConsentToShare('post');
   const publish = usePublishPost();
   // The fields do not follow their source while the form is open, so neither does what they are said to start from.

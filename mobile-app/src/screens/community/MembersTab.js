@@ -1,6 +1,7 @@
 import { isStaff, MEMBER_ROLES, moderates, outranks } from '@pahiya/core/community';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -23,7 +24,8 @@ export default function MembersTab({ community, header }) {
   const user = useUser();
   const { mayModerate } = useModerating(community);
   const { appoint } = useCommunityActions();
-  const [ask, attempt] = [useAsk(), useAttempt()];
+  const ask = useAsk();
+  const attempt = useAttempt();
 
   const isOwner = community.myRole === 'owner';
   const menuTitle = ({ handle }) => t(isOwner ? 'page.roleOf' : 'page.memberMenu', { handle });
@@ -34,7 +36,12 @@ export default function MembersTab({ community, header }) {
       label: t(`roles.${value}`),
       subtitle: t(`roleHints.${value}`),
     }));
-    const sanctions = SANCTIONS.map((value) => ({ value, label: t(`decide.${value}.title`), danger: true }));
+    const sanctions = SANCTIONS.map((value) => ({
+      value,
+      label: t(`decide.${value}.title`),
+      icon: UserX,
+      danger: true,
+    }));
     const options = isOwner ? [...roles, ...sanctions] : sanctions;
     const choice = await choose({ title: menuTitle(member.user), options, value: member.role });
     if (!choice || choice === member.role) return;

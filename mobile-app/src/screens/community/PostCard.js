@@ -27,7 +27,9 @@ import StatusBanner from './StatusBanner';
 export default function PostCard({ post, isInCommunity, onGone, onComments }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const [format, attempt, deletePost] = [useFormat(), useAttempt(), useDeletePost()];
+  const format = useFormat();
+  const attempt = useAttempt();
+  const deletePost = useDeletePost();
   const { isLiked, likeCount, toggle } = useLike(post);
   const [storyRef, shareStory] = useShareCard();
   const openMenu = useContentMenu('post', { post, erase: deletePost, onGone });

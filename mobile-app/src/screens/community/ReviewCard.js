@@ -17,7 +17,8 @@ import Byline from './Byline';
 export default function ReviewCard({ item: { targetType, targetId, author, content }, actions, children }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const [user, format] = [useUser(), useFormat()];
+  const user = useUser();
+  const format = useFormat();
   if (!content)
     return (
       <Card>

@@ -14,7 +14,9 @@ const RECENT_TRIPS = 30;
 /** Picks one of the latest finished trips. Older ones are shared from the Journal. */
 export default function TripField({ value, onChange, error }) {
   const { t } = useTranslation('community');
-  const [trips, tables, format] = [useRecords('trip'), useTables(), useFormat()];
+  const trips = useRecords('trip');
+  const tables = useTables();
+  const format = useFormat();
   const chosen = useRecord('trip', value);
   const titleOf = (trip) => tripTitle(t, trip, tables.vehicle.get(trip.vehicleId));
   const finished = trips.filter(({ status }) => status === 'completed');

@@ -11,7 +11,10 @@ import { useFormSave, useNewId } from '../../hooks/useSave';
 
 function AlbumForm({ navigation, album, vehicleId }) {
   const { t } = useTranslation('photos');
-  const [save, newId, vehicles, hasRoom] = [useFormSave(), useNewId(), useVehicles(), useLimit('album')];
+  const save = useFormSave();
+  const newId = useNewId();
+  const vehicles = useVehicles();
+  const hasRoom = useLimit('album');
 
   const form = useEntryForm({
     initial: {

@@ -27,7 +27,9 @@ import SelectionBar from './SelectionBar';
 export default function AlbumScreen({ navigation, route }) {
   const { t } = useTranslation('photos');
   const albumId = route.params.id;
-  const [album, photos, isFirstPull] = [useRecord('album', albumId), useSteadyPhotosIn(albumId), useIsFirstPull()];
+  const album = useRecord('album', albumId);
+  const photos = useSteadyPhotosIn(albumId);
+  const isFirstPull = useIsFirstPull();
   const openMenu = useAlbumMenu(album, photos);
   const { setShared } = usePhotoActions();
   const [selection, setSelection] = useState(null);

@@ -13,7 +13,9 @@ import { useTables } from '../../hooks/useRecords';
 /** Above an album's grid: what it holds, how its uploads stand, and ways to select many photos at once. */
 export default function AlbumSummary({ albumId, photos, isSelecting, onSelect }) {
   const { t } = useTranslation('photos');
-  const [tables, user, isOnline] = [useTables(), useUser(), useOnline()];
+  const tables = useTables();
+  const user = useUser();
+  const isOnline = useOnline();
   const isSending = useAccountState(({ failure }) => !failure) && isOnline;
   const isLoose = albumId === 'loose';
   // A shared photo may be in a post, which this device cannot tell.

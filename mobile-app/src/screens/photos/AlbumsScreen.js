@@ -14,7 +14,9 @@ import PhotoAllowance from './PhotoAllowance';
 
 export default function AlbumsScreen() {
   const { t } = useTranslation('photos');
-  const [albums, photos, addAlbum] = [useAlbums(), useRecords('photo'), useNewAlbum()];
+  const albums = useAlbums();
+  const photos = useRecords('photo');
+  const addAlbum = useNewAlbum();
 
   const header = (
     <>

@@ -19,7 +19,8 @@ export default function BuildEntryForm({ entry, start }) {
   const { consent, shareOps } = useShareOnSave();
   const form = useBuildEntryForm(entry, start, shareOps);
   const { vehicleId, costInr } = useFormValues(form);
-  const [vehicle, today] = [useRecord('vehicle', vehicleId), useToday()];
+  const vehicle = useRecord('vehicle', vehicleId);
+  const today = useToday();
   const field = (name) => ({ form, name, label: t(`build.fields.${name}`) });
 
   function nameAfter(mod) {

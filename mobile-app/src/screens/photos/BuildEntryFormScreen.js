@@ -9,7 +9,8 @@ import BuildEntryForm from './BuildEntryForm';
 export default function BuildEntryFormScreen({ route }) {
   const { t } = useTranslation('photos');
   const { id, vehicleId, modId, part } = route.params ?? {};
-  const [entry, vehicles] = [useRecord('buildEntry', id), useVehicles()];
+  const entry = useRecord('buildEntry', id);
+  const vehicles = useVehicles();
   const vehicle = vehicles.find((one) => one.id === vehicleId) ?? vehicles[0];
 
   if (id && !entry) return <GoneScreen />;

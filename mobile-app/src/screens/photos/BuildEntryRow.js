@@ -32,7 +32,8 @@ function OwnerControls({ entry }) {
 export default function BuildEntryRow({ entry, isEditable, first, last }) {
   const styles = useStyles();
   const { t } = useTranslation('photos');
-  const [navigation, format] = [useNavigation(), useFormat()];
+  const navigation = useNavigation();
+  const format = useFormat();
   const { id, title, date, costInr, notes, modId, photoIds } = entry;
   const part = entry.part === title ? null : entry.part;
   const Heading = isEditable ? Tappable : View;

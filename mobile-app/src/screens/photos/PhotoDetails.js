@@ -7,6 +7,7 @@ import SwitchField from '../../components/fields/SwitchField';
 import UploadBanner from '../../components/photos/UploadBanner';
 import usePhotoActions from '../../hooks/photos/usePhotoActions';
 import { usePhotosStillVisible } from '../../hooks/photos/usePhotos';
+import { useAccountState } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
 
 /** Under one's own photo in the viewer: when it was added, where it shows, and who can see it. */
@@ -15,6 +16,10 @@ export default function PhotoDetails({ photo }) {
   const format = useFormat();
   const { placesOf, setShared } = usePhotoActions();
   const places = placesOf([photo.id]);
+  const isUnsent = useAccountState(({ changes }) =>
+    changes.some(({ ops }) => ops.some(({ id, set }) => id === photo.id && set?.isShared)),
+  );
+  const sharing = isUnsent || !photo.blobUrl ? t('notYet.public') : t('share.isOn');
   const privacy = usePhotosStillVisible().has(photo.id) ? t('notYet.private') : t('share.isOff');
   return (
     <>
@@ -25,7 +30,7 @@ export default function PhotoDetails({ photo }) {
       <SwitchField
         icon={photo.isShared ? Users : Lock}
         label={t('share.toggle')}
-        hint={photo.isShared ? t('share.isOn') : privacy}
+        hint={photo.isShared ? sharing : privacy}
         value={photo.isShared}
         onChange={(isShared) => setShared([photo.id], isShared)}
       />

@@ -16,7 +16,8 @@ import BuildEntryRow from './BuildEntryRow';
 
 export default function VehicleBuildLogTab({ vehicle, header }) {
   const { t } = useTranslation('photos');
-  const [navigation, format] = [useNavigation(), useFormat()];
+  const navigation = useNavigation();
+  const format = useFormat();
   const linked = useLinkedRecords('buildEntry', 'vehicleId', vehicle.id);
   const entries = useMemo(() => [...linked].sort(newestFirst), [linked]);
 
