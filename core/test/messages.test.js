@@ -24,6 +24,7 @@ test.each(MESSAGES)('$issuer', ({ text, right }) => {
 test.each([
   ['Avl Bal Rs 5,000.00. Rs 200 debited on 05-01-2027 to VPA shreepetroleum@bank', 'fuel 200 2027-01-05'],
   ['Your FASTag is debited with Rs 115 at Nadipur on 12-Dec-2026. Bal Rs 385. Recharge now', 'toll 115 2026-12-12'],
+  ['Toll Paid!\n\nRs.85 for MH12AB0001\n\nAt Nadipur\n\nOn 2026-03-15', 'toll 85 2026-03-15'],
   ['₹300 paid to Jio-bp Baner on 25 Dec', 'fuel 300 2026-12-25'],
   ['Rs 600 paid at NAYARA on 06/01/2027. If the transaction failed, it will be refunded.', 'fuel 600 2027-01-06'],
   ['A/c X1 DEBIT:Rs.983.75 SAMPLE FUELS Bal:Rs.1234.67', 'fuel 983.75 2027-01-07'],

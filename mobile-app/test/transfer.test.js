@@ -1,10 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { sumInr } from '@pahiya/core/money';
 import { DRIVVO } from '../../test/support/logbooks';
-import { press, record, renderApp } from './support/renderApp';
+import { press, record, renderApp, type } from './support/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -56,6 +57,24 @@ test('a full disk stops an import with a message, and it can be tried again', as
   await press('Import 5 entries');
   await screen.findByText('5 entries added to your Swift');
   expect(await stored('expense')).toHaveLength(5);
+});
+
+test('an Excel file opens at its choice of sheet', async () => {
+  const { stored } = await renderApp({ path: 'import', records: [record('vehicle')] });
+  offerFile(new Uint8Array(readFileSync(`${__dirname}/../../test/support/imports/two-sheets.xlsx`)));
+  await press('Choose a file');
+  await press('Tolls', 'radio');
+  await press('Import 1 entry');
+  await screen.findByText('1 entry added to your Swift');
+  expect(await stored('expense')).toMatchObject([{ category: 'toll', amountInr: 85, date: '2026-03-04' }]);
+});
+
+test('a single message opens its form filled in', async () => {
+  await renderApp({ path: 'import', records: [record('vehicle')] });
+  await press('Paste messages');
+  await type('Bank, UPI or FASTag messages', 'Rs.1,500.00 spent at SAMPLEFUELS on 15/03/26.');
+  await press('Read them');
+  expect(await screen.findByDisplayValue('1500')).toBeOnTheScreen();
 });
 
 test('an export is downloaded as its owner, shared, and saved to a chosen folder', async () => {

@@ -1,6 +1,6 @@
 import { RELEASE_SITES } from '../support/buildSites.js';
 import { importFile } from '../support/imports.js';
-import { chooseFile } from '../support/staffConsole.js';
+import { chooseCsv, chooseFile, DESK, giveReason, signInToConsole } from '../support/staffConsole.js';
 import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
 
 const TOLL = 'Rs.85 paid at Sample Ghat Toll Plaza for MH12AB0001 on 15-03-2026 09:11:00 with FASTag. Bal Rs.215.';
@@ -76,6 +76,21 @@ test('a pasted toll opens its form, and its statement adds only the other vehicl
     { vehicleId: alto.id, category: 'toll', amountInr: 40, note: 'Nadipur · 18:00' },
     { vehicleId: car.id, category: 'toll', amountInr: 85, date: '2026-03-15' },
   ]);
+});
+
+test('staff say what an unknown column and a misspelt make are', async ({ server, anotherPhone }) => {
+  const desk = await anotherPhone(DESK);
+  await signInToConsole(desk, server, await server.signUp({ role: 'platformModerator' }), 'catalogue/import');
+  const sheet = (price) =>
+    `Name,Category,Lowest price,Highest price,Fits,About\nVisor,Body kits,${price},,Bike / Royal Enfeild,Tall`;
+  await chooseCsv(desk, sheet(900));
+  await field(desk, 'About').selectOption('Description');
+  await field(desk, 'Which make is “Royal Enfeild”?').selectOption('Royal Enfield');
+  await button(desk, 'Import 1 row').click();
+  await giveReason(desk, 'Import', 'January list');
+
+  await chooseCsv(desk, sheet(950).replace('Enfeild', 'Enfield'));
+  await expect(desk.getByRole('row', { name: /Visor.*Royal Enfield.*Tall.*₹900.*₹950/ })).toBeVisible();
 });
 
 test.describe('the installed web app', () => {

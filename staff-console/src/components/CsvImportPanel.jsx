@@ -117,7 +117,7 @@ export default function CsvImportPanel({ path, noun, format, columns, template, 
         </Notice>
       )}
       {preview && (
-        <>
+        <fieldset disabled={check.isPending} className="contents">
           {upload.sheets.length > 1 && (
             <Field
               className="max-w-md"
@@ -145,7 +145,7 @@ export default function CsvImportPanel({ path, noun, format, columns, template, 
             <Button kind="plain" onClick={() => setChecked(null)}>
               Discard
             </Button>
-            {changes > 0 && isUnderstood && !check.isPending && (
+            {changes > 0 && isUnderstood && (
               <ActionButton
                 kind="primary"
                 label={`Import ${countOf(changes, 'row')}`}
@@ -159,7 +159,7 @@ export default function CsvImportPanel({ path, noun, format, columns, template, 
               />
             )}
           </div>
-        </>
+        </fieldset>
       )}
     </Card>
   );

@@ -12,7 +12,7 @@ const MAX_CHARACTERS = 1_000_000;
 const ADVICE =
   /\b(not (you|u)\b|if\b|never share|do not share|to (block|report|dispute)|for (dispute|quer|help)|t&c)[^]*/i;
 const FAILED =
-  /fail|declin|unsuccess|not (been )?(success|process|complet|debit|charg)|could ?n.?t|rejected|cancell?ed|insufficient|असफल|विफल/i;
+  /fail|declin|unsuccess|not (been )?(success|process|complet|debit|charg)|could ?n.?t|rejected|cancell?ed|due to (insufficient|low)|असफल|विफल/i;
 const NOT_YET =
   /\b(will|shall|to) be (auto.?)?(debit|deduct|charg|paid)|\b(is|are|now|amount|amt|payment|total|min\w*) (over)?due\b|\bdue (on|by|date)|request|scheduled|pending|pay now|\bup ?to (rs|inr|₹)|pre.?approved|\bconvert\b|\b(get|win|earn|save|enjoy) (flat )?(rs|inr|₹|\d)/i;
 const RETURNED = /\binterest (of |inr|rs)|refund|revers(al|ed)|credited back/i;
@@ -24,7 +24,7 @@ const PAYMENT = /\b(txn|transaction|payment|purchase|used|using|swiped|toll|park
 const TAG = /fast ?t?ag|\bnetc\b|\btag\b|\btoll/i;
 // Banks run a shop's words together and cut its name short, so these match within words.
 const FUEL_SHOP =
-  /fuel|\bfue?$|petro(?!n)|filling|\bfill\w*$|hpcl|bpcl|iocl|indian ?oil|nayara|jio.?bp|\b(shell|essar|hp|igl|mgl|cng)\b(?! gas)|ev ?charg/i;
+  /fuel|\bfue?$|petro(?!n)|filling|\bfill\w*$|hpcl|bpcl|iocl|indian ?oil|nayara|jio.?bp|\b(shell|essar|[hb]p|igl|mgl|cng)\b(?! gas)|ev ?charg/i;
 // An oil company's card pays for groceries too.
 const BRANDED_CARD = /(\S+ ){1,4}card\b/gi;
 const MAY_BE_FOR_VEHICLE =

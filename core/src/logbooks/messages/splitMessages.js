@@ -11,22 +11,23 @@ const WORDS_OF_A_MESSAGE = 7;
 const isSentence = (line) => line.split(/\s+/, WORDS_OF_A_MESSAGE).length === WORDS_OF_A_MESSAGE;
 
 /** A message has one amount, and runs on only where its next line reads as a continuation. */
-function startsAnother(lines, line) {
+function startsAnother(lines, line, followsGap) {
   const text = lines.join('\n');
   if (text.length > LONGEST_MESSAGE) return true;
   if (amountIn(line) && (amountIn(text) || (isCode(text) && !CARRIES_ON.test(line)))) return true;
-  return lines.some(isSentence) && isSentence(line) && !CARRIES_ON.test(line);
+  const isApart = followsGap ? !lines.every((one) => OPENING.test(one)) : lines.some(isSentence) && isSentence(line);
+  return isApart && !(CARRIES_ON.test(line) && !(followsGap && isSentence(line)));
 }
 
 /** The messages in pasted text, as `{ line, text }`, with or without blank lines between them. */
 export function splitMessages(pasted) {
   const messages = [];
   let current = null;
-  for (const [index, typed] of pasted.split(/\r\n?|\n/).entries()) {
+  const typedLines = pasted.split(/\r\n?|\n/);
+  for (const [index, typed] of typedLines.entries()) {
     const line = typed.trim().slice(0, LONGEST_MESSAGE).replace(CHAT_STAMP, '');
-    if (!line || CHAT_STAMP.test(typed)) current = null;
     if (!line) continue;
-    if (!current || startsAnother(current.lines, line)) {
+    if (!current || CHAT_STAMP.test(typed) || startsAnother(current.lines, line, !typedLines[index - 1].trim())) {
       const lines = [];
       while (current?.lines.length > 1 && OPENING.test(current.lines.at(-1))) lines.unshift(current.lines.pop());
       current = { line: index + 1 - lines.length, lines };

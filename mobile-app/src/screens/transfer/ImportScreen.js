@@ -1,10 +1,10 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
 import NoVehicles from '../../components/garage/NoVehicles';
 import useImport from '../../hooks/transfer/useImport';
-import useBackButton from '../../hooks/useBackButton';
 import ImportColumns from './ImportColumns';
 import ImportDone from './ImportDone';
 import ImportProgress from './ImportProgress';
@@ -26,7 +26,7 @@ export default function ImportScreen({ route, navigation }) {
   // The source whose columns the owner has opened. Questions open them too, until they are answered.
   const [inspected, setInspected] = useState(null);
   const showsColumns = Boolean(source) && inspected === source;
-  useBackButton(showsColumns, () => setInspected(null));
+  usePreventRemove(showsColumns && Boolean(rows), () => setInspected(null));
 
   const screen = (content) => <Screen title={t('import.title')}>{content}</Screen>;
   if (!vehicle) return screen(<NoVehicles />);
