@@ -19,6 +19,7 @@ const layer = (files, ...patterns) => ({
 const never = (regex, message) => ({ regex, message });
 
 const THROUGH_HOOKS = never('^(axios|idb)$|async-storage|^(\\.\\./)+(api|offline|services)/', 'Screens use hooks.');
+const OWN_TOAST = never('^sonner', 'Import toast from components/toast, which has a twin for browsers.');
 
 // A folder of screens may import only from those after it, so that no circle can form. Unlisted folders come last.
 const SCREEN_ORDER = ['garage', 'community', 'transfer', 'trips', 'photos', 'service', 'expenses'];
@@ -29,6 +30,7 @@ const screenLayers = readdirSync(new URL('mobile-app/src/screens', import.meta.u
   return layer(
     [`mobile-app/src/screens/${folder}/**`],
     THROUGH_HOOKS,
+    OWN_TOAST,
     never(`^\\.\\./(${barred})/`, 'Move what two folders of screens share into components/.'),
   );
 });
@@ -105,7 +107,12 @@ export default [
   ),
   layer(['mobile-app/src/components/**'], THROUGH_HOOKS, never('/screens/', 'Components know nothing of screens.')),
   ...screenLayers,
-  layer(['mobile-app/src/hooks/**'], never('/screens/', 'Hooks know nothing of screens.')),
+  layer(
+    ['mobile-app/src/hooks/**'],
+    never('/screens/', 'Hooks know nothing of screens.'),
+    never('/services/', 'Take device services from useServices().'),
+    OWN_TOAST,
+  ),
   layer(
     ['mobile-app/src/{api,libs,offline,services}/**'],
     never('/(screens|components|hooks)/', 'This layer knows nothing of the UI.'),
