@@ -7,7 +7,7 @@ import {
   stepMeter,
   unpackPoints,
   withShortTrail,
-} from '@pahiya/core/trips';
+} from '@pahiya/core/trips/recording';
 import { createStore } from 'zustand/vanilla';
 import { createTaskQueue } from '../taskQueue';
 import { accountStorage, scopedStorage } from '../scopedStorage';

@@ -1,4 +1,4 @@
-import { packPoints, unpackPoints } from '@pahiya/core/trips';
+import { packPoints, unpackPoints } from '@pahiya/core/trips/recording';
 
 const RECORDED_CHUNK = 240;
 const CACHED_CHUNK = 5000;
