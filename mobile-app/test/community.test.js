@@ -22,6 +22,13 @@ const POST = {
 
 const page = (...items) => ({ items, nextCursor: null });
 
+test("a stranger's story opens though its place is of a category that this release does not know", async () => {
+  const places = [{ id: 'p', name: 'Tamhini falls', category: 'waterfall', lat: 38.5, lng: -120.2 }];
+  const post = { ...POST, story: { ...POST.story, places } };
+  await renderApp({ path: `posts/${POST.id}`, replies: { [`GET /posts/${POST.id}`]: () => post } });
+  expect(await screen.findAllByText(/Tamhini falls/)).not.toHaveLength(0);
+});
+
 test('pulling the feed down refreshes it, and a story card goes to other apps as a file', async () => {
   const feed = jest.fn(() => page(POST));
   await renderApp({ path: 'community', replies: { 'GET /feed': feed } });

@@ -36,6 +36,7 @@ export default function useSignOut() {
 
   /** Gives whether to go on. */
   async function endRunningTrip() {
+    if (recorder.state.getState().userId !== account.id) await recorder.open(account.id);
     const { tables } = account.state.getState();
     const trip = tables.trip?.get(recorder.state.getState().recording?.tripId);
     if (!trip) return true;

@@ -4,7 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 
 // A later release's category, fuel, type, kind or status has no word here, and reads as "Other".
-const NAME_OF_A_CHOICE = /(^|\.)(categories|\w*[tT]ypes|kinds|status)\.\w+$/;
+const NAME_OF_A_CHOICE = /(^|\.)(categories|\w*[tT]ypes|kinds|subjects|status)\.\w+$/;
 const parseMissingKeyHandler = (key, fallback) => fallback ?? (NAME_OF_A_CHOICE.test(key) ? i18next.t('other') : key);
 
 if (Platform.OS === 'web') i18next.on('languageChanged', (code) => (document.documentElement.lang = code));

@@ -48,7 +48,11 @@ describe.each(readdirSync(import.meta.dirname).filter((name) => name.startsWith(
 
     // A sample holds no tokens, so the first sync ends the sign-in and the second follows a new one.
     await Object.assign(phone, { onRequest: (send) => send() }).account.sync();
+    const cursors = [];
+    phone.onRequest = (send, { data }) => (cursors.push(JSON.parse(data).cursor), send());
     await (await phone.launch(owner)).account.sync();
+    expect(cursors).not.toContain(0);
+    expect(phone.state()).toMatchObject({ changes: [], damagedChanges: 0, failure: null });
     expect(sampled(await storedOn(server, owner))).toMatchObject(shown.map(({ updatedAt, ...record }) => record));
   });
 });

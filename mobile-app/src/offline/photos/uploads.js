@@ -19,7 +19,7 @@ export function openUploads(account, copies) {
   let pause = NO_PAUSE;
   const photoOf = (id) => account.state.getState().tables.photo?.get(id);
   const note = (part, id, value) => state.setState((now) => ({ [part]: { ...now[part], [id]: value } }));
-  const keepFailures = () => account.storage.write(FAILURES_KEY, state.getState().failures);
+  const storeFailures = () => account.storage.write(FAILURES_KEY, state.getState().failures);
   const isOnServer = ({ id, blobUrl, updatedAt }) => Boolean(blobUrl || (updatedAt && sent.get(id) === updatedAt));
 
   /** The photos whose bytes are here and not on the server. */
@@ -42,7 +42,7 @@ export function openUploads(account, copies) {
         pause = { failure, since: Date.now(), ms: Math.min(2 * pause.ms, HOUR_MS) };
       if (FINAL_STATUSES.includes(failure.status)) {
         note('failures', id, failure.code);
-        await keepFailures();
+        await storeFailures();
       }
       throw failure;
     }
@@ -84,7 +84,7 @@ export function openUploads(account, copies) {
 
     forgetFailures() {
       state.setState({ failures: {} });
-      return keepFailures();
+      return storeFailures();
     },
   };
 }
