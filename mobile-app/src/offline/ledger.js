@@ -1,19 +1,10 @@
-import { localDay } from '@pahiya/core/dates';
-import {
-  applyOps,
-  checkOp,
-  isDerivedId,
-  MAX_OPS_PER_CHANGE,
-  MAX_OPS_PER_REQUEST,
-  RECORD_TYPES,
-  withReplacedValues,
-} from '@pahiya/core/records';
+import { applyOps, isDerivedId, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { withReadingRecords } from '@pahiya/core/service';
-import { withoutUnknownValues } from '@pahiya/core/sync';
 import { createStore } from 'zustand/vanilla';
+import { checkedOps, seenThrough } from './authoring';
 import { countOps, packChanges } from './batches';
 import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts';
-import { keepingDeleted, lastKnownIn, lineageOf } from './lastKnown';
+import { keepingDeleted, lastKnownIn } from './lastKnown';
 import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
 import { opsLostInRestore } from './recovery';
 import { afterDeleting, afterDiscarding, afterMakingRoom, afterReplacing, mendedBy } from './repairs';
@@ -33,7 +24,8 @@ export async function openLedger({ storage, newId, now }) {
   let isClosed = false;
 
   function publish(tables) {
-    const [base, changes] = [server.tables(), outbox.changes()];
+    const base = server.tables();
+    const changes = outbox.changes();
     const isStale = published.base !== base || published.changes !== changes;
     published = { base, changes };
     state.setState({
@@ -70,38 +62,12 @@ export async function openLedger({ storage, newId, now }) {
     await server.store(reply, reply.more ? undefined : now().toISOString());
   }
 
-  function check(ops, view) {
-    const { tables } = state.getState();
-    const moment = { now: now().toISOString(), today: localDay(now()) };
-    const latest = new Map();
-    return ops.flatMap((op) => {
-      if (op.delete) return [op];
-      const { type, id } = op;
-      const seenRecord = view.tables[type]?.get(id);
-      const before = op.create ? undefined : (latest.get(id) ?? tables[type]?.get(id) ?? seenRecord);
-      const checked = checkOp(withoutUnknownValues(op), { before, ...moment });
-      if (checked.issues) throw Object.assign(new Error(`This ${type} is not valid`), { code: 'invalid', ...checked });
-      latest.set(id, { ...before, ...checked.op.set });
-      if (!Object.keys(checked.op.set).length) return [];
-      // A form that meant to generate a record may find that another phone just has. It saw no values on it.
-      const replaced = seenRecord ?? (tables[type]?.has(id) ? RECORD_TYPES[type].defaults : before);
-      return [before && !op.was ? withReplacedValues(checked.op, replaced) : checked.op];
-    });
-  }
+  const check = (ops, view) =>
+    checkedOps(ops, { tables: state.getState().tables, seenTables: view.tables, now: now() });
 
-  /** An unsent change hides what has since been pulled about its records, so ops on those have seen no more than it had. */
-  function seenFor(ops, view) {
-    const older = outbox
-      .changes()
-      .filter((change) => change.device && change.seen !== view.seen && !isConflict(change));
-    if (!older.length || view.seen !== state.getState().seen) return view.seen;
-    const find = lastKnownIn(outbox.changes(), server.tables());
-    const lineageIds = (list) => new Set(list.flatMap((op) => lineageOf(op, find).map(({ id }) => id)));
-    const meets = (list, ids) => list.some(({ id }) => ids.has(id));
-    const edits = ops.filter((op) => !op.create);
-    const own = lineageIds(edits);
-    const hiding = own.size && older.find((change) => meets(change.ops, own) || meets(edits, lineageIds(change.ops)));
-    return hiding ? hiding.seen : view.seen;
+  function seenFor(ops, { seen }) {
+    const isPresent = seen === state.getState().seen;
+    return isPresent ? seenThrough(outbox.changes(), ops, { seen, serverTables: server.tables() }) : seen;
   }
 
   const changeOf = (ops, order) => ({ id: newId(), order, savedAt: now().toISOString(), ops });

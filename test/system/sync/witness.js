@@ -30,6 +30,12 @@ function factsIn({ type, id, set, suggested = [] }) {
 
 const unsentFacts = ({ changes }) => changes.flatMap(({ ops }) => ops.flatMap(factsIn));
 
+/** The ops that are in one state's outbox and not in another's. */
+function opsOnlyIn({ changes }, other) {
+  const known = new Set(other.changes.map(({ ops }) => ops));
+  return changes.flatMap(({ ops }) => (known.has(ops) ? [] : ops));
+}
+
 /** The facts that one set of tables shows and another does not. */
 function factsOnlyIn(tables, others) {
   return Object.entries(tables).flatMap(([type, table]) => {
@@ -114,15 +120,21 @@ export function createWitness() {
       const appeared = factsOnlyIn(after.tables, before.tables);
       const vanished = factsOnlyIn(before.tables, after.tables);
       const deleted = vanished.filter((fact) => fact.endsWith('exists')).map(idOf);
-      const stillUnsent = new Set(unsentFacts(after));
+      const stillUnsent = new Set(opsOnlyIn(after, before).flatMap(factsIn));
       const meant = ops.flatMap(factsIn).filter((fact) => appeared.includes(fact) || deleted.includes(idOf(fact)));
-      for (const { type, id, set } of after.changes.flatMap((change) => change.ops)) {
+      for (const { type, id, set } of opsOnlyIn(after, before)) {
         parentsIn(type, set).forEach((parent) => parents.set(id, (parents.get(id) ?? new Set()).add(parent)));
       }
       const isOverwritten = (fact) =>
         ops.some(({ id, set = {} }) => Object.keys(set).some((name) => fact.startsWith(`${id} ${name}=`))) ||
         (deleted.length && lineageOf(idOf(fact)).some((id) => deleted.includes(id)));
-      const withdrawn = unsentFacts(before).filter((fact) => !stillUnsent.has(fact) || isOverwritten(fact));
+      const isTouched = (unsent) => deleted.length || ops.some(({ id }) => id === unsent.id);
+      const withdrawn = [
+        ...opsOnlyIn(before, after)
+          .flatMap(factsIn)
+          .filter((fact) => !stillUnsent.has(fact)),
+        ...before.changes.flatMap((change) => change.ops.filter(isTouched).flatMap(factsIn)).filter(isOverwritten),
+      ];
       const broughtBack = appeared.filter((fact) => fact.endsWith('exists')).map((fact) => `${idOf(fact)} deleted`);
       [...vanished, ...withdrawn, ...broughtBack].forEach((fact) => givenUp.add(fact));
       meant.forEach((fact) => saved.add(fact));

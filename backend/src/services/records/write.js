@@ -32,8 +32,8 @@ function checkReadingDate({ clock }, { odometerKm, date }) {
 }
 
 /** What a body changes. A record that is read and sent back holds figures that were worked out, and must not be stored. */
-function changesIn(body, shown) {
-  const isSame = (name) => isDeepStrictEqual(body[name], shown[name]);
+function changesIn(body, current) {
+  const isSame = (name) => isDeepStrictEqual(body[name], current[name]);
   // A moment that is sent with nothing but a number names the reading to correct.
   if (Object.keys(body).sort().join() === 'odometerAt,odometerKm' && !isSame('odometerKm')) return body;
   const isEcho = (name) => isSame(name) && (name !== 'odometerKm' || isSame('odometerAt'));
@@ -59,10 +59,10 @@ export async function createRecord(ctx, user, type, { id = randomUUID(), ...set 
 }
 
 export async function updateRecord(ctx, user, type, id, body) {
-  const shown = await getRecord(ctx, user, type, id);
-  const set = changesIn(body, shown);
+  const current = await getRecord(ctx, user, type, id);
+  const set = changesIn(body, current);
   checkReminderStatus(type, { snoozedUntil: body.snoozedUntil, ...set });
-  checkReadingDate(ctx, { odometerKm: shown.odometerKm, ...set });
+  checkReadingDate(ctx, { odometerKm: current.odometerKm, ...set });
   async function guard(db) {
     await ownRecord(db, user.id, type, id);
     await refuseSecondTrip(db, user.id, { type, id }, set.status);

@@ -53,7 +53,8 @@ function deletedSides(change, { t, tables, words }) {
   const lines = change.ops.flatMap(({ type, id, set = {}, was = {}, create }) => {
     if (create) return t('lines.added', { what: words.brief(type, id) });
     const edited = Object.keys(set).filter(
-      (name) => !RECORD_TYPES[type].automatic.includes(name) && !isSameValue(set[name], was[name]),
+      (name) =>
+        words.hasLabel(name) && !RECORD_TYPES[type].automatic.includes(name) && !isSameValue(set[name], was[name]),
     );
     return edited.map((name) => words.field(type, name, { ...change.deletedElsewhere?.[id], ...set }));
   });

@@ -95,6 +95,9 @@ export function createRecordWords({ t, format, find }) {
       return dotted([...details(type, record), vehicle && vehicleName(vehicle)]);
     },
 
+    /** Whether a field is one that an owner would know, unlike a trip's packed route. */
+    hasLabel: (field) => t([`sync:fields.${field}`, 'sync:fields.other']) !== t('sync:fields.other'),
+
     /** Such as "Variant: ZXi". */
     field: (type, field, record) =>
       `${t([`sync:fields.${field}`, 'sync:fields.other'])}: ${value(type, field, record)}`,

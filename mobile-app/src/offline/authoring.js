@@ -1,0 +1,39 @@
+// What a new change says about its author: the values that they replaced, and how far they had seen.
+import { localDay } from '@pahiya/core/dates';
+import { checkOp, RECORD_TYPES, withReplacedValues } from '@pahiya/core/records';
+import { withoutUnknownValues } from '@pahiya/core/sync';
+import { lastKnownIn, lineageOf } from './lastKnown';
+import { isConflict } from './outbox';
+
+/** Ops checked against `tables`, each edit with what it replaces in `seenTables`. Throws if one is not valid. */
+export function checkedOps(ops, { tables, seenTables, now }) {
+  const moment = { now: now.toISOString(), today: localDay(now) };
+  const latest = new Map();
+  return ops.flatMap((op) => {
+    if (op.delete) return [op];
+    const { type, id } = op;
+    const seenRecord = seenTables[type]?.get(id);
+    const before = op.create ? undefined : (latest.get(id) ?? tables[type]?.get(id) ?? seenRecord);
+    const checked = checkOp(withoutUnknownValues(op), { before, ...moment });
+    if (checked.issues) throw Object.assign(new Error(`This ${type} is not valid`), { code: 'invalid', ...checked });
+    latest.set(id, { ...before, ...checked.op.set });
+    if (!Object.keys(checked.op.set).length) return [];
+    // A form that meant to generate a record may find that another phone just has. It saw no values on it.
+    const replaced = seenRecord ?? (tables[type]?.has(id) ? RECORD_TYPES[type].defaults : before);
+    return [before && !op.was ? withReplacedValues(checked.op, replaced) : checked.op];
+  });
+}
+
+/** An unsent change hides what has since been pulled about its records, so ops on those have seen no more than it had. */
+export function seenThrough(changes, ops, { seen, serverTables }) {
+  const edits = ops.filter((op) => !op.create);
+  const older = changes.filter((change) => change.device && change.seen !== seen && !isConflict(change));
+  if (!edits.length || !older.length) return seen;
+  const find = lastKnownIn(changes, serverTables);
+  const lineageIds = (list) => list.flatMap((op) => lineageOf(op, find).map(({ id }) => id));
+  const edited = new Set(edits.map(({ id }) => id));
+  const restedOn = new Set(lineageIds(edits));
+  const hides = (change) =>
+    change.ops.some(({ id }) => restedOn.has(id)) || lineageIds(change.ops).some((id) => edited.has(id));
+  return older.find(hides)?.seen ?? seen;
+}
