@@ -1,6 +1,6 @@
 // What a new change says about its author: the values that they replaced, and how far they had seen.
 import { localDay } from '@pahiya/core/dates';
-import { checkOp, RECORD_TYPES, withReplacedValues } from '@pahiya/core/records';
+import { checkOp, isSameValue, RECORD_TYPES, withReplacedValues } from '@pahiya/core/records';
 import { withoutUnknownValues } from '@pahiya/core/sync';
 import { lastKnownIn, lineageOf } from './lastKnown';
 import { isConflict } from './outbox';
@@ -32,8 +32,19 @@ export function seenThrough(changes, ops, { seen, serverTables }) {
   const find = lastKnownIn(changes, serverTables);
   const lineageIds = (list) => list.flatMap((op) => lineageOf(op, find).map(({ id }) => id));
   const edited = new Set(edits.map(({ id }) => id));
-  const restedOn = new Set(lineageIds(edits));
+  // A bill shows the values of its service.
+  const sources = edits.flatMap((op) => lineageOf(op, find)).filter(({ type }) => type !== 'vehicle');
+  const restedOn = new Set(sources.map(({ id }) => id));
   const hides = (change) =>
     change.ops.some(({ id }) => restedOn.has(id)) || lineageIds(change.ops).some((id) => edited.has(id));
   return older.find(hides)?.seen ?? seen;
+}
+
+/** How far the answer to a question has seen: no further than the question, if an unsent change hid the other side. */
+export function seenByAnswer(question, { tables, changes, seen }, serverTables) {
+  const isHidden = ({ type, id, set = {} }) =>
+    Object.keys(set).some((name) => !isSameValue(tables[type]?.get(id)?.[name], serverTables[type]?.get(id)?.[name]));
+  if (question.error.kind === 'editedElsewhere') return question.ops.some(isHidden) ? question.seen : seen;
+  const waiting = changes.filter(({ status }) => status === 'waiting');
+  return seenThrough(waiting, question.ops, { seen, serverTables });
 }

@@ -1,7 +1,7 @@
 import { applyOps, isDerivedId, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
 import { withReadingRecords } from '@pahiya/core/service';
 import { createStore } from 'zustand/vanilla';
-import { checkedOps, seenThrough } from './authoring';
+import { checkedOps, seenByAnswer, seenThrough } from './authoring';
 import { countOps, packChanges } from './batches';
 import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts';
 import { keepingDeleted, lastKnownIn } from './lastKnown';
@@ -152,7 +152,14 @@ export async function openLedger({ storage, newId, now }) {
       if (!change?.error) return;
       const { tables, seen } = state.getState();
       const again = { ...change, error: undefined, device, seen };
-      if (!deletedIdsOf(change).length) return outbox.put({ ...again, order: nextOrder() });
+      if (!deletedIdsOf(change).length) {
+        await outbox.put({
+          ...again,
+          order: nextOrder(),
+          seen: seenByAnswer(change, state.getState(), server.tables()),
+        });
+        return;
+      }
       const revival = revivalOf(change, tables);
       if (!revival) return;
       await putFirst(revival.parents, { device, seen });

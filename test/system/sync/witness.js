@@ -64,6 +64,7 @@ export function createWitness() {
   const faults = [];
   let events = [];
 
+  const addParent = (id, parent) => parents.set(id, (parents.get(id) ?? new Set()).add(parent));
   const lineageOf = (id) => [id, ...[...(parents.get(id) ?? [])].flatMap(lineageOf)];
   const othersSince = (device, since) => history.slice(since).flatMap((one) => (one.device === device ? [] : one.ops));
   const isPersonal = ({ set, create }) =>
@@ -123,8 +124,10 @@ export function createWitness() {
       const stillUnsent = new Set(opsOnlyIn(after, before).flatMap(factsIn));
       const meant = ops.flatMap(factsIn).filter((fact) => appeared.includes(fact) || deleted.includes(idOf(fact)));
       for (const { type, id, set } of opsOnlyIn(after, before)) {
-        parentsIn(type, set).forEach((parent) => parents.set(id, (parents.get(id) ?? new Set()).add(parent)));
+        parentsIn(type, set).forEach((parent) => addParent(id, parent));
       }
+      // A service moves to another vehicle with its bill.
+      for (const fact of appeared) if (fact.includes(' vehicleId=')) addParent(idOf(fact), fact.slice(-36));
       const isOverwritten = (fact) =>
         ops.some(({ id, set = {} }) => Object.keys(set).some((name) => fact.startsWith(`${id} ${name}=`))) ||
         (deleted.length && lineageOf(idOf(fact)).some((id) => deleted.includes(id)));
@@ -155,7 +158,8 @@ export function createWitness() {
         !error && before.changes.some((one) => one.id === id && one.error?.code === 'conflict');
       for (const change of after.changes.filter((one) => !sights.has(one.id) || isAnswer(one))) {
         const isOwn = !change.error && (isAnswer(change) || !before.changes.some(({ id }) => id === change.id));
-        if (isOwn) sights.set(change.id, { atLeast, atMost: pulledUpTo });
+        if (isOwn)
+          sights.set(change.id, { atLeast: isAnswer(change) && older.length ? 0 : atLeast, atMost: pulledUpTo });
       }
     },
 

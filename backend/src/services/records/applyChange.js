@@ -4,7 +4,7 @@ import { hasPremium, limitOf } from '@pahiya/core/plans';
 import { applyOps, RECORD_TYPES } from '@pahiya/core/records';
 import { runSql, transaction } from '../../database.js';
 import { ApiError, busy, unauthorized } from '../../errors.js';
-import { lockRow, sql } from '../sql.js';
+import { columnsOf, sql } from '../sql.js';
 import { epochOf } from '../sync/cursor.js';
 import { admitOps, wellFormed } from './admitOps.js';
 import { partsThatDelete, unseenAmong, wouldDelete } from './conflicts.js';
@@ -56,57 +56,63 @@ async function plan(db, formed, { owner, author, now }) {
   return { effects, versions: versionsAfter({ ops, effects, after }, working, { owner, author }) };
 }
 
-async function store(db, owner, changeId, { effects, versions }) {
-  const [applied] = await runSql(
+/** Gives the `owner` as the write leaves them, and the `versions` and `records` as they are stored. */
+async function store(db, owner, change, { effects, versions }) {
+  const syncCounter = owner.syncCounter + versions.length;
+  const syncEpoch = epochOf(change);
+  const stored = await runSql(
     db,
-    sql`WITH versions AS (${upsertInto('RecordVersion', versions)} RETURNING 1)
-      INSERT INTO "AppliedChange" ("ownerId", "id", "appliedAt") VALUES (${owner.id}, ${changeId}, clock_timestamp())
-      RETURNING "id", "appliedAt", (SELECT count(*)::int FROM versions) AS "count"`,
+    sql`WITH
+      applied AS (
+        INSERT INTO "AppliedChange" ("ownerId", "id", "appliedAt") VALUES (${owner.id}, ${change.id}, ${change.appliedAt})
+      ),
+      moved AS (UPDATE "User" SET "syncCounter" = ${syncCounter}, "syncEpoch" = ${syncEpoch} WHERE "id" = ${owner.id})
+      ${upsertInto('RecordVersion', versions)} RETURNING 1`,
   );
   // Fewer rows means that another account took one of the new ids a moment ago. The next try is told so.
-  if (applied.count < versions.length) throw busy();
+  if (stored.length < versions.length) throw busy();
 
-  const stamp = { ownerId: owner.id, updatedAt: applied.appliedAt };
+  const records = [];
   for (const { type, written } of effects.filter((effect) => effect.written.length)) {
-    const rows = written.map((record) => ({ ...record, ...stamp }));
-    await runSql(db, upsertInto(tableNameOf(type), rows));
+    const table = tableNameOf(type);
+    const rows = written.map((record) => ({ ...record, ownerId: owner.id, updatedAt: change.appliedAt }));
+    records.push(...(await runSql(db, sql`${upsertInto(table, rows)} RETURNING ${columnsOf(table)}`)));
   }
-  for (const { type, deleted } of effects.filter((effect) => effect.deleted.length))
-    await deleteRecords(db, type, deleted);
-  return { syncCounter: owner.syncCounter + versions.length, syncEpoch: epochOf(applied) };
+  for (const { type, deleted } of effects) if (deleted.length) await deleteRecords(db, type, deleted);
+  return { owner: { ...owner, syncCounter, syncEpoch }, versions, records };
 }
 
 /**
- * Runs `work({ db, owner, apply })` in one transaction, under the owner's row lock.
- * `apply(change, author)` applies a change whole, or throws its refusal having written nothing, so that `work` may go on.
+ * Runs `work(locked)` in one transaction, under the owner's row lock. `locked` has the `db`, the `owner` and the
+ * `writes` so far, and `apply(change, author)`. That applies a change whole, or throws its refusal having written
+ * nothing, so that `work` may go on.
  */
 export function withOwnerLock(ctx, ownerId, work, options) {
-  async function locked(db) {
-    const owner = await lockRow(db, 'User', ownerId);
-    if (!owner) throw unauthorized();
-    const epochBefore = owner.syncEpoch;
+  async function underLock(db) {
+    const [row] = await runSql(
+      db,
+      sql`SELECT ${columnsOf('User')}, clock_timestamp() AS "lockedAt"
+        FROM "User" WHERE "id" = ${ownerId} FOR NO KEY UPDATE`,
+    );
+    if (!row) throw unauthorized();
+    const locked = { db, owner: row, writes: [], apply };
+
     async function apply({ id, ops: given }, author) {
       const ops = wellFormed(given);
-      // A refusal midway through a large deletion takes back its writes, so the owner moves on only at the end.
-      const moved = { ...owner };
+      // A refusal midway through a large deletion takes back its writes, so they count only at the end.
+      const writes = [];
       async function write(part, changeId = randomUUID()) {
-        const planned = await plan(db, part, { owner: moved, author, now: ctx.clock.now() });
-        Object.assign(moved, await store(db, moved, changeId, planned));
+        const { owner } = writes.at(-1) ?? locked;
+        const planned = await plan(db, part, { owner, author, now: ctx.clock.now() });
+        writes.push(await store(db, owner, { id: changeId, appliedAt: row.lockedAt }, planned));
       }
-      await (mayBeLargeDeletion(ops, owner) ? deleteInPages(db, ownerId, { id, ops }, write) : write(ops, id));
-      Object.assign(owner, moved);
+      await (mayBeLargeDeletion(ops, locked.owner) ? deleteInPages(db, ownerId, { id, ops }, write) : write(ops, id));
+      locked.owner = writes.at(-1).owner;
+      locked.writes.push(...writes);
     }
-    const result = await work({ db, owner, apply });
-    const { syncCounter, syncEpoch } = owner;
-    if (syncEpoch !== epochBefore) {
-      await runSql(
-        db,
-        sql`UPDATE "User" SET "syncCounter" = ${syncCounter}, "syncEpoch" = ${syncEpoch} WHERE "id" = ${ownerId}`,
-      );
-    }
-    return result;
+    return work(locked);
   }
-  return transaction(ctx, locked, { ...options, queue: ownerId });
+  return transaction(ctx, underLock, { ...options, queue: ownerId });
 }
 
 /**

@@ -1,9 +1,16 @@
-import { MAX_RECORDS_PER_REPLY } from '@pahiya/core/records';
+import { MAX_RECORDS_PER_REPLY, tableOf } from '@pahiya/core/records';
 import { runSql } from '../../database.js';
 import { findRecords } from '../records/rows.js';
 import { sql } from '../sql.js';
 import { checksumsFor } from './checksums.js';
 import { writeCursor } from './cursor.js';
+
+function forDevice(versions, records) {
+  const dataById = new Map(records.map(({ ownerId: _, ...data }) => [data.id, data]));
+  return versions.map(({ type, id, deleted }) =>
+    deleted ? { type, id, deleted } : { type, id, data: dataById.get(id) },
+  );
+}
 
 async function countAfter(db, ownerId, counter) {
   const [{ count }] = await runSql(
@@ -22,20 +29,30 @@ export async function readPage(db, owner, since, { limit = MAX_RECORDS_PER_REPLY
       ORDER BY "counter" LIMIT ${Math.min(limit, MAX_RECORDS_PER_REPLY)}`,
   );
   const live = versions.filter(({ deleted }) => !deleted);
-  const found = new Map();
+  const records = [];
   for (const type of new Set(live.map((version) => version.type))) {
     const ids = live.filter((version) => version.type === type).map(({ id }) => id);
-    for (const { ownerId: _, ...record } of await findRecords(db, type, ids)) found.set(record.id, record);
+    records.push(...(await findRecords(db, type, ids)));
   }
   const reached = versions.at(-1)?.counter ?? owner.syncCounter;
   const more = reached < owner.syncCounter;
   return {
-    records: versions.map(({ type, id, deleted }) =>
-      deleted ? { type, id, deleted } : { type, id, data: found.get(id) },
-    ),
+    records: forDevice(versions, records),
     cursor: writeCursor(reached, owner.syncEpoch),
     more,
     ...(more && { remaining: await countAfter(db, owner.id, reached) }),
     ...(!more && check && { checksums: await checksumsFor(db, owner.id) }),
   };
+}
+
+/** The page after a push. Mostly the device lacks only what it has just written, and that needs no reading. */
+export function pageAfterPush({ db, owner, writes }, since, { limit = MAX_RECORDS_PER_REPLY, check }) {
+  const versions = writes.flatMap((write) => write.versions);
+  const isAllNews = since + versions.length === owner.syncCounter;
+  if (check || !isAllNews || versions.length > Math.min(limit, MAX_RECORDS_PER_REPLY)) {
+    return readPage(db, owner, since, { limit, check });
+  }
+  const records = writes.flatMap((write) => write.records);
+  const cursor = writeCursor(owner.syncCounter, owner.syncEpoch);
+  return { records: forDevice([...tableOf(versions).values()], records), cursor, more: false };
 }

@@ -6,7 +6,7 @@ import { withOwnerLock } from '../records/applyChange.js';
 import { movedBackToNow, yieldingToUnseen } from '../records/arrivingReadings.js';
 import { sql } from '../sql.js';
 import { appliedAmong, isKnownEpoch, readCursor, writeCursor } from './cursor.js';
-import { readPage } from './pull.js';
+import { pageAfterPush, readPage } from './pull.js';
 
 function applySent({ id, ops, device, seen = 0 }, apply) {
   if (device) return apply({ id, ops }, { device, seen: readCursor(seen).counter });
@@ -69,7 +69,7 @@ export async function sync(ctx, user, { cursor, changes, release, limit, check }
   const arrived = await movedBackToNow(ctx, user.id, await yieldingToUnseen(ctx, user, seenByAll, changes));
   const pushAndPull = async (locked) => ({
     results: await push(locked, arrived),
-    ...(await readPage(locked.db, locked.owner, counter, { limit, check })),
+    ...(await pageAfterPush(locked, counter, { limit, check })),
   });
   return withOwnerLock(ctx, user.id, pushAndPull, { sqlOnly: true });
 }
