@@ -95,7 +95,7 @@ test('a service takes the bill that is already there, and undoing leaves that bi
   const phone = garage();
   phone.add('expense', { vehicleId, category: 'service', amountInr: 2400, date: '2026-03-21' });
   const groups = phone.save(phone.plan(FUELIO).groups);
-  expect(phone.total()).toBe(FUELIO_TOTAL);
+  expect([phone.total(), phone.all('maintenanceEvent').length]).toEqual([FUELIO_TOTAL, 1]);
   phone.save(undoImport(groups));
   expect(phone.all('expense')).toMatchObject([{ amountInr: 2400, maintenanceId: null }]);
 });

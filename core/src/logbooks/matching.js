@@ -48,6 +48,7 @@ const SAMENESS = [
 
 const kindOf = ({ category = 'service' }) => category;
 const amountOf = ({ amountInr, costInr }) => amountInr ?? costInr;
+const paymentOf = (one) => amountOf(one) && `${one.date}/${amountOf(one)}`;
 const wordsOf = ({ note, notes }) => note ?? notes ?? '';
 
 /**
@@ -61,7 +62,7 @@ function likenesses({ isSeenBefore, from, to }) {
     [(one) => one.odometerKm && `${kindOf(one)}/${one.odometerKm}/${amountOf(one)}`],
     [(one) => one.quantity && `${one.quantity}/${one.date}`],
     [
-      (one) => amountOf(one) && `${one.date}/${amountOf(one)}`,
+      paymentOf,
       (record, entry) =>
         isOfFile(record) || kindOf(record) === kindOf(entry) || (wordsOf(entry) && wordsOf(record) === wordsOf(entry)),
     ],
@@ -130,16 +131,19 @@ export function matchEntries(entriesByType, context) {
     .flatMap((entries) => [entries[0]?.date, entries.at(-1)?.date].filter(Boolean))
     .sort();
   const file = { isSeenBefore: reasons.size > 0, from: dates[0], to: dates.at(-1) };
+  // A service's bill is no twin of it, whether they are linked already or about to be.
+  const takeBilled = poolOf(entriesByType.maintenanceEvent, paymentOf);
+  const isBill = (record) => record.maintenanceId || (record.category === 'service' && takeBilled(record));
   for (const types of [['expense', 'maintenanceEvent'], ['earning']]) {
     const own = results.filter(({ type }) => types.includes(type));
-    const spare = new Set(own.flatMap((result) => result.spare).filter(({ maintenanceId }) => !maintenanceId));
+    const spare = new Set(own.flatMap((result) => result.spare).filter((record) => !isBill(record)));
     const missing = own.flatMap((result) => result.missing).filter(({ isExact }) => !isExact);
     for (const [keyOf, fits] of likenesses(file)) {
       const take = poolOf(spare, keyOf);
       missing.forEach((entry) => !reasons.has(entry) && spare.delete(take(entry, fits)) && reasons.set(entry, 'twin'));
     }
     // The owner may have given a bank's payment another kind.
-    const take = poolOf(spare, (one) => `${one.date}/${amountOf(one)}`);
+    const take = poolOf(spare, paymentOf);
     const isSamePayment = (record, entry) =>
       minutesApart(record, entry) <= SAME_PAYMENT_MINUTES || (wordsOf(entry) && wordsOf(record) === wordsOf(entry));
     for (const entry of own.flatMap((result) => result.missing)) {
