@@ -117,7 +117,7 @@ test.each([
   });
 
   const before = await exportOf(owner);
-  expect(before.text('csv/expenses.csv')).toMatch(/^\ufeffDate,Vehicle,Category,Amount \(INR\)[^]*,"'=1\+1"\r\n/);
+  expect(before.text('csv/expenses.csv')).toMatch(/^\ufeffDate,Vehicle,Category,Amount \(INR\)[^]*,"'=1\+1",\r\n/);
   for (const name of [...order, ...order]) await importInto(newcomer, before.text(`csv/${name}.csv`));
 
   const after = await exportOf(newcomer);

@@ -38,8 +38,8 @@ export const OWN_SHEETS = {
     fullTank: ['Full tank', ifFuel],
     missedFill: ['Missed a fill', ifFuel],
     isEstimate: ['Trip estimate', ifFuel],
-    chargePlace: ['Charged at', spelled],
     note: ['Note'],
+    chargePlace: ['Charged at', spelled],
   }),
   services: sheet('maintenanceEvent', {
     ...dated,
