@@ -1,18 +1,26 @@
 import { pickLanguage } from '@pahiya/core/languages';
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import i18n, { showLanguage } from '../i18n';
 import { usePreference, useServices } from './useServices';
+import useSettled from './useSettled';
 
 // On a link that hangs, the app opens in English and changes over when the words arrive.
 const LONGEST_WAIT_MS = 3000;
+
+function onLanguageChange(listener) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** The language that the app is in. Far lighter than `useTranslation`, for hooks that every row of a list uses. */
+export const useCurrentLanguage = () => useSyncExternalStore(onLanguageChange, () => i18n.language);
 
 /** The language that the owner wants, and whether the app is still without its words. */
 export function useChosenLanguage() {
   const { locale } = useServices();
   const [choice] = usePreference('language');
   const language = pickLanguage(choice, ...locale.languages());
-  return { language, isMissing: useTranslation(undefined, { i18n }).i18n.language !== language };
+  return { language, isMissing: useCurrentLanguage() !== language };
 }
 
 /** Keeps the app in the chosen language, trying again on reconnecting. Tells whether there is reason to draw yet. */
@@ -36,4 +44,10 @@ export function useLanguageReady() {
   }, [language, network]);
 
   return hasWaited || !isMissing;
+}
+
+/** Whether the chosen language has been missing for long enough to say so. */
+export function useIsLanguageLate() {
+  const { isMissing } = useChosenLanguage();
+  return useSettled(isMissing) && isMissing;
 }

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
+import { FALLBACK_LANGUAGE, LANGUAGE_CODES } from '@pahiya/core/languages';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { boundsOf, isPosition } from '@pahiya/core/trips';
 
 const nameSchema = RECORD_TYPES.savedPlace.fields.name;
+const LANGUAGE_TAGS = [FALLBACK_LANGUAGE, ...LANGUAGE_CODES].map((code) => `name:${code}`);
 
 // The first category with a matching tag wins.
 const TAGS = {
@@ -26,7 +28,7 @@ const categoryOf = (tags) =>
 
 function nameOf(tags, category) {
   // Pumps and chains are often mapped with only a brand.
-  const names = [tags.name, tags['name:en'], tags['name:hi'], tags.brand, category === 'fuel' && tags.operator];
+  const names = [tags.name, ...LANGUAGE_TAGS.map((tag) => tags[tag]), tags.brand, category === 'fuel' && tags.operator];
   const name = names.find((one) => ['string', 'number'].includes(typeof one) && String(one).trim()) ?? '';
   return nameSchema.safeParse(String(name).normalize().replace(/\s+/g, ' ').slice(0, nameSchema.maxLength)).data;
 }

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
 import { useUser } from '../../hooks/useAccount';
-import { useChosenLanguage } from '../../hooks/useLanguage';
+import { useIsLanguageLate } from '../../hooks/useLanguage';
 import ChoiceRow from './ChoiceRow';
 import NotificationsRow from './NotificationsRow';
 import SettingsGroup from './SettingsGroup';
@@ -18,7 +18,7 @@ export default function PreferenceSettings() {
   const { t, i18n } = useTranslation('account');
   const navigation = useNavigation();
   const { city, state } = placeIn(i18n.language, useUser());
-  const { isMissing } = useChosenLanguage();
+  const isLanguageLate = useIsLanguageLate();
   const device = t('settings.device');
 
   return (
@@ -29,7 +29,7 @@ export default function PreferenceSettings() {
         title={t('settings.language')}
         labels={{ ...LANGUAGE_NAMES, device }}
       />
-      {isMissing && <Banner message={t('languageMissing')} />}
+      {isLanguageLate && <Banner message={t('languageMissing')} />}
       <ChoiceRow
         name="theme"
         icon={SunMoon}

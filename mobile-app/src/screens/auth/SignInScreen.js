@@ -9,6 +9,7 @@ import LegalLinks from '../../components/account/LegalLinks';
 import FieldScroll from '../../components/fields/FieldScroll';
 import useErasedAccounts from '../../hooks/account/useErasedAccounts';
 import useBackButton from '../../hooks/useBackButton';
+import { useIsLanguageLate } from '../../hooks/useLanguage';
 import { useSignIn } from '../../hooks/useSignIn';
 import { space } from '../../theme';
 import ContactStep from './ContactStep';
@@ -18,6 +19,7 @@ export default function SignInScreen() {
   const { t } = useTranslation('auth');
   const { hasExpired, sendCode, verify } = useSignIn();
   const wasErased = useErasedAccounts();
+  const isLanguageLate = useIsLanguageLate();
   const { bottom } = useSafeAreaInsets();
   const [contact, setContact] = useState({});
   const [isSent, setSent] = useState(false);
@@ -34,6 +36,7 @@ export default function SignInScreen() {
       <FieldScroll contentContainerStyle={[styles.content, { paddingBottom: bottom + space.sm }]}>
         <WelcomeBand isCompact={isSent} />
         <Stack gap="lg" style={styles.form}>
+          {isLanguageLate && <Banner message={t('languageMissing')} />}
           {isSent ? (
             <CodeStep
               contact={contact}
