@@ -1,10 +1,13 @@
+/* global require */
 import { registerRootComponent } from 'expo';
-import App from './src/App';
 import { assemble } from './src/assemble';
 import { startWebApp } from './src/pwa/webApp';
 import { deviceServices } from './src/services/deviceServices';
 
 const assembled = assemble(deviceServices);
 const services = { ...assembled, webApp: startWebApp(assembled) };
+
+// Required last, so that a browser is already fetching the fonts and the rest of the app while this runs.
+const App = require('./src/App').default;
 
 registerRootComponent(() => <App services={services} />);

@@ -16,15 +16,22 @@ import { COLUMN_WIDTH, FONT_FILES, makeStyles, Scheme } from './theme';
 
 const InChosenLanguage = ({ children }) => useLanguageReady() && children;
 
-/** While a visitor signs in, the rest of the app is fetched. After a failure, LazySignedInApp tries again. */
+/** Loads the signed-in app ahead of need. After a failure, LazySignedInApp tries again. */
+function useHeadStart(services, isWanted) {
+  useEffect(() => {
+    if (isWanted) loadSignedInApp(services).catch(() => {});
+  }, [services, isWanted]);
+}
+
 function SignIn({ services }) {
-  useEffect(() => void loadSignedInApp(services).catch(() => {}), [services]);
+  useHeadStart(services, true);
   return <SignInScreen />;
 }
 
 function Content({ services }) {
   const styles = useStyles();
   const { stage, retry } = useLaunch(services);
+  useHeadStart(services, services.webApp?.isStored);
   const user = useStore(services.session.state, (state) => state.user);
   // The released page declares smaller copies of the fonts itself.
   const [hasFonts, fontError] = useFonts(services.webApp ? {} : FONT_FILES);

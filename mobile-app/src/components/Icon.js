@@ -1,9 +1,10 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../theme';
 
 /** With no `icon`, as for a category that only a later release knows, it draws a plain one. */
-export default function Icon({ icon: Glyph = CircleDot, color = 'text', size = 20, filled }) {
+function Icon({ icon: Glyph = CircleDot, color = 'text', size = 20, filled }) {
   const stroke = useColors()[color];
   return (
     <View aria-hidden>
@@ -11,3 +12,5 @@ export default function Icon({ icon: Glyph = CircleDot, color = 'text', size = 2
     </View>
   );
 }
+
+export default memo(Icon);

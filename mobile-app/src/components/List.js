@@ -1,3 +1,5 @@
+// The bare import runs the library with this module, so that a screen which is readied ahead has it ready too.
+import '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
@@ -7,6 +9,8 @@ import Stack from './Stack';
 
 const Gap = () => <View style={styles.gap} />;
 const idOf = ({ id }) => id;
+// A browser's default is twice a phone's, and drawing those rows blocks a cheap one just as the screen opens.
+const DRAW_DISTANCE = 250;
 const UNANCHORED = { disabled: true };
 
 /** A long list that fills a screen, with `header` scrolling above it. `joined` rows (CardSlices) have no gaps. */
@@ -15,6 +19,7 @@ export default function List({ header, empty, joined, ...props }) {
     <FlashList
       keyExtractor={idOf}
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={styles.content}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../components/toast';
 import { confirm } from '../components/dialogs';
 import { reportFailure } from '../i18n/messages';
+import { whenIdle } from '../libs/whenIdle';
 import { UNDO_MS } from '../offline/account';
 import { reachesServer, visibilityAfter } from '../offline/visibility';
 import { useAccount } from './useAccount';
@@ -49,6 +50,8 @@ export function useSave(view) {
     // An undoable change is not sent until its message has gone, so only the connection can be judged.
     const isConnected = onlineManager.isOnline() && !account.state.getState().failure;
     const isTrue = !visibility || (undoable ? isConnected : await reachesServer(account, ops));
+    // What was saved is drawn first.
+    await whenIdle();
     if (isTrue) toast.success(message, options);
     else toast.info(t(`notYet.${visibility}`), { duration: UNDO_MS, ...options });
   }

@@ -1,4 +1,4 @@
-const LONGEST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 300;
 const SAFARI_WAIT_MS = 50;
 
 /** Resolves once the app has drawn and has nothing else to do. Safari cannot tell, so there it is a short pause. */

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import ErrorBoundary from '../components/ErrorBoundary';
 import { useUser } from '../hooks/useAccount';
 import { useReturnToDraft } from '../hooks/useFormDraft';
@@ -46,6 +46,16 @@ function Hosts() {
   ));
 }
 
+const Screens = memo(function Screens({ gate }) {
+  return (
+    <Stack.Navigator {...STACK_PROPS}>
+      {(gate ? [gate] : [{ name: 'Tabs', component: TabNavigator }, ...SCREENS]).map((route) => (
+        <Stack.Screen key={route.name} name={route.name} getComponent={() => componentOf(route)} />
+      ))}
+    </Stack.Navigator>
+  );
+});
+
 export default function MainNavigator() {
   const user = useUser();
   const colors = useColors();
@@ -75,11 +85,7 @@ export default function MainNavigator() {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator {...STACK_PROPS}>
-        {(gate ? [gate] : [{ name: 'Tabs', component: TabNavigator }, ...SCREENS]).map((route) => (
-          <Stack.Screen key={route.name} name={route.name} getComponent={() => componentOf(route)} />
-        ))}
-      </Stack.Navigator>
+      <Screens gate={gate} />
       {!gate && readyFor === stage && <Hosts />}
     </NavigationContainer>
   );

@@ -19,4 +19,8 @@ export const STACK_PROPS = {
   ),
 };
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, covered: { visibility: 'hidden' } });
+// `visibility` is inherited, so changing it restyles the whole screen. Safari has nothing better before version 18.
+const covered = CSS.supports('content-visibility', 'hidden')
+  ? { contentVisibility: 'hidden' }
+  : { visibility: 'hidden' };
+const styles = StyleSheet.create({ screen: { flex: 1 }, covered });

@@ -4,7 +4,7 @@ import { watchReleases } from './releases.web';
 import { fetchSignedInScripts } from './signedInScripts.web';
 import { tintBrowser } from './themeColor.web';
 
-// By then, a visitor who is still at Sign-in has all that Garage needs.
+// For a visitor who lingers at Sign-in, counted from when all that Garage needs has arrived.
 const STORE_ANYWAY_MS = 8000;
 
 /**
@@ -22,15 +22,20 @@ export function startWebApp({ preferences }) {
     if (!isStoring) watchReleases(state);
     isStoring = true;
   }
-  setTimeout(storeRelease, STORE_ANYWAY_MS);
+  const fetchScripts = () => fetchSignedInScripts().then(() => setTimeout(storeRelease, STORE_ANYWAY_MS));
 
-  // They come from the device, and the browser compiles them while the app starts. The app itself retries a failure.
-  if (navigator.serviceWorker?.controller) fetchSignedInScripts().catch(() => {});
+  const isStored = Boolean(navigator.serviceWorker?.controller);
+  // Fonts that arrive after the first screen have it laid out twice. One that fails leaves the phone's own.
+  document.fonts.forEach((font) => font.load().catch(() => {}));
+  // These come from the device, and the browser compiles them while the app starts. The app itself retries a failure.
+  if (isStored) fetchScripts().catch(() => {});
 
   return {
     state,
+    /** Whether this page's files come from the device. */
+    isStored,
     storeRelease,
-    fetchSignedInScripts,
+    fetchSignedInScripts: fetchScripts,
     keepLanguage: (language) => state.setState({ language }),
     // Some WebKit browsers have no storage manager.
     keepStorage: () => navigator.storage?.persist(),

@@ -14,6 +14,9 @@ export default function FormFold({ form, names, label, startsOpen = false, child
   const [isOpen, setOpen] = useState(startsOpen);
   const hasError = useFormState(form, ({ fieldMeta }) => names.some((name) => fieldMeta[name]?.errors.length));
   if (hasError && !isOpen) setOpen(true);
+  // The fields are not made until they are wanted. After that they stay, with whatever they are in the middle of.
+  const [hasOpened, setHasOpened] = useState(startsOpen);
+  if (isOpen && !hasOpened) setHasOpened(true);
   return (
     <Stack gap="xs">
       <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.toggle}>
@@ -22,7 +25,7 @@ export default function FormFold({ form, names, label, startsOpen = false, child
         </Text>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} color="link" />
       </Tappable>
-      <Stack style={!isOpen && styles.folded}>{children}</Stack>
+      {hasOpened && <Stack style={!isOpen && styles.folded}>{children}</Stack>}
     </Stack>
   );
 }
