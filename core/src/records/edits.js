@@ -29,18 +29,19 @@ function withEdit(edits, field, { counter, devices }) {
   return [{ counter, devices, fields: [...(alike?.fields ?? []), field] }, ...others.filter((edit) => edit !== alike)];
 }
 
-/** A record's edits once a change has taken it from `before` to `after`. `typed` holds the values that its author gave. */
-export function editsAfter(edits, { type, typed, before, after }, author, counter) {
+/** A record's edits once an author has `typed` values over the record as it was `before`. */
+export function editsAfter(edits, { type, typed, before }, author, counter) {
+  const own = author ? [author.device] : [];
   return Object.keys(typed).reduce((all, field) => {
     const last = lastEditOf(all, field);
-    const isRepeat = before && last && isSameValue(before[field], after[field]);
-    // The author of one half of a merged list has not seen the whole.
-    const devices = author && isSameValue(typed[field], after[field]) ? [author.device] : [];
-    if (field === RECORD_TYPES[type].publicFlag && !after[field]) {
+    const wasUnseen = isUnseenBy(author, last);
+    const isRepeat = before && last && isSameValue(before[field], typed[field]);
+    if (field === RECORD_TYPES[type].publicFlag && !typed[field]) {
       // Each "private" must be seen for itself before it can be undone.
-      return withEdit(all, field, { counter, devices: isRepeat && isUnseenBy(author, last) ? [] : devices });
+      return withEdit(all, field, { counter, devices: isRepeat && wasUnseen ? [] : own });
     }
-    if (!isRepeat) return withEdit(all, field, { counter, devices });
-    return isUnseenBy(author, last) ? withEdit(all, field, { ...last, devices: [...last.devices, ...devices] }) : all;
+    // Where two edits were merged, as two additions to a list are, neither author has seen the whole.
+    if (!isRepeat) return withEdit(all, field, { counter, devices: wasUnseen ? [] : own });
+    return wasUnseen ? withEdit(all, field, { ...last, devices: [...last.devices, ...own] }) : all;
   }, edits);
 }

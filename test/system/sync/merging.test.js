@@ -7,19 +7,9 @@ import { describe, expect, test } from 'vitest';
 import { opsMovedTo } from '../../../mobile-app/src/offline/conflicts.js';
 import { edit, erase, make } from '../../support/ops.js';
 import { useServer } from '../../support/useServer.js';
-import { noNetwork } from './device.js';
-import { statuses, syncAll, twoPhones } from './twoPhones.js';
+import { chooseMine, chooseTheirs, statuses, syncAll, twoPhones, withRecord } from './twoPhones.js';
 
 const server = useServer();
-
-/** Two offline phones that both know one `record` of the car's. */
-const withRecord = (type, set) =>
-  twoPhones(server, async (owner, vehicleId) => ({
-    record: { ...(await owner.add(type, { ...(type !== 'photo' && { vehicleId }), ...set })), type },
-  }));
-
-const chooseMine = (phone) => phone.account.insist(phone.state().changes[0].id);
-const chooseTheirs = (phone) => phone.account.discard(phone.state().changes[0].id);
 
 describe('a vehicle is deleted on one phone while a fine is logged on the other', () => {
   async function bothOffline() {
@@ -91,7 +81,7 @@ test.each([
   ['the move', []],
   ['the deletion', ['deletedElsewhere']],
 ])('a toll that is moved off a vehicle while that is deleted survives, when %s arrives first', async (first, asked) => {
-  const { one, other, car, record } = await withRecord('expense');
+  const { one, other, car, record } = await withRecord(server, 'expense');
   const bike = make('vehicle');
   await other.account.save([bike]);
   await other.account.save([edit(record, { vehicleId: bike.id })]);
@@ -106,8 +96,16 @@ test.each([
   ]);
 });
 
+test('a deletion waits for a reading typed elsewhere, even after a later one of its own', async () => {
+  const { one, other, car } = await twoPhones(server);
+  await other.account.save([edit(car, { odometerKm: 9100 })]);
+  for (const op of [edit(car, { odometerKm: 9200 }), erase(car)]) await one.account.save([op]);
+  await syncAll(other, one);
+  expect(statuses(one)).toEqual(['wouldDelete']);
+});
+
 test('a deletion does not overtake a move to a vehicle that was refused', async () => {
-  const { one, owner, car, record } = await withRecord('expense');
+  const { one, owner, car, record } = await withRecord(server, 'expense');
   await owner.add('vehicle');
   const third = make('vehicle');
   for (const op of [third, edit(record, { vehicleId: third.id }), erase(car)]) await one.account.save([op]);
@@ -122,7 +120,7 @@ test('a deletion does not overtake a move to a vehicle that was refused', async 
 test.each([[[0, 1]], [[1, 0]]])(
   'a reminder marked done on two days by two phones is one service, in order %j',
   async (order) => {
-    const { one, other, vehicleId, record } = await withRecord('reminder', { everyKm: 5000 });
+    const { one, other, vehicleId, record } = await withRecord(server, 'reminder', { everyKm: 5000 });
     const today = indiaDay(new Date());
     function markDone(phone, set) {
       const visit = { reminderId: record.id, jobs: ['oilChange'], repeats: { oilChange: record }, logAsExpense: true };
@@ -145,8 +143,21 @@ test.each([[[0, 1]], [[1, 0]]])(
   },
 );
 
+test('a reminder that came back on one phone alone can still be marked done', async () => {
+  const { one, other, record, vehicleId } = await twoPhones(server, async (owner, id) => {
+    await owner.add('reminder', { vehicleId: id });
+    return { record: { ...(await owner.add('maintenanceEvent', { vehicleId: id })), type: 'maintenanceEvent' } };
+  });
+  await other.account.save([edit(record, { workshop: 'Sai Motors' })]);
+  await one.account.save([erase(record)]);
+  const reopened = { id: one.records('reminder').find(({ doneAt }) => !doneAt).id, type: 'reminder' };
+  await one.account.save([make('maintenanceEvent', { vehicleId }), edit(reopened, { status: 'done' })]);
+  await syncAll(other, one, other);
+  expect([statuses(one), other.records('maintenanceEvent').length]).toEqual([['wouldDelete'], 2]);
+});
+
 test('each phone adds a photo and a cost to one build entry: both photos, one expense and one choice', async () => {
-  const { one, other, record } = await withRecord('buildEntry');
+  const { one, other, record } = await withRecord(server, 'buildEntry');
   for (const [phone, costInr] of [
     [one, 4500],
     [other, 4800],
@@ -173,7 +184,7 @@ test('each phone adds a photo and a cost to one build entry: both photos, one ex
 });
 
 test("a build entry's expense can be switched off and on again", async () => {
-  const { one, owner, record } = await withRecord('buildEntry', { costInr: 900 });
+  const { one, owner, record } = await withRecord(server, 'buildEntry', { costInr: 900 });
   for (const logAsExpense of [true, false, true]) {
     await one.account.save(buildEntryOps(one.state().tables, { id: record.id, set: {}, logAsExpense }));
   }
@@ -183,7 +194,7 @@ test("a build entry's expense can be switched off and on again", async () => {
 
 describe('privacy', () => {
   test('sharing a photo does not undo a "private" that its author had not seen', async () => {
-    const { one, other, owner, record } = await withRecord('photo');
+    const { one, other, owner, record } = await withRecord(server, 'photo');
     await one.account.save([edit(record, { isShared: true })]);
     for (const isShared of [true, false]) await other.account.save([edit(record, { isShared })]);
     await syncAll(other, one);
@@ -209,7 +220,7 @@ describe('privacy', () => {
 });
 
 test("a fill's amount and quantity are never mixed from two phones", async () => {
-  const { one, other, record } = await withRecord('expense', { category: 'fuel', amountInr: 500, quantity: 5 });
+  const { one, other, record } = await withRecord(server, 'expense', { category: 'fuel', amountInr: 500, quantity: 5 });
   await one.account.save([edit(record, { amountInr: 600 })]);
   await other.account.save([edit(record, { quantity: 4.8 })]);
   await syncAll(one, other);
@@ -225,7 +236,7 @@ test("a fill's amount and quantity are never mixed from two phones", async () =>
 test.each([[[0, 1]], [[1, 0]]])(
   "the recording phone's figures win over a trip ended elsewhere, in order %j",
   async (order) => {
-    const { one, other, record } = await withRecord('trip', { status: 'active', distanceKm: 0 });
+    const { one, other, record } = await withRecord(server, 'trip', { status: 'active', distanceKm: 0 });
     const ended = (minutes) => ({
       status: 'completed',
       endedAt: new Date(Date.parse(record.startedAt) + minutes).toISOString(),
@@ -238,50 +249,3 @@ test.each([[[0, 1]], [[1, 0]]])(
     }
   },
 );
-
-describe('a question', () => {
-  async function asked() {
-    const phones = await withRecord('expense');
-    await phones.one.account.save([edit(phones.record, { note: 'Khalapur' })]);
-    await phones.other.account.save([edit(phones.record, { note: 'Talegaon' })]);
-    await syncAll(phones.other, phones.one);
-    expect(statuses(phones.one)).toEqual(['editedElsewhere']);
-    return phones;
-  }
-
-  test.each([
-    ['the other phone comes to agree', ({ other, record }) => other.account.save([edit(record, { note: 'Khalapur' })])],
-    ['its author types another value', ({ one, record }) => one.account.save([edit(record, { note: 'Urse' })])],
-    ['its author deletes the vehicle', ({ one, car }) => one.account.save([erase(car)])],
-  ])('goes by itself when %s', async (_, act) => {
-    const phones = await asked();
-    await act(phones);
-    await syncAll(phones.other, phones.one);
-    expect(statuses(phones.one)).toEqual([]);
-  });
-
-  test('is asked again if the other side has moved on before the answer arrives', async () => {
-    const { one, other, record } = await asked();
-    one.onRequest = noNetwork;
-    await chooseMine(one);
-    await other.account.save([edit(record, { note: 'Urse' })]);
-    await syncAll(other, one);
-    expect([statuses(one), one.records('expense')[0].note]).toEqual([['editedElsewhere'], 'Urse']);
-  });
-});
-
-test.each([
-  ['changed', 'editedElsewhere', (record) => edit(record, { amountInr: 150 })],
-  ['deleted', 'deletedElsewhere', erase],
-])('what is %s elsewhere while a form is open was not seen by its author', async (_, question, opFor) => {
-  const { one, other, record } = await withRecord('expense');
-  const view = one.state();
-  await other.account.save([opFor(record)]);
-  await syncAll(other, one);
-  await one.account.save([edit(record, { amountInr: 120 })], { view });
-  await syncAll(one);
-  expect(statuses(one)).toEqual([question]);
-  await chooseMine(one);
-  await syncAll(one, other);
-  expect(other.records('expense')).toMatchObject([{ amountInr: 120 }]);
-});

@@ -22,3 +22,12 @@ export async function twoPhones(server, prepare) {
   onTestFinished(() => Promise.all(phones.map((phone) => phone.kill())));
   return { owner, car, vehicleId: car.id, one: phones[0], other: phones[1], ...prepared };
 }
+
+/** Two offline phones that both know one `record` of the car's. */
+export const withRecord = (server, type, set) =>
+  twoPhones(server, async (owner, vehicleId) => ({
+    record: { ...(await owner.add(type, { ...(type !== 'photo' && { vehicleId }), ...set })), type },
+  }));
+
+export const chooseMine = (phone) => phone.account.insist(phone.state().changes[0].id);
+export const chooseTheirs = (phone) => phone.account.discard(phone.state().changes[0].id);

@@ -35,16 +35,20 @@ export const wellFormed = (ops) =>
 function statesAfter(ops, versions, { ownerId, author }) {
   const named = new Set(idsNamedBy(ops));
   const made = new Map();
-  for (const { type, id, set, create } of ops) {
+  const neverMade = new Set();
+  for (const { type, id, set, create, was } of ops) {
     const version = versions.get(id);
     // Only someone who has seen a deletion can make the record again.
     const isMadeAgain = version?.deleted && create && author && !isUnseenBy(author, version.edits[0]);
-    if (set && (!version || isMadeAgain)) made.set(id, type);
+    // A rule may have made a record on the device that it had no cause to make here.
+    if (was && !version) neverMade.add(id);
+    else if (set && (!version || isMadeAgain)) made.set(id, type);
   }
   return (type, id) => {
     const version = versions.get(id);
     if (version && (version.ownerId !== ownerId || version.type !== type)) return 'foreign';
     if (made.get(id) === type) return 'live';
+    if (neverMade.has(id)) return 'deleted';
     // A merge can bring in links that the ops do not name, from records that the server already has.
     if (!version) return named.has(id) ? 'absent' : 'live';
     return version.deleted ? 'deleted' : 'live';

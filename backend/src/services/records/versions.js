@@ -30,7 +30,7 @@ export function versionsAfter({ ops, effects, after }, { tables, versions }, { o
   function versionOf(type, id, record) {
     counter += 1;
     const before = tables[type].get(id);
-    const write = { type, typed: typed.get(id) ?? {}, before, after: record };
+    const write = { type, typed: typed.get(id) ?? {}, before };
     const edits = record
       ? editsAfter(before ? versions.get(id).edits : [], write, author, counter)
       : [deletionBy(author, counter)];

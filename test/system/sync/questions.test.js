@@ -1,0 +1,54 @@
+import { describe, expect, test } from 'vitest';
+import { edit, erase } from '../../support/ops.js';
+import { useServer } from '../../support/useServer.js';
+import { noNetwork } from './device.js';
+import { chooseMine, statuses, syncAll, withRecord } from './twoPhones.js';
+
+const server = useServer();
+
+describe('a question', () => {
+  async function asked() {
+    const phones = await withRecord(server, 'expense');
+    await phones.one.account.save([edit(phones.record, { note: 'Khalapur' })]);
+    await phones.other.account.save([edit(phones.record, { note: 'Talegaon' })]);
+    await syncAll(phones.other, phones.one);
+    expect(statuses(phones.one)).toEqual(['editedElsewhere']);
+    return phones;
+  }
+
+  test.each([
+    ['the other phone comes to agree', ({ other, record }) => other.account.save([edit(record, { note: 'Khalapur' })])],
+    ['its author types another value', ({ one, record }) => one.account.save([edit(record, { note: 'Urse' })])],
+    ['its author deletes the vehicle', ({ one, car }) => one.account.save([erase(car)])],
+  ])('goes by itself when %s', async (_, act) => {
+    const phones = await asked();
+    await act(phones);
+    await syncAll(phones.other, phones.one);
+    expect(statuses(phones.one)).toEqual([]);
+  });
+
+  test('is asked again if the other side has moved on before the answer arrives', async () => {
+    const { one, other, record } = await asked();
+    one.onRequest = noNetwork;
+    await chooseMine(one);
+    await other.account.save([edit(record, { note: 'Urse' })]);
+    await syncAll(other, one);
+    expect([statuses(one), one.records('expense')[0].note]).toEqual([['editedElsewhere'], 'Urse']);
+  });
+});
+
+test.each([
+  ['changed', 'editedElsewhere', (record) => edit(record, { amountInr: 150 })],
+  ['deleted', 'deletedElsewhere', erase],
+])('what is %s elsewhere while a form is open was not seen by its author', async (_, question, opFor) => {
+  const { one, other, record } = await withRecord(server, 'expense');
+  const view = one.state();
+  await other.account.save([opFor(record)]);
+  await syncAll(other, one);
+  await one.account.save([edit(record, { amountInr: 120 })], { view });
+  await syncAll(one);
+  expect(statuses(one)).toEqual([question]);
+  await chooseMine(one);
+  await syncAll(one, other);
+  expect(other.records('expense')).toMatchObject([{ amountInr: 120 }]);
+});
