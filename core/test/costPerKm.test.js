@@ -1,5 +1,7 @@
+import { addDays } from '@pahiya/core/dates';
 import { tripEstimate } from '@pahiya/core/expenses';
 import { combinedCostPerKm, costPerKm, mileageOf } from '@pahiya/core/mileage';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CAR, full, log, part, perKm } from './support/fills.js';
 
@@ -120,4 +122,34 @@ describe('cost per km', () => {
     expect(combinedCostPerKm(costs)).toEqual({ km: 400, perKm: 4, fuelPerKm: 3 });
     expect(combinedCostPerKm([null])).toBeNull();
   });
+});
+
+test('any jumble of entries gives a positive figure or none', () => {
+  const day = fc.nat(70).map((days) => addDays('2027-01-01', days));
+  const reading = {
+    odometerKm: fc.nat(30).map((km) => km * 100),
+    odometerAt: day.map((date) => `${date}T05:00:00.000Z`),
+  };
+  const expense = fc.record({
+    ...reading,
+    odometerKm: fc.option(reading.odometerKm),
+    date: day,
+    category: fc.constantFrom('fuel', 'fuel', 'fuel', 'toll'),
+    amountInr: fc.constantFrom(0, 100, 2000),
+    quantity: fc.constantFrom(null, 1, 20),
+    fuelType: fc.constantFrom(null, null, 'petrol'),
+    fullTank: fc.boolean(),
+  });
+  const records = fc.record({
+    expenses: fc.array(expense, { maxLength: 25, size: 'max' }),
+    readings: fc.array(fc.record({ ...reading, oldMeterKm: fc.constantFrom(null, null, 3000) }), { maxLength: 3 }),
+  });
+  fc.assert(
+    fc.property(records, fc.constantFrom(undefined, '2027-02'), (own, month) => {
+      const auto = { type: 'autoRickshaw', fuelType: 'cng' };
+      const figures = [costPerKm(auto, own, month)?.perKm, mileageOf(auto, own.expenses, own).kmPerUnit];
+      expect(figures.filter((figure) => figure !== undefined && !(figure > 0 && figure < Infinity))).toEqual([]);
+    }),
+    { numRuns: 1500 },
+  );
 });

@@ -92,6 +92,13 @@ describe('a meter change', () => {
     expect(estimatedKmOn(book.tables, book.vehicleId, '2026-12-15', book.today)).toBe(20_750);
   });
 
+  test('is not suggested by a slip that later readings rose from', () => {
+    const book = bookFrom(9200);
+    book.add('expense', { date: '2026-12-20', odometerKm: 940 });
+    read(book, 9600);
+    expect(unexplainedFall(book.odometer().readings)).toBeNull();
+  });
+
   test("tells the day's readings apart by their numbers, whichever was typed first", () => {
     const book = bookFrom(20_000);
     read(book, 30);

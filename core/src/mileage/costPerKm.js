@@ -97,7 +97,9 @@ export function costPerKm(vehicle, { trips = [], ...records }, period) {
   const points = knownPoints(history).filter(
     ({ totalKm }) => totalKm >= readings[0].totalKm && totalKm <= readings.at(-1).totalKm,
   );
-  const startKm = period ? kmAtStartOf(days.from, points, trips) : readings.find(isWithin).totalKm;
+  const startKm = period
+    ? kmAtStartOf(days.from, points, trips)
+    : readings.find(({ date }) => date === days.from).totalKm;
   const endKm = kmAtStartOf(addDays(days.to, 1), points, trips);
   if (endKm - startKm < MIN_COST_KM) return null;
 

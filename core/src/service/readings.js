@@ -52,12 +52,13 @@ export const readingOps = (tables, vehicleId, odometerKm, now) => [
   }),
 ];
 
-/** Where the readings last fell by more than half with no meter change to explain it: `{ before, after }`. */
+/** Where the readings fell by more than half for good, with no meter change to explain it: `{ before, after }`. */
 export function unexplainedFall(readings) {
   const index = readings.findLastIndex(
     (reading, at) => isMeterChange(reading) || reading.km < readings[at - 1]?.km / 2,
   );
-  return index > 0 && !isMeterChange(readings[index]) ? { before: readings[index - 1], after: readings[index] } : null;
+  const isUnexplained = index > 0 && !isMeterChange(readings[index]) && readings.at(-1).km < readings[index - 1].km;
+  return isUnexplained ? { before: readings[index - 1], after: readings[index] } : null;
 }
 
 /** The moment of a meter change on a day: before that day's first reading from the new meter, if it has one. */

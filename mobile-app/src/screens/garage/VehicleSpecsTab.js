@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Explained from '../../components/Explained';
 import Figure from '../../components/Figure';
 import List from '../../components/List';
 import Row from '../../components/Row';
+import Tappable from '../../components/Tappable';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer } from '../../hooks/useRecords';
 import MileageCard from '../expenses/MileageCard';
@@ -36,19 +36,18 @@ export default function VehicleSpecsTab({ vehicle, header }) {
       {header}
       <Card>
         <Row wrap align="flex-start">
-          <View style={styles.odometer}>
-            <Explained
-              accessibilityHint={t('odometer:history.title')}
-              onPress={() => navigation.navigate('Readings', { vehicleId: vehicle.id })}
-            >
-              <Figure
-                testID="spec-odometer"
-                label={t('fields.odometer')}
-                value={format.distanceValue(odometer?.km ?? 0, 0)}
-                unit={format.distanceUnit}
-              />
-            </Explained>
-          </View>
+          <Tappable
+            style={styles.spec}
+            accessibilityHint={t('odometer:history.title')}
+            onPress={() => navigation.navigate('Readings', { vehicleId: vehicle.id })}
+          >
+            <Figure
+              testID="spec-odometer"
+              label={t('fields.odometer')}
+              value={format.distanceValue(odometer?.km ?? 0, 0)}
+              unit={format.distanceUnit}
+            />
+          </Tappable>
           {Object.entries(specs).map(([name, [value, unit]]) => (
             <Figure
               key={name}
@@ -75,7 +74,4 @@ export default function VehicleSpecsTab({ vehicle, header }) {
   return <List header={content} data={NO_ROWS} renderItem={null} />;
 }
 
-const styles = StyleSheet.create({
-  odometer: { flexGrow: 1, minWidth: '30%' },
-  spec: { flexGrow: 1, flexBasis: '30%', minWidth: 96 },
-});
+const styles = StyleSheet.create({ spec: { flexGrow: 1, flexBasis: '30%', minWidth: 96, minHeight: 44 } });
