@@ -14,6 +14,7 @@ const MOST_ON_TOUR = 2.5;
 const LEAST = 1 / MOST_ON_TOUR;
 const ORDINARY_SWING = 0.12;
 const STEADY_SWING = 0.2;
+const SEASONAL_SWING = 0.07;
 const REBOUND = 0.8;
 
 /** A tour covers this many times the usual distance in a day. A missing fill leaves the daily distance as it was. */
@@ -75,7 +76,7 @@ function inLine(tanks) {
   // A steady vehicle gives a missing fill away sooner, and driving evens out over a tank of many fills.
   const mostFor = ({ burnt }) =>
     knowsSpread
-      ? Math.min(MOST, 1 + Math.max(ORDINARY_SWING, Math.max(STEADY_SWING, 5 * spread) / Math.sqrt(burnt.length)))
+      ? Math.min(MOST, 1 + Math.max(SEASONAL_SWING, Math.max(STEADY_SWING, 5 * spread) / Math.sqrt(burnt.length)))
       : MOST;
 
   const believed = [];
