@@ -33,6 +33,7 @@ async function addRecords() {
   await owner.patch(`/vehicles/${vehicleId}`, { coverPhotoId: photo.id }).expect(200);
   const trip = await addRecordedTrip(owner, privateVehicle.id, driveThrough([0, 0], [10, 0], [10, 10]));
   await owner.add('buildEntry', { vehicleId: privateVehicle.id, title: 'SECRET build' });
+  const repeatingCost = await owner.add('repeatingCost', { vehicleId, note: 'SECRET loan' });
   return {
     vehicle,
     privateVehicle,
@@ -43,6 +44,11 @@ async function addRecords() {
     expense: await owner.add('expense', { vehicleId, amountInr: 91_827.36, note: 'SECRET note' }),
     reading: await owner.add('reading', { vehicleId, odometerKm: 7_654_321 }),
     freeCharge: await owner.add('freeCharge', { vehicleId, note: 'SECRET charger' }),
+    ownership: await owner.add('ownership', { vehicleId, purchaseInr: 91_827.36 }),
+    earning: await owner.add('earning', { vehicleId, note: 'SECRET fare' }),
+    fixedPayment: await owner.add('fixedPayment', { vehicleId, note: 'SECRET rent' }),
+    repeatingCost,
+    paymentChange: await owner.add('paymentChange', { repeatingCostId: repeatingCost.id }),
     maintenanceEvent: await owner.add('maintenanceEvent', { vehicleId, workshop: 'SECRET workshop' }),
     reminder: await owner.add('reminder', { vehicleId }),
     album: await owner.add('album', { name: 'SECRET album' }),

@@ -53,6 +53,11 @@ async function fillGarage(person) {
   await person.add('expense', { vehicleId, note: NAME });
   await person.add('reading', { vehicleId });
   await person.add('freeCharge', { vehicleId, note: NAME });
+  await person.add('ownership', { vehicleId });
+  await person.add('earning', { vehicleId, note: NAME });
+  await person.add('fixedPayment', { vehicleId, note: NAME });
+  const { id: repeatingCostId } = await person.add('repeatingCost', { vehicleId, note: NAME });
+  await person.add('paymentChange', { repeatingCostId });
   await person.add('buildEntry', { vehicleId, title: NAME });
   const { id: albumId } = await person.add('album', { name: NAME });
   const { id: photoId } = await addPhoto(person, { albumId });

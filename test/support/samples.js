@@ -2,7 +2,7 @@ import { indiaDay } from '@pahiya/core/dates';
 
 const today = () => indiaDay(new Date());
 
-/** The least that makes each record valid, apart from the id of its vehicle or trip. */
+/** The least that makes each record valid, apart from the id of what it belongs to. */
 export const SAMPLES = {
   vehicle: () => ({ type: 'car', make: 'Maruti Suzuki', model: 'Swift', fuelType: 'petrol' }),
   trip: () => ({ status: 'completed', distanceKm: 20 }),
@@ -12,6 +12,11 @@ export const SAMPLES = {
   reminder: () => ({ type: 'oilChange', dueOdometerKm: 10_000 }),
   expense: () => ({ category: 'toll', amountInr: 100, date: today() }),
   freeCharge: () => ({ quantity: 10, date: today() }),
+  ownership: () => ({ earns: true }),
+  earning: () => ({ amountInr: 120, date: today() }),
+  fixedPayment: () => ({ category: 'rent', amountInr: 350, date: today() }),
+  repeatingCost: () => ({ category: 'emi', amountInr: 9500, every: 'month', startsOn: today() }),
+  paymentChange: () => ({ kind: 'skip', date: today() }),
   buildEntry: () => ({ title: 'New seat covers', date: today() }),
   album: () => ({ name: 'Rides' }),
   photo: () => ({ width: 400, height: 300 }),

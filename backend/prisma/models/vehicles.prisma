@@ -18,6 +18,7 @@ model Vehicle {
   isPublic        Boolean
   defaultAt       DateTime? @db.Timestamptz(3)
   coverPhotoId    String?   @db.Uuid
+  soldOn          DateTime? @db.Date
   createdAt       DateTime  @db.Timestamptz(3)
   updatedAt       DateTime  @db.Timestamptz(3)
 }

@@ -1,7 +1,7 @@
 // The building blocks of every schema, for forms and the API alike.
 import { z } from 'zod';
 import { isDay } from '../dates/index.js';
-import { MAX_AMOUNT_INR, toPaise } from '../money/index.js';
+import { formatInr, MAX_AMOUNT_INR, MAX_VEHICLE_PRICE_INR, toPaise } from '../money/index.js';
 
 // PostgreSQL stores neither control characters nor half of a surrogate pair.
 // eslint-disable-next-line no-control-regex
@@ -44,12 +44,16 @@ export const moment = z.iso
   .refine(isMoment, rule('day', 'Must be a time between the years 1900 and 2199'))
   .overwrite((value) => (isMoment(value) ? new Date(value).toISOString() : value));
 
-export const amount = z
-  .number()
-  .refine((value) => value >= 0.005, rule('amountTooSmall', 'Must be more than ₹0'))
-  .refine((value) => value <= MAX_AMOUNT_INR, rule('amountTooBig', 'Must be at most ₹10,00,000'))
-  .refine((value) => Math.abs(value * 100 - toPaise(value)) < 1e-4, rule('paise', 'Must have at most two decimals'))
-  .overwrite((value) => toPaise(value) / 100);
+const rupees = (max, tooBig) =>
+  z
+    .number()
+    .refine((value) => value >= 0.005, rule('amountTooSmall', 'Must be more than ₹0'))
+    .refine((value) => value <= max, rule(tooBig, `Must be at most ${formatInr(max)}`))
+    .refine((value) => Math.abs(value * 100 - toPaise(value)) < 1e-4, rule('paise', 'Must have at most two decimals'))
+    .overwrite((value) => toPaise(value) / 100);
+
+export const amount = rupees(MAX_AMOUNT_INR, 'amountTooBig');
+export const vehiclePrice = rupees(MAX_VEHICLE_PRICE_INR, 'priceTooBig');
 
 export const odometerKm = z.int().min(0).max(9_999_999);
 export const latitude = z.number().min(-90).max(90);

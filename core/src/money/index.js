@@ -1,4 +1,5 @@
 export const MAX_AMOUNT_INR = 1_000_000;
+export const MAX_VEHICLE_PRICE_INR = 200_000_000;
 
 export const toPaise = (rupees) => Math.round(rupees * 100);
 

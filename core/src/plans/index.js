@@ -4,6 +4,9 @@ export const PLAN_LIMITS = {
   premium: { photo: 5000 },
 };
 
+/** A past vehicle counts against no limit. */
+export const countedAgainstLimit = (records) => records.filter(({ soldOn }) => !soldOn).length;
+
 export const hasPremium = (user, now) => user.isPremium && (!user.premiumUntil || new Date(user.premiumUntil) > now);
 
 export const limitOf = (type, user, now) => PLAN_LIMITS[hasPremium(user, now) ? 'premium' : 'free'][type] ?? Infinity;

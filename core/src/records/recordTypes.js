@@ -1,12 +1,17 @@
 import { defineType } from './defineType.js';
 import album from './types/album.js';
 import buildEntry from './types/buildEntry.js';
+import earning from './types/earning.js';
 import expense from './types/expense.js';
+import fixedPayment from './types/fixedPayment.js';
 import freeCharge from './types/freeCharge.js';
 import maintenanceEvent from './types/maintenanceEvent.js';
+import ownership from './types/ownership.js';
+import paymentChange from './types/paymentChange.js';
 import photo from './types/photo.js';
 import reading from './types/reading.js';
 import reminder from './types/reminder.js';
+import repeatingCost from './types/repeatingCost.js';
 import savedPlace from './types/savedPlace.js';
 import trip from './types/trip.js';
 import vehicle from './types/vehicle.js';
@@ -23,6 +28,11 @@ const declared = {
   expense,
   freeCharge,
   reminder,
+  ownership,
+  earning,
+  fixedPayment,
+  repeatingCost,
+  paymentChange,
 };
 
 /** Every record that is kept on the device and synced. A type comes after those that it cannot exist without. */

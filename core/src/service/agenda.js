@@ -42,7 +42,9 @@ function itemOf(reminder, vehicle, odometer, today) {
  */
 export function agendaOf(tables, today) {
   return recordsOf(tables.reminder)
-    .filter(({ doneAt, vehicleId }) => !doneAt && tables.vehicle?.has(vehicleId))
+    .filter(
+      ({ doneAt, vehicleId }) => !doneAt && tables.vehicle?.has(vehicleId) && !tables.vehicle.get(vehicleId).soldOn,
+    )
     .map((stored) => {
       const { vehicleId, maintenanceId } = stored;
       const service = tables.maintenanceEvent?.get(maintenanceId);

@@ -39,7 +39,7 @@ export function renewalOps(reminder, vehicle, { date, validUntil, amountInr, not
   // The usual repeat changes as a vehicle ages. One that the owner chose stays.
   const isOwnRepeat = everyMonths && everyMonths !== usualMonths(type, vehicle, dueDate ?? date);
   const next = { dueDate: validUntil, everyMonths: isOwnRepeat ? everyMonths : usualMonths(type, vehicle, validUntil) };
-  const bill = { vehicleId, category: type === 'insurance' ? 'insurance' : 'other', amountInr, date, note };
+  const bill = { vehicleId, category: type === 'insurance' ? 'insurance' : 'papers', amountInr, date, note };
   return [
     { type: 'reminder', id, set: { doneAt: now } },
     {

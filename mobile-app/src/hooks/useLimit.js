@@ -1,4 +1,5 @@
-import { hasPremium, limitOf } from '@pahiya/core/plans';
+import { countedAgainstLimit, hasPremium, limitOf } from '@pahiya/core/plans';
+import { recordsOf } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../components/toast';
@@ -16,7 +17,7 @@ export default function useLimit(type) {
 
   return ({ adding = 1, next } = {}) => {
     const now = new Date();
-    const count = account.state.getState().tables[type]?.size ?? 0;
+    const count = countedAgainstLimit(recordsOf(account.state.getState().tables[type]));
     if (count + adding <= limitOf(type, user, now)) return true;
     if (hasPremium(user, now)) toast.error(t('errors.limitReached'));
     else navigation.navigate('Premium', { limit: type, ...(next && { next }) });

@@ -1,5 +1,5 @@
 import { odometerIn, recordsLinkedTo, recordsOf } from '@pahiya/core/records';
-import { inGarageOrder } from '@pahiya/core/vehicles';
+import { inGarageOrder, pastVehicles } from '@pahiya/core/vehicles';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useAccountState } from './useAccount';
@@ -30,6 +30,12 @@ export function useFocusedTables() {
 export function useVehicles() {
   const vehicles = useRecords('vehicle');
   return useMemo(() => inGarageOrder(vehicles), [vehicles]);
+}
+
+/** The garage, and then the past vehicles, whose history stays readable. */
+export function useAllVehicles() {
+  const vehicles = useRecords('vehicle');
+  return useMemo(() => [...inGarageOrder(vehicles), ...pastVehicles(vehicles)], [vehicles]);
 }
 
 /** `{ km, reading }`, or null if there is no such vehicle. */

@@ -11,7 +11,21 @@ const shared = {
   glow: 'rgba(255, 122, 26, 0.35)',
   welcome: ['#1a1c20', '#3a2a10', '#7a3d0a'],
   // For charts and legends, in order.
-  series: ['#ff7a1a', '#1e9e6f', '#5b8def', '#3bbcd0', '#e0453f', '#ffc93c', '#9b6bdf', '#e066a6', '#8f8d88'],
+  series: [
+    '#ff7a1a',
+    '#1e9e6f',
+    '#5b8def',
+    '#3bbcd0',
+    '#e0453f',
+    '#ffc93c',
+    '#9b6bdf',
+    '#9dbf3b',
+    '#e066a6',
+    '#8f8d88',
+    '#4a5fc1',
+    '#b07a45',
+    '#4f8a8b',
+  ],
   // [ground, lettering], as the law sets them.
   plates: {
     private: ['#ffffff', '#1a1c20'],

@@ -1,7 +1,7 @@
 // Every write to a synced record goes through here.
 import { randomUUID } from 'node:crypto';
-import { hasPremium, limitOf } from '@pahiya/core/plans';
-import { applyOps, RECORD_TYPES } from '@pahiya/core/records';
+import { countedAgainstLimit, hasPremium, limitOf } from '@pahiya/core/plans';
+import { applyOps, RECORD_TYPES, recordsOf } from '@pahiya/core/records';
 import { runSql, transaction } from '../../database.js';
 import { ApiError, busy, unauthorized } from '../../errors.js';
 import { columnsOf, sql } from '../sql.js';
@@ -9,7 +9,7 @@ import { epochOf } from '../sync/cursor.js';
 import { admitOps, wellFormed } from './admitOps.js';
 import { partsThatDelete, unseenAmong, wouldDelete } from './conflicts.js';
 import { deleteInPages, mayBeLargeDeletion } from './largeDeletions.js';
-import { countRecords, deleteRecords, tableNameOf, upsertInto } from './rows.js';
+import { countAgainstLimit, deleteRecords, tableNameOf, upsertInto } from './rows.js';
 import { findVersions, versionsAfter } from './versions.js';
 import { loadWorkingSet } from './workingSet.js';
 
@@ -22,7 +22,7 @@ function effectsOf(before, after, ops) {
         type,
         written: [...after[type].values()].filter((record) => record !== before[type].get(record.id)),
         deleted: [...known].filter((id) => !after[type].has(id)),
-        growth: after[type].size - before[type].size,
+        growth: countedAgainstLimit(recordsOf(after[type])) - countedAgainstLimit(recordsOf(before[type])),
       };
     });
 }
@@ -30,7 +30,7 @@ function effectsOf(before, after, ops) {
 async function checkLimit(db, owner, { type, growth }, now) {
   const limit = limitOf(type, owner, now);
   if (growth <= 0 || limit === Infinity) return;
-  if ((await countRecords(db, type, owner.id)) + growth <= limit) return;
+  if ((await countAgainstLimit(db, type, owner.id)) + growth <= limit) return;
   const [code, plan] = hasPremium(owner, now) ? ['limitReached', 'Premium'] : ['premiumRequired', 'The free plan'];
   throw new ApiError(403, code, `${plan} holds ${limit} ${type}s.`, { limit: type });
 }

@@ -9,7 +9,7 @@ import { columnsOf, sql } from '../sql.js';
 import { odometersOf } from './odometers.js';
 
 const vehicleRows = (ownerId) => sql`
-  SELECT "id", "mileageKmpl", "defaultAt", "createdAt" FROM "Vehicle" WHERE "ownerId" = ${ownerId}`;
+  SELECT "id", "mileageKmpl", "defaultAt", "soldOn", "createdAt" FROM "Vehicle" WHERE "ownerId" = ${ownerId}`;
 
 const servicesWith = (ids) =>
   sql`SELECT ${columnsOf('MaintenanceEvent')} FROM "MaintenanceEvent" WHERE "id" = ANY (${ids})`;
@@ -28,13 +28,15 @@ const DERIVERS = {
     return (trip) => tripCost(trip, vehicles?.get(trip.vehicleId));
   },
   async reminder(ctx, ownerId, reminders) {
-    const odometerOf = await odometersOf(ctx, await vehiclesOf(ctx, ownerId));
+    const vehicles = await vehiclesOf(ctx, ownerId);
+    const odometerOf = await odometersOf(ctx, vehicles);
     const serviceIds = reminders.flatMap(({ maintenanceId }) => maintenanceId ?? []);
     const services = tableOf(serviceIds.length ? await runSql(ctx.db, servicesWith(serviceIds)) : []);
     const today = indiaDay(ctx.clock.now());
     return (reminder) => {
       const { km: odometerKm, meterChanges } = odometerOf(reminder.vehicleId);
       const targets = targetsOf(reminder, services.get(reminder.maintenanceId), meterChanges);
+      if (vehicles.get(reminder.vehicleId)?.soldOn) return { ...targets, status: 'done' };
       return { ...targets, status: reminderStatus({ ...reminder, ...targets }, { today, odometerKm }) };
     };
   },

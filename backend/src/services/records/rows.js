@@ -11,10 +11,11 @@ export const selectRecords = (type) => sql`SELECT ${columnsOf(tableNameOf(type))
 
 export const findRecords = (db, type, ids) => runSql(db, sql`${selectRecords(type)} WHERE "id" = ANY (${ids})`);
 
-export async function countRecords(db, type, ownerId) {
+export async function countAgainstLimit(db, type, ownerId) {
+  const isCounted = raw(RECORD_TYPES[type].fields.soldOn ? '"soldOn" IS NULL' : 'true');
   const [{ count }] = await runSql(
     db,
-    sql`SELECT count(*)::int FROM ${quotedTable(type)} WHERE "ownerId" = ${ownerId}`,
+    sql`SELECT count(*)::int FROM ${quotedTable(type)} WHERE "ownerId" = ${ownerId} AND ${isCounted}`,
   );
   return count;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, moment, odometerKm, requiredText, text, typed } from '../../fields/index.js';
+import { day, id, moment, odometerKm, requiredText, text, typed } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
 import { tripsKeepMileage } from '../../trips/cost.js';
 import { readPlate, VEHICLE_TYPES } from '../../vehicles/index.js';
@@ -27,6 +27,8 @@ export default {
     isPublic: z.boolean(),
     defaultAt: moment.nullable(),
     coverPhotoId: id.nullable(),
+    // The day that it was sold or returned. With one, it is a past vehicle.
+    soldOn: day.nullable(),
   },
   defaults: { odometerKm: 0, isPublic: false },
   readOnly: { isDefault: z.boolean() },

@@ -1,5 +1,8 @@
 import Droplets from 'lucide-react-native/icons/droplets';
+import FileText from 'lucide-react-native/icons/file-text';
 import Fuel from 'lucide-react-native/icons/fuel';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signpost from 'lucide-react-native/icons/signpost';
@@ -17,6 +20,9 @@ export const CATEGORY_ICONS = {
   fine: Siren,
   service: Wrench,
   insurance: ShieldCheck,
+  papers: FileText,
+  emi: Landmark,
+  rent: KeyRound,
   mod: Sparkles,
   other: ReceiptIndianRupee,
 };
