@@ -52,6 +52,8 @@ export function createExchange({ ledger, link, storage, isUndoable, onProgress }
     await ledger.receiveRestored(freshCopy.asReply());
     await freshCopy.clear();
     isCheckDue = false;
+    // What the owner had made private is public again until this is sent.
+    await ledger.settleStopped(isUndoable);
   }
 
   const replaceDamagedCopy = () => ledger.markCopyDamaged().then(replaceCopy);

@@ -8,16 +8,19 @@ import { purgeAccounts } from '../../../backend/src/services/account/purge.js';
 import { startSession } from '../../../backend/src/services/auth/sessions.js';
 import { saveRestoreList } from '../../../backend/src/services/restore/restoreList.js';
 import { dropDatabase } from '../../../dev/database.js';
-import { addComment, addPost, follow } from '../../support/community.js';
+import { addComment, addCommunity, addPost, follow, join } from '../../support/community.js';
+import { edit, make } from '../../support/ops.js';
 import { callerAt } from '../../support/people.js';
 import { startProcess } from '../../support/processes.js';
 import { useServer } from '../../support/useServer.js';
+import { createDevice } from '../sync/device.js';
 import { restoredCopyOf } from './drill.js';
 
 const server = useServer({ env: { LOG_LEVEL: 'error' } });
 const SOON = { timeout: 30_000 };
 const people = {};
 const restored = {};
+let phone;
 
 const listIn = (folder) => path.join(folder, 'restore-list');
 const asRestored = (person) => callerAt(restored.api.url, person.accessToken);
@@ -46,6 +49,11 @@ beforeAll(async () => {
   await follow(pest, author);
   const regretted = await addPost(author);
   const comment = await addComment(author, await addPost(author));
+  const community = await addCommunity(author);
+  await join(pest, community);
+  phone = await createDevice(server).launch(author);
+  const car = make('vehicle', { isPublic: true });
+  await phone.account.save([car]).then(phone.account.sync);
   await saveRestoreList(server.ctx);
 
   const DATABASE_URL = await restoredCopyOf(server.env.DATABASE_URL);
@@ -66,6 +74,8 @@ beforeAll(async () => {
     .delete('/me/deletion')
     .expect(200);
   await server.signedOut.post('/auth/sign-out', { refreshToken: signedOut.refreshToken }).expect(204);
+  await phone.account.save([edit(car, { isPublic: false })]).then(phone.account.sync);
+  await author.put(`/communities/${community.id}/bans/${pest.id}`, { reason: 'Spam' }).expect(204);
   await author.post(`/users/${pest.id}/blocks`);
   await author.delete(`/posts/${regretted.id}`).expect(204);
   await author.delete(`/posts/${comment.postId}/comments/${comment.id}`).expect(204);
@@ -74,7 +84,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await Promise.all([restored.api?.stop(), restored.database.close()]);
+  await Promise.all([phone.kill(), restored.api?.stop(), restored.database.close()]);
   await Promise.all([dropDatabase(restored.env.DATABASE_URL), rm(restored.env.MEDIA_DIR, { recursive: true })]);
 });
 
@@ -104,8 +114,17 @@ test('with the list copied in, what was deleted, suspended, ended or blocked sin
   expect(await db.block.findMany()).toMatchObject([{ blockerId: author.id, blockedId: pest.id }]);
   expect(await Promise.all([db.follow.count(), db.post.count(), db.comment.count()])).toEqual([0, 1, 0]);
 
+  expect(await db.ban.findMany()).toMatchObject([{ userId: pest.id }]);
+  expect(await db.membership.findMany()).toMatchObject([{ userId: author.id }]);
+
   const ids = [erased.id, leaving.id, newcomer.id];
   expect((await callerAt(restored.api.url).post('/erased-accounts', { ids })).body.ids).toEqual([erased.id]);
+});
+
+test('a phone makes private again what its owner had, without asking', async () => {
+  await Object.assign(phone, { url: restored.api.url }).account.sync();
+  expect(await restored.database.db.vehicle.findMany()).toMatchObject([{ isPublic: false }]);
+  expect(phone.state().changes).toEqual([]);
 });
 
 test('a running server adds to the list at once', async () => {
