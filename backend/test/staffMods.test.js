@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { addMod, modFields, STAFF } from '../../test/support/mods.js';
 import { jpeg, storedFiles } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
-import { planModImport } from '../src/services/mods/importMods.js';
+import { previewImport } from '../src/services/staff/csvImport.js';
 
 const server = useServer();
 let staff;
@@ -100,7 +100,7 @@ describe('importing', () => {
 
   test('other work goes on while a file is being read', async () => {
     const sent = vi.spyOn(server.ctx.pool, 'query');
-    const plan = planModImport(server.ctx, FILE);
+    const plan = previewImport(server.ctx, 'mods', FILE);
     await setImmediate();
     expect(sent).not.toHaveBeenCalled();
     sent.mockRestore();

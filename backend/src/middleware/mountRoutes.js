@@ -17,6 +17,7 @@ import { parseJson, receiveJson } from './jsonBody.js';
  * @property {z.ZodType} [body]
  * @property {z.ZodType} [reply] With none, the route answers 204.
  * @property {number} [status]
+ * @property {boolean} [oneAtATime] For a heavy route: one account's calls to it wait for each other.
  * @property {string} [consumes] A media type other than JSON. `before` then brings its parser.
  * @property {string} [produces] A media type other than JSON. `handle` then writes `res` itself.
  * @property {(ctx: object) => Function[]} [before] Middleware that runs once the caller is admitted.
@@ -75,6 +76,7 @@ const admit = (ctx, allow) => async (req, res, next) => {
 
 function answer(ctx, route, accountQueue) {
   const paramsSchema = paramsSchemaOf(route);
+  const routeQueue = createKeyedQueue({ atOnce: route.oneAtATime ? 1 : Infinity, maxWaiting: MAX_WAITING });
 
   async function respond(req, res) {
     const { data: params } = paramsSchema.safeParse(req.params);
@@ -91,11 +93,12 @@ function answer(ctx, route, accountQueue) {
     if (!req.user) return respond(req, res);
     // A place is taken once the body is here and left once a download starts, so a slow phone never blocks its owner.
     let responding;
-    await accountQueue(req.user.id, () => {
+    function start() {
       const downloadStarts = new Promise((resolve) => res.once('pipe', resolve));
       responding = respond(req, res);
       return Promise.race([responding, downloadStarts]);
-    });
+    }
+    await routeQueue(req.user.id, () => accountQueue(req.user.id, start));
     return responding;
   };
 }

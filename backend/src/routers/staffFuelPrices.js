@@ -3,7 +3,6 @@ import { PRICED_FUELS } from '@pahiya/core/prices';
 import { z } from 'zod';
 import { pageOf } from '../services/paging.js';
 import { priceFeedStatus, runPriceFeedNow } from '../services/prices/feed.js';
-import { planPriceImport, writePrices } from '../services/prices/load.js';
 import { listPlaces, placePaging, setPlacePrices } from '../services/prices/places.js';
 import { reason } from '../services/staff/reason.js';
 import { csvImportRoutes } from './staff/csvImportRoutes.js';
@@ -64,9 +63,6 @@ export default [
     path: '/staff/fuel-prices/import',
     what: 'fuel prices',
     row: price.extend({ ...place, isListed: z.boolean(), previous: z.number().nullable() }),
-    plan: planPriceImport,
-    write: writePrices,
-    action: 'importPrices',
-    targetType: 'fuelPrices',
+    kind: 'prices',
   }),
 ];

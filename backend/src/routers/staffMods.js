@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { receiveImage } from '../middleware/receiveImage.js';
 import { cataloguePaging, createMod, editMod, listCatalogue, setModListed } from '../services/mods/curate.js';
 import { addModImage, removeModImage, setModCover } from '../services/mods/images.js';
-import { planModImport, writeMods } from '../services/mods/importMods.js';
 import { findMod, modSchema } from '../services/mods/present.js';
 import { pageOf } from '../services/paging.js';
 import { reason } from '../services/staff/reason.js';
@@ -95,9 +94,6 @@ export default [
     path: '/staff/mods/import',
     what: 'mods',
     row: modSchema.omit({ id: true, imageUrls: true, createdAt: true }),
-    plan: planModImport,
-    write: writeMods,
-    action: 'importMods',
-    targetType: 'catalogue',
+    kind: 'mods',
   }),
 ];

@@ -1,5 +1,5 @@
 import { id } from '@pahiya/core/fields';
-import { changeSchema, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
+import { changeSchema } from '@pahiya/core/records';
 import { RELEASE } from '@pahiya/core/sync';
 import { z } from 'zod';
 import { stampsFor } from '../services/account/stamps.js';
@@ -11,13 +11,11 @@ export default [
     method: 'post',
     path: '/sync',
     who: 'signedIn',
+    oneAtATime: true,
     summary: "Apply a device's changes, and return the records written since its cursor",
     body: z.object({
       cursor: cursorSchema.default(0),
-      changes: z
-        .array(changeSchema.extend({ seen: cursorSchema.optional() }))
-        .max(MAX_OPS_PER_REQUEST)
-        .default([]),
+      changes: z.array(changeSchema.extend({ seen: cursorSchema.optional() })).default([]),
       release: z.string().max(40).regex(RELEASE).optional().describe("The app's release. One that is too old gets 426"),
       limit: z.int().min(1).optional().describe('The most records wanted in the reply'),
       check: z.boolean().optional().describe('Asks for checksums with the last page'),

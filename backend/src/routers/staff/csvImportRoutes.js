@@ -25,11 +25,8 @@ const answers = {
     .optional(),
 };
 
-/**
- * The two routes behind the console's import panel. `plan(ctx, csv, answers)` gives `{ rows, errors }` and writes
- * nothing. `write(db, rows, ctx)` gets the rows that change something, and is logged as `action` on `targetType`.
- */
-export function csvImportRoutes({ path, what, row, ...importer }) {
+/** The two routes behind the console's import panel. */
+export function csvImportRoutes({ path, what, row, kind }) {
   const route = {
     method: 'post',
     who: 'staff',
@@ -61,14 +58,14 @@ export function csvImportRoutes({ path, what, row, ...importer }) {
       path: `${path}/preview`,
       summary: `What importing a CSV of ${what} would do. Nothing is written`,
       query: z.object(answers),
-      handle: ({ ctx, body, query }) => previewImport(ctx, importer, body, query),
+      handle: ({ ctx, body, query }) => previewImport(ctx, kind, body, query),
     },
     {
       ...route,
       path,
       summary: `Import a CSV of ${what}, leaving out the rows with errors`,
       query: z.object({ reason, ...answers }),
-      handle: ({ ctx, user, body, query }) => confirmImport(ctx, importer, { csv: body, actorId: user.id, ...query }),
+      handle: ({ ctx, user, body, query }) => confirmImport(ctx, kind, { csv: body, actorId: user.id, ...query }),
     },
   ];
 }

@@ -1,12 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { completeMod, modNameKey } from '@pahiya/core/mods';
+import { completeMod, modNameKey, readModSheet } from '@pahiya/core/mods';
 import { runSql } from '../../database.js';
 import { sql } from '../sql.js';
-import { readInWorker } from '../staff/readInWorker.js';
 import { withKeys } from './curate.js';
 
 const UNSTATED = { description: '', sellerLinks: [], active: true };
-// Other requests wait while a batch's search keys are worked out.
 const BATCH = 250;
 
 function changeTo(stored, mod) {
@@ -26,8 +24,8 @@ async function storedMods(db, names) {
 
 /** Staff are asked about an unlisted make once: from then on the catalogue has it. */
 async function readMods(db, csv, answers) {
-  const readWith = (catalogueMakes) => readInWorker('mods', csv, { ...answers, catalogueMakes });
-  const sheet = await readWith([]);
+  const readWith = (catalogueMakes) => readModSheet(csv, { ...answers, catalogueMakes });
+  const sheet = readWith([]);
   if (!sheet.errors.some(({ question }) => question)) return sheet;
   const inUse = await runSql(
     db,

@@ -1,8 +1,9 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { text } from '@pahiya/core/fields';
+import { readPriceSheet } from '@pahiya/core/prices';
 import { conflict } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
-import { readInWorker } from '../staff/readInWorker.js';
+import { onSheetThread } from '../staff/sheetThread.js';
 import { againstTable, morningOf, writePrices } from './load.js';
 
 const LAST_RUN = { id: 1 };
@@ -20,12 +21,16 @@ function failureOf({ name, code }) {
   return 'The address could not be reached, or the download broke off.';
 }
 
-async function loadFeed({ db, priceFeed }, now) {
-  const { csv, changedAt, error } = await priceFeed.read().catch((fault) => ({ error: fault }));
+async function loadFeed(ctx, now) {
+  const { csv, changedAt, error } = await ctx.priceFeed.read().catch((fault) => ({ error: fault }));
   if (error) return { failure: failureOf(error), rowErrors: [] };
+  return onSheetThread(ctx, import.meta.url, 'loadSheet', { csv, changedAt, now });
+}
 
+/** @public For the sheet thread. */
+export async function loadSheet({ db }, { csv, changedAt, now }) {
   const days = { today: indiaDay(now), undated: indiaDay(Math.min(changedAt ?? now, now)) };
-  const { rows, errors } = await readInWorker('prices', csv, days);
+  const { rows, errors } = readPriceSheet(csv, days);
   if (errors[0]?.line === null) return { failure: errors[0].message, rowErrors: [] };
 
   const rowErrors = errors

@@ -1,8 +1,7 @@
 import { indiaDay } from '@pahiya/core/dates';
-import { PRICED_FUELS, priceKey } from '@pahiya/core/prices';
+import { PRICED_FUELS, priceKey, readPriceSheet } from '@pahiya/core/prices';
 import { runSql } from '../../database.js';
 import { insertInto, sql } from '../sql.js';
-import { readInWorker } from '../staff/readInWorker.js';
 
 /** When a day's prices were set: at 06:00 in India. */
 export const morningOf = (date, now) => new Date(Math.min(now, Date.parse(`${date}T06:00:00+05:30`)));
@@ -45,7 +44,7 @@ export const writePrices = (db, prices) =>
 export async function planPriceImport({ db, clock }, csv, { columns } = {}) {
   const now = clock.now();
   const today = indiaDay(now);
-  const { rows, errors } = await readInWorker('prices', csv, { today, columns });
+  const { rows, errors } = readPriceSheet(csv, { today, columns });
   const planned = await againstTable(
     db,
     rows.map((row) => ({ ...row, fetchedAt: row.date === today ? now : morningOf(row.date, now) })),
