@@ -7,6 +7,7 @@ import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts'
 import { keepingDeleted, lastKnownIn } from './lastKnown';
 import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
 import { opsLostInRestore } from './recovery';
+import { afterRegaining } from './recovery.js';
 import { afterDeleting, afterDiscarding, afterMakingRoom, afterReplacing, mendedBy } from './repairs';
 import { openServerCopy } from './serverCopy';
 import { createTaskQueue } from './taskQueue';
@@ -170,6 +171,7 @@ export async function openLedger({ storage, newId, now }) {
     settleStopped: queued(async (isUndoable) => {
       if (!hasStopped() || outbox.changes().some(isUndoable)) return;
       await dropOutdatedBy(outbox.changes());
+      await rewrite(afterRegaining(outbox.changes(), server.tables()));
       await rewrite(afterMakingRoom(outbox.changes()));
       await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), {
         isWithdrawal: true,

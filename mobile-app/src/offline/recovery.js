@@ -65,3 +65,14 @@ export function opsLostInRestore(copy, restored, { isWhole }) {
     [...unknownCreations, ...unknownEdits],
   ];
 }
+
+/** The offers from a restore that hold edits which the server has by now, without those edits. */
+export const afterRegaining = (changes, serverTables) =>
+  changes.flatMap((change) => {
+    if (change.error?.code !== 'restored') return [];
+    const ops = change.ops.filter(({ type, id, set }) => {
+      const theirs = serverTables[type]?.get(id);
+      return !set || !theirs || Object.keys(differing(set, theirs)).length > 0;
+    });
+    return ops.length < change.ops.length ? { ...change, ops } : [];
+  });
