@@ -1,6 +1,7 @@
 import { jwtVerify, SignJWT } from 'jose';
 import { runSql } from '../../database.js';
 import { unauthorized } from '../../errors.js';
+import { createKeyedQueue } from '../../keyedQueue.js';
 import { columnsOf, sql } from '../sql.js';
 
 const ACCESS_SECONDS = 900;
@@ -8,6 +9,8 @@ const MOST_REMEMBERED = 10_000;
 const ACCOUNTS_BY_SESSION = sql`SELECT ${columnsOf('User', 'u')} FROM "Session" s JOIN "User" u ON u."id" = s."userId"`;
 const keys = new WeakMap();
 const verified = new Map();
+// A burst from one account would otherwise fill the pool here, before its requests are made to wait their turn.
+const accountQueue = createKeyedQueue({ atOnce: 2 });
 
 function keyOf({ settings }) {
   if (!keys.has(settings)) {
@@ -46,8 +49,8 @@ async function claimsOf(ctx, token) {
 export async function authenticate(ctx, header) {
   const token = /^Bearer (\S+)$/i.exec(header ?? '')?.[1];
   if (!token) throw unauthorized('Sign in first.');
-  const { sid } = await claimsOf(ctx, token);
-  const [user] = await runSql(ctx.db, sql`${ACCOUNTS_BY_SESSION} WHERE s."id" = ${sid}`);
+  const { sid, sub } = await claimsOf(ctx, token);
+  const [user] = await accountQueue(sub, () => runSql(ctx.db, sql`${ACCOUNTS_BY_SESSION} WHERE s."id" = ${sid}`));
   if (!user) throw unauthorized();
   return user;
 }
