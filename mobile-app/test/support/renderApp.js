@@ -8,13 +8,14 @@ import App from '../../src/App';
 import { assemble } from '../../src/assemble';
 import { dialogQueue } from '../../src/components/dialogs';
 import { afterClosing } from '../../src/hooks/useSheetTurn';
+import { whenIdle } from '../../src/libs/whenIdle';
 import '../../src/navigation/SignedInApp';
 import { openLedger } from '../../src/offline/ledger';
 import { accountStorage } from '../../src/offline/scopedStorage';
 import { deviceServices } from '../../src/services/deviceServices';
 
 // Toasts and their timers outlive the app that showed them.
-afterEach(() => void toast.dismiss());
+afterEach(() => whenIdle().then(() => void toast.dismiss()));
 // The last toast and form each keep a timer for 300 ms more, which is most of the time that a worker has to exit.
 afterAll(() => new Promise((resolve) => setTimeout(resolve, 300)));
 
