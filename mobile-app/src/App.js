@@ -14,6 +14,9 @@ import SignInScreen from './screens/auth/SignInScreen';
 import LaunchProblemScreen from './screens/launch/LaunchProblemScreen';
 import { COLUMN_WIDTH, FONT_FILES, makeStyles, Scheme } from './theme';
 
+// The link of a visitor who stays this long at Sign-in is idle, so a browser stores the release meanwhile.
+const LINGERING_MS = 12_000;
+
 const InChosenLanguage = ({ children }) => useLanguageReady() && children;
 
 /** Loads the signed-in app ahead of need. After a failure, LazySignedInApp tries again. */
@@ -25,6 +28,11 @@ function useHeadStart(services, isWanted) {
 
 function SignIn({ services }) {
   useHeadStart(services, true);
+  useEffect(() => {
+    const storeRelease = () => loadSignedInApp(services).then(services.webApp?.storeRelease, () => {});
+    const timer = setTimeout(storeRelease, LINGERING_MS);
+    return () => clearTimeout(timer);
+  }, [services]);
   return <SignInScreen />;
 }
 

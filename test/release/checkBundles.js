@@ -8,7 +8,7 @@ import { ROOT } from '../support/processes.js';
 
 const NOT_FOR_RELEASE = /(^|\/)(dev|test)\//;
 // On a link of 1.6 Mbps, each 100 kB is half a second of a new owner's wait.
-const BUDGET_KB = { 'Sign-in': 320, Garage: 690 };
+const BUDGET_KB = { 'Sign-in': 320, Garage: 680 };
 // Hermes has no compiler for Linux on Arm.
 const BYTECODE = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
