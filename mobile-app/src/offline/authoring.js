@@ -30,7 +30,10 @@ export function seenThrough(changes, ops, { seen, serverTables }) {
   const older = changes.filter((change) => change.device && change.seen !== seen && !isConflict(change));
   if (!edits.length || !older.length) return seen;
   const find = lastKnownIn(changes, serverTables);
-  const lineageIds = (list) => list.flatMap((op) => lineageOf(op, find).map(({ id }) => id));
+  const findOnServer = (type, id) => serverTables[type]?.get(id);
+  // Until its move is applied, a record is still on the vehicle that it left.
+  const lineageIds = (list) =>
+    list.flatMap((op) => [...lineageOf(op, find), ...lineageOf(op, findOnServer)].map(({ id }) => id));
   const edited = new Set(edits.map(({ id }) => id));
   // A bill shows the values of its service.
   const sources = edits.flatMap((op) => lineageOf(op, find)).filter(({ type }) => type !== 'vehicle');
@@ -45,6 +48,5 @@ export function seenByAnswer(question, { tables, changes, seen }, serverTables) 
   const isHidden = ({ type, id, set = {} }) =>
     Object.keys(set).some((name) => !isSameValue(tables[type]?.get(id)?.[name], serverTables[type]?.get(id)?.[name]));
   if (question.error.kind === 'editedElsewhere') return question.ops.some(isHidden) ? question.seen : seen;
-  const waiting = changes.filter(({ status }) => status === 'waiting');
-  return seenThrough(waiting, question.ops, { seen, serverTables });
+  return seenThrough(changes, question.ops, { seen, serverTables });
 }

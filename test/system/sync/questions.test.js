@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { edit, erase } from '../../support/ops.js';
 import { useServer } from '../../support/useServer.js';
 import { noNetwork } from './device.js';
-import { chooseMine, statuses, syncAll, withRecord } from './twoPhones.js';
+import { chooseMine, chooseTheirs, statuses, syncAll, withRecord } from './twoPhones.js';
 
 const server = useServer();
 
@@ -51,4 +51,18 @@ test.each([
   await chooseMine(one);
   await syncAll(one, other);
   expect(other.records('expense')).toMatchObject([{ amountInr: 120 }]);
+});
+
+test('an edit that an unsent move kept off the screen was not seen by whoever deletes its vehicle', async () => {
+  const { one, other, owner, car, record } = await withRecord(server, 'expense');
+  const bike = await owner.add('vehicle');
+  await syncAll(one);
+  await owner.delete(`/vehicles/${bike.id}`);
+  await one.account.save([edit(record, { vehicleId: bike.id })]);
+  await other.account.save([edit(record, { amountInr: 150 })]);
+  await syncAll(other, one);
+  await one.account.save([erase(car)]);
+  await chooseTheirs(one);
+  await syncAll(one);
+  expect([statuses(one), one.records('expense')]).toMatchObject([['wouldDelete'], [{ amountInr: 150 }]]);
 });

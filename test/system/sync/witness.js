@@ -109,7 +109,7 @@ export function createWitness() {
         .join('')}`;
     return events
       .flatMap(({ device, what, ops }) => ops.filter(isRelated).map((op) => `${device.name} ${what}: ${wordsFor(op)}`))
-      .slice(-30);
+      .slice(-200);
   }
   const noteFault = (fault, id) => faults.push([fault, ...storyOf(id)]);
 
