@@ -48,6 +48,7 @@ model Post {
   photoIds     String[] @default([]) @db.Uuid
   vehicleId    String?  @db.Uuid
   tripId       String?  @db.Uuid
+  tourId       String?  @db.Uuid
   tickedPlaceIds String[] @default([]) @db.Uuid
   revision     Int      @default(0)
   likeCount    Int      @default(0)
@@ -87,13 +88,17 @@ model PrivacyZone {
 }
 
 model TripStory {
-  tripId        String   @id @db.Uuid
+  sourceId      String   @db.Uuid
+  tripId        String?  @unique @db.Uuid
+  tripIds       String[] @db.Uuid
   ownerId       String   @db.Uuid
   distanceKm    Float?
   movingSeconds Int?
   route         String?
   placeIds      String[] @db.Uuid
   needsCut      Boolean  @default(false)
+
+  @@id([ownerId, sourceId])
 }
 
 model Report {

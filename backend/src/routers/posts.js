@@ -104,6 +104,14 @@ export default [
     who: 'signedIn',
     summary: 'A trip of yours exactly as others would see it in a post',
     reply: story,
-    handle: ({ ctx, user, params }) => previewStory(ctx, user, params.id),
+    handle: ({ ctx, user, params }) => previewStory(ctx, user, { tripId: params.id }),
+  },
+  {
+    method: 'get',
+    path: '/tours/:id/story',
+    who: 'signedIn',
+    summary: 'A tour of yours exactly as others would see it in a post',
+    reply: story,
+    handle: ({ ctx, user, params }) => previewStory(ctx, user, { tourId: params.id }),
   },
 ];

@@ -14,6 +14,7 @@ export const postFields = {
   communityId: id.nullish(),
   vehicleId: id.nullish(),
   tripId: id.nullish(),
+  tourId: id.nullish().describe('A tour to show as one story, in place of a trip'),
   tickedPlaceIds: z
     .array(id)
     .max(MAX_STORY_PLACES)
@@ -21,7 +22,7 @@ export const postFields = {
     .describe('Places of the trip to show although its story hides them'),
 };
 
-export const hasContent = (post) => Boolean(post.text?.trim() || post.photoIds?.length || post.tripId);
+export const hasContent = (post) => Boolean(post.text?.trim() || post.photoIds?.length || post.tripId || post.tourId);
 
 export const newPostSchema = z
   .object({
@@ -29,6 +30,7 @@ export const newPostSchema = z
     ...postFields,
     sharePhotoIds: postFields.photoIds.describe('Those of its private photos to share for as long as the post stands'),
   })
+  .refine(({ tripId, tourId }) => !tripId || !tourId, rule('invalid', 'Give a trip or a tour, not both', ['tourId']))
   .refine(hasContent, rule('emptyPost', 'Write something, or add a photo or a trip', ['text']));
 
 export const commentFields = { text: requiredText(500) };

@@ -1,5 +1,5 @@
 import { roundTo } from '../money/index.js';
-import { decodeRoute, encodeRoute, measureTrack, meterOf, trailOf } from '../trips/index.js';
+import { decodeRoute, encodeRoute, isPosition, measureTrack, meterOf, trailOf } from '../trips/index.js';
 import { cutTrack, isInZone, isWellCovered, touchesZone, zoneOver } from './privacyZones.js';
 import { restsOf } from './rests.js';
 
@@ -27,11 +27,12 @@ function zonesNeededFor(rests, zones, random) {
 /**
  * Cuts recorded tracks, which make one story together, at their owner's zones and wherever the vehicle rested.
  * The caller must store `newZones`, since fresh zones for each story could be averaged to find what they hide.
- * @param {{ tracks: object[][], zones: object[], places: object[] }} source
+ * @param {{ tracks: object[][], zones: object[], places: object[], typedKm?: number, isUntimed?: boolean }} source
+ *   `typedKm` is the distance of its trips that have no track. With no line to measure along, it leads no one anywhere.
  * @param {() => number} random Gives numbers from 0 up to 1 that no one can predict.
  * @returns {{ story: Story, newZones: object[] }}
  */
-export function cutStory({ tracks, zones, places }, random) {
+export function cutStory({ tracks, zones, places, typedKm = 0, isUntimed }, random) {
   const tooMany = { story: STORY_WITHOUT_LINE, newZones: [] };
   const trails = tracks.map((track) => trailOf(meterOf(track)));
   const rests = trails.flatMap(restsOf);
@@ -41,17 +42,19 @@ export function cutStory({ tracks, zones, places }, random) {
   if (newZones.length && allZones.length > MAX_ZONES_OF_OWNER) return tooMany;
 
   const lines = trails.map((trail) => cutTrack(allZones, trail)).filter((line) => line.length);
-  if (!lines.length) return { story: STORY_WITHOUT_LINE, newZones };
+  if (!lines.length) return { story: { ...STORY_WITHOUT_LINE, distanceKm: Math.round(typedKm) || null }, newZones };
   const figures = lines.map(measureTrack);
   const total = (name) => figures.reduce((sum, one) => sum + one[name], 0);
   const joined = lines.flatMap((line, index) =>
     line.map(({ lat, lng, segment }) => ({ lat, lng, segment: `${index}/${segment}` })),
   );
+  // A night's hotel can lie well away from where the day's recording stopped.
+  const isNightStop = ({ category }) => tracks.length > 1 && category === 'hotel';
   const story = {
-    distanceKm: roundTo(total('distanceKm'), 1),
-    movingSeconds: total('movingSeconds'),
+    distanceKm: roundTo(total('distanceKm') + typedKm, 1),
+    movingSeconds: isUntimed ? null : total('movingSeconds'),
     route: encodeRoute(joined),
-    places: places.filter((place) => !isInZone(allZones, place)),
+    places: places.filter((place) => isPosition(place) && !isNightStop(place) && !isInZone(allZones, place)),
   };
   return { story, newZones };
 }

@@ -1,5 +1,6 @@
 // Distance over time: how far a vehicle had gone by any day, from the points at which that is known.
 import { addDays, daysBetween } from '../dates/index.js';
+import { isOnOdometer } from './odometer.js';
 import { firstIndexWhere } from './readings.js';
 
 const RECENT_DAYS = 90;
@@ -17,7 +18,7 @@ export function recentKmPerDay(points) {
 
 const kmOfTrips = (trips, after, before) =>
   trips.reduce(
-    (km, trip) => km + (trip.date > after && trip.date < before && trip.status === 'completed' ? trip.distanceKm : 0),
+    (km, trip) => km + (trip.date > after && trip.date < before && isOnOdometer(trip) ? trip.distanceKm : 0),
     0,
   );
 

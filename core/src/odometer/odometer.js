@@ -26,9 +26,11 @@ function partDrivenBy(trip, at) {
   return 1;
 }
 
+export const isOnOdometer = (trip) => trip.status === 'completed' && !trip.isOffOdometer;
+
 /** How much of a trip was driven after a moment. */
 export function drivenAfter(trip, at) {
-  if (trip.status !== 'completed') return 0;
+  if (!isOnOdometer(trip)) return 0;
   if (!at || trip.startedAt >= at) return trip.distanceKm;
   return trip.endedAt > at ? trip.distanceKm * (1 - partDrivenBy(trip, at)) : 0;
 }

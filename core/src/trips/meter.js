@@ -67,8 +67,7 @@ export function readMeter({ tally }) {
   return { distanceKm: (trail?.value.metres ?? 0) / 1000, movingSeconds: Math.round(movingSeconds) };
 }
 
-/** The points that were counted, each with the `metres` driven by then. */
-/** The points that pass the filters. A stop leaves only the point of arrival. */
+/** The points that count, each with the `metres` driven by then. A stop leaves only the point of arrival. */
 export const trailOf = ({ tally }) => unlinked(settled(tally).trail);
 
 /** The newest fix that was believed, or null. */

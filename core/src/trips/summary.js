@@ -11,7 +11,8 @@ export const SHORTEST_TRIP_KM = 0.1;
 
 /** Gives a function from a fix's time to the phone's. The two clocks can disagree, yet every fix fell in the trip. */
 export function phoneClockFor(trail, { startedAt, endedAt }) {
-  const [start, end] = [Date.parse(startedAt), Date.parse(endedAt ?? startedAt)];
+  const start = Date.parse(startedAt);
+  const end = Date.parse(endedAt ?? startedAt);
   const span = trail.at(-1).ts - trail[0].ts;
   const scale = span > end - start ? (end - start) / span : 1;
   const first = Math.max(start, Math.min(trail[0].ts, end - span * scale));
@@ -32,9 +33,17 @@ function progressOf(trail, trip) {
   ]);
 }
 
+/** The points that a trip counts: all of them, unless its ends are trimmed. */
+export function pointsWithin(points, { pointsFrom, pointsUntil }) {
+  const from = pointsFrom ? new Date(pointsFrom).getTime() : -Infinity;
+  const until = pointsUntil ? new Date(pointsUntil).getTime() : Infinity;
+  return pointsFrom || pointsUntil ? points.filter(({ ts }) => ts >= from && ts <= until) : points;
+}
+
 /** The fields that end a recorded trip. One under 0.1 km is discarded unless `keepShort`. */
-export function finishedTrip({ startedAt }, points, { stoppedAt, keepShort }) {
-  const meter = meterOf(points);
+export function finishedTrip(trip, points, { stoppedAt, keepShort }) {
+  const { startedAt, isUntimed } = trip;
+  const meter = meterOf(pointsWithin(points, trip));
   const trail = trailOf(meter);
   const { distanceKm, movingSeconds } = readMeter(meter);
   const endedAt = new Date(Math.max(stoppedAt, Date.parse(startedAt))).toISOString();
@@ -43,7 +52,7 @@ export function finishedTrip({ startedAt }, points, { stoppedAt, keepShort }) {
     status: 'completed',
     endedAt,
     distanceKm: roundTo(Math.min(distanceKm, MAX_TRIP_KM), 3),
-    movingSeconds: Math.min(movingSeconds, MAX_TRIP_SECONDS),
+    movingSeconds: isUntimed ? 0 : Math.min(movingSeconds, MAX_TRIP_SECONDS),
     route: encodeRoute(trail) || null,
     progress: progressOf(trail, { startedAt, endedAt }),
     pointCount: points.length,

@@ -66,6 +66,7 @@ export const post = comment.omit({ postId: true }).extend({
   vehicleId: id.nullable(),
   vehicle: partOf('vehicle', 'type make model').nullable(),
   tripId: id.nullable(),
+  tourId: id.nullable(),
   story: story.nullable(),
   likeCount: z.int(),
   commentCount: z.int(),

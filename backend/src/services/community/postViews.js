@@ -29,14 +29,14 @@ const storyFor = (viewer) =>
     WHERE "id" = ANY (s."placeIds" || p."tickedPlaceIds") AND s."route" IS NOT NULL
       AND ${isUnsuspendedFor(viewer, 'p."authorId"')}
     ORDER BY "createdAt", "id") place) AS "places"
-  FROM "TripStory" s WHERE s."tripId" = p."tripId"`);
+  FROM "TripStory" s WHERE s."ownerId" = p."authorId" AND s."sourceId" = COALESCE(p."tourId", p."tripId")`);
 
 /** Posts as the viewer may see them. `rest` is the query from its FROM on, and calls the post `p`. */
 export async function selectPosts(ctx, viewer, rest) {
   const rows = await runSql(
     ctx.db,
     sql`
-    SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."status",
+    SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."tourId", p."status",
       p."statusBy", p."statusReason", p."revision", p."createdAt",
       ${LIKE_COUNT} AS "likeCount", ${COMMENT_COUNT} AS "commentCount",
       ${sharedPhotos(viewer, 'p."photoIds"')} AS "photoIds", ${personOf(viewer, 'p."authorId"')} AS "author",

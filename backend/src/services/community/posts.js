@@ -22,10 +22,11 @@ async function checkLinks(ctx, user, { communityId, vehicleId }) {
   if (vehicleId) await ownRecord(ctx.db, user.id, 'vehicle', vehicleId);
 }
 
-/** Those of some places that the author saved on this trip. A draft may still name one of another. */
-async function placesOfTrip({ db }, user, tripId, ids = []) {
-  if (!tripId || !ids.length) return [];
-  const where = { id: { in: ids }, tripId, ownerId: user.id };
+/** Those of some places that the author saved on this trip or tour. A draft may still name one of another. */
+async function tickedPlacesOf({ db }, user, { tripId, tourId, tickedPlaceIds: ids = [] }) {
+  if (!(tripId || tourId) || !ids.length) return [];
+  const trips = await db.trip.findMany({ where: tourId ? { tourId } : { id: tripId }, select: { id: true } });
+  const where = { id: { in: ids }, tripId: { in: trips.map(({ id }) => id) }, ownerId: user.id, lat: { not: null } };
   return (await db.savedPlace.findMany({ where, orderBy: { id: 'asc' } })).map(({ id }) => id);
 }
 
@@ -38,14 +39,15 @@ export async function createPost(ctx, user, { id = randomUUID(), sharePhotoIds =
     communityId: given.communityId ?? null,
     vehicleId: given.vehicleId ?? null,
     tripId: given.tripId ?? null,
-    tickedPlaceIds: await placesOfTrip(ctx, user, given.tripId, given.tickedPlaceIds),
+    tourId: given.tourId ?? null,
+    tickedPlaceIds: await tickedPlacesOf(ctx, user, given),
   };
   const earlier = await ctx.db.post.findFirst({ where: { id, authorId: user.id } });
   if (earlier && hasSameContent(earlier, content)) return getPost(ctx, user, id);
 
   await checkLinks(ctx, user, content);
   await spend(ctx, LIMITS.posts, user.id);
-  if (content.tripId) await publishStory(ctx, user, content.tripId);
+  if (content.tripId || content.tourId) await publishStory(ctx, user, content);
   const photos = { ids: content.photoIds, agreedIds: sharePhotoIds, field: 'photoIds' };
   const identity = { id, authorId: user.id, createdAt: ctx.clock.now() };
   await linked(attachPhotos(ctx, user.id, photos, (db) => storeContent(db, 'post', identity, content)));

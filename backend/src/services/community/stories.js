@@ -1,6 +1,7 @@
-import { MAX_STORY_PLACES, STORY_WITHOUT_LINE } from '@pahiya/core/community';
+import { MAX_STORY_PLACES } from '@pahiya/core/community';
+import { totalKmOf } from '@pahiya/core/trips';
 import { runSql, transaction } from '../../database.js';
-import { conflict, invalid } from '../../errors.js';
+import { conflict, invalid, tooLarge } from '../../errors.js';
 import { createKeyedQueue } from '../../keyedQueue.js';
 import { offThread } from '../offThread.js';
 import { spend } from '../rateLimit.js';
@@ -10,6 +11,8 @@ import { linked } from './linked.js';
 import { lockRow, sql } from './sql.js';
 
 const TASKS = new URL('./storyTasks.js', import.meta.url);
+const MAX_STORY_TRIPS = 100;
+const MAX_STORY_POINTS = 1_000_000;
 
 /** One person's stories are made one at a time, so that many at once fill neither the memory nor the threads. */
 const ownerQueue = createKeyedQueue({ atOnce: 1 });
@@ -18,15 +21,30 @@ const zonesOf = (db, ownerId) =>
   runSql(db, sql`SELECT "id", "lat", "lng", "radiusM", "isApplied" FROM "PrivacyZone" WHERE "ownerId" = ${ownerId}`);
 
 /** The tracks of some trips, with their saved places or just those among `placeIds`. */
-const sourceOf = async (db, tripIds, placeIds) => ({
-  tracks: await db.tripTrack.findMany({ where: { tripId: { in: tripIds } } }),
-  places: await db.savedPlace.findMany({
-    where: { tripId: { in: tripIds }, id: placeIds && { in: placeIds } },
-    select: { id: true, category: true, name: true, lat: true, lng: true },
-    orderBy: [{ createdAt: 'asc' }, { id: 'asc' }],
-    take: MAX_STORY_PLACES,
-  }),
-});
+async function sourceOf(db, trips, placeIds) {
+  const tripId = { in: trips.map(({ id }) => id) };
+  const stored = await db.tripTrack.findMany({ where: { tripId } });
+  const packedOf = new Map(stored.map((track) => [track.tripId, track.packed]));
+  return {
+    tracks: trips
+      .filter(({ id }) => packedOf.has(id))
+      .map(({ id, pointsFrom, pointsUntil, isUntimed }) => ({ packed: packedOf.get(id), pointsFrom, pointsUntil, isUntimed })),
+    typedKm: totalKmOf(trips.filter(({ id }) => !packedOf.has(id))),
+    places: await db.savedPlace.findMany({
+      where: { tripId, id: placeIds && { in: placeIds } },
+      select: { id: true, category: true, name: true, lat: true, lng: true },
+      orderBy: [{ createdAt: 'asc' }, { id: 'asc' }],
+      take: MAX_STORY_PLACES,
+    }),
+  };
+}
+
+const completedTrips = (db, where) =>
+  db.trip.findMany({
+    where: { ...where, status: 'completed' },
+    orderBy: [{ startedAt: 'asc' }, { id: 'asc' }],
+    take: MAX_STORY_TRIPS + 1,
+  });
 
 /** Cuts tracks into a story, and stores the zones that this made. `store(db, story)` runs while no zone can be added. */
 async function cut(ctx, ownerId, source, store) {
@@ -45,16 +63,19 @@ async function cut(ctx, ownerId, source, store) {
     : cut(ctx, ownerId, source, store);
 }
 
-async function storyOfTrip(ctx, ownerId, tripId, store) {
-  const trip = await ownRecord(ctx.db, ownerId, 'trip', tripId);
-  if (trip.status !== 'completed') throw invalid({ tripId: 'Finish the trip first' });
-  const source = await sourceOf(ctx.db, [tripId]);
-  if (source.tracks.length) return cut(ctx, ownerId, source, store);
-  if (trip.pointCount) throw conflict('tripNotSynced', 'The route of this trip has not arrived yet.');
-  // With no line to measure along, a typed distance leads no one anywhere.
-  const story = { ...STORY_WITHOUT_LINE, distanceKm: Math.round(trip.distanceKm) || null };
-  if (store) await linked(store(ctx.db, story));
-  return story;
+/** The trips that a post of a trip or a tour would show. */
+async function tripsToShow({ db }, ownerId, { tripId, tourId }) {
+  await ownRecord(db, ownerId, tourId ? 'tour' : 'trip', tourId ?? tripId);
+  const trips = await completedTrips(db, tourId ? { ownerId, tourId } : { id: tripId });
+  if (!trips.length) throw invalid(tourId ? { tourId: 'Add a finished trip first' } : { tripId: 'Finish the trip first' });
+  const points = trips.reduce((total, { storedPoints }) => total + storedPoints, 0);
+  if (trips.length > MAX_STORY_TRIPS || points > MAX_STORY_POINTS) {
+    throw tooLarge(`A story holds at most ${MAX_STORY_TRIPS} trips and ${MAX_STORY_POINTS} points.`);
+  }
+  if (trips.some(({ pointCount, storedPoints }) => pointCount && !storedPoints)) {
+    throw conflict('tripNotSynced', 'The route of this trip has not arrived yet.');
+  }
+  return trips;
 }
 
 const rowOf = ({ places, ...figures }) => ({ ...figures, placeIds: places.map(({ id }) => id), needsCut: false });
@@ -66,14 +87,14 @@ async function applyNewZones(ctx, ownerId) {
   const stories = await runSql(
     ctx.db,
     sql`
-    SELECT s."tripId", s."route",
+    SELECT s."sourceId", s."route",
       ARRAY(SELECT json_build_object('lat', "lat", 'lng', "lng") FROM "SavedPlace" WHERE "id" = ANY (s."placeIds")) AS "places"
     FROM "TripStory" s WHERE s."ownerId" = ${ownerId} AND s."route" IS NOT NULL`,
   );
-  const tripIds = await offThread(TASKS, 'tripsShowingZones', { stories, zones }, ownerId);
+  const sourceIds = await offThread(TASKS, 'storiesShowingZones', { stories, zones }, ownerId);
   await transaction(ctx, async (db) => {
     const data = { needsCut: true, route: null, distanceKm: null, movingSeconds: null };
-    await db.tripStory.updateMany({ where: { tripId: { in: tripIds } }, data });
+    await db.tripStory.updateMany({ where: { ownerId, sourceId: { in: sourceIds } }, data });
     await db.privacyZone.updateMany({ where: { id: { in: zones.map(({ id }) => id) } }, data: { isApplied: true } });
   });
 }
@@ -84,9 +105,10 @@ async function recutStoriesOf(ctx, ownerId) {
     await applyNewZones(ctx, ownerId);
     const waiting = await ctx.db.tripStory.findFirst({ where: { ownerId, needsCut: true } });
     if (!waiting) return;
-    const { tripId, placeIds } = waiting;
-    const store = (db, story) => db.tripStory.updateMany({ where: { tripId, needsCut: true }, data: rowOf(story) });
-    await cut(ctx, ownerId, await sourceOf(ctx.db, [tripId], placeIds), store);
+    const { sourceId, tripIds, placeIds } = waiting;
+    const trips = await completedTrips(ctx.db, { ownerId, id: { in: tripIds } });
+    const store = (db, story) => db.tripStory.updateMany({ where: { ownerId, sourceId, needsCut: true }, data: rowOf(story) });
+    await cut(ctx, ownerId, await sourceOf(ctx.db, trips, placeIds), store);
   }
 }
 
@@ -99,18 +121,21 @@ export async function recutStories(ctx) {
   if (failures.length) throw failures[0];
 }
 
-/** A trip exactly as others would see it in a post. The zones are stored, so the post then shows the same. */
-export async function previewStory(ctx, user, tripId) {
+/** A `{ tripId }` or `{ tourId }` exactly as others would see it. The zones are stored, so a post then shows the same. */
+export async function previewStory(ctx, user, subject) {
   await spend(ctx, LIMITS.stories, user.id);
-  return ownerQueue(user.id, () => storyOfTrip(ctx, user.id, tripId));
+  const trips = await tripsToShow(ctx, user.id, subject);
+  return ownerQueue(user.id, async () => cut(ctx, user.id, await sourceOf(ctx.db, trips)));
 }
 
-/** Stores a trip's story for its posts, and cuts the owner's earlier stories at any zone made since. */
-export const publishStory = (ctx, { id: ownerId }, tripId) =>
+/** Stores a trip's or tour's story for its posts, and cuts the owner's earlier stories at any zone made since. */
+export const publishStory = (ctx, { id: ownerId }, { tripId, tourId }) =>
   ownerQueue(ownerId, async () => {
-    await storyOfTrip(ctx, ownerId, tripId, (db, story) => {
-      const row = { tripId, ownerId, ...rowOf(story) };
-      return db.tripStory.upsert({ where: { tripId }, create: row, update: row });
+    const trips = await tripsToShow(ctx, ownerId, { tripId, tourId });
+    const key = { ownerId, sourceId: tourId ?? tripId };
+    await cut(ctx, ownerId, await sourceOf(ctx.db, trips), (db, story) => {
+      const row = { ...key, tripId, tripIds: trips.map(({ id }) => id), ...rowOf(story) };
+      return db.tripStory.upsert({ where: { ownerId_sourceId: key }, create: row, update: row });
     });
     await recutStoriesOf(ctx, ownerId);
   });

@@ -27,7 +27,7 @@ export const OTHER_ROWS = {
   'reports-made': { model: 'report', mine: 'reporterId', key: 'id' },
   'moderation-actions': { model: 'moderationAction', mine: 'actorId', key: 'id' },
   'attached-photos': { model: 'attachedPhoto', mine: 'ownerId', key: 'photoId' },
-  'shared-trips': { model: 'tripStory', mine: 'ownerId', key: 'tripId' },
+  'shared-trips': { model: 'tripStory', mine: 'ownerId', key: 'sourceId' },
   'privacy-zones': { model: 'privacyZone', mine: 'ownerId', key: 'id' },
   purchases: { model: 'purchase', mine: 'userId', key: 'id' },
   wishlist: { model: 'wishlistItem', mine: 'userId', key: 'modId', label: nameOf('modId', 'mod') },

@@ -32,7 +32,8 @@ const contentFor = (viewer) =>
   objectOf(sql`
   SELECT target."postId", target."text", ${sharedPhotos(viewer, 'target."photoIds"')} AS "photoIds", target."status",
     target."statusBy", target."revision", target."createdAt", ARRAY(
-      SELECT place."name" FROM "Post" p JOIN "TripStory" s USING ("tripId")
+      SELECT place."name" FROM "Post" p
+      JOIN "TripStory" s ON s."ownerId" = p."authorId" AND s."sourceId" = COALESCE(p."tourId", p."tripId")
       JOIN "SavedPlace" place ON place."id" = ANY (s."placeIds" || p."tickedPlaceIds")
       WHERE item."targetType" = 'post' AND p."id" = target."postId") AS "placeNames"
   WHERE target."postId" IS NOT NULL`);

@@ -27,7 +27,7 @@ const readingRows = (selects, vehicleIds) => sql`
   LATERAL (${raw(selects.map((select) => `(${select})`).join(' UNION ALL '))}) reading`;
 
 const tripRows = (vehicleIds, moments) => sql`
-  SELECT t."id", t."vehicleId", "status", "startedAt", "endedAt", "distanceKm", "progress"
+  SELECT t."id", t."vehicleId", "status", "startedAt", "endedAt", "distanceKm", "progress", "isOffOdometer"
   FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since")
   JOIN "Trip" t ON t."vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"`;
 

@@ -6,6 +6,7 @@ import { readingMoment } from '../../odometer/index.js';
 import {
   MAX_PROGRESS_MARKS,
   MAX_TRIP_KM,
+  MAX_TRIP_NOTES,
   MAX_TRIP_PHOTOS,
   MAX_TRIP_SECONDS,
   TRIP_STATUSES,
@@ -31,25 +32,39 @@ export default {
     fuelType: vehicle.fields.fuelType.nullable(),
     mileageKmpl: vehicle.fields.mileageKmpl,
     title: text(100).nullable(),
-    notes: text(4000).nullable(),
+    notes: text(MAX_TRIP_NOTES).nullable(),
     isManual: z.boolean(),
     route: text(4000).nullable(),
     progress: z.array(z.int32().min(0)).max(2 * MAX_PROGRESS_MARKS),
     pointCount: z.int32().min(0),
+    // A trimmed trip keeps all its points, and counts only those timed within these.
+    pointsFrom: moment.nullable(),
+    pointsUntil: moment.nullable(),
     photoIds: z.array(id).max(MAX_TRIP_PHOTOS),
+    tourId: id.nullable(),
+    origin: text(45).nullable(),
+    destination: text(45).nullable(),
+    // Tells the file that the trip was imported from, so that a second import adds nothing.
+    importKey: text(60).nullable(),
+    // Its file had no times, so those of its points only give their order.
+    isUntimed: z.boolean(),
+    isOffOdometer: z.boolean(),
   },
   defaults: {
     status: 'active',
     distanceKm: 0,
     movingSeconds: 0,
     isManual: false,
+    isUntimed: false,
+    isOffOdometer: false,
     progress: [],
     pointCount: 0,
     photoIds: [],
   },
   // `pointCount` is what the phone recorded. `storedPoints` is what the server holds: null until they arrive.
   readOnly: { fuelUsed: z.number().nullable(), estCostInr: z.number().nullable(), storedPoints: z.int().nullable() },
-  links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' } },
+  links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' }, tourId: { to: 'tour' } },
+  mergeAsOne: [['pointsFrom', 'pointsUntil']],
   // The recording phone's figures win over those of a phone that ended its trip for it.
   settle(field, { set, record }) {
     if (field === 'mileageKmpl' && set.pointCount) return 'theirs';
