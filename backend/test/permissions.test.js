@@ -39,6 +39,8 @@ async function addRecords() {
     privateVehicle,
     photo,
     trip,
+    tour: await owner.add('tour', { title: 'SECRET tour' }),
+    tripBill: await owner.add('tripBill', { tripId: trip.id, note: 'SECRET hotel' }),
     savedPlace: await owner.add('savedPlace', { tripId: trip.id, name: 'SECRET door', ...HOME }),
     buildEntry: await owner.add('buildEntry', { vehicleId, costInr: 91_827.36, photoIds: [photo.id] }),
     expense: await owner.add('expense', { vehicleId, amountInr: 91_827.36, note: 'SECRET note' }),

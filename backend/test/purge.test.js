@@ -47,6 +47,8 @@ async function fillGarage(person) {
   });
   await person.patch(`/vehicles/${vehicleId}`, { odometerKm: 950 }).expect(200);
   const { id: tripId } = await addRecordedTrip(person, vehicleId, driveThrough([0, 0], [8, 0]));
+  await person.add('tour', { title: NAME });
+  await person.add('tripBill', { tripId, note: NAME });
   await person.add('savedPlace', { tripId, name: NAME });
   await person.add('maintenanceEvent', { vehicleId, notes: NAME });
   await person.add('reminder', { vehicleId });

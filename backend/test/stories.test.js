@@ -1,4 +1,4 @@
-import { decodeRoute } from '@pahiya/core/trips';
+import { decodeRoute, unpackPoints } from '@pahiya/core/trips';
 import { beforeEach, expect, test } from 'vitest';
 import {
   addPost,
@@ -122,4 +122,48 @@ test('a story that was cut only at its ends shows no line or place until the job
   expect(decodeRoute(story.route)).toHaveLength(2);
   expect(nearestKm(story, HOME)).toBeGreaterThan(0.5);
   expect(story.places).toMatchObject([{ name: 'Dhaba' }]);
+});
+
+async function addTour() {
+  const tour = await author.add('tour');
+  const days = [await drive([0, 0], [10, 0]), await drive([10, 0], [10, 10]), await drive([10, 10], [20, 10])];
+  for (const { id } of days) await author.patch(`/trips/${id}`, { tourId: tour.id }).expect(200);
+  return { tour, days };
+}
+
+test('a tour is one story that hides every night, a hotel off the route too, and outlives its ungrouping', async () => {
+  const { tour, days } = await addTour();
+  await author.add('savedPlace', { tripId: days[0].id, category: 'hotel', name: 'Lodge', ...fromHome(12) });
+  await author.add('savedPlace', { tripId: days[1].id, name: 'Dhaba', ...fromHome(10, 5) });
+  await author.add('savedPlace', { tripId: days[1].id, name: 'Aunt', lat: null, lng: null });
+  const post = await addPost(author, { kind: 'tripStory', tourId: tour.id });
+  const story = await storyIn(post);
+  expect(story).toEqual((await author.get(`/tours/${tour.id}/story`).expect(200)).body);
+  for (const night of [HOME, fromHome(10), fromHome(10, 10), fromHome(20, 10)]) {
+    expect(nearestKm(story, night)).toBeGreaterThan(0.5);
+  }
+  expect(story.places.map(({ name }) => name)).toEqual(['Dhaba']);
+  expect(story.distanceKm).toBeGreaterThan(20);
+  await reader.post('/posts', { tourId: tour.id }).expect(404);
+  await author.delete(`/tours/${tour.id}`).expect(204);
+  expect(await storyIn(post)).toEqual(story);
+});
+
+test('a day that is deleted or trimmed leaves its tour’s story, and a later day does not join it', async () => {
+  const { tour, days } = await addTour();
+  const post = await addPost(author, { kind: 'tripStory', tourId: tour.id });
+  await author.patch(`/trips/${(await drive([20, 10], [30, 10])).id}`, { tourId: tour.id }).expect(200);
+  await author.delete(`/trips/${days[1].id}`).expect(204);
+  expect((await storyIn(post)).route).toBeNull();
+  await recutJob.run(server.ctx);
+
+  const points = unpackPoints((await author.get(`/trips/${days[0].id}/points`)).body.packed);
+  const pointsFrom = new Date(points[Math.floor(points.length / 2)].ts).toISOString();
+  await author.patch(`/trips/${days[0].id}`, { pointsFrom }).expect(200);
+  expect((await storyIn(post)).route).toBeNull();
+  await recutJob.run(server.ctx);
+  const story = await storyIn(post);
+  expect(decodeRoute(story.route)).toHaveLength(2);
+  for (const gone of [fromHome(3), fromHome(10, 5), fromHome(25, 10)])
+    expect(nearestKm(story, gone)).toBeGreaterThan(2);
 });

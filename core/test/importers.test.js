@@ -2,12 +2,15 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { readGpx, tripFromGpx } from '@pahiya/core/gpx';
 import { planImport, readLogbook } from '@pahiya/core/logbooks';
 import { checkMod, readModSheet } from '@pahiya/core/mods';
 import { checkPrice, readPriceSheet } from '@pahiya/core/prices';
 import { checkOp, tableOf } from '@pahiya/core/records';
 import { readRows } from '@pahiya/core/sheets';
+import { packPoints, unpackPoints } from '@pahiya/core/trips';
 import { DAMAGE_RUNS, damaged } from '../../test/support/damage.js';
+import { gpxFile } from '../../test/support/gpx.js';
 import { DRIVVO, FUELIO, FUELLY, SPREADSHEET } from '../../test/support/logbooks.js';
 
 const LOGBOOKS = [FUELIO, DRIVVO, FUELLY, SPREADSHEET];
@@ -103,4 +106,24 @@ test.each(['"', '"a', ',"', ', ', '1,', '1/', ' ', '9', '"",\n"'])('a megabyte o
   const text = `Date,Amount\n${piece.repeat(1e6 / piece.length)}`;
   expect(readLogbook(text).expenses).toEqual([]);
   expect([readPriceSheet(text, { today }).rows, readModSheet(text).rows]).toEqual([[], []]);
+});
+
+test('whatever is read from a damaged GPX file can be saved', () => {
+  const road = [0, 1, 2, 3].map((step) => ({ lat: 18 + step / 100, lng: 73 }));
+  const timed = road.map((point, step) => ({ ...point, ts: Date.parse(now) + step * 60_000 }));
+  const waypoint = '<wpt lat="18.01" lon="73"><name>Dhaba</name><desc><![CDATA[Tea]]></desc></wpt>';
+  const isAccepted = (type, set) => Boolean(checkOp({ type, id: vehicleId, set }, { now, today }).op);
+  fc.assert(
+    fc.property(damaged(gpxFile([timed, timed], waypoint), gpxFile([road], waypoint)), (text) => {
+      const gpx = readGpx(text);
+      const { problem, trip, points, places } = gpx.problem
+        ? gpx
+        : tripFromGpx(gpx, { untimedAt: now, placeName: 'Pin' });
+      if (problem) return;
+      expect(isAccepted('trip', { ...trip, vehicleId })).toBe(true);
+      expect(places.every((place) => isAccepted('savedPlace', { ...place, tripId: vehicleId }))).toBe(true);
+      expect(unpackPoints(packPoints(points))).toHaveLength(points.length);
+    }),
+    DAMAGE_RUNS,
+  );
 });

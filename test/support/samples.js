@@ -6,6 +6,8 @@ const today = () => indiaDay(new Date());
 export const SAMPLES = {
   vehicle: () => ({ type: 'car', make: 'Maruti Suzuki', model: 'Swift', fuelType: 'petrol' }),
   trip: () => ({ status: 'completed', distanceKm: 20 }),
+  tour: () => ({ title: 'Konkan coast' }),
+  tripBill: () => ({ category: 'stay', amountInr: 2200 }),
   reading: () => ({ odometerKm: 1000 }),
   savedPlace: () => ({ category: 'restaurant', name: 'Highway dhaba', lat: 18.75, lng: 73.4 }),
   maintenanceEvent: () => ({ type: 'oilChange', date: today() }),

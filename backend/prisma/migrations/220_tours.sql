@@ -13,7 +13,7 @@ CREATE TABLE "TripBill" (
   "ownerId" uuid NOT NULL REFERENCES "User" ON DELETE CASCADE,
   "tripId" uuid NOT NULL REFERENCES "Trip" ON DELETE CASCADE,
   "category" text NOT NULL,
-  "amountInr" numeric(12, 2) NOT NULL,
+  "amountInr" numeric(9, 2) NOT NULL,
   "note" text,
   "createdAt" timestamptz(3) NOT NULL,
   "updatedAt" timestamptz(3) NOT NULL

@@ -65,7 +65,7 @@ model TripBill {
   ownerId   String   @db.Uuid
   tripId    String   @db.Uuid
   category  String
-  amountInr Decimal  @db.Decimal(12, 2)
+  amountInr Decimal  @db.Decimal(9, 2)
   note      String?
   createdAt DateTime @db.Timestamptz(3)
   updatedAt DateTime @db.Timestamptz(3)

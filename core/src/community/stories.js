@@ -16,7 +16,7 @@ const MAX_ZONES_OF_OWNER = 5000;
  */
 
 /** @type {Story} */
-export const STORY_WITHOUT_LINE = { distanceKm: null, movingSeconds: null, route: null, places: [] };
+const STORY_WITHOUT_LINE = { distanceKm: null, movingSeconds: null, route: null, places: [] };
 
 function zonesNeededFor(rests, zones, random) {
   const all = [...zones];

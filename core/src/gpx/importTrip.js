@@ -70,7 +70,9 @@ function isSameDrive(imported, other) {
   const end = Date.parse(imported.endedAt);
   const sharedMs = Math.min(end, Date.parse(other.endedAt)) - Math.max(start, Date.parse(other.startedAt));
   const distances = [imported.distanceKm, other.distanceKm];
-  return sharedMs > SAME_TRIP_SHARE * (end - start) && Math.min(...distances) > SAME_TRIP_SHARE * Math.max(...distances);
+  return (
+    sharedMs > SAME_TRIP_SHARE * (end - start) && Math.min(...distances) > SAME_TRIP_SHARE * Math.max(...distances)
+  );
 }
 
 /** The trip that an import would repeat: one from the same file, or the same drive as another app recorded it. */

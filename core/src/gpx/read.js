@@ -3,6 +3,8 @@ import { isPosition } from '../trips/index.js';
 
 export const MAX_GPX_BYTES = 20 * 1024 * 1024;
 
+/** Early releases of OpenTracks mark a pause with a point at this latitude. */
+const OPENTRACKS_PAUSE_LAT = 100;
 const POINT_TAGS = ['trkpt', 'rtept', 'wpt'];
 const TEXT_TAGS = ['name', 'desc', 'cmt', 'type', 'sym', 'time'];
 const TIME = /^(20\d\d-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)?(?:Z|([+-]\d\d):?(\d\d)?)?$/;
@@ -30,8 +32,14 @@ function collect(text, found) {
   const open = [];
   let line = [];
 
+  function endLine(lines) {
+    if (line.length) lines.push(line);
+    line = [];
+  }
+
   function closePoint({ tag, attributes, time, name, desc, cmt, type, sym }) {
     const point = { lat: degreesOf(attributes.lat), lng: degreesOf(attributes.lon), ts: timeOf(time) };
+    if (point.lat === OPENTRACKS_PAUSE_LAT) endLine(found.tracks);
     if (!isPosition(point)) return;
     if (tag === 'wpt') found.waypoints.push({ ...point, name, note: desc || cmt, kind: `${type} ${sym}` });
     else line.push(point);
@@ -56,12 +64,11 @@ function collect(text, found) {
     if (TEXT_TAGS.includes(tag)) open.at(-1)[tag] = element.text.trim();
     if (POINT_TAGS.includes(tag)) closePoint(element);
     if (['trk', 'rte', 'metadata'].includes(tag)) found[tag] ??= element;
-    if (['trkseg', 'rte'].includes(tag) && line.length) {
-      (tag === 'rte' ? found.routes : found.tracks).push(line);
-      line = [];
-    }
+    if (tag === 'trkseg') endLine(found.tracks);
+    if (tag === 'rte') endLine(found.routes);
   });
   parser.parse(text.trim());
+  if (open.length) throw new Error('The file ends early');
 }
 
 /**

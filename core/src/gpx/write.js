@@ -8,8 +8,8 @@ const position = ({ lat, lng }) => `lat="${lat.toFixed(6)}" lon="${lng.toFixed(6
 const waypoint = (place) =>
   `<wpt ${position(place)}>${element('name', place.name)}${element('desc', place.note)}${element('type', place.category)}</wpt>\n`;
 
-const trackPoint = (point) =>
-  `<trkpt ${position(point)}>${element('time', point.ts && new Date(point.ts).toISOString())}</trkpt>\n`;
+const trackPoint = (point, { isUntimed }) =>
+  `<trkpt ${position(point)}>${element('time', !isUntimed && point.ts && new Date(point.ts).toISOString())}</trkpt>\n`;
 
 /** GPX 1.1. `lines` are lists of points, one for each stretch between pauses. */
 function gpxOf(trip, lines, places) {
@@ -19,7 +19,7 @@ function gpxOf(trip, lines, places) {
     ...places.map(waypoint),
     `<trk>${element('name', trip.title || trip.date)}${element('desc', trip.notes)}\n`,
   ];
-  for (const line of lines) parts.push(`<trkseg>\n${line.map(trackPoint).join('')}</trkseg>\n`);
+  for (const line of lines) parts.push(`<trkseg>\n${line.map((point) => trackPoint(point, trip)).join('')}</trkseg>\n`);
   return `${parts.join('')}</trk>\n</gpx>\n`;
 }
 

@@ -13,14 +13,18 @@ import reading from './types/reading.js';
 import reminder from './types/reminder.js';
 import repeatingCost from './types/repeatingCost.js';
 import savedPlace from './types/savedPlace.js';
+import tour from './types/tour.js';
 import trip from './types/trip.js';
+import tripBill from './types/tripBill.js';
 import vehicle from './types/vehicle.js';
 
 const declared = {
   vehicle,
   album,
   photo,
+  tour,
   trip,
+  tripBill,
   reading,
   savedPlace,
   maintenanceEvent,

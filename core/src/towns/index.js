@@ -54,8 +54,12 @@ export function townsAlong(lines, language) {
   const around = townsAround(steps);
   const spots = new Map();
   for (const step of steps) {
-    const town = townAt(step, around.filter(({ lat }) => Math.abs(lat - step.lat) <= MARGIN_DEGREES));
-    if (town && !(spots.has(town) && haversineKm(town, spots.get(town)) <= haversineKm(town, step))) spots.set(town, step);
+    const town = townAt(
+      step,
+      around.filter(({ lat }) => Math.abs(lat - step.lat) <= MARGIN_DEGREES),
+    );
+    if (town && !(spots.has(town) && haversineKm(town, spots.get(town)) <= haversineKm(town, step)))
+      spots.set(town, step);
   }
   const ends = [steps[0], steps.at(-1)].map((end) => townAt(end, around)).filter(Boolean);
   const largestFirst = around.filter((town) => spots.has(town));

@@ -1,11 +1,14 @@
-import { toPaise } from '../money/index.js';
+import { sumInr } from '../money/index.js';
 import { recordsLinkedTo } from '../records/tables.js';
 
 /** A trip's expenses and bills. A real fill replaces the estimate of its fuel. */
 function paymentsOf(tables, { id }) {
   const expenses = recordsLinkedTo(tables.expense, 'tripId', id);
   const hasFill = expenses.some(({ category, isEstimate }) => category === 'fuel' && !isEstimate);
-  return [...expenses.filter(({ isEstimate }) => !(isEstimate && hasFill)), ...recordsLinkedTo(tables.tripBill, 'tripId', id)];
+  return [
+    ...expenses.filter(({ isEstimate }) => !(isEstimate && hasFill)),
+    ...recordsLinkedTo(tables.tripBill, 'tripId', id),
+  ];
 }
 
 /**
@@ -14,9 +17,8 @@ function paymentsOf(tables, { id }) {
  */
 export function spendingOn(trips, tables) {
   const payments = trips.flatMap((trip) => paymentsOf(tables, trip));
-  const totalOf = (some) => some.reduce((paise, { amountInr }) => paise + toPaise(amountInr), 0) / 100;
   const kinds = [...new Set(payments.map(({ category }) => category))]
-    .map((category) => ({ category, amountInr: totalOf(payments.filter((one) => one.category === category)) }))
+    .map((category) => ({ category, amountInr: sumInr(payments.filter((one) => one.category === category)) }))
     .sort((a, b) => b.amountInr - a.amountInr);
-  return { payments, totalInr: totalOf(payments), kinds };
+  return { payments, totalInr: sumInr(payments), kinds };
 }

@@ -18,11 +18,13 @@ export const tourDayOf = (trips, date) => (trips.length ? daysBetween(trips[0].d
 
 export const tourLengthInDays = (trips) => (trips.length ? tourDayOf(trips, trips.at(-1).date) : 0);
 
-export const isTourUnderWay = (trips, today) => !trips.length || daysBetween(trips.at(-1).date, today) <= LONGEST_REST_DAYS;
+export const isTourUnderWay = (trips, today) =>
+  !trips.length || daysBetween(trips.at(-1).date, today) <= LONGEST_REST_DAYS;
 
 /** The ops that change a tour's trips from one list of ids to another. */
 export function tourMemberOps(tourId, idsBefore, ids) {
-  const moved = (some, others, set) => some.filter((id) => !others.includes(id)).map((id) => ({ type: 'trip', id, set }));
+  const moved = (some, others, set) =>
+    some.filter((id) => !others.includes(id)).map((id) => ({ type: 'trip', id, set }));
   return [...moved(ids, idsBefore, { tourId }), ...moved(idsBefore, ids, { tourId: null })];
 }
 

@@ -14,6 +14,8 @@ import { requestMaker } from './requests.js';
 const REQUESTS = Number(process.env.BAD_REQUESTS ?? 1000);
 const MODELS_BY_NAME = Object.entries({
   vehicle: /vehicle/,
+  tour: /tour/,
+  tripBill: /trip-bill/,
   trip: /trip/,
   reading: /reading/,
   savedPlace: /place/,

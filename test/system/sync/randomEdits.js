@@ -2,7 +2,8 @@ import { addDays } from '@pahiya/core/dates';
 import { derivedId } from '@pahiya/core/records';
 import { edit, erase, make } from '../../support/ops.js';
 
-const DELETABLE = 'expense expense maintenanceEvent buildEntry reminder trip savedPlace photo album reading'.split(' ');
+const DELETABLE =
+  'expense expense maintenanceEvent buildEntry reminder trip savedPlace tripBill tour photo album reading'.split(' ');
 
 let lastNumber = 100;
 /** No two typed values are alike, so that each can be looked for afterwards. */
@@ -66,6 +67,11 @@ export function randomEdit(device, { pick, below, chance }) {
     () => [make('trip', { vehicleId, distanceKm: below(300), title: words() })],
     on('trip', ({ id }) => [make('savedPlace', { tripId: id, note: words() })]),
     () => [chance(0.3) ? make('album', { vehicleId, name: words() }) : make('photo', { albumId: any('album')?.id })],
+    on('trip', ({ id }) => [make('tripBill', { tripId: id, amountInr: amount() })]),
+    on('trip', (trip) => {
+      const tour = make('tour', { title: words() });
+      return [tour, edit(trip, { tourId: tour.id })];
+    }),
     () => [make('reminder', { vehicleId })],
     () => [make('buildEntry', { vehicleId, date, title: words() })],
     on('reminder', markDone, ({ doneAt }) => !doneAt),

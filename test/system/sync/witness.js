@@ -2,7 +2,13 @@
 // A fact is one line such as "<id> note=Khalapur plaza".
 
 const TYPED = 'vehicleId date amountInr costInr note notes title name workshop variant odometerKm'.split(' ');
-const PARENTS = { expense: ['vehicleId', 'maintenanceId', 'buildEntryId'], savedPlace: ['tripId'], album: [] };
+const PARENTS = {
+  expense: ['vehicleId', 'maintenanceId', 'buildEntryId'],
+  savedPlace: ['tripId'],
+  tripBill: ['tripId'],
+  album: [],
+  tour: [],
+};
 const BILL_FIELDS = ['amountInr', 'costInr', 'date', 'vehicleId'];
 
 const parentsIn = (type, fields = {}) => (PARENTS[type] ?? ['vehicleId']).flatMap((name) => fields[name] ?? []);

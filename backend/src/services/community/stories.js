@@ -28,7 +28,12 @@ async function sourceOf(db, trips, placeIds) {
   return {
     tracks: trips
       .filter(({ id }) => packedOf.has(id))
-      .map(({ id, pointsFrom, pointsUntil, isUntimed }) => ({ packed: packedOf.get(id), pointsFrom, pointsUntil, isUntimed })),
+      .map(({ id, pointsFrom, pointsUntil, isUntimed }) => ({
+        packed: packedOf.get(id),
+        pointsFrom,
+        pointsUntil,
+        isUntimed,
+      })),
     typedKm: totalKmOf(trips.filter(({ id }) => !packedOf.has(id))),
     places: await db.savedPlace.findMany({
       where: { tripId, id: placeIds && { in: placeIds } },
@@ -67,7 +72,8 @@ async function cut(ctx, ownerId, source, store) {
 async function tripsToShow({ db }, ownerId, { tripId, tourId }) {
   await ownRecord(db, ownerId, tourId ? 'tour' : 'trip', tourId ?? tripId);
   const trips = await completedTrips(db, tourId ? { ownerId, tourId } : { id: tripId });
-  if (!trips.length) throw invalid(tourId ? { tourId: 'Add a finished trip first' } : { tripId: 'Finish the trip first' });
+  if (!trips.length)
+    throw invalid(tourId ? { tourId: 'Add a finished trip first' } : { tripId: 'Finish the trip first' });
   const points = trips.reduce((total, { storedPoints }) => total + storedPoints, 0);
   if (trips.length > MAX_STORY_TRIPS || points > MAX_STORY_POINTS) {
     throw tooLarge(`A story holds at most ${MAX_STORY_TRIPS} trips and ${MAX_STORY_POINTS} points.`);
@@ -107,7 +113,8 @@ async function recutStoriesOf(ctx, ownerId) {
     if (!waiting) return;
     const { sourceId, tripIds, placeIds } = waiting;
     const trips = await completedTrips(ctx.db, { ownerId, id: { in: tripIds } });
-    const store = (db, story) => db.tripStory.updateMany({ where: { ownerId, sourceId, needsCut: true }, data: rowOf(story) });
+    const store = (db, story) =>
+      db.tripStory.updateMany({ where: { ownerId, sourceId, needsCut: true }, data: rowOf(story) });
     await cut(ctx, ownerId, await sourceOf(ctx.db, trips, placeIds), store);
   }
 }

@@ -18,5 +18,10 @@ export default {
   },
   links: { tripId: { to: 'trip', cascade: true } },
   mergeAsOne: [['lat', 'lng', 'reachedAt']],
-  checks: [[({ lat, lng }) => (lat === null) === (lng === null), rule('invalid', 'Give both lat and lng, or neither', ['lng'])]],
+  checks: [
+    [
+      ({ lat, lng }) => (lat === null) === (lng === null),
+      rule('invalid', 'Give both lat and lng, or neither', ['lng']),
+    ],
+  ],
 };

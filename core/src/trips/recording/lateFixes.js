@@ -5,7 +5,8 @@ import { MINUTE_MS } from '../../dates/index.js';
 const LATEST_MS = 10 * MINUTE_MS;
 
 /** Whether a fix belongs before one that arrived ahead of it. */
-export const isLate = (fix, ahead) => ahead?.segment === fix.segment && fix.ts < ahead.ts && ahead.ts - fix.ts <= LATEST_MS;
+export const isLate = (fix, ahead) =>
+  ahead?.segment === fix.segment && fix.ts < ahead.ts && ahead.ts - fix.ts <= LATEST_MS;
 
 /** Points as they arrived, with each late one moved back to its place. */
 export function inDrivenOrder(points) {

@@ -15,6 +15,7 @@ export function createRecordWords({ t, format, find }) {
   const NAMES = {
     vehicle: vehicleName,
     trip: (trip) => tripTitle(t, trip, find('vehicle', trip.vehicleId)),
+    tripBill: (bill) => t(`trips:bills.categories.${bill.category}`),
     expense: (expense) => category(expense.category),
     maintenanceEvent: ({ title, type, otherTypes = [] }) => title ?? [type, ...otherTypes].map(job).join(', '),
     reminder: ({ title, type }) => title ?? job(type),
@@ -33,6 +34,7 @@ export function createRecordWords({ t, format, find }) {
     dueDate: format.fullDate,
     startedAt: dateAndTime,
     endedAt: dateAndTime,
+    reachedAt: dateAndTime,
     odometerAt: dateAndTime,
     odometerKm: odometer,
     oldMeterKm: odometer,
@@ -52,6 +54,7 @@ export function createRecordWords({ t, format, find }) {
     'vehicle.type': (type) => t(`vehicleTypes.${type}`),
     category,
     'savedPlace.category': (kind) => t(`trips:places.categories.${kind}`),
+    'tripBill.category': (kind) => t(`trips:bills.categories.${kind}`),
     photoIds: (ids) => t('sync:values.photos', { count: ids.length }),
   };
 
