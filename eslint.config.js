@@ -47,7 +47,7 @@ export default [
       'max-lines': ['error', 300],
     },
   },
-  { files: ['core/src/regions/cities.js'], rules: { 'max-lines': 'off' } },
+  { files: ['core/src/regions/cities.js', 'core/src/towns/positions.js'], rules: { 'max-lines': 'off' } },
   {
     files: ['backend/**', 'dev/**', '**/test/**', '**/*.config.js', 'mobile-app/{plugins,scripts}/**'],
     languageOptions: { globals: globals.node },
