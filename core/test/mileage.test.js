@@ -26,6 +26,12 @@ describe('mileage', () => {
     expect(result).toMatchObject({ kmPerUnit: 20, km: 800 });
   });
 
+  test('is not flattered by a fill that was forgotten among many part-fills', () => {
+    const tanks = Array.from({ length: 10 }, (_, index) => full(1000 + 400 * index, 20));
+    const nineOfTen = Array.from({ length: 9 }, () => part(null, 20));
+    expect(mileage(...tanks, ...nineOfTen, full(9000, 20)).kmPerUnit).toBe(20);
+  });
+
   test.each([part, full])('counts a fill with no reading (%#)', (fill) => {
     expect(mileage(full(1000, 5), fill(null, 10), full(1600, 20)).kmPerUnit).toBe(20);
   });

@@ -5,6 +5,10 @@ import { isPossible } from './tanks.js';
 /** An estimate is off by up to a tankful, so it waits until this many fills have been burnt. */
 export const FILLS_FOR_ESTIMATE = 3;
 
+/** Among more fills than this between two full tanks, a forgotten one looks like ordinary good driving. */
+const MOST_CHECKABLE_FILLS = 8;
+const ENOUGH_TANKS = 8;
+
 /**
  * @typedef {{ id: string, date: string, km: number, quantity: number, kmPerUnit: number }} Tank Named by its last fill.
  *
@@ -55,7 +59,9 @@ export function mileageOf(vehicle, expenses, { readings, services } = {}) {
     leftOut: history.leftOut.filter(hasQuantities).map(tankOf),
     topUps: history.topUps.map(({ fill }) => fill.id),
   };
-  if (tanks.length) return { kind: 'measured', ...common, fullTanks: endsOf(tanks).size, ...overall(tanks) };
+  const checkable = tanks.filter(({ burnt }) => burnt.length <= MOST_CHECKABLE_FILLS);
+  const measured = checkable.length >= ENOUGH_TANKS ? checkable : tanks;
+  if (measured.length) return { kind: 'measured', ...common, fullTanks: endsOf(measured).size, ...overall(measured) };
 
   const stretches = history.loose.filter(hasQuantities);
   const estimate = overall(stretches);
