@@ -16,6 +16,7 @@ import * as photoPicker from './photoPicker';
 import printer from './print';
 import shareFile from './shareFile';
 import sharedText from './sharedText';
+import shareText from './shareText';
 import storage from './storage';
 import tokens from './tokens';
 
@@ -40,6 +41,7 @@ export const deviceServices = {
   printer,
   shareFile,
   sharedText,
+  shareText,
   storage,
   tokens,
 };
