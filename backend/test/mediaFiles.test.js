@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { addPhoto, jpeg, storedFiles, upload } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
 import { startJobs } from '../src/jobs/index.js';
-import { sweepMedia } from '../src/services/media/photoFiles.js';
+import { sweepMedia } from '../src/services/media/mediaFiles.js';
 import { uploadOf } from '../src/services/media/processImage.js';
 import { uploadPhoto } from '../src/services/media/uploadPhoto.js';
 

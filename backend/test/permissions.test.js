@@ -17,6 +17,7 @@ import {
   join,
   report,
 } from '../../test/support/community.js';
+import { addPapers } from '../../test/support/papers.js';
 import { addPhoto } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
 import { ROUTES } from '../src/routers/index.js';
@@ -53,6 +54,7 @@ async function addRecords() {
     paymentChange: await owner.add('paymentChange', { repeatingCostId: repeatingCost.id }),
     maintenanceEvent: await owner.add('maintenanceEvent', { vehicleId, workshop: 'SECRET workshop' }),
     reminder: await owner.add('reminder', { vehicleId }),
+    ...(await addPapers(owner, vehicleId)),
     album: await owner.add('album', { name: 'SECRET album' }),
   };
 }
@@ -83,6 +85,8 @@ beforeAll(async () => {
     '9812345670',
     records.privateVehicle.id,
     records.photo.id,
+    records.paperCopy.id,
+    records.licenceCopy.id,
   ];
   ownView = await viewOfOwner();
 });

@@ -13,6 +13,7 @@ import {
   report,
 } from '../../test/support/community.js';
 import { addMod, STAFF } from '../../test/support/mods.js';
+import { addPapers } from '../../test/support/papers.js';
 import { addPhoto, storedFiles } from '../../test/support/photos.js';
 import { useServer } from '../../test/support/useServer.js';
 import purgeJob from '../src/jobs/purgeAccounts.js';
@@ -60,6 +61,7 @@ async function fillGarage(person) {
   await person.add('fixedPayment', { vehicleId, note: NAME });
   const { id: repeatingCostId } = await person.add('repeatingCost', { vehicleId, note: NAME });
   await person.add('paymentChange', { repeatingCostId });
+  await addPapers(person, vehicleId, NAME);
   await person.add('buildEntry', { vehicleId, title: NAME });
   const { id: albumId } = await person.add('album', { name: NAME });
   const { id: photoId } = await addPhoto(person, { albumId });

@@ -20,6 +20,10 @@ export const SAMPLES = {
   repeatingCost: () => ({ category: 'emi', amountInr: 9500, every: 'month', startsOn: today() }),
   paymentChange: () => ({ kind: 'skip', date: today() }),
   buildEntry: () => ({ title: 'New seat covers', date: today() }),
+  paper: () => ({ type: 'insurance' }),
+  paperCopy: () => ({ format: 'pdf' }),
+  licence: () => ({}),
+  licenceCopy: () => ({ format: 'pdf' }),
   album: () => ({ name: 'Rides' }),
   photo: () => ({ width: 400, height: 300 }),
 };

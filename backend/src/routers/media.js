@@ -1,6 +1,5 @@
-import { id, moment } from '@pahiya/core/fields';
+import { id } from '@pahiya/core/fields';
 import { PHOTO_SIZES } from '@pahiya/core/photos';
-import { RECORD_TYPES } from '@pahiya/core/records';
 import { z } from 'zod';
 import { receiveImage } from '../middleware/receiveImage.js';
 import { sendImage } from '../middleware/sendImage.js';
@@ -8,9 +7,9 @@ import { uploadPhoto } from '../services/media/uploadPhoto.js';
 import { listSharedPhotos, viewPhoto } from '../services/media/viewPhotos.js';
 import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
+import { recordReply } from './records.js';
 
-const { fields, readOnly } = RECORD_TYPES.photo;
-const photo = z.object({ id, ownerId: id, ...fields, ...readOnly, updatedAt: moment });
+const photo = recordReply('photo');
 
 export default [
   {

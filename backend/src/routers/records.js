@@ -13,11 +13,17 @@ const described = (fields, required) =>
 /** The fields that a new record is refused without. */
 function requiredOf(type) {
   const now = new Date().toISOString();
-  return checkOp({ type, set: {} }, { now, today: indiaDay(now) }).issues.map(({ path }) => path[0]);
+  const { issues = [] } = checkOp({ type, set: {} }, { now, today: indiaDay(now) });
+  return issues.map(({ path }) => path[0]);
 }
 
-function routesFor([type, { path, fields, readOnly, links }]) {
-  const reply = z.object({ id, ownerId: id, ...fields, ...readOnly, updatedAt: moment });
+export function recordReply(type) {
+  const { fields, readOnly } = RECORD_TYPES[type];
+  return z.object({ id, ownerId: id, ...fields, ...readOnly, updatedAt: moment });
+}
+
+function routesFor([type, { path, fields, links }]) {
+  const reply = recordReply(type);
   const filters = links.filter(({ isList }) => !isList).map(({ field }) => [field, id.optional()]);
   const one = `${path}/:id`;
   return [

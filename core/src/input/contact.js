@@ -6,6 +6,14 @@ export function readPhone(text) {
   return match ? { value: `+91${match[1]}` } : { problem: 'phone' };
 }
 
+/** Any one number that can be dialled, toll-free and short ones too, spaced as it was typed. */
+export function readHelpline(text) {
+  const value = plainText(text);
+  return /^\+?\d{3,15}$/.test(value.replace(/[\s().\-–]/g, '')) && value.length <= 30
+    ? { value }
+    : { problem: 'helpline' };
+}
+
 export function readEmail(text) {
   const email = plainText(text).toLowerCase();
   const isValid = email.length <= 254 && /^[\w%+'-]+(\.[\w%+'-]+)*@([a-z\d][a-z\d-]*\.)+[a-z]{2,}$/.test(email);

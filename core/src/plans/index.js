@@ -4,9 +4,13 @@ export const PLAN_LIMITS = {
   premium: { photo: 5000 },
 };
 
+/** Copies of papers, on any plan. Five vehicles that each gain six a year take ten years to reach it. */
+export const COPY_LIMITS = { paperCopy: 300, licenceCopy: 20 };
+
 /** A past vehicle counts against no limit. */
 export const countedAgainstLimit = (records) => records.filter(({ soldOn }) => !soldOn).length;
 
 export const hasPremium = (user, now) => user.isPremium && (!user.premiumUntil || new Date(user.premiumUntil) > now);
 
-export const limitOf = (type, user, now) => PLAN_LIMITS[hasPremium(user, now) ? 'premium' : 'free'][type] ?? Infinity;
+export const limitOf = (type, user, now) =>
+  PLAN_LIMITS[hasPremium(user, now) ? 'premium' : 'free'][type] ?? COPY_LIMITS[type] ?? Infinity;

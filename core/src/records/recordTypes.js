@@ -7,6 +7,7 @@ import fixedPayment from './types/fixedPayment.js';
 import freeCharge from './types/freeCharge.js';
 import maintenanceEvent from './types/maintenanceEvent.js';
 import ownership from './types/ownership.js';
+import { licence, licenceCopy, paper, paperCopy } from './types/paper.js';
 import paymentChange from './types/paymentChange.js';
 import photo from './types/photo.js';
 import reading from './types/reading.js';
@@ -32,6 +33,10 @@ const declared = {
   expense,
   freeCharge,
   reminder,
+  paper,
+  paperCopy,
+  licence,
+  licenceCopy,
   ownership,
   earning,
   fixedPayment,

@@ -36,7 +36,16 @@ const SERVICE_INTERVALS = {
   },
 };
 const BATTERY_MONTHS = 36;
-const PAPER_MONTHS = { insurance: 12, puc: 12, registration: 60, fitness: 24, permit: 60, cngTest: 36 };
+const PAPER_MONTHS = {
+  insurance: 12,
+  puc: 12,
+  registration: 60,
+  fitness: 24,
+  permit: 60,
+  cngTest: 36,
+  otherPaper: 12,
+  licence: 120,
+};
 
 // BS-IV engines, whose PUC lasts a year, were sold everywhere from 2017.
 const FIRST_YEARLY_PUC_YEAR = 2017;

@@ -10,9 +10,10 @@ const LOGGED_LATE_DAYS = 30;
 
 export const jobsOf = ({ type, otherTypes = [] }) => [...new Set([type, ...otherTypes])];
 
-/** Whether two `{ type, title }` are one job. Work of type 'other' goes by its name, and with none is like no other. */
+/** Whether two `{ type, title }` are one job or paper. An "other" one goes by its name, and with none matches nothing. */
 export function isSameJob(a, b) {
-  if (a.type !== 'other' || b.type !== 'other') return a.type === b.type;
+  if (a.type !== b.type) return false;
+  if (a.type !== 'other' && a.type !== 'otherPaper') return true;
   const nameOf = ({ title }) => searchKey(title) || title;
   return Boolean(a.title && b.title) && nameOf(a) === nameOf(b);
 }

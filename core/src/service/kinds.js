@@ -15,6 +15,7 @@ export const SERVICE_TYPES = [
   'other',
 ];
 export const PAPER_TYPES = ['insurance', 'puc', 'registration', 'fitness', 'permit', 'cngTest'];
+export const VEHICLE_PAPER_TYPES = [...PAPER_TYPES, 'otherPaper'];
 
 const burnsFuel = ({ fuelType }) => fuelType !== 'electric';
 const isCommercial = ({ type }) => type === 'autoRickshaw';
@@ -33,7 +34,7 @@ const ONLY_FOR = {
   cngTest: ({ fuelType }) => fuelType === 'cng',
 };
 
-export const isPaper = (type) => PAPER_TYPES.includes(type);
+export const isPaper = (type) => VEHICLE_PAPER_TYPES.includes(type) || type === 'licence';
 
 /** Those of `types` that suit a vehicle, and any that are `inUse` all the same. */
 export const typesFor = (vehicle, types, inUse = []) =>

@@ -35,7 +35,7 @@ export function renewedUntil({ type, dueDate, everyMonths }, vehicle, date) {
  * `validUntil` that the form filled in and the owner left alone.
  */
 export function renewalOps(reminder, vehicle, { date, validUntil, amountInr, note, suggested = [] }, now) {
-  const { id, type, vehicleId, dueDate, everyMonths } = reminder;
+  const { id, type, title, vehicleId, dueDate, everyMonths } = reminder;
   // The usual repeat changes as a vehicle ages. One that the owner chose stays.
   const isOwnRepeat = everyMonths && everyMonths !== usualMonths(type, vehicle, dueDate ?? date);
   const next = { dueDate: validUntil, everyMonths: isOwnRepeat ? everyMonths : usualMonths(type, vehicle, validUntil) };
@@ -45,7 +45,7 @@ export function renewalOps(reminder, vehicle, { date, validUntil, amountInr, not
     {
       type: 'reminder',
       id: derivedId(id, 'next'),
-      set: { vehicleId, type, ...next },
+      set: { vehicleId, type, title, ...next },
       suggested: suggested.includes('validUntil') ? ['everyMonths', 'dueDate'] : ['everyMonths'],
     },
     ...(amountInr

@@ -98,8 +98,10 @@ export const remindersFollowService = {
 };
 
 /** A paper that two phones each added is renewed once. One with another date may be a second policy, so it stays. */
-function twinPaperOps({ vehicleId, type, dueDate, doneAt }, tables) {
-  const twins = doneAt ? openRemindersFor(tables, vehicleId, { type }).filter((one) => one.dueDate === dueDate) : [];
+function twinPaperOps({ vehicleId, type, title, dueDate, doneAt }, tables) {
+  const twins = doneAt
+    ? openRemindersFor(tables, vehicleId, { type, title }).filter((one) => one.dueDate === dueDate)
+    : [];
   return twins.flatMap(({ id }) => write('reminder', id, { doneAt }));
 }
 

@@ -1,7 +1,7 @@
 import { isPastGrace } from '@pahiya/core/deletion';
 import { transaction } from '../../database.js';
 import { deleteInSteps } from '../deleteInSteps.js';
-import { sweepMedia } from '../media/photoFiles.js';
+import { sweepMedia } from '../media/mediaFiles.js';
 import { saveRestoreList } from '../restore/restoreList.js';
 import { lockRow } from '../sql.js';
 import { closeAccount } from './erasure.js';

@@ -1,14 +1,15 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { exportFileName, OWN_SHEETS } from '@pahiya/core/logbooks';
+import { COPY_TYPES, papersIn } from '@pahiya/core/papers';
 import { hasPremium } from '@pahiya/core/plans';
 import { sheetLines, writeSheet } from '@pahiya/core/sheets';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { ApiError } from '../../errors.js';
-import { openPhotoFile } from '../media/photoFiles.js';
+import { copyFiles, photoFiles } from '../media/mediaFiles.js';
 import { offThread } from '../offThread.js';
 import { spend } from '../rateLimit.js';
 import { jsonFiles } from './jsonFiles.js';
-import { recordPages } from './pages.js';
+import { recordPages, tablesOf } from './pages.js';
 import { writeZip } from './zip.js';
 
 const EXPORTS = { name: 'export', uses: 20, seconds: 3600, message: 'Too many exports. Try again in an hour.' };
@@ -21,6 +22,7 @@ csv/     For a spreadsheet. Pahiya's Import screen reads expenses.csv and servic
 json/    Everything that Pahiya holds for you, for other programs.
 trips/   The route and saved places of each recorded trip, as GPX for map apps.
 photos/  Your photos, by album.
+papers/  The copies of your papers and driving licence.
 
 Money is in rupees and distance in kilometres. Times are in UTC.
 In the CSV files, an apostrophe before = + - or @ keeps a spreadsheet from running that text as a formula.
@@ -80,12 +82,23 @@ async function* tripFiles(ctx, ownerId) {
   }
 }
 
-async function* photoFiles(ctx, ownerId) {
+async function* photosOf(ctx, ownerId) {
   const albums = new Map((await ctx.db.album.findMany({ where: { ownerId } })).map(({ id, name }) => [id, name]));
   for await (const photos of recordPages(ctx, ownerId, 'photo')) {
     for (const photo of photos) {
-      const content = await openPhotoFile(ctx, photo, 'display');
+      const content = await photoFiles.open(ctx, photo.id, 'display');
       const name = `photos/${slugOf(albums.get(photo.albumId), indiaDay(photo.createdAt), photo.id)}.jpg`;
+      if (content) yield { name, content, isCompressed: true };
+    }
+  }
+}
+
+async function* copiesOf(ctx, ownerId) {
+  const tables = await tablesOf(ctx, ownerId, ['vehicle', 'reminder', 'paper', 'licence', ...COPY_TYPES]);
+  for (const { vehicleId, title, type, validUntil, copies } of papersIn(tables)) {
+    for (const { id, format } of copies) {
+      const content = await copyFiles.open(ctx, id, 'whole');
+      const name = `papers/${slugOf(tables.vehicle.get(vehicleId)?.model, title ?? type, validUntil, id)}.${format}`;
       if (content) yield { name, content, isCompressed: true };
     }
   }
@@ -96,7 +109,8 @@ async function* filesOf(ctx, user) {
   yield* csvFiles(ctx, user.id);
   yield* jsonFiles(ctx, user);
   yield* tripFiles(ctx, user.id);
-  yield* photoFiles(ctx, user.id);
+  yield* photosOf(ctx, user.id);
+  yield* copiesOf(ctx, user.id);
 }
 
 /** Checks that a person may export, and gives the ZIP's `fileName` and `writeTo(stream)`. */

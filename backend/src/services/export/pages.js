@@ -1,5 +1,6 @@
 // Everything is read a page at a time, and no connection is held between pages.
 import { id } from '@pahiya/core/fields';
+import { tableOf } from '@pahiya/core/records';
 import { keyPaging } from '../paging.js';
 import { listRecords } from '../records/read.js';
 
@@ -22,3 +23,14 @@ export function rowPages(model, key, { where, ...args }) {
 
 /** An owner's records of one type as the API shows them, newest first. */
 export const recordPages = (ctx, ownerId, type) => pagesOf((query) => listRecords(ctx, { id: ownerId }, type, query));
+
+/** An owner's whole tables of some types, which should be ones that stay small. */
+export async function tablesOf(ctx, ownerId, types) {
+  const tables = {};
+  for (const type of types) {
+    const records = [];
+    for await (const page of recordPages(ctx, ownerId, type)) records.push(...page);
+    tables[type] = tableOf(records);
+  }
+  return tables;
+}

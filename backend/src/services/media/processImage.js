@@ -6,6 +6,8 @@ import { createKeyedQueue } from '../../keyedQueue.js';
 // JPEG, PNG and WebP, by their first bytes. Nothing else reaches a decoder.
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
+export const isImage = (head) => SIGNATURES.test(head.toString('hex'));
+
 // No upload is decoded twice, so sharp's cache would only hold memory.
 sharp.cache(false);
 
@@ -51,7 +53,7 @@ export const uploadOf = (buffer) => ({ read: async (room) => room.subarray(0, bu
  * metadata. Anything else is refused with its cause. One caller has one image in work at a time.
  */
 export async function processImage(upload, callerId) {
-  if (!SIGNATURES.test((await upload.read(Buffer.alloc(12))).toString('hex'))) {
+  if (!isImage(await upload.read(Buffer.alloc(12)))) {
     throw invalid({ file: 'This is not a JPEG, PNG or WebP photo. Save HEIC and other kinds as JPEG first' });
   }
   return callerQueue(callerId, () => withBuffer(async (room) => convert(await upload.read(room))));

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { day, id, moment, odometerKm, rule, text } from '../../fields/index.js';
 import { hasTarget } from '../../service/intervals.js';
-import { isPaper, PAPER_TYPES, SERVICE_TYPES } from '../../service/kinds.js';
+import { isPaper, SERVICE_TYPES, VEHICLE_PAPER_TYPES } from '../../service/kinds.js';
 import { oneOpenReminder } from '../../service/reminderRules.js';
 
 export default {
   path: '/reminders',
   fields: {
     vehicleId: id,
-    type: z.enum([...SERVICE_TYPES, ...PAPER_TYPES]),
+    type: z.enum([...SERVICE_TYPES, ...VEHICLE_PAPER_TYPES]),
     title: text(80).nullable(),
     dueDate: day.nullable(),
     dueOdometerKm: odometerKm.nullable(),

@@ -1,0 +1,3 @@
+export * from './copies.js';
+export * from './paperOps.js';
+export * from './papers.js';
