@@ -45,8 +45,10 @@ export function seenThrough(changes, ops, { seen, serverTables }) {
 
 /** How far the answer to a question has seen: no further than the question, if an unsent change hid the other side. */
 export function seenByAnswer(question, { tables, changes, seen }, serverTables) {
-  const isHidden = ({ type, id, set = {} }) =>
-    Object.keys(set).some((name) => !isSameValue(tables[type]?.get(id)?.[name], serverTables[type]?.get(id)?.[name]));
+  const isHidden = ({ type, id, set: fields = {} }) =>
+    Object.keys(fields).some(
+      (name) => !isSameValue(tables[type]?.get(id)?.[name], serverTables[type]?.get(id)?.[name]),
+    );
   if (question.error.kind === 'editedElsewhere') return question.ops.some(isHidden) ? question.seen : seen;
   return seenThrough(changes, question.ops, { seen, serverTables });
 }

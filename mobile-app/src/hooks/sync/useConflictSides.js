@@ -50,13 +50,13 @@ function deletedSides(change, { t, tables, words }) {
   const revival = revivalOf(change, tables);
   const gone = revival?.parents[0] ?? change.error.parent ?? change.ops[0];
   const what = words.name(gone.type, gone.id);
-  const lines = change.ops.flatMap(({ type, id, set = {}, was = {}, create }) => {
+  const lines = change.ops.flatMap(({ type, id, set: fields = {}, was = {}, create }) => {
     if (create) return t('lines.added', { what: words.brief(type, id) });
-    const edited = Object.keys(set).filter(
+    const edited = Object.keys(fields).filter(
       (name) =>
-        words.hasLabel(name) && !RECORD_TYPES[type].automatic.includes(name) && !isSameValue(set[name], was[name]),
+        words.hasLabel(name) && !RECORD_TYPES[type].automatic.includes(name) && !isSameValue(fields[name], was[name]),
     );
-    return edited.map((name) => words.field(type, name, { ...change.deletedElsewhere?.[id], ...set }));
+    return edited.map((name) => words.field(type, name, { ...change.deletedElsewhere?.[id], ...fields }));
   });
   return {
     question: t(revival && gone.type === 'vehicle' ? 'deleted.vehicle' : 'deleted.question', { what }),
