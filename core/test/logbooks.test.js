@@ -150,7 +150,7 @@ describe('a spreadsheet', () => {
     ],
     ['semicolons and thousands', 'Date;Toll\n15/1/26;1,200', 'toll 1200'],
     ['figures that are not money', 'Date,Amount,Litres,Tyre pressure,Fuel left\n15/1/26,500,5,32,2', 'fuel 500'],
-    ['kinds under any name', 'Date,What,Amount\n15/1/26,Indian Oil,500\n16/1/26,PUC,100', 'fuel 500,other 100'],
+    ['kinds under any name', 'Date,What,Amount\n15/1/26,Indian Oil,500\n16/1/26,PUC,100', 'fuel 500,papers 100'],
     ['a count of things', 'Date,Item,Qty,Amount\n15/1/26,Toll,2,100\n16/1/26,Petrol,5,520', 'toll 100,fuel 520'],
     ['a category of its own', 'Date,Type,Cost\n15/1/26,Puja,51', 'other 51'],
   ])('with %s needs no question', (_, text, expected) => {

@@ -195,3 +195,20 @@ test("a file's name for a vehicle finds it in the garage", () => {
   const names = ['Maruti Suzuki Swift', 'my wagonr', 'DL 01 CA 1234', 'Maruti Suzuki Alto'];
   expect(names.map((name) => vehicleNamed(name, vehicles)?.model)).toEqual(['Swift', 'Wagon R', 'Wagon R', undefined]);
 });
+
+test('earnings, an EMI and a purchase price each go to a private record, once, and can be taken back', () => {
+  const phone = garage();
+  const sheet =
+    'Date,What,Amount\n10/3/26,Purchase price,1250000\n13/3/26,Fares,1290\n13/3/26,EMI,9500\n13/3/26,CNG,300';
+  const groups = phone.save(phone.plan(sheet).groups);
+  const types = ['ownership', 'earning', 'fixedPayment', 'expense'];
+  expect(types.map(phone.all)).toMatchObject([
+    [{ boughtOn: '2026-03-10', purchaseInr: 1_250_000 }],
+    [{ amountInr: 1290 }],
+    [{ category: 'emi', amountInr: 9500 }],
+    [{ category: 'fuel', amountInr: 300 }],
+  ]);
+  expect(phone.plan(sheet)).toMatchObject({ groups: [], alreadyThere: 4 });
+  phone.save(undoImport(groups));
+  expect(types.flatMap(phone.all)).toEqual([]);
+});

@@ -15,7 +15,7 @@ test.each([
   ['repairs.csv', 'fuel 3000,service 4500,fuel 3000,service 6500,service 2500,fuel 3000'],
   ['title-says-fuel.csv', 'service 6500,service 1200'],
   ['second-table.csv', 'fuel 1050,service 4500'],
-  ['kind-columns.csv', 'fuel 500,toll 95,service 8000,fuel 1000,service 4500,other 100'],
+  ['kind-columns.csv', 'fuel 500,toll 95,service 8000,fuel 1000,service 4500,papers 100'],
   ['date-once.csv', 'fuel 500,toll 95,parking 40,fuel 600,toll 95'],
   ['pump-named-total.csv', 'fuel 3000,fuel 2500,fuel 3000,fuel 2000'],
   ['purchase.csv', 'purchase 600000,fuel 3000,fuel 3000'],

@@ -9,6 +9,7 @@ CREATE TABLE "Ownership" (
   "purchaseInr" numeric(11, 2),
   "valueInr" numeric(11, 2),
   "saleInr" numeric(11, 2),
+  "saleStepsDone" text[] NOT NULL,
   "createdAt" timestamptz(3) NOT NULL,
   "updatedAt" timestamptz(3) NOT NULL
 );

@@ -1,14 +1,15 @@
 model Ownership {
-  id          String    @id @db.Uuid
-  ownerId     String    @db.Uuid
-  vehicleId   String    @db.Uuid
-  earns       Boolean?
-  boughtOn    DateTime? @db.Date
-  purchaseInr Decimal?  @db.Decimal(11, 2)
-  valueInr    Decimal?  @db.Decimal(11, 2)
-  saleInr     Decimal?  @db.Decimal(11, 2)
-  createdAt   DateTime  @db.Timestamptz(3)
-  updatedAt   DateTime  @db.Timestamptz(3)
+  id            String    @id @db.Uuid
+  ownerId       String    @db.Uuid
+  vehicleId     String    @db.Uuid
+  earns         Boolean?
+  boughtOn      DateTime? @db.Date
+  purchaseInr   Decimal?  @db.Decimal(11, 2)
+  valueInr      Decimal?  @db.Decimal(11, 2)
+  saleInr       Decimal?  @db.Decimal(11, 2)
+  saleStepsDone String[]
+  createdAt     DateTime  @db.Timestamptz(3)
+  updatedAt     DateTime  @db.Timestamptz(3)
 }
 
 model Earning {

@@ -33,11 +33,23 @@ export const monthOf = (day) => day.slice(0, 7);
 
 export const shiftMonth = (month, months) => monthOf(addMonths(`${month}-01`, months));
 
+/** The first and last day of a month, a year or a `{ from, to }`. */
+export function daysOf(period) {
+  if (typeof period !== 'string') return period;
+  const from = `${period}-01-01`.slice(0, 10);
+  return { from, to: addDays(addMonths(from, period.length === 4 ? 12 : 1), -1) };
+}
+
 /** Sunday is 0. */
 export const weekdayOf = (day) => new Date(day).getUTCDay();
 
 /** Orders days, months or ISO moments, earliest first. */
 export const compareDates = (a, b) => Number(a > b) - Number(a < b);
+
+/** The days that two `{ from, to }` have in common. With none, it ends before it starts. */
+export const overlapOf = (a, b) => ({ from: a.from > b.from ? a.from : b.from, to: a.to < b.to ? a.to : b.to });
+
+export const countDays = ({ from, to }) => Math.max(0, daysBetween(from, to) + 1);
 
 /** Orders dated records, newest first. */
 export const newestFirst = (a, b) => compareDates(b.date, a.date) || compareDates(b.createdAt, a.createdAt);

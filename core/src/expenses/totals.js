@@ -2,7 +2,6 @@ import { addDays, compareDates, monthOf, shiftMonth } from '../dates/index.js';
 import { sumInr, toPaise } from '../money/index.js';
 import { firstIndexWhere } from '../odometer/index.js';
 import { isFill } from './fills.js';
-import { EXPENSE_CATEGORIES } from './kinds.js';
 
 const CHART_MONTHS = 6;
 const TANK_LASTS_DAYS = 45;
@@ -49,28 +48,33 @@ export function countedExpenses(expenses) {
 /** The records dated in a month. */
 export const datedIn = (month, records) => records.filter(({ date }) => date.startsWith(month));
 
-/** `{ month, amountInr }` for every month with spending, latest first. */
-export function monthTotals(expenses) {
+/** The records dated from one day to another. */
+export const datedWithin = ({ from, to }, records) => records.filter(({ date }) => date >= from && date <= to);
+
+/** `[key, rupees]` for each key that `keyOf` gives the entries, largest first. */
+export function totalsBy(entries, keyOf) {
   const paise = new Map();
-  for (const { date, amountInr } of expenses) {
-    const month = monthOf(date);
-    paise.set(month, (paise.get(month) ?? 0) + toPaise(amountInr));
+  for (const entry of entries) {
+    const key = keyOf(entry);
+    paise.set(key, (paise.get(key) ?? 0) + toPaise(entry.amountInr));
   }
-  const months = [...paise.keys()].sort().reverse();
-  return months.map((month) => ({ month, amountInr: paise.get(month) / 100 }));
+  return [...paise].map(([key, total]) => [key, total / 100]).sort((a, b) => b[1] - a[1]);
 }
+
+/** `{ month, amountInr }` for every month with spending, latest first. */
+export const monthTotals = (expenses) =>
+  totalsBy(expenses, ({ date }) => monthOf(date))
+    .map(([month, amountInr]) => ({ month, amountInr }))
+    .sort((a, b) => compareDates(b.month, a.month));
 
 /** From `monthTotals`, what was spent in a month ('2027-01'), a year ('2027') or, with no period, ever. */
 export const spentIn = (totals, period = '') => sumInr(totals.filter(({ month }) => month.startsWith(period)));
 
 /** `{ category, amountInr }` for every category with spending, largest first. */
 export const categoryTotals = (expenses) =>
-  EXPENSE_CATEGORIES.map((category) => ({
-    category,
-    amountInr: sumInr(expenses.filter((expense) => expense.category === category)),
-  }))
-    .filter(({ amountInr }) => amountInr > 0)
-    .sort((a, b) => b.amountInr - a.amountInr);
+  totalsBy(expenses, ({ category }) => category)
+    .map(([category, amountInr]) => ({ category, amountInr }))
+    .filter(({ amountInr }) => amountInr > 0);
 
 /** The six months charted with a month. They are counted back from `lastMonth`, so picking a bar never moves it. */
 export function chartMonths(month, lastMonth) {

@@ -1,10 +1,10 @@
 // What a row's words say that the money was for.
-import { EXPENSE_CATEGORIES } from '../expenses/index.js';
+import { SPENDING_CATEGORIES } from '../expenses/index.js';
 import { readCellFuel } from '../sheets/index.js';
 import { jobsNamedIn, spaced } from './words.js';
 
 /** What a row can become: an expense of a category, or a record of its own. */
-export const ROW_KINDS = [...EXPENSE_CATEGORIES, 'reading', 'earning', 'purchase'];
+export const ROW_KINDS = [...SPENDING_CATEGORIES, 'reading', 'earning', 'purchase'];
 
 const anyOf = (...patterns) => new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
 
@@ -64,10 +64,9 @@ const MEANINGS = [
   [/(wash(ing)?|cleaning) service/i, { kind: 'washing' }],
   [REPAIR, { kind: 'service' }],
   [/insur|बीमा|seguro|assicura|assurance|versicherung|страхов/i, { kind: 'insurance' }],
-  [
-    /\bpuc\b|pollution|\btax\b|registration|\brto\b|permit|fitness|licen[cs]e|\bemi\b|\bloan\b|\brent\b/i,
-    { kind: 'other' },
-  ],
+  [/\bpuc\b|pollution|\btax\b|registration|\brto\b|permit|fitness|licen[cs]e/i, { kind: 'papers' }],
+  [/\bemi\b|\bloan\b|किस्त/i, { kind: 'emi' }],
+  [/\brent\b/i, { kind: 'rent' }],
   [
     /accessor|\bmods?\b|modif|tuning|(seat|body) cover|(cng|lpg) kit|dash ?cam|stereo|speaker|alloy|\bmats?\b|guard\b|helmet|acess[oó]rio|тюнинг/i,
     { kind: 'mod' },
@@ -126,7 +125,7 @@ export function meaningOf(text) {
 /** The expense category that a text names, if any. */
 export function categoryNamedIn(text) {
   const { kind } = meaningOf(text ?? '');
-  return EXPENSE_CATEGORIES.includes(kind) ? kind : undefined;
+  return SPENDING_CATEGORIES.includes(kind) ? kind : undefined;
 }
 
 /** A FASTag pays for a toll, or for parking where the place is no plaza. */

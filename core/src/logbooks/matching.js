@@ -8,8 +8,11 @@ const SAME_PAYMENT_MINUTES = 20;
 // Among more equals than this, searching for the one that fits would take the square of their number.
 const MAX_SEARCHED = 50;
 
+export const spendingKey = ({ date, category, amountInr }) => `${date}/${category}/${amountInr}`;
+
 const IDENTITY = {
-  expense: ({ date, category, amountInr }) => `${date}/${category}/${amountInr}`,
+  expense: spendingKey,
+  fixedPayment: spendingKey,
   maintenanceEvent: ({ date, type, costInr }) => `${date}/${costInr ?? type}`,
   freeCharge: ({ date, quantity }) => `${date}/${quantity}`,
   reading: ({ odometerAt, date = indiaDay(odometerAt), odometerKm }) => `${date}/${odometerKm}`,
@@ -134,7 +137,7 @@ export function matchEntries(entriesByType, context) {
   // A service's bill is no twin of it, whether they are linked already or about to be.
   const takeBilled = poolOf(entriesByType.maintenanceEvent, paymentOf);
   const isBill = (record) => record.maintenanceId || (record.category === 'service' && takeBilled(record));
-  for (const types of [['expense', 'maintenanceEvent'], ['earning']]) {
+  for (const types of [['expense', 'fixedPayment', 'maintenanceEvent'], ['earning']]) {
     const own = results.filter(({ type }) => types.includes(type));
     const spare = new Set(own.flatMap((result) => result.spare).filter((record) => !isBill(record)));
     const missing = own.flatMap((result) => result.missing).filter(({ isExact }) => !isExact);

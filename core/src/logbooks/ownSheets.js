@@ -1,6 +1,6 @@
 import { jobsOf } from '../service/index.js';
 
-const ABBREVIATIONS = /\b(cng|lpg|puc)\b/gi;
+const ABBREVIATIONS = /\b(cng|lpg|puc|emi)\b/gi;
 
 /** An enum value as a spreadsheet shows it: 'oilChange' is "Oil change". */
 const spelled = (value) =>
@@ -51,6 +51,30 @@ export const OWN_SHEETS = {
     notes: ['Notes'],
     title: ['Other work'],
   }),
+  earnings: sheet('earning', { ...dated, amountInr: ['Earnings (INR)'], paidBy: ['Paid by'], note: ['Note'] }),
+  'emi-and-rent': sheet('fixedPayment', {
+    ...dated,
+    category: ['Category', spelled],
+    amountInr: ['Amount (INR)'],
+    note: ['Note'],
+  }),
+  'repeating-costs': sheet('repeatingCost', {
+    vehicle: ['Vehicle'],
+    category: ['Category', spelled],
+    amountInr: ['First amount (INR)'],
+    every: ['Every', spelled],
+    startsOn: ['From'],
+    endsOn: ['Until'],
+    count: ['Payments in all'],
+    note: ['Note'],
+  }),
+  prices: sheet('ownership', {
+    vehicle: ['Vehicle'],
+    boughtOn: ['Bought on'],
+    purchaseInr: ['Purchase price (INR)'],
+    valueInr: ['Present value (INR)'],
+    saleInr: ['Sale price (INR)'],
+  }),
   trips: sheet('trip', {
     ...dated,
     title: ['Title'],
@@ -90,5 +114,6 @@ export const OWN_SHEETS = {
     mileageKmpl: ['Mileage (km per L or kg or kWh)'],
     bhp: ['Power (bhp)'],
     torqueNm: ['Torque (Nm)'],
+    soldOn: ['Sold on'],
   }),
 };

@@ -1,9 +1,10 @@
 import { indiaDay } from '../dates/index.js';
+import { recordTypeOf } from '../expenses/index.js';
 import { readingMoment } from '../odometer/index.js';
-import { derivedId, odometerIn, recordsLinkedTo, recordsOf } from '../records/index.js';
+import { ownershipOf } from '../ownership/index.js';
+import { derivedId, odometerIn, recordsLinkedTo, recordsOf, unusedDerivedId } from '../records/index.js';
 import { entriesOf } from './entries.js';
-import { matchEntries, poolOf } from './matching.js';
-import { hasRecord } from './rows.js';
+import { matchEntries, poolOf, spendingKey } from './matching.js';
 import { groupedBy } from './samples.js';
 import { createVehicleFinder } from './vehicles.js';
 
@@ -29,7 +30,7 @@ function placeCountedReadings(rows, own) {
 }
 
 const billFor = ({ date, costInr, workshop }) => ({ date, category: 'service', amountInr: costInr, note: workshop });
-const billKey = ({ date, category, amountInr }) => `${date}/${category}/${amountInr}`;
+const isExpense = (entry) => recordTypeOf(entry) !== 'fixedPayment';
 
 /** The odometer before some groups of ops, and after. */
 function odometerAround(groups, { tables, vehicleId, now, today }) {
@@ -45,14 +46,25 @@ function odometerAround(groups, { tables, vehicleId, now, today }) {
   };
 }
 
+/** The price gets a record of its own, so that undoing the import takes nothing else with it. */
+const purchaseOp = ({ date, amountInr }, { vehicleId, usedIds }) => ({
+  type: 'ownership',
+  id: unusedDerivedId(vehicleId, `import/purchase/${date}/${amountInr}`, (id) => usedIds.has(id)),
+  create: true,
+  suggested: 'all',
+  set: { vehicleId, boughtOn: date, purchaseInr: amountInr },
+});
+
 /** Plans one vehicle's rows, and marks in place those that it has already. */
 function planVehicle(rows, allRows, context) {
   const { tables, vehicleId, now, today } = context;
   const own = (type) => recordsLinkedTo(tables[type], 'vehicleId', vehicleId);
   placeCountedReadings(rows, own);
-  const { expenses, maintenance, freeCharges, readings } = entriesOf(rows);
+  const { expenses, maintenance, freeCharges, readings, earnings, purchases } = entriesOf(rows);
   const entriesByType = {
-    expense: expenses,
+    expense: expenses.filter(isExpense),
+    fixedPayment: expenses.filter((entry) => !isExpense(entry)).map(({ odometerKm, ...payment }) => payment),
+    earning: earnings,
     maintenanceEvent: maintenance,
     freeCharge: freeCharges,
     reading: readings,
@@ -63,6 +75,9 @@ function planVehicle(rows, allRows, context) {
     entry.isExact = isStatement || overruled === 'twin' || entry.isAnother;
   }
   const reasons = matchEntries(entriesByType, context);
+  // A vehicle has one price.
+  const purchase = ownershipOf(tables, vehicleId).purchaseInr ? undefined : purchases.at(-1);
+  purchases.forEach((entry) => entry === purchase || reasons.set(entry, 'alreadyThere'));
   reasons.forEach((reason, { rowIds }) => rowIds.forEach((id) => Object.assign(allRows[id], { reason })));
 
   // A day's entries are listed in the order in which they were made, so each is made a millisecond after the last.
@@ -80,7 +95,7 @@ function planVehicle(rows, allRows, context) {
 
   const takeLooseBill = poolOf(
     own('expense').filter((one) => one.category === 'service' && !one.maintenanceId && !one.buildEntryId),
-    billKey,
+    spendingKey,
   );
   function billOps(service) {
     if (!service.costInr || !service.logAsExpense) return [];
@@ -94,6 +109,7 @@ function planVehicle(rows, allRows, context) {
   const groups = Object.entries(entriesByType).flatMap(([type, entries]) =>
     entries.filter((entry) => !reasons.has(entry)).map((entry) => [create(type, entry), ...billOps(entry)]),
   );
+  if (purchase) groups.push([purchaseOp(purchase, context)]);
   const alreadyThere = [...reasons.values()].filter((reason) => reason === 'alreadyThere').length;
   return { vehicleId, groups, alreadyThere, ...odometerAround(groups, context) };
 }
@@ -102,7 +118,7 @@ function planVehicle(rows, allRows, context) {
  * @typedef {object} Plan What importing would do.
  * @property {import('../records/changes.js').Op[][]} groups Lists of ops that belong together, one for each entry.
  * @property {import('./rows.js').Row[]} rows The logbook's, each with its `vehicleId`, and unticked if it is not new.
- * @property {object[]} expenses The new ones, with the services' bills.
+ * @property {object[]} expenses The new ones, with the services' bills, EMIs and rent.
  * @property {object[]} services
  * @property {number} alreadyThere How many entries are.
  * @property {object[]} skipped The logbook's, with twins, strangers' plates and rows dated after today.
@@ -125,9 +141,7 @@ export function planImport({ rows: read = [], skipped, format }, context) {
     // A reading dated ahead would hold the odometer still.
     const isAhead = row.date > context.today && format !== 'pahiya';
     const isStrangers = !vehicleIdOf(row) && !row.overruled;
-    const reason =
-      ownReason ??
-      ((!hasRecord(row.kind) && 'notSpending') || (isAhead && 'future') || (isStrangers && 'otherVehicle') || null);
+    const reason = ownReason ?? ((isAhead && 'future') || (isStrangers && 'otherVehicle') || null);
     return { ...row, reason, vehicleId: vehicleIdOf(row) ?? context.vehicleId };
   });
   const byVehicle = new Map([[context.vehicleId, []], ...groupedBy(rows, ({ vehicleId }) => vehicleId)]);
@@ -146,7 +160,7 @@ export function planImport({ rows: read = [], skipped, format }, context) {
   return {
     groups,
     rows,
-    expenses: created('expense'),
+    expenses: [...created('expense'), ...created('fixedPayment')],
     services: created('maintenanceEvent'),
     alreadyThere: plans.reduce((count, plan) => count + plan.alreadyThere, 0),
     skipped: [...skipped, ...leftOut].sort((a, b) => a.line - b.line),

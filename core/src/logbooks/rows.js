@@ -2,7 +2,7 @@
 import { compareDates } from '../dates/index.js';
 import { EXPENSE_CATEGORIES } from '../expenses/index.js';
 import { searchKey } from '../input/index.js';
-import { MAX_AMOUNT_INR } from '../money/index.js';
+import { MAX_AMOUNT_INR, MAX_VEHICLE_PRICE_INR } from '../money/index.js';
 import { readCellTime } from '../sheets/index.js';
 import { currencyOf } from './conventions.js';
 import { figuresOf } from './figures.js';
@@ -10,7 +10,6 @@ import { ROW_KINDS } from './kinds.js';
 import { hasFigure } from './words.js';
 
 const LEAST_PURCHASE_INR = 5000;
-const MAX_PURCHASE_INR = 100 * MAX_AMOUNT_INR;
 
 /**
  * @typedef {object} Draft What a format makes of a row. It has the fields of a Row that need no working out, and these
@@ -52,7 +51,7 @@ function oldestFirst(rows) {
 /** Why a row's figures could not be saved as a kind, if they could not. */
 function obstacleTo(kind, { amountInr, odometerKm, isFree }) {
   if (kind === 'reading') return odometerKm ? null : 'noAmount';
-  if (amountInr > (kind === 'purchase' ? MAX_PURCHASE_INR : MAX_AMOUNT_INR)) return 'amountTooBig';
+  if (amountInr > (kind === 'purchase' ? MAX_VEHICLE_PRICE_INR : MAX_AMOUNT_INR)) return 'amountTooBig';
   return amountInr || kind === 'service' || (kind === 'fuel' && isFree) ? null : 'noAmount';
 }
 
@@ -118,13 +117,10 @@ export function rowsOf(drafts, conventions, ask) {
   return rows;
 }
 
-/** Earnings and purchase prices are read, but no record holds them. */
-export const hasRecord = (kind) => kind !== 'earning' && kind !== 'purchase';
-
 /** The kinds that the owner may give a row. One with none cannot be ticked. */
 export const kindsFor = (row) =>
   row.isReadable && row.reason !== 'future' && (row.amountInr || row.odometerKm || row.isFree || row.kind === 'service')
-    ? ROW_KINDS.filter((kind) => hasRecord(kind) && !obstacleTo(kind, row))
+    ? ROW_KINDS.filter((kind) => !obstacleTo(kind, row))
     : [];
 
 const firstReason = ({ reason, overruled }) => overruled ?? (reason === 'unticked' ? null : reason);

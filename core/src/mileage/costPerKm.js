@@ -1,7 +1,8 @@
-import { addDays, addMonths, daysBetween } from '../dates/index.js';
+import { addDays, daysBetween, daysOf } from '../dates/index.js';
 import { isRunningCost } from '../expenses/index.js';
 import { roundTo, sumInr } from '../money/index.js';
 import { kmAtStartOf, recentKmPerDay, withoutLeaps } from '../odometer/index.js';
+import { around, ESTIMATED_SHARE, knownPoints } from './distance.js';
 import { fuelCostOver } from './fuelCost.js';
 import { fuelHistoryOf } from './history.js';
 import { totalOf } from './stretches.js';
@@ -24,49 +25,11 @@ import { totalOf } from './stretches.js';
 export const MIN_COST_KM = 100;
 const PAISA = 0.01;
 
-/** A figure is an estimate once more than this share of its fuel, or of its distance, was not measured. */
-const ESTIMATED_SHARE = 0.1;
-
-/** The first and last day of a month, a year or a `{ from, to }`. */
-function daysOf(period) {
-  if (typeof period !== 'string') return period;
-  const from = `${period}-01-01`.slice(0, 10);
-  return { from, to: addDays(addMonths(from, period.length === 4 ? 12 : 1), -1) };
-}
-
-/** What is more than a year away from a period says nothing about it, and would slow every save of an old account. */
-function around({ from, to }, { expenses, services, readings }) {
-  const since = addMonths(from, -12);
-  const until = addMonths(to, 12);
-  const isNear = ({ odometerAt, date = odometerAt }) => date >= since && date <= until;
-  return { expenses: expenses.filter(isNear), services: services?.filter(isNear), readings: readings?.filter(isNear) };
-}
-
 /** From the reading at which logging began to the latest reading. */
 function loggedDays(readings, costs) {
   const firstDay = costs.reduce((day, { date }) => (date < day ? date : day), readings.at(-1).date);
   const begun = readings.slice(0, -1).findLast(({ date }) => date <= firstDay) ?? readings[0];
   return { from: begun.date, to: readings.at(-1).date };
-}
-
-/** The readings, and between them where each full tank with no reading must have been, going by the fuel that it took. */
-function knownPoints({ stops, tanks }) {
-  const placed = new Map();
-  for (const { from, burnt, kmPerUnit } of tanks) {
-    let totalKm = from.totalKm;
-    for (const stop of burnt) {
-      totalKm += stop.quantity * kmPerUnit;
-      if (stop.totalKm === null && stop.isMainFuel && stop.fill.fullTank) placed.set(stop, totalKm);
-    }
-  }
-  const points = [];
-  for (const stop of stops) {
-    const totalKm = stop.totalKm ?? placed.get(stop);
-    if (totalKm === undefined || (stop.totalKm === null && totalKm < points.at(-1).totalKm)) continue;
-    while (points.at(-1)?.totalKm > totalKm) points.pop();
-    points.push({ date: stop.date, totalKm });
-  }
-  return points;
 }
 
 /** With no fills at all, fuel goes at the rate of the trips' estimates. */
@@ -94,9 +57,7 @@ export function costPerKm(vehicle, { trips = [], ...records }, period) {
   const costs = running.filter(isWithin);
   const others = costs.filter(({ category }) => category !== 'fuel');
 
-  const points = knownPoints(history).filter(
-    ({ totalKm }) => totalKm >= readings[0].totalKm && totalKm <= readings.at(-1).totalKm,
-  );
+  const points = knownPoints(history, readings);
   const startKm = period
     ? kmAtStartOf(days.from, points, trips)
     : readings.find(({ date }) => date === days.from).totalKm;

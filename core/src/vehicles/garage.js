@@ -2,6 +2,9 @@ import { compareDates } from '../dates/index.js';
 
 export const VEHICLE_TYPES = ['car', 'bike', 'autoRickshaw'];
 
+/** What a seller still has to see to. */
+export const SALE_STEPS = ['rcTransfer', 'fastag', 'noClaimBonus'];
+
 export const vehicleName = ({ make, model }) => `${make} ${model}`;
 
 const oldestFirst = (a, b) => compareDates(a.createdAt, b.createdAt) || (a.id < b.id ? -1 : 1);

@@ -63,7 +63,7 @@ export const afterReplacing = (later, changes) =>
     .flatMap((change) => {
       const edits = opsAfter(change, later);
       const ops = change.ops.flatMap((op) => {
-        const replaced = edits.flatMap(({ id, set = {} }) => (id === op.id ? Object.keys(set) : []));
+        const replaced = edits.flatMap(({ id, set: fields = {} }) => (id === op.id ? Object.keys(fields) : []));
         if (!op.set || !replaced.some((name) => name in op.set)) return op;
         const set = omitFields(op.set, replaced);
         return Object.keys(set).length ? { ...op, set } : [];
@@ -72,8 +72,8 @@ export const afterReplacing = (later, changes) =>
     });
 
 /**
- * A record over a plan's limit waits for room, while the deletion that would make it may have to wait for that record.
- * As one change, with all between them, both go.
+ * A record over a plan's limit waits for room, while the deletion or sale that would make it may have to wait for that
+ * record. As one change, with all between them, both go.
  */
 export function afterMakingRoom(changes) {
   const refused = changes.find(({ error }) => error?.limit);
@@ -85,7 +85,7 @@ export function afterMakingRoom(changes) {
     if (!blocker.blocks(change)) continue;
     blocker.add(change);
     behind.push(change);
-    if (!change.ops.some((op) => op.delete && op.type === refused.error.limit)) continue;
+    if (!change.ops.some((op) => (op.delete || op.set.soldOn) && op.type === refused.error.limit)) continue;
     const ops = [refused, ...behind].flatMap((one) => one.ops);
     const others = changes.filter((one) => !behind.includes(one) && one !== refused && one.order < change.order);
     const isFree = withStatuses([...others, { ops }]).at(-1).status === 'waiting';
@@ -105,7 +105,7 @@ export const mendedBy = (edits, changes) =>
     .flatMap((change) => {
       const ops = change.ops.map((op) => {
         const mended = edits
-          .flatMap(({ id, set = {} }) => (id === op.id && op.set ? Object.entries(set) : []))
+          .flatMap(({ id, set: fields = {} }) => (id === op.id && op.set ? Object.entries(fields) : []))
           .filter(([field]) => field in change.error.fields);
         return mended.length ? { ...op, set: { ...op.set, ...Object.fromEntries(mended) } } : op;
       });

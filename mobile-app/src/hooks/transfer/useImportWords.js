@@ -1,4 +1,4 @@
-import { EXPENSE_CATEGORIES } from '@pahiya/core/expenses';
+import { SPENDING_CATEGORIES } from '@pahiya/core/expenses';
 import { KIND_AMOUNTS } from '@pahiya/core/logbooks';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 export default function useImportWords() {
   const { t } = useTranslation('transfer');
   const kindName = (kind) =>
-    t(EXPENSE_CATEGORIES.includes(kind) ? `expenses:categories.${kind}` : `import.kinds.${kind}`);
+    t(SPENDING_CATEGORIES.includes(kind) ? `expenses:categories.${kind}` : `import.kinds.${kind}`);
   return {
     kindName,
     columnName: (title, position) => title || t('import.column', { number: position + 1 }),

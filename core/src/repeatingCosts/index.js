@@ -1,0 +1,2 @@
+export * from './ops.js';
+export * from './schedule.js';
