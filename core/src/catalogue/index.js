@@ -42,6 +42,18 @@ export const findMake = (text) => listedMake(nameKey(text)) ?? listedMake(nameKe
 /** The listed model that this is a spelling of. */
 export const findModel = (make, text) => listedModel(`${findMake(make ?? '')}/${nameKey(text)}`);
 
+/** The listed model that a text begins with, as "Activa 6G" does. With no make yet, only if its type is in no doubt. */
+export function modelStarting(make, text) {
+  const words = text.trim().split(/\s+/);
+  const makes = make?.trim() ? [findMake(make)] : MAKES;
+  for (let count = words.length; count > 0; count -= 1) {
+    const key = nameKey(words.slice(0, count).join(' '));
+    const found = makes.flatMap((one) => listedModel(`${one}/${key}`) ?? []);
+    if (found.length) return found.every(({ type }) => type === found[0].type) ? found[0] : undefined;
+  }
+  return undefined;
+}
+
 /** The same for every spelling of a make, listed or not. */
 export const makeKey = (text) => nameKey(findMake(text) ?? text);
 

@@ -1,8 +1,10 @@
 // A vehicle's record does not say whether it is a scooter or has a radiator, so two-wheelers are told by name. The
-// lists are model-compiled. A bike that is on neither is taken for an air-cooled motorcycle.
+// lists are model-compiled. A bike that is on neither is taken for an air-cooled motorcycle, or if electric, a scooter.
 
 const SCOOTERS = `activa access alpha avenis aviator aerox burgman chetak cliq destini dio duet duro eterno fascino grazia
   gusto jupiter maestro navi ntorq pleasure ray rayzr rodeo scooty sr sxr swish vespa wego xoom zest`;
+
+const ELECTRIC_MOTORCYCLES = 'aera ferrato kratos matter oben raptee revolt roadster tork ultraviolette';
 
 const LIQUID_COOLED = `aerox bmw bsa cb300r cbr dominar ducati guerrilla hayabusa himalayan-450 husqvarna jawa ktm mojo mt-03
   mt-15 ninja ns-200 ns-400z r15 r15m r15s r3 rr-310 rs-200 rs-457 rtr-310 triumph trk versys xmr xpulse-210 xsr xtreme-250r
@@ -15,8 +17,16 @@ function namedAmong(names) {
 }
 
 const isScooter = namedAmong(SCOOTERS);
+const isElectricMotorcycle = namedAmong(ELECTRIC_MOTORCYCLES);
 const isLiquidCooled = namedAmong(LIQUID_COOLED);
 
-export const hasChain = (vehicle) => vehicle.type === 'bike' && vehicle.fuelType !== 'electric' && !isScooter(vehicle);
+/** A vehicle's type, with a two-wheeler told further as a 'scooter', an 'electricBike' or a petrol 'bike'. */
+export function bodyOf(vehicle) {
+  if (vehicle.type !== 'bike') return vehicle.type;
+  if (vehicle.fuelType === 'electric') return isElectricMotorcycle(vehicle) ? 'electricBike' : 'scooter';
+  return isScooter(vehicle) ? 'scooter' : 'bike';
+}
+
+export const hasChain = (vehicle) => bodyOf(vehicle) === 'bike';
 
 export const hasCoolant = (vehicle) => vehicle.type === 'car' || (vehicle.type === 'bike' && isLiquidCooled(vehicle));

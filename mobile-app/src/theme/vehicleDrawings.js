@@ -1,4 +1,23 @@
 // Shapes on a 200 × 120 canvas.
+const MOTORCYCLE = [
+  ['ellipse', { cx: 100, cy: 107, rx: 86, ry: 4, fill: '#1a1c20', opacity: 0.12 }],
+  ['circle', { cx: 44, cy: 82, r: 25, fill: '#1a1c20' }],
+  ['circle', { cx: 44, cy: 82, r: 14, fill: '#e7e4db' }],
+  ['circle', { cx: 44, cy: 82, r: 5, fill: '#5b606c' }],
+  ['circle', { cx: 158, cy: 82, r: 25, fill: '#1a1c20' }],
+  ['circle', { cx: 158, cy: 82, r: 14, fill: '#e7e4db' }],
+  ['circle', { cx: 158, cy: 82, r: 5, fill: '#5b606c' }],
+  ['path', { d: 'M16 72a31 31 0 0 1 54-10M135 62a31 31 0 0 1 42-4', fill: 'none', stroke: '#ff7a1a', strokeWidth: 6 }],
+  [
+    'path',
+    { d: 'M158 82l-24-56-14-5M44 82l32-4 4-26M131 42l-13 42H78', fill: 'none', stroke: '#2b2f38', strokeWidth: 5 },
+  ],
+  ['rect', { x: 82, y: 56, width: 36, height: 28, rx: 8, fill: '#5b606c' }],
+  ['path', { d: 'M86 52q6-19 28-18 18 1 18 12 0 7-10 7z', fill: '#ff7a1a' }],
+  ['path', { d: 'M38 41q0-4 6-4l22 4 24 1-3 10H44q-6 0-6-6z', fill: '#1a1c20' }],
+  ['circle', { cx: 146, cy: 36, r: 7, fill: '#ffc93c', stroke: '#2b2f38', strokeWidth: 2.5 }],
+];
+
 export const VEHICLE_DRAWINGS = {
   car: [
     ['ellipse', { cx: 100, cy: 107, rx: 86, ry: 4, fill: '#1a1c20', opacity: 0.12 }],
@@ -22,28 +41,37 @@ export const VEHICLE_DRAWINGS = {
     ['circle', { cx: 151, cy: 90, r: 9.52, fill: '#e7e4db' }],
     ['circle', { cx: 151, cy: 90, r: 3.4, fill: '#5b606c' }],
   ],
+  // The engine's fins and its exhaust.
   bike: [
-    ['ellipse', { cx: 100, cy: 107, rx: 86, ry: 4, fill: '#1a1c20', opacity: 0.12 }],
-    ['circle', { cx: 44, cy: 82, r: 25, fill: '#1a1c20' }],
-    ['circle', { cx: 44, cy: 82, r: 14, fill: '#e7e4db' }],
-    ['circle', { cx: 44, cy: 82, r: 5, fill: '#5b606c' }],
-    ['circle', { cx: 158, cy: 82, r: 25, fill: '#1a1c20' }],
-    ['circle', { cx: 158, cy: 82, r: 14, fill: '#e7e4db' }],
-    ['circle', { cx: 158, cy: 82, r: 5, fill: '#5b606c' }],
-    [
-      'path',
-      { d: 'M16 72a31 31 0 0 1 54-10M135 62a31 31 0 0 1 42-4', fill: 'none', stroke: '#ff7a1a', strokeWidth: 6 },
-    ],
-    [
-      'path',
-      { d: 'M158 82l-24-56-14-5M44 82l32-4 4-26M131 42l-13 42H78', fill: 'none', stroke: '#2b2f38', strokeWidth: 5 },
-    ],
-    ['rect', { x: 82, y: 56, width: 36, height: 28, rx: 8, fill: '#5b606c' }],
+    ...MOTORCYCLE,
     ['path', { d: 'M90 62h21M90 67h21', stroke: '#e7e4db', strokeWidth: 2 }],
-    ['path', { d: 'M86 52q6-19 28-18 18 1 18 12 0 7-10 7z', fill: '#ff7a1a' }],
-    ['path', { d: 'M38 41q0-4 6-4l22 4 24 1-3 10H44q-6 0-6-6z', fill: '#1a1c20' }],
     ['path', { d: 'M116 88H62l-30-4', fill: 'none', stroke: '#a9adb6', strokeWidth: 6 }],
-    ['circle', { cx: 146, cy: 36, r: 7, fill: '#ffc93c', stroke: '#2b2f38', strokeWidth: 2.5 }],
+  ],
+  electricBike: [...MOTORCYCLE, ['path', { d: 'M103 60l-10 12h6l-2 8 10-12h-6z', fill: '#ffc93c' }]],
+  scooter: [
+    ['ellipse', { cx: 100, cy: 107, rx: 78, ry: 4, fill: '#1a1c20', opacity: 0.12 }],
+    ['circle', { cx: 52, cy: 89, r: 18, fill: '#1a1c20' }],
+    ['circle', { cx: 52, cy: 89, r: 9.5, fill: '#e7e4db' }],
+    ['circle', { cx: 52, cy: 89, r: 3.5, fill: '#5b606c' }],
+    ['circle', { cx: 154, cy: 89, r: 18, fill: '#1a1c20' }],
+    ['circle', { cx: 154, cy: 89, r: 9.5, fill: '#e7e4db' }],
+    ['path', { d: 'M154 89l-21-64-14-3M128 21l-3-10', fill: 'none', stroke: '#2b2f38', strokeWidth: 4.5 }],
+    ['ellipse', { cx: 124, cy: 9, rx: 3.5, ry: 4.5, fill: '#2b2f38' }],
+    [
+      'path',
+      {
+        d: 'M22 72q0-20 24-21h46q-4 18 3 31h22q14-14 8-48l13-2q13 14 17 34-18 4-24 26H80q-6-12-20-12H30q-8 0-8-8z',
+        fill: '#ff7a1a',
+      },
+    ],
+    ['path', { d: 'M134 80a23 23 0 0 1 39-4', fill: 'none', stroke: '#e16c17', strokeWidth: 7 }],
+    ['path', { d: 'M90 82h28q14-14 8-46', fill: 'none', stroke: '#2b2f38', strokeWidth: 4 }],
+    ['path', { d: 'M34 45q0-6 8-6l22 2 26 1q7 1 5 10H40q-6 0-6-7z', fill: '#1a1c20' }],
+    ['path', { d: 'M36 50l-12-6', stroke: '#a9adb6', strokeWidth: 4 }],
+    ['path', { d: 'M40 66h32', stroke: '#fff1e4', strokeWidth: 3 }],
+    ['rect', { x: 20, y: 62, width: 7, height: 9, rx: 3, fill: '#bb3732' }],
+    ['rect', { x: 127, y: 19, width: 19, height: 12, rx: 6, fill: '#ff7a1a' }],
+    ['ellipse', { cx: 144, cy: 25, rx: 3.5, ry: 5, fill: '#ffc93c' }],
   ],
   autoRickshaw: [
     ['ellipse', { cx: 100, cy: 107, rx: 86, ry: 4, fill: '#1a1c20', opacity: 0.12 }],

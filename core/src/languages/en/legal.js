@@ -63,6 +63,11 @@ export default {
         'Moderators see what is reported. Our staff can also see your account, with its email or number partly hidden.',
       ],
       [
+        'Your papers, and reminders by email',
+        'Copies of your papers and driving licence are kept on our server and on every phone that you sign in on. The community and our staff cannot see them in Pahiya. People whom you invite to a vehicle see its papers, but never your licence. A copy that you download or open in another app stays there when you sign out.',
+        'If you turn on reminders by email, our mail provider gets your address, the model of your vehicle and what is due, but no copies. Every such mail has a link that stops them.',
+      ],
+      [
         "Your phone's permissions",
         'Location is used only for a trip that you start, the camera and photo library only for photos that you add, and notifications only for reminders and a trip in progress. Refusing one turns off just that feature.',
         'When you save a place, your position goes to our server, and no one else, to suggest what is nearby.',

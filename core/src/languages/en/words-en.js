@@ -10,6 +10,7 @@ export { default as mail } from './mail.json' with { type: 'json' };
 export { default as mods } from './mods.json' with { type: 'json' };
 export { default as odometer } from './odometer.json' with { type: 'json' };
 export { default as pages } from './pages.json' with { type: 'json' };
+export { default as papers } from './papers.json' with { type: 'json' };
 export { default as photos } from './photos.json' with { type: 'json' };
 export { default as service } from './service.json' with { type: 'json' };
 export { default as sync } from './sync.json' with { type: 'json' };

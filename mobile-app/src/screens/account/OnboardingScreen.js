@@ -3,7 +3,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Logo from '../../components/Logo';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import LanguageChip from '../../components/account/LanguageChip';
 import LegalLinks from '../../components/account/LegalLinks';
 import FormField from '../../components/fields/FormField';
 import SubmitButton from '../../components/fields/SubmitButton';
@@ -50,6 +52,9 @@ export default function OnboardingScreen() {
         </>
       }
     >
+      <Row>
+        <LanguageChip />
+      </Row>
       <NameFields
         form={form}
         autoFocus
