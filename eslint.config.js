@@ -22,7 +22,7 @@ const THROUGH_HOOKS = never('^(axios|idb)$|async-storage|^(\\.\\./)+(api|offline
 const OWN_TOAST = never('^sonner', 'Import toast from components/toast, which has a twin for browsers.');
 
 // A folder of screens may import only from those after it, so that no circle can form. Unlisted folders come last.
-const SCREEN_ORDER = ['garage', 'community', 'transfer', 'trips', 'photos', 'service', 'expenses'];
+const SCREEN_ORDER = ['garage', 'community', 'transfer', 'trips', 'papers', 'photos', 'service', 'expenses'];
 
 const screenLayers = readdirSync(new URL('mobile-app/src/screens', import.meta.url)).map((folder) => {
   const place = SCREEN_ORDER.indexOf(folder);

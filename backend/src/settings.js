@@ -13,6 +13,7 @@ export const databaseSettings = z.object({
 const serverSettings = databaseSettings.extend({
   JWT_SECRET: required('a random secret of 32 or more characters').min(32, 'must have 32 or more characters'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an address such as https://pahiya.example' }).optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z
     .string()

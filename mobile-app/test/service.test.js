@@ -23,7 +23,7 @@ test('the first reminder asks for permission and is scheduled; a change of langu
   await press('Add reminder');
   expect(centre.prompts).toBe(0);
   await press('Save reminder');
-  await holds(4);
+  await holds(6);
   expect(centre.prompts).toBe(1);
   expect(Object.keys(centre.channels)).toEqual(Platform.OS === 'android' ? ['reminders'] : []);
   expect(held()[0].content.title).toBe('How far has your Swift gone?');
@@ -37,7 +37,7 @@ test('the first reminder asks for permission and is scheduled; a change of langu
   await act(() => services.preferences.choose({ language: 'en', notifications: false }));
   await holds(0);
   await act(() => services.preferences.choose({ notifications: true }));
-  await holds(4);
+  await holds(6);
 
   await press(/General service/);
   await press('Delete');

@@ -6,6 +6,9 @@ import { startServer } from '../support/server.js';
 export { expect };
 export * from '../support/browser.js';
 
+export const readyForOffline = (page) =>
+  expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+
 // The browser itself logs every refused or failed request, which tests of refusals and of being offline cause.
 const isOurs = (message) => message.type() === 'error' && !message.text().startsWith('Failed to load resource');
 

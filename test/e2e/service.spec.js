@@ -220,15 +220,19 @@ test('papers suit the vehicle, and one renewed early counts from its expiry', as
   await button(page, 'Add your papers Insurance, Registration, Fitness, Permit').click();
   await button(page, /^Insurance/).click();
   await field(page, 'Valid until').fill(expiry);
-  await button(page, 'Save reminder').click();
+  await button(page, 'Save, then add a copy').click();
   await expect(button(page, 'Renewed')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, /Police can ask/)).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, 'paper')).toContainText('5 days left');
 
   await shown(page, 'paper').click();
-  await answer(page, 'Renewed');
+  await button(page, 'Renewed').click();
   await field(page, 'Cost').fill('8,200');
   await button(page, 'Save renewal').click();
+  await expect(text(page, 'Now add the new copy')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(shown(page, 'paper')).toContainText('Valid');
   await expect.poll(() => openReminders(owner)).toMatchObject([{ dueDate: addMonths(expiry, 12) }]);
   expect(await listOf(owner, '/expenses')).toMatchObject([{ category: 'insurance', amountInr: 8200, date: today }]);

@@ -8,6 +8,7 @@ export async function demoIds({ db }) {
     vehicle: { ownerId, isPublic: true },
     trip: { ownerId, id: (await db.savedPlace.findFirst({ where: { ownerId } })).tripId },
     reminder: { ownerId, type: 'insurance', doneAt: null },
+    paper: { ownerId, type: 'insurance' },
     photo: { ownerId, isShared: true },
     post: { status: 'visible', commentCount: { gt: 0 } },
     mod: { active: true },

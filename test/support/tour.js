@@ -34,6 +34,10 @@ export const tourOf = (ids) => ({
   Reminders: 'reminders',
   ReminderForm: 'reminder-form',
   Papers: 'papers',
+  Paper: `papers/${ids.paper}`,
+  PaperForm: `paper-form?id=${ids.paper}`,
+  PaperViewer: `show-papers?paperId=${ids.paper}`,
+  'VehicleDetail first day': `vehicles/${ids.vehicle}?ask=insurance`,
   RenewalForm: `renewal/${ids.reminder}`,
 
   Albums: 'albums',

@@ -1,30 +1,22 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
 import { promisify } from 'node:util';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { dropDatabase } from '../../dev/database.js';
 import { DEV_SETTINGS } from '../../dev/settings.js';
 import { callerAt } from '../support/people.js';
 import { ROOT, startProcess } from '../support/processes.js';
 import { createTestDatabase } from '../support/server.js';
+import { startSmtp } from '../support/smtp.js';
 
 test('with only the required settings, the server signs a user in through SMTP and stops gracefully', async () => {
-  const mails = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    onData: (stream, session, done) => simpleParser(stream).then((mail) => done(null, String(mails.push(mail)))),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const { mails, url: SMTP_URL } = await startSmtp();
   const env = {
     DATABASE_URL: await createTestDatabase(),
     JWT_SECRET: DEV_SETTINGS.JWT_SECRET,
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    SMTP_URL,
     MAIL_FROM: DEV_SETTINGS.MAIL_FROM,
   };
-  onTestFinished(() => (smtp.close(), dropDatabase(env.DATABASE_URL)));
+  onTestFinished(() => dropDatabase(env.DATABASE_URL));
 
   await promisify(execFile)(process.execPath, ['backend/src/commands/migrate.js'], { cwd: ROOT, env });
   const server = await startProcess('backend/src/server.js', env);

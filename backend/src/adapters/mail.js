@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const TIMEOUT_MS = 10_000;
 
-/** `send({ to, subject, text })` resolves once the mail server has accepted the message. */
+/** `send({ to, subject, text, headers? })` resolves once the mail server has accepted the message. */
 export default {
   name: 'mail',
   methods: ['send'],

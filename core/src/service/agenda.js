@@ -20,7 +20,7 @@ function progressOf(reminder, vehicle, { daysLeft, kmLeft }) {
 function itemOf(reminder, vehicle, odometer, today) {
   const present = { today, odometerKm: odometer?.km ?? 0 };
   const { daysLeft, kmLeft } = remainingOf(reminder, present);
-  const drivingDays = kmLeft / kmPerDayOf(vehicle, odometer?.readings);
+  const drivingDays = odometer ? kmLeft / kmPerDayOf(vehicle, odometer.readings) : Infinity;
   const isByDistance = (RANKS[urgencyOf({ kmLeft })] - RANKS[urgencyOf({ daysLeft })] || drivingDays - daysLeft) < 0;
   return {
     ...reminder,
@@ -36,21 +36,28 @@ function itemOf(reminder, vehicle, odometer, today) {
   };
 }
 
+/** The reminders that are waiting, none of a sold vehicle's, and a driving licence's expiry as one of type 'licence'. */
+export function openRemindersIn(tables) {
+  const isInGarage = ({ vehicleId }) => tables.vehicle?.has(vehicleId) && !tables.vehicle.get(vehicleId).soldOn;
+  const licences = recordsOf(tables.licence)
+    .filter(({ dueDate }) => dueDate)
+    .map((licence) => ({ ...licence, type: 'licence', vehicleId: null, dueOdometerKm: null }));
+  return [...recordsOf(tables.reminder).filter(isInGarage), ...licences].filter(({ doneAt }) => !doneAt);
+}
+
 /**
- * The open reminders, most pressing first. Each has its present targets, its `vehicle`, `status`, `daysLeft`, `kmLeft`
- * and `progress`; `isByDistance` if kilometres will run out first; and the `odometer`, if it has a distance target.
+ * The open reminders, most pressing first. Each has its present targets, `status`, `daysLeft`, `kmLeft` and `progress`;
+ * its `vehicle`, unless it is a licence; `isByDistance` if kilometres will run out first; and the `odometer`, if it has
+ * a distance target.
  */
 export function agendaOf(tables, today) {
-  return recordsOf(tables.reminder)
-    .filter(
-      ({ doneAt, vehicleId }) => !doneAt && tables.vehicle?.has(vehicleId) && !tables.vehicle.get(vehicleId).soldOn,
-    )
+  return openRemindersIn(tables)
     .map((stored) => {
       const { vehicleId, maintenanceId } = stored;
       const service = tables.maintenanceEvent?.get(maintenanceId);
       const odometer = targetsOf(stored, service).dueOdometerKm === null ? null : odometerIn(tables, vehicleId);
       const reminder = { ...stored, ...targetsOf(stored, service, odometer?.meterChanges) };
-      return itemOf(reminder, tables.vehicle.get(vehicleId), odometer, today);
+      return itemOf(reminder, tables.vehicle?.get(vehicleId), odometer, today);
     })
     .sort((a, b) => RANKS[a.status] - RANKS[b.status] || a.daysAway - b.daysAway || compareDates(a.id, b.id));
 }

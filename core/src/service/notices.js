@@ -5,12 +5,17 @@ import { isPaper } from './kinds.js';
 import { DUE_WITHIN_DAYS, warningKm } from './status.js';
 
 const DAY_MARKS = { soon: -DUE_WITHIN_DAYS, today: 0, passed: 1 };
+const OVERDUE_REPEAT_DAYS = [3, 7];
 const MOST_KEPT_FOR_UNDO = 100;
 
 const morningOf = (day) => new Date(`${day}T09:00:00`).getTime();
 const subjectOf = (noticeId) => noticeId.split('/')[0];
 
-function noticesOf(item, now) {
+/** The repeats of an overdue notice, counted from the `day` of its target. */
+const repeatsOf = ({ id, kind }, day) =>
+  OVERDUE_REPEAT_DAYS.map((days) => ({ id: `${id}+${days}`, kind, at: morningOf(addDays(day, days)), isRepeat: true }));
+
+function noticesOf(item, { now, handed }) {
   const { id, dueDate, dueOdometerKm, snoozedUntil, kmLeft } = item;
   const byDate = Object.entries(dueDate ? DAY_MARKS : {}).map(([kind, days]) => ({
     id: `${id}/${dueDate}/${kind}`,
@@ -20,15 +25,21 @@ function noticesOf(item, now) {
   const byDistance = Object.entries({ near: warningKm(item), reached: 0 })
     .filter(([, km]) => kmLeft <= km)
     .map(([kind]) => ({ id: `${id}/${dueOdometerKm}/${kind}`, kind, at: now }));
+  // A distance has no day of its own, so its repeats count from when it was told. An overdue date repeats for both.
+  const reached = item.daysLeft >= 0 && byDistance.find(({ kind }) => kind === 'reached');
+  const repeats = [
+    ...(dueDate ? repeatsOf(byDate.at(-1), dueDate) : []),
+    ...(reached ? repeatsOf(reached, localDay(handed[reached.id] ?? now)) : []),
+  ];
   const wakesAt = snoozedUntil ? morningOf(snoozedUntil) : -Infinity;
   const wakesOnExpiry = isPaper(item.type) && snoozedUntil === dueDate;
   const waking =
     snoozedUntil && !wakesOnExpiry ? [{ id: `${id}/${snoozedUntil}/awake`, kind: 'awake', at: wakesAt }] : [];
   const neverMuted = isPaper(item.type) ? ['awake', 'today', 'passed'] : ['awake'];
-  return [...waking, ...byDate, ...byDistance].map((notice) => ({
+  return [...waking, ...byDate, ...byDistance, ...repeats].map((notice) => ({
     ...notice,
     item,
-    isMuted: !neverMuted.includes(notice.kind) && notice.at <= wakesAt,
+    isMuted: (notice.isRepeat || !neverMuted.includes(notice.kind)) && notice.at <= wakesAt,
   }));
 }
 
@@ -52,7 +63,10 @@ export function planNotices(agenda, { now, handed, isOn, capacity }) {
   const told = Object.entries(handed).filter(([, at]) => at <= now);
   if (!isOn) return { show: [], schedule: [], wanted: [], nextAt: Infinity, handed: Object.fromEntries(told) };
 
-  const all = [...agenda.flatMap((item) => noticesOf(item, now)), ...readingRequests(agenda).map(readingNotice)];
+  const all = [
+    ...agenda.flatMap((item) => noticesOf(item, { now, handed })),
+    ...readingRequests(agenda).map(readingNotice),
+  ];
   const fresh = all.filter(({ id }) => !(handed[id] <= now)).sort((a, b) => a.at - b.at);
   // A late notice would be out of date on a morning that brings another, so that one is shown early in its place.
   const late = new Set(fresh.filter(({ at, isMuted }) => at <= now && !isMuted).map(({ id }) => subjectOf(id)));
@@ -62,7 +76,8 @@ export function planNotices(agenda, { now, handed, isOn, capacity }) {
   const schedule = coming.slice(0, capacity);
   const latest = new Map(ripe.filter(({ isMuted }) => !isMuted).map((notice) => [subjectOf(notice.id), notice]));
 
-  const [ids, subjects] = [new Set(all.map(({ id }) => id)), new Set(all.map(({ id }) => subjectOf(id)))];
+  const ids = new Set(all.map(({ id }) => id));
+  const subjects = new Set(all.map(({ id }) => subjectOf(id)));
   return {
     show: [...latest.values()],
     schedule,
@@ -77,3 +92,7 @@ export function planNotices(agenda, { now, handed, isOn, capacity }) {
     ]),
   };
 }
+
+/** The same for one who is told once a day, as by email: what to `show` on a `day`, and the next `handed`. */
+export const planDailyNotices = (agenda, day, handed) =>
+  planNotices(agenda, { now: morningOf(day), handed, isOn: true, capacity: 0 });

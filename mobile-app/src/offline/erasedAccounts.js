@@ -17,7 +17,7 @@ export async function clearErasedAccounts({ storage, session, files, recorder, n
   }
   for (const id of erased) {
     // The records go last, so that after a kill they lead here again.
-    await files.folderOf(id).clear();
+    for (const kind of ['photos', 'papers']) await files.folderOf(id, kind).clear();
     await accountStorage(storage, id).clear();
   }
   return erased.length > 0;

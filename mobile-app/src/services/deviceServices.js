@@ -11,6 +11,7 @@ import location from './location';
 import network from './network';
 import notifications from './notifications';
 import pickFile from './pickFile';
+import openFile from './openFile';
 import openInBrowser from './openInBrowser';
 import * as photoPicker from './photoPicker';
 import printer from './print';
@@ -34,6 +35,7 @@ export const deviceServices = {
   network,
   notifications,
   pickFile,
+  openFile,
   openInBrowser,
   openLink: openURL,
   openSettings,

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { API_URL } from '../constants/addresses';
+import { mimeTypeOf } from './mimeTypes';
 
 const namesIn = (folder) => (folder.exists ? folder.list().map(({ name }) => name) : []);
 const erase = (entry) => entry.exists && entry.delete();
@@ -11,20 +12,33 @@ function moveTo(folder, name, file) {
 }
 
 /**
- * One account's pictures on this device, by name. A permanent one outlives a restart; a cached one stays only
- * while there is room. `find` and `fetch` give a source for expo-image.
+ * One account's 'photos' or 'papers' on this device, by name. A permanent file outlives a restart; a cached one stays
+ * only while there is room. `find` and `fetch` give a source for expo-image.
  */
-function folderOf(accountId) {
-  const [permanent, cached] = [Paths.document, Paths.cache].map((root) => new Directory(root, 'photos', accountId));
+function folderOf(accountId, kind = 'photos') {
+  const permanent = new Directory(Paths.document, kind, accountId);
+  const cached = new Directory(Paths.cache, kind, accountId);
   const copiesOf = (name) => [new File(permanent, name), new File(cached, name)];
   const uriOf = (name) => copiesOf(name).find(({ exists }) => exists)?.uri;
+
+  function cache(name, content) {
+    const file = new File(cached, name);
+    cached.create({ intermediates: true, idempotent: true });
+    file.create({ overwrite: true });
+    file.write(content);
+    return file;
+  }
 
   return {
     list: async () => ({ permanent: namesIn(permanent), cached: namesIn(cached) }),
     add: async (name, uri) => moveTo(permanent, name, new File(uri)),
+    // By way of the cache, so that a kill or a full disk leaves no half of a file to be taken for the whole.
+    write: async (name, bytes) => moveTo(permanent, name, cache(name, bytes)),
+    /** `{ uri }` for text that is about to be handed to another app. */
+    temporary: async (name, text) => cache(name, text),
     moveToCache: async (name) => moveTo(cached, name, new File(permanent, name)),
     remove: async (name) => copiesOf(name).forEach(erase),
-    formPart: async (name) => ({ uri: uriOf(name), name, type: 'image/jpeg' }),
+    formPart: async (name) => ({ uri: uriOf(name), name, type: mimeTypeOf(name) }),
 
     async find(name) {
       const uri = uriOf(name);

@@ -1,10 +1,10 @@
 // A browser holds nothing for later, so each message is shown when its time comes while the app is open.
-const STANDINGS = { granted: 'granted', default: 'askable' };
+const PERMISSIONS = { granted: 'granted', default: 'askable' };
 const listeners = new Set();
 const onShow = new Set();
 
 // Safari on an iPhone has no Notification until the app is added to the Home Screen.
-const standingOf = (permission) => STANDINGS[permission] ?? 'refused';
+const permissionOf = (permission) => PERMISSIONS[permission] ?? 'refused';
 const tell = (path) => listeners.forEach((listener) => listener(path));
 
 async function activeWorker() {
@@ -18,8 +18,8 @@ navigator.serviceWorker?.addEventListener('message', ({ data }) => {
 
 export default {
   capacity: 0,
-  permission: async () => standingOf(window.Notification?.permission),
-  ask: async () => standingOf(await window.Notification?.requestPermission()),
+  permission: async () => permissionOf(window.Notification?.permission),
+  ask: async () => permissionOf(await window.Notification?.requestPermission()),
 
   async show({ id, title, body, path }) {
     const options = { body, tag: id, data: { path }, icon: document.querySelector('link[rel~="icon"]')?.href };

@@ -32,7 +32,7 @@ export async function interruptedPicks(openedAt) {
 }
 
 /** A picked file as `{ width, height, thumb, display }`: upright JPEGs, whatever its kind and whatever its label. */
-export async function shrink(uri) {
+export async function shrink(uri, { hasThumb = true } = {}) {
   const bitmaps = [];
   const hold = (bitmap) => (bitmaps.push(bitmap), bitmap);
 
@@ -47,8 +47,8 @@ export async function shrink(uri) {
     const decoded = hold(await Image.loadAsync(uri, { maxWidth: PHOTO_SIDES.display, maxHeight: PHOTO_SIDES.display }));
     const upright = hold(await hold(ImageManipulator.manipulate(decoded)).renderAsync());
     const display = await copyOf(upright, PHOTO_SIDES.display);
-    const thumb = await copyOf(display.copy, PHOTO_SIDES.thumb);
-    return { width: display.width, height: display.height, thumb: thumb.uri, display: display.uri };
+    const thumb = hasThumb ? await copyOf(display.copy, PHOTO_SIDES.thumb) : null;
+    return { width: display.width, height: display.height, thumb: thumb?.uri, display: display.uri };
   } finally {
     bitmaps.forEach((bitmap) => bitmap.release());
     // This is the picker's own copy in the app's cache, and it still says where the photo was taken.

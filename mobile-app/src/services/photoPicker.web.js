@@ -29,10 +29,10 @@ function copyOf(bitmap, side) {
   );
 }
 
-export async function shrink(file) {
+export async function shrink(file, { hasThumb = true } = {}) {
   const bitmap = await createImageBitmap(file);
   try {
-    const thumb = await copyOf(bitmap, PHOTO_SIDES.thumb);
+    const thumb = hasThumb ? await copyOf(bitmap, PHOTO_SIDES.thumb) : undefined;
     const display = await copyOf(bitmap, PHOTO_SIDES.display);
     return { ...shrunkTo(bitmap, PHOTO_SIDES.display), thumb, display };
   } finally {

@@ -41,6 +41,7 @@ export const expoNotifications = {
     else centre.shown.push(request);
   },
   getAllScheduledNotificationsAsync: async () => [...centre.held.values()],
+  getPresentedNotificationsAsync: async () => centre.shown.map((request) => ({ request })),
   cancelScheduledNotificationAsync: async (id) => centre.held.delete(id),
   cancelAllScheduledNotificationsAsync: async () => centre.held.clear(),
   dismissAllNotificationsAsync: async () => (centre.shown = []),

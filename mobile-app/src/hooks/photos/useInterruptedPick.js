@@ -4,6 +4,7 @@ import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { toast } from '../../components/toast';
+import useCopyFiles from '../papers/useCopyFiles';
 import { useAccount } from '../useAccount';
 import { useServices } from '../useServices';
 import usePhotoLibrary from './usePhotoLibrary';
@@ -13,7 +14,10 @@ const DRAFT = 'photoPick';
 /** The label of the form field that photos are being picked for, if any. */
 export const PickingFor = createContext(null);
 
-/** Gives `whilePicking(photoFields, work)`, which notes where photos are going for as long as `work` runs. */
+/**
+ * Gives `whilePicking(photoFields, work)`, which notes where photos are going for as long as `work` runs. Those with a
+ * `paperId` become copies of that paper, and never Photos.
+ */
 export function useWhilePicking() {
   const { drafts } = useAccount();
   const { name, params } = useRoute();
@@ -31,20 +35,25 @@ export function useRescuePhotos() {
   const { photoPicker } = useServices();
   const { drafts } = useAccount();
   const library = usePhotoLibrary();
+  const { copyFiles } = useCopyFiles();
 
   const rescue = useEffectEvent(async () => {
     const { openedAt, photoFields, label } = drafts.leftOver(DRAFT)?.values ?? {};
     const picked = await photoPicker.interruptedPicks(openedAt);
+    const paperId = photoFields?.paperId;
     const ids = [];
     try {
-      for (const file of picked) ids.push(await library.copies.add(await photoPicker.shrink(file), photoFields));
+      for (const file of picked) {
+        const picture = await photoPicker.shrink(file, { hasThumb: !paperId });
+        ids.push(await (paperId ? copyFiles.addPhoto(paperId, picture) : library.copies.add(picture, photoFields)));
+      }
     } catch {
       toast.error(t('add.unreadable', { count: picked.length - ids.length }));
     }
     if (drafts.leftOver(DRAFT)) drafts.remove(DRAFT);
     if (!ids.length) return;
     library.rescued.setState({ ids, label });
-    toast.success(t(label || photoFields?.albumId ? 'add.rescuedHere' : 'add.rescued'), { duration: 7000 });
+    toast.success(t(label || paperId || photoFields?.albumId ? 'add.rescuedHere' : 'add.rescued'), { duration: 7000 });
   });
 
   useEffect(() => void rescue(), [library]);

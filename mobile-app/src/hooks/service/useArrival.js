@@ -5,8 +5,10 @@ import useToday from '../useToday';
 
 /** About when a vehicle will have gone `kmLeft` further (see `expectedArrival`). Null if `kmLeft` is. */
 export default function useArrival(vehicle, kmLeft) {
-  const [tables, today] = [useTables(), useToday()];
-  const isWanted = kmLeft !== null && tables.vehicle.has(vehicle.id);
-  const readings = useMemo(() => (isWanted ? readingsIn(tables, vehicle.id) : null), [isWanted, tables, vehicle.id]);
+  const tables = useTables();
+  const today = useToday();
+  const id = vehicle?.id;
+  const isWanted = kmLeft !== null && tables.vehicle.has(id);
+  const readings = useMemo(() => (isWanted ? readingsIn(tables, id) : null), [isWanted, tables, id]);
   return readings && expectedArrival(vehicle, readings, kmLeft, today);
 }

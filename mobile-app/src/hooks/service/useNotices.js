@@ -1,3 +1,4 @@
+import { noticeBody, reminderTitle } from '@pahiya/core/service';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -7,19 +8,15 @@ import useFormat from '../useFormat';
 import { usePreference, useServices } from '../useServices';
 import useAgenda from './useAgenda';
 import useNotificationPermission from './useNotificationPermission';
-import useReminderWords from './useReminderWords';
 
-// A message may be held for months, so it names whole dates and never counts days.
-function wordingOf({ kind, item, vehicle }, { t, format, words }) {
+function wordingOf({ kind, item, vehicle }, { t, format }) {
   if (kind === 'reading') {
     const title = t('notices.reading.title', { vehicle: vehicle.model });
     return { title, body: t('notices.reading.body'), path: `/app/odometer/${vehicle.id}` };
   }
-  const figures = item.odometer && { left: words.distanceLeft(item), km: format.distance(item.dueOdometerKm, 0) };
-  const date = item.dueDate && format.fullDate(item.dueDate);
   return {
-    title: `${words.name(item)} · ${item.vehicle.model}`,
-    body: t([`notices.${words.sortOf(item)}.${kind}`, `notices.${kind}`], { date, ...figures }),
+    title: reminderTitle(t, item),
+    body: noticeBody(t, { kind, item }, { fullDate: format.fullDate, distance: (km) => format.distance(km, 0) }),
     path: `/app/reminders?id=${item.id}`,
   };
 }
@@ -28,7 +25,9 @@ function wordingOf({ kind, item, vehicle }, { t, format, words }) {
 export default function useNotices(open) {
   const { t } = useTranslation('service');
   const { notifications } = useServices();
-  const [account, agenda, format, words] = [useAccount(), useAgenda(), useFormat(), useReminderWords()];
+  const account = useAccount();
+  const agenda = useAgenda();
+  const format = useFormat();
   const [isWanted] = usePreference('notifications');
   const { permission } = useNotificationPermission();
   const notifier = useMemo(() => createNotifier({ notifications, storage: account.storage }), [notifications, account]);
@@ -43,7 +42,7 @@ export default function useNotices(open) {
         agenda,
         isOn: isWanted && permission === 'granted',
         channelName: t('reminders.title'),
-        messageOf: (notice) => ({ id: notice.id, at: notice.at, ...wordingOf(notice, { t, format, words }) }),
+        messageOf: (notice) => ({ id: notice.id, at: notice.at, ...wordingOf(notice, { t, format }) }),
       });
     update();
     // Timers stand still while a device sleeps.
@@ -52,5 +51,5 @@ export default function useNotices(open) {
       foreground.remove();
       notifier.pause();
     };
-  }, [notifier, agenda, isWanted, permission, t, format, words]);
+  }, [notifier, agenda, isWanted, permission, t, format]);
 }

@@ -1,5 +1,5 @@
 import { daysBetween } from '@pahiya/core/dates';
-import { isPaper, snoozeDays } from '@pahiya/core/service';
+import { isPaper, reminderTitle, snoozeDays } from '@pahiya/core/service';
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -11,7 +11,7 @@ import { choose, showMenu } from '../../components/dialogs';
 import useFormat from '../useFormat';
 import { useSave } from '../useSave';
 import useToday from '../useToday';
-import useReminderWords from './useReminderWords';
+import useAddToCalendar from './useAddToCalendar';
 
 /** What can be done with a reminder: `settle` and `snooze` (each `{ label, run }`), and menus of the rest or of all. */
 export default function useReminderActions(item) {
@@ -20,9 +20,12 @@ export default function useReminderActions(item) {
   const save = useSave();
   const format = useFormat();
   const today = useToday();
-  const title = `${useReminderWords().name(item)} · ${item.vehicle.model}`;
+  const addToCalendar = useAddToCalendar(item);
+  const title = reminderTitle(t, item);
   const { id } = item;
-  const snoozeUntil = (snoozedUntil, message) => save([{ type: 'reminder', id, set: { snoozedUntil } }], { message });
+  const isLicence = item.type === 'licence';
+  const snoozeUntil = (snoozedUntil, message) =>
+    save([{ type: isLicence ? 'licence' : 'reminder', id, set: { snoozedUntil } }], { message });
 
   async function askSnooze() {
     const options = snoozeDays(item, today).map((value) => ({
@@ -48,8 +51,13 @@ export default function useReminderActions(item) {
   const erase = () =>
     save([{ type: 'reminder', id, delete: true }], { message: t('reminders.deleted'), undoable: true });
   const rest = [
-    { label: t('edit'), icon: Pencil, run: () => navigation.navigate('ReminderForm', { id }) },
-    { label: t('delete'), icon: Trash, danger: true, run: erase },
+    addToCalendar,
+    {
+      label: t('edit'),
+      icon: Pencil,
+      run: () => navigation.navigate(isLicence ? 'PaperForm' : 'ReminderForm', { id }),
+    },
+    !isLicence && { label: t('delete'), icon: Trash, danger: true, run: erase },
   ];
 
   return {

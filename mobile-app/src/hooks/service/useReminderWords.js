@@ -1,4 +1,4 @@
-import { isPaper } from '@pahiya/core/service';
+import { isPaper, reminderName } from '@pahiya/core/service';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../useFormat';
@@ -8,7 +8,7 @@ const DAYS_A_MONTH = 30.44;
 
 function createWords(t, format) {
   const distance = (km) => format.distance(Math.abs(km), 0);
-  const name = ({ title, type }) => title ?? t([`types.${type}`, 'types.other']);
+  const name = (item) => reminderName(t, item);
   const sortOf = ({ type }) => (isPaper(type) ? 'paper' : 'job');
   const sideOf = (left) => ['past', 'now', 'ahead'][Math.sign(left) + 1];
 

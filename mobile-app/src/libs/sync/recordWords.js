@@ -19,6 +19,7 @@ export function createRecordWords({ t, format, find }) {
     expense: (expense) => category(expense.category),
     maintenanceEvent: ({ title, type, otherTypes = [] }) => title ?? [type, ...otherTypes].map(job).join(', '),
     reminder: ({ title, type }) => title ?? job(type),
+    paper: ({ title, type }) => title ?? job(type),
     reading: ({ odometerKm }) => odometer(odometerKm),
   };
   const ownName = (type, record) => record && (NAMES[type]?.(record) ?? record.title ?? record.name);

@@ -4,6 +4,7 @@ import expenses from './expenses';
 import garage from './garage';
 import mods from './mods';
 import odometer from './odometer';
+import papers from './papers';
 import photos from './photos';
 import service from './service';
 import transfer from './transfer';
@@ -26,7 +27,7 @@ import trips from './trips';
  * - `Host`: a component that stays mounted while signed in, for work that belongs to no screen. All that it imports
  *   is fetched before Garage.
  */
-const AREAS = [account, garage, trips, expenses, mods, community, service, odometer, photos, transfer];
+const AREAS = [account, garage, trips, expenses, mods, community, service, papers, odometer, photos, transfer];
 
 const routesOf = (pick) => AREAS.flatMap((area) => pick(area).map((route) => ({ chunk: area.chunk, ...route })));
 

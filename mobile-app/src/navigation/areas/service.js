@@ -8,7 +8,5 @@ export default {
     ServiceHistory: { path: 'service-history/:vehicleId' },
     Reminders: { path: 'reminders' },
     ReminderForm: { path: 'reminder-form' },
-    Papers: { path: 'papers' },
-    RenewalForm: { path: 'renewal/:id' },
   },
 };

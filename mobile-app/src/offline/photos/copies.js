@@ -10,6 +10,7 @@ const wholeIn = (names) => new Set(names.filter((name) => name === nameOf(idOf(n
 /**
  * The bytes of an account's photos on this device. `state` holds the ids that are `here` at full size, and those
  * `permanent` because the server lacks them.
+ * @returns {import('../uploads').LocalFiles & object}
  */
 export function openCopies(account, folder) {
   const state = createStore(() => ({ here: new Set(), permanent: new Set() }));
@@ -44,6 +45,9 @@ export function openCopies(account, folder) {
   }
 
   return {
+    kind: 'photos',
+    types: ['photo'],
+    pathOf: () => '/media',
     state,
     load: () => enqueue(publish),
     clear: () => enqueue(folder.clear),
@@ -52,8 +56,8 @@ export function openCopies(account, folder) {
     /** Stores a shrunk picture and then its Photo, and gives the id. */
     add: (picture, fields) => enqueue(() => add(picture, fields)),
 
-    /** After a sync: erases the files of deleted photos, and lets go of those that the server now has. */
-    tidy: () => enqueue(tidy),
+    /** Erases the files of deleted photos, and lets go of those that the server now has. */
+    afterSync: () => enqueue(tidy),
 
     /** A source for expo-image, or null while the bytes are only on another phone. Only one's own are cached. */
     async sourceOf(id, size, signal) {

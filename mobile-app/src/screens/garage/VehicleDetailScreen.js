@@ -32,6 +32,7 @@ export default function VehicleDetailScreen({ navigation, route }) {
   const { t } = useTranslation('garage');
   const vehicle = useRecord('vehicle', route.params.id);
   const vehicles = useVehicles();
+  const hasPhoto = Boolean(useRecord('photo', vehicle?.coverPhotoId));
   const openMenu = useVehicleMenu(vehicle);
   if (!vehicle) return <GoneScreen />;
 
@@ -39,15 +40,18 @@ export default function VehicleDetailScreen({ navigation, route }) {
   const Tab = TABS[tab];
   const header = (
     <>
-      <VehicleCover vehicle={vehicle} size="display" style={styles.cover} />
-      <Row between wrap>
-        <Plate vehicle={vehicle} />
-        <Row>
-          {vehicles[0] === vehicle && <Badge label={t('vehicle.default')} />}
-          <Badge
-            tone={vehicle.isPublic ? 'link' : 'quiet'}
-            label={t(vehicle.isPublic ? 'vehicle.public' : 'vehicle.private')}
-          />
+      {hasPhoto && <VehicleCover vehicle={vehicle} size="display" style={styles.cover} />}
+      <Row gap="md">
+        {!hasPhoto && <VehicleCover vehicle={vehicle} style={styles.drawing} />}
+        <Row between wrap grow>
+          <Plate vehicle={vehicle} />
+          <Row wrap>
+            {vehicles[0] === vehicle && <Badge label={t('vehicle.default')} />}
+            <Badge
+              tone={vehicle.isPublic ? 'link' : 'quiet'}
+              label={t(vehicle.isPublic ? 'vehicle.public' : 'vehicle.private')}
+            />
+          </Row>
         </Row>
       </Row>
       <SegmentedTabs
@@ -78,4 +82,4 @@ export default function VehicleDetailScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: '100%', aspectRatio: 2.1 } });
+const styles = StyleSheet.create({ cover: { width: '100%', aspectRatio: 2.1 }, drawing: { width: 104, height: 68 } });

@@ -1,6 +1,6 @@
-import { findMake, findModel, isElectricOnly } from '@pahiya/core/catalogue';
+import { findMake, findModel, isElectricOnly, modelStarting } from '@pahiya/core/catalogue';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { PAPER_TYPES, paperReminderOps, readingOps, typesFor } from '@pahiya/core/service';
+import { FIRST_QUESTIONS, PAPER_TYPES, paperReminderOps, readingOps, typesFor } from '@pahiya/core/service';
 import { isSamePlate, LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
@@ -79,7 +79,7 @@ function VehicleForm({ navigation, vehicle }) {
       if (!(await save([{ type: 'vehicle', id, set }, ...reading, ...papers]))) return;
       if (vehicle?.isPublic && changed.coverPhotoId) await askToShare([changed.coverPhotoId]);
       if (vehicle) navigation.goBack();
-      else navigation.replace('VehicleDetail', { id });
+      else navigation.replace('VehicleDetail', { id, ask: FIRST_QUESTIONS[0] });
       if (papers.length) askForNotifications();
     },
   });
@@ -98,7 +98,7 @@ function VehicleForm({ navigation, vehicle }) {
 
   function followTyping() {
     const { make, model, type } = form.api.state.values;
-    const listed = !vehicle && findModel(make, model ?? '');
+    const listed = !vehicle && modelStarting(make, model ?? '');
     if (listed && (listed.type === type || !form.isTyped('type'))) followModel(listed);
   }
 

@@ -11,7 +11,8 @@ import Tappable from '../../components/Tappable';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer } from '../../hooks/useRecords';
 import MileageCard from '../expenses/MileageCard';
-import VehiclePapersCard from '../service/VehiclePapersCard';
+import VehiclePapersCard from '../papers/VehiclePapersCard';
+import FirstQuestions from './FirstQuestions';
 
 const NO_ROWS = [];
 
@@ -28,12 +29,13 @@ export default function VehicleSpecsTab({ vehicle, header }) {
     mileage: [mileageKmpl && format.distanceValue(mileageKmpl, 1), format.mileageUnit(fuelType)],
     fuel: [t(`fuelTypes.${fuelType}`)],
     year: [year],
-    ...(variant && { variant: [variant] }),
+    variant: [variant],
   };
 
   const content = (
     <>
       {header}
+      <FirstQuestions vehicle={vehicle} />
       <Card>
         <Row wrap align="flex-start">
           <Tappable
@@ -48,16 +50,18 @@ export default function VehicleSpecsTab({ vehicle, header }) {
               unit={format.distanceUnit}
             />
           </Tappable>
-          {Object.entries(specs).map(([name, [value, unit]]) => (
-            <Figure
-              key={name}
-              testID={`spec-${name}`}
-              label={t(`fields.${name}`)}
-              value={value ?? '—'}
-              unit={value && unit}
-              style={styles.spec}
-            />
-          ))}
+          {Object.entries(specs)
+            .filter(([, [value]]) => value)
+            .map(([name, [value, unit]]) => (
+              <Figure
+                key={name}
+                testID={`spec-${name}`}
+                label={t(`fields.${name}`)}
+                value={value}
+                unit={unit}
+                style={styles.spec}
+              />
+            ))}
         </Row>
         <Button
           small

@@ -1,6 +1,4 @@
 import { id as idSchema } from '@pahiya/core/fields';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +11,8 @@ import { useSteadyPhotosIn } from '../../hooks/photos/usePhotos';
 import { useRecord } from '../../hooks/useRecords';
 import { Scheme } from '../../theme';
 import PhotoDetails from './PhotoDetails';
-import PhotoPager from './PhotoPager';
+import PhotoPage from './PhotoPage';
+import PhotoPager, { PagerArrows } from './PhotoPager';
 
 const idsListed = (list) => [...new Set(list.split(','))].filter((id) => idSchema.safeParse(id).success);
 
@@ -37,8 +36,9 @@ export default function PhotoViewerScreen({ navigation, route }) {
   const openMenu = usePhotoMenu(own, { onRemoved: () => ids.length === 1 && navigation.goBack() });
   if (index < 0) return <GoneScreen />;
 
-  const arrow = (icon, label, page) =>
-    ids.length > 1 && <IconButton icon={icon} label={t(label)} disabled={!ids[page]} onPress={() => turnTo(page)} />;
+  const renderPage = (page, { onShape }) => (
+    <PhotoPage id={ids[page]} label={t('photoOf', { place: page + 1, total: ids.length })} onShape={onShape} />
+  );
 
   return (
     <Scheme value="dark">
@@ -48,14 +48,13 @@ export default function PhotoViewerScreen({ navigation, route }) {
         scrolls={false}
         actions={
           <>
-            {arrow(ChevronLeft, 'viewer.previous', index - 1)}
-            {arrow(ChevronRight, 'viewer.next', index + 1)}
+            <PagerArrows ids={ids} index={index} onTurn={turnTo} />
             {Boolean(albumId) && <IconButton icon={EllipsisVertical} label={t('more')} onPress={openMenu} />}
           </>
         }
         footer={own && <PhotoDetails photo={own} />}
       >
-        <PhotoPager ids={ids} index={index} onTurn={turnTo} />
+        <PhotoPager ids={ids} index={index} onTurn={turnTo} renderPage={renderPage} />
       </Screen>
     </Scheme>
   );

@@ -22,7 +22,8 @@ export default function ReminderCard({ item, showsActions = needsAttention(item)
   const words = useReminderWords();
   const { settle, snooze, showRest, showAll } = useReminderActions(item);
   const arrival = useArrival(item.vehicle, item.dueDate || !item.odometer?.reading ? null : item.kmLeft);
-  const [name, tone] = [words.name(item), STATUS_TONES[item.status]];
+  const name = words.name(item);
+  const tone = STATUS_TONES[item.status];
 
   return (
     <Card testID="reminder" onPress={showsActions ? undefined : showAll}>
@@ -36,7 +37,7 @@ export default function ReminderCard({ item, showsActions = needsAttention(item)
             <SyncMark id={item.id} />
           </Row>
           <Text variant="small" color="quiet">
-            {`${item.vehicle.model} · ${words.detail(item, arrival)}`}
+            {[item.vehicle?.model, words.detail(item, arrival)].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
         {item.status === 'upcoming' ? (

@@ -5,11 +5,11 @@ import useReminderWords from '../../hooks/service/useReminderWords';
 import { iconOf } from './looks';
 
 /** Which job or paper of which vehicle a form is about. */
-export default function SubjectCard({ type, vehicle, note }) {
-  const subtitle = [vehicleName(vehicle), note].filter(Boolean).join(' · ');
+export default function SubjectCard({ type, title, vehicle, note }) {
+  const subtitle = [vehicle && vehicleName(vehicle), note].filter(Boolean).join(' · ');
   return (
     <RowCard>
-      <ListRow icon={iconOf(type)} title={useReminderWords().name({ type })} subtitle={subtitle} />
+      <ListRow icon={iconOf(type)} title={useReminderWords().name({ type, title })} subtitle={subtitle} />
     </RowCard>
   );
 }

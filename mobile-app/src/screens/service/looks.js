@@ -4,6 +4,8 @@ import Cog from 'lucide-react-native/icons/cog';
 import Cylinder from 'lucide-react-native/icons/cylinder';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Droplet from 'lucide-react-native/icons/droplet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Files from 'lucide-react-native/icons/files';
 import Hammer from 'lucide-react-native/icons/hammer';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -31,10 +33,12 @@ const ICONS = {
   coolant: ThermometerSnowflake,
   insurance: ShieldCheck,
   puc: Leaf,
-  registration: IdCard,
+  registration: FileText,
   fitness: ClipboardCheck,
   permit: Stamp,
   cngTest: Cylinder,
+  otherPaper: Files,
+  licence: IdCard,
 };
 
 export const iconOf = (type) => ICONS[type] ?? Hammer;

@@ -3,20 +3,18 @@ import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
-import usePapers from '../../hooks/service/usePapers';
-import HistoryRow from './HistoryRow';
+import { useGlovebox } from '../../hooks/papers/usePapers';
+import HistoryRow from '../service/HistoryRow';
 import PaperRow from './PaperRow';
 
 export default function VehiclePapersCard({ vehicle }) {
   const { t } = useTranslation('service');
   const navigation = useNavigation();
-  const { papers, missing } = usePapers(vehicle);
+  const { current, missing } = useGlovebox(vehicle);
   return (
     <RowCard>
-      {papers.map((item) => (
-        <PaperRow key={item.id} item={item} />
-      ))}
-      {missing.length > 0 && (
+      {current.map((paper) => paper.vehicleId && <PaperRow key={paper.id} paper={paper} />)}
+      {missing.length > 0 && !vehicle.soldOn && (
         <ListRow
           icon={ShieldPlus}
           title={t('papers.add')}

@@ -1,11 +1,15 @@
 import { amount, day } from '@pahiya/core/fields';
-import { renewalOps, renewedUntil } from '@pahiya/core/service';
+import { PAPER_DETAILS, paperRenewal } from '@pahiya/core/papers';
+import { RECORD_TYPES } from '@pahiya/core/records';
+import { renewedUntil } from '@pahiya/core/service';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import { confirm } from '../../components/dialogs';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
+import FormFold from '../../components/fields/FormFold';
+import { usePapers } from '../../hooks/papers/usePapers';
 import useAskForNotifications from '../../hooks/service/useAskForNotifications';
 import useOpenReminder from '../../hooks/service/useOpenReminder';
 import useReminderWords from '../../hooks/service/useReminderWords';
@@ -14,16 +18,20 @@ import useFormat from '../../hooks/useFormat';
 import { useFormSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import { fillUntyped } from '../../libs/service/prefill';
-import SubjectCard from './SubjectCard';
+import SubjectCard from '../service/SubjectCard';
+import DetailFields from './DetailFields';
 
-function RenewalForm({ navigation, item }) {
+const KEEP_THEIR_NUMBER = ['registration', 'permit', 'licence'];
+
+function RenewalForm({ navigation, item, paper }) {
   const { t } = useTranslation('service');
   const format = useFormat();
   const words = useReminderWords();
   const today = useToday();
   const save = useFormSave();
   const askForNotifications = useAskForNotifications();
-  const { type, vehicle } = item;
+  const { type, title, vehicle } = item;
+  const { number, issuer, helpline } = paper;
   const suggestionFor = (date) => ({ validUntil: renewedUntil(item, vehicle, date) });
 
   function acceptExpiry(validUntil) {
@@ -34,25 +42,33 @@ function RenewalForm({ navigation, item }) {
   }
 
   const form = useEntryForm({
-    initial: { date: today, amountInr: null, ...suggestionFor(today) },
-    fields: { date: day, validUntil: day, amountInr: amount.nullable() },
+    namespace: 'papers',
+    initial: {
+      date: today,
+      amountInr: null,
+      ...suggestionFor(today),
+      number: KEEP_THEIR_NUMBER.includes(type) ? number : null,
+      issuer,
+      helpline,
+    },
+    fields: { ...RECORD_TYPES.paper.fields, date: day, validUntil: day, amountInr: amount.nullable() },
     inputs: { amountInr: format.inputs.amount },
     check: ({ date, validUntil }) => ({ validUntil: validUntil <= date && t('problems.endsTooSoon') }),
     async onSubmit(values) {
       if (!(await acceptExpiry(values.validUntil))) return;
-      const suggested = ['date', 'validUntil'].filter((name) => !form.isTyped(name));
+      const suggested = ['date', 'validUntil', ...PAPER_DETAILS].filter((name) => !form.isTyped(name));
       const note = t('renewal.note', { name: words.name(item) });
-      const ops = renewalOps(item, vehicle, { ...values, note, suggested }, new Date().toISOString());
+      const { id, ops } = paperRenewal(paper, vehicle, { ...values, note, suggested }, new Date().toISOString());
       const message = t('renewal.done', { date: format.fullDate(values.validUntil) });
       if (!(await save(ops, { message, undoable: true }))) return;
-      navigation.goBack();
+      navigation.popTo('Paper', { id, renewedId: paper.id });
       askForNotifications();
     },
   });
 
   return (
     <FormScreen form={form} title={t('actions.renewed')} submitLabel={t('renewal.save')}>
-      <SubjectCard type={type} vehicle={vehicle} note={words.validity(item)} />
+      <SubjectCard type={type} title={title} vehicle={vehicle} note={words.validity(item)} />
       <FormField
         form={form}
         name="validUntil"
@@ -61,14 +77,16 @@ function RenewalForm({ navigation, item }) {
         label={t('renewal.validUntil')}
         hint={t('fields.printedDate')}
       />
-      <FormField
-        form={form}
-        name="amountInr"
-        label={t('fields.cost')}
-        hint={t('renewal.costHint')}
-        prefix="₹"
-        inputMode="decimal"
-      />
+      {vehicle && (
+        <FormField
+          form={form}
+          name="amountInr"
+          label={t('fields.cost')}
+          hint={t('renewal.costHint')}
+          prefix="₹"
+          inputMode="decimal"
+        />
+      )}
       <FormField
         form={form}
         name="date"
@@ -77,11 +95,22 @@ function RenewalForm({ navigation, item }) {
         label={t('renewal.date')}
         onChange={(date) => fillUntyped(form, suggestionFor(date))}
       />
+      <FormFold
+        form={form}
+        names={PAPER_DETAILS}
+        label={t('papers:fields.details')}
+        startsOpen={Boolean(number || issuer || helpline)}
+      >
+        <DetailFields form={form} type={type} />
+      </FormFold>
     </FormScreen>
   );
 }
 
+/** Renews the paper whose expiry is held by the record `id`. The form stays up while that record is being closed. */
 export default function RenewalFormScreen({ navigation, route }) {
-  const item = useOpenReminder(route.params.id);
-  return item?.dueDate ? <RenewalForm key={item.id} navigation={navigation} item={item} /> : <GoneScreen />;
+  const { id } = route.params;
+  const item = useOpenReminder(id);
+  const paper = usePapers().find(({ reminder }) => reminder?.id === id);
+  return item?.dueDate && paper ? <RenewalForm key={id} {...{ navigation, item, paper }} /> : <GoneScreen />;
 }
