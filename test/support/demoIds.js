@@ -13,7 +13,7 @@ export async function demoIds({ db }) {
     post: { status: 'visible', commentCount: { gt: 0 } },
     mod: { active: true },
     ...Object.fromEntries(
-      ['reading', 'savedPlace', 'album', 'expense', 'maintenanceEvent', 'buildEntry'].map((type) => [
+      ['reading', 'savedPlace', 'album', 'expense', 'maintenanceEvent', 'buildEntry', 'repeatingCost'].map((type) => [
         type,
         { ownerId },
       ]),
@@ -21,5 +21,6 @@ export async function demoIds({ db }) {
   };
   const ids = { user: ownerId, community: communityId };
   for (const [model, where] of Object.entries(wanted)) ids[model] = (await db[model].findFirstOrThrow({ where })).id;
+  ids.pastVehicle = (await db.vehicle.findFirstOrThrow({ where: { ownerId, soldOn: { not: null } } })).id;
   return ids;
 }

@@ -30,6 +30,7 @@ export function createFormat({ t, inMiles, uses24HourClock, today }) {
   const nameIn = (list, index) => t(`calendar.${list}`).split(' ')[index];
   const shortMonth = (month) => nameIn('shortMonths', month.slice(5, 7) - 1);
   const monthName = (month) => nameIn('months', month.slice(5, 7) - 1);
+  const weekday = (index) => nameIn('weekdays', index);
   const dayAndMonth = (day) => `${Number(day.slice(8))} ${shortMonth(day)}`;
   const fullDate = (day) => `${dayAndMonth(day)} ${day.slice(0, 4)}`;
   const date = (day) => (day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth(day) : fullDate(day));
@@ -51,7 +52,10 @@ export function createFormat({ t, inMiles, uses24HourClock, today }) {
     month: (month) => `${monthName(month)} ${month.slice(0, 4)}`,
     date,
     fullDate,
-    weekdayDate: (day) => `${nameIn('weekdays', weekdayOf(day))} ${date(day)}`,
+    dayAndMonth,
+    weekday,
+    weekdayOf: (day) => weekday(weekdayOf(day)),
+    weekdayDate: (day) => `${weekday(weekdayOf(day))} ${date(day)}`,
     /** Today, Yesterday, Tomorrow, or the date. */
     day(day) {
       const word = ['yesterday', 'today', 'tomorrow'][daysBetween(today, day) + 1];

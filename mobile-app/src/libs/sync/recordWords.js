@@ -2,6 +2,7 @@
 import { localDay } from '@pahiya/core/dates';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { formatPlate, vehicleName } from '@pahiya/core/vehicles';
+import { paidByName } from '../earnings/paidBy';
 import tripTitle from '../trips/tripTitle';
 
 /** `find(type, id)` gives the records that this one names. */
@@ -17,6 +18,9 @@ export function createRecordWords({ t, format, find }) {
     trip: (trip) => tripTitle(t, trip, find('vehicle', trip.vehicleId)),
     tripBill: (bill) => t(`trips:bills.categories.${bill.category}`),
     expense: (expense) => category(expense.category),
+    fixedPayment: (payment) => category(payment.category),
+    repeatingCost: (cost) => category(cost.category),
+    paymentChange: ({ repeatingCostId }) => name('repeatingCost', repeatingCostId),
     maintenanceEvent: ({ title, type, otherTypes = [] }) => title ?? [type, ...otherTypes].map(job).join(', '),
     reminder: ({ title, type }) => title ?? job(type),
     paper: ({ title, type }) => title ?? job(type),
@@ -29,10 +33,17 @@ export function createRecordWords({ t, format, find }) {
   const VALUES = {
     amountInr: format.inr,
     costInr: format.inr,
+    purchaseInr: format.inr,
+    valueInr: format.inr,
+    saleInr: format.inr,
     pricePerUnit: format.inr,
     fuelPricePerUnit: format.inr,
     date: format.fullDate,
     dueDate: format.fullDate,
+    boughtOn: format.fullDate,
+    soldOn: format.fullDate,
+    startsOn: format.fullDate,
+    endsOn: format.fullDate,
     startedAt: dateAndTime,
     endedAt: dateAndTime,
     reachedAt: dateAndTime,
@@ -49,6 +60,10 @@ export function createRecordWords({ t, format, find }) {
     mileageKmpl: (mileage, { fuelType }) => format.mileage(mileage, fuelType),
     fuelType: (fuel) => t(`fuelTypes.${fuel}`),
     chargePlace: (place) => t(`sync:chargePlaces.${place}`),
+    paidBy: (paidBy) => paidByName(t, paidBy),
+    every: (unit) => t(`repeatingCosts:every.${unit}`),
+    weekdays: (days) => days.map(format.weekday).join(', '),
+    'paymentChange.kind': (kind) => t(`repeatingCosts:changed.${kind}`),
     plate: formatPlate,
     type: job,
     otherTypes: (types) => types.map(job).join(', '),
