@@ -21,7 +21,8 @@ test('the migrated database has exactly the tables, columns and types of the Pri
   const { db, pool } = server.ctx;
   const { rows } = await pool.query(`
     SELECT table_name, column_name, udt_name FROM information_schema.columns
-    WHERE table_schema = 'public' AND table_name <> 'migrations'`);
+    WHERE table_schema = 'public' AND table_name <> 'migrations'
+      AND udt_name <> 'tsvector' -- Prisma has no such type`);
   const migrated = rows.map(({ table_name: table, column_name: column, udt_name: type }) => {
     const name = Object.keys(PRISMA_TYPES).find((key) => PRISMA_TYPES[key].includes(type.replace(/^_/, '')));
     return `${table}.${column} ${name}`;

@@ -88,6 +88,7 @@ test("the dashboard counts by India's days, and shows what is waiting or not set
   await server.signUp({ createdAt: new Date(`${yesterday}T00:30+05:30`) });
   await server.signUp({ createdAt: new Date('2020-01-01') });
   expect((await read('/staff/dashboard')).notSetUp).toEqual([
+    'communities',
     'sms',
     'lookup',
     'prices',
@@ -108,7 +109,7 @@ test("the dashboard counts by India's days, and shows what is waiting or not set
     growth: { owners: { total: 4, added: [0, 1, 2] }, vehicles: { total: 1, added: [0, 0, 1] }, posts: { total: 0 } },
     reports: { open: 1, oldestAt: report.createdAt },
     prices: { count: 1, newestAt: fetchedAt },
-    notSetUp: ['sms', 'lookup', 'priceFeed', 'places', 'grievanceContact'],
+    notSetUp: ['communities', 'sms', 'lookup', 'priceFeed', 'places', 'grievanceContact'],
   });
 });
 

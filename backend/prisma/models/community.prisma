@@ -56,18 +56,21 @@ model Post {
   status       String   @default("visible")
   statusBy     String?
   statusReason String?
+  editedAt     DateTime? @db.Timestamptz(3)
   createdAt    DateTime @db.Timestamptz(3)
 }
 
 model Comment {
   id           String   @id @db.Uuid
   postId       String   @db.Uuid
+  parentId     String?  @db.Uuid
   authorId     String   @db.Uuid
   text         String
   revision     Int      @default(0)
   status       String   @default("visible")
   statusBy     String?
   statusReason String?
+  editedAt     DateTime? @db.Timestamptz(3)
   createdAt    DateTime @db.Timestamptz(3)
 }
 
@@ -111,6 +114,7 @@ model Report {
   commentId  String?  @db.Uuid
   reason     String
   status     String   @default("open")
+  reportedText String?
   createdAt  DateTime @db.Timestamptz(3)
 
   @@unique([targetId, targetType, reporterId])
@@ -147,4 +151,18 @@ model HiddenVehicle {
 model ListedWord {
   key  String @id
   word String
+}
+
+model PinnedPost {
+  communityId String @id @db.Uuid
+  postId      String @db.Uuid
+}
+
+model SearchEntry {
+  id          BigInt   @id @default(autoincrement())
+  postId      String   @db.Uuid
+  commentId   String?  @db.Uuid
+  communityId String?  @db.Uuid
+  createdAt   DateTime @db.Timestamptz(3)
+  words       Unsupported("tsvector")
 }

@@ -8,6 +8,7 @@ export default {
     await db.signInCode.deleteMany({ where: { expiresAt: { lt: now } } });
     await db.session.deleteMany({ where: { expiresAt: { lt: now } } });
     await db.refreshToken.deleteMany({ where: { usedAt: { lt: new Date(now - 30 * DAY_MS) } } });
+    await db.activity.deleteMany({ where: { createdAt: { lt: new Date(now - 90 * DAY_MS) } } });
     await db.rateLimit.deleteMany({ where: { expire: { lt: now.getTime() } } });
   },
 };

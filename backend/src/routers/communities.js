@@ -3,13 +3,10 @@ import { id, moment, text } from '@pahiya/core/fields';
 import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import { z } from 'zod';
 import { createCommunity, updateCommunity } from '../services/community/communities.js';
-import {
-  communityPaging,
-  getCommunity,
-  listCommunities,
-  suggestCommunities,
-} from '../services/community/communityViews.js';
+import { communityForPost, communityForVehicle, suggestCommunities } from '../services/community/communityFit.js';
+import { communityPaging, getCommunity, listCommunities } from '../services/community/communityViews.js';
 import { joinCommunity, leaveCommunity, listMembers, memberPaging, setRole } from '../services/community/members.js';
+import { createStarterCommunities } from '../services/community/starterCommunities.js';
 import { ban, expelMember, listBans, unban } from '../services/moderation/bans.js';
 import { newestPaging } from '../services/newestPaging.js';
 import { pageOf } from '../services/paging.js';
@@ -20,6 +17,7 @@ const role = z.enum(MEMBER_ROLES);
 const withReason = z.object(reasonFields);
 const personIn = (params, { reason }) => ({ communityId: params.id, userId: params.userId, reason });
 const filters = z.object({ q: text(80), vehicleType: z.enum(VEHICLE_TYPES), joined: z.stringbool() }).partial();
+const oneOrNone = z.object({ community: community.nullable() });
 
 export default [
   {
@@ -38,6 +36,32 @@ export default [
     summary: 'Communities for your vehicles that you have not joined',
     reply: pageOf(community),
     handle: ({ ctx, user }) => suggestCommunities(ctx, user),
+  },
+  {
+    method: 'get',
+    path: '/communities/for-vehicle',
+    who: 'signedIn',
+    summary: 'The community that fits a vehicle best, whether or not you have joined it',
+    query: z.object({ type: z.enum(VEHICLE_TYPES), make: text(200), model: text(200) }),
+    reply: oneOrNone,
+    handle: ({ ctx, user, query }) => communityForVehicle(ctx, user, query),
+  },
+  {
+    method: 'get',
+    path: '/communities/for-post',
+    who: 'signedIn',
+    summary: 'Where a new post of yours starts: the community that you last posted to, or the one that fits best',
+    query: z.object({ vehicleId: id.optional().describe('The vehicle that the post is about') }),
+    reply: oneOrNone,
+    handle: ({ ctx, user, query }) => communityForPost(ctx, user, query),
+  },
+  {
+    method: 'post',
+    path: '/staff/starter-communities',
+    who: 'staff',
+    summary: 'Start a community, as its owner, for each vehicle type and common model that has none',
+    reply: z.object({ created: z.int() }),
+    handle: ({ ctx, user }) => createStarterCommunities(ctx, user),
   },
   {
     method: 'post',

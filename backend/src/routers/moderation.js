@@ -27,7 +27,11 @@ const inView = {
   community: communityName,
   content: comment
     .pick({ postId: true, text: true, status: true, statusBy: true, revision: true, createdAt: true })
-    .extend({ photoIds: z.array(id), placeNames: z.array(z.string()) })
+    .extend({
+      photoIds: z.array(id),
+      placeNames: z.array(z.string()),
+      reportedTexts: z.array(z.string()).describe('What it said when reported, if it has been edited since'),
+    })
     .nullable(),
 };
 

@@ -1,9 +1,13 @@
-import { commentFields, newPostSchema } from '@pahiya/core/community';
-import { id } from '@pahiya/core/fields';
+import { commentFields, newPostSchema, postFields } from '@pahiya/core/community';
+import { id, text } from '@pahiya/core/fields';
 import { z } from 'zod';
 import { commentPaging, createComment, deleteComment, listComments } from '../services/community/comments.js';
+import { discoverPaging, listDiscover } from '../services/community/discover.js';
+import { editComment, editPost } from '../services/community/editText.js';
 import { listFeed } from '../services/community/feed.js';
+import { setMuted, setPinned } from '../services/community/postMarks.js';
 import { createPost, deletePost, setLiked } from '../services/community/posts.js';
+import { searchPosts } from '../services/community/postSearch.js';
 import { getPost, listPosts } from '../services/community/postViews.js';
 import { previewStory } from '../services/community/stories.js';
 import { newestPaging } from '../services/newestPaging.js';
@@ -24,10 +28,33 @@ export default [
   },
   {
     method: 'get',
+    path: '/discover',
+    who: 'signedIn',
+    summary: 'Recent posts from all communities, with those for your own kind of vehicle first',
+    query: z.object(discoverPaging.query),
+    reply: pageOf(post),
+    handle: ({ ctx, user, query }) => listDiscover(ctx, user, query),
+  },
+  {
+    method: 'get',
+    path: '/post-search',
+    who: 'signedIn',
+    summary: 'Posts that have some words in their text or in a comment, newest first',
+    query: z.object({ ...newestPaging.query, q: text(200), communityId: id.optional() }),
+    reply: pageOf(post.extend({ matchingComment: comment.nullable() })),
+    handle: ({ ctx, user, query }) => searchPosts(ctx, user, query),
+  },
+  {
+    method: 'get',
     path: '/posts',
     who: 'signedIn',
     summary: 'The posts of a person or a community, or else your own, newest first',
-    query: z.object({ ...newestPaging.query, authorId: id.optional(), communityId: id.optional() }),
+    query: z.object({
+      ...newestPaging.query,
+      authorId: id.optional(),
+      communityId: id.optional(),
+      pinned: z.stringbool().optional().describe('Only the community’s pinned post'),
+    }),
     reply: pageOf(post),
     handle: ({ ctx, user, query }) => listPosts(ctx, user, query),
   },
@@ -50,11 +77,48 @@ export default [
     handle: ({ ctx, user, params }) => getPost(ctx, user, params.id),
   },
   {
+    method: 'patch',
+    path: '/posts/:id',
+    who: 'member',
+    summary: 'Edit the text of a post of yours, which marks it as edited',
+    body: z.object({ text: postFields.text.nonoptional() }),
+    reply: post,
+    handle: ({ ctx, user, params, body }) => editPost(ctx, user, params.id, body),
+  },
+  {
     method: 'delete',
     path: '/posts/:id',
     who: 'signedIn',
     summary: 'Delete a post of yours',
     handle: ({ ctx, user, params }) => deletePost(ctx, user, params.id),
+  },
+  {
+    method: 'put',
+    path: '/posts/:id/mute',
+    who: 'signedIn',
+    summary: 'Hear no more of a post’s comments, replies and likes',
+    handle: ({ ctx, user, params }) => setMuted(ctx, user, params.id, true),
+  },
+  {
+    method: 'delete',
+    path: '/posts/:id/mute',
+    who: 'signedIn',
+    summary: 'Hear of a post again',
+    handle: ({ ctx, user, params }) => setMuted(ctx, user, params.id, false),
+  },
+  {
+    method: 'put',
+    path: '/posts/:id/pin',
+    who: 'member',
+    summary: 'Pin a post in a community that you moderate, in place of any other',
+    handle: ({ ctx, user, params }) => setPinned(ctx, user, params.id, true),
+  },
+  {
+    method: 'delete',
+    path: '/posts/:id/pin',
+    who: 'member',
+    summary: 'Unpin a post',
+    handle: ({ ctx, user, params }) => setPinned(ctx, user, params.id, false),
   },
   {
     method: 'post',
@@ -76,7 +140,7 @@ export default [
     method: 'get',
     path: '/posts/:id/comments',
     who: 'signedIn',
-    summary: 'The comments on a post, oldest first',
+    summary: 'The comments on a post, oldest first, each followed by its replies',
     query: z.object(commentPaging.query),
     reply: pageOf(comment),
     handle: ({ ctx, user, params, query }) => listComments(ctx, user, params.id, query),
@@ -86,10 +150,23 @@ export default [
     path: '/posts/:id/comments',
     who: 'member',
     summary: 'Comment on a post. With an id of your own, it is safe to repeat',
-    body: z.object({ id: id.optional(), ...commentFields }),
+    body: z.object({
+      id: id.optional(),
+      parentId: id.nullish().describe('The comment that it answers'),
+      ...commentFields,
+    }),
     reply: comment,
     status: 201,
     handle: ({ ctx, user, params, body }) => createComment(ctx, user, params.id, body),
+  },
+  {
+    method: 'patch',
+    path: '/posts/:id/comments/:commentId',
+    who: 'member',
+    summary: 'Edit a comment of yours, which marks it as edited',
+    body: z.object(commentFields),
+    reply: comment,
+    handle: ({ ctx, user, params, body }) => editComment(ctx, user, params.id, params.commentId, body),
   },
   {
     method: 'delete',

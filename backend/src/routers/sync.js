@@ -37,7 +37,11 @@ export default [
       checksums: z.record(z.string(), z.string()).optional().describe('For each type, to hold a copy against'),
       restored: z.literal(true).optional().describe('The server was restored from a backup: records start again'),
       stamps: z
-        .object({ me: z.string(), fuelPrices: z.string() })
+        .object({
+          me: z.string(),
+          fuelPrices: z.string(),
+          activity: z.string().describe('Empty while nothing is unseen'),
+        })
         .describe('Each changes when its route would answer differently'),
     }),
     handle: async ({ ctx, user, body }) => ({ ...(await sync(ctx, user, body)), stamps: await stampsFor(ctx, user) }),

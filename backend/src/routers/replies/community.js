@@ -48,6 +48,7 @@ export const story = z.object({
 export const comment = z.object({
   id,
   postId: id,
+  parentId: id.nullable(),
   authorId: id,
   author: person,
   text: z.string(),
@@ -55,10 +56,11 @@ export const comment = z.object({
   statusBy: z.enum(['reports', 'words', 'moderator', 'staff']).nullable(),
   statusReason: z.string().nullable(),
   revision: z.int(),
+  editedAt: moment.nullable(),
   createdAt: moment,
 });
 
-export const post = comment.omit({ postId: true }).extend({
+export const post = comment.omit({ postId: true, parentId: true }).extend({
   kind: z.enum(POST_KINDS),
   photoIds: z.array(id),
   communityId: id.nullable(),
@@ -71,5 +73,7 @@ export const post = comment.omit({ postId: true }).extend({
   likeCount: z.int(),
   commentCount: z.int(),
   isLiked: z.boolean(),
+  isMuted: z.boolean(),
+  isPinned: z.boolean(),
   canModerate: z.boolean(),
 });

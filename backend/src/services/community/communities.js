@@ -10,7 +10,7 @@ import { getCommunity, vehicleKey } from './communityViews.js';
 import { LIMITS } from './limits.js';
 import { changeCommunity } from './succession.js';
 
-function rowOf({ name, vehicleType, description, rules, ...typed }) {
+export function communityRow({ name, vehicleType, description, rules, ...typed }) {
   if (typed.model && !typed.make) throw invalid({ make: 'A model needs its make' });
   const make = typed.make ? (findMake(typed.make) ?? typed.make) : null;
   const listed = typed.model && findModel(make, typed.model);
@@ -33,15 +33,17 @@ function refuseTakenName(error) {
   throw conflict('nameTaken', message, { fields: { name: message } });
 }
 
+/** Stores a `communityRow` with its first owner, within a transaction, and gives its id. */
+export async function foundCommunity(db, owner, row, createdAt) {
+  const { id } = await db.community.create({ data: { ...row, creatorId: owner.id, createdAt } }).catch(refuseTakenName);
+  await db.membership.create({ data: { communityId: id, userId: owner.id, role: 'owner', joinedAt: createdAt } });
+  return id;
+}
+
 export async function createCommunity(ctx, user, fields) {
-  const data = { ...rowOf(fields), creatorId: user.id, createdAt: ctx.clock.now() };
+  const row = communityRow(fields);
   await spend(ctx, LIMITS.communities, user.id);
-  async function found(db) {
-    const { id, createdAt } = await db.community.create({ data });
-    await db.membership.create({ data: { communityId: id, userId: user.id, role: 'owner', joinedAt: createdAt } });
-    return id;
-  }
-  return getCommunity(ctx, user, await transaction(ctx, found).catch(refuseTakenName));
+  return getCommunity(ctx, user, await transaction(ctx, (db) => foundCommunity(db, user, row, ctx.clock.now())));
 }
 
 export async function updateCommunity(ctx, user, id, { seen, ...fields }) {
@@ -50,7 +52,7 @@ export async function updateCommunity(ctx, user, id, { seen, ...fields }) {
   if (!isOwner && !isStaff(user)) throw forbidden('Only its owner may change a community.');
   async function edit(db, stored) {
     refuseStaleEdit(stored, fields, seen);
-    const data = rowOf({ ...stored, ...fields });
+    const data = communityRow({ ...stored, ...fields });
     const changed = Object.keys(fields).filter((name) => data[name] !== stored[name]);
     await db.community.updateMany({ where: { id }, data });
     if (isOwner || !changed.length) return;

@@ -5,22 +5,28 @@ import { z } from 'zod';
 import { runSql } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
-import { andIf, pageBy, raw, sql } from './sql.js';
+import { andIf, isBannedFrom, pageBy, raw, sql } from './sql.js';
 
-const SUGGESTIONS = 6;
+/** What people call each type of vehicle, as search keys. */
+const TYPE_WORDS = JSON.stringify({
+  car: 'cars कारें',
+  bike: 'bikes motorcycles scooters scooty twowheelers बाइक मोटरसाइकिल स्कूटर स्कूटी',
+  autoRickshaw: 'autos autorickshaws erickshaws threewheelers ऑटोरिक्शा ईरिक्शा',
+});
 
 export const communityPaging = keyPaging({ memberCount: z.int32(), id });
 
 /** The same for every spelling of a make, or of a make and model. */
 export const vehicleKey = ({ make, model }) => make && `${makeKey(make)}/${model ? modelKey(make, model) : ''}`;
 
-const selectCommunities = (ctx, viewer, rest) =>
+/** Communities as the viewer sees them. `rest` calls the community `c`, and the viewer's membership `m`. */
+export const selectCommunities = (ctx, viewer, rest) =>
   runSql(
     ctx.db,
     sql`
     SELECT c."id", c."name", c."vehicleType", c."make", c."model", c."description", c."rules", c."creatorId",
       c."memberCount", c."createdAt", m."role" AS "myRole",
-      c."id" = ANY (ARRAY(SELECT "communityId" FROM "Ban" WHERE "userId" = ${viewer.id})) AS "isBanned"
+      ${isBannedFrom(viewer, 'c."id"')} AS "isBanned"
     FROM "Community" c LEFT JOIN "Membership" m ON m."communityId" = c."id" AND m."userId" = ${viewer.id} ${rest}`,
   );
 
@@ -31,9 +37,14 @@ export async function getCommunity(ctx, viewer, communityId) {
 }
 
 function matches(q) {
-  const words = q.split(/\s+/).map(searchKey).filter(Boolean);
-  return sql`(strpos(lower(c."name"), lower(${q})) > 0
-    OR (SELECT bool_and(strpos(c."searchKey", word) > 0) FROM unnest(${words}::text[]) word))`;
+  // A search key has no character that LIKE would read as a wildcard.
+  const patterns = q
+    .split(/\s+/)
+    .map(searchKey)
+    .filter(Boolean)
+    .map((word) => `%${word}%`);
+  if (!patterns.length) return sql`strpos(lower(c."name"), lower(${q})) > 0`;
+  return sql`concat(c."searchKey", ' ', ${TYPE_WORDS}::jsonb ->> c."vehicleType") LIKE ALL (${patterns}::text[])`;
 }
 
 export async function listCommunities(ctx, viewer, { q, vehicleType, joined, ...query }) {
@@ -43,17 +54,4 @@ export async function listCommunities(ctx, viewer, { q, vehicleType, joined, ...
     ${andIf(joined !== undefined, raw(`m."userId" IS ${joined ? 'NOT NULL' : 'NULL'}`))}
     ${pageBy({ memberCount: 'c."memberCount"', id: 'c."id"' }, query)}`;
   return communityPaging.page(await selectCommunities(ctx, viewer, rest), query);
-}
-
-/** Communities to join: for the viewer's own models, then their vehicle types, then for everyone. */
-export async function suggestCommunities(ctx, viewer) {
-  const vehicles = await ctx.db.vehicle.findMany({ where: { ownerId: viewer.id } });
-  const keys = vehicles.flatMap(({ make, model }) => [vehicleKey({ make, model }), vehicleKey({ make })]);
-  const fits = sql`(c."modelKey" IS NULL OR c."modelKey" = ANY (${keys}))
-    AND (c."vehicleType" IS NULL OR c."vehicleType" = ANY (${vehicles.map(({ type }) => type)}))`;
-  const rest = sql`
-    WHERE m."role" IS NULL ${andIf(vehicles.length, fits)}
-    ORDER BY (c."modelKey" = ANY (${keys})) IS NOT TRUE, c."vehicleType" IS NULL, "memberCount" DESC, c."id"
-    LIMIT ${SUGGESTIONS}`;
-  return { items: await selectCommunities(ctx, viewer, rest), nextCursor: null };
 }

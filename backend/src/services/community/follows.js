@@ -1,5 +1,6 @@
-import { runSql } from '../../database.js';
+import { runSql, transaction } from '../../database.js';
 import { invalid } from '../../errors.js';
+import { addActivity } from '../activity/addActivity.js';
 import { newestPaging } from '../newestPaging.js';
 import { spend } from '../rateLimit.js';
 import { LIMITS } from './limits.js';
@@ -12,8 +13,14 @@ export async function follow(ctx, user, followeeId) {
   if (followeeId === user.id) throw invalid({ id: 'You cannot follow yourself' });
   await getPerson(ctx, user, followeeId);
   await spend(ctx, LIMITS.follows, user.id);
-  const data = { followerId: user.id, followeeId, createdAt: ctx.clock.now() };
-  await linked(ctx.db.follow.createMany({ data, skipDuplicates: true }));
+  const createdAt = ctx.clock.now();
+  async function store(db) {
+    const data = { followerId: user.id, followeeId, createdAt };
+    const { count } = await db.follow.createMany({ data, skipDuplicates: true });
+    if (count)
+      await addActivity(db, { userId: followeeId, kind: 'follow', actorId: user.id, groupId: user.id, createdAt });
+  }
+  await linked(transaction(ctx, store));
 }
 
 export const unfollow = ({ db }, user, followeeId) =>

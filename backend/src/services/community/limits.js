@@ -11,6 +11,8 @@ const limit = (name, uses, seconds = HOUR) => ({
 export const LIMITS = {
   posts: limit('posts', 100),
   comments: limit('comments', 300),
+  changes: limit('changes', 300),
+  searches: limit('searches', 3000),
   follows: limit('follows', 300),
   reports: limit('reports', 60),
   stories: limit('stories', 120),

@@ -6,6 +6,7 @@ import { COMMENT_COUNT, LIKE_COUNT } from './counts.js';
 import {
   andIf,
   communityOf,
+  isFindableBy,
   isModeratedBy,
   isPostReadableBy,
   isUnsuspendedFor,
@@ -13,6 +14,7 @@ import {
   objectOf,
   pageBy,
   personOf,
+  raw,
   sharedPhotos,
   sql,
 } from './sql.js';
@@ -31,18 +33,23 @@ const storyFor = (viewer) =>
     ORDER BY "createdAt", "id") place) AS "places"
   FROM "TripStory" s WHERE s."ownerId" = p."authorId" AND s."sourceId" = COALESCE(p."tourId", p."tripId")`);
 
+const pinnedIn = (communityId) =>
+  sql`(SELECT pin."postId" FROM "PinnedPost" pin WHERE pin."communityId" = ${communityId})`;
+
 /** Posts as the viewer may see them. `rest` is the query from its FROM on, and calls the post `p`. */
 export async function selectPosts(ctx, viewer, rest) {
   const rows = await runSql(
     ctx.db,
     sql`
     SELECT p."id", p."authorId", p."communityId", p."kind", p."text", p."vehicleId", p."tripId", p."tourId", p."status",
-      p."statusBy", p."statusReason", p."revision", p."createdAt",
+      p."statusBy", p."statusReason", p."revision", p."createdAt", p."editedAt",
       ${LIKE_COUNT} AS "likeCount", ${COMMENT_COUNT} AS "commentCount",
       ${sharedPhotos(viewer, 'p."photoIds"')} AS "photoIds", ${personOf(viewer, 'p."authorId"')} AS "author",
       ${communityOf('p."communityId"')} AS "community", ${vehicleFor(viewer)} AS "vehicle",
       ${storyFor(viewer)} AS "story",
       EXISTS (SELECT FROM "Like" WHERE "postId" = p."id" AND "userId" = ${viewer.id} OFFSET 0) AS "isLiked",
+      EXISTS (SELECT FROM "MutedPost" WHERE "postId" = p."id" AND "userId" = ${viewer.id} OFFSET 0) AS "isMuted",
+      (p."id" = ${pinnedIn(raw('p."communityId"'))}) IS TRUE AS "isPinned",
       ${isModeratedBy(viewer, 'p."communityId"')} AS "canModerate"
     ${rest}`,
   );
@@ -53,6 +60,14 @@ export async function selectPosts(ctx, viewer, rest) {
   return rows;
 }
 
+/** Posts that have been chosen as ones that the viewer may read, in the order given. */
+export const postsById = (ctx, viewer, ids) =>
+  selectPosts(
+    ctx,
+    viewer,
+    sql`FROM "Post" p WHERE p."id" = ANY (${ids}) ORDER BY array_position(${ids}::uuid[], p."id")`,
+  );
+
 const oneReadable = (viewer, postId) => sql`FROM "Post" p WHERE p."id" = ${postId} AND ${isPostReadableBy(viewer)}`;
 
 export async function getPost(ctx, viewer, postId) {
@@ -61,10 +76,11 @@ export async function getPost(ctx, viewer, postId) {
   return post;
 }
 
-export async function listPosts(ctx, viewer, { authorId, communityId, ...query }) {
+export async function listPosts(ctx, viewer, { authorId, communityId, pinned, ...query }) {
   const rest = sql`
     FROM "Post" p WHERE ${isPostReadableBy(viewer)}
     ${andIf(communityId, sql`p."communityId" = ${communityId}`)}
+    ${andIf(pinned, sql`p."id" = ${pinnedIn(communityId)} AND ${isFindableBy(viewer, 'p')}`)}
     ${andIf(authorId || !communityId, sql`p."authorId" = ${authorId ?? viewer.id}`)}
     ${pageBy({ createdAt: 'p."createdAt"', id: 'p."id"' }, query)}`;
   return newestPaging.page(await selectPosts(ctx, viewer, rest), query);

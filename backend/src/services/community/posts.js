@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { transaction } from '../../database.js';
 import { forbidden } from '../../errors.js';
+import { addActivity } from '../activity/addActivity.js';
 import { attachPhotos, unshareDetachedPhotos } from '../media/sharing.js';
 import { requireUnbanned } from '../moderation/bans.js';
 import { reportRemainingPhotos } from '../moderation/reports.js';
@@ -67,16 +68,18 @@ export async function deletePost(ctx, user, id) {
 }
 
 export async function setLiked(ctx, user, postId, isLiked) {
-  const { communityId } = await getPost(ctx, user, postId);
+  const { authorId, communityId } = await getPost(ctx, user, postId);
   if (isLiked) await requireUnbanned(ctx.db, user, communityId);
   const like = { postId, userId: user.id };
-  if (isLiked) await linked(ctx.db.like.createMany({ data: like, skipDuplicates: true }));
-  else {
-    await transaction(ctx, async (db) => {
-      await lockPost(db, postId);
-      await db.like.deleteMany({ where: like });
-    });
+  async function store(db) {
+    await lockPost(db, postId);
+    if (!isLiked) await db.like.deleteMany({ where: like });
+    else if ((await db.like.createMany({ data: like, skipDuplicates: true })).count) {
+      const createdAt = ctx.clock.now();
+      await addActivity(db, { userId: authorId, kind: 'like', actorId: user.id, groupId: postId, postId, createdAt });
+    }
   }
+  await linked(transaction(ctx, store, { queue: postId }));
   const { likeCount } = await getPost(ctx, user, postId);
   return { isLiked, likeCount };
 }

@@ -52,6 +52,22 @@ export const isCommentReadableBy = (viewer) => sql`${isOpenTo(viewer, 'c')} AND 
   OR (${isModeratedBy(viewer, 'p."communityId"')} AND NOT (p."authorId" = ${viewer.id}
     AND EXISTS (SELECT FROM "Block" WHERE "blockerId" = p."authorId" AND "blockedId" = c."authorId"))))`;
 
+/** The viewer is banned from the community in `column`. */
+export const isBannedFrom = (viewer, column) =>
+  sql`(${raw(column)} = ANY (ARRAY(SELECT "communityId" FROM "Ban" WHERE "userId" = ${viewer.id})))`;
+
+/**
+ * What the person in `column` did on the Post `p` may be put before the viewer, in Activity, search or Discover. That
+ * asks more than reading it where it stands: they must be neither suspended nor banned from the post's community.
+ */
+export const mayReach = (viewer, column) => sql`${isUnblocked(viewer, column)} AND (${raw(column)} = ${viewer.id} OR (
+  (SELECT NOT "suspended" AND "deletionRequestedAt" IS NULL FROM "User" WHERE "id" = ${raw(column)})
+  AND NOT EXISTS (SELECT FROM "Ban" WHERE "communityId" = p."communityId" AND "userId" = ${raw(column)} OFFSET 0)))`;
+
+/** Of `alias`, which is the Post `p` or a comment on it. */
+export const isFindableBy = (viewer, alias) =>
+  sql`${raw(alias)}."status" = 'visible' AND ${mayReach(viewer, `${alias}."authorId"`)}`;
+
 export const IS_HIDDEN_VEHICLE = raw('EXISTS (SELECT FROM "HiddenVehicle" WHERE "vehicleId" = v."id")');
 
 /** Of the Vehicle `v`. One that staff hid, or whose owner is suspended, shows only to its owner and to staff. */

@@ -2,17 +2,22 @@
 import { randomInt } from 'node:crypto';
 import { transaction } from '../../database.js';
 import { invalid, notFound } from '../../errors.js';
+import { addActivity } from '../activity/addActivity.js';
 import { logAction } from './actionLog.js';
 import { closeReports } from './reports.js';
 
+async function logAndTell(db, staff, userId, { action, reason }, createdAt) {
+  await logAction(db, { actorId: staff.id, action, targetType: 'user', targetId: userId, reason });
+  await addActivity(db, { userId, kind: action, createdAt });
+}
+
 export async function setSuspended(ctx, staff, userId, { suspended, reason }) {
   if (userId === staff.id) throw invalid({ id: 'You cannot suspend yourself' });
-  const target = { targetType: 'user', targetId: userId };
   await transaction(ctx, async (db) => {
     const { count } = await db.user.updateMany({ where: { id: userId }, data: { suspended } });
     if (!count) throw notFound('That person');
-    if (suspended) await closeReports(db, target, 'actioned');
-    await logAction(db, { ...target, actorId: staff.id, action: suspended ? 'suspend' : 'unsuspend', reason });
+    if (suspended) await closeReports(db, { targetType: 'user', targetId: userId }, 'actioned', ctx.clock.now());
+    await logAndTell(db, staff, userId, { action: suspended ? 'suspend' : 'unsuspend', reason }, ctx.clock.now());
   });
 }
 
@@ -21,7 +26,7 @@ export const resetName = (ctx, staff, userId, { reason }) =>
     const data = { displayName: 'Rider', handle: `rider_${randomInt(1e9, 1e10)}` };
     const { count } = await db.user.updateMany({ where: { id: userId, handle: { not: null } }, data });
     if (!count) throw notFound('That person');
-    await logAction(db, { actorId: staff.id, action: 'resetName', targetType: 'user', targetId: userId, reason });
+    await logAndTell(db, staff, userId, { action: 'resetName', reason }, ctx.clock.now());
   });
 
 /** Staff cannot tell a private vehicle from one that does not exist. */
@@ -32,5 +37,5 @@ export const setVehicleHidden = (ctx, staff, vehicleId, { isHidden, reason }) =>
     if (isHidden) await db.hiddenVehicle.createMany({ data: { vehicleId }, skipDuplicates: true });
     else await db.hiddenVehicle.deleteMany({ where: { vehicleId } });
     const action = isHidden ? 'hideVehicle' : 'showVehicle';
-    await logAction(db, { actorId: staff.id, action, targetType: 'user', targetId: vehicle.ownerId, reason });
+    await logAndTell(db, staff, vehicle.ownerId, { action, reason }, ctx.clock.now());
   });

@@ -1,5 +1,6 @@
 import { isStaff, MODERATION_ACTIONS } from '@pahiya/core/community';
 import { ApiError, conflict, forbidden, invalid, notFound } from '../../errors.js';
+import { addActivity } from '../activity/addActivity.js';
 import { lockPost } from '../community/postLock.js';
 import { setSharedWith } from '../media/sharing.js';
 import { logAction } from './actionLog.js';
@@ -35,7 +36,19 @@ function refuseStale(user, { action, revision }, content) {
   });
 }
 
-async function decideOnContent(db, user, decision) {
+const ACTIVITY_BY_STATUS = { visible: 'restore', hidden: 'hide', removed: 'remove' };
+
+async function tellOfStatus(db, { id, postId, authorId, statusBy }, { status, statusReason }, createdAt) {
+  const links = postId ? { postId, commentId: id } : { postId: id };
+  const details = { reason: statusReason };
+  await addActivity(db, { userId: authorId, kind: ACTIVITY_BY_STATUS[status], ...links, details, createdAt });
+  // Those whom a held comment answers can see it only from now.
+  if (postId && status === 'visible' && statusBy === 'words') {
+    await db.activity.updateMany({ where: { commentId: id, actorId: authorId }, data: { createdAt, isSeen: false } });
+  }
+}
+
+async function decideOnContent(db, user, decision, now) {
   const { targetType, targetId, action, reason } = decision;
   const content = await lockedContent(db, decision);
   if (!isStaff(user)) await requireModerator(db, user, content);
@@ -48,16 +61,17 @@ async function decideOnContent(db, user, decision) {
   await db[targetType].updateMany({ where: { id: targetId }, data: { ...data, revision: { increment: 1 } } });
   // Shared photos also show on their owner's profile, which only staff have a say over.
   const goesToStaff = !isStaff(user) && action === 'remove' && (await openPhotoReports(db, content)).length > 0;
-  if (!goesToStaff) await closeReports(db, decision, reports);
+  if (!goesToStaff && reports !== 'open') await closeReports(db, decision, reports, now);
+  if (status !== content.status && content.authorId !== user.id) await tellOfStatus(db, content, data, now);
   return content.communityId;
 }
 
-async function decideOnPerson(db, user, decision) {
+async function decideOnPerson(db, user, decision, now) {
   const { targetId, action } = decision;
   if (!isStaff(user)) throw forbidden('Only staff decide on reports about people.');
   if (action !== 'dismiss') throw invalid({ action: 'Dismiss the reports about a person, or suspend the account' });
   if (!(await db.user.count({ where: { id: targetId } }))) throw notFound('That person');
-  await closeReports(db, decision, 'dismissed');
+  await closeReports(db, decision, 'dismissed', now);
   return null;
 }
 
@@ -68,7 +82,7 @@ export async function moderate(ctx, user, decision) {
   const post = takesPhotos ? await ctx.db.post.findUnique({ where: { id: targetId } }) : null;
   await setSharedWith(ctx, post?.authorId, { ids: post?.photoIds ?? [], isShared: false }, async (db) => {
     const decide = targetType === 'user' ? decideOnPerson : decideOnContent;
-    const communityId = await decide(db, user, decision);
+    const communityId = await decide(db, user, decision, ctx.clock.now());
     await logAction(db, { ...decision, actorId: user.id, communityId });
   });
 }

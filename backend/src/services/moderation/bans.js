@@ -1,6 +1,7 @@
 import { isStaff, outranks } from '@pahiya/core/community';
 import { runSql } from '../../database.js';
 import { ApiError, invalid, notFound } from '../../errors.js';
+import { addActivity } from '../activity/addActivity.js';
 import { linked } from '../community/linked.js';
 import { isStaying, pageBy, personColumns, sql } from '../community/sql.js';
 import { changeCommunity, removeMember } from '../community/succession.js';
@@ -26,6 +27,8 @@ const actOnPerson = (ctx, user, action, { communityId, userId, reason }, act) =>
       throw new ApiError(403, 'outranked', 'Only someone with a higher role may do that to them.');
     }
     await logAction(db, { actorId: user.id, action, targetType: 'user', targetId: userId, communityId, reason });
+    // Only members are told, or anyone could put words before a stranger by naming a community and banning them.
+    if (role) await addActivity(db, { userId, kind: action, communityId, createdAt: ctx.clock.now() });
     await act(db, role);
   });
 

@@ -32,6 +32,9 @@ const contentFor = (viewer) =>
   objectOf(sql`
   SELECT target."postId", target."text", ${sharedPhotos(viewer, 'target."photoIds"')} AS "photoIds", target."status",
     target."statusBy", target."revision", target."createdAt", ARRAY(
+      SELECT DISTINCT r."reportedText" FROM "Report" r
+      WHERE r."targetId" = item."targetId" AND r."targetType" = item."targetType" AND r."status" <> 'dismissed'
+        AND r."reportedText" <> target."text") AS "reportedTexts", ARRAY(
       SELECT place."name" FROM "Post" p
       JOIN "TripStory" s ON s."ownerId" = p."authorId" AND s."sourceId" = COALESCE(p."tourId", p."tripId")
       JOIN "SavedPlace" place ON place."id" = ANY (s."placeIds" || p."tickedPlaceIds")

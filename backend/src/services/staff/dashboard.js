@@ -1,6 +1,7 @@
 import { addDays, indiaDay } from '@pahiya/core/dates';
 import { runSql } from '../../database.js';
 import { paidCallsToday } from '../ceilings.js';
+import { hasCommunityForEachType } from '../community/starterCommunities.js';
 import { restoreListLostAt } from '../restore/restoreList.js';
 import { sql } from '../sql.js';
 import { COUNTED_TABLES, growthOf } from './growth.js';
@@ -22,6 +23,7 @@ const priceAges = (db) =>
   );
 
 const SET_UP = {
+  communities: hasCommunityForEachType,
   sms: ({ sms }) => sms,
   smsNotice: ({ sms }) => !sms || sms.sendNotice,
   lookup: ({ registration }) => registration,
