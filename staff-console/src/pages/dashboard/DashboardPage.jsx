@@ -14,6 +14,11 @@ import SetupCard from './SetupCard';
 
 const PERIODS = { 30: 'Last 30 days', 91: 'Last 3 months', 364: 'Last year' };
 
+/** With fewer owners than this, what is left to set up matters more than the counts. */
+const NEW_SERVER_OWNERS = 100;
+
+const leadsWithSetup = ({ notSetUp, growth }) => notSetUp.length > 0 && growth.owners.total < NEW_SERVER_OWNERS;
+
 export default function DashboardPage() {
   const [chosen, setDays] = useParam('days');
   const days = Object.hasOwn(PERIODS, chosen) ? chosen : '30';
@@ -35,6 +40,7 @@ export default function DashboardPage() {
                 servers, copy <code>restore-list/</code> from the old media store over the new one, and start them.
               </Notice>
             )}
+            {leadsWithSetup(figures) && <SetupCard notSetUp={figures.notSetUp} />}
             <Growth days={figures.days} growth={figures.growth} />
             <div className="grid gap-4 sm:grid-cols-2">
               <ReportsCard {...figures.reports} />
@@ -43,7 +49,7 @@ export default function DashboardPage() {
                 <PaidCallsCard key={calls.service} {...calls} />
               ))}
             </div>
-            <SetupCard notSetUp={figures.notSetUp} />
+            {!leadsWithSetup(figures) && <SetupCard notSetUp={figures.notSetUp} />}
           </>
         )}
       </QueryState>

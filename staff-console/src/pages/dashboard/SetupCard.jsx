@@ -1,9 +1,30 @@
 import { CircleDashed } from 'lucide-react';
+import { api } from '../../api/client';
+import { useWrite } from '../../api/queries';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Notice from '../../components/Notice';
 import TextLink from '../../components/TextLink';
 
+function StartCommunitiesButton() {
+  const write = useWrite(() => api.post('/staff/starter-communities'));
+  return (
+    <div className="flex shrink-0 flex-col gap-2">
+      <Button kind="primary" busy={write.isPending} onClick={() => write.mutate()}>
+        Create starter communities
+      </Button>
+      {write.error && <Notice>{write.error.message}</Notice>}
+    </div>
+  );
+}
+
 const STEPS = {
+  communities: {
+    name: 'Communities',
+    effect:
+      'New owners have nowhere to ask. This starts one for each vehicle type and common model: empty, and yours to run.',
+    button: <StartCommunitiesButton />,
+  },
   sms: { name: 'SMS', effect: 'People can sign in by email only.', fix: 'Set the SMS_ settings' },
   smsNotice: {
     name: 'SMS notice',
@@ -42,7 +63,7 @@ export default function SetupCard({ notSetUp }) {
     <Card title="Not set up yet">
       <ul className="divide-y divide-hairline">
         {notSetUp.map((step) => {
-          const { name, effect, fix, to } = STEPS[step];
+          const { name, effect, fix, to, button } = STEPS[step];
           return (
             <li key={step} className="flex gap-3 py-3 first:pt-0 last:pb-0">
               <CircleDashed size={20} className="shrink-0 text-due" />
@@ -51,7 +72,7 @@ export default function SetupCard({ notSetUp }) {
                   <p className="font-semibold">{name}</p>
                   <p className="text-quiet">{effect}</p>
                 </div>
-                {to ? <TextLink to={to}>{fix}</TextLink> : <p>{fix} on the server</p>}
+                {button ?? (to ? <TextLink to={to}>{fix}</TextLink> : <p>{fix} on the server</p>)}
               </div>
             </li>
           );

@@ -18,6 +18,7 @@ const NAMES = {
   grantStaff: 'Made staff',
   revokeStaff: 'Ended staff role',
   editCommunity: 'Edited community',
+  startCommunities: 'Created starter communities',
   createMod: 'Added mod',
   editMod: 'Edited mod',
   retireMod: 'Retired mod',
