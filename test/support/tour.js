@@ -51,7 +51,10 @@ export const tourOf = (ids) => ({
   Wishlist: 'wishlist',
 
   Community: 'community',
+  'Community discover': 'community?view=discover',
+  Activity: 'activity',
   CommunitySearch: 'community-search',
+  'CommunitySearch communities': 'community-search?view=communities',
   CommunityPage: `communities/${ids.community}`,
   CommunityForm: 'community-form',
   DecisionLog: `communities/${ids.community}/decisions`,
@@ -59,6 +62,7 @@ export const tourOf = (ids) => ({
   Decision: `moderate/post/${ids.post}/remove`,
   Compose: 'compose',
   Post: `posts/${ids.post}`,
+  EditText: `posts/${ids.post}/edit`,
   Profile: `people/${ids.user}`,
   Follows: `people/${ids.user}/followers`,
   PublicVehicle: `people/${ids.user}/vehicles/${ids.vehicle}`,

@@ -1,3 +1,4 @@
+export * from './links.js';
 export * from './moderation.js';
 export * from './privacyZones.js';
 export * from './schemas.js';

@@ -1,27 +1,19 @@
-import { View } from 'react-native';
-import { makeStyles, radius, TARGET } from '../theme';
+import { StyleSheet } from 'react-native';
+import { radius, TARGET } from '../theme';
+import Dot from './Dot';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
 export default function IconButton({ icon, label, color, filled, dot, ...props }) {
-  const styles = useStyles();
   return (
     <Tappable aria-label={label} style={styles.button} {...props}>
       <Icon icon={icon} color={color} filled={filled} size={22} />
-      {Boolean(dot) && <View style={styles.dot} />}
+      {Boolean(dot) && <Dot style={styles.dot} />}
     </Tappable>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   button: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-  dot: {
-    position: 'absolute',
-    top: 8,
-    right: 9,
-    width: 10,
-    height: 10,
-    borderRadius: radius.full,
-    backgroundColor: colors.bad,
-  },
-}));
+  dot: { top: 8, right: 9 },
+});

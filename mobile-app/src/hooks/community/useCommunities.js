@@ -1,10 +1,10 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useApi } from '../useAccount';
-import useCommunityCache from './useCommunityCache';
+import useCommunityCache, { keyOf } from './useCommunityCache';
 import usePagedList from './usePagedList';
 import useSubject from './useSubject';
 
-/** `filter` may hold `q` and `joined`. */
+/** `filter` may hold `q`, `vehicleType` and `joined`. */
 export const useCommunities = (filter) =>
   usePagedList('communities', '/communities', filter, { placeholderData: keepPreviousData });
 
@@ -12,6 +12,19 @@ export const useMyCommunities = () => useCommunities({ joined: true, limit: 100 
 
 export const useSuggestedCommunities = () =>
   usePagedList('communities', '/communities/suggested', null, { staleTime: 0 });
+
+function useFittingCommunity(url, params, options) {
+  const api = useApi();
+  return useQuery({ queryKey: keyOf('fit', url, params), queryFn: () => api.get(url, params), ...options }).data
+    ?.community;
+}
+
+export const useCommunityForVehicle = ({ type, make, model }) =>
+  useFittingCommunity('/communities/for-vehicle', { type, make, model });
+
+/** Where a new post should start, once the server has said. An earlier answer would not know of the last post. */
+export const useCommunityForPost = (vehicleId, enabled) =>
+  useFittingCommunity('/communities/for-post', { vehicleId }, { enabled, gcTime: 0, staleTime: Infinity });
 
 export const useMembers = (id) =>
   usePagedList('members', `/communities/${id}/members`, null, { idOf: ({ userId }) => userId, staleTime: 0 });
@@ -24,7 +37,7 @@ export function useCommunityActions() {
 
   async function catchUp(community) {
     if (community) cache.editOne('community', community.id, community);
-    await cache.refresh('community', 'communities', 'members', 'posts');
+    await cache.refresh('community', 'communities', 'fit', 'members', 'posts');
     return community;
   }
 

@@ -19,6 +19,8 @@ export default function useCommunityCache() {
         .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
         .find((item) => item.id === id),
 
+    readOne: (kind, id) => queryClient.getQueryData(keyOf(kind, id)),
+
     editOne: (kind, id, edit) => queryClient.setQueryData(keyOf(kind, id), edit),
 
     /** Changes each loaded page of every list of a kind. */

@@ -1,4 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -8,6 +13,7 @@ import { showMenu } from '../../components/dialogs';
 import { useUser } from '../useAccount';
 import useAsk from './useAsk';
 import useAttempt from './useAttempt';
+import { usePostActions } from './usePosts';
 import useSafetyActions from './useSafetyActions';
 
 /** Gives a function that opens the menu of a post, or of a comment on `post`. `erase(id)` deletes it. */
@@ -18,8 +24,24 @@ export default function useContentMenu(targetType, { post, erase, onGone }) {
   const ask = useAsk();
   const attempt = useAttempt();
   const safetyActions = useSafetyActions();
+  const { setMuted, setPinned } = usePostActions();
 
-  return ({ id: targetId, author, community, revision }) => {
+  function postEntries() {
+    const { id, isMuted, isPinned, canModerate, communityId } = post;
+    const entry = (key, icon, change) => ({
+      label: t(`menu.${key}`),
+      icon,
+      run: () => attempt(change(), t(`menu.${key}Done`)),
+    });
+    return [
+      entry(isMuted ? 'unmute' : 'mute', isMuted ? Bell : BellOff, () => setMuted(id, !isMuted)),
+      canModerate &&
+        communityId &&
+        entry(isPinned ? 'unpin' : 'pin', isPinned ? PinOff : Pin, () => setPinned(id, !isPinned)),
+    ];
+  }
+
+  return ({ id: targetId, author, community, revision, status }) => {
     async function askToErase() {
       if ((await ask(`erase.${targetType}`)) && (await attempt(erase(targetId), t('erase.done')))) onGone?.();
     }
@@ -27,6 +49,9 @@ export default function useContentMenu(targetType, { post, erase, onGone }) {
     const remove = deciding({ targetType, targetId, action: 'remove', revision });
     const ban = deciding({ targetType: 'user', targetId: author.id, action: 'ban', communityId: post.communityId });
     const isOwn = author.id === user.id;
+    const mayEdit = isOwn && status === 'visible' && !user.suspended;
+    const edit = () =>
+      navigation.navigate('EditText', { id: post.id, ...(targetType === 'comment' && { commentId: targetId }) });
     const mayErase = isOwn || post.authorId === user.id;
     const mayModerate = !isOwn && post.canModerate;
 
@@ -36,6 +61,8 @@ export default function useContentMenu(targetType, { post, erase, onGone }) {
         icon: Users,
         run: () => navigation.navigate('CommunityPage', { id: community.id }),
       },
+      mayEdit && { label: t('edit'), icon: Pencil, run: edit },
+      ...(targetType === 'post' ? postEntries() : []),
       ...(isOwn ? [] : safetyActions({ targetType, targetId }, author, onGone)),
       mayErase && { label: t('delete'), icon: Trash, danger: true, run: askToErase },
       mayModerate && { label: t('menu.remove'), icon: ShieldX, danger: true, run: remove },

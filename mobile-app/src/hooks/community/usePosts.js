@@ -1,4 +1,4 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useMutationState } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useAccount, useApi } from '../useAccount';
 import useCommunityCache, { keyOf } from './useCommunityCache';
@@ -13,8 +13,25 @@ const patching = (id, fields) => (post) => (post?.id === id ? { ...post, ...fiel
 
 export const useFeed = () => usePagedList('posts', '/feed');
 
+export const useDiscover = (options) => usePagedList('posts', '/discover', null, options);
+
+/** `filter` has `q`, and may have a `communityId`. */
+export const usePostSearch = (filter) =>
+  usePagedList('posts', '/post-search', filter, { enabled: Boolean(filter.q), placeholderData: keepPreviousData });
+
 /** The posts of `{ authorId }` or `{ communityId }`. */
 export const usePostsOf = (filter) => usePagedList('posts', '/posts', filter);
+
+/** A community's posts, with its pinned one first. */
+export function useCommunityPosts(communityId) {
+  const pinned = usePostsOf({ communityId, pinned: true });
+  const all = usePostsOf({ communityId });
+  return {
+    ...all,
+    items: [...pinned.items, ...all.items.filter(({ id }) => id !== pinned.items[0]?.id)],
+    refresh: () => Promise.all([pinned.refresh(), all.refresh()]),
+  };
+}
 
 /** Gives `(id, failure)`, which takes a post out of every list if the failure says that it has gone. */
 export function useDropIfGone() {
@@ -68,14 +85,30 @@ export function useLike(post) {
   };
 }
 
-export function useDeletePost() {
+export function usePostActions() {
   const { api, sync } = useAccount();
   const cache = useCommunityCache();
-  return async (id) => {
-    await api.delete(`/posts/${id}`);
-    // The server has made private the photos that were shared only for it.
-    sync();
-    drop(cache, id);
-    cache.refresh('profile', 'moderation');
+  const patchPost = usePatchPost();
+  return {
+    async edit(id, text) {
+      const post = await api.patch(`/posts/${id}`, { text });
+      patchPost(id, post);
+      return post;
+    },
+    async setMuted(id, isMuted) {
+      await api[isMuted ? 'put' : 'delete'](`/posts/${id}/mute`);
+      patchPost(id, { isMuted });
+    },
+    async setPinned(id, isPinned) {
+      await api[isPinned ? 'put' : 'delete'](`/posts/${id}/pin`);
+      await cache.refresh('posts', 'post');
+    },
+    async remove(id) {
+      await api.delete(`/posts/${id}`);
+      // The server has made private the photos that were shared only for it.
+      sync();
+      drop(cache, id);
+      cache.refresh('profile', 'moderation');
+    },
   };
 }

@@ -3,6 +3,7 @@ import { ApiFailure } from '../../api/request';
 import { tripIn, uploadTracks } from '../../offline/trips/trackTransfer';
 import usePhotosOnServer from '../photos/usePhotosOnServer';
 import { useAccount } from '../useAccount';
+import { useCommunityActions } from './useCommunities';
 import useCommunityCache, { keyOf } from './useCommunityCache';
 
 /** Resolves once the server has a vehicle and a trip as they stand on this device, route included. */
@@ -33,10 +34,12 @@ export function useStoryPreview(tripId) {
 export function usePublishPost() {
   const account = useAccount();
   const cache = useCommunityCache();
+  const { join } = useCommunityActions();
   const putPhotosOnServer = usePhotosOnServer();
   return async (post) => {
     await putOnServer(account, post);
     if (post.photoIds.length) await putPhotosOnServer(post.photoIds);
+    if (post.communityId && !cache.readOne('community', post.communityId)?.myRole) await join(post.communityId);
     const published = await account.api.post('/posts', post);
     if (post.sharePhotoIds.length) account.sync();
     cache.editOne('post', published.id, published);

@@ -4,6 +4,7 @@ export default {
   chunk: () => import('../chunks/community'),
   tab: { name: 'Community', path: 'community', icon: Users },
   screens: {
+    Activity: { path: 'activity' },
     CommunitySearch: { path: 'community-search' },
     CommunityPage: { path: 'communities/:id' },
     CommunityForm: { path: 'community-form' },
@@ -12,6 +13,7 @@ export default {
     Decision: { path: 'moderate/:targetType/:targetId/:action' },
     Compose: { path: 'compose' },
     Post: { path: 'posts/:id' },
+    EditText: { path: 'posts/:id/edit' },
     Profile: { path: 'people/:id' },
     Follows: { path: 'people/:id/:side' },
     PublicVehicle: { path: 'people/:ownerId/vehicles/:id' },

@@ -1,5 +1,6 @@
 export default {
   Community: () => require('../../screens/community/CommunityScreen').default,
+  Activity: () => require('../../screens/activity/ActivityScreen').default,
   CommunitySearch: () => require('../../screens/community/CommunitySearchScreen').default,
   CommunityPage: () => require('../../screens/community/CommunityPageScreen').default,
   CommunityForm: () => require('../../screens/community/CommunityFormScreen').default,
@@ -8,6 +9,7 @@ export default {
   Decision: () => require('../../screens/community/DecisionScreen').default,
   Compose: () => require('../../screens/community/ComposeScreen').default,
   Post: () => require('../../screens/community/PostScreen').default,
+  EditText: () => require('../../screens/community/EditTextScreen').default,
   Profile: () => require('../../screens/community/ProfileScreen').default,
   Follows: () => require('../../screens/community/FollowsScreen').default,
   PublicVehicle: () => require('../../screens/community/PublicVehicleScreen').default,

@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { useBans } from '../../hooks/community/useModeration';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import PersonRow from './PersonRow';
 
 export default function BansScreen({ navigation, route }) {

@@ -5,7 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import useAttempt from '../../hooks/community/useAttempt';
 import { useBlockedPeople, usePeopleActions } from '../../hooks/community/usePeople';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import PersonRow from './PersonRow';
 
 export default function BlockedPeopleScreen() {

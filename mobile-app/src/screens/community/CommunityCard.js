@@ -11,8 +11,8 @@ import useAsk from '../../hooks/community/useAsk';
 import useAttempt from '../../hooks/community/useAttempt';
 import { useCommunityActions } from '../../hooks/community/useCommunities';
 import useFormat from '../../hooks/useFormat';
-import CommunityMark from './CommunityMark';
-import JoinButton from './JoinButton';
+import CommunityMark from '../../components/community/CommunityMark';
+import JoinButton from '../../components/community/JoinButton';
 import describeCommunity from './describeCommunity';
 
 export default function CommunityCard({ community }) {

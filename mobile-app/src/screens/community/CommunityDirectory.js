@@ -12,7 +12,7 @@ import Stack from '../../components/Stack';
 import { useCommunities, useMyCommunities } from '../../hooks/community/useCommunities';
 import { space } from '../../theme';
 import CommunityRow from './CommunityRow';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 
 export default function CommunityDirectory() {
   const { t } = useTranslation('community');

@@ -1,5 +1,6 @@
 import { isStaff } from '@pahiya/core/community';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
@@ -8,7 +9,7 @@ import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import { useCommunity } from '../../hooks/community/useCommunities';
 import { useModerating } from '../../hooks/community/useModeration';
-import { usePostsOf } from '../../hooks/community/usePosts';
+import { useCommunityPosts } from '../../hooks/community/usePosts';
 import { useUser } from '../../hooks/useAccount';
 import CommunityCard from './CommunityCard';
 import ComposeButton from './ComposeButton';
@@ -27,7 +28,7 @@ function PostsTab({ community, header }) {
       message={t(community.myRole ? 'page.postFirst' : 'page.joinFirst')}
     />
   );
-  return <PostList isInCommunity list={usePostsOf({ communityId: community.id })} header={header} empty={empty} />;
+  return <PostList isInCommunity list={useCommunityPosts(community.id)} header={header} empty={empty} />;
 }
 
 const TABS = { posts: PostsTab, members: MembersTab, rules: RulesTab, reports: ReportsTab };
@@ -59,13 +60,20 @@ function CommunityPage({ navigation, route, community }) {
       title={name}
       scrolls={false}
       actions={
-        mayEdit && (
+        <>
           <IconButton
-            icon={Settings}
-            label={t('form.edit')}
-            onPress={() => navigation.navigate('CommunityForm', { id })}
+            icon={Search}
+            label={t('find.inCommunity')}
+            onPress={() => navigation.navigate('CommunitySearch', { communityId: id })}
           />
-        )
+          {mayEdit && (
+            <IconButton
+              icon={Settings}
+              label={t('form.edit')}
+              onPress={() => navigation.navigate('CommunityForm', { id })}
+            />
+          )}
+        </>
       }
       floating={myRole && view === 'posts' && <ComposeButton communityId={id} />}
     >

@@ -6,9 +6,9 @@ import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import { useModerating } from '../../hooks/community/useModeration';
 import useFormat from '../../hooks/useFormat';
-import CommunityMark from './CommunityMark';
+import CommunityMark from '../../components/community/CommunityMark';
 import describeCommunity from './describeCommunity';
-import JoinButton from './JoinButton';
+import JoinButton from '../../components/community/JoinButton';
 
 export default function CommunityRow({ community }) {
   const { t } = useTranslation('community');

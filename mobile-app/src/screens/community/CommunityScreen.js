@@ -1,12 +1,16 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Inbox from 'lucide-react-native/icons/inbox';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
-import { useFeed } from '../../hooks/community/usePosts';
+import useHasNewActivity from '../../hooks/activity/useHasNewActivity';
+import { useDiscover, useFeed } from '../../hooks/community/usePosts';
 import useBusy from '../../hooks/useBusy';
 import { space } from '../../theme';
 import CommunityDirectory from './CommunityDirectory';
@@ -15,35 +19,49 @@ import EmptyFeed from './EmptyFeed';
 import PostList from './PostList';
 import SuspendedBanner from './SuspendedBanner';
 
-const VIEWS = ['feed', 'communities'];
+const VIEWS = ['feed', 'discover', 'communities'];
 
 export default function CommunityScreen({ navigation, route }) {
   const { t } = useTranslation('community');
-  const view = route.params?.view === 'communities' ? 'communities' : 'feed';
+  const view = VIEWS.find((one) => one === route.params?.view) ?? 'feed';
   const feed = useFeed();
-  const feedList = useRef(null);
+  const discover = useDiscover({ enabled: view === 'discover' });
+  const posts = { feed, discover }[view];
+  const hasNewActivity = useHasNewActivity();
+  const postList = useRef(null);
   const [isRefreshing, refresh] = useBusy(() => {
-    feedList.current.scrollToTop();
-    return feed.refresh();
+    postList.current.scrollToTop();
+    return posts.refresh();
   });
 
   // A browser has no pull to refresh.
   const actions = (
     <>
-      {Platform.OS === 'web' && view === 'feed' && (
+      {Platform.OS === 'web' && posts && (
         <IconButton icon={RefreshCw} label={t('feed.refresh')} disabled={isRefreshing} onPress={refresh} />
       )}
-      <IconButton icon={Search} label={t('search')} onPress={() => navigation.navigate('CommunitySearch')} />
+      <IconButton
+        icon={Search}
+        label={t('search')}
+        onPress={() => navigation.navigate('CommunitySearch', { view: posts ? 'posts' : 'communities' })}
+      />
+      <IconButton
+        icon={Inbox}
+        label={t(hasNewActivity ? 'activity:hasNew' : 'activity:title')}
+        dot={hasNewActivity}
+        onPress={() => navigation.navigate('Activity')}
+      />
     </>
   );
+  const empty =
+    view === 'feed' ? (
+      <EmptyFeed />
+    ) : (
+      <EmptyState icon={Compass} title={t('noPosts')} message={t('feed.nothingToDiscover')} />
+    );
 
   return (
-    <Screen
-      title={t('tabs.Community')}
-      actions={actions}
-      scrolls={false}
-      floating={view === 'feed' && <ComposeButton />}
-    >
+    <Screen title={t('tabs.Community')} actions={actions} scrolls={false} floating={posts && <ComposeButton />}>
       <View style={styles.views}>
         <SegmentedTabs
           options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
@@ -51,8 +69,8 @@ export default function CommunityScreen({ navigation, route }) {
           onChange={(next) => navigation.setParams({ view: next })}
         />
       </View>
-      {view === 'feed' ? (
-        <PostList ref={feedList} list={feed} header={<SuspendedBanner />} empty={<EmptyFeed />} />
+      {posts ? (
+        <PostList key={view} ref={postList} list={posts} header={<SuspendedBanner />} empty={empty} />
       ) : (
         <CommunityDirectory />
       )}

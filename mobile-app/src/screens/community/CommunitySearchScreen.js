@@ -1,3 +1,4 @@
+import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -9,20 +10,24 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import Stack from '../../components/Stack';
+import ChipsField from '../../components/fields/ChipsField';
 import SearchField from '../../components/fields/SearchField';
 import { useCommunities } from '../../hooks/community/useCommunities';
 import { usePeopleSearch } from '../../hooks/community/usePeople';
 import useSettled from '../../hooks/useSettled';
 import { space } from '../../theme';
 import CommunityRow from './CommunityRow';
-import PagedList from './PagedList';
+import FoundPosts from './FoundPosts';
+import PagedList from '../../components/PagedList';
 import PeopleList from './PeopleList';
-
-const VIEWS = ['communities', 'people'];
 
 function FoundCommunities({ q }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
+  const [type, setType] = useState('any');
+  const list = useCommunities({ q, vehicleType: type === 'any' ? undefined : type });
+  const types = ['any', ...VEHICLE_TYPES].map((value) => ({ value, label: t(`subjects.${value}`) }));
+  const header = <ChipsField options={types} value={type} onChange={setType} />;
   const empty = (
     <EmptyState icon={Search} title={t('find.noCommunity')} message={t('find.noCommunityHint')}>
       <Button
@@ -33,7 +38,7 @@ function FoundCommunities({ q }) {
     </EmptyState>
   );
   return (
-    <PagedList joined list={useCommunities({ q })} empty={empty} show={(one) => <CommunityRow community={one} />} />
+    <PagedList joined list={list} header={header} empty={empty} show={(one) => <CommunityRow community={one} />} />
   );
 }
 
@@ -45,28 +50,41 @@ function FoundPeople({ q }) {
   return <PeopleList list={usePeopleSearch(q)} empty={empty} />;
 }
 
+const VIEWS = { posts: FoundPosts, communities: FoundCommunities, people: FoundPeople };
+
+/** With a `communityId`, it searches that community's posts and nothing else. */
 export default function CommunitySearchScreen({ navigation, route }) {
   const { t } = useTranslation('community');
-  const view = route.params?.view === 'people' ? 'people' : 'communities';
+  const { communityId, view: chosen } = route.params ?? {};
+  const view = Object.keys(VIEWS).find((one) => one === chosen && !communityId) ?? 'posts';
+  const Found = VIEWS[view];
   const [typed, setTyped] = useState('');
   const q = useSettled(typed.trim());
 
   function type(text) {
     setTyped(text);
-    if (text.startsWith('@') && view !== 'people') navigation.setParams({ view: 'people' });
+    if (text.startsWith('@') && chosen !== 'people') navigation.setParams({ view: 'people' });
   }
 
   return (
     <Screen title={t('search')} scrolls={false}>
       <Stack style={styles.controls}>
-        <SearchField autoFocus autoCapitalize="none" label={t('find.label')} value={typed} onChange={type} />
-        <SegmentedTabs
-          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-          value={view}
-          onChange={(next) => navigation.setParams({ view: next })}
+        <SearchField
+          autoFocus
+          autoCapitalize="none"
+          label={t(communityId ? 'find.inCommunity' : 'find.label')}
+          value={typed}
+          onChange={type}
         />
+        {!communityId && (
+          <SegmentedTabs
+            options={Object.keys(VIEWS).map((value) => ({ value, label: t(`views.${value}`) }))}
+            value={view}
+            onChange={(next) => navigation.setParams({ view: next })}
+          />
+        )}
       </Stack>
-      {view === 'people' ? <FoundPeople q={q} /> : <FoundCommunities q={q} />}
+      <Found q={q} communityId={communityId} />
     </Screen>
   );
 }

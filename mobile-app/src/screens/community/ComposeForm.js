@@ -1,7 +1,7 @@
 import { hasContent, MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_KINDS, postFields } from '@pahiya/core/community';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toast } from '../../components/toast';
@@ -15,6 +15,7 @@ import FormField from '../../components/fields/FormField';
 import SubmitButton from '../../components/fields/SubmitButton';
 import PhotoField from '../../components/photos/PhotoField';
 import useAsk from '../../hooks/community/useAsk';
+import { useCommunityForPost } from '../../hooks/community/useCommunities';
 import { usePublishPost } from '../../hooks/community/usePublishing';
 import { useConsentToShare } from '../../hooks/photos/useAskToShare';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
@@ -36,6 +37,18 @@ const postFrom = ({ tripId, vehicleId, photoIds, ...values }, tables) => ({
   vehicleId: tables.vehicle?.has(vehicleId) ? vehicleId : null,
   photoIds: photoIds.filter((id) => tables.photo?.has(id)),
 });
+
+/** Starts a post in the last or best-fitting community, unless its source, its draft or its author has chosen already. */
+function useStartingCommunity(form, origin, draft) {
+  const [isUndecided] = useState(!origin.communityId && !hasContent(draft.values ?? {}));
+  const id = useCommunityForPost(origin.vehicleId, isUndecided)?.id;
+  const start = useEffectEvent(() => {
+    if (!form.api.getFieldMeta('communityId')?.isDirty && !form.api.state.isSubmitting) form.fill('communityId', id);
+  });
+  useEffect(() => {
+    if (id && isUndecided) start();
+  }, [id, isUndecided]);
+}
 
 /** With `opensPost`, posting leads on to the post, since the screen behind has no list to show it in. */
 export default function ComposeForm({ draft, origin: originNow, initial, opensPost }) {
@@ -75,6 +88,7 @@ export default function ComposeForm({ draft, origin: originNow, initial, opensPo
       return draft.forget();
     },
   });
+  useStartingCommunity(form, origin, draft);
   const post = postFrom(
     useFormState(form, ({ values }) => values),
     tables,

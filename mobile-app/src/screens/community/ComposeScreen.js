@@ -4,11 +4,11 @@ import { useRecord } from '../../hooks/useRecords';
 import ComposeForm from './ComposeForm';
 
 /** A new post's fields, from the trip or build entry that is being shared, if any. */
-function startingValues({ kind, vehicleId, communityId }, trip, entry) {
+function startingValues({ kind, text, vehicleId, communityId }, trip, entry) {
   const source = trip ?? entry;
   return {
     kind: trip ? 'tripStory' : entry ? 'build' : (POST_KINDS.find((one) => one === kind) ?? 'general'),
-    text: [source?.title, source?.notes].filter(Boolean).join('\n\n'),
+    text: [text, source?.title, source?.notes].filter(Boolean).join('\n\n'),
     photoIds: source?.photoIds.slice(0, MAX_POST_PHOTOS) ?? [],
     communityId: communityId ?? null,
     vehicleId: source?.vehicleId ?? vehicleId ?? null,
@@ -24,11 +24,11 @@ function resumedValues(draft, origin) {
 }
 
 export default function ComposeScreen({ route }) {
-  const { kind, vehicleId, communityId, tripId, buildEntryId } = route.params ?? {};
+  const { kind, text, modId, vehicleId, communityId, tripId, buildEntryId } = route.params ?? {};
   const trip = useRecord('trip', tripId);
   const entry = useRecord('buildEntry', buildEntryId);
-  const origin = startingValues({ kind, vehicleId, communityId }, trip, entry);
-  const name = `post/${trip?.id ?? entry?.id ?? communityId ?? vehicleId ?? 'new'}`;
+  const origin = startingValues({ kind, text, vehicleId, communityId }, trip, entry);
+  const name = `post/${trip?.id ?? entry?.id ?? modId ?? communityId ?? vehicleId ?? 'new'}`;
   const draft = useDraft(name);
 
   return (

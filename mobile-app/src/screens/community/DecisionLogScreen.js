@@ -6,7 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { useDecisions } from '../../hooks/community/useModeration';
 import useFormat from '../../hooks/useFormat';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import ReviewCard from './ReviewCard';
 
 export default function DecisionLogScreen({ route }) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -19,6 +20,12 @@ export default function EmptyFeed() {
     <QueryState query={query}>
       <EmptyState icon={Users} title={t('feed.emptyTitle')} message={t(`feed.next.${next}`)} />
       <Stack>
+        <Button
+          kind="outline"
+          icon={Compass}
+          label={t('feed.discover')}
+          onPress={() => navigation.setParams({ view: 'discover' })}
+        />
         <RowCard>
           {items.map((community) => (
             <CommunityRow key={community.id} community={community} />

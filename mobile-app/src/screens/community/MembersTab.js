@@ -13,7 +13,7 @@ import useAttempt from '../../hooks/community/useAttempt';
 import { useCommunityActions, useMembers } from '../../hooks/community/useCommunities';
 import { useModerating } from '../../hooks/community/useModeration';
 import { useUser } from '../../hooks/useAccount';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import PersonRow from './PersonRow';
 
 const SANCTIONS = ['removeMember', 'ban'];

@@ -1,5 +1,5 @@
 import FollowButton from './FollowButton';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import PersonRow from './PersonRow';
 
 const show = (person) => (

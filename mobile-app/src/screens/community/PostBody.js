@@ -13,6 +13,7 @@ import Text from '../../components/Text';
 import VehicleArt from '../../components/garage/VehicleArt';
 import PhotoStrip from '../../components/photos/PhotoStrip';
 import { space, TARGET } from '../../theme';
+import LinkedText from './LinkedText';
 import StoryCard from './StoryCard';
 import StoryRoute from './StoryRoute';
 
@@ -32,11 +33,8 @@ export default function PostBody({ post, storyRef, onOpen }) {
       {!hasContent(post) && <Text color="quiet">{t('post.emptied')}</Text>}
       {Boolean(text || story) && (
         <Frame style={styles.words} {...(onOpen && { role: 'link', onPress: onOpen })}>
-          {Boolean(text) && (
-            <Text selectable={!onOpen} numberOfLines={onOpen && LINES_IN_LISTS}>
-              {text}
-            </Text>
-          )}
+          {Boolean(text) &&
+            (onOpen ? <Text numberOfLines={LINES_IN_LISTS}>{text}</Text> : <LinkedText>{text}</LinkedText>)}
           {story && <StoryCard ref={storyRef} story={story} vehicle={vehicle} />}
           {isBuild && vehicle && !photoIds.length && <VehicleArt type={vehicle.type} style={styles.art} />}
         </Frame>

@@ -5,15 +5,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import useAttempt from '../../hooks/community/useAttempt';
 import useContentMenu from '../../hooks/community/useContentMenu';
-import { useDeletePost, useLike } from '../../hooks/community/usePosts';
+import { useLike, usePostActions } from '../../hooks/community/usePosts';
 import useShareCard from '../../hooks/community/useShareCard';
-import useFormat from '../../hooks/useFormat';
 import { space } from '../../theme';
 import Byline from './Byline';
 import CountButton from './CountButton';
@@ -22,23 +22,23 @@ import StatusBanner from './StatusBanner';
 
 /**
  * A post in a list, or with `onGone` and `onComments`, whole on its own screen, which is left once the post is deleted
- * or blocked. One that `isInCommunity` is on that community's page, and so does not name it.
+ * or blocked. One that `isInCommunity` is on that community's page, and so does not name it. `children` go last.
  */
-export default function PostCard({ post, isInCommunity, onGone, onComments }) {
+export default function PostCard({ post, isInCommunity, onGone, onComments, children }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const format = useFormat();
   const attempt = useAttempt();
-  const deletePost = useDeletePost();
+  const { remove } = usePostActions();
   const { isLiked, likeCount, toggle } = useLike(post);
   const [storyRef, shareStory] = useShareCard();
-  const openMenu = useContentMenu('post', { post, erase: deletePost, onGone });
+  const openMenu = useContentMenu('post', { post, erase: remove, onGone });
   const community = isInCommunity ? null : post.community;
   const open = () => navigation.navigate('Post', { id: post.id });
 
   return (
     <Card role="article" style={styles.card}>
-      <Byline author={post.author} note={[community?.name, format.ago(post.createdAt)].filter(Boolean).join(' · ')}>
+      {isInCommunity && post.isPinned && <Badge tone="link" label={t('post.pinned')} />}
+      <Byline author={post.author} content={post} note={community?.name}>
         <IconButton icon={Ellipsis} label={t('menu.post')} onPress={() => openMenu({ ...post, community })} />
       </Byline>
       <StatusBanner content={post} />
@@ -60,6 +60,7 @@ export default function PostCard({ post, isInCommunity, onGone, onComments }) {
         <Stack grow />
         {post.story && <IconButton icon={Share2} color="quiet" label={t('story.send')} onPress={shareStory} />}
       </Row>
+      {children}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import PostCard from './PostCard';
 
 export default function PostList({ isInCommunity, ...props }) {

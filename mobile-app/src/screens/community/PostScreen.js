@@ -1,61 +1,82 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
-import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useCommentActions, useComments } from '../../hooks/community/useComments';
 import useContentMenu from '../../hooks/community/useContentMenu';
 import useDraft from '../../hooks/community/useDraft';
 import { usePost } from '../../hooks/community/usePosts';
 import { useUser } from '../../hooks/useAccount';
-import useFormat from '../../hooks/useFormat';
-import { space } from '../../theme';
-import Byline from './Byline';
 import CommentForm from './CommentForm';
-import PagedList from './PagedList';
+import CommentRow from './CommentRow';
+import PagedList from '../../components/PagedList';
 import PostCard from './PostCard';
-import StatusBanner from './StatusBanner';
 import SuspendedBanner from './SuspendedBanner';
 import UnloadedScreen, { isLoaded } from './UnloadedScreen';
 
-function Thread({ post, comments }) {
+/** Scrolls a list to the comment with this `id`, once, when it is among the `comments`. */
+function useScrollToComment(list, comments, id) {
+  const index = comments.findIndex((comment) => comment.id === id);
+  const isListed = index >= 0;
+  const scroll = useEffectEvent(() => list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+  useEffect(() => {
+    if (!isListed) return undefined;
+    const frame = requestAnimationFrame(() => scroll());
+    return () => cancelAnimationFrame(frame);
+  }, [id, isListed]);
+}
+
+function Thread({ post, comments, currentId, onSent }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const format = useFormat();
   const { suspended } = useUser();
   const { add, remove } = useCommentActions(post.id);
   const openMenu = useContentMenu('comment', { post, erase: remove });
   const draft = useDraft(`comment/${post.id}`);
+  const [replyToId, setReplyToId] = useState(draft.origin?.parentId);
   const list = useRef(null);
-  const showLatest = () => list.current?.scrollToEnd({ animated: true });
+  const byId = new Map(comments.items.map((comment) => [comment.id, comment]));
+  useScrollToComment(list, comments.items, currentId);
 
   async function send(comment) {
     await add(comment);
-    requestAnimationFrame(showLatest);
+    setReplyToId(null);
+    onSent(comment.id);
   }
 
   const show = (comment) => (
-    <Stack gap="xs" style={styles.comment}>
-      <Byline author={comment.author} note={format.ago(comment.createdAt)} size={32}>
-        <IconButton icon={Ellipsis} color="quiet" label={t('menu.comment')} onPress={() => openMenu(comment)} />
-      </Byline>
-      <StatusBanner content={comment} />
-      <Text selectable>{comment.text}</Text>
-    </Stack>
+    <CommentRow
+      comment={comment}
+      isIndented={byId.has(comment.parentId)}
+      isCurrent={comment.id === currentId}
+      onReply={suspended || comment.status !== 'visible' ? undefined : () => setReplyToId(comment.id)}
+      onMenu={() => openMenu(comment)}
+    />
   );
 
   const header = (
     <>
-      <PostCard post={post} onGone={navigation.goBack} onComments={showLatest} />
+      <PostCard
+        post={post}
+        onGone={navigation.goBack}
+        onComments={() => list.current?.scrollToEnd({ animated: true })}
+      />
       <SectionTitle title={t('comments.title')} />
     </>
   );
-  const footer = suspended ? <SuspendedBanner /> : <CommentForm key={draft.id} draft={draft} onSend={send} />;
+  const footer = suspended ? (
+    <SuspendedBanner />
+  ) : (
+    <CommentForm
+      key={draft.id}
+      draft={draft}
+      replyTo={byId.get(replyToId)}
+      onCancelReply={() => setReplyToId(null)}
+      onSend={send}
+    />
+  );
 
   return (
     <Screen title={t('post.title')} scrolls={false} footer={footer}>
@@ -71,17 +92,19 @@ function Thread({ post, comments }) {
   );
 }
 
-export default function PostScreen({ route }) {
+/** With a `commentId`, it opens at that comment. */
+export default function PostScreen({ navigation, route }) {
   const { t } = useTranslation('community');
-  const query = usePost(route.params.id);
-  const comments = useComments(route.params.id);
+  const { id, commentId } = route.params;
+  const query = usePost(id);
+  const comments = useComments(id, commentId);
   if (!isLoaded(query)) return <UnloadedScreen title={t('post.title')} query={query} />;
   return (
     <Thread
       post={query.data}
       comments={{ ...comments, refresh: () => Promise.all([query.refetch(), comments.refresh()]) }}
+      currentId={commentId}
+      onSent={(sentId) => navigation.setParams({ commentId: sentId })}
     />
   );
 }
-
-const styles = StyleSheet.create({ comment: { paddingTop: space.sm, paddingBottom: space.md } });

@@ -12,7 +12,7 @@ import { usePublicBuildLog, usePublicProfile } from '../../hooks/community/usePe
 import useFormat from '../../hooks/useFormat';
 import BuildEntryRow from '../photos/BuildEntryRow';
 import Byline from './Byline';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import UnloadedScreen, { isLoaded } from './UnloadedScreen';
 
 export default function PublicVehicleScreen({ route }) {

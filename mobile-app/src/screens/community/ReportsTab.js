@@ -9,7 +9,7 @@ import EmptyState from '../../components/EmptyState';
 import SectionTitle from '../../components/SectionTitle';
 import { useQueue } from '../../hooks/community/useModeration';
 import useFormat from '../../hooks/useFormat';
-import PagedList from './PagedList';
+import PagedList from '../../components/PagedList';
 import ReviewCard from './ReviewCard';
 
 export default function ReportsTab({ community: { id }, header }) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -10,7 +11,6 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import PhotoStrip from '../../components/photos/PhotoStrip';
 import { useUser } from '../../hooks/useAccount';
-import useFormat from '../../hooks/useFormat';
 import Byline from './Byline';
 
 /** A reported post or comment in full, with `children` saying why it is here, over a button for each of `actions`. */
@@ -18,7 +18,6 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const user = useUser();
-  const format = useFormat();
   if (!content)
     return (
       <Card>
@@ -31,7 +30,7 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
   const refusal = content.statusBy === 'staff' ? 'staffDecided' : author.id === user.id && 'ownContent';
   return (
     <Card role="article">
-      <Byline author={author} note={`${t(`review.${targetType}`)} · ${format.ago(content.createdAt)}`}>
+      <Byline author={author} content={content} note={t(`review.${targetType}`)}>
         {content.status === 'visible' ? (
           <IconButton
             icon={ChevronRight}
@@ -44,6 +43,9 @@ export default function ReviewCard({ item: { targetType, targetId, author, conte
         )}
       </Byline>
       {Boolean(words) && <Text>{words}</Text>}
+      {content.reportedTexts.map((text) => (
+        <Banner key={text} title={t('review.whenReported')} message={text} />
+      ))}
       <PhotoStrip ids={content.photoIds} />
       {children}
       {refusal && !isStaff(user) ? (

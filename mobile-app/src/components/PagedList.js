@@ -1,16 +1,16 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import CardSlice from '../../components/CardSlice';
-import List from '../../components/List';
-import Loading from '../../components/Loading';
-import QueryState from '../../components/QueryState';
-import useBusy from '../../hooks/useBusy';
-import useOnline from '../../hooks/useOnline';
-import { failureMessage } from '../../i18n/messages';
-import { space } from '../../theme';
+import Banner from './Banner';
+import Button from './Button';
+import CardSlice from './CardSlice';
+import List from './List';
+import Loading from './Loading';
+import QueryState from './QueryState';
+import useBusy from '../hooks/useBusy';
+import useOnline from '../hooks/useOnline';
+import { failureMessage } from '../i18n/messages';
+import { space } from '../theme';
 
 /**
  * An endless, pull-to-refresh List over a usePagedList `list`, with its loading, error and offline states.

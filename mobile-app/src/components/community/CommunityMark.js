@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
-import IconTile from '../../components/IconTile';
-import VehicleArt from '../../components/garage/VehicleArt';
+import IconTile from '../IconTile';
+import VehicleArt from '../garage/VehicleArt';
 
 export default function CommunityMark({ community, size }) {
   if (!community.vehicleType) return <IconTile icon={Users} size={size} />;

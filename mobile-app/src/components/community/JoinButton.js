@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
+import Button from '../Button';
 import useAttempt from '../../hooks/community/useAttempt';
 import { useCommunityActions } from '../../hooks/community/useCommunities';
 
