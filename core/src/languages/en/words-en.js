@@ -1,4 +1,5 @@
 export { default as account } from './account.json' with { type: 'json' };
+export { default as activity } from './activity.json' with { type: 'json' };
 export { default as auth } from './auth.json' with { type: 'json' };
 export { default as common } from './common.json' with { type: 'json' };
 export { default as community } from './community.json' with { type: 'json' };
