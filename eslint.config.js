@@ -21,6 +21,12 @@ const never = (regex, message) => ({ regex, message });
 const THROUGH_HOOKS = never('^(axios|idb)$|async-storage|^(\\.\\./)+(api|offline|services)/', 'Screens use hooks.');
 const OWN_TOAST = never('^sonner', 'Import toast from components/toast, which has a twin for browsers.');
 
+const HERMES_ACCESSOR_DEFAULT = {
+  selector:
+    "ArrowFunctionExpression > .params Property[shorthand=true][key.name=/^[gs]et$/][value.type='AssignmentPattern']",
+  message: 'Hermes, which runs the app on phones, cannot parse this default. Rename it, as in `set: fields = {}`.',
+};
+
 // A folder of screens may import only from those after it, so that no circle can form. Unlisted folders come last.
 const SCREEN_ORDER = ['garage', 'community', 'transfer', 'trips', 'papers', 'photos', 'service', 'expenses'];
 
@@ -83,6 +89,7 @@ export default [
         'error',
         { property: 'toSorted', message: 'Hermes, which runs the app on phones, lacks it. Sort a copy.' },
       ],
+      'no-restricted-syntax': ['error', HERMES_ACCESSOR_DEFAULT],
     },
   },
   {
@@ -122,6 +129,7 @@ export default [
     rules: {
       'no-restricted-syntax': [
         'error',
+        HERMES_ACCESSOR_DEFAULT,
         {
           selector:
             ':matches(ExportDefaultDeclaration, ExportNamedDeclaration) > FunctionDeclaration[id.name=/^use[A-Z]/]',
