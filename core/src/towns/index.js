@@ -46,7 +46,7 @@ const stepsAlong = (line) =>
 
 /**
  * The towns that some lines pass through, each at the spot where they come nearest to it.
- * @returns {{ name: string, lat: number, lng: number }[]} Those at the two ends first, and then the largest.
+ * @returns {{ name: string, lat: number, lng: number }[]} Those where a line ends first, and then the largest.
  */
 export function townsAlong(lines, language) {
   const steps = lines.flatMap(stepsAlong);
@@ -61,7 +61,7 @@ export function townsAlong(lines, language) {
     if (town && !(spots.has(town) && haversineKm(town, spots.get(town)) <= haversineKm(town, step)))
       spots.set(town, step);
   }
-  const ends = [steps[0], steps.at(-1)].map((end) => townAt(end, around)).filter(Boolean);
+  const ends = [steps[0], steps.at(-1), ...lines.map((line) => line.at(-1))].map((end) => townAt(end, around)).filter(Boolean);
   const largestFirst = around.filter((town) => spots.has(town));
   return [...new Set([...ends, ...largestFirst])].map((town) => ({ name: nameOf(town, language), ...spots.get(town) }));
 }

@@ -2,6 +2,7 @@ import ScreenBoundary from '../components/ScreenBoundary';
 
 /** How the stack treats a screen that another covers. A phone keeps it laid out by itself. */
 export const STACK_PROPS = {
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere would go back, and take over sliders and photo swipes. The edge still does.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
 };

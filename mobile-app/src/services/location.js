@@ -22,7 +22,7 @@ const UPDATES = {
 let listener;
 let firstFixDueFrom = 0;
 
-// The system runs this with no screen mounted, so it is defined when the module loads.
+// The system runs this with no screen mounted, so it is defined when the module loads. It never wakes a killed app.
 defineTask(TASK, async ({ data, error }) => {
   if (error) return;
   // The first fix can be one that the phone remembers from before the start.
@@ -62,6 +62,8 @@ export default {
 
   /** `notice` is the `{ title, body }` that Android shows while recording. It must be called with the app open. */
   async start(notice) {
+    // With Location off, Android would start the service, ask for no fixes and report nothing.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is off');
     // After a forced close the task can report as started and deliver nothing, so it always starts afresh.
     await stop();
     firstFixDueFrom = Date.now() - FRESH_MS;

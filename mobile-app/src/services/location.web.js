@@ -1,6 +1,9 @@
+import { createStore } from 'zustand/vanilla';
 import { fixOf } from './locationFix';
 
 const PRECISE = { enableHighAccuracy: true, maximumAge: 0 };
+// A hidden page loses its wake lock, and Safari grants one only within five seconds of a tap.
+const RETRY_EVENTS = ['visibilitychange', 'pointerup'];
 
 let listener;
 let watchId = null;
@@ -9,15 +12,27 @@ let wakeLock;
 const position = (options) =>
   new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, options));
 
+const screenLock = createStore(() => ({ isHeld: false }));
+
 function releaseScreen() {
+  RETRY_EVENTS.forEach((name) => document.removeEventListener(name, holdScreen, true));
   wakeLock?.then((lock) => lock?.release());
   wakeLock = undefined;
 }
 
-// A hidden page loses its lock, so it is taken again on return. A browser that is saving power may refuse it.
 function holdScreen() {
-  releaseScreen();
-  if (!document.hidden) wakeLock = navigator.wakeLock?.request('screen').catch(() => null);
+  RETRY_EVENTS.forEach((name) => document.addEventListener(name, holdScreen, true));
+  if (wakeLock || document.hidden) return;
+  function onLost() {
+    if (wakeLock !== request) return;
+    wakeLock = undefined;
+    screenLock.setState({ isHeld: false });
+  }
+  const request = navigator.wakeLock?.request('screen').then((lock) => {
+    screenLock.setState({ isHeld: true });
+    return Object.assign(lock, { onrelease: onLost });
+  }, onLost);
+  wakeLock = request;
 }
 
 async function access() {
@@ -25,36 +40,42 @@ async function access() {
   return state === 'prompt' ? 'undetermined' : state;
 }
 
-async function stop() {
-  if (watchId === null) return;
-  navigator.geolocation.clearWatch(watchId);
+function stopWatching() {
+  if (watchId !== null) navigator.geolocation.clearWatch(watchId);
   watchId = null;
-  document.removeEventListener('visibilitychange', holdScreen);
-  releaseScreen();
 }
 
 export default {
   needsOpenPage: true,
   access,
+  /** A store of whether the screen `isHeld` on. */
+  screenLock,
 
   async requestAccess() {
+    // Taken in the tap itself, since answering the prompt can outlast Safari's five seconds.
+    holdScreen();
     if ((await access()) === 'granted') return 'granted';
     // Asking for a position is the only way to prompt. Its timeout starts once the owner has agreed.
-    return position({ maximumAge: Infinity, timeout: 1000 }).then(
+    const answer = await position({ maximumAge: Infinity, timeout: 1000 }).then(
       () => 'granted',
       (error) => (error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
     );
+    if (answer === 'denied') releaseScreen();
+    return answer;
   },
 
   listen: (onFixes) => void (listener = onFixes),
 
   async start() {
-    await stop();
+    stopWatching();
     watchId = navigator.geolocation.watchPosition((found) => listener([fixOf(found)]), null, PRECISE);
-    document.addEventListener('visibilitychange', holdScreen);
     holdScreen();
   },
-  stop,
+
+  async stop() {
+    stopWatching();
+    releaseScreen();
+  },
 
   locate: () => position({ ...PRECISE, timeout: 15_000 }).then(fixOf, () => null),
 

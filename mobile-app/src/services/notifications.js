@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 const CHANNEL = 'reminders';
+const TRIP_ALARM = 'tripAlarm';
 
 // Without a handler, nothing is shown while the app is open.
 Notifications.setNotificationHandler({
@@ -21,6 +22,8 @@ const send = ({ id, title, body, path }, trigger) =>
     content: { title, body, sound: true, data: { path } },
     trigger: { channelId: CHANNEL, ...trigger },
   });
+
+const sendLater = (message) => send(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.at });
 
 /** Local notifications. A message is `{ id, title, body, path, at }`: `path` is the link that a tap opens. */
 export default {
@@ -46,11 +49,16 @@ export default {
   /** Holds messages for their times, and cancels all whose ids are not `wanted`. */
   async schedule(messages, wanted) {
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (!wanted.includes(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+      if (identifier !== TRIP_ALARM && !wanted.includes(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
     }
-    for (const message of messages) {
-      await send(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.at });
-    }
+    for (const message of messages) await sendLater(message);
+  },
+
+  /** Holds the one message about a trip in progress, in place of the last. Null takes it away. */
+  async setTripAlarm(message) {
+    await Notifications.dismissNotificationAsync(TRIP_ALARM);
+    if (message) await sendLater({ ...message, id: TRIP_ALARM });
+    else await Notifications.cancelScheduledNotificationAsync(TRIP_ALARM);
   },
 
   /** Takes away all that are held or on show. */

@@ -10,6 +10,8 @@ const shared = {
   scrim: 'rgba(10, 11, 13, 0.6)',
   glow: 'rgba(255, 122, 26, 0.35)',
   welcome: ['#1a1c20', '#3a2a10', '#7a3d0a'],
+  // The landscape on a share card that has no photo.
+  scenery: { sky: '#9fd0ee', rock: '#8b7a6b', snow: '#ffffff', road: '#c9a779' },
   // For charts and legends, in order.
   series: [
     '#ff7a1a',

@@ -42,9 +42,14 @@ export default function GoogleRouteMap({ lines, places, marker, style }) {
     ];
   }, [lines, colors]);
 
+  // On Android, react-native-maps overwrites the child at the index where another is inserted, which leaves stale pins
+  // and loses lines. So a map's children only ever change their props, and another set of them gets a map of its own.
+  const childKeys = [...route.map(({ key }) => key), ...places.map(({ id }) => id), Boolean(marker)].join();
+
   return (
     <View style={[styles.frame, style]}>
       <MapView
+        key={childKeys}
         ref={map}
         aria-label={t('route')}
         provider={PROVIDER_GOOGLE}
@@ -60,9 +65,9 @@ export default function GoogleRouteMap({ lines, places, marker, style }) {
         ))}
         <Marker coordinate={coordinateOf(lines[0][0])} title={t('map.start')} pinColor={colors.good} />
         {marker ? (
-          <Marker key="vehicle" coordinate={coordinateOf(marker)} pinColor={colors.action} zIndex={1} />
+          <Marker coordinate={coordinateOf(marker)} pinColor={colors.action} zIndex={1} />
         ) : (
-          <Marker key="end" coordinate={coordinateOf(lines.at(-1).at(-1))} title={t('map.end')} pinColor={colors.bad} />
+          <Marker coordinate={coordinateOf(lines.at(-1).at(-1))} title={t('map.end')} pinColor={colors.bad} />
         )}
       </MapView>
       {!isFollowing && (

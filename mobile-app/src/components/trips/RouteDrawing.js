@@ -27,9 +27,9 @@ function layOut(lines, places, frame) {
 
 /**
  * A route with no map under it. `lines` are lists of `{ lat, lng }`, and `style` gives the size and the ground.
- * A `thumbnail` is only the line and its places. `marker` is where the vehicle is.
+ * A `thumbnail` is only the line and its places, and an `overview` adds only names. `marker` is where the vehicle is.
  */
-export default function RouteDrawing({ lines, places = NONE, marker, thumbnail, style }) {
+export default function RouteDrawing({ lines, places = NONE, marker, thumbnail, overview, lineWidth = thumbnail ? 4.5 : 5, style }) {
   const { t } = useTranslation('trips');
   const colors = useColors();
   const [measured, setMeasured] = useState(null);
@@ -45,21 +45,22 @@ export default function RouteDrawing({ lines, places = NONE, marker, thumbnail, 
     const { x, y } = drawn.pixelOf(position);
     return <Circle cx={x} cy={y} r={r} fill={fill} {...props} />;
   }
+  const isMap = !thumbnail && !overview;
   const rim = { stroke: colors.onAction, strokeWidth: thumbnail ? 1 : 2 };
 
   return (
     <View style={[styles.frame, style]} {...access}>
       {frame && (
         <Svg width="100%" height="100%" viewBox={`0 0 ${frame.width} ${frame.height}`} style={StyleSheet.absoluteFill}>
-          {!thumbnail && <Path d={gridOf(frame)} stroke={colors.hairline} />}
+          {isMap && <Path d={gridOf(frame)} stroke={colors.hairline} />}
           {drawn && (
             <G fill="none" strokeLinecap="round" strokeLinejoin="round">
               <Path d={drawn.bridges} stroke={colors.quiet} strokeWidth={3} strokeDasharray="2 8" />
-              <Path d={drawn.route} stroke={colors.action} strokeWidth={thumbnail ? 4.5 : 5} />
+              <Path d={drawn.route} stroke={colors.action} strokeWidth={lineWidth} />
               {places.map((place, index) => (
-                <G key={index}>{dot(place, thumbnail ? 4.5 : 7, colors.highlight, rim)}</G>
+                <G key={index}>{dot(place, thumbnail ? lineWidth + 0.5 : 7, colors.highlight, rim)}</G>
               ))}
-              {!thumbnail && (
+              {isMap && (
                 <G>
                   {dot(lines[0]?.[0], 7, colors.good, rim)}
                   {dot(lines.at(-1)?.at(-1), 7, colors.bad, rim)}
@@ -73,8 +74,8 @@ export default function RouteDrawing({ lines, places = NONE, marker, thumbnail, 
       )}
       {drawn && !thumbnail && (
         <>
-          <PlaceLabels places={places} drawn={drawn} frame={frame} />
-          <ScaleBar metresPerPixel={drawn.metresPerPixel} />
+          <PlaceLabels places={places} lines={lines} drawn={drawn} frame={frame} />
+          {isMap && <ScaleBar metresPerPixel={drawn.metresPerPixel} />}
         </>
       )}
     </View>

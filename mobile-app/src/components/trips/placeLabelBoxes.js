@@ -1,6 +1,7 @@
 export const LABEL_HEIGHT = 28;
 const CLEARANCE = 11;
 const FRAME_AND_ICON = 38;
+const TOWN_PADDING = 10;
 const LETTER_WIDTH = 7;
 
 const holds = (box, { x, y }) =>
@@ -24,7 +25,7 @@ export function placeLabelBoxes(places, { positions, pixelOf }, frame) {
     left >= 0 && top >= 0 && left + width <= frame.width && top + LABEL_HEIGHT <= frame.height;
   const labels = [];
   for (const place of places.filter(({ name }) => name)) {
-    const width = Math.min(FRAME_AND_ICON + LETTER_WIDTH * place.name.length, frame.width / 2);
+    const width = Math.min((place.isTown ? TOWN_PADDING : FRAME_AND_ICON) + LETTER_WIDTH * place.name.length, frame.width / 2);
     const [best] = boxesAround(pixelOf(place), width)
       .filter((box) => isInside(box) && !labels.some((label) => overlap(label.box, box)))
       .map((box) => ({ place, box, hidden: pixels.filter((pixel) => holds(box, pixel)).length }))

@@ -1,7 +1,7 @@
 import { compareDates } from '@pahiya/core/dates';
 import { matchesQuery } from '@pahiya/core/input';
 import { recordsLinkedTo, recordsOf } from '@pahiya/core/records';
-import { FINISHED_TRIP_STATUSES, journalRows, yearTotals } from '@pahiya/core/trips';
+import { FINISHED_TRIP_STATUSES, journalRows, tripsOfTour, yearTotals } from '@pahiya/core/trips';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import tripTitle from '../../libs/trips/tripTitle';
@@ -13,7 +13,10 @@ const useTable = (type) => useAccountState(({ tables }) => tables[type]);
 /** The Journal's `rows` for one vehicle (or all, with null) and a search, and that vehicle's `totals` for a year. */
 export function useJournal(vehicleId, typed) {
   const { t } = useTranslation('trips');
-  const [trips, places, vehicles] = [useTable('trip'), useTable('savedPlace'), useTable('vehicle')];
+  const trips = useTable('trip');
+  const tours = useTable('tour');
+  const places = useTable('savedPlace');
+  const vehicles = useTable('vehicle');
   const query = useDeferredValue(typed.trim());
 
   const finished = useMemo(
@@ -28,10 +31,13 @@ export function useJournal(vehicleId, typed) {
     function matches(trip) {
       const vehicle = vehicles.get(trip.vehicleId);
       const stops = recordsLinkedTo(places, 'tripId', trip.id).flatMap(({ name, note }) => [name, note]);
-      return matchesQuery(query, tripTitle(t, trip, vehicle), trip.notes, vehicle?.make, vehicle?.model, ...stops);
+      const tour = tours?.get(trip.tourId);
+      const words = [trip.notes, trip.origin, trip.destination, tour?.title, tour?.notes, vehicle?.make, vehicle?.model];
+      return matchesQuery(query, tripTitle(t, trip, vehicle), ...words, ...stops);
     }
-    return journalRows(query ? finished.filter(matches) : finished);
-  }, [finished, places, vehicles, query, t]);
+    const notBegun = recordsOf(tours).filter(({ id, title }) => !tripsOfTour(trips, id).length && matchesQuery(query, title));
+    return [...notBegun.map((tour) => ({ id: tour.id, tour })), ...journalRows(query ? finished.filter(matches) : finished, tours)];
+  }, [finished, trips, tours, places, vehicles, query, t]);
 
   const today = useToday();
   const totals = useMemo(() => yearTotals(finished, recordsOf(places), today), [finished, places, today]);
@@ -40,7 +46,8 @@ export function useJournal(vehicleId, typed) {
 
 /** Saved places, newest first, each with its `trip`. `category` may be 'all'. */
 export function useSavedPlaces(category, query) {
-  const [trips, places] = [useTable('trip'), useTable('savedPlace')];
+  const trips = useTable('trip');
+  const places = useTable('savedPlace');
   return useMemo(
     () =>
       recordsOf(places)

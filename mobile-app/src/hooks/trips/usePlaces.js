@@ -1,25 +1,58 @@
 import { roundTo } from '@pahiya/core/money';
-import { positionOf } from '@pahiya/core/trips';
+import { isPosition, placesOf, positionOf } from '@pahiya/core/trips';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useApi } from '../useAccount';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../components/toast';
+import { useAccountState, useApi } from '../useAccount';
+import useFormat from '../useFormat';
+import { useNewId, useSave } from '../useSave';
 import { useServices } from '../useServices';
 
 const SUGGESTION_TIMEOUT_MS = 8000;
 
-/** Where the vehicle was when this mounted. GPS is off during a pause, so then the phone is asked for one fix. */
-export function useHere() {
-  const { recorder, location } = useServices();
-  const [{ recording, meter }] = useState(recorder.state.getState);
+/** The recorder's last fix, unless the vehicle may have moved on since: GPS is off during a pause. */
+function livePosition({ recording, meter }) {
   const last = positionOf(meter);
-  const { data } = useQuery({
-    queryKey: ['location', 'here'],
-    queryFn: () => location.locate(),
-    enabled: !last || recording.status === 'paused',
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-  return data ?? last;
+  return recording?.status === 'active' && last?.segment === recording.segment ? last : null;
+}
+
+/** Gives `locate()`, which resolves to where the vehicle is, or to null if no fix can be had. */
+function useLocate() {
+  const { recorder, location } = useServices();
+  const live = () => livePosition(recorder.state.getState());
+  return async () => live() ?? (await location.locate()) ?? live();
+}
+
+/** Gives `[here, waitForFix]`: where the vehicle was when this mounted, once that is known. */
+export function useHere() {
+  const { data, refetch } = useQuery({ queryKey: ['location', 'here'], queryFn: useLocate(), staleTime: Infinity, gcTime: 0 });
+  return [data, async () => data ?? (await refetch({ cancelRefetch: false })).data];
+}
+
+/** Gives `dropPin()`, which saves where the vehicle is under a name that can be changed later. */
+export function useDropPin(tripId) {
+  const { t } = useTranslation('trips');
+  const format = useFormat();
+  const locate = useLocate();
+  const save = useSave();
+  const newId = useNewId();
+  return async () => {
+    const here = await locate();
+    if (!here) return toast.error(t('places.noPosition'));
+    const name = t('places.pinAt', { time: format.time(Date.now()) });
+    const set = { tripId, category: 'other', name, lat: here.lat, lng: here.lng };
+    return save([{ type: 'savedPlace', id: newId(), set }], { message: t('places.pinned'), undoable: true });
+  };
+}
+
+/** The saved places of a trip or a list of trips, in order, and those of them that can be `pins` on a map. */
+export function usePlacesOf(trips) {
+  const table = useAccountState(({ tables }) => tables.savedPlace);
+  return useMemo(() => {
+    const places = placesOf([trips].flat(), table);
+    return { places, pins: places.filter(isPosition) };
+  }, [trips, table]);
 }
 
 export function useNearbyPlaces(position) {

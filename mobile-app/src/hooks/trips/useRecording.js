@@ -1,4 +1,5 @@
-import { elapsedSeconds, OPEN_TRIP_STATUSES, readMeter } from '@pahiya/core/trips';
+import { MINUTE_MS } from '@pahiya/core/dates';
+import { elapsedSeconds, OPEN_TRIP_STATUSES, readMeter, standstillSince } from '@pahiya/core/trips';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../useAccount';
@@ -15,20 +16,23 @@ export function useRecording() {
   return useRecorderState(({ userId, recording }) => (userId === id ? recording : undefined));
 }
 
-/** A recording's figures, fresh every second. `isSilent` means that no usable fix has come for a while. */
+/**
+ * A recording's figures, fresh every second. `isSilent` means that no usable fix has come for a while, and
+ * `parkedAt` is when a standstill of hours began.
+ */
 export function useLiveFigures(recording) {
   const { meter, heardAt } = useRecorderState((state) => state);
   const [now, setNow] = useState(Date.now);
   const isActive = recording.status === 'active';
   useEffect(() => {
-    if (!isActive) return undefined;
-    const timer = setInterval(() => setNow(Date.now()), 1000);
+    const timer = setInterval(() => setNow(Date.now()), isActive ? 1000 : MINUTE_MS);
     return () => clearInterval(timer);
   }, [isActive]);
   return {
     distanceKm: readMeter(meter).distanceKm,
     seconds: elapsedSeconds(recording, meter, now),
     isSilent: isActive && now - heardAt > SILENCE_MS,
+    parkedAt: standstillSince(meter, now),
   };
 }
 

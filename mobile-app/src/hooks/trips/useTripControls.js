@@ -7,7 +7,9 @@ import { useAccount } from '../useAccount';
 import { useSave } from '../useSave';
 import { useServices } from '../useServices';
 
-export const recordingNotice = () => ({ title: i18n.t('trips:notice.title'), body: i18n.t('trips:notice.body') });
+const wordsOf = (key) => ({ title: i18n.t(`trips:${key}.title`), body: i18n.t(`trips:${key}.body`) });
+
+export const recordingNotice = () => ({ ...wordsOf('notice'), stopped: wordsOf('notice.stopped'), standstill: wordsOf('notice.standstill') });
 
 /** Start, pause, resume and stop. Each resolves to whether it worked, and shows why if not. */
 export default function useTripControls() {
@@ -24,13 +26,14 @@ export default function useTripControls() {
 
   const stop = (choice) => worked(recorder.stop(choice));
 
-  async function start(vehicle, { fuelPricePerUnit, mileageKmpl }) {
+  async function start(vehicle, { fuelPricePerUnit, mileageKmpl, tourId }) {
     const id = account.newId();
     if (!(await worked(recorder.start({ userId: account.id, tripId: id, notice: recordingNotice() })))) return false;
     const set = {
       vehicleId: vehicle.id,
       fuelType: vehicle.fuelType,
       fuelPricePerUnit,
+      tourId,
       mileageKmpl: vehicle.mileageKmpl ?? mileageKmpl,
     };
     const isSaved = await save([{ type: 'trip', id, set }, ...mileageOps(vehicle, mileageKmpl)]);

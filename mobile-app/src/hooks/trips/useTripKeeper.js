@@ -8,8 +8,9 @@ import { useServices } from '../useServices';
 import { recordingNotice } from './useTripControls';
 
 const STALLED_MS = 15_000;
+const RETRY_MS = 30_000;
 
-/** Runs the trip keeper while signed in, and restarts fixes at launch or on coming back to find them stopped. */
+/** Runs the trip keeper while signed in, and restarts fixes at launch and for as long as none come. */
 export default function useTripKeeper() {
   const account = useAccount();
   const { recorder } = useServices();
@@ -17,13 +18,21 @@ export default function useTripKeeper() {
   useEffect(() => {
     // If they cannot start, Trip Live says that no fixes are arriving.
     const revive = () => recorder.revive(recordingNotice()).catch(() => {});
+    function welcomeBack() {
+      recorder.noteInterruption();
+      revive();
+    }
+    const isStalled = () => Date.now() - recorder.state.getState().heardAt > STALLED_MS;
     const onCutShort = (reason) => toast.info(i18n.t(`trips:cutShort.${reason}`), { duration: 8000 });
-    const stop = keepTrips({ account, recorder, onOpened: revive, onCutShort });
+    const stop = keepTrips({ account, recorder, onOpened: welcomeBack, onCutShort });
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && Date.now() - recorder.state.getState().heardAt > STALLED_MS) revive();
+      if (state === 'active' && isStalled()) welcomeBack();
     });
+    // Android starts no foreground service from the background, so a restart there would end the recording.
+    const retries = setInterval(() => AppState.currentState === 'active' && isStalled() && revive(), RETRY_MS);
     return () => {
       stop();
+      clearInterval(retries);
       foreground.remove();
     };
   }, [account, recorder]);

@@ -9,7 +9,8 @@ const PARTS_OF_DAY = [
 /** A trip's own title, or one such as "Morning ride". */
 export default function tripTitle(t, trip, vehicle) {
   if (trip.title) return trip.title;
-  if (trip.isManual) return t('trips:titles.manual');
+  if (trip.origin && trip.destination) return t('trips:titles.oneWay', { from: trip.origin, to: trip.destination });
+  if (trip.isManual) return trip.destination || trip.origin || t('trips:titles.manual');
   const hour = new Date(trip.startedAt).getHours();
   const [, part] = PARTS_OF_DAY.find(([until]) => hour < until);
   return t([`trips:titles.${vehicle?.type}`, 'trips:titles.car'], { when: t(`trips:titles.${part}`) });

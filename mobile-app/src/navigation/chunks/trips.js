@@ -5,6 +5,12 @@ export default {
   TripDetail: () => require('../../screens/trips/TripDetailScreen').default,
   TripSummary: () => require('../../screens/trips/TripSummaryScreen').default,
   TripForm: () => require('../../screens/trips/TripFormScreen').default,
+  TrimTrip: () => require('../../screens/trips/TrimTripScreen').default,
+  NewPlace: () => require('../../screens/trips/NewPlaceScreen').default,
+  TripBillForm: () => require('../../screens/trips/TripBillFormScreen').default,
+  ImportTrip: () => require('../../screens/trips/ImportTripScreen').default,
+  Tour: () => require('../../screens/trips/TourScreen').default,
+  TourForm: () => require('../../screens/trips/TourFormScreen').default,
   SavedPlaces: () => require('../../screens/trips/SavedPlacesScreen').default,
   PlaceForm: () => require('../../screens/trips/PlaceFormScreen').default,
 };

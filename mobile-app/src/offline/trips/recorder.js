@@ -1,5 +1,7 @@
 import {
   EMPTY_METER,
+  GAP_SECONDS,
+  isLate,
   isPackable,
   packPoints,
   positionOf,
@@ -12,18 +14,20 @@ import { createStore } from 'zustand/vanilla';
 import { createTaskQueue } from '../taskQueue';
 import { accountStorage, scopedStorage } from '../scopedStorage';
 import { trackStore } from './trackStore';
+import { createTripAlarm } from './tripAlarm';
 
-const IDLE = { recording: null, meter: EMPTY_METER, heardAt: 0, isStorageFull: false };
+const IDLE = { recording: null, meter: EMPTY_METER, heardAt: 0, interruptedAt: null, isStorageFull: false };
 
 const advanced = (meter, points) => withShortTrail(points.reduce(stepMeter, meter));
 
 /**
- * Records one trip at a time. It needs no screen and no open account: fixes that wake a killed app find their trip
- * in storage. `state` holds whose trip it is (`userId`), the `recording` (its `status` is 'active', 'paused' or, in
- * storage only, 'stopped'), its `meter`, when a fix was last believed (`heardAt`), `isStorageFull`, and the trip
- * that was stopped last (`stoppedTripId`).
+ * Records one trip at a time. It needs no screen and no open account. `state` holds whose trip it is (`userId`), the
+ * `recording` (its `status` is 'active', 'paused' or, in storage only, 'stopped'), its `meter`, when a fix was last
+ * believed (`heardAt`), the last fix's time if the owner came back to find none coming (`interruptedAt`),
+ * `isStorageFull`, and the trip that was stopped last (`stoppedTripId`).
  */
-export function createRecorder({ storage, location }) {
+export function createRecorder({ storage, location, notifications }) {
+  const alarm = createTripAlarm(notifications);
   const device = scopedStorage(storage, 'recorder/');
   const state = createStore(() => ({ ...IDLE, userId: null }));
   const enqueue = createTaskQueue();
@@ -33,9 +37,15 @@ export function createRecorder({ storage, location }) {
   const arrived = [];
   let unwritten = [];
   let append;
+  let hasLateFixes = false;
 
   // If this fails, the next batch finds no trip and tries again.
-  const stopFixes = () => location.stop().catch(() => {});
+  const stopFixes = () => Promise.all([location.stop().catch(() => {}), alarm.cancel()]);
+
+  async function startFixes(notice) {
+    await location.start(notice);
+    await alarm.arm(notice);
+  }
 
   async function load(userId) {
     const recording = (await storeOf(userId).recordings()).find(({ status }) => status !== 'stopped') ?? null;
@@ -52,6 +62,7 @@ export function createRecorder({ storage, location }) {
     // Measured as they will be read back, so that the live figures and the final ones agree.
     const points = unpackPoints(packPoints(given));
     const meter = advanced(before, points);
+    hasLateFixes ||= points.some((point, index) => isLate(point, points[index - 1] ?? positionOf(before)));
     unwritten = unwritten.concat(points);
     state.setState({ meter, ...(positionOf(meter) !== positionOf(before) && { heardAt: Date.now() }) });
   }
@@ -62,7 +73,15 @@ export function createRecorder({ storage, location }) {
     const fixes = arrived.splice(0).flat();
     if (current()?.status !== 'active') return stopFixes();
     measure(fixes);
-    return append(unwritten);
+    await append(unwritten);
+    if (hasLateFixes) await measureAgain();
+    return alarm.postpone(state.getState().meter);
+  }
+
+  /** The meter only goes forward, so a late fix counts once the stored points are read back in order. */
+  async function measureAgain() {
+    state.setState({ meter: advanced(EMPTY_METER, await storeOf().points(current().tripId)) });
+    hasLateFixes = false;
   }
 
   // What cannot be read or written now stays in memory, and is tried again with the next batch.
@@ -82,12 +101,12 @@ export function createRecorder({ storage, location }) {
     state.setState(
       recording.status === 'stopped'
         ? { ...IDLE, stoppedTripId: recording.tripId }
-        : { recording, heardAt: Date.now() },
+        : { recording, heardAt: Date.now(), interruptedAt: null },
     );
   }
 
   async function run(recording, notice) {
-    await location.start(notice).catch((cause) => {
+    await startFixes(notice).catch((cause) => {
       throw Object.assign(new Error('Location updates did not start'), { code: 'noLocation', cause });
     });
     await saveRecording({ ...recording, status: 'active', resumedAt: Date.now() }).catch(async (error) => {
@@ -121,8 +140,20 @@ export function createRecorder({ storage, location }) {
     /** Reads an account's unfinished trip, if it has one. */
     open: queued(open),
 
-    /** Asks for fixes afresh if a trip is being recorded. `notice` is for the location service. */
-    revive: queued(async (notice) => current()?.status === 'active' && location.start(notice)),
+    /** Asks for fixes afresh if a trip is being recorded. `notice` has the words for its notifications. */
+    revive: queued(async (notice) => current()?.status === 'active' && startFixes(notice)),
+
+    /** For when the owner comes back to the app: notes whether fixes had stopped meanwhile. */
+    noteInterruption: queued(() => {
+      const { recording, meter } = state.getState();
+      const lastTs = positionOf(meter)?.ts;
+      const isInterrupted = recording?.status === 'active' && Date.now() - Math.max(lastTs, recording.resumedAt) > GAP_SECONDS * 1000;
+      if (isInterrupted) state.setState({ interruptedAt: lastTs });
+    }),
+
+    dismissInterruption: () => state.setState({ interruptedAt: null }),
+
+    isFirstTrip: async () => !(await device.read('userId')),
 
     start: queued(async ({ userId, tripId, notice }) => {
       await open(userId);
@@ -138,8 +169,11 @@ export function createRecorder({ storage, location }) {
       if (current()?.status === 'paused') await run({ ...current(), segment: current().segment + 1 }, notice);
     }),
 
-    /** Leaves a stopped recording in storage, from which the trip's record is finished: see tripKeeper.js. */
-    stop: queued(({ keepShort }) => halt({ status: 'stopped', stoppedAt: Date.now(), keepShort })),
+    /**
+     * Leaves a stopped recording in storage, from which the trip's record is finished: see tripKeeper.js.
+     * With `untilTs`, the trip ends at the fix of that time.
+     */
+    stop: queued(({ keepShort, untilTs }) => halt({ status: 'stopped', stoppedAt: untilTs ?? Date.now(), keepShort, untilTs })),
 
     /** Lets go of everything, for an account that is being wiped from this device. */
     forget: queued(async () => {

@@ -1,4 +1,4 @@
-import { packPoints, unpackPoints } from '@pahiya/core/trips/recording';
+import { inDrivenOrder, packPoints, unpackPoints } from '@pahiya/core/trips/recording';
 
 const RECORDED_CHUNK = 240;
 const CACHED_CHUNK = 5000;
@@ -21,7 +21,8 @@ export function trackStore(storage) {
   // A damaged chunk leaves a gap in the route, as a tunnel would.
   async function readPoints(tripId) {
     const entries = await storage.entries(chunksOf(tripId), (packed) => typeof packed === 'string');
-    return entries.sort(([a], [b]) => (a < b ? -1 : 1)).flatMap(([, packed]) => unpackPoints(packed) ?? []);
+    const chunks = entries.sort(([a], [b]) => (a < b ? -1 : 1));
+    return inDrivenOrder(chunks.flatMap(([, packed]) => unpackPoints(packed) ?? []));
   }
 
   /** A recording that is damaged comes back paused, so that its owner can go on with it or end it. */

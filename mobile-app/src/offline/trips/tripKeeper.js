@@ -17,8 +17,10 @@ async function finish(account, store, recording) {
   const trip = tripIn(account, tripId);
   if (!trip.pointCount && trip.status !== 'discarded') {
     const vehicle = account.state.getState().tables.vehicle.get(trip.vehicleId);
+    const trim = recording.untilTs && { pointsUntil: new Date(recording.untilTs).toISOString() };
     const set = {
-      ...finishedTrip(trip, points, recording),
+      ...trim,
+      ...finishedTrip({ ...trip, ...trim }, points, recording),
       mileageKmpl: trip.mileageKmpl ?? vehicle.mileageKmpl,
       // A distance that the owner has typed on another phone stays.
       ...(trip.distanceKm > 0 && { distanceKm: trip.distanceKm }),

@@ -1,3 +1,5 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileDown from 'lucide-react-native/icons/file-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -9,6 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
+import { showMenu } from '../../components/dialogs';
 import EmptyState from '../../components/EmptyState';
 import Figure from '../../components/Figure';
 import HeroCard from '../../components/HeroCard';
@@ -26,7 +29,7 @@ import { useJournal } from '../../hooks/trips/useJournal';
 import useFormat from '../../hooks/useFormat';
 import { useVehicles } from '../../hooks/useRecords';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
-import TripCard from './TripCard';
+import { TourCard, TripCard } from './JournalCards';
 import { dotted } from './wording';
 
 function MonthHeading({ month, distanceKm }) {
@@ -40,8 +43,12 @@ function MonthHeading({ month, distanceKm }) {
   );
 }
 
-const typeOf = (row) => (row.month ? 'month' : 'trip');
-const renderRow = ({ item }) => (item.month ? <MonthHeading {...item} /> : <TripCard trip={item} />);
+const typeOf = (row) => (row.month ? 'month' : row.tour ? 'tour' : 'trip');
+
+function renderRow({ item }) {
+  if (item.month) return <MonthHeading {...item} />;
+  return item.tour ? <TourCard tour={item.tour} /> : <TripCard trip={item} />;
+}
 
 export default function JournalScreen({ navigation }) {
   const { t } = useTranslation('trips');
@@ -54,6 +61,12 @@ export default function JournalScreen({ navigation }) {
   const { rows, totals } = useJournal(vehicleId, query ?? '');
   const isSearching = query !== null;
   const open = (screen) => () => navigation.navigate(screen, vehicleId && { vehicleId });
+
+  const showMore = () =>
+    showMenu(t('journal.title'), [
+      { label: t('tour.new'), subtitle: t('tour.about'), icon: Route, run: () => navigation.navigate('TourForm') },
+      { label: t('gpx.import'), subtitle: t('gpx.empty.title'), icon: FileDown, run: open('ImportTrip') },
+    ]);
 
   if (!vehicles.length) return <NoVehiclesScreen title={t('journal.title')} />;
 
@@ -101,6 +114,7 @@ export default function JournalScreen({ navigation }) {
             label={t(isSearching ? 'journal.closeSearch' : 'search')}
             onPress={() => setQuery(isSearching ? null : '')}
           />
+          <IconButton icon={Ellipsis} label={t('journal.more')} onPress={showMore} />
         </>
       }
     >

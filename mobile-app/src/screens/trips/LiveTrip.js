@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import Badge from '../../components/Badge';
 import Chip from '../../components/Chip';
 import LightStatusBar from '../../components/LightStatusBar';
@@ -13,8 +14,10 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import TripMap from '../../components/trips/TripMap';
 import useLocationAccess from '../../hooks/trips/useLocationAccess';
+import { usePlacesOf } from '../../hooks/trips/usePlaces';
 import { useLiveFigures, useRecorderState } from '../../hooks/trips/useRecording';
-import { useLinkedRecords, useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
 import { makeStyles, space } from '../../theme';
 import LiveControls from './LiveControls';
 import LiveNotice from './LiveNotice';
@@ -23,17 +26,28 @@ import { SavePlaceSheet } from './SavePlaceSheet';
 import TripFigures from './TripFigures';
 import { stopwatch } from './wording';
 
-export default function LiveTrip({ trip, recording, onStop }) {
+function KeepOpenNote({ isActive }) {
+  const { t } = useTranslation('trips');
+  const { isHeld } = useStore(useServices().location.screenLock);
+  const maySleep = isActive && !isHeld;
+  return (
+    <Text variant="small" color={maySleep ? 'due' : 'quiet'} align="center">
+      {t(maySleep ? 'live.maySleep' : 'live.keepOpen')}
+    </Text>
+  );
+}
+
+export default function LiveTrip({ trip, recording, onStop, onEndAt }) {
   const styles = useStyles();
   const { t } = useTranslation('trips');
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const { needsOpenPage } = useLocationAccess();
   const vehicle = useRecord('vehicle', trip.vehicleId);
-  const places = useLinkedRecords('savedPlace', 'tripId', trip.id);
+  const { pins } = usePlacesOf(trip);
   const meter = useRecorderState((state) => state.meter);
   const lines = useMemo(() => linesOf(meter), [meter]);
-  const { distanceKm, seconds, isSilent } = useLiveFigures(recording);
+  const { distanceKm, seconds, isSilent, parkedAt } = useLiveFigures(recording);
   const [isSavingPlace, setSavingPlace] = useState(false);
 
   return (
@@ -50,10 +64,10 @@ export default function LiveTrip({ trip, recording, onStop }) {
           <RecordingBadge status={recording.status} isSilent={isSilent} />
         </Row>
         <View style={styles.notice}>
-          <LiveNotice isSilent={isSilent} />
+          <LiveNotice isSilent={isSilent} parkedAt={parkedAt} onEndAt={onEndAt} />
         </View>
         <View style={styles.map}>
-          <TripMap lines={lines} places={places} marker={positionOf(meter)} style={StyleSheet.absoluteFill} />
+          <TripMap lines={lines} places={pins} marker={positionOf(meter)} style={StyleSheet.absoluteFill} />
           {!lines.length && recording.status === 'active' && <Badge tone="quiet" label={t('live.finding')} />}
         </View>
         <Stack style={[styles.panel, { paddingBottom: space.lg + bottom }]}>
@@ -69,11 +83,7 @@ export default function LiveTrip({ trip, recording, onStop }) {
             onSavePlace={() => setSavingPlace(true)}
             onStop={() => onStop(distanceKm)}
           />
-          {needsOpenPage && (
-            <Text variant="small" color="quiet" align="center">
-              {t('live.keepOpen')}
-            </Text>
-          )}
+          {needsOpenPage && <KeepOpenNote isActive={recording.status === 'active'} />}
         </Stack>
       </ScrollView>
       {isSavingPlace && <SavePlaceSheet tripId={trip.id} onClose={() => setSavingPlace(false)} />}

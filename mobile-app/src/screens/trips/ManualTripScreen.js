@@ -7,6 +7,7 @@ import FormScreen from '../../components/FormScreen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
+import FormFold from '../../components/fields/FormFold';
 import ReadingDoubt from '../../components/garage/ReadingDoubt';
 import { useNewTripForm } from '../../hooks/trips/useTripForm';
 import { useFormValues } from '../../hooks/useEntryForm';
@@ -15,19 +16,24 @@ import { useOdometer, useTables } from '../../hooks/useRecords';
 import { useNewId, useSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import CostFields from './CostFields';
+import JourneyFields, { DURATION_FIELDS, journeyValues, secondsIn } from './JourneyFields';
 import NewTripFrame from './NewTripFrame';
 import ReadingFields, { checkReadings, READING_FIELDS } from './ReadingFields';
 
 const { distanceKm: tripKm } = RECORD_TYPES.trip.fields;
-const FIELDS = { distanceKm: tripKm.positive().nullable(), ...READING_FIELDS };
+const FIELDS = { distanceKm: tripKm.positive().nullable(), ...READING_FIELDS, ...DURATION_FIELDS };
+const NO_JOURNEY = journeyValues({});
 const FIELDS_OF = { distance: ['distanceKm'], odometer: ['fromKm', 'toKm'] };
 
-function ManualTrip({ vehicle, frame }) {
+function ManualTrip({ vehicle, tourId, frame }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const { inputs, distanceUnit, kmPerUnit } = format;
   const navigation = useNavigation();
-  const [save, newId, tables, today] = [useSave(), useNewId(), useTables(), useToday()];
+  const save = useSave();
+  const newId = useNewId();
+  const tables = useTables();
+  const today = useToday();
   const odometer = useOdometer(vehicle.id);
   const [way, setWay] = useState('distance');
 
@@ -39,14 +45,16 @@ function ManualTrip({ vehicle, frame }) {
   const { form, price } = useNewTripForm({
     vehicle,
     check,
-    initial: { distanceKm: null, fromKm: null, toKm: null, date: today },
+    initial: { distanceKm: null, fromKm: null, toKm: null, date: today, ...NO_JOURNEY },
     fields: FIELDS,
-    inputs: { fromKm: inputs.distance, toKm: inputs.distance },
-    async onSubmit({ fromKm, toKm, ...values }) {
+    inputs: { fromKm: inputs.distance, toKm: inputs.distance, hours: inputs.number, minutes: inputs.number },
+    async onSubmit({ fromKm, toKm, hours, minutes, ...values }) {
       const mileageKmpl = vehicle.mileageKmpl ?? values.mileageKmpl;
       const trip = {
         ...values,
         id: newId(),
+        tourId,
+        movingSeconds: secondsIn({ hours, minutes }),
         vehicleId: vehicle.id,
         fuelType: vehicle.fuelType,
         mileageKmpl,
@@ -98,6 +106,9 @@ function ManualTrip({ vehicle, frame }) {
       <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />
       <ReadingDoubt vehicleId={vehicle.id} odometerKm={typed.toKm} date={typed.date} />
       <CostFields form={form} vehicle={vehicle} price={price} />
+      <FormFold form={form} names={Object.keys(NO_JOURNEY)} label={t('manual.more')}>
+        <JourneyFields form={form} />
+      </FormFold>
     </FormScreen>
   );
 }

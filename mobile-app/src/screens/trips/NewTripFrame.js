@@ -3,16 +3,17 @@ import Loading from '../../components/Loading';
 import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import { useFuelPrices } from '../../hooks/useFuelPrice';
-import { useVehicles } from '../../hooks/useRecords';
+import { useRecord, useVehicles } from '../../hooks/useRecords';
 
-/** Gives a new trip's form (`as`) its `vehicle` from the route and the `frame` for its Screen, once prices are read. */
+/** Gives a new trip's form (`as`) the route's `vehicle` and `tourId` and its Screen's `frame`, once prices are read. */
 export default function NewTripFrame({ as: Form, title }) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const { isPending } = useFuelPrices();
   const vehicles = useVehicles();
+  const tour = useRecord('tour', params?.tourId);
   const vehicle = vehicles.find(({ id }) => id === params?.vehicleId) ?? vehicles[0];
   if (!vehicle) return <NoVehiclesScreen title={title} />;
   const actions = <VehiclePicker value={vehicle.id} onChange={(vehicleId) => navigation.setParams({ vehicleId })} />;
-  return isPending ? <Loading /> : <Form vehicle={vehicle} frame={{ title, actions }} />;
+  return isPending ? <Loading /> : <Form vehicle={vehicle} tourId={tour?.id} frame={{ title, actions }} />;
 }

@@ -7,7 +7,7 @@ import { PLACE_ICONS } from '../../components/trips/placeIcons';
 export const categoryOptions = (t) =>
   PLACE_CATEGORIES.map((value) => ({ value, label: t(`places.categories.${value}`), icon: PLACE_ICONS[value] }));
 
-export default function PlaceFields({ form }) {
+export default function PlaceFields({ form, onCategory }) {
   const { t } = useTranslation('trips');
   return (
     <>
@@ -17,6 +17,7 @@ export default function PlaceFields({ form }) {
         as={ChipsField}
         label={t('places.category')}
         options={categoryOptions(t)}
+        onChange={onCategory}
       />
       <FormField form={form} name="name" label={t('places.name')} autoCapitalize="words" required />
       <FormField form={form} name="note" label={t('places.note')} />

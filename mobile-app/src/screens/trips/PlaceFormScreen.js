@@ -1,27 +1,31 @@
 import { RECORD_TYPES } from '@pahiya/core/records';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import IconButton from '../../components/IconButton';
+import useTrack from '../../hooks/trips/useTrack';
 import useEntryForm from '../../hooks/useEntryForm';
 import { useRecord } from '../../hooks/useRecords';
 import { useFormSave } from '../../hooks/useSave';
 import OsmCredit from './OsmCredit';
 import PlaceFields from './PlaceFields';
+import PositionField, { spotAlong } from './PositionField';
 
-function PlaceForm({ navigation, place }) {
+function PlaceForm({ navigation, place, trip }) {
   const { t } = useTranslation('trips');
   const save = useFormSave();
+  const track = useTrack(trip).data;
   const { id, category, name, note } = place;
 
   async function saveAndLeave(op, options) {
     if (await save([{ type: 'savedPlace', id, ...op }], options)) navigation.goBack();
   }
   const form = useEntryForm({
-    initial: { category, name, note },
+    initial: { category, name, note, share: null },
     fields: RECORD_TYPES.savedPlace.fields,
-    onSubmit: (_, set) => saveAndLeave({ set }),
+    onSubmit: (_, { share, ...set }) => saveAndLeave({ set: { ...set, ...(track && share !== undefined && spotAlong(trip, track.trail, share)) } }),
   });
   const erase = () => saveAndLeave({ delete: true }, { message: t('places.deleted'), undoable: true });
 
@@ -33,6 +37,7 @@ function PlaceForm({ navigation, place }) {
       actions={<IconButton icon={Trash} color="bad" label={t('places.delete')} onPress={erase} />}
     >
       <PlaceFields form={form} />
+      {track && <FormField form={form} name="share" as={PositionField} trip={trip} track={track} place={place} />}
       <OsmCredit places={[place]} />
     </FormScreen>
   );
@@ -40,5 +45,6 @@ function PlaceForm({ navigation, place }) {
 
 export default function PlaceFormScreen({ navigation, route }) {
   const place = useRecord('savedPlace', route.params.id);
-  return place ? <PlaceForm navigation={navigation} place={place} /> : <GoneScreen />;
+  const trip = useRecord('trip', place?.tripId);
+  return trip ? <PlaceForm navigation={navigation} place={place} trip={trip} /> : <GoneScreen />;
 }

@@ -25,7 +25,9 @@ export function SavePlaceSheet({ tripId, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('trips');
   const { top, bottom } = useSafeAreaInsets();
-  const [save, newId, here] = [useSave(), useNewId(), useHere()];
+  const save = useSave();
+  const newId = useNewId();
+  const [here, waitForFix] = useHere();
   const [picked, setPicked] = useState(null);
   const pickedAs = (name) => (name === picked?.name ? picked : null);
 
@@ -33,8 +35,9 @@ export function SavePlaceSheet({ tripId, onClose }) {
     initial: { category: 'restaurant', name: null, note: null },
     fields: RECORD_TYPES.savedPlace.fields,
     async onSubmit(values) {
-      if (!here) return { name: t('places.noPosition') };
-      const { lat, lng, placeRef } = pickedAs(values.name) ?? here;
+      const spot = pickedAs(values.name) ?? (await waitForFix());
+      if (!spot) return { name: t('places.noPosition') };
+      const { lat, lng, placeRef } = spot;
       const ops = [{ type: 'savedPlace', id: newId(), set: { ...values, tripId, lat, lng, placeRef } }];
       if (await save(ops, { message: t('places.saved') })) onClose();
       return null;

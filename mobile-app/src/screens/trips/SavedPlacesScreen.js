@@ -19,6 +19,7 @@ import SyncMark from '../../components/SyncMark';
 import { PLACE_ICONS } from '../../components/trips/placeIcons';
 import { useSavedPlaces } from '../../hooks/trips/useJournal';
 import useFormat from '../../hooks/useFormat';
+import OpenInMaps from './OpenInMaps';
 import OsmCredit from './OsmCredit';
 import { categoryOptions } from './PlaceFields';
 import { dotted } from './wording';
@@ -62,6 +63,7 @@ export default function SavedPlacesScreen({ navigation }) {
             onPress={() => navigation.navigate('TripDetail', { id: trip.id })}
           />
         </Stack>
+        <OpenInMaps place={{ ...place, name }} />
         <IconButton
           icon={Pencil}
           color="quiet"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
-import { useLiveFigures, useRecording } from '../../hooks/trips/useRecording';
+import { useLiveFigures, useRecorderState, useRecording } from '../../hooks/trips/useRecording';
 import useFormat from '../../hooks/useFormat';
 import { makeStyles, Scheme, space } from '../../theme';
 import RecordingBadge from './RecordingBadge';
@@ -15,11 +15,12 @@ function RecordingBar({ recording }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const navigation = useNavigation();
-  const { distanceKm, seconds, isSilent } = useLiveFigures(recording);
+  const { distanceKm, seconds, isSilent, parkedAt } = useLiveFigures(recording);
+  const interruptedAt = useRecorderState((state) => state.interruptedAt);
   return (
     <Tappable aria-label={t('live.open')} style={styles.bar} onPress={() => navigation.navigate('TripLive')}>
       <Scheme value="dark">
-        <RecordingBadge status={recording.status} isSilent={isSilent} />
+        <RecordingBadge status={recording.status} isSilent={isSilent} mayBeOver={Boolean(parkedAt ?? interruptedAt)} />
         <Text variant="name" grow>
           {dotted(format.distance(distanceKm), stopwatch(seconds))}
         </Text>

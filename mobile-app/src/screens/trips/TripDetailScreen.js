@@ -1,40 +1,42 @@
-import { compareDates } from '@pahiya/core/dates';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import PhotoStrip from '../../components/photos/PhotoStrip';
 import RowCard from '../../components/RowCard';
 import Screen from '../../components/Screen';
-import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
 import { confirm } from '../../components/dialogs';
-import PhotoStrip from '../../components/photos/PhotoStrip';
-import { PLACE_ICONS } from '../../components/trips/placeIcons';
 import useMissingCost from '../../hooks/trips/useMissingCost';
+import { usePlacesOf } from '../../hooks/trips/usePlaces';
+import useSendGpx from '../../hooks/trips/useSendGpx';
 import useTrack from '../../hooks/trips/useTrack';
-import { useLinkedRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import tripTitle from '../../libs/trips/tripTitle';
 import CostPrompt from './CostPrompt';
 import FinishedTripFrame from './FinishedTripFrame';
 import GapBanner from './GapBanner';
-import OsmCredit from './OsmCredit';
-import TripActions from './TripActions';
+import TourRow from './TourRow';
 import TripHero from './TripHero';
+import TripPlaces from './TripPlaces';
 import TripReplay from './TripReplay';
-import { dotted } from './wording';
+import TripSpending from './TripSpending';
 
 function TripDetail({ trip, vehicle, navigation }) {
   const { t } = useTranslation('trips');
   const save = useSave();
   const missing = useMissingCost(trip, vehicle);
   const track = useTrack(trip);
-  const saved = useLinkedRecords('savedPlace', 'tripId', trip.id);
-  const places = useMemo(() => [...saved].sort((a, b) => compareDates(a.createdAt, b.createdAt)), [saved]);
+  const { pins } = usePlacesOf(trip);
+  const sendGpx = useSendGpx(trip);
+  const open = (screen, params) => () => navigation.navigate(screen, params);
 
   async function erase() {
     const question = { title: t('erase.title'), message: t('erase.message'), action: t('erase.action'), danger: true };
@@ -48,44 +50,31 @@ function TripDetail({ trip, vehicle, navigation }) {
       title={tripTitle(t, trip, vehicle)}
       actions={
         <>
-          <IconButton
-            icon={Pencil}
-            label={t('editTrip')}
-            onPress={() => navigation.navigate('TripForm', { id: trip.id })}
-          />
+          <IconButton icon={Share2} label={t('card.open')} onPress={open('ShareCard', { tripId: trip.id })} />
+          <IconButton icon={Pencil} label={t('editTrip')} onPress={open('TripForm', { id: trip.id })} />
           <IconButton icon={Trash} label={t('erase.action')} onPress={erase} />
         </>
       }
     >
-      {Boolean(trip.route || track.data) && <TripReplay trip={trip} track={track} places={places} />}
+      {Boolean(trip.route || track.data) && <TripReplay trip={trip} track={track} places={pins} />}
       <TripHero trip={trip} vehicle={vehicle} />
       {!trip.isManual && !trip.pointCount && !trip.distanceKm && <Banner tone="quiet" message={t('noFigures')} />}
-      {track.data && <GapBanner gaps={track.data.gaps} />}
+      {track.data && !trip.importKey && <GapBanner gaps={track.data.gaps} />}
       {missing && <CostPrompt missing={missing} vehicle={vehicle} />}
       {Boolean(trip.notes) && (
         <Card>
           <Text selectable>{trip.notes}</Text>
         </Card>
       )}
-      {trip.photoIds.length > 0 && <PhotoStrip ids={trip.photoIds} />}
-      {places.length > 0 && (
-        <>
-          <SectionTitle title={t('places.title')} />
-          <RowCard>
-            {places.map(({ id, category, name, note }) => (
-              <ListRow
-                key={id}
-                icon={PLACE_ICONS[category]}
-                title={name}
-                subtitle={dotted(t(`places.categories.${category}`), note)}
-                onPress={() => navigation.navigate('PlaceForm', { id })}
-              />
-            ))}
-          </RowCard>
-          <OsmCredit places={places} />
-        </>
-      )}
-      <TripActions trip={trip} />
+      <PhotoStrip ids={trip.photoIds} />
+      <TripPlaces trip={trip} trail={track.data?.trail} />
+      <TripSpending trip={trip} />
+      <RowCard>
+        <TourRow trip={trip} />
+        {Boolean(trip.route) && <ListRow icon={Scissors} title={t('trim.title')} subtitle={t('trim.when')} onPress={open('TrimTrip', { id: trip.id })} />}
+        {Boolean(trip.route) && <ListRow icon={FileUp} title={t('gpx.send')} subtitle={t('gpx.sendAbout')} onPress={sendGpx} />}
+      </RowCard>
+      <Button kind="outline" icon={Share2} label={t('share')} onPress={open('Compose', { kind: 'tripStory', tripId: trip.id })} />
     </Screen>
   );
 }

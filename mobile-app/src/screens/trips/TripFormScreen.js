@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
+import SwitchField from '../../components/fields/SwitchField';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import { useTripForm } from '../../hooks/trips/useTripForm';
 import { useFormState } from '../../hooks/useEntryForm';
@@ -13,6 +14,7 @@ import { useFormSave } from '../../hooks/useSave';
 import useToday from '../../hooks/useToday';
 import CostFields from './CostFields';
 import FinishedTripFrame from './FinishedTripFrame';
+import JourneyFields, { DURATION_FIELDS, journeyValues, secondsIn } from './JourneyFields';
 import ReadingFields, { checkReadings, READING_FIELDS } from './ReadingFields';
 import StoryFields from './StoryFields';
 
@@ -29,16 +31,19 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
   const form = useTripForm({
     initial: {
       ...Object.fromEntries(NAMES.map((name) => [name, trip[name]])),
+      ...journeyValues(trip),
+      isOffOdometer: Boolean(trip.isOffOdometer),
       ...(reading && tripReadings(trip, reading)),
     },
-    fields: READING_FIELDS,
-    inputs: { fromKm: format.inputs.distance, toKm: format.inputs.distance },
+    fields: { ...READING_FIELDS, ...DURATION_FIELDS },
+    inputs: { fromKm: format.inputs.distance, toKm: format.inputs.distance, hours: format.inputs.number, minutes: format.inputs.number },
     check: (values) => reading && checkReadings(values, t, format),
     fuelTypeOf: ({ vehicleId }) => (vehicleId === trip.vehicleId && trip.fuelType) || vehicle.fuelType,
-    async onSubmit(values, { fromKm, toKm, ...changed }) {
+    async onSubmit(values, { fromKm, toKm, hours, minutes, ...changed }) {
       const set = {
         ...changed,
         ...((fromKm ?? toKm) !== undefined && { distanceKm: roundTo(values.toKm - values.fromKm, 3) }),
+        ...((hours !== undefined || minutes !== undefined) && { movingSeconds: secondsIn(values) }),
         ...(changed.vehicleId && { fuelType: vehicle.fuelType }),
         ...(changed.date && redatedTiming(tables, trip, changed.date, { now: new Date().toISOString(), today })),
       };
@@ -79,6 +84,8 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
         />
       )}
       {trip.isManual && <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />}
+      {trip.isManual && <JourneyFields form={form} />}
+      {Boolean(trip.importKey) && <FormField form={form} name="isOffOdometer" as={SwitchField} label={t('gpx.offOdometer')} />}
       <CostFields form={form} vehicle={vehicle} trip={vehicle.id === trip.vehicleId ? trip : undefined} asksMileage />
     </FormScreen>
   );

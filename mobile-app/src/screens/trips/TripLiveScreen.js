@@ -45,9 +45,12 @@ export default function TripLiveScreen({ navigation }) {
 
   async function stop(distanceKm) {
     const keepShort = await askToEnd(distanceKm);
-    if (keepShort === undefined) return;
+    if (keepShort !== undefined) await end({ keepShort });
+  }
+
+  async function end({ keepShort, untilTs }) {
     setEnding(true);
-    if (!(await controls.stop({ keepShort }))) setEnding(false);
+    if (!(await controls.stop({ keepShort, untilTs }))) setEnding(false);
     else if (keepShort) navigation.replace('TripSummary', { id: trip.id });
     else navigation.goBack();
   }
@@ -56,7 +59,7 @@ export default function TripLiveScreen({ navigation }) {
   if (trip) {
     return (
       <Scheme value="dark">
-        <LiveTrip trip={trip} recording={recording} onStop={stop} />
+        <LiveTrip trip={trip} recording={recording} onStop={stop} onEndAt={(untilTs) => end({ keepShort: true, untilTs })} />
       </Scheme>
     );
   }

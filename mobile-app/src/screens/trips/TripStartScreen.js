@@ -24,10 +24,11 @@ import { useNewTripForm } from '../../hooks/trips/useTripForm';
 import useFormat from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
 import AccessNotice from './AccessNotice';
+import BatteryAdvice from './BatteryAdvice';
 import CostFields from './CostFields';
 import NewTripFrame from './NewTripFrame';
 
-function TripStart({ vehicle, frame }) {
+function TripStart({ vehicle, tourId, frame }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const navigation = useNavigation();
@@ -38,7 +39,7 @@ function TripStart({ vehicle, frame }) {
   const { form, price } = useNewTripForm({
     vehicle,
     async onSubmit(values) {
-      if (await location.request()) await controls.start(vehicle, values);
+      if (await location.request()) await controls.start(vehicle, { ...values, tourId });
     },
   });
 
@@ -60,7 +61,7 @@ function TripStart({ vehicle, frame }) {
             kind="link"
             icon={PencilLine}
             label={t('manual.open')}
-            onPress={() => navigation.replace('ManualTrip', { vehicleId: vehicle.id })}
+            onPress={() => navigation.replace('ManualTrip', { vehicleId: vehicle.id, ...(tourId && { tourId }) })}
           />
         </>
       }
@@ -72,6 +73,7 @@ function TripStart({ vehicle, frame }) {
         />
       )}
       <AccessNotice location={location} />
+      {location.openBatterySettings && <BatteryAdvice onOpenSettings={location.openBatterySettings} />}
       <Card style={styles.vehicle}>
         <VehicleCover vehicle={vehicle} size="thumb" style={styles.cover} />
         <Stack gap="xs" grow>
