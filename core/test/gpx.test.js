@@ -74,3 +74,7 @@ test('a trip with no times is written with none', () => {
   expect(writeGpx(trip, points, [])).not.toContain('<time>');
   expect(twinOf(imported(writeGpx(trip, points, [])).trip, [trip])).toBe(trip);
 });
+
+test('a track with no times beside one with times is not dropped', () => {
+  expect(imported(gpxFile([morning, [north(3), north(4)]])).trip.distanceKm).toBeCloseTo(22.24, 1);
+});

@@ -7,11 +7,13 @@ import { accountStorage } from '../src/offline/scopedStorage';
 import { createRecorder } from '../src/offline/trips/recorder';
 import { trackStore } from '../src/offline/trips/trackStore';
 import location from '../src/services/location';
+import notifications from '../src/services/notifications';
 import storage from '../src/services/storage';
 import { deliver, deliverError } from './support/gps';
+import { centre } from './support/notificationCentre';
 
-const notice = { title: 'Recording', body: 'Tap to open' };
-const launch = () => createRecorder({ storage, location });
+const notice = { title: 'Recording', body: 'Tap to open', stopped: { title: 'Stopped' }, standstill: { title: 'Over?' } };
+const launch = () => createRecorder({ storage, location, notifications });
 const storedPoints = () => trackStore(accountStorage(storage, 'owner')).points('trip');
 
 async function startTrip() {
@@ -30,7 +32,7 @@ test('updates run in a foreground service and are never paused by the system', a
   });
 });
 
-test('each batch is stored before the task returns, also when it wakes a killed app', async () => {
+test('each batch is stored before the task returns, also before any account is open', async () => {
   const { road } = await startTrip();
   await deliver(road.slice(0, 100));
   expect(await storedPoints()).toHaveLength(100);
@@ -72,4 +74,43 @@ test('if updates cannot start, no trip is begun', async () => {
   Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('Not allowed in the background'));
   await expect(startTrip()).rejects.toMatchObject({ code: 'noLocation' });
   expect(await accountStorage(storage, 'owner').keys()).toEqual([]);
+});
+
+test('with Location off, neither a start nor a resume pretends to record', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  await expect(startTrip()).rejects.toMatchObject({ code: 'noLocation' });
+  const { recorder } = await startTrip();
+  await recorder.pause();
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  await expect(recorder.resume(notice)).rejects.toMatchObject({ code: 'noLocation' });
+  expect(recorder.state.getState().recording.status).toBe('paused');
+});
+
+test('a batch that arrives late still counts its corner', async () => {
+  const { recorder, road: [start] } = await startTrip();
+  const leg = (from, towards) => Array.from({ length: 100 }, (_, step) => moved(from, { [towards]: 10 * (step + 1), seconds: step + 1 }));
+  const north = leg(start, 'north');
+  const road = [start, ...north, ...leg(north.at(-1), 'east')];
+  for (const batch of [road.slice(0, 50), road.slice(150), road.slice(50, 150)]) await deliver(batch);
+  expect(readMeter(recorder.state.getState().meter).distanceKm).toBeCloseTo(2, 1);
+  expect(measureTrack(await storedPoints()).distanceKm).toBeCloseTo(2, 1);
+});
+
+test('an alarm stays ahead while fixes come, a standstill is asked about once, and permission is never asked for', async () => {
+  const { recorder, road: [spot] } = await startTrip();
+  expect([centre.held.size, centre.prompts]).toEqual([0, 0]);
+
+  centre.status = 'granted';
+  const clock = jest.spyOn(Date, 'now');
+  for (const minutes of [2, 60, 130, 140]) {
+    const fix = moved(spot, { seconds: minutes * 60 });
+    clock.mockReturnValue(fix.ts);
+    await deliver([fix]);
+    await notifications.schedule([], []);
+    expect([...centre.held.values()]).toMatchObject([{ content: { title: 'Stopped' }, trigger: { timestamp: fix.ts + 300_000 } }]);
+  }
+  clock.mockRestore();
+  expect(centre.shown).toMatchObject([{ content: { title: 'Over?' } }]);
+  await recorder.pause();
+  expect(centre.held.size).toBe(0);
 });

@@ -16,8 +16,9 @@ const categoryOf = (kind) => Object.keys(CATEGORY_WORDS).find((name) => CATEGORY
 const isTimed = ({ ts }) => Number.isFinite(ts);
 const asSegments = (lines) => lines.flatMap((line, segment) => line.map((point) => ({ ...point, segment })));
 
-/** Null if most points have no time of their own. Route planners stamp them all with the moment of export. */
+/** Null if a whole line, or most points, have no time of their own. Route planners give them all one time. */
 function timedPoints(lines) {
+  if (lines.some((line) => line.length > 1 && !line.some(isTimed))) return null;
   const timed = lines.map((line) => line.filter(isTimed)).filter((line) => line.length);
   const points = asSegments(timed.sort((a, b) => a[0].ts - b[0].ts));
   const times = new Set(points.map(({ ts }) => ts)).size;

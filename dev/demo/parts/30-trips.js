@@ -66,6 +66,13 @@ const OUTINGS = [
   },
 ];
 
+// A bill is [category, rupees, note].
+const TOUR_DAYS = [
+  { road: 'toSatara', stops: [[0.99, 'hotel', 'Fort view lodge']], bills: [['stay', 1800, 'Fort view lodge'], ['food', 420]] },
+  { road: 'toMahad', stops: [[0.55, 'scenic', 'Top of the ghat'], [0.8, 'restaurant', 'Thali house']], bills: [['stay', 1500], ['food', 560, 'Thali house']] },
+  { road: 'toAlibag', stops: [[0.85, 'scenic', 'Creek bridge']], bills: [['food', 660]] },
+];
+
 const ERRANDS = [
   { vehicle: 'car', road: 'office', time: '18:20' },
   { vehicle: 'auto', road: 'airport', time: '08:05', title: 'Airport fare' },
@@ -73,7 +80,7 @@ const ERRANDS = [
   { vehicle: 'car', road: 'sinhagad', time: '15:30' },
 ];
 
-async function addTrip(ctx, demo, { key, vehicle, road, days, time, stops = [], ...words }) {
+async function addTrip(ctx, demo, { key, vehicle, road, days, time, stops = [], bills = [], ...words }) {
   const { id: vehicleId, mileageKmpl, fuelType } = demo.vehicles[vehicle];
   const id = demo.idOf(key);
   const startedAt = demo.momentAgo(days, time);
@@ -97,7 +104,12 @@ async function addTrip(ctx, demo, { key, vehicle, road, days, time, stops = [], 
       set: { tripId: id, category, name, note, lat, lng, createdAt },
     };
   });
-  await demo.save([{ type: 'trip', id, set }, ...places]);
+  const paid = bills.map(([category, amountInr, note]) => ({
+    type: 'tripBill',
+    id: demo.idOf(`${key}/${category}`),
+    set: { tripId: id, category, amountInr, note },
+  }));
+  await demo.save([{ type: 'trip', id, set }, ...places, ...paid]);
   await storeTrack(ctx, demo.owner, id, packPoints(points));
 }
 
@@ -128,6 +140,9 @@ export default async function addTrips(ctx, demo) {
     key: `errand${index}`,
     days: 1 + index * 5,
   }));
-  for (const trip of [...OUTINGS, ...errands]) await addTrip(ctx, demo, trip);
+  const tourId = demo.idOf('tour');
+  await demo.save([{ type: 'tour', id: tourId, set: { title: 'Over the ghats', notes: 'Fill up before the climb.' } }]);
+  const tourDays = TOUR_DAYS.map((day, index) => ({ ...day, key: `tourDay${index}`, vehicle: 'bike', days: 30 - index, time: '07:30', tourId }));
+  for (const trip of [...OUTINGS, ...tourDays, ...errands]) await addTrip(ctx, demo, trip);
   await ctx.db.place.createMany({ data: suggestionGrid(), skipDuplicates: true });
 }

@@ -1,10 +1,10 @@
 import { bridgesOf } from '@pahiya/core/trips';
+import { fitRoute } from '@pahiya/core/trips/drawing';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '../../theme';
-import fitRoute from './fitRoute';
 import PlaceLabels from './PlaceLabels';
 import ScaleBar from './ScaleBar';
 

@@ -17,6 +17,10 @@ const PICTURE_RATIO = 10 / 7;
 // The card is a picture of a fixed shape, so its words do not grow with the phone's text size.
 const FIXED = { maxFontSizeMultiplier: 1 };
 
+const LONGEST_TITLE = 100;
+
+const shortened = (title) => ([...title].length > LONGEST_TITLE ? `${[...title].slice(0, LONGEST_TITLE).join('')}…` : title);
+
 function Scenery({ vehicleType }) {
   const styles = useStyles();
   const { sky, rock, snow, road } = useColors().scenery;
@@ -56,7 +60,7 @@ export default function ShareCard({ story, title, byline, photoId, vehicleType, 
       <View style={styles.picture}>{photoId ? <CroppedPhoto key={photoId} id={photoId} fallback={scenery} /> : scenery}</View>
       <Scheme value="dark">
         <View style={styles.words}>
-          <Text variant="title" {...FIXED}>{title}</Text>
+          <Text variant="title" {...FIXED}>{shortened(title)}</Text>
           <Text variant="small" color="quiet" {...FIXED}>{byline}</Text>
           <Row gap="none" style={styles.figures}>
             <Stack gap="none" grow>

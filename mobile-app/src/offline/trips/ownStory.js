@@ -3,9 +3,10 @@ import { placesOf, pointsWithin, totalKmOf } from '@pahiya/core/trips';
 import { loadTrack } from './trackTransfer';
 
 const ZONES = 'privacyZones';
+const PATIENCE = { timeout: 8000 };
 
 /** The story of some trips, cut on this device by the server's rule. The zones that it makes are kept for the next. */
-export async function cutOnDevice(account, trips) {
+async function cutOnDevice(account, trips) {
   const tracks = [];
   for (const trip of trips) tracks.push(pointsWithin(await loadTrack(account, trip), trip));
   const zones = (await account.storage.read(ZONES, Array.isArray)) ?? [];
@@ -21,4 +22,16 @@ export async function cutOnDevice(account, trips) {
   const { story, newZones } = cutStory(source, secretRandom);
   if (newZones.length) await account.storage.write(ZONES, [...zones, ...newZones]);
   return story;
+}
+
+export const storyUrl = ({ tripId, tourId }) => (tourId ? `/tours/${tourId}/story` : `/trips/${tripId}/story`);
+
+/**
+ * The story of a `{ tripId }` or `{ tourId }`, which has these trips. The server's cut comes first, since each further
+ * circle drawn over a home tells a little more of where it is.
+ */
+export function ownStory(account, subject, trips) {
+  const isOnServer = !account.state.getState().changes.length && trips.every(({ pointCount, storedPoints }) => storedPoints || !pointCount);
+  const cutHere = () => cutOnDevice(account, trips);
+  return isOnServer ? account.api.get(storyUrl(subject), undefined, PATIENCE).catch(cutHere) : cutHere();
 }

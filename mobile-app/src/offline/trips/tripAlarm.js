@@ -3,7 +3,7 @@ import { standstillSince } from '@pahiya/core/trips/recording';
 import { createTaskQueue } from '../taskQueue';
 
 const AHEAD_MS = 5 * MINUTE_MS;
-const PATH = 'trip-live';
+const PATH = '/app/trip-live';
 
 /**
  * A killed app cannot say that it has stopped recording, so while fixes come it keeps a notification that says so a

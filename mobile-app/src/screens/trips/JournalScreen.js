@@ -27,7 +27,7 @@ import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import { useJournal } from '../../hooks/trips/useJournal';
 import useFormat from '../../hooks/useFormat';
-import { useVehicles } from '../../hooks/useRecords';
+import { useAllVehicles } from '../../hooks/useRecords';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
 import { TourCard, TripCard } from './JournalCards';
 import { dotted } from './wording';
@@ -53,7 +53,7 @@ function renderRow({ item }) {
 export default function JournalScreen({ navigation }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
-  const vehicles = useVehicles();
+  const vehicles = useAllVehicles();
   const isFirstPull = useIsFirstPull();
   const [pickedId, setPickedId] = useState(null);
   const [query, setQuery] = useState(null);
@@ -89,7 +89,7 @@ export default function JournalScreen({ navigation }) {
         </HeroCard>
       )}
       <Row wrap>
-        {vehicles.length > 1 && <VehiclePicker value={vehicleId} onChange={setPickedId} noneLabel={t('allVehicles')} />}
+        {vehicles.length > 1 && <VehiclePicker vehicles={vehicles} value={vehicleId} onChange={setPickedId} noneLabel={t('allVehicles')} />}
         <Chip icon={MapPin} label={t('places.title')} onPress={() => navigation.navigate('SavedPlaces')} />
       </Row>
     </>
