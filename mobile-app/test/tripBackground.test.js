@@ -12,7 +12,12 @@ import storage from '../src/services/storage';
 import { deliver, deliverError } from './support/gps';
 import { centre } from './support/notificationCentre';
 
-const notice = { title: 'Recording', body: 'Tap to open', stopped: { title: 'Stopped' }, standstill: { title: 'Over?' } };
+const notice = {
+  title: 'Recording',
+  body: 'Tap to open',
+  stopped: { title: 'Stopped' },
+  standstill: { title: 'Over?' },
+};
 const launch = () => createRecorder({ storage, location, notifications });
 const storedPoints = () => trackStore(accountStorage(storage, 'owner')).points('trip');
 
@@ -87,8 +92,12 @@ test('with Location off, neither a start nor a resume pretends to record', async
 });
 
 test('a batch that arrives late still counts its corner', async () => {
-  const { recorder, road: [start] } = await startTrip();
-  const leg = (from, towards) => Array.from({ length: 100 }, (_, step) => moved(from, { [towards]: 10 * (step + 1), seconds: step + 1 }));
+  const {
+    recorder,
+    road: [start],
+  } = await startTrip();
+  const leg = (from, towards) =>
+    Array.from({ length: 100 }, (_, step) => moved(from, { [towards]: 10 * (step + 1), seconds: step + 1 }));
   const north = leg(start, 'north');
   const road = [start, ...north, ...leg(north.at(-1), 'east')];
   for (const batch of [road.slice(0, 50), road.slice(150), road.slice(50, 150)]) await deliver(batch);
@@ -97,7 +106,10 @@ test('a batch that arrives late still counts its corner', async () => {
 });
 
 test('an alarm stays ahead while fixes come, a standstill is asked about once, and permission is never asked for', async () => {
-  const { recorder, road: [spot] } = await startTrip();
+  const {
+    recorder,
+    road: [spot],
+  } = await startTrip();
   expect([centre.held.size, centre.prompts]).toEqual([0, 0]);
 
   centre.status = 'granted';
@@ -107,7 +119,9 @@ test('an alarm stays ahead while fixes come, a standstill is asked about once, a
     clock.mockReturnValue(fix.ts);
     await deliver([fix]);
     await notifications.schedule([], []);
-    expect([...centre.held.values()]).toMatchObject([{ content: { title: 'Stopped' }, trigger: { timestamp: fix.ts + 300_000 } }]);
+    expect([...centre.held.values()]).toMatchObject([
+      { content: { title: 'Stopped' }, trigger: { timestamp: fix.ts + 300_000 } },
+    ]);
   }
   clock.mockRestore();
   expect(centre.shown).toMatchObject([{ content: { title: 'Over?' } }]);

@@ -173,7 +173,8 @@ test('a typed trip takes its ends, its time and a named place with its bill', as
   const { stored } = await renderApp({ path: 'manual-trip', records: [record('vehicle')] });
   await type('Distance', '65');
   await press('From, to and time taken');
-  for (const [label, text] of Object.entries({ From: 'Pune', To: 'Wai', Hours: '1', Minutes: '40' })) await type(label, text);
+  for (const [label, text] of Object.entries({ From: 'Pune', To: 'Wai', Hours: '1', Minutes: '40' }))
+    await type(label, text);
   await press('Save trip');
   await press('Add a place');
   await type('Name', 'Misal stall');

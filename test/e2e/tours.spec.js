@@ -22,7 +22,10 @@ async function download(page, label) {
 
 async function recordDay(page, from, to) {
   const points = roadBetween(from, to, 0);
-  await page.evaluate((simulatedDrive) => void Object.assign(globalThis, { simulatedDrive }), { points, seconds: 0.25 });
+  await page.evaluate((simulatedDrive) => void Object.assign(globalThis, { simulatedDrive }), {
+    points,
+    seconds: 0.25,
+  });
   await button(page, /^(Start|Continue) day/).click();
   await field(page, 'Fuel price').fill('100');
   await button(page, 'Start trip').click();
@@ -33,10 +36,22 @@ async function recordDay(page, from, to) {
   await button(page, 'Done').click();
 }
 
-test('a tour made offline shows on a second phone, and its story hides every night', async ({ page, context, server, owner, anotherPhone }) => {
+test('a tour made offline shows on a second phone, and its story hides every night', async ({
+  page,
+  context,
+  server,
+  owner,
+  anotherPhone,
+}) => {
   test.slow();
   const nights = [PUNE, LONAVALA, ALIBAG, MAHAD, SATARA];
-  await owner.add('vehicle', { type: 'bike', make: 'Royal Enfield', model: 'Classic 350', mileageKmpl: 35, odometerKm: 9000 });
+  await owner.add('vehicle', {
+    type: 'bike',
+    make: 'Royal Enfield',
+    model: 'Classic 350',
+    mileageKmpl: 35,
+    odometerKm: 9000,
+  });
   await signIn(page, server, owner, 'trips');
   await button(page, 'Tours and GPX').click();
   await answer(page, /^New tour/);
@@ -83,7 +98,12 @@ test('a tour made offline shows on a second phone, and its story hides every nig
   await signIn(other, server, owner, 'trips');
   await onShow(other, 'tour-card').click();
   await expect(onShow(other, 'tour-total')).toContainText('271 km₹2,650 spent: stay ₹2,200, food ₹450');
-  await expect(onShow(other, 'tour-day')).toHaveText([/Pune to Lonavala.*₹2,650/, /Lonavala to Alibag/, /Alibag to Mahad/, /Mahad to Satara/]);
+  await expect(onShow(other, 'tour-day')).toHaveText([
+    /Pune to Lonavala.*₹2,650/,
+    /Lonavala to Alibag/,
+    /Alibag to Mahad/,
+    /Mahad to Satara/,
+  ]);
   await expect(text(other, 'Hill lodge')).toBeVisible();
 
   const [{ id }] = await listed(owner, '/posts');

@@ -61,7 +61,9 @@ export function townsAlong(lines, language) {
     if (town && !(spots.has(town) && haversineKm(town, spots.get(town)) <= haversineKm(town, step)))
       spots.set(town, step);
   }
-  const ends = [steps[0], steps.at(-1), ...lines.map((line) => line.at(-1))].map((end) => townAt(end, around)).filter(Boolean);
+  const ends = [steps[0], steps.at(-1), ...lines.map((line) => line.at(-1))]
+    .map((end) => townAt(end, around))
+    .filter(Boolean);
   const largestFirst = around.filter((town) => spots.has(town));
   return [...new Set([...ends, ...largestFirst])].map((town) => ({ name: nameOf(town, language), ...spots.get(town) }));
 }

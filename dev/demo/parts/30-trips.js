@@ -68,8 +68,25 @@ const OUTINGS = [
 
 // A bill is [category, rupees, note].
 const TOUR_DAYS = [
-  { road: 'toSatara', stops: [[0.99, 'hotel', 'Fort view lodge']], bills: [['stay', 1800, 'Fort view lodge'], ['food', 420]] },
-  { road: 'toMahad', stops: [[0.55, 'scenic', 'Top of the ghat'], [0.8, 'restaurant', 'Thali house']], bills: [['stay', 1500], ['food', 560, 'Thali house']] },
+  {
+    road: 'toSatara',
+    stops: [[0.99, 'hotel', 'Fort view lodge']],
+    bills: [
+      ['stay', 1800, 'Fort view lodge'],
+      ['food', 420],
+    ],
+  },
+  {
+    road: 'toMahad',
+    stops: [
+      [0.55, 'scenic', 'Top of the ghat'],
+      [0.8, 'restaurant', 'Thali house'],
+    ],
+    bills: [
+      ['stay', 1500],
+      ['food', 560, 'Thali house'],
+    ],
+  },
   { road: 'toAlibag', stops: [[0.85, 'scenic', 'Creek bridge']], bills: [['food', 660]] },
 ];
 
@@ -142,7 +159,14 @@ export default async function addTrips(ctx, demo) {
   }));
   const tourId = demo.idOf('tour');
   await demo.save([{ type: 'tour', id: tourId, set: { title: 'Over the ghats', notes: 'Fill up before the climb.' } }]);
-  const tourDays = TOUR_DAYS.map((day, index) => ({ ...day, key: `tourDay${index}`, vehicle: 'bike', days: 30 - index, time: '07:30', tourId }));
+  const tourDays = TOUR_DAYS.map((day, index) => ({
+    ...day,
+    key: `tourDay${index}`,
+    vehicle: 'bike',
+    days: 30 - index,
+    time: '07:30',
+    tourId,
+  }));
   for (const trip of [...OUTINGS, ...tourDays, ...errands]) await addTrip(ctx, demo, trip);
   await ctx.db.place.createMany({ data: suggestionGrid(), skipDuplicates: true });
 }

@@ -23,7 +23,8 @@ const send = ({ id, title, body, path }, trigger) =>
     trigger: { channelId: CHANNEL, ...trigger },
   });
 
-const sendLater = (message) => send(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.at });
+const sendLater = (message) =>
+  send(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.at });
 
 /** Local notifications. A message is `{ id, title, body, path, at }`: `path` is the link that a tap opens. */
 export default {
@@ -49,7 +50,8 @@ export default {
   /** Holds messages for their times, and cancels all whose ids are not `wanted`. */
   async schedule(messages, wanted) {
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (identifier !== TRIP_ALARM && !wanted.includes(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+      if (identifier !== TRIP_ALARM && !wanted.includes(identifier))
+        await Notifications.cancelScheduledNotificationAsync(identifier);
     }
     for (const message of messages) await sendLater(message);
   },

@@ -4,7 +4,13 @@ function download(uri, name) {
 }
 
 /** Shares a picture where the browser can, and downloads anything else. `uri` is a blob: or data: address. */
-export default async function shareFile({ name, mimeType, title, text, uri = URL.createObjectURL(new Blob([text], { type: mimeType })) }) {
+export default async function shareFile({
+  name,
+  mimeType,
+  title,
+  text,
+  uri = URL.createObjectURL(new Blob([text], { type: mimeType })),
+}) {
   if (!mimeType.startsWith('image/') || !navigator.canShare) return download(uri, name);
   const files = [new File([await (await fetch(uri)).blob()], name, { type: mimeType })];
   if (!navigator.canShare({ files })) return download(uri, name);

@@ -29,7 +29,15 @@ function layOut(lines, places, frame) {
  * A route with no map under it. `lines` are lists of `{ lat, lng }`, and `style` gives the size and the ground.
  * A `thumbnail` is only the line and its places, and an `overview` adds only names. `marker` is where the vehicle is.
  */
-export default function RouteDrawing({ lines, places = NONE, marker, thumbnail, overview, lineWidth = thumbnail ? 4.5 : 5, style }) {
+export default function RouteDrawing({
+  lines,
+  places = NONE,
+  marker,
+  thumbnail,
+  overview,
+  lineWidth = thumbnail ? 4.5 : 5,
+  style,
+}) {
   const { t } = useTranslation('trips');
   const colors = useColors();
   const [measured, setMeasured] = useState(null);

@@ -19,7 +19,8 @@ const FIXED = { maxFontSizeMultiplier: 1 };
 
 const LONGEST_TITLE = 100;
 
-const shortened = (title) => ([...title].length > LONGEST_TITLE ? `${[...title].slice(0, LONGEST_TITLE).join('')}…` : title);
+const shortened = (title) =>
+  [...title].length > LONGEST_TITLE ? `${[...title].slice(0, LONGEST_TITLE).join('')}…` : title;
 
 function Scenery({ vehicleType }) {
   const styles = useStyles();
@@ -42,7 +43,15 @@ function CroppedPhoto({ id, fallback }) {
   const [ratio, setRatio] = useState(PICTURE_RATIO);
   const percent = (share) => `${100 * Math.max(1, share)}%`;
   const size = { width: percent(ratio / PICTURE_RATIO), height: percent(PICTURE_RATIO / ratio) };
-  return <Photo id={id} size="display" fallback={fallback} style={size} onLoad={({ source }) => setRatio(source.width / source.height)} />;
+  return (
+    <Photo
+      id={id}
+      size="display"
+      fallback={fallback}
+      style={size}
+      onLoad={({ source }) => setRatio(source.width / source.height)}
+    />
+  );
 }
 
 /** The picture of a story that goes to other apps. `ref` is the view to capture. */
@@ -52,28 +61,43 @@ export default function ShareCard({ story, title, byline, photoId, vehicleType, 
   const format = useFormat();
   const { distanceKm, movingSeconds, route, places } = story;
   const lines = useMemo(() => decodeRoute(route), [route]);
-  const facts = [movingSeconds && format.duration(movingSeconds), places.length && t('places.count', { count: places.length })];
+  const facts = [
+    movingSeconds && format.duration(movingSeconds),
+    places.length && t('places.count', { count: places.length }),
+  ];
   const scenery = <Scenery vehicleType={vehicleType} />;
 
   return (
     <View ref={ref} testID="share-card" collapsable={false} style={styles.card}>
-      <View style={styles.picture}>{photoId ? <CroppedPhoto key={photoId} id={photoId} fallback={scenery} /> : scenery}</View>
+      <View style={styles.picture}>
+        {photoId ? <CroppedPhoto key={photoId} id={photoId} fallback={scenery} /> : scenery}
+      </View>
       <Scheme value="dark">
         <View style={styles.words}>
-          <Text variant="title" {...FIXED}>{shortened(title)}</Text>
-          <Text variant="small" color="quiet" {...FIXED}>{byline}</Text>
+          <Text variant="title" {...FIXED}>
+            {shortened(title)}
+          </Text>
+          <Text variant="small" color="quiet" {...FIXED}>
+            {byline}
+          </Text>
           <Row gap="none" style={styles.figures}>
             <Stack gap="none" grow>
               <Text variant={distanceKm ? 'figure' : 'heading'} {...FIXED}>
                 {distanceKm ? format.distance(distanceKm, distanceKm < 100 ? 1 : 0) : t('community:story.short')}
               </Text>
-              <Text variant="small" color="quiet" {...FIXED}>{facts.filter(Boolean).join(' · ')}</Text>
+              <Text variant="small" color="quiet" {...FIXED}>
+                {facts.filter(Boolean).join(' · ')}
+              </Text>
             </Stack>
-            {lines.length > 0 && <RouteDrawing thumbnail lines={lines} places={places} lineWidth={2.5} style={styles.route} />}
+            {lines.length > 0 && (
+              <RouteDrawing thumbnail lines={lines} places={places} lineWidth={2.5} style={styles.route} />
+            )}
           </Row>
           <Row>
             <Logo size={26} />
-            <Text variant="name" {...FIXED}>Pahiya</Text>
+            <Text variant="name" {...FIXED}>
+              Pahiya
+            </Text>
           </Row>
         </View>
       </Scheme>

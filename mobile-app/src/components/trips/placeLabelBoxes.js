@@ -25,7 +25,10 @@ export function placeLabelBoxes(places, { positions, pixelOf }, frame) {
     left >= 0 && top >= 0 && left + width <= frame.width && top + LABEL_HEIGHT <= frame.height;
   const labels = [];
   for (const place of places.filter(({ name }) => name)) {
-    const width = Math.min((place.isTown ? TOWN_PADDING : FRAME_AND_ICON) + LETTER_WIDTH * place.name.length, frame.width / 2);
+    const width = Math.min(
+      (place.isTown ? TOWN_PADDING : FRAME_AND_ICON) + LETTER_WIDTH * place.name.length,
+      frame.width / 2,
+    );
     const [best] = boxesAround(pixelOf(place), width)
       .filter((box) => isInside(box) && !labels.some((label) => overlap(label.box, box)))
       .map((box) => ({ place, box, hidden: pixels.filter((pixel) => holds(box, pixel)).length }))

@@ -36,7 +36,11 @@ export default function useGpxImport() {
     if (found.problem) return found;
     const twin = twinOf(found.trip, recordsOf(account.state.getState().tables.trip));
     // Mends an import that was cut short between its record and its points.
-    if (twin?.importKey === found.trip.importKey && !twin.storedPoints && !(await trackStore(account.storage).isWhole(twin.id))) {
+    if (
+      twin?.importKey === found.trip.importKey &&
+      !twin.storedPoints &&
+      !(await trackStore(account.storage).isWhole(twin.id))
+    ) {
       await storePoints(twin.id, found.points);
     }
     return { ...found, gpx, twin };
@@ -56,7 +60,8 @@ export default function useGpxImport() {
       const id = account.newId();
       // The record goes first, since a sync sweeps away points that have no trip.
       if (!(await save([{ type: 'trip', id, set: { ...trip, ...fields } }]))) return null;
-      if (places.length) await save(places.map((place) => ({ type: 'savedPlace', id: account.newId(), set: { ...place, tripId: id } })));
+      if (places.length)
+        await save(places.map((place) => ({ type: 'savedPlace', id: account.newId(), set: { ...place, tripId: id } })));
       await storePoints(id, points);
       return id;
     },

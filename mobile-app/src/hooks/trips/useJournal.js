@@ -32,11 +32,24 @@ export function useJournal(vehicleId, typed) {
       const vehicle = vehicles.get(trip.vehicleId);
       const stops = recordsLinkedTo(places, 'tripId', trip.id).flatMap(({ name, note }) => [name, note]);
       const tour = tours?.get(trip.tourId);
-      const words = [trip.notes, trip.origin, trip.destination, tour?.title, tour?.notes, vehicle?.make, vehicle?.model];
+      const words = [
+        trip.notes,
+        trip.origin,
+        trip.destination,
+        tour?.title,
+        tour?.notes,
+        vehicle?.make,
+        vehicle?.model,
+      ];
       return matchesQuery(query, tripTitle(t, trip, vehicle), ...words, ...stops);
     }
-    const notBegun = recordsOf(tours).filter(({ id, title }) => !tripsOfTour(trips, id).length && matchesQuery(query, title));
-    return [...notBegun.map((tour) => ({ id: tour.id, tour })), ...journalRows(query ? finished.filter(matches) : finished, tours)];
+    const notBegun = recordsOf(tours).filter(
+      ({ id, title }) => !tripsOfTour(trips, id).length && matchesQuery(query, title),
+    );
+    return [
+      ...notBegun.map((tour) => ({ id: tour.id, tour })),
+      ...journalRows(query ? finished.filter(matches) : finished, tours),
+    ];
   }, [finished, trips, tours, places, vehicles, query, t]);
 
   const today = useToday();

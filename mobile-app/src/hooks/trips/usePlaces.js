@@ -26,7 +26,12 @@ function useLocate() {
 
 /** Gives `[here, waitForFix]`: where the vehicle was when this mounted, once that is known. */
 export function useHere() {
-  const { data, refetch } = useQuery({ queryKey: ['location', 'here'], queryFn: useLocate(), staleTime: Infinity, gcTime: 0 });
+  const { data, refetch } = useQuery({
+    queryKey: ['location', 'here'],
+    queryFn: useLocate(),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
   return [data, async () => data ?? (await refetch({ cancelRefetch: false })).data];
 }
 

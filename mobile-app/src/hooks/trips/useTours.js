@@ -17,7 +17,10 @@ export function useTourFigures(tourId) {
   const trips = useMemo(() => tripsOfTour(tables.trip, tourId), [tables.trip, tourId]);
   const linesByTrip = useMemo(() => trips.map(({ route }) => decodeRoute(route)), [trips]);
   const lines = useMemo(() => linesByTrip.flat(), [linesByTrip]);
-  const stops = useMemo(() => [lines[0]?.[0], ...linesByTrip.map((own) => own.at(-1)?.at(-1))].filter(Boolean), [lines, linesByTrip]);
+  const stops = useMemo(
+    () => [lines[0]?.[0], ...linesByTrip.map((own) => own.at(-1)?.at(-1))].filter(Boolean),
+    [lines, linesByTrip],
+  );
   return {
     trips,
     lines,
@@ -42,5 +45,8 @@ export function useAddToTour(trip) {
     run: () => save([{ type: 'trip', id: trip.id, set: { tourId: id } }], { message: t('tour.added', { title }) }),
   });
   const recent = [...tours].sort(newestFirst).slice(0, RECENT_TOURS);
-  return () => (tours.length ? showMenu(t('tour.add'), [...recent.map(joining), { label: t('tour.new'), icon: Plus, run: startTour }]) : startTour());
+  return () =>
+    tours.length
+      ? showMenu(t('tour.add'), [...recent.map(joining), { label: t('tour.new'), icon: Plus, run: startTour }])
+      : startTour();
 }

@@ -7,7 +7,13 @@ const NONE = [];
 const MOST_LABELS = 6;
 
 const useTownTable = (enabled) =>
-  useQuery({ queryKey: ['towns'], queryFn: async () => import('@pahiya/core/towns'), enabled, staleTime: Infinity, structuralSharing: false }).data;
+  useQuery({
+    queryKey: ['towns'],
+    queryFn: async () => import('@pahiya/core/towns'),
+    enabled,
+    staleTime: Infinity,
+    structuralSharing: false,
+  }).data;
 
 /** The towns to name on a drawing of some lines. None until the table has loaded. */
 export function useTownsAlong(lines) {

@@ -9,7 +9,11 @@ import { useServices } from '../useServices';
 
 const wordsOf = (key) => ({ title: i18n.t(`trips:${key}.title`), body: i18n.t(`trips:${key}.body`) });
 
-export const recordingNotice = () => ({ ...wordsOf('notice'), stopped: wordsOf('notice.stopped'), standstill: wordsOf('notice.standstill') });
+export const recordingNotice = () => ({
+  ...wordsOf('notice'),
+  stopped: wordsOf('notice.stopped'),
+  standstill: wordsOf('notice.standstill'),
+});
 
 /** Start, pause, resume and stop. Each resolves to whether it worked, and shows why if not. */
 export default function useTripControls() {

@@ -31,7 +31,9 @@ export const storyUrl = ({ tripId, tourId }) => (tourId ? `/tours/${tourId}/stor
  * circle drawn over a home tells a little more of where it is.
  */
 export function ownStory(account, subject, trips) {
-  const isOnServer = !account.state.getState().changes.length && trips.every(({ pointCount, storedPoints }) => storedPoints || !pointCount);
+  const isOnServer =
+    !account.state.getState().changes.length &&
+    trips.every(({ pointCount, storedPoints }) => storedPoints || !pointCount);
   const cutHere = () => cutOnDevice(account, trips);
   return isOnServer ? account.api.get(storyUrl(subject), undefined, PATIENCE).catch(cutHere) : cutHere();
 }

@@ -147,7 +147,8 @@ export function createRecorder({ storage, location, notifications }) {
     noteInterruption: queued(() => {
       const { recording, meter } = state.getState();
       const lastTs = positionOf(meter)?.ts;
-      const isInterrupted = recording?.status === 'active' && Date.now() - Math.max(lastTs, recording.resumedAt) > GAP_SECONDS * 1000;
+      const isInterrupted =
+        recording?.status === 'active' && Date.now() - Math.max(lastTs, recording.resumedAt) > GAP_SECONDS * 1000;
       if (isInterrupted) state.setState({ interruptedAt: lastTs });
     }),
 
@@ -173,7 +174,9 @@ export function createRecorder({ storage, location, notifications }) {
      * Leaves a stopped recording in storage, from which the trip's record is finished: see tripKeeper.js.
      * With `untilTs`, the trip ends at the fix of that time.
      */
-    stop: queued(({ keepShort, untilTs }) => halt({ status: 'stopped', stoppedAt: untilTs ?? Date.now(), keepShort, untilTs })),
+    stop: queued(({ keepShort, untilTs }) =>
+      halt({ status: 'stopped', stoppedAt: untilTs ?? Date.now(), keepShort, untilTs }),
+    ),
 
     /** Lets go of everything, for an account that is being wiped from this device. */
     forget: queued(async () => {

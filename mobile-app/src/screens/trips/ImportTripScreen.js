@@ -61,7 +61,14 @@ function ImportForm({ vehicle, tourId, frame, file: { trip, places }, saveTrip }
           )}
         />
       </HeroCard>
-      <FormField form={form} name="isOffOdometer" as={ChipsField} label={t('gpx.counts.question', { name: vehicle.model })} hint={t('gpx.counts.hint')} options={answers} />
+      <FormField
+        form={form}
+        name="isOffOdometer"
+        as={ChipsField}
+        label={t('gpx.counts.question', { name: vehicle.model })}
+        hint={t('gpx.counts.hint')}
+        options={answers}
+      />
       {trip.isUntimed && <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />}
     </FormScreen>
   );
@@ -77,7 +84,12 @@ function ImportTrip(props) {
       {file?.problem && <Banner tone="bad" message={t(`gpx.problems.${file.problem}`)} />}
       {file?.twin && (
         <Banner tone="link" message={t('gpx.twin')}>
-          <Button small kind="outline" label={t('gpx.openTwin')} onPress={() => navigation.replace('TripDetail', { id: file.twin.id })} />
+          <Button
+            small
+            kind="outline"
+            label={t('gpx.openTwin')}
+            onPress={() => navigation.replace('TripDetail', { id: file.twin.id })}
+          />
         </Banner>
       )}
       <EmptyState icon={FileDown} title={t('gpx.empty.title')} message={t('gpx.empty.message')} />

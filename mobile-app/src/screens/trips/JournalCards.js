@@ -64,7 +64,10 @@ export function TripCard({ trip }) {
       title={tripTitle(t, trip, vehicle)}
       about={dotted(format.weekdayDate(trip.date), vehicle?.model, count && t('places.count', { count }))}
       distanceKm={trip.distanceKm}
-      figures={dotted(trip.movingSeconds && format.duration(trip.movingSeconds), roughInr(format, tripCost(trip, vehicle).estCostInr))}
+      figures={dotted(
+        trip.movingSeconds && format.duration(trip.movingSeconds),
+        roughInr(format, tripCost(trip, vehicle).estCostInr),
+      )}
       lines={lines}
       icon={trip.isManual ? PencilLine : Route}
       onPress={() => navigation.navigate('TripDetail', { id: trip.id })}
@@ -82,7 +85,11 @@ export function TourCard({ tour }) {
       testID="tour-card"
       id={tour.id}
       title={tour.title}
-      about={trips.length ? dotted(t('tour.length', { count: days }), format.date(trips[0].date), models) : t('tour.empty.title')}
+      about={
+        trips.length
+          ? dotted(t('tour.length', { count: days }), format.date(trips[0].date), models)
+          : t('tour.empty.title')
+      }
       distanceKm={distanceKm}
       figures={spending.totalInr > 0 && t('tour.spent', { amount: format.inr(spending.totalInr) })}
       lines={lines}

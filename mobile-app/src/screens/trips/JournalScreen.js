@@ -89,7 +89,9 @@ export default function JournalScreen({ navigation }) {
         </HeroCard>
       )}
       <Row wrap>
-        {vehicles.length > 1 && <VehiclePicker vehicles={vehicles} value={vehicleId} onChange={setPickedId} noneLabel={t('allVehicles')} />}
+        {vehicles.length > 1 && (
+          <VehiclePicker vehicles={vehicles} value={vehicleId} onChange={setPickedId} noneLabel={t('allVehicles')} />
+        )}
         <Chip icon={MapPin} label={t('places.title')} onPress={() => navigation.navigate('SavedPlaces')} />
       </Row>
     </>

@@ -46,7 +46,11 @@ export default function LiveNotice({ isSilent, parkedAt, onEndAt }) {
   }
   if (parkedAt && parkedAt !== standstillSeen) {
     return (
-      <Banner icon={SquareParking} title={t('notice.standstill.title')} message={t('live.standstill', { time: timeAndDay(format, parkedAt) })}>
+      <Banner
+        icon={SquareParking}
+        title={t('notice.standstill.title')}
+        message={t('live.standstill', { time: timeAndDay(format, parkedAt) })}
+      >
         {endThere(parkedAt)}
         {keepGoing(() => setStandstillSeen(parkedAt))}
       </Banner>

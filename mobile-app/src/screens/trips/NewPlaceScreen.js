@@ -23,7 +23,13 @@ function NewPlace({ trip, navigation }) {
   const givenShare = Number(useRoute().params.share);
 
   const form = useEntryForm({
-    initial: { category: 'restaurant', name: null, note: null, amountInr: null, share: givenShare >= 0 && givenShare <= 1 ? givenShare : 1 },
+    initial: {
+      category: 'restaurant',
+      name: null,
+      note: null,
+      amountInr: null,
+      share: givenShare >= 0 && givenShare <= 1 ? givenShare : 1,
+    },
     fields: FIELDS,
     inputs: { amountInr: useFormat().inputs.amount },
     async onSubmit({ share, amountInr, ...place }) {
@@ -41,7 +47,9 @@ function NewPlace({ trip, navigation }) {
       {track.isLoading && <Loading />}
       {track.data && <FormField form={form} name="share" as={PositionField} trip={trip} track={track.data} />}
       <PlaceFields form={form} onCategory={(category) => category in BILL_AT || form.fill('amountInr', null)} />
-      {takesBill && <FormField form={form} name="amountInr" label={t('bills.optional')} prefix="₹" inputMode="decimal" />}
+      {takesBill && (
+        <FormField form={form} name="amountInr" label={t('bills.optional')} prefix="₹" inputMode="decimal" />
+      )}
     </FormScreen>
   );
 }

@@ -23,5 +23,7 @@ export default function OpenInMaps({ place }) {
   const { openInBrowser } = useServices();
   if (!isPosition(place)) return null;
   const open = () => openInBrowser(mapsUrl(place)).catch(() => toast.error(t('places.noMapsApp')));
-  return <IconButton icon={MapPinned} color="link" label={t('places.openInMaps', { name: place.name })} onPress={open} />;
+  return (
+    <IconButton icon={MapPinned} color="link" label={t('places.openInMaps', { name: place.name })} onPress={open} />
+  );
 }

@@ -25,7 +25,8 @@ function PlaceForm({ navigation, place, trip }) {
   const form = useEntryForm({
     initial: { category, name, note, share: null },
     fields: RECORD_TYPES.savedPlace.fields,
-    onSubmit: (_, { share, ...set }) => saveAndLeave({ set: { ...set, ...(track && share !== undefined && spotAlong(trip, track.trail, share)) } }),
+    onSubmit: (_, { share, ...set }) =>
+      saveAndLeave({ set: { ...set, ...(track && share !== undefined && spotAlong(trip, track.trail, share)) } }),
   });
   const erase = () => saveAndLeave({ delete: true }, { message: t('places.deleted'), undoable: true });
 

@@ -36,7 +36,10 @@ export function HaltChips({ trip, trail, onPick }) {
       <Row wrap>
         {halts.map(({ middle, seconds }) => {
           const share = middle.metres / trail.at(-1).metres || 0;
-          const label = dotted(format.duration(seconds), t('places.haltAt', { distance: format.distance(trip.distanceKm * share) }));
+          const label = dotted(
+            format.duration(seconds),
+            t('places.haltAt', { distance: format.distance(trip.distanceKm * share) }),
+          );
           return <Chip key={middle.ts} label={label} onPress={() => onPick(share)} />;
         })}
       </Row>
@@ -53,8 +56,19 @@ export default function PositionField({ trip, track: { trail, lines }, place, va
   const savedShare = useMemo(() => (savedAt ? shareNearest(trail, savedAt) : 0), [trail, savedAt]);
   return (
     <>
-      <RouteCard height={180} lines={lines} places={others} marker={value === null ? savedAt : pointAlong(trail, value)}>
-        <RouteSlider trip={trip} trail={trail} label={t('places.position')} value={value ?? savedShare} onChange={onChange} />
+      <RouteCard
+        height={180}
+        lines={lines}
+        places={others}
+        marker={value === null ? savedAt : pointAlong(trail, value)}
+      >
+        <RouteSlider
+          trip={trip}
+          trail={trail}
+          label={t('places.position')}
+          value={value ?? savedShare}
+          onChange={onChange}
+        />
       </RouteCard>
       <HaltChips trip={trip} trail={trail} onPick={onChange} />
     </>

@@ -24,7 +24,14 @@ export function RouteControls({ children }) {
 }
 
 /** A slider along a trip's trail, with how far and when that was. `leading` goes before it. */
-export function RouteSlider({ trip, trail, leading, distanceKm = trip.distanceKm, onPhone = phoneClockFor(trail, trip), ...slider }) {
+export function RouteSlider({
+  trip,
+  trail,
+  leading,
+  distanceKm = trip.distanceKm,
+  onPhone = phoneClockFor(trail, trip),
+  ...slider
+}) {
   const styles = useStyles();
   const format = useFormat();
   return (

@@ -38,17 +38,25 @@ function CardSender({ query, photoIds, moreActions, ...card }) {
   ];
 
   async function send() {
-    const uri = await captureRef(view, { format: 'png', result: Platform.select({ web: 'data-uri', default: 'tmpfile' }) });
+    const uri = await captureRef(view, {
+      format: 'png',
+      result: Platform.select({ web: 'data-uri', default: 'tmpfile' }),
+    });
     await shareFile({ uri, name: 'pahiya-trip-story.png', mimeType: 'image/png', title: card.title });
   }
 
   return (
-    <Screen title={t('card.open')} footer={card.story && <Button icon={Share2} label={t('card.send')} onPress={() => attempt(send())} />}>
+    <Screen
+      title={t('card.open')}
+      footer={card.story && <Button icon={Share2} label={t('card.send')} onPress={() => attempt(send())} />}
+    >
       <QueryState query={query} namespace="community">
         <View style={styles.frame}>
           <ShareCard ref={view} photoId={photoId} {...card} />
         </View>
-        {photoIds.length > 0 && <ChipsField label={t('card.picture')} options={pictures} value={photoId} onChange={setPhotoId} />}
+        {photoIds.length > 0 && (
+          <ChipsField label={t('card.picture')} options={pictures} value={photoId} onChange={setPhotoId} />
+        )}
         {Boolean(card.story?.route) && (
           <Text variant="small" color="quiet" align="center">
             {t('community:story.trimmed')}
@@ -69,13 +77,22 @@ function OwnCard({ tour, trips, days, navigation }) {
   const vehicle = useRecord('vehicle', first.vehicleId);
   const suggested = useSuggestedTitle(trips);
   const subject = tour ? { tourId: tour.id } : { tripId: first.id };
-  const query = useQuery({ queryKey: ['ownStory', subject], queryFn: () => ownStory(account, subject, trips), staleTime: Infinity, gcTime: 0 });
+  const query = useQuery({
+    queryKey: ['ownStory', subject],
+    queryFn: () => ownStory(account, subject, trips),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
   return (
     <CardSender
       query={query}
       story={query.data}
       title={tour?.title || first.title || suggested || tripTitle(t, first, vehicle)}
-      byline={dotted(tour ? t('tour.days', { count: days }) : format.date(first.date), vehicle?.model, handle && `@${handle}`)}
+      byline={dotted(
+        tour ? t('tour.days', { count: days }) : format.date(first.date),
+        vehicle?.model,
+        handle && `@${handle}`,
+      )}
       photoIds={[...new Set(trips.flatMap(({ photoIds }) => photoIds))]}
       vehicleType={vehicle?.type}
       moreActions={<Button kind="outline" label={t('share')} onPress={() => navigation.navigate('Compose', subject)} />}

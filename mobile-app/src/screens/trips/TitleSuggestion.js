@@ -13,7 +13,12 @@ export default function TitleSuggestion({ form, trips }) {
   if (!title || hasTitle) return null;
   return (
     <Row>
-      <Chip icon={Signpost} label={title} aria-label={t('titles.use', { title })} onPress={() => form.api.setFieldValue('title', title)} />
+      <Chip
+        icon={Signpost}
+        label={title}
+        aria-label={t('titles.use', { title })}
+        onPress={() => form.api.setFieldValue('title', title)}
+      />
     </Row>
   );
 }

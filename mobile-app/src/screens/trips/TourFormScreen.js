@@ -39,7 +39,13 @@ function TripChecklist({ trips, value, onChange }) {
   if (!trips.length) return null;
   return (
     <FieldFrame label={t('tour.trips')}>
-      {range.from > 0 && <Button kind="link" label={t('tour.later')} onPress={() => setRange({ ...range, from: Math.max(0, range.from - PAGE) })} />}
+      {range.from > 0 && (
+        <Button
+          kind="link"
+          label={t('tour.later')}
+          onPress={() => setRange({ ...range, from: Math.max(0, range.from - PAGE) })}
+        />
+      )}
       <RowCard>
         {trips.slice(range.from, range.to).map((trip) => {
           const isTicked = value.includes(trip.id);
@@ -57,7 +63,9 @@ function TripChecklist({ trips, value, onChange }) {
           );
         })}
       </RowCard>
-      {range.to < trips.length && <Button kind="link" label={t('tour.earlier')} onPress={() => setRange({ ...range, to: range.to + PAGE })} />}
+      {range.to < trips.length && (
+        <Button kind="link" label={t('tour.earlier')} onPress={() => setRange({ ...range, to: range.to + PAGE })} />
+      )}
     </FieldFrame>
   );
 }
@@ -76,13 +84,20 @@ function TourForm({ tour, firstTripId, navigation }) {
   const tripsAmong = (ids) => freeTrips.filter(({ id }) => ids.includes(id)).reverse();
 
   const form = useEntryForm({
-    initial: { title: tour?.title ?? null, notes: tour?.notes ?? null, tripIds: firstTripId ? [firstTripId] : idsBefore },
+    initial: {
+      title: tour?.title ?? null,
+      notes: tour?.notes ?? null,
+      tripIds: firstTripId ? [firstTripId] : idsBefore,
+    },
     fields: RECORD_TYPES.tour.fields,
     async onSubmit({ tripIds, ...values }, { tripIds: _, ...changed }) {
       const id = tour?.id ?? newId();
       // A trip may have been deleted elsewhere while the form was open.
       const stillHere = (ids) => tripsAmong(ids).map((trip) => trip.id);
-      const ops = [{ type: 'tour', id, set: tour ? changed : values }, ...tourMemberOps(id, stillHere(idsBefore), stillHere(tripIds))];
+      const ops = [
+        { type: 'tour', id, set: tour ? changed : values },
+        ...tourMemberOps(id, stillHere(idsBefore), stillHere(tripIds)),
+      ];
       if (!(await save(ops))) return;
       if (tour) navigation.goBack();
       else navigation.replace('Tour', { id });
@@ -101,10 +116,25 @@ function TourForm({ tour, firstTripId, navigation }) {
 
   return (
     <FormScreen form={form} title={t(tour ? 'tour.edit' : 'tour.new')} submitLabel={t('tour.save')}>
-      <FormField form={form} name="title" label={t('places.name')} placeholder={t('tour.nameHint')} autoCapitalize="words" required />
+      <FormField
+        form={form}
+        name="title"
+        label={t('places.name')}
+        placeholder={t('tour.nameHint')}
+        autoCapitalize="words"
+        required
+      />
       <TitleSuggestion form={form} trips={tripsAmong(tickedIds)} />
       <FormField form={form} name="notes" label={t('fields.notes')} multiline />
-      {tour && <Button small kind="plain" icon={Ungroup} label={t(trips.length ? 'tour.ungroup.action' : 'tour.erase.action')} onPress={ungroup} />}
+      {tour && (
+        <Button
+          small
+          kind="plain"
+          icon={Ungroup}
+          label={t(trips.length ? 'tour.ungroup.action' : 'tour.erase.action')}
+          onPress={ungroup}
+        />
+      )}
       <FormField form={form} name="tripIds" as={TripChecklist} trips={freeTrips} />
     </FormScreen>
   );
@@ -112,5 +142,9 @@ function TourForm({ tour, firstTripId, navigation }) {
 
 export default function TourFormScreen({ navigation, route: { params = {} } }) {
   const tour = useRecord('tour', params.id);
-  return params.id && !tour ? <GoneScreen /> : <TourForm tour={tour} firstTripId={params.tripId} navigation={navigation} />;
+  return params.id && !tour ? (
+    <GoneScreen />
+  ) : (
+    <TourForm tour={tour} firstTripId={params.tripId} navigation={navigation} />
+  );
 }

@@ -12,5 +12,12 @@ export default function TourRow({ trip }) {
   const tour = useRecord('tour', trip.tourId);
   const addToTour = useAddToTour(trip);
   if (!tour) return <ListRow icon={Route} title={t('tour.add')} subtitle={t('tour.about')} onPress={addToTour} />;
-  return <ListRow icon={Route} title={tour.title} subtitle={t('tour.partOf')} onPress={() => navigation.navigate('Tour', { id: tour.id }, { pop: true })} />;
+  return (
+    <ListRow
+      icon={Route}
+      title={tour.title}
+      subtitle={t('tour.partOf')}
+      onPress={() => navigation.navigate('Tour', { id: tour.id }, { pop: true })}
+    />
+  );
 }

@@ -47,7 +47,9 @@ function DayRow({ trip, day, onPress }) {
       testID="tour-day"
       leading={
         <View style={styles.day}>
-          <Text variant="strong" color="link">{day}</Text>
+          <Text variant="strong" color="link">
+            {day}
+          </Text>
         </View>
       }
       title={trip.title || suggested || tripTitle(t, trip, tables.vehicle.get(trip.vehicleId))}
@@ -66,7 +68,9 @@ function DayRow({ trip, day, onPress }) {
 function TourHero({ days, models, distanceKm, spending: { totalInr, kinds } }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
-  const byKind = kinds.map(({ category, amountInr }) => `${paymentKind(t, category).toLowerCase()} ${format.inr(amountInr)}`);
+  const byKind = kinds.map(
+    ({ category, amountInr }) => `${paymentKind(t, category).toLowerCase()} ${format.inr(amountInr)}`,
+  );
   return (
     <HeroCard>
       <Figure
@@ -74,7 +78,11 @@ function TourHero({ days, models, distanceKm, spending: { totalInr, kinds } }) {
         size="figure"
         label={dotted(t('tour.days', { count: days }), models)}
         value={format.distance(distanceKm, 0)}
-        note={totalInr ? `${t('tour.spent', { amount: format.inr(totalInr) })}: ${byKind.join(', ')}` : t('tour.nothingSpent')}
+        note={
+          totalInr
+            ? `${t('tour.spent', { amount: format.inr(totalInr) })}: ${byKind.join(', ')}`
+            : t('tour.nothingSpent')
+        }
       />
     </HeroCard>
   );
@@ -89,7 +97,9 @@ function Tour({ tour, navigation }) {
   const { places } = usePlacesOf(trips);
   const open = (screen, params) => () => navigation.navigate(screen, params);
   const nextTrip = { tourId: tour.id, ...(trips.length && { vehicleId: trips.at(-1).vehicleId }) };
-  const startLabel = t(trips.at(-1)?.date === today ? 'tour.continueDay' : 'tour.startDay', { day: tourDayOf(trips, today) });
+  const startLabel = t(trips.at(-1)?.date === today ? 'tour.continueDay' : 'tour.startDay', {
+    day: tourDayOf(trips, today),
+  });
 
   return (
     <Screen
@@ -97,20 +107,35 @@ function Tour({ tour, navigation }) {
       actions={
         <>
           <IconButton icon={Pencil} label={t('tour.edit')} onPress={open('TourForm', { id: tour.id })} />
-          {trips.length > 0 && <IconButton icon={Share2} label={t('card.open')} onPress={open('ShareCard', { tourId: tour.id })} />}
+          {trips.length > 0 && (
+            <IconButton icon={Share2} label={t('card.open')} onPress={open('ShareCard', { tourId: tour.id })} />
+          )}
         </>
       }
-      footer={isTourUnderWay(trips, today) && <Button icon={Navigation} label={startLabel} onPress={open('TripStart', nextTrip)} />}
+      footer={
+        isTourUnderWay(trips, today) && (
+          <Button icon={Navigation} label={startLabel} onPress={open('TripStart', nextTrip)} />
+        )
+      }
     >
       {lines.length > 0 && (
         <Card style={styles.map}>
           <RouteDrawing overview lines={lines} places={stops} style={styles.route} />
         </Card>
       )}
-      {trips.length ? <TourHero {...figures} /> : <EmptyState icon={Route} title={t('tour.empty.title')} message={t('tour.empty.message')} />}
+      {trips.length ? (
+        <TourHero {...figures} />
+      ) : (
+        <EmptyState icon={Route} title={t('tour.empty.title')} message={t('tour.empty.message')} />
+      )}
       <RowCard>
         {trips.map((trip) => (
-          <DayRow key={trip.id} trip={trip} day={tourDayOf(trips, trip.date)} onPress={open('TripDetail', { id: trip.id })} />
+          <DayRow
+            key={trip.id}
+            trip={trip}
+            day={tourDayOf(trips, trip.date)}
+            onPress={open('TripDetail', { id: trip.id })}
+          />
         ))}
       </RowCard>
       {Boolean(tour.notes) && (
@@ -137,5 +162,12 @@ export default function TourScreen({ navigation, route }) {
 const useStyles = makeStyles((colors) => ({
   map: { padding: 0 },
   route: { height: 220 },
-  day: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm, backgroundColor: colors.tint },
+  day: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    backgroundColor: colors.tint,
+  },
 }));

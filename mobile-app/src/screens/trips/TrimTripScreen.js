@@ -34,9 +34,15 @@ function Trimmer({ trip, track: { points, trail, lines }, navigation }) {
 
   async function trim() {
     if (shares === opened) return navigation.goBack();
-    const set = trimmedTrip(trip, points, { fromTs: cutAt(ends[0], trip.pointsFrom, 0), untilTs: cutAt(ends[1], trip.pointsUntil, 1) });
+    const set = trimmedTrip(trip, points, {
+      fromTs: cutAt(ends[0], trip.pointsFrom, 0),
+      untilTs: cutAt(ends[1], trip.pointsUntil, 1),
+    });
     if (!set) return toast.error(t('trim.tooShort'));
-    return (await save([{ type: 'trip', id: trip.id, set }], { message: t('trim.done'), undoable: true })) && navigation.goBack();
+    return (
+      (await save([{ type: 'trip', id: trip.id, set }], { message: t('trim.done'), undoable: true })) &&
+      navigation.goBack()
+    );
   }
 
   return (
@@ -49,7 +55,11 @@ function Trimmer({ trip, track: { points, trail, lines }, navigation }) {
             trail={trail}
             distanceKm={wholeM / 1000}
             onPhone={phoneClockFor(counted, trip)}
-            leading={<Text variant="tag" style={styles.name}>{name}</Text>}
+            leading={
+              <Text variant="tag" style={styles.name}>
+                {name}
+              </Text>
+            }
             label={name}
             value={shares[id]}
             onChange={(share) => setShares({ ...shares, [id]: share })}
@@ -57,7 +67,12 @@ function Trimmer({ trip, track: { points, trail, lines }, navigation }) {
         ))}
       </RouteCard>
       <HeroCard>
-        <Figure size="figure" label={t('trim.left')} value={format.distance((Math.max(0, shares.end - shares.start) * wholeM) / 1000)} note={t('trim.about')} />
+        <Figure
+          size="figure"
+          label={t('trim.left')}
+          value={format.distance((Math.max(0, shares.end - shares.start) * wholeM) / 1000)}
+          note={t('trim.about')}
+        />
       </HeroCard>
     </Screen>
   );

@@ -18,7 +18,11 @@ function TripBillForm({ navigation, bill: { id, tripId, category, amountInr = nu
   const { t } = useTranslation('trips');
   const save = useFormSave();
   const newId = useNewId();
-  const options = TRIP_BILL_CATEGORIES.map((value) => ({ value, label: paymentKind(t, value), icon: PAYMENT_ICONS[value] }));
+  const options = TRIP_BILL_CATEGORIES.map((value) => ({
+    value,
+    label: paymentKind(t, value),
+    icon: PAYMENT_ICONS[value],
+  }));
 
   async function saveAndLeave(op, saving) {
     if (await save([{ type: 'tripBill', id: id ?? newId(), ...op }], saving)) navigation.goBack();
@@ -38,7 +42,15 @@ function TripBillForm({ navigation, bill: { id, tripId, category, amountInr = nu
       submitLabel={t('bills.save')}
       actions={id && <IconButton icon={Trash} color="bad" label={t('bills.delete')} onPress={erase} />}
     >
-      <FormField form={form} name="amountInr" label={t('bills.amount')} prefix="₹" inputMode="decimal" autoFocus={!id} required />
+      <FormField
+        form={form}
+        name="amountInr"
+        label={t('bills.amount')}
+        prefix="₹"
+        inputMode="decimal"
+        autoFocus={!id}
+        required
+      />
       <FormField form={form} name="category" as={ChipsField} label={t('places.category')} options={options} />
       <FormField form={form} name="note" label={t('places.note')} hint={t('bills.private')} />
     </FormScreen>

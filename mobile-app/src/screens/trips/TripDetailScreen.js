@@ -71,10 +71,24 @@ function TripDetail({ trip, vehicle, navigation }) {
       <TripSpending trip={trip} />
       <RowCard>
         <TourRow trip={trip} />
-        {Boolean(trip.route) && <ListRow icon={Scissors} title={t('trim.title')} subtitle={t('trim.when')} onPress={open('TrimTrip', { id: trip.id })} />}
-        {Boolean(trip.route) && <ListRow icon={FileUp} title={t('gpx.send')} subtitle={t('gpx.sendAbout')} onPress={sendGpx} />}
+        {Boolean(trip.route) && (
+          <ListRow
+            icon={Scissors}
+            title={t('trim.title')}
+            subtitle={t('trim.when')}
+            onPress={open('TrimTrip', { id: trip.id })}
+          />
+        )}
+        {Boolean(trip.route) && (
+          <ListRow icon={FileUp} title={t('gpx.send')} subtitle={t('gpx.sendAbout')} onPress={sendGpx} />
+        )}
       </RowCard>
-      <Button kind="outline" icon={Share2} label={t('share')} onPress={open('Compose', { kind: 'tripStory', tripId: trip.id })} />
+      <Button
+        kind="outline"
+        icon={Share2}
+        label={t('share')}
+        onPress={open('Compose', { kind: 'tripStory', tripId: trip.id })}
+      />
     </Screen>
   );
 }

@@ -36,7 +36,12 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
       ...(reading && tripReadings(trip, reading)),
     },
     fields: { ...READING_FIELDS, ...DURATION_FIELDS },
-    inputs: { fromKm: format.inputs.distance, toKm: format.inputs.distance, hours: format.inputs.number, minutes: format.inputs.number },
+    inputs: {
+      fromKm: format.inputs.distance,
+      toKm: format.inputs.distance,
+      hours: format.inputs.number,
+      minutes: format.inputs.number,
+    },
     check: (values) => reading && checkReadings(values, t, format),
     fuelTypeOf: ({ vehicleId }) => (vehicleId === trip.vehicleId && trip.fuelType) || vehicle.fuelType,
     async onSubmit(values, { fromKm, toKm, hours, minutes, ...changed }) {
@@ -85,7 +90,9 @@ function TripForm({ trip, vehicle: savedVehicle, navigation }) {
       )}
       {trip.isManual && <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} />}
       {trip.isManual && <JourneyFields form={form} />}
-      {Boolean(trip.importKey) && <FormField form={form} name="isOffOdometer" as={SwitchField} label={t('gpx.offOdometer')} />}
+      {Boolean(trip.importKey) && (
+        <FormField form={form} name="isOffOdometer" as={SwitchField} label={t('gpx.offOdometer')} />
+      )}
       <CostFields form={form} vehicle={vehicle} trip={vehicle.id === trip.vehicleId ? trip : undefined} asksMileage />
     </FormScreen>
   );

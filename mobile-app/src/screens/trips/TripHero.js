@@ -13,9 +13,10 @@ export default function TripHero({ trip, vehicle, children }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const hasClock = !trip.isManual && !trip.isUntimed;
-  const time = !hasClock && !trip.movingSeconds
-    ? { timeLabel: t('fields.date'), time: format.day(trip.date) }
-    : { timeLabel: t('movingTime'), time: format.duration(trip.movingSeconds) };
+  const time =
+    !hasClock && !trip.movingSeconds
+      ? { timeLabel: t('fields.date'), time: format.day(trip.date) }
+      : { timeLabel: t('movingTime'), time: format.duration(trip.movingSeconds) };
   const day = format.weekdayDate(trip.date);
   const when = hasClock ? `${day}, ${format.time(trip.startedAt)}` : trip.movingSeconds > 0 && day;
   const ends = trip.title && trip.origin && trip.destination && tripTitle(t, { ...trip, title: null });
@@ -25,7 +26,13 @@ export default function TripHero({ trip, vehicle, children }) {
       <TripFigures trip={trip} vehicle={vehicle} {...time} />
       <Row between>
         <Text variant="small" color="quiet">
-          {dotted(ends, when, trip.isManual && t('manual.entered'), vehicle.model, trip.isOffOdometer && t('gpx.offOdometer'))}
+          {dotted(
+            ends,
+            when,
+            trip.isManual && t('manual.entered'),
+            vehicle.model,
+            trip.isOffOdometer && t('gpx.offOdometer'),
+          )}
         </Text>
         <SyncMark id={trip.id} />
       </Row>

@@ -59,7 +59,12 @@ export default function TripLiveScreen({ navigation }) {
   if (trip) {
     return (
       <Scheme value="dark">
-        <LiveTrip trip={trip} recording={recording} onStop={stop} onEndAt={(untilTs) => end({ keepShort: true, untilTs })} />
+        <LiveTrip
+          trip={trip}
+          recording={recording}
+          onStop={stop}
+          onEndAt={(untilTs) => end({ keepShort: true, untilTs })}
+        />
       </Scheme>
     );
   }

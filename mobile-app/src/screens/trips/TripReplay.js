@@ -21,13 +21,26 @@ export default function TripReplay({ trip, track, places }) {
   const marker = trail && share !== null ? pointAlong(trail, share) : null;
   const excuse = track.isFetching ? 'loading' : track.error ? 'failed' : 'waiting';
   const playButton = (
-    <IconButton icon={isPlaying ? Pause : Play} color="link" filled label={t(isPlaying ? 'replay.pause' : 'replay.play')} onPress={toggle} />
+    <IconButton
+      icon={isPlaying ? Pause : Play}
+      color="link"
+      filled
+      label={t(isPlaying ? 'replay.pause' : 'replay.play')}
+      onPress={toggle}
+    />
   );
 
   return (
     <RouteCard lines={lines} places={places} marker={marker}>
       {trail ? (
-        <RouteSlider trip={trip} trail={trail} leading={playButton} label={t('replay.scrub')} value={share ?? 0} onChange={seek} />
+        <RouteSlider
+          trip={trip}
+          trail={trail}
+          leading={playButton}
+          label={t('replay.scrub')}
+          value={share ?? 0}
+          onChange={seek}
+        />
       ) : (
         <RouteControls>
           <Text variant="small" color="quiet" grow>
@@ -38,7 +51,13 @@ export default function TripReplay({ trip, track, places }) {
       )}
       {marker && (
         <RouteControls>
-          <Button grow kind="link" icon={MapPinPlus} label={t('places.addHere')} onPress={() => navigation.navigate('NewPlace', { id: trip.id, share: String(share) })} />
+          <Button
+            grow
+            kind="link"
+            icon={MapPinPlus}
+            label={t('places.addHere')}
+            onPress={() => navigation.navigate('NewPlace', { id: trip.id, share: String(share) })}
+          />
         </RouteControls>
       )}
     </RouteCard>

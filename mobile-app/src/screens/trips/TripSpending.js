@@ -30,7 +30,11 @@ export default function TripSpending({ trip }) {
   return (
     <>
       <SectionTitle title={t('bills.heading')}>
-        {totalInr > 0 && <Text testID="trip-spent" variant="heading">{format.inr(totalInr)}</Text>}
+        {totalInr > 0 && (
+          <Text testID="trip-spent" variant="heading">
+            {format.inr(totalInr)}
+          </Text>
+        )}
       </SectionTitle>
       <TripFuelButton trip={trip} />
       {others.length > 0 && (

@@ -1,0 +1,3 @@
+export default {
+  ShareCard: () => require('../../screens/trips/ShareCardScreen').default,
+};
