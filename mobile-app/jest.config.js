@@ -1,5 +1,5 @@
 // These ship untranspiled, on top of the ones that jest-expo already knows.
-const UNTRANSPILED = ['lucide-react-native', 'sonner-native', '@shopify/flash-list', '@gorhom', 'uuid'];
+const UNTRANSPILED = ['lucide-react-native', 'sonner-native', '@shopify/flash-list', '@gorhom', 'saxen', 'uuid'];
 
 function projectFor(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);

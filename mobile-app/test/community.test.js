@@ -39,6 +39,7 @@ test('pulling the feed down refreshes it, and a story card goes to other apps as
   expect(await screen.findByLabelText('Like, 9')).toBeOnTheScreen();
 
   await press('Send to other apps');
+  await press('Send this card');
   expect(captureRef).toHaveBeenCalledWith({ current: expect.anything() }, { format: 'png', result: 'tmpfile' });
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/card.png', expect.objectContaining({ mimeType: 'image/png' }));
 });

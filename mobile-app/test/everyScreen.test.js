@@ -7,9 +7,12 @@ import { record, renderApp, USER } from './support/renderApp';
 
 const vehicle = record('vehicle', { odometerKm: 9600, mileageKmpl: 18, plate: 'MH12AB1234' });
 const own = (type, set) => record(type, { vehicleId: vehicle.id, ...set });
-const [trip, album] = [own('trip'), own('album')];
+const tripsTour = record('tour');
+const trip = own('trip', { tourId: tripsTour.id });
+const album = own('album');
 const records = [
   vehicle,
+  tripsTour,
   trip,
   album,
   record('savedPlace', { tripId: trip.id }),

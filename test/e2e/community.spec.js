@@ -154,8 +154,11 @@ test('a trip story is previewed as others will see it, and its card goes out as 
   await expect(preview).toContainText('1 place · Swift');
   const [distance] = /[\d.]+ km/.exec(await preview.innerText());
 
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Send to other apps').click()]);
+  await button(page, 'Send to other apps').click();
+  await expect(page.getByTestId('share-card')).toContainText(distance);
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Send this card').click()]);
   expect(download.suggestedFilename()).toBe('pahiya-trip-story.png');
+  await button(page, 'Back').click();
   await button(page, 'Post').click();
   await expect(field(page, 'Add a comment')).toBeVisible();
   const [post] = await itemsOf(await server.signUp(), `/posts?authorId=${owner.id}`);

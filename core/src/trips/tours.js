@@ -13,6 +13,10 @@ export const tripsOfTour = (tripTable, tourId) =>
     .filter(({ status }) => FINISHED_TRIP_STATUSES.includes(status))
     .sort((a, b) => compareDates(a.date, b.date) || compareDates(a.startedAt, b.startedAt));
 
+/** The trips that a story of a `{ tripId }` or a `{ tourId }` shows. */
+export const storyTrips = (tripTable, { tripId, tourId }) =>
+  tourId ? tripsOfTour(tripTable, tourId) : [tripTable?.get(tripId)].filter(Boolean);
+
 /** Which day of a tour a date is. Rest days count, and two trips of one date share a day. */
 export const tourDayOf = (trips, date) => (trips.length ? daysBetween(trips[0].date, date) + 1 : 1);
 

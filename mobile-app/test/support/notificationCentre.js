@@ -44,6 +44,7 @@ export const expoNotifications = {
   getPresentedNotificationsAsync: async () => centre.shown.map((request) => ({ request })),
   cancelScheduledNotificationAsync: async (id) => centre.held.delete(id),
   cancelAllScheduledNotificationsAsync: async () => centre.held.clear(),
+  dismissNotificationAsync: async (id) => (centre.shown = centre.shown.filter(({ identifier }) => identifier !== id)),
   dismissAllNotificationsAsync: async () => (centre.shown = []),
   getLastNotificationResponse: () => centre.lastResponse,
   clearLastNotificationResponse: () => (centre.lastResponse = null),

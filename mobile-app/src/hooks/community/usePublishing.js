@@ -1,33 +1,47 @@
+import { storyTrips } from '@pahiya/core/trips';
 import { useQuery } from '@tanstack/react-query';
 import { ApiFailure } from '../../api/request';
-import { tripIn, uploadTracks } from '../../offline/trips/trackTransfer';
+import { ownStory, storyUrl } from '../../offline/trips/ownStory';
+import { uploadTracks } from '../../offline/trips/trackTransfer';
 import usePhotosOnServer from '../photos/usePhotosOnServer';
 import { useAccount } from '../useAccount';
 import { useCommunityActions } from './useCommunities';
 import useCommunityCache, { keyOf } from './useCommunityCache';
 
-/** Resolves once the server has a vehicle and a trip as they stand on this device, route included. */
-async function putOnServer(account, { vehicleId, tripId }) {
-  if (!vehicleId && !tripId) return;
+/** Resolves once the server has a vehicle and a trip or tour as they stand on this device, routes included. */
+async function putOnServer(account, { vehicleId, tripId, tourId }) {
+  if (!vehicleId && !tripId && !tourId) return;
   await account.sync();
-  const { changes, failure } = account.state.getState();
-  const isWaiting = changes.some(({ ops }) => ops.some(({ id }) => id === vehicleId || id === tripId));
+  const { changes, failure, tables } = account.state.getState();
+  const trips = storyTrips(tables.trip, { tripId, tourId });
+  const ids = [vehicleId, tourId, ...trips.map(({ id }) => id)];
+  const isWaiting = changes.some(({ ops }) => ops.some(({ id }) => ids.includes(id)));
   if (isWaiting) throw new ApiFailure({ code: failure ?? 'notSynced' });
-  const trip = tripIn(account, tripId);
-  if (trip?.pointCount && !trip.storedPoints) await uploadTracks(account);
+  if (trips.some(({ pointCount, storedPoints }) => pointCount && !storedPoints)) await uploadTracks(account);
 }
 
-/** A trip as others would see it. */
-export function useStoryPreview(tripId) {
+/** A trip or a tour as others would see it. */
+export function useStoryPreview({ tripId, tourId }) {
   const account = useAccount();
   return useQuery({
-    queryKey: keyOf('story', tripId),
-    enabled: Boolean(tripId),
+    queryKey: keyOf('story', tourId ?? tripId),
+    enabled: Boolean(tourId ?? tripId),
     gcTime: 0,
     async queryFn() {
-      await putOnServer(account, { tripId });
-      return account.api.get(`/trips/${tripId}/story`);
+      await putOnServer(account, { tripId, tourId });
+      return account.api.get(storyUrl({ tripId, tourId }));
     },
+  });
+}
+
+/** The same for a card, which needs no network. */
+export function useOwnStory(subject) {
+  const account = useAccount();
+  return useQuery({
+    queryKey: ['ownStory', subject],
+    queryFn: () => ownStory(account, subject),
+    staleTime: Infinity,
+    gcTime: 0,
   });
 }
 

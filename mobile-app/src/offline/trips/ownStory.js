@@ -1,5 +1,5 @@
 import { cutStory } from '@pahiya/core/community';
-import { placesOf, pointsWithin, totalKmOf } from '@pahiya/core/trips';
+import { placesOf, pointsWithin, storyTrips, totalKmOf } from '@pahiya/core/trips';
 import { loadTrack } from './trackTransfer';
 
 const ZONES = 'privacyZones';
@@ -27,13 +27,13 @@ async function cutOnDevice(account, trips) {
 export const storyUrl = ({ tripId, tourId }) => (tourId ? `/tours/${tourId}/story` : `/trips/${tripId}/story`);
 
 /**
- * The story of a `{ tripId }` or `{ tourId }`, which has these trips. The server's cut comes first, since each further
+ * The story of a `{ tripId }` or `{ tourId }`. The server's cut comes first, since each further
  * circle drawn over a home tells a little more of where it is.
  */
-export function ownStory(account, subject, trips) {
-  const isOnServer =
-    !account.state.getState().changes.length &&
-    trips.every(({ pointCount, storedPoints }) => storedPoints || !pointCount);
+export function ownStory(account, subject) {
+  const { tables, changes } = account.state.getState();
+  const trips = storyTrips(tables.trip, subject);
+  const isOnServer = !changes.length && trips.every(({ pointCount, storedPoints }) => storedPoints || !pointCount);
   const cutHere = () => cutOnDevice(account, trips);
   return isOnServer ? account.api.get(storyUrl(subject), undefined, PATIENCE).catch(cutHere) : cutHere();
 }

@@ -31,9 +31,10 @@ import TripField from './TripField';
 const COUNT_FROM = MAX_POST_LENGTH - 200;
 
 /** A draft can outlive the records that it names. */
-const postFrom = ({ tripId, vehicleId, photoIds, ...values }, tables) => ({
+const postFrom = ({ tripId, tourId, vehicleId, photoIds, ...values }, tables) => ({
   ...values,
   tripId: values.kind === 'tripStory' && tables.trip?.has(tripId) ? tripId : null,
+  tourId: values.kind === 'tripStory' && !tripId && tables.tour?.has(tourId) ? tourId : null,
   vehicleId: tables.vehicle?.has(vehicleId) ? vehicleId : null,
   photoIds: photoIds.filter((id) => tables.photo?.has(id)),
 });
@@ -73,7 +74,7 @@ export default function ComposeForm({ draft, origin: originNow, initial, opensPo
     fields: postFields,
     check(values) {
       const post = postFrom(values, tables);
-      if (post.kind === 'tripStory' && !post.tripId) return { tripId: t('compose.tripNeeded') };
+      if (post.kind === 'tripStory' && !post.tripId && !post.tourId) return { tripId: t('compose.tripNeeded') };
       return { text: !hasContent(post) && t('problems.emptyPost') };
     },
     async onSubmit(values) {
@@ -130,6 +131,7 @@ export default function ComposeForm({ draft, origin: originNow, initial, opensPo
           form={form}
           name="tripId"
           as={TripField}
+          tour={tables.tour?.get(post.tourId)}
           onChange={(id) => form.api.setFieldValue('vehicleId', tables.trip.get(id).vehicleId)}
         />
       )}

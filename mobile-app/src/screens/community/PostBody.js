@@ -20,7 +20,7 @@ import StoryRoute from './StoryRoute';
 const LINES_IN_LISTS = 8;
 
 /** What a post says and shows. In a list it is cut short and `onOpen` leads to the whole of it. */
-export default function PostBody({ post, storyRef, onOpen }) {
+export default function PostBody({ post, onOpen }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const { author, kind, text, photoIds, vehicle, story } = post;
@@ -35,7 +35,7 @@ export default function PostBody({ post, storyRef, onOpen }) {
         <Frame style={styles.words} {...(onOpen && { role: 'link', onPress: onOpen })}>
           {Boolean(text) &&
             (onOpen ? <Text numberOfLines={LINES_IN_LISTS}>{text}</Text> : <LinkedText>{text}</LinkedText>)}
-          {story && <StoryCard ref={storyRef} story={story} vehicle={vehicle} />}
+          {story && <StoryCard story={story} vehicle={vehicle} />}
           {isBuild && vehicle && !photoIds.length && <VehicleArt type={vehicle.type} style={styles.art} />}
         </Frame>
       )}

@@ -13,7 +13,6 @@ import Stack from '../../components/Stack';
 import useAttempt from '../../hooks/community/useAttempt';
 import useContentMenu from '../../hooks/community/useContentMenu';
 import { useLike, usePostActions } from '../../hooks/community/usePosts';
-import useShareCard from '../../hooks/community/useShareCard';
 import { space } from '../../theme';
 import Byline from './Byline';
 import CountButton from './CountButton';
@@ -30,10 +29,10 @@ export default function PostCard({ post, isInCommunity, onGone, onComments, chil
   const attempt = useAttempt();
   const { remove } = usePostActions();
   const { isLiked, likeCount, toggle } = useLike(post);
-  const [storyRef, shareStory] = useShareCard();
   const openMenu = useContentMenu('post', { post, erase: remove, onGone });
   const community = isInCommunity ? null : post.community;
   const open = () => navigation.navigate('Post', { id: post.id });
+  const shareStory = () => navigation.navigate('ShareCard', { postId: post.id });
 
   return (
     <Card role="article" style={styles.card}>
@@ -42,7 +41,7 @@ export default function PostCard({ post, isInCommunity, onGone, onComments, chil
         <IconButton icon={Ellipsis} label={t('menu.post')} onPress={() => openMenu({ ...post, community })} />
       </Byline>
       <StatusBanner content={post} />
-      <PostBody post={post} storyRef={storyRef} onOpen={onGone ? undefined : open} />
+      <PostBody post={post} onOpen={onGone ? undefined : open} />
       <Row>
         <CountButton
           icon={Heart}

@@ -1,3 +1,5 @@
+import { storyTrips } from '@pahiya/core/trips';
+import { useNavigation } from '@react-navigation/native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -13,9 +15,9 @@ import FieldFrame from '../../components/fields/FieldFrame';
 import { PLACE_ICONS } from '../../components/trips/placeIcons';
 import { useCommunity } from '../../hooks/community/useCommunities';
 import { useStoryPreview } from '../../hooks/community/usePublishing';
-import useShareCard from '../../hooks/community/useShareCard';
+import { usePlacesOf } from '../../hooks/trips/usePlaces';
 import { useUser } from '../../hooks/useAccount';
-import { useLinkedRecords, useRecord } from '../../hooks/useRecords';
+import { useRecord, useTables } from '../../hooks/useRecords';
 import Byline from './Byline';
 import PostBody from './PostBody';
 
@@ -50,11 +52,13 @@ export default function PostPreview({ post, onTick }) {
   const author = useUser();
   const vehicle = useRecord('vehicle', post.vehicleId);
   const community = useCommunity(post.communityId).data;
-  const preview = useStoryPreview(post.tripId);
-  const places = useLinkedRecords('savedPlace', 'tripId', post.tripId);
-  const [storyRef, shareStory] = useShareCard();
+  const preview = useStoryPreview(post);
+  const navigation = useNavigation();
+  const { pins } = usePlacesOf(storyTrips(useTables().trip, post));
+  const shareStory = () =>
+    navigation.navigate('ShareCard', post.tourId ? { tourId: post.tourId } : { tripId: post.tripId });
   const cut = preview.data;
-  const hidden = cut?.route ? places.filter(({ id }) => !cut.places.some((place) => place.id === id)) : [];
+  const hidden = cut?.route ? pins.filter(({ id }) => !cut.places.some((place) => place.id === id)) : [];
   const ticked = hidden.filter(({ id }) => post.tickedPlaceIds.includes(id));
   const story = cut && { ...cut, places: [...cut.places, ...ticked] };
 
@@ -63,8 +67,8 @@ export default function PostPreview({ post, onTick }) {
       <SectionTitle title={t('compose.preview')} />
       <Card role="article" aria-label={t('compose.preview')}>
         <Byline author={author} note={[community?.name, t('ago.now')].filter(Boolean).join(' · ')} />
-        <PostBody post={{ ...post, author, story, vehicle: vehicle?.isPublic ? vehicle : null }} storyRef={storyRef} />
-        {Boolean(post.tripId) && (
+        <PostBody post={{ ...post, author, story, vehicle: vehicle?.isPublic ? vehicle : null }} />
+        {Boolean(post.tripId ?? post.tourId) && (
           <QueryState query={preview} namespace="community">
             <Button small kind="outline" icon={Share2} label={t('story.send')} onPress={shareStory} />
           </QueryState>

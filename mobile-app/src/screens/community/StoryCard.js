@@ -1,15 +1,15 @@
 import { decodeRoute } from '@pahiya/core/trips';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Figure from '../../components/Figure';
 import HeroCard from '../../components/HeroCard';
 import RouteDrawing from '../../components/trips/RouteDrawing';
 import useFormat from '../../hooks/useFormat';
 import { radius, space } from '../../theme';
 
-/** A shared trip's figures and line. `ref` is the view that goes to other apps as a picture. */
-export default function StoryCard({ story, vehicle, ref }) {
+/** A shared trip's figures and line. */
+export default function StoryCard({ story, vehicle }) {
   const { t } = useTranslation('community');
   const format = useFormat();
   const figureSize = useWindowDimensions().width < 360 ? 'title' : 'figure';
@@ -22,18 +22,16 @@ export default function StoryCard({ story, vehicle, ref }) {
   ];
 
   return (
-    <View ref={ref} collapsable={false}>
-      <HeroCard style={styles.card}>
-        <Figure
-          grow
-          size={distanceKm ? figureSize : 'heading'}
-          label={t('kinds.tripStory')}
-          value={distanceKm ? format.distance(distanceKm) : t('story.short')}
-          note={facts.filter(Boolean).join(' · ')}
-        />
-        {lines.length > 0 && <RouteDrawing thumbnail lines={lines} places={places} style={styles.route} />}
-      </HeroCard>
-    </View>
+    <HeroCard style={styles.card}>
+      <Figure
+        grow
+        size={distanceKm ? figureSize : 'heading'}
+        label={t('kinds.tripStory')}
+        value={distanceKm ? format.distance(distanceKm) : t('story.short')}
+        note={facts.filter(Boolean).join(' · ')}
+      />
+      {lines.length > 0 && <RouteDrawing thumbnail lines={lines} places={places} style={styles.route} />}
+    </HeroCard>
   );
 }
 

@@ -11,8 +11,8 @@ import tripTitle from '../../libs/trips/tripTitle';
 
 const RECENT_TRIPS = 30;
 
-/** Picks one of the latest finished trips. Older ones are shared from the Journal. */
-export default function TripField({ value, onChange, error }) {
+/** Picks one of the latest finished trips. Older ones, and a `tour`, are shared from the Journal. */
+export default function TripField({ value, tour, onChange, error }) {
   const { t } = useTranslation('community');
   const trips = useRecords('trip');
   const tables = useTables();
@@ -39,7 +39,7 @@ export default function TripField({ value, onChange, error }) {
       <Chip
         icon={Route}
         trailingIcon={ChevronDown}
-        label={chosen ? titleOf(chosen) : t('compose.pickTrip')}
+        label={chosen ? titleOf(chosen) : (tour?.title ?? t('compose.pickTrip'))}
         disabled={!finished.length}
         onPress={pick}
       />

@@ -1,5 +1,4 @@
 import { FINISHED_TRIP_STATUSES } from '@pahiya/core/trips';
-import { useQuery } from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,14 +13,14 @@ import Text from '../../components/Text';
 import ShareCard from '../../components/trips/ShareCard';
 import useAttempt from '../../hooks/community/useAttempt';
 import { usePost } from '../../hooks/community/usePosts';
+import { useOwnStory } from '../../hooks/community/usePublishing';
 import { useTourFigures } from '../../hooks/trips/useTours';
 import { useSuggestedTitle } from '../../hooks/trips/useTowns';
-import { useAccount, useUser } from '../../hooks/useAccount';
+import { useUser } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import tripTitle from '../../libs/trips/tripTitle';
-import { ownStory } from '../../offline/trips/ownStory';
 import { radius } from '../../theme';
 import { dotted } from './wording';
 
@@ -71,18 +70,12 @@ function CardSender({ query, photoIds, moreActions, ...card }) {
 function OwnCard({ tour, trips, days, navigation }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
-  const account = useAccount();
   const { handle } = useUser();
   const [first] = trips;
   const vehicle = useRecord('vehicle', first.vehicleId);
   const suggested = useSuggestedTitle(trips);
   const subject = tour ? { tourId: tour.id } : { tripId: first.id };
-  const query = useQuery({
-    queryKey: ['ownStory', subject],
-    queryFn: () => ownStory(account, subject, trips),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const query = useOwnStory(subject);
   return (
     <CardSender
       query={query}
