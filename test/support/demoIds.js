@@ -22,5 +22,6 @@ export async function demoIds({ db }) {
   const ids = { user: ownerId, community: communityId };
   for (const [model, where] of Object.entries(wanted)) ids[model] = (await db[model].findFirstOrThrow({ where })).id;
   ids.pastVehicle = (await db.vehicle.findFirstOrThrow({ where: { ownerId, soldOn: { not: null } } })).id;
+  ids.linkedPost = (await db.postLink.findFirstOrThrow()).postId;
   return ids;
 }

@@ -3,6 +3,9 @@ import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@pahiya/core/languages';
 import { LEGAL_NAMES } from '@pahiya/core/legal';
 import { translator } from '../translate.js';
 
+/** The colours that are the same in light and dark. */
+export const BRAND = { orange: '#ff7a1a', ink: '#1a1c20', cream: '#f6f4ef' };
+
 const STYLE = `
   :root { color-scheme: light dark; --page: #f6f4ef; --card: #fff; --line: #e7e4db; --text: #1a1c20; --quiet: #5b606c;
     --link: #a84f0f; --good: #167552; --good-tint: #e6f5ef; --bad: #bb3732 }
@@ -29,13 +32,13 @@ const STYLE = `
   input, button { width: 100%; min-height: 52px; padding: 8px 12px; border-radius: 14px; font-family: inherit;
     font-size: inherit }
   input { border: 1.5px solid #8f8d88; background: none; color: inherit }
-  button { margin-top: 8px; border: 0; background: #ff7a1a; color: #1a1c20; cursor: pointer }
+  button { margin-top: 8px; border: 0; background: ${BRAND.orange}; color: ${BRAND.ink}; cursor: pointer }
   [role='alert'] { margin: 0; color: var(--bad) }`;
 
 export const paragraphs = (texts) => texts.map((text) => `<p>${escapeHtml(text)}</p>`).join('');
 
-/** The frame of the pages that need no app and no script. `body` is HTML; `path` is where the page lives. */
-export function publicPage({ language, path, title, body }) {
+/** The frame of the pages that need no app and no script. `head` and `body` are HTML; `path` is where the page lives. */
+export function publicPage({ language, path, title, head = '', body }) {
   const t = translator(language);
   const inOtherLanguages = LANGUAGE_CODES.filter((code) => code !== language).map(
     (code) => `<a href="${path}?lang=${code}" lang="${code}">${LANGUAGE_NAMES[code]}</a>`,
@@ -46,11 +49,14 @@ export function publicPage({ language, path, title, body }) {
   ];
   return `<!doctype html>
 <html lang="${language}">
+<head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)} · ${t('appName')}</title>
 <link rel="icon" href="/app/favicon.ico">
 <style>${STYLE}</style>
+${head}
+</head>
 <header>
   <a class="brand" href="/app/">${t('appName')}</a>
   ${inOtherLanguages.join('')}

@@ -59,6 +59,7 @@ export default {
       [
         'What others see',
         'People who are signed in see your profile, posts, comments, follows and communities, the photos that you choose to share, and the vehicles that you make public, with their build logs. They never see your number plate, email, mobile number, odometer or spending, unless you put them in a post or a photo yourself.',
+        'If you make a public link to a post, anyone who has the link sees that post, with your name and handle, until you withdraw it.',
         'A shared trip hides the area around its start, its end and every long stop. Photos are stored without the location that a camera writes into them.',
         'Moderators see what is reported. Our staff can also see your account, with its email or number partly hidden.',
       ],

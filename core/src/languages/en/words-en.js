@@ -15,6 +15,7 @@ export { default as ownership } from './ownership.json' with { type: 'json' };
 export { default as pages } from './pages.json' with { type: 'json' };
 export { default as papers } from './papers.json' with { type: 'json' };
 export { default as photos } from './photos.json' with { type: 'json' };
+export { default as postLinks } from './postLinks.json' with { type: 'json' };
 export { default as repeatingCosts } from './repeatingCosts.json' with { type: 'json' };
 export { default as service } from './service.json' with { type: 'json' };
 export { default as sync } from './sync.json' with { type: 'json' };

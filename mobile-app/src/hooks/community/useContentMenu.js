@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
@@ -27,13 +28,18 @@ export default function useContentMenu(targetType, { post, erase, onGone }) {
   const { setMuted, setPinned } = usePostActions();
 
   function postEntries() {
-    const { id, isMuted, isPinned, canModerate, communityId } = post;
+    const { id, authorId, isMuted, isPinned, canModerate, communityId } = post;
     const entry = (key, icon, change) => ({
       label: t(`menu.${key}`),
       icon,
       run: () => attempt(change(), t(`menu.${key}Done`)),
     });
     return [
+      authorId === user.id && {
+        label: t('postLinks:title'),
+        icon: Link,
+        run: () => navigation.navigate('PostLink', { id }),
+      },
       entry(isMuted ? 'unmute' : 'mute', isMuted ? Bell : BellOff, () => setMuted(id, !isMuted)),
       canModerate &&
         communityId &&

@@ -13,6 +13,8 @@ export default {
     Decision: { path: 'moderate/:targetType/:targetId/:action' },
     Compose: { path: 'compose' },
     Post: { path: 'posts/:id' },
+    PostLink: { path: 'posts/:id/link' },
+    ReportLink: { path: 'report/:code' },
     EditText: { path: 'posts/:id/edit' },
     Profile: { path: 'people/:id' },
     Follows: { path: 'people/:id/:side' },

@@ -9,6 +9,8 @@ export default {
   Decision: () => require('../../screens/community/DecisionScreen').default,
   Compose: () => require('../../screens/community/ComposeScreen').default,
   Post: () => require('../../screens/community/PostScreen').default,
+  PostLink: () => require('../../screens/postLinks/PostLinkScreen').default,
+  ReportLink: () => require('../../screens/postLinks/ReportLinkScreen').default,
   EditText: () => require('../../screens/community/EditTextScreen').default,
   Profile: () => require('../../screens/community/ProfileScreen').default,
   Follows: () => require('../../screens/community/FollowsScreen').default,
