@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MODELS, namesOfMake } from '../src/catalogue/index.js';
-import { fitsVehicle, formatPriceRange, sellerHost, totalPriceRange } from '../src/mods/index.js';
+import {
+  fitsVehicle,
+  formatPriceRange,
+  hasRtoCaution,
+  isEnginePart,
+  sellerHost,
+  totalPriceRange,
+} from '../src/mods/index.js';
 
 const WAGON_R = { type: 'car', make: 'maruti', model: 'WagonR' };
 const listed = fc.constantFrom(...MODELS);
@@ -64,4 +71,22 @@ test("a wishlist's total is summed in paise, without retired mods", () => {
   ]);
   expect([total.count, formatPriceRange(total)]).toEqual([2, '₹5,700.30 – ₹1,62,400']);
   expect(formatPriceRange({ priceMinInr: 500, priceMaxInr: 500 })).toBe('₹500');
+});
+
+test.each([
+  ['Cabin bulb', 'lighting', false, false],
+  ['H4 LED headlight bulbs', 'lighting', true, false],
+  ['Cabin and fog lamp kit', 'lighting', true, false],
+  ['Lowering springs', 'suspension', true, false],
+  ['Locking wheel nuts', 'alloys', false, false],
+  ['18-inch alloys with nuts', 'alloys', true, false],
+  ['Mesh seat cover', 'seatCovers', false, false],
+  ['Slip-on exhaust', 'exhaust', true, true],
+  ['Iridium spark plug', 'performance', false, true],
+  ['Sintered brake pads', 'performance', false, false],
+  ['टर्बो किट', 'performance', true, true],
+])('%s, in %s: caution %s, engine part %s, unless staff say otherwise', (name, category, caution, engine) => {
+  const traitsOf = (mod) => [hasRtoCaution(mod), isEnginePart(mod)];
+  expect(traitsOf({ name, category, rtoCaution: null })).toEqual([caution, engine]);
+  expect(traitsOf({ name, category, rtoCaution: !caution, needsEngine: !engine })).toEqual([!caution, !engine]);
 });

@@ -25,6 +25,7 @@ const tour = tourOf({
   user: USER.id,
   mod: randomUUID(),
   post: randomUUID(),
+  linkedPost: randomUUID(),
   community: randomUUID(),
 });
 const routes = Object.fromEntries([...TABS, ...SCREENS].map((route) => [route.name, route]));

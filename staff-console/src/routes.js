@@ -20,6 +20,7 @@ export const ROUTES = [
       page('catalogue/import', () => import('./pages/catalogue/ImportModsPage')),
       page('catalogue/new', () => import('./pages/catalogue/NewModPage')),
       page('catalogue/:id', () => import('./pages/catalogue/EditModPage')),
+      page('suggestions', () => import('./pages/catalogue/SuggestionsPage')),
       page('prices', () => import('./pages/prices/FuelPricesPage')),
       { path: '*', Component: MissingPage },
     ],

@@ -48,6 +48,8 @@ export const tourOf = (ids) => ({
 
   Mods: 'mods',
   ModDetail: `mods/${ids.mod}`,
+  ModSuggestions: 'mod-suggestions',
+  ModSuggestionForm: 'suggest-mod',
   Wishlist: 'wishlist',
 
   Community: 'community',
@@ -63,6 +65,8 @@ export const tourOf = (ids) => ({
   Compose: 'compose',
   Post: `posts/${ids.post}`,
   EditText: `posts/${ids.post}/edit`,
+  PostLink: `posts/${ids.linkedPost}/link`,
+  ReportLink: 'report/code',
   Profile: `people/${ids.user}`,
   Follows: `people/${ids.user}/followers`,
   PublicVehicle: `people/${ids.user}/vehicles/${ids.vehicle}`,

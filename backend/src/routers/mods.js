@@ -1,14 +1,22 @@
 import { id, moment, rule, text } from '@pahiya/core/fields';
+import { FUEL_TYPES } from '@pahiya/core/fuel';
 import { MOD_CATEGORIES, MOD_SORTS } from '@pahiya/core/mods';
 import { PHOTO_SIZES } from '@pahiya/core/photos';
 import { VEHICLE_TYPES } from '@pahiya/core/vehicles';
 import { z } from 'zod';
 import { sendImage } from '../middleware/sendImage.js';
+import { buildLogPaging } from '../services/community/showcase.js';
 import { browseMods, modPaging } from '../services/mods/browse.js';
+import { listModBuilds } from '../services/mods/builds.js';
 import { openModImage } from '../services/mods/images.js';
 import { findMod, forOwners, modSchema } from '../services/mods/present.js';
 import { addToWishlist, listWishlist, removeFromWishlist } from '../services/mods/wishlist.js';
 import { pageOf } from '../services/paging.js';
+import { person, publicBuildEntry, publicVehicle } from './replies/community.js';
+
+const build = publicBuildEntry
+  .omit({ vehicleId: true, modId: true, part: true })
+  .extend({ vehicle: publicVehicle.pick({ id: true, type: true, make: true, model: true }), owner: person });
 
 const budget = z.preprocess((typed) => typed || undefined, z.coerce.number().min(0).optional()).optional();
 
@@ -19,6 +27,7 @@ const filters = z
     vehicleType: z.enum(VEHICLE_TYPES).optional(),
     make: text(60).optional(),
     model: text(60).optional(),
+    fuelType: z.enum(FUEL_TYPES).optional().describe('With electric, engine and exhaust parts come last'),
     budgetMin: budget,
     budgetMax: budget,
     q: text(80).default(''),
@@ -51,6 +60,15 @@ export default [
   },
   {
     method: 'get',
+    path: '/mods/:id/builds',
+    who: 'signedIn',
+    summary: 'The build entries that fitted a mod, on public vehicles, newest first',
+    query: z.object(buildLogPaging.query),
+    reply: pageOf(build),
+    handle: ({ ctx, user, params, query }) => listModBuilds(ctx, user, params.id, query),
+  },
+  {
+    method: 'get',
     path: '/mod-images/:id',
     who: 'anyone',
     summary: 'A catalogue image',
@@ -66,14 +84,14 @@ export default [
     path: '/wishlist',
     who: 'signedIn',
     summary: 'Your whole wishlist, newest first',
-    reply: pageOf(z.object({ userId: id, modId: id, vehicleId: id.nullable(), createdAt: moment, mod: modSchema })),
+    reply: pageOf(z.object({ id, userId: id, modId: id, vehicleId: id.nullable(), createdAt: moment, mod: modSchema })),
     handle: ({ ctx, user }) => listWishlist(ctx, user),
   },
   {
     method: 'put',
     path: '/wishlist/:modId',
     who: 'signedIn',
-    summary: 'Add a mod to your wishlist. Safe to repeat',
+    summary: 'Add a mod to your wishlist, once for each vehicle. Safe to repeat',
     body: z.object({ vehicleId: id.nullish() }),
     handle: ({ ctx, user, params, body }) => addToWishlist(ctx, user, params.modId, body),
   },
@@ -81,7 +99,8 @@ export default [
     method: 'delete',
     path: '/wishlist/:modId',
     who: 'signedIn',
-    summary: 'Take a mod off your wishlist. Safe to repeat',
-    handle: ({ ctx, user, params }) => removeFromWishlist(ctx, user, params.modId),
+    summary: 'Take a mod off your wishlist, for one vehicle or else for all. Safe to repeat',
+    query: z.object({ vehicleId: id.optional() }),
+    handle: ({ ctx, user, params, query }) => removeFromWishlist(ctx, user, params.modId, query),
   },
 ];

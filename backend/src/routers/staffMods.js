@@ -93,7 +93,7 @@ export default [
   ...csvImportRoutes({
     path: '/staff/mods/import',
     what: 'mods',
-    row: modSchema.omit({ id: true, imageUrls: true, createdAt: true }),
+    row: modSchema.omit({ id: true, imageUrls: true, isEnginePart: true, createdAt: true }),
     kind: 'mods',
   }),
 ];

@@ -23,9 +23,3 @@ const singularKey = (name) => searchKey(name).replace(/^led|s$/g, '');
 const BY_NAME = new Map(MOD_CATEGORIES.flatMap((one) => NAMES[one].map((name) => [singularKey(name), one])));
 
 export const findCategory = (text) => BY_NAME.get(singularKey(text));
-
-/** Whether a category's parts can draw a fine or need the RTO's approval. Seat covers and ordinary audio do not. */
-export const isRegulated = (category) => !['seatCovers', 'audio'].includes(category);
-
-/** The categories that are fined most often, whose cards carry the warning too. */
-export const oftenDrawsFines = (category) => ['exhaust', 'lighting', 'wrap'].includes(category);

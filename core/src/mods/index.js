@@ -5,3 +5,5 @@ export * from './prices.js';
 export * from './schema.js';
 export * from './search.js';
 export * from './sellers.js';
+export * from './traits.js';
+export * from './wishes.js';

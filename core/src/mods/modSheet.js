@@ -27,6 +27,8 @@ const COLUMNS = {
   ],
   description: ['Description', 'Details'],
   active: ['Listed', 'Active', 'Status'],
+  rtoCaution: ['RTO caution'],
+  needsEngine: ['Needs engine', 'Needs an engine'],
 };
 const REQUIRED = ['name', 'category', 'priceMinInr', 'priceMaxInr'];
 
@@ -50,7 +52,7 @@ function readPrice(cell, { numbers: { mark, doubt } }) {
   return problem || isInDoubt ? { message: 'Write it as a number, such as 1200 or 1,200.50' } : { value };
 }
 
-function readListed(cell) {
+function readYesOrNo(cell) {
   if (/^(y|yes|true|1|listed|active)$/i.test(cell)) return { value: true };
   return /^(n|no|false|0|retired|inactive)$/i.test(cell) ? { value: false } : { message: 'Write yes or no' };
 }
@@ -61,7 +63,9 @@ const readWords = (cell) =>
 const READERS = {
   priceMinInr: readPrice,
   priceMaxInr: readPrice,
-  active: readListed,
+  active: readYesOrNo,
+  rtoCaution: readYesOrNo,
+  needsEngine: readYesOrNo,
   sellerLinks: (cell) => ({ value: readSellers(cell) }),
   category(cell) {
     const value = findCategory(cell);

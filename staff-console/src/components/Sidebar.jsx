@@ -1,4 +1,16 @@
-import { Flag, Fuel, LayoutDashboard, Menu, ScrollText, Sparkles, Users, UserX, WholeWord, X } from 'lucide-react';
+import {
+  Flag,
+  Fuel,
+  LayoutDashboard,
+  Lightbulb,
+  Menu,
+  ScrollText,
+  Sparkles,
+  Users,
+  UserX,
+  WholeWord,
+  X,
+} from 'lucide-react';
 import { useState } from 'react';
 import { NavLink } from 'react-router';
 import Brand from './Brand';
@@ -16,6 +28,7 @@ const GROUPS = {
   ],
   'Shown in the app': [
     ['/catalogue', 'Catalogue', Sparkles],
+    ['/suggestions', 'Suggestions', Lightbulb],
     ['/prices', 'Fuel prices', Fuel],
   ],
 };

@@ -32,7 +32,9 @@ export const OTHER_ROWS = {
   'shared-trips': { model: 'tripStory', mine: 'ownerId', key: 'sourceId' },
   'privacy-zones': { model: 'privacyZone', mine: 'ownerId', key: 'id' },
   purchases: { model: 'purchase', mine: 'userId', key: 'id' },
-  wishlist: { model: 'wishlistItem', mine: 'userId', key: 'modId', label: nameOf('modId', 'mod') },
+  wishlist: { model: 'wishlistItem', mine: 'userId', key: 'id', label: nameOf('modId', 'mod') },
+  'mod-suggestions': { model: 'modSuggestion', mine: 'userId', key: 'id' },
+  'post-links': { model: 'postLink', mine: 'authorId', key: 'id' },
 };
 
 async function* labelled(db, pages, { field, model, column, where }) {

@@ -1,5 +1,5 @@
 import { text } from '@pahiya/core/fields';
-import { fitKey, modNameKey, modSearchText, modSearchWords } from '@pahiya/core/mods';
+import { fitKey, isEnginePart, modNameKey, modSearchText, modSearchWords } from '@pahiya/core/mods';
 import { isUniqueViolation, transaction } from '../../database.js';
 import { conflict, notFound } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
@@ -16,6 +16,7 @@ export const withKeys = (mod) => ({
   nameKey: modNameKey(mod.name),
   fitKeys: mod.fits.map(fitKey),
   searchText: modSearchText(mod),
+  isEnginePart: isEnginePart(mod),
 });
 
 export async function listCatalogue({ db }, { q, category, active, ...query }) {
@@ -28,19 +29,18 @@ export async function listCatalogue({ db }, { q, category, active, ...query }) {
   return { items: items.map(({ nameKey, ...mod }) => mod), nextCursor };
 }
 
-async function writeLogged(ctx, { action, actorId, reason }, write) {
-  try {
-    return await transaction(ctx, async (db) => {
-      const row = await write(db);
-      await logAction(db, { actorId, action, targetType: 'mod', targetId: row.id, reason });
-      return row;
-    });
-  } catch (error) {
-    if (!isUniqueViolation(error)) throw error;
-    const message = 'Another mod, listed or retired, already has this name.';
-    throw conflict('nameTaken', message, { fields: { name: message } });
-  }
+export function refuseTakenName(error) {
+  if (!isUniqueViolation(error)) throw error;
+  const message = 'Another mod, listed or retired, already has this name.';
+  throw conflict('nameTaken', message, { fields: { name: message } });
 }
+
+const writeLogged = (ctx, { action, actorId, reason }, write) =>
+  transaction(ctx, async (db) => {
+    const row = await write(db);
+    await logAction(db, { actorId, action, targetType: 'mod', targetId: row.id, reason });
+    return row;
+  }).catch(refuseTakenName);
 
 /** Changes a mod by what `changeOf(row)` gives, under its row lock, and logs `{ action, actorId, reason }`. */
 export const changeMod = (ctx, id, logged, changeOf) =>
@@ -50,15 +50,16 @@ export const changeMod = (ctx, id, logged, changeOf) =>
     return db.mod.update({ where: { id }, data: changeOf(row), select: MOD_SELECT });
   });
 
+export const insertMod = (db, mod, createdAt) =>
+  db.mod.create({ data: { ...withKeys(mod), createdAt }, select: MOD_SELECT });
+
 export const createMod = (ctx, staff, { reason, ...mod }) =>
-  writeLogged(ctx, { action: 'createMod', actorId: staff.id, reason }, (db) =>
-    db.mod.create({ data: { ...withKeys(mod), createdAt: ctx.clock.now() }, select: MOD_SELECT }),
-  );
+  writeLogged(ctx, { action: 'createMod', actorId: staff.id, reason }, (db) => insertMod(db, mod, ctx.clock.now()));
 
 export const editMod = (ctx, staff, id, { reason, seen, ...mod }) =>
   changeMod(ctx, id, { action: 'editMod', actorId: staff.id, reason }, (stored) => {
     refuseStaleEdit(stored, mod, seen);
-    return withKeys(mod);
+    return withKeys({ needsEngine: stored.needsEngine, ...mod });
   });
 
 export const setModListed = (ctx, staff, id, { reason, active }) =>

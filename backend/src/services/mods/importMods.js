@@ -1,11 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
-import { completeMod, modNameKey, readModSheet } from '@pahiya/core/mods';
+import { completeMod, modFieldsSchema, modNameKey, readModSheet } from '@pahiya/core/mods';
 import { runSql } from '../../database.js';
-import { sql } from '../sql.js';
+import { raw, sql } from '../sql.js';
 import { withKeys } from './curate.js';
 
 const UNSTATED = { description: '', sellerLinks: [], active: true };
 const BATCH = 250;
+
+const STATED_COLUMNS = [...Object.keys(modFieldsSchema.shape), 'active'];
+const listOf = (columns, prefix = '') => raw(columns.map((column) => `${prefix}"${column}"`).join());
+const writtenColumns = (prefix) =>
+  listOf([...STATED_COLUMNS, 'nameKey', 'fitKeys', 'searchText', 'isEnginePart'], prefix);
 
 function changeTo(stored, mod) {
   if (!stored) return 'added';
@@ -15,8 +20,7 @@ function changeTo(stored, mod) {
 async function storedMods(db, names) {
   const found = await runSql(
     db,
-    sql`SELECT "nameKey", "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks", "active"
-     FROM "Mod" WHERE "nameKey" = ANY (${names.map(modNameKey)})`,
+    sql`SELECT "nameKey", ${listOf(STATED_COLUMNS)} FROM "Mod" WHERE "nameKey" = ANY (${names.map(modNameKey)})`,
   );
   const byKey = new Map(found.map(({ nameKey, ...stored }) => [nameKey, stored]));
   return ({ name }) => byKey.get(modNameKey(name));
@@ -61,16 +65,9 @@ export async function writeMods(db, mods, { clock }) {
     await runSql(
       db,
       sql`
-      INSERT INTO "Mod" ("name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
-        "active", "nameKey", "fitKeys", "searchText", "createdAt")
-      SELECT "name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
-        "active", "nameKey", "fitKeys", "searchText", ${clock.now()}::timestamptz
+      INSERT INTO "Mod" (${writtenColumns()}, "createdAt") SELECT ${writtenColumns()}, ${clock.now()}::timestamptz
       FROM jsonb_populate_recordset(NULL::"Mod", ${JSON.stringify(mods.slice(from, from + BATCH).map(withKeys))}::jsonb)
-      ON CONFLICT ("nameKey") DO UPDATE SET
-        ("name", "category", "description", "priceMinInr", "priceMaxInr", "fits", "sellerLinks",
-          "active", "fitKeys", "searchText") =
-        (EXCLUDED."name", EXCLUDED."category", EXCLUDED."description", EXCLUDED."priceMinInr", EXCLUDED."priceMaxInr",
-          EXCLUDED."fits", EXCLUDED."sellerLinks", EXCLUDED."active", EXCLUDED."fitKeys", EXCLUDED."searchText")`,
+      ON CONFLICT ("nameKey") DO UPDATE SET (${writtenColumns()}) = (${writtenColumns('EXCLUDED.')})`,
     );
   }
 }

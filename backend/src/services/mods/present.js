@@ -7,6 +7,7 @@ export const modSchema = z.object({
   id,
   ...modFieldsSchema.shape,
   imageUrls: z.array(z.string()),
+  isEnginePart: z.boolean(),
   active: z.boolean(),
   createdAt: moment,
 });

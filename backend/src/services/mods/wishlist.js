@@ -1,4 +1,5 @@
-import { MAX_WISHLIST_ITEMS } from '@pahiya/core/mods';
+// A mod is wished for once for each vehicle, or else just once, for no vehicle in particular.
+import { isWishFor, MAX_WISHLIST_ITEMS } from '@pahiya/core/mods';
 import { transaction } from '../../database.js';
 import { conflict } from '../../errors.js';
 import { lockRow } from '../sql.js';
@@ -15,17 +16,18 @@ export const addToWishlist = (ctx, { id: userId }, modId, { vehicleId }) =>
   transaction(ctx, async (db) => {
     await findMod({ db }, modId);
     await lockRow(db, 'User', userId);
-    if ((await db.wishlistItem.count({ where: { userId, modId: { not: modId } } })) >= MAX_WISHLIST_ITEMS) {
-      throw conflict('wishlistFull', `A wishlist holds at most ${MAX_WISHLIST_ITEMS} mods.`);
-    }
     // A vehicle that has not synced yet is no reason to lose the wish.
     const vehicle = vehicleId && (await db.vehicle.findFirst({ where: { id: vehicleId, ownerId: userId } }));
-    await db.wishlistItem.upsert({
-      where: { userId_modId: { userId, modId } },
-      create: { userId, modId, vehicleId: vehicle?.id, createdAt: ctx.clock.now() },
-      update: { vehicleId: vehicle?.id },
-    });
+    const wishes = await db.wishlistItem.findMany({ where: { userId, modId } });
+    const same = wishes.find((wish) => isWishFor(wish, vehicle?.id));
+    if (same) return db.wishlistItem.updateMany({ where: { id: same.id }, data: { vehicleId: vehicle?.id } });
+    if ((await db.wishlistItem.count({ where: { userId } })) >= MAX_WISHLIST_ITEMS) {
+      throw conflict('wishlistFull', `A wishlist holds at most ${MAX_WISHLIST_ITEMS} mods.`);
+    }
+    return db.wishlistItem.create({ data: { userId, modId, vehicleId: vehicle?.id, createdAt: ctx.clock.now() } });
   });
 
-export const removeFromWishlist = ({ db }, user, modId) =>
-  db.wishlistItem.deleteMany({ where: { userId: user.id, modId } });
+export const removeFromWishlist = ({ db }, user, modId, { vehicleId }) =>
+  db.wishlistItem.deleteMany({
+    where: { userId: user.id, modId, ...(vehicleId && { OR: [{ vehicleId }, { vehicleId: null }] }) },
+  });

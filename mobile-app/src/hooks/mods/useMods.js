@@ -10,8 +10,8 @@ const modsIn = ({ pages }) => [...new Map(pages.flatMap(({ items }) => items).ma
 /** The mods that pass some filters. A vehicle is described rather than named, since it may not have synced yet. */
 export function useMods({ vehicle, ...filters }) {
   const api = useApi();
-  const { type: vehicleType, make, model } = (vehicle?.type !== OTHER && vehicle) || {};
-  const params = { ...filters, vehicleType, make, model };
+  const { type: vehicleType, make, model, fuelType } = (vehicle?.type !== OTHER && vehicle) || {};
+  const params = { ...filters, vehicleType, make, model, ...(fuelType === 'electric' && { fuelType }) };
   return useInfiniteQuery({
     queryKey: [...LISTS, params],
     queryFn: ({ pageParam }) => api.get('/mods', { ...params, cursor: pageParam }),

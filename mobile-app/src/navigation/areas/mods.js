@@ -5,6 +5,8 @@ export default {
   tab: { name: 'Mods', path: 'mods', icon: Sparkles },
   screens: {
     ModDetail: { path: 'mods/:id' },
+    ModSuggestions: { path: 'mod-suggestions' },
+    ModSuggestionForm: { path: 'suggest-mod' },
     Wishlist: { path: 'wishlist' },
   },
 };

@@ -1,5 +1,6 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 
 const toPost = ({ postId, commentId }) => ['Post', { id: postId, ...(commentId && { commentId }) }];
 const toCommunity = ({ community }) => ['CommunityPage', { id: community.id }];
@@ -28,4 +29,6 @@ export default {
   resetName: { ...BAD_NEWS, opens: () => ['EditProfile'] },
   hideVehicle: BAD_NEWS,
   showVehicle: GOOD_NEWS,
+  modApproved: { icon: Sparkles, tone: 'good', opens: ({ details }) => ['ModDetail', { id: details.modId }] },
+  modDeclined: { icon: Sparkles, tone: 'quiet', opens: () => ['ModSuggestions'] },
 };

@@ -1,14 +1,25 @@
+import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { MOD_CATEGORIES } from '@pahiya/core/mods';
-import Card from '../../components/Card';
+import { explain } from '../../components/dialogs';
 import HeroCard from '../../components/HeroCard';
-import IconTile from '../../components/IconTile';
-import Row from '../../components/Row';
-import SectionTitle from '../../components/SectionTitle';
+import ListRow from '../../components/ListRow';
+import RowCard from '../../components/RowCard';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { CATEGORY_ICONS } from './categoryIcons';
 import LogOwnPartButton from './LogOwnPartButton';
+import OwnSuggestions from './OwnSuggestions';
+import SuggestButton from './SuggestButton';
+
+function Cautions() {
+  const { t } = useTranslation('mods');
+  return MOD_CATEGORIES.map((category) => (
+    <Stack key={category} gap="none">
+      <Text variant="strong">{t(`categories.${category}`)}</Text>
+      <Text color="quiet">{t(`cautions.${category}`)}</Text>
+    </Stack>
+  ));
+}
 
 export default function EmptyCatalogue({ vehicle }) {
   const { t } = useTranslation('mods');
@@ -19,23 +30,18 @@ export default function EmptyCatalogue({ vehicle }) {
           <Text variant="heading">{t('empty.title')}</Text>
           <Text color="quiet">{t('empty.message')}</Text>
         </Stack>
-        <LogOwnPartButton vehicle={vehicle} />
+        <SuggestButton vehicle={vehicle} />
+        <LogOwnPartButton kind="outline" vehicle={vehicle} />
       </HeroCard>
-      <Stack gap="none">
-        <SectionTitle title={t('empty.cautions')} />
-        <Text color="quiet">{t('law')}</Text>
-      </Stack>
-      {MOD_CATEGORIES.map((category) => (
-        <Card key={category}>
-          <Row gap="md" align="flex-start">
-            <IconTile icon={CATEGORY_ICONS[category]} />
-            <Stack gap="none" grow>
-              <Text variant="strong">{t(`categories.${category}`)}</Text>
-              <Text color="quiet">{t(`cautions.${category}`)}</Text>
-            </Stack>
-          </Row>
-        </Card>
-      ))}
+      <OwnSuggestions />
+      <RowCard>
+        <ListRow
+          icon={Scale}
+          title={t('empty.cautions')}
+          subtitle={t('law')}
+          onPress={() => explain(t('empty.cautions'), <Cautions />)}
+        />
+      </RowCard>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { fitsVehicle, formatPriceRange, oftenDrawsFines } from '@pahiya/core/mods';
+import { formatPriceRange, lacksEngineFor, oftenDrawsFines, suitsVehicle } from '@pahiya/core/mods';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
@@ -16,7 +16,8 @@ function badgeFor(t, mod, fitted, candidates) {
     const types = new Set(mod.fits.map(({ vehicleType }) => t(`vehicleTypes.${vehicleType}`)));
     return { tone: 'quiet', label: [...types].join(' · ') };
   }
-  if (oftenDrawsFines(mod.category)) return { tone: 'due', label: t('checkRules') };
+  if (lacksEngineFor(fitted, mod)) return { tone: 'quiet', label: t('electric.badge') };
+  if (oftenDrawsFines(mod)) return { tone: 'due', label: t('checkRules') };
   const hasSeveral = candidates.filter(({ type }) => type === fitted.type).length > 1;
   return { label: t(`fitsYour.${hasSeveral ? 'model' : fitted.type}`, { model: fitted.model }) };
 }
@@ -26,7 +27,7 @@ export default function ModCard({ mod, vehicle }) {
   const { t } = useTranslation('mods');
   const navigation = useNavigation();
   const vehicles = useVehicles();
-  const fitted = vehicle ?? vehicles.find((one) => fitsVehicle(mod, one));
+  const fitted = vehicle ?? vehicles.find((one) => suitsVehicle(mod, one));
   const open = () => navigation.navigate('ModDetail', { id: mod.id, ...(fitted && { vehicleId: fitted.id }) });
 
   return (

@@ -21,7 +21,8 @@ export default function ModPickerSheet({ vehicle, onPick, onClose }) {
   const q = useSettled(typed.trim());
   const query = useMods({ vehicle, q, limit: SHOWN });
   const wishes = useWishlist().data ?? [];
-  const wished = q ? [] : wishes.map(({ mod }) => mod).filter((mod) => !vehicle || fitsVehicle(mod, vehicle));
+  const wishedById = new Map(wishes.map(({ mod }) => [mod.id, mod]));
+  const wished = q ? [] : [...wishedById.values()].filter((mod) => !vehicle || fitsVehicle(mod, vehicle));
   const others = (query.data ?? []).filter((mod) => !wished.some(({ id }) => id === mod.id));
   const mods = [...wished, ...others].slice(0, SHOWN);
 

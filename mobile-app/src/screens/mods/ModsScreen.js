@@ -1,4 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
@@ -12,6 +13,7 @@ import IconButton from '../../components/IconButton';
 import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
+import useRereadOnReturn from '../../hooks/community/useRereadOnReturn';
 import useModFilters, { ANY_VEHICLE } from '../../hooks/mods/useModFilters';
 import { useMods } from '../../hooks/mods/useMods';
 import useSettled from '../../hooks/useSettled';
@@ -21,13 +23,14 @@ import EmptyCatalogue from './EmptyCatalogue';
 import FilterChips from './FilterChips';
 import LogOwnPartButton from './LogOwnPartButton';
 import ModGrid from './ModGrid';
+import SuggestButton from './SuggestButton';
 
 export default function ModsScreen({ navigation }) {
   const { t } = useTranslation('mods');
   const [chosen, change] = useModFilters();
   const [typed, setTyped] = useState(null);
   const filters = { ...chosen, q: useSettled(typed?.trim() || undefined) };
-  const anyMod = useMods({ limit: 1 });
+  const anyMod = useRereadOnReturn(useMods({ limit: 1 }));
   const isSearching = typed !== null;
   const wishlist = (
     <IconButton icon={Heart} label={t('wishlist.title')} onPress={() => navigation.navigate('Wishlist')} />
@@ -53,12 +56,14 @@ export default function ModsScreen({ navigation }) {
         label={t(isSearching ? 'closeSearch' : 'search')}
         onPress={() => setTyped(isSearching ? null : '')}
       />
+      <IconButton icon={Plus} label={t('suggestions.title')} onPress={() => navigation.navigate('ModSuggestions')} />
       {wishlist}
     </>
   );
   const noMatches = (
     <EmptyState icon={SearchX} title={t('noMatches.title')} message={t('noMatches.message')}>
       <Button label={t('noMatches.action')} onPress={showAll} />
+      <SuggestButton kind="outline" vehicle={filters.vehicle} part={filters.q} />
       <LogOwnPartButton kind="outline" vehicle={filters.vehicle} part={filters.q} />
     </EmptyState>
   );

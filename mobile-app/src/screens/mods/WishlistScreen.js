@@ -14,7 +14,7 @@ import SectionTitle from '../../components/SectionTitle';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useWishlist } from '../../hooks/mods/useWishlist';
-import { useVehicles } from '../../hooks/useRecords';
+import { useAllVehicles } from '../../hooks/useRecords';
 import ModRow from './ModRow';
 import OfflineNote from './OfflineNote';
 import WishButton from './WishButton';
@@ -34,7 +34,7 @@ function VehicleWishes({ vehicle, wishes, hasTotal }) {
       </SectionTitle>
       <RowCard>
         {wishes.map(({ mod, vehicleId }) => (
-          <Row key={mod.id} gap="none">
+          <Row key={`${mod.id} ${vehicleId}`} gap="none">
             <Stack grow>
               <ModRow
                 mod={mod}
@@ -52,7 +52,7 @@ function VehicleWishes({ vehicle, wishes, hasTotal }) {
 export default function WishlistScreen({ navigation }) {
   const { t } = useTranslation('mods');
   const query = useWishlist();
-  const vehicles = useVehicles();
+  const vehicles = useAllVehicles();
   const items = query.data ?? [];
   const { count, ...total } = totalPriceRange(items.map(({ mod }) => mod));
   const vehicleOf = ({ vehicleId }) => vehicles.find(({ id }) => id === vehicleId);

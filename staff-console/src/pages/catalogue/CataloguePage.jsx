@@ -56,7 +56,7 @@ const NO_MODS = (
   <EmptyState
     icon={Sparkles}
     title="The catalogue is empty"
-    message="Add a mod, or import many from a spreadsheet. Until then owners see the nine categories and their cautions."
+    message="Add a mod, or import many from a spreadsheet. Until then the Mods tab asks owners to suggest parts."
   />
 );
 

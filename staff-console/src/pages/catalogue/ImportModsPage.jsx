@@ -2,6 +2,8 @@ import {
   categoryName,
   fitText,
   formatPriceRange,
+  hasRtoCaution,
+  isEnginePart,
   MOD_CATEGORIES,
   MOD_SHEET,
   modSheetTemplate,
@@ -25,7 +27,13 @@ const withOldValue = ({ show, ...column }) => ({
 
 const PREVIEW = [
   { title: 'Name', show: ({ name, active }) => (active ? name : `${name} (retired)`) },
-  { title: 'Category', show: ({ category }) => categoryName(category) },
+  {
+    title: 'Category',
+    show: (mod) =>
+      [categoryName(mod.category), hasRtoCaution(mod) && 'RTO caution', isEnginePart(mod) && 'Needs an engine']
+        .filter(Boolean)
+        .join(' · '),
+  },
   { title: 'Fits', show: ({ fits }) => fits.map(fitText).join('; ') },
   {
     title: 'Sellers',
@@ -44,6 +52,7 @@ const FORMAT = Object.entries({
   'Sellers (optional)': 'A name and an https link, with semicolons between sellers.',
   'Description (optional)': 'Up to 1,000 characters.',
   'Listed (optional)': 'Yes, or no to retire the mod.',
+  'RTO caution, Needs engine (optional)': 'Yes or no. Until you say, each is judged from the name and category.',
 });
 
 const FORMAT_COLUMNS = [

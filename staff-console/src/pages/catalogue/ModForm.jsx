@@ -10,9 +10,12 @@ import { CATEGORY_OPTIONS } from './categoryOptions';
 import { BLANK_FIT, BLANK_SELLER, draftOf, readDraft, withoutBlankRows } from './draft';
 import FitFields from './FitFields';
 import RowsCard from './RowsCard';
+import TraitFields from './TraitFields';
+
+const SAVING = { label: 'Save mod', title: 'Save this mod?', action: 'Save' };
 
 /** A mod's details, fits and sellers. `save(fields)` gets them with the reason, and gives the stored mod. */
-export default function ModForm({ mod, reasons, save, onSaved }) {
+export default function ModForm({ mod, words = SAVING, reasons, save, onSaved }) {
   const [edited, setEdited] = useState(null);
   const [stage, setStage] = useState('editing');
   const [seen, setSeen] = useState(mod);
@@ -58,12 +61,8 @@ export default function ModForm({ mod, reasons, save, onSaved }) {
           <Field label="Lowest price (₹)" inputMode="decimal" {...bind('priceMinInr')} />
           <Field label="Highest price (₹)" inputMode="decimal" placeholder="The same" {...bind('priceMaxInr')} />
         </div>
-        <Field
-          label="Description"
-          rows={3}
-          hint="Optional. Never call a part legal: the app adds its category's caution."
-          {...bind('description')}
-        />
+        <Field label="Description" rows={3} hint="Optional. Never call a part legal." {...bind('description')} />
+        <TraitFields form={form} />
       </Card>
       <RowsCard
         form={form}
@@ -93,13 +92,12 @@ export default function ModForm({ mod, reasons, save, onSaved }) {
       <div className="flex flex-wrap items-center justify-end gap-2">
         {stage === 'saved' && !edited && <Notice tone="good">Saved</Notice>}
         <Button type="submit" kind="primary">
-          Save mod
+          {words.label}
         </Button>
       </div>
       {stage === 'asking' && (
         <ReasonDialog
-          title="Save this mod?"
-          action="Save"
+          {...words}
           reasons={reasons}
           run={(reason) => save({ ...readDraft(draft).mod, seen, reason }).catch(showOthersEdit)}
           onClose={() => setStage('editing')}

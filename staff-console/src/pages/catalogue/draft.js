@@ -17,6 +17,8 @@ export const draftOf = ({
   name,
   category,
   description,
+  rtoCaution: mod.rtoCaution ?? null,
+  needsEngine: mod.needsEngine ?? null,
   priceMinInr: String(mod.priceMinInr ?? ''),
   priceMaxInr: String(mod.priceMaxInr ?? ''),
   fits: fits.map((fit) => ({ ...BLANK_FIT, ...fit })),

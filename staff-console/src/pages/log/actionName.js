@@ -26,6 +26,8 @@ const NAMES = {
   addModImage: 'Added image',
   setModCover: 'Changed cover',
   removeModImage: 'Removed image',
+  approveSuggestion: 'Approved suggestion',
+  declineSuggestion: 'Declined suggestion',
   importMods: 'Imported mods',
   editPrices: 'Edited prices',
   readPriceFeed: 'Read the price feed',
