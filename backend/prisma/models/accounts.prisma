@@ -14,6 +14,8 @@ model User {
   suspended           Boolean   @default(false)
   termsAcceptedAt     DateTime? @db.Timestamptz(3)
   deletionRequestedAt DateTime? @db.Timestamptz(3)
+  hasShared           Boolean   @default(false)
+  sharedDefaults      Json?
   syncCounter         Int       @default(0)
   syncEpoch           String    @default("")
   createdAt           DateTime  @default(now()) @db.Timestamptz(3)

@@ -20,6 +20,8 @@ model Expense {
   maintenanceId  String?   @db.Uuid
   buildEntryId   String?   @db.Uuid
   receiptPhotoId String?   @db.Uuid
+  isSeparate     Boolean?
+  loggedBy       String?   @db.Uuid
   createdAt      DateTime  @db.Timestamptz(3)
   updatedAt      DateTime  @db.Timestamptz(3)
 }
@@ -36,6 +38,7 @@ model FreeCharge {
   fullTank   Boolean
   missedFill Boolean
   note       String?
+  loggedBy   String?   @db.Uuid
   createdAt  DateTime  @db.Timestamptz(3)
   updatedAt  DateTime  @db.Timestamptz(3)
 }

@@ -31,6 +31,7 @@ model BuildEntry {
   part      String?
   costInr   Decimal? @db.Decimal(9, 2)
   expenseId String?  @db.Uuid
+  loggedBy  String?  @db.Uuid
   createdAt DateTime @db.Timestamptz(3)
   updatedAt DateTime @db.Timestamptz(3)
 }

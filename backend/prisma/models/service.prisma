@@ -15,6 +15,7 @@ model MaintenanceEvent {
   notes          String?
   expenseId      String?   @db.Uuid
   receiptPhotoId String?   @db.Uuid
+  loggedBy       String?   @db.Uuid
   createdAt      DateTime  @db.Timestamptz(3)
   updatedAt      DateTime  @db.Timestamptz(3)
 }
@@ -34,6 +35,7 @@ model Reminder {
   doneAt        DateTime? @db.Timestamptz(3)
   maintenanceId String?   @db.Uuid
   doneById      String?   @db.Uuid
+  loggedBy      String?   @db.Uuid
   createdAt     DateTime  @db.Timestamptz(3)
   updatedAt     DateTime  @db.Timestamptz(3)
 }

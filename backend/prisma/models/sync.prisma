@@ -1,10 +1,13 @@
 model RecordVersion {
-  id      String  @id @db.Uuid
+  id      String  @db.Uuid
   ownerId String  @db.Uuid
   type    String
   counter Int
   deleted Boolean
   edits   Json    @default("[]")
+  revoked Boolean @default(false)
+
+  @@id([id, ownerId])
 }
 
 model AppliedChange {

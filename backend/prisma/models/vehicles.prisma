@@ -32,6 +32,7 @@ model Reading {
   mayLower   Boolean?
   oldMeterKm Int?
   tripId     String?  @db.Uuid
+  loggedBy   String?  @db.Uuid
   createdAt  DateTime @db.Timestamptz(3)
   updatedAt  DateTime @db.Timestamptz(3)
 }

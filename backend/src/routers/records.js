@@ -1,6 +1,6 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { id, moment } from '@pahiya/core/fields';
-import { checkOp, RECORD_TYPES } from '@pahiya/core/records';
+import { checkOp, isServerMade, RECORD_TYPES } from '@pahiya/core/records';
 import { z } from 'zod';
 import { pageOf } from '../services/paging.js';
 import { getRecord, listRecords, pagingOf } from '../services/records/read.js';
@@ -65,7 +65,9 @@ function routesFor([type, { path, fields, links }]) {
       summary: `Delete one ${type}, and whatever cannot exist without it`,
       handle: ({ ctx, user, params }) => deleteRecord(ctx, user, type, params.id),
     },
-  ].map((route) => ({ who: 'signedIn', ...route }));
+  ]
+    .filter(({ method }) => method === 'get' || !isServerMade(type))
+    .map((route) => ({ who: 'signedIn', ...route }));
 }
 
 export default Object.entries(RECORD_TYPES).flatMap(routesFor);

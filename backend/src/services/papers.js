@@ -4,13 +4,13 @@ import { createKeyedQueue } from '../keyedQueue.js';
 import { copyFiles } from './media/mediaFiles.js';
 import { isImage, processImage } from './media/processImage.js';
 import { applyChange } from './records/applyChange.js';
-import { ownRecord } from './records/read.js';
+import { readableRecord } from './records/read.js';
 
 // A PDF is in memory until the store has it.
 const pdfQueue = createKeyedQueue({ atOnce: 4 });
 
 /** A copy whose file this account may read or upload. To everyone else, staff too, there is no such copy. */
-const permittedCopy = (db, user, { type, id }) => ownRecord(db, user.id, type, id);
+const permittedCopy = (db, user, { type, id }) => readableRecord(db, user, type, id);
 
 /** Judges an upload by its content, and runs `store(format, bytes)`. A PDF is never parsed, and stays as it came. */
 async function withCheckedFile(upload, user, store) {

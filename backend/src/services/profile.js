@@ -5,6 +5,8 @@ import { findCity } from '@pahiya/core/regions';
 import { isUniqueViolation } from '../database.js';
 import { conflict, suspended } from '../errors.js';
 import { attachPhotos, unshareDetachedPhotos } from './media/sharing.js';
+import { nameOf } from './sharing/memberships.js';
+import { renameInVehicles } from './sharing/people.js';
 
 export const avatarUrlOf = ({ avatarPhotoId }) => avatarPhotoId && photoPath(avatarPhotoId);
 
@@ -34,5 +36,6 @@ export async function updateProfile(ctx, user, { acceptTerms, shareAvatar, ...da
     updated = await db.user.update({ where: { id: user.id }, data });
   }).catch(refuseTakenHandle);
   if ('avatarPhotoId' in data) await unshareDetachedPhotos(ctx, user.id);
+  if (updated.hasShared && nameOf(updated) !== nameOf(user)) await renameInVehicles(ctx, user.id);
   return presentAccount(ctx, updated);
 }

@@ -2,7 +2,7 @@ import { indiaDay } from '../dates/index.js';
 import { checkOp, pickFields } from './checkOp.js';
 import { typedFields } from './merge.js';
 import { RECORD_TYPES } from './recordTypes.js';
-import { idsIn } from './tables.js';
+import { idsIn, tableOf } from './tables.js';
 
 /** The links that point at records of a type, each with the type that it comes `from`. */
 export const linksTo = (type) =>
@@ -34,12 +34,14 @@ function draftOf(original) {
 }
 
 function remove(draft, type, ids) {
-  const gone = new Set(ids.filter((id) => draft.get(type, id)));
+  const gone = tableOf(ids.flatMap((id) => draft.get(type, id) ?? []));
   if (!gone.size) return;
   const isGone = (id) => gone.has(id);
-  gone.forEach((id) => draft.drop(type, id));
-  for (const { from, field, cascade } of linksTo(type)) {
-    const linked = [...(draft.tables[from]?.values() ?? [])].filter((record) => idsIn(record[field]).some(isGone));
+  gone.forEach(({ id }) => draft.drop(type, id));
+  for (const { from, field, cascade, withinVehicle } of linksTo(type)) {
+    const linked = [...(draft.tables[from]?.values() ?? [])]
+      .filter((record) => idsIn(record[field]).some(isGone))
+      .filter((record) => !withinVehicle || record.vehicleId === gone.get(record[field]).vehicleId);
     if (cascade) {
       const orphans = linked.map(({ id }) => id);
       remove(draft, from, orphans);
@@ -79,12 +81,12 @@ function share(draft, { type, id, set, create }, { field, to, shares }) {
 function write(draft, ops) {
   const written = [];
   for (const op of ops) {
-    const exists = Boolean(draft.get(op.type, op.id));
-    if (op.delete || !(op.create || exists)) continue;
+    const before = draft.get(op.type, op.id);
+    if (op.delete || !(op.create || before)) continue;
     // When two phones generate one record, the defaults of the second do not hide what was typed on the first.
-    const set = op.create && exists && RECORD_TYPES[op.type] ? pickFields(op.set, typedFields(op)) : op.set;
+    const set = op.create && before && RECORD_TYPES[op.type] ? pickFields(op.set, typedFields(op)) : op.set;
     draft.patch(op.type, op.id, set);
-    written.push({ ...op, set });
+    written.push({ ...op, set, before });
   }
   for (const type of Object.keys(RECORD_TYPES)) {
     const deleted = ops.filter((op) => op.delete && op.type === type).map(({ id }) => id);
@@ -94,7 +96,9 @@ function write(draft, ops) {
     for (const link of RECORD_TYPES[op.type]?.links ?? []) {
       const linked = draft.get(op.type, op.id)?.[link.field];
       if (!linked) continue;
-      const isOrphan = link.cascade && link.field in op.set && !draft.get(link.to, linked);
+      // A link that was there before may name another person's private record.
+      const isNewLink = link.field in op.set && linked !== op.before?.[link.field];
+      const isOrphan = link.cascade && isNewLink && !draft.get(link.to, linked);
       if (isOrphan) remove(draft, op.type, [op.id]);
       else if (link.shares) share(draft, op, link);
     }

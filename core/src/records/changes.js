@@ -12,6 +12,8 @@ import { idsIn } from './tables.js';
  * @property {true} [create] Added by `checkOp` when the record is new. Without it, `set` makes no record.
  * @property {object} [was] On an edit from a device, the values that it replaces.
  * @property {string[] | 'all'} [suggested] Fields that the app filled in. They give way to another phone's values.
+ * @property {?string} [loggedBy] When a vehicle's owner brings back another person's entry, who had logged it.
+ * @property {true} [byServer] On the server's own writes to the types that it alone makes.
  * @property {true} [isCascade] On a deletion that the server makes as part of a larger one. It starts no rule.
  * @property {true} [overRest] Added by the REST routes, for rules that trust a script more than a phone's old entry.
  *
@@ -33,6 +35,7 @@ const opSchema = z
     set: z.record(z.string(), z.unknown()).optional(),
     delete: z.literal(true).optional(),
     create: z.literal(true).optional(),
+    loggedBy: id.nullish(),
     was: z.record(z.string(), z.unknown()).optional(),
     suggested: z.union([z.literal('all'), z.array(z.string()).max(100)]).optional(),
   })

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { moment } from '../fields/index.js';
+import { id, moment } from '../fields/index.js';
 
 /**
  * @typedef {object} TypeDeclaration What a file in `types/` says about one type of record.
@@ -16,10 +16,19 @@ import { moment } from '../fields/index.js';
  * @property {(field, { set, record }) => 'mine' | 'theirs' | undefined} [settle] Decides without a question between an
  *   op's value and one that its author had not seen.
  * @property {string} [publicFlag] The field that shows the record to other people.
+ * @property {Sharing} [shared] Without it, a record is its author's alone, even on a shared vehicle.
+ *
+ * @typedef {object} Sharing The record belongs to its vehicle's owner, and its members see it.
+ * @property {'owner' | 'logger' | 'all' | 'server'} changedBy 'logger' is whoever logged it, and the owner.
+ * @property {'owner'} [deletedBy] If not the same.
+ * @property {string[]} [openFields] Those that any member may set.
+ * @property {true} [isPinned] It cannot be moved to another vehicle.
+ * @property {false} [isLogged] It has no `loggedBy`.
  *
  * @typedef {object} Link
  * @property {string} to The type that it names. A field that holds an array names several.
  * @property {boolean} [cascade] The record goes when the one that it names does. Otherwise the link is cleared.
+ * @property {boolean} [withinVehicle] The link lapses while the two records are on different vehicles.
  * @property {Object<string, string>} [shares] Own fields, each with the other record's field that is kept equal to it.
  *
  * @typedef {object} FollowUp A rule that `applyOps` runs, so that it holds for the app, sync and REST alike.
@@ -32,11 +41,12 @@ import { moment } from '../fields/index.js';
  */
 
 /** @param {TypeDeclaration} declaration */
-export function defineType({ fields, defaults, links = {}, checks = [], ...declaration }) {
+export function defineType({ fields, defaults, readOnly, links = {}, checks = [], ...declaration }) {
   const shape = { ...fields, createdAt: moment };
   const nullable = Object.keys(fields).filter((name) => fields[name] instanceof z.ZodNullable);
+  const isLogged = declaration.shared && declaration.shared.isLogged !== false;
   return {
-    readOnly: {},
+    readOnly: { ...readOnly, ...(isLogged && { loggedBy: id.nullable() }) },
     prepare: () => ({}),
     mergeAsOne: [],
     automatic: [],

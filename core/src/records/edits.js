@@ -18,8 +18,8 @@ export const isUnseenBy = (author, edit) =>
 
 export const lastEditOf = (edits, field) => edits.find(({ fields }) => !fields || fields.includes(field));
 
-/** The edit that a tombstone keeps. */
-export const deletionBy = (author, counter) => ({ counter, devices: author ? [author.device] : [] });
+/** An edit of the whole record, such as a tombstone keeps. */
+export const wholeEditBy = (author, counter) => ({ counter, devices: author ? [author.device] : [] });
 
 function withEdit(edits, field, { counter, devices }) {
   const others = edits
@@ -29,12 +29,15 @@ function withEdit(edits, field, { counter, devices }) {
   return [{ counter, devices, fields: [...(alike?.fields ?? []), field] }, ...others.filter((edit) => edit !== alike)];
 }
 
-/** A record's edits once an author has `typed` values over the record as it was `before`. */
-export function editsAfter(edits, { type, typed, before }, author, counter) {
+/**
+ * One reader's edits of a record once an author has `typed` values over the record as it was `before`. Each account has
+ * a counter of its own, so what the author had seen is judged by the `authorsEdits`.
+ */
+export function editsAfter(edits, { type, typed, before, authorsEdits }, author, counter) {
   const own = author ? [author.device] : [];
   return Object.keys(typed).reduce((all, field) => {
     const last = lastEditOf(all, field);
-    const wasUnseen = isUnseenBy(author, last);
+    const wasUnseen = isUnseenBy(author, lastEditOf(authorsEdits, field));
     const isRepeat = before && last && isSameValue(before[field], typed[field]);
     if (field === RECORD_TYPES[type].publicFlag && !typed[field]) {
       // Each "private" must be seen for itself before it can be undone.

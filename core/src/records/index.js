@@ -1,7 +1,9 @@
+export * from './access.js';
 export * from './applyOps.js';
 export * from './changes.js';
 export * from './checkOp.js';
 export * from './derivedId.js';
+export { driveOp } from './driveRules.js';
 export * from './edits.js';
 export * from './merge.js';
 export * from './odometerWarning.js';

@@ -1,6 +1,7 @@
 import { defineType } from './defineType.js';
 import album from './types/album.js';
 import buildEntry from './types/buildEntry.js';
+import drive from './types/drive.js';
 import earning from './types/earning.js';
 import expense from './types/expense.js';
 import fixedPayment from './types/fixedPayment.js';
@@ -18,14 +19,17 @@ import tour from './types/tour.js';
 import trip from './types/trip.js';
 import tripBill from './types/tripBill.js';
 import vehicle from './types/vehicle.js';
+import vehicleMember from './types/vehicleMember.js';
 
 const declared = {
   vehicle,
+  vehicleMember,
   album,
   photo,
   tour,
   trip,
   tripBill,
+  drive,
   reading,
   savedPlace,
   maintenanceEvent,

@@ -48,14 +48,28 @@ export const tableOf = (records) => new Map(records.map((record) => [record.id, 
 /** The types whose records may carry a reading of their own. */
 export const ENTRY_TYPES = ['maintenanceEvent', 'expense', 'freeCharge'];
 
+/** The vehicleMember records of those who share a vehicle, its owner included. None if it has never been shared. */
+export const peopleOf = (tables, vehicleId) =>
+  recordsLinkedTo(tables.vehicleMember, 'vehicleId', vehicleId).filter(({ endedAt }) => !endedAt);
+
+/** A vehicle's trips for its figures: the reader's own, and the drives that stand for other people's. */
+export function tripsDrivenIn(tables, vehicleId) {
+  const trips = recordsLinkedTo(tables.trip, 'vehicleId', vehicleId);
+  const others = recordsLinkedTo(tables.drive, 'vehicleId', vehicleId)
+    .filter(({ tripId }) => tables.trip?.get(tripId)?.vehicleId !== vehicleId)
+    .map((drive) => ({ ...drive, id: drive.tripId, status: 'completed' }));
+  return others.length ? trips.concat(others) : trips;
+}
+
 const odometers = new WeakMap();
 
 /** A vehicle's odometer, from whole tables. It is worked out again only when a table that it rests on is replaced. */
 export function odometerIn(tables, vehicleId) {
   const vehicle = tables.vehicle.get(vehicleId);
-  const sources = ['trip', 'reading', ...ENTRY_TYPES].map((type) => tables[type]);
+  const sources = ['trip', 'drive', 'reading', ...ENTRY_TYPES].map((type) => tables[type]);
   if (!odometers.get(vehicle)?.sources.every((table, index) => table === sources[index])) {
-    const [trips, readings, ...entries] = sources.map((table) => recordsLinkedTo(table, 'vehicleId', vehicleId));
+    const trips = tripsDrivenIn(tables, vehicleId);
+    const [readings, ...entries] = sources.slice(2).map((table) => recordsLinkedTo(table, 'vehicleId', vehicleId));
     odometers.set(vehicle, {
       sources,
       odometer: odometerOf(vehicle, { entries: [].concat(...entries), trips, readings }),

@@ -48,7 +48,7 @@ function createListeners() {
  */
 export async function openAccount({ userId, storage: deviceStorage, api, newId, release, now = () => new Date() }) {
   const storage = accountStorage(deviceStorage, userId);
-  const [ledger, drafts] = await Promise.all([openLedger({ storage, newId, now }), openDrafts(storage)]);
+  const [ledger, drafts] = await Promise.all([openLedger({ userId, storage, newId, now }), openDrafts(storage)]);
   const { state } = ledger;
   const undoTimers = new Map();
   const synced = createListeners();

@@ -1,6 +1,6 @@
 // The server refuses a change that would destroy something its author had not seen. Here that becomes a question.
-import { derivedId, isSameValue, omitFields, ownFields, pickFields, RECORD_TYPES } from '@pahiya/core/records';
-import { lineageOf } from './lastKnown';
+import { derivedId, isSameValue, omitFields, pickFields, RECORD_TYPES } from '@pahiya/core/records';
+import { fieldsToResend, lineageOf } from './lastKnown';
 import { isConflict } from './outbox';
 import { withoutOps } from './repairs';
 
@@ -55,11 +55,13 @@ export function splitConflict(change, serverTables) {
 
 /** The changes whose question a reply's records have answered or altered, ready for the server to judge again. */
 export function reopenedBy(replyRecords, changes) {
-  const waiting = changes.filter((change) => isConflict(change) || change.error?.parent);
+  const waiting = changes.filter((change) => isConflict(change) || change.error?.parent || change.error?.recordId);
   const news = new Map(waiting.length ? replyRecords.map((record) => [record.id, record]) : []);
   const isAgreed = ({ id, set }) =>
     set && Object.entries(set).every(([name, value]) => isSameValue(value, news.get(id)?.data?.[name]));
   function isReopened(change) {
+    // What was no longer shared may be again.
+    if (change.error.recordId) return Boolean(news.get(change.error.recordId)?.data);
     const deletedIds = deletedIdsOf(change);
     if (deletedIds.length) return deletedIds.some((id) => news.get(id)?.data);
     const concerned = [...change.ops, ...(change.error.unseen ?? [])];
@@ -69,19 +71,19 @@ export function reopenedBy(replyRecords, changes) {
 }
 
 /** An op that makes a deleted record again. It comes back private, since it may have been made so unseen. */
-function revival(type, record, edited = {}) {
+function revival(type, record, tables, edited = {}) {
   const { publicFlag } = RECORD_TYPES[type];
-  const old = { ...ownFields(type, record), ...(publicFlag && { [publicFlag]: false }) };
+  const old = { ...fieldsToResend(type, record, tables), ...(publicFlag && { [publicFlag]: false }) };
   const typed = omitFields(edited, [publicFlag]);
   const suggested = Object.keys(omitFields(old, Object.keys(typed)));
-  return { type, id: record.id, create: true, set: { ...old, ...typed }, suggested };
+  return { type, id: record.id, create: true, set: { ...old, ...typed }, suggested, loggedBy: record.loggedBy };
 }
 
 /** A change's ops, with each edit of a record that is no longer in `tables` turned into the whole record. */
 const withRevivals = ({ ops, deletedElsewhere = {} }, tables) =>
   ops.map((op) => {
     const record = op.set && !op.create && !tables[op.type]?.has(op.id) && deletedElsewhere[op.id];
-    return record ? revival(op.type, record, op.set) : op;
+    return record ? revival(op.type, record, tables, op.set) : op;
   });
 
 /**
@@ -98,7 +100,7 @@ export function revivalOf(change, tables) {
     .filter(({ type, id }) => !tables[type]?.has(id) && !opOn(id)?.create);
   const isPhotoGone = ops.some(({ type, id }) => type === 'photo' && copyOf(id));
   if (isPhotoGone || missing.some(({ id }) => !copyOf(id))) return null;
-  const parents = new Map(missing.map(({ type, id }) => [id, revival(type, copyOf(id))]));
+  const parents = new Map(missing.map(({ type, id }) => [id, revival(type, copyOf(id), tables)]));
   return { ops, parents: [...parents.values()] };
 }
 

@@ -1,5 +1,5 @@
 // An unsent change may be about records that no screen shows any more: deleted by itself, or on another phone.
-import { RECORD_TYPES } from '@pahiya/core/records';
+import { isSharedType, linksSetBy, ownFields, RECORD_TYPES, withoutIds } from '@pahiya/core/records';
 
 /** Gives `find(type, id)`: a record as this device last knew it, unsent edits included, even if it has been deleted. */
 export function lastKnownIn(changes, serverTables) {
@@ -12,6 +12,14 @@ export function lastKnownIn(changes, serverTables) {
     const stored = serverTables[type]?.get(id) ?? deletedElsewhere[id];
     return unsent.has(id) ? { ...stored, ...unsent.get(id), id } : stored;
   };
+}
+
+/** The fields with which to make a record again. No one can set a link to another person's photo or trip. */
+export function fieldsToResend(type, record, tables) {
+  const set = ownFields(type, record);
+  const privateLinks = linksSetBy({ type, set }).filter(({ to }) => record.loggedBy !== undefined && !isSharedType(to));
+  for (const { field, to } of privateLinks) set[field] = withoutIds(set[field], (id) => !tables[to]?.has(id));
+  return set;
 }
 
 /** A record and all that it cannot exist without, each as `{ type, id }`, and each ahead of what rests on it. */

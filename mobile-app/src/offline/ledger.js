@@ -1,20 +1,28 @@
-import { applyOps, isDerivedId, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST } from '@pahiya/core/records';
+import { localDay } from '@pahiya/core/dates';
+import {
+  applyOps,
+  isDerivedId,
+  MAX_OPS_PER_CHANGE,
+  MAX_OPS_PER_REQUEST,
+  pastVehicleOp,
+  toPastVehicles,
+} from '@pahiya/core/records';
 import { withReadingRecords } from '@pahiya/core/service';
 import { createStore } from 'zustand/vanilla';
 import { checkedOps, seenByAnswer, seenThrough } from './authoring';
 import { countOps, packChanges } from './batches';
 import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts';
 import { keepingDeleted, lastKnownIn } from './lastKnown';
+import { afterDenials, pastIdsIn, withNamesOfRevoked } from './leaving';
 import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
-import { opsLostInRestore } from './recovery';
-import { afterRegaining } from './recovery.js';
+import { afterRegaining, opsLostInRestore, vehiclesLostInRestore } from './recovery';
 import { afterDeleting, afterDiscarding, afterMakingRoom, afterReplacing, mendedBy } from './repairs';
 import { openServerCopy } from './serverCopy';
 import { createTaskQueue } from './taskQueue';
 import { withdrawals } from './withdrawals';
 
 /** One account's records on this device: the last server state, with the outbox laid over it. It knows no network. */
-export async function openLedger({ storage, newId, now }) {
+export async function openLedger({ userId, storage, newId, now }) {
   const [server, outbox] = await Promise.all([openServerCopy(storage), openOutbox(storage)]);
   const state = createStore(() => ({}));
   const enqueue = createTaskQueue();
@@ -23,6 +31,9 @@ export async function openLedger({ storage, newId, now }) {
   let published = {};
   let isBehind = false;
   let isClosed = false;
+
+  // The server does the same with these ops when they arrive.
+  const afterLeaving = (ops) => toPastVehicles(ops, pastIdsIn(server.tables(), userId));
 
   function publish(tables) {
     const base = server.tables();
@@ -34,7 +45,7 @@ export async function openLedger({ storage, newId, now }) {
       damagedChanges: outbox.damagedCount(),
       ...(!isBehind && { seen: server.position().seen }),
       ...(isStale && {
-        tables: tables ?? applyOps(withReadingRecords(base), ...opsToShow(changes)),
+        tables: tables ?? applyOps(withReadingRecords(base), ...opsToShow(changes).map(afterLeaving)),
         changes: withStatuses(changes),
       }),
     });
@@ -58,7 +69,9 @@ export async function openLedger({ storage, newId, now }) {
   }
 
   async function store(reply) {
-    const spent = reply.records.filter(({ id, deleted }) => deleted && isDerivedId(id)).map(({ id }) => id);
+    const spent = reply.records
+      .filter(({ id, deleted, revoked }) => deleted && !revoked && isDerivedId(id))
+      .map(({ id }) => id);
     if (spent.length) await storage.write(`spent/${spent[0]}`, spent);
     await server.store(reply, reply.more ? undefined : now().toISOString());
   }
@@ -80,7 +93,12 @@ export async function openLedger({ storage, newId, now }) {
 
   function withCopiesOfDeleted({ records }) {
     const deletedIds = new Set(records.filter(({ deleted }) => deleted).map(({ id }) => id));
-    return deletedIds.size ? keepingDeleted(outbox.changes(), ({ id }) => deletedIds.has(id), server.tables()) : [];
+    if (!deletedIds.size) return [];
+    return keepingDeleted(
+      outbox.changes(),
+      ({ id }) => deletedIds.has(id),
+      withNamesOfRevoked(server.tables(), records),
+    );
   }
 
   async function dropOutdatedBy(later) {
@@ -92,6 +110,21 @@ export async function openLedger({ storage, newId, now }) {
     const packed = packChanges(ops.map((op) => [op]));
     const first = (outbox.changes()[0]?.order ?? 0) - packed.length;
     return putAll(packed.map((own, index) => ({ ...changeOf(own, first + index), ...marks })));
+  }
+
+  /** A restored server may know nothing of a membership, so here the device moves its private records itself. */
+  async function leaveLostVehicles({ records }) {
+    const copy = server.tables();
+    const lost = vehiclesLostInRestore(copy, records, userId);
+    const pastOps = new Map(lost.map((vehicle) => [vehicle.id, pastVehicleOp(vehicle, userId, localDay(now()))]));
+    const isMissing = (op) => !copy.vehicle.has(op.id) && !records.some(({ id }) => id === op.id);
+    await putFirst(check([...pastOps.values()].filter(isMissing), state.getState()));
+    await putAll(
+      outbox.changes().flatMap((change) => {
+        const ops = toPastVehicles(afterLeaving(change.ops), (id) => pastOps.get(id)?.id);
+        return ops === change.ops ? [] : { ...change, ops };
+      }),
+    );
   }
 
   publish();
@@ -125,7 +158,7 @@ export async function openLedger({ storage, newId, now }) {
       const [change = plain] = view.tables === tables ? [] : keepingDeleted([plain], isDeletedSince, view.tables);
       beforeStoring?.(change);
       await putAll([...mendedBy(ops, outbox.changes()), change]);
-      if (!replaced) publish(applyOps(tables, ops));
+      if (!replaced) publish(applyOps(tables, afterLeaving(ops)));
       return change;
     }),
 
@@ -172,6 +205,7 @@ export async function openLedger({ storage, newId, now }) {
       if (!hasStopped() || outbox.changes().some(isUndoable)) return;
       await dropOutdatedBy(outbox.changes());
       await rewrite(afterRegaining(outbox.changes(), server.tables()));
+      await rewrite(afterDenials(outbox.changes(), server.tables(), userId));
       await rewrite(afterMakingRoom(outbox.changes()));
       await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), {
         isWithdrawal: true,
@@ -222,10 +256,12 @@ export async function openLedger({ storage, newId, now }) {
 
     /** Replaces the copy with the server's whole state. What that lacks goes to the head of the outbox, to be offered. */
     receiveRestored: queued(async (reply) => {
-      const isWhole = Boolean(server.position().syncedAt);
-      for (const ops of opsLostInRestore(server.storedTables(), reply.records, { isWhole }).reverse()) {
+      const { syncedAt, cursor, seen } = server.position();
+      const isWhole = Boolean(syncedAt) && cursor === seen;
+      for (const ops of opsLostInRestore(server.storedTables(), reply.records, { userId, isWhole }).reverse()) {
         await putFirst(ops, { error: { code: 'restored' } });
       }
+      await leaveLostVehicles(reply);
       await putAll(withCopiesOfDeleted(reply));
       // A restored server gives its counter's values out again, so they no longer tell what was seen.
       await putAll(outbox.changes().flatMap((change) => (change.seen ? { ...change, seen: 0 } : [])));

@@ -1,4 +1,4 @@
-import { createBlocker, fromRelease1 } from '@pahiya/core/records';
+import { createBlocker, fromRelease1, isSharedType } from '@pahiya/core/records';
 import { isObject } from './scopedStorage';
 
 const keyOf = ({ id }) => `outbox/${id}`;
@@ -52,6 +52,11 @@ export async function openOutbox(storage) {
 /** Whether a change waits for its author to choose between it and what was done elsewhere. Until then it shows nowhere. */
 export const isConflict = ({ error }) => error?.code === 'conflict';
 
+/** Whether a change was refused because its records are not, or no longer, its author's to change. */
+export const isDenied = ({ error }) => ['forbidden', 'notShared'].includes(error?.code);
+
+const opsShownOf = (change) => (isDenied(change) ? change.ops.filter(({ type }) => !isSharedType(type)) : change.ops);
+
 /** The ops to lay over the server's records, by action. Tables are copied for each, so a large one is joined again. */
 export function opsToShow(changes) {
   const actions = [];
@@ -59,7 +64,7 @@ export function opsToShow(changes) {
     if (change.partOf && change.partOf === actions.at(-1)?.[0].partOf) actions.at(-1).push(change);
     else actions.push([change]);
   }
-  return actions.map((parts) => parts.flatMap(({ ops }) => ops));
+  return actions.map((parts) => parts.flatMap(opsShownOf));
 }
 
 /** Gives each change its `status`: 'refused', 'blocked' behind a refused one, or 'waiting' to be sent. */

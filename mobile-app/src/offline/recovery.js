@@ -1,4 +1,15 @@
-import { isRecordType, linksSetBy, ownFields, RECORD_TYPES, recordsOf } from '@pahiya/core/records';
+import {
+  isLoggedBy,
+  isOwnedBy,
+  isRecordType,
+  isServerMade,
+  linksSetBy,
+  ownFields,
+  pickFields,
+  RECORD_TYPES,
+  recordsOf,
+} from '@pahiya/core/records';
+import { fieldsToResend } from './lastKnown';
 
 const differing = (fields, other) =>
   Object.fromEntries(
@@ -6,7 +17,7 @@ const differing = (fields, other) =>
   );
 
 /** The fields of a record that only a later release knows. */
-function unknownFields(type, { id, updatedAt, ...record }) {
+function unknownFields(type, { id, ownerId, updatedAt, ...record }) {
   const { fields = {}, readOnly = {} } = RECORD_TYPES[type] ?? {};
   return Object.fromEntries(Object.entries(record).filter(([name]) => !(name in fields) && !(name in readOnly)));
 }
@@ -15,11 +26,15 @@ function unknownFields(type, { id, updatedAt, ...record }) {
  * The ops that give the server what this device had heard and it lacks, as after a restore from a backup.
  * @param {Tables} copy The device's copy of the server's records.
  * @param {object[]} restored Every record and tombstone that the server has now.
- * @param {{ isWhole: boolean }} options Only from a whole copy does a record's absence show that it was deleted.
+ * @param {{ userId: string, isWhole: boolean }} options Only in a whole copy does absence show a deletion.
  * @returns {Op[][]} The ops that this release understands, then those for unknown types and fields. They must go in
  *   separate changes, since a server that went back a release as well would refuse the latter.
  */
-export function opsLostInRestore(copy, restored, { isWhole }) {
+export function opsLostInRestore(copy, restored, { userId, isWhole }) {
+  // Of another's vehicle, a person answers only for what they logged.
+  const isMine = (type, record) =>
+    !isServerMade(type) &&
+    (isOwnedBy(record, userId) || (isLoggedBy(record, userId) && copy.vehicle?.has(record.vehicleId)));
   const onServer = new Map(restored.map((record) => [record.id, record]));
   const creations = [];
   const edits = [];
@@ -38,32 +53,40 @@ export function opsLostInRestore(copy, restored, { isWhole }) {
     else edit(unknownEdits, differing(unknown, theirs));
     if (!isRecordType(type)) return;
 
-    const fields = ownFields(type, record);
+    const fields = fieldsToResend(type, record, copy);
     if (isMissing) {
       // An optional link may name a record that comes later, so it is set once all of them exist.
       const optional = linksSetBy({ type, set: fields }).filter(({ cascade }) => !cascade);
       const { defaults } = RECORD_TYPES[type];
       theirs = { ...fields, ...Object.fromEntries(optional.map(({ field }) => [field, defaults[field]])) };
-      creations.push({ type, id, set: theirs, create: true });
+      creations.push({ type, id, set: theirs, create: true, loggedBy: record.loggedBy });
     }
-    edit(edits, differing(fields, theirs));
+    const lost = Object.keys(differing(ownFields(type, record), theirs));
+    edit(edits, differing(pickFields(fields, lost), theirs));
   }
 
   for (const type of new Set([...Object.keys(RECORD_TYPES), ...Object.keys(copy)])) {
     for (const record of recordsOf(copy[type])) {
       if (record.updatedAt > heardUntil) heardUntil = record.updatedAt;
-      offer(type, record);
+      if (isMine(type, record)) offer(type, record);
     }
   }
 
   // A record that the device must have heard of, yet lacks, was deleted after the backup.
   const deletions = restored
     .filter(({ type, id, data }) => isWhole && data?.updatedAt < heardUntil && !copy[type]?.has(id))
+    .filter(({ type, data }) => isMine(type, data))
     .map(({ type, id }) => ({ type, id, delete: true }));
   return [
     [...creations, ...edits, ...deletions],
     [...unknownCreations, ...unknownEdits],
   ];
+}
+
+/** The vehicles that were shared with this account in its `copy`, and that the `restored` server does not show it. */
+export function vehiclesLostInRestore(copy, restored, userId) {
+  const live = new Set(restored.filter(({ type, data }) => type === 'vehicle' && data).map(({ id }) => id));
+  return recordsOf(copy.vehicle).filter((vehicle) => !isOwnedBy(vehicle, userId) && !live.has(vehicle.id));
 }
 
 /** The offers from a restore that hold edits which the server has by now, without those edits. */

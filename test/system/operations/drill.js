@@ -2,11 +2,13 @@
 // restarts the database, backups go through pg_dump and pg_restore, and any S3_* settings choose the media store.
 import { exec, execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { applyRestoreList, saveRestoreList } from '../../../backend/src/services/restore/restoreList.js';
 import { ensureDatabase, nameOf, runOn, siblingUrl } from '../../../dev/database.js';
+import { startServer } from '../../support/server.js';
 
 const { DRILL_RESTART_COMMAND } = process.env;
 
@@ -40,4 +42,18 @@ export async function restoredCopyOf(url) {
     await runOn(siblingUrl('postgres'), `CREATE DATABASE ${nameOf(copy)} TEMPLATE ${nameOf(url)}`);
   }
   return copy;
+}
+
+/** Backs a test's server up. Gives a function that turns `server` into one that was restored from that backup. */
+export async function backUp(server) {
+  const DATABASE_URL = await restoredCopyOf(server.env.DATABASE_URL);
+  return async () => {
+    const { MEDIA_DIR, ...env } = server.env;
+    await saveRestoreList(server.ctx);
+    const restored = await startServer({ env: { ...env, DATABASE_URL } });
+    restored.clock.advance(server.clock.now() - Date.now());
+    await cp(MEDIA_DIR, restored.env.MEDIA_DIR, { recursive: true });
+    await server.stop();
+    await applyRestoreList(Object.assign(server, restored).ctx);
+  };
 }

@@ -1,16 +1,20 @@
 import { addDays } from '@pahiya/core/dates';
-import { derivedId } from '@pahiya/core/records';
+import { derivedId, isOwnedBy, mayApply } from '@pahiya/core/records';
 import { edit, erase, make } from '../../support/ops.js';
 
 const DELETABLE =
-  'expense expense maintenanceEvent buildEntry reminder trip savedPlace tripBill tour photo album reading'.split(' ');
+  'expense expense maintenanceEvent buildEntry reminder trip savedPlace tripBill tour photo album reading earning'.split(
+    ' ',
+  );
 
 let lastNumber = 100;
 /** No two typed values are alike, so that each can be looked for afterwards. */
 const unique = () => (lastNumber += 1);
 
-/** The ops of one thing that an owner might do with what their device shows. */
-export function randomEdit(device, { pick, below, chance }) {
+/** What is planted in all that an account keeps private. */
+export const secretOf = (account) => `निजी-${account.id.slice(0, 8)}`;
+
+function anyEdit(device, { pick, below, chance }) {
   // Mostly one of a few records, the same on every phone, so that the phones get in each other's way.
   function any(type, isFit = () => true) {
     const records = device.records(type).filter(isFit);
@@ -20,12 +24,18 @@ export function randomEdit(device, { pick, below, chance }) {
   }
   const amount = () => unique() / 100;
   const words = () => `शब्द ${unique()}`;
+  const secret = () => `${secretOf(device.account)} ${unique()}`;
   const date = addDays('2026-01-01', below(365));
-  const vehicleId = any('vehicle')?.id;
+  const isOwn = (record) => isOwnedBy(record, device.account.id);
+  const vehicleId = any('vehicle', ({ soldOn }) => !soldOn || chance(0.1))?.id;
   if (!vehicleId || chance(0.015)) return [make('vehicle', { odometerKm: unique(), variant: words() })];
   // A garage that only grew would make a long run slow without testing anything more.
-  const isCrowded = device.records('vehicle').length > 4 || device.records('expense').length > 150;
+  const garage = device.records('vehicle').filter((vehicle) => isOwn(vehicle) && !vehicle.soldOn);
+  const isCrowded = garage.length > 4 || device.records('expense').filter(isOwn).length > 150;
   if (chance(isCrowded ? 0.05 : 0.003)) return [erase(any('vehicle'))];
+  if (chance(0.002)) return [edit(any('vehicle'), { soldOn: date })];
+  const past = chance(0.015) && any('vehicle', ({ soldOn }) => soldOn);
+  if (past) return [chance(0.8) ? erase(past) : edit(past, { soldOn: null })];
   const clutter = ['photo', 'album'].find((type) => device.records(type).length > 40);
   if (clutter && chance(0.2)) return [erase(any(clutter))];
 
@@ -64,12 +74,18 @@ export function randomEdit(device, { pick, below, chance }) {
   const ops = pick([
     () => [make('expense', { vehicleId, date, amountInr: amount(), tripId: any('trip')?.id })],
     () => Array.from({ length: chance(0.02) ? 100 : 2 }, () => make('expense', { vehicleId, date, note: words() })),
-    () => [make('trip', { vehicleId, distanceKm: below(300), title: words() })],
-    on('trip', ({ id }) => [make('savedPlace', { tripId: id, note: words() })]),
-    () => [chance(0.3) ? make('album', { vehicleId, name: words() }) : make('photo', { albumId: any('album')?.id })],
-    on('trip', ({ id }) => [make('tripBill', { tripId: id, amountInr: amount() })]),
+    () => [make('trip', { vehicleId, distanceKm: below(300), title: secret(), route: secret() })],
+    () => [make('earning', { vehicleId, date, amountInr: amount(), note: secret() })],
+    change(
+      'trip',
+      () => ({ notes: secret() }),
+      () => ({ vehicleId }),
+    ),
+    on('trip', ({ id }) => [make('savedPlace', { tripId: id, note: secret() })]),
+    () => [chance(0.3) ? make('album', { vehicleId, name: secret() }) : make('photo', { albumId: any('album')?.id })],
+    on('trip', ({ id }) => [make('tripBill', { tripId: id, amountInr: amount(), note: secret() })]),
     on('trip', (trip) => {
-      const tour = make('tour', { title: words() });
+      const tour = make('tour', { title: secret() });
       return [tour, edit(trip, { tourId: tour.id })];
     }),
     () => [make('reminder', { vehicleId })],
@@ -106,4 +122,11 @@ export function randomEdit(device, { pick, below, chance }) {
     on(pick(DELETABLE), (record) => [erase(record)]),
   ])();
   return ops ?? [make('expense', { vehicleId, date, amountInr: amount() })];
+}
+
+/** The ops of one thing that a person might do with what their device shows. Now and then it is not theirs to do. */
+export function randomEdit(device, dice) {
+  const ops = anyEdit(device, dice);
+  const isAllowed = (op) => mayApply(op, device.state().tables[op.type]?.get(op.id), device.account.id);
+  return ops.every(isAllowed) || dice.chance(0.15) ? ops : randomEdit(device, dice);
 }

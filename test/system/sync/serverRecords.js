@@ -1,11 +1,16 @@
-import { RECORD_TYPES } from '@pahiya/core/records';
+import { RECORD_TYPES, tableOf } from '@pahiya/core/records';
 import { runSql } from '../../../backend/src/database.js';
 import { selectRecords } from '../../../backend/src/services/records/rows.js';
-import { sql } from '../../../backend/src/services/sql.js';
+import { recordsIn } from './device.js';
 
-/** Every record of an owner's, straight from the database. */
-export async function storedOn({ ctx }, owner) {
-  const read = (type) => runSql(ctx.db, sql`${selectRecords(type)} WHERE "ownerId" = ${owner.id}`);
-  const rows = (await Promise.all(Object.keys(RECORD_TYPES).map(read))).flat();
-  return rows.map(({ ownerId: _, ...record }) => record).sort((a, b) => a.id.localeCompare(b.id));
+/** Everyone's records, straight from the database. */
+export async function tablesOn({ ctx }) {
+  const read = async (type) => [type, tableOf(await runSql(ctx.db, selectRecords(type)))];
+  return Object.fromEntries(await Promise.all(Object.keys(RECORD_TYPES).map(read)));
 }
+
+/** Every record of an owner who shares nothing, as their devices hold it. */
+export const storedOn = async (server, owner) =>
+  recordsIn(await tablesOn(server))
+    .filter(({ ownerId }) => ownerId === owner.id)
+    .map(({ ownerId, loggedBy, ...record }) => record);

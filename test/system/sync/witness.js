@@ -15,6 +15,10 @@ const parentsIn = (type, fields = {}) => (PARENTS[type] ?? ['vehicleId']).flatMa
 const idOf = (fact) => fact.slice(0, 36);
 const sameField = (name) => (name === 'costInr' ? 'amountInr' : name);
 
+// What is on a person's past vehicle counts as still on the shared one that it stands for.
+const sharedByPastId = new Map();
+const firstVehicleOf = (id) => (sharedByPastId.has(id) ? firstVehicleOf(sharedByPastId.get(id)) : id);
+
 function factsOf(type, id, fields) {
   const { odometerKm, vehicleId, photoIds = [] } = fields;
   if (type === 'reading') return [`${vehicleId} read=${odometerKm}`];
@@ -22,7 +26,10 @@ function factsOf(type, id, fields) {
   const names = TYPED.filter((name) => isTracked(name) && !(type === 'vehicle' && name === 'odometerKm'));
   // A reminder is made again under a new id when its service is deleted, so only what was typed on it is followed.
   if (type === 'reminder') return [];
-  return [...names.map((name) => `${id} ${name}=${fields[name]}`), ...photoIds.map((one) => `${id} photo=${one}`)];
+  return [
+    ...names.map((name) => `${id} ${name}=${firstVehicleOf(fields[name])}`),
+    ...photoIds.map((one) => `${id} photo=${one}`),
+  ];
 }
 
 function factsIn({ type, id, set, suggested = [] }) {
@@ -74,14 +81,15 @@ export function createWitness() {
   const lineageOf = (id) => [id, ...[...(parents.get(id) ?? [])].flatMap(lineageOf)];
   const othersSince = (device, since) => history.slice(since).flatMap((one) => (one.device === device ? [] : one.ops));
   const isPersonal = ({ set, create }) =>
-    create || [...TYPED, 'photoIds', 'isShared'].some((name) => set && name in set);
+    create || [...TYPED, 'tourId', 'soldOn', 'photoIds', 'isShared'].some((name) => set && name in set);
 
   function clashes(mine, theirs) {
     const isOneBill = parents.get(mine.id)?.has(theirs.id) || parents.get(theirs.id)?.has(mine.id);
     const typed = ({ set = {}, suggested = [] }) =>
       Object.keys(set).filter(
         (name) =>
-          (mine.id === theirs.id ? TYPED : isOneBill ? BILL_FIELDS : []).includes(name) && !suggested.includes(name),
+          (mine.id === theirs.id ? [...TYPED, 'tourId', 'soldOn'] : isOneBill ? BILL_FIELDS : []).includes(name) &&
+          !suggested.includes(name),
       );
     const isRival = (own, other) =>
       sameField(own) === sameField(other) &&
@@ -121,6 +129,19 @@ export function createWitness() {
 
   return {
     historyLength: () => history.length,
+
+    /** After a join, a restore or requests that race, this cannot tell who had seen what, so any question is fair. */
+    noteUpheaval: () => history.push({ ops: [], isUpheaval: true }),
+
+    notePastVehicle(vehicleId, pastId) {
+      sharedByPastId.set(pastId, vehicleId);
+      addParent(vehicleId, pastId);
+    },
+
+    /** An erasure takes some `tables`, and all that was unsent in the account's `states`. */
+    noteErasure(tables, states) {
+      [...factsOnlyIn(tables, {}), ...states.flatMap(unsentFacts)].forEach((fact) => givenUp.add(fact));
+    },
 
     /** One thing that a person did, from their device's state `before` and `after`. `ops` are what they typed. */
     noteAction(device, { what, before, after, ops = [], pulledUpTo }) {
@@ -175,7 +196,7 @@ export function createWitness() {
       if (!applied.has(id) && error?.code !== 'waiting')
         events.push({ device, what: error?.kind ?? error?.code ?? `applied as ${history.length + 1}`, ops });
       if (error?.code === 'invalid') noteFault(`Refused: ${error.message}`, ops[0].id);
-      if (error?.code === 'conflict') {
+      if (error?.code === 'conflict' && !history.slice(atLeast).some(({ isUpheaval }) => isUpheaval)) {
         const unseen = othersSince(device, atLeast);
         const isNeeded = (mine) =>
           unseen.some(
@@ -199,8 +220,7 @@ export function createWitness() {
     },
 
     /** Once all have synced: each saved fact is there, was given up by someone who had it before them, or is waiting. */
-    faultsIn(states) {
-      const [{ tables }] = states;
+    faultsIn(tables, states) {
       const present = new Set(factsOnlyIn(tables, {}));
       const waiting = new Set(states.flatMap(unsentFacts));
       const exists = (id) => present.has(`${id} exists`);

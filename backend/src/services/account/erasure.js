@@ -1,5 +1,6 @@
 import { runSql } from '../../database.js';
 import { eraseFromCommunity } from '../community/erasure.js';
+import { eraseFromVehicles } from '../sharing/people.js';
 import { sql } from '../sql.js';
 
 const LONG_AGO = new Date(0);
@@ -13,6 +14,7 @@ export async function closeAccount(db, id) {
   // Their files of the restore list are written again, without them.
   await db.restoreEntry.updateMany({ where: { ids: { has: id } }, data: { isSaved: false } });
   await eraseFromCommunity(db, id);
+  await eraseFromVehicles(db, id);
   await db.session.deleteMany({ where: { userId: id } });
   const data = { email: null, phone: null, handle: null, displayName: null, deletionRequestedAt: LONG_AGO };
   await db.user.updateMany({ where: { id }, data });

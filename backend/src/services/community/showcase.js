@@ -39,6 +39,7 @@ export async function listBuildLog(ctx, viewer, ownerId, vehicleId, query) {
     SELECT b."id", b."vehicleId", b."title", b."notes", b."date", b."modId", b."part",
       ${sharedPhotos(viewer, 'b."photoIds"')} AS "photoIds", b."createdAt"
     FROM "BuildEntry" b JOIN "Vehicle" v ON v."id" = b."vehicleId" WHERE v."id" = ${vehicleId} AND ${isOnShow(viewer)}
+      AND b."loggedBy" = v."ownerId"
     ${pageBy({ date: 'b."date"', createdAt: 'b."createdAt"', id: 'b."id"' }, query)}`,
   );
   return buildLogPaging.page(rows, query);

@@ -2,8 +2,8 @@ import { id, moment } from '@pahiya/core/fields';
 import { modSearchWords, vehicleFitKeys } from '@pahiya/core/mods';
 import { z } from 'zod';
 import { runSql } from '../../database.js';
-import { notFound } from '../../errors.js';
 import { keyPaging } from '../paging.js';
+import { readableRecord } from '../records/read.js';
 import { andIf, ownColumns, pageBy, raw, sql } from '../sql.js';
 import { MOD_COLUMNS } from './present.js';
 
@@ -18,12 +18,7 @@ export const modPaging = keyPaging({ createdAt: moment, priceMinInr: z.number(),
 
 async function vehicleToFit(ctx, user, { vehicleId, vehicleType, make, model }) {
   if (!vehicleId) return vehicleType && { type: vehicleType, make, model };
-  const [vehicle] = await runSql(
-    ctx.db,
-    sql`SELECT "type", "make", "model" FROM "Vehicle" WHERE "id" = ${vehicleId} AND "ownerId" = ${user.id}`,
-  );
-  if (!vehicle) throw notFound('That vehicle');
-  return vehicle;
+  return readableRecord(ctx.db, user, 'vehicle', vehicleId);
 }
 
 async function findMods(ctx, { category, budgetMin, budgetMax, q, sort, cursor, limit }, vehicle) {

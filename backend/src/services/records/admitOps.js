@@ -6,6 +6,7 @@ import {
   idsIn,
   idsNamedBy,
   isRecordType,
+  isSharedType,
   isUnseenBy,
   lastEditOf,
   linksSetBy,
@@ -14,8 +15,9 @@ import {
   typedValues,
   withoutIds,
 } from '@pahiya/core/records';
-import { conflict, invalid, invalidIssues, notFound } from '../../errors.js';
+import { ApiError, conflict, invalid, invalidIssues, notFound } from '../../errors.js';
 import { conflictOf } from './conflicts.js';
+import { generatesAnothers } from './rights.js';
 
 /** Refuses unknown types and malformed ids, which must be known good before anything is looked up by them. */
 export const wellFormed = (ops) =>
@@ -31,41 +33,63 @@ export const wellFormed = (ops) =>
     return { ...op, id: tidy('id', idSchema, op.id), set: op.set && { ...op.set, ...Object.fromEntries(links) } };
   });
 
-/** For `type` and `id`, whether a record is 'live' once these ops have run, 'deleted', 'absent' or 'foreign'. */
-function statesAfter(ops, versions, { ownerId, author }) {
+const notShared = (recordId) => new ApiError(404, 'notShared', 'That is no longer shared with you.', { recordId });
+
+/** Whether the sender finds an id 'live', 'deleted', 'absent', 'foreign', or 'revoked': no longer theirs to see. */
+function storedState({ versions, othersVersions }, type, id) {
+  const version = versions.get(id);
+  const others = othersVersions.get(id) ?? [];
+  if (!version) return others.length ? 'foreign' : 'absent';
+  if (version.type !== type) return 'foreign';
+  if (!version.deleted) return 'live';
+  return version.revoked || others.some(({ deleted }) => !deleted) ? 'revoked' : 'deleted';
+}
+
+/** Whether an entry was deleted from a shared vehicle at a time when the sender was no member, and so could not see that. */
+function wasDeletedOutOfSight({ versions, othersVersions }, { type, id }, circle) {
+  const all = [...(othersVersions.get(id) ?? []), ...(versions.has(id) ? [versions.get(id)] : [])];
+  const isGone = all.every((version) => version.deleted && version.type === type);
+  return isGone && isSharedType(type) && type !== 'vehicle' && all.some(({ ownerId }) => circle.accounts.has(ownerId));
+}
+
+/** For `type` and `id`, the `storedState` once these ops have run. */
+function statesAfter(ops, working, { circle, author }) {
   const named = new Set(idsNamedBy(ops));
   const made = new Map();
   const neverMade = new Set();
-  for (const { type, id, set, create, was } of ops) {
-    const version = versions.get(id);
+  for (const op of ops.filter(({ set }) => set)) {
+    const state = storedState(working, op.type, op.id);
     // Only someone who has seen a deletion can make the record again.
-    const isMadeAgain = version?.deleted && create && author && !isUnseenBy(author, version.edits[0]);
+    const isFreeAgain = () =>
+      state === 'deleted'
+        ? author && !isUnseenBy(author, working.versions.get(op.id).edits[0])
+        : wasDeletedOutOfSight(working, op, circle);
     // A rule may have made a record on the device that it had no cause to make here.
-    if (was && !version) neverMade.add(id);
-    else if (set && (!version || isMadeAgain)) made.set(id, type);
+    if (state === 'absent' && op.was) neverMade.add(op.id);
+    else if (state === 'absent' || (op.create && isFreeAgain())) made.set(op.id, op.type);
   }
   return (type, id) => {
-    const version = versions.get(id);
-    if (version && (version.ownerId !== ownerId || version.type !== type)) return 'foreign';
     if (made.get(id) === type) return 'live';
     if (neverMade.has(id)) return 'deleted';
     // A merge can bring in links that the ops do not name, from records that the server already has.
-    if (!version) return named.has(id) ? 'absent' : 'live';
-    return version.deleted ? 'deleted' : 'live';
+    return named.has(id) ? storedState(working, type, id) : 'live';
   };
 }
 
-function withCheckedLinks(op, stateOf) {
+/** A link that the sender cannot follow stays as it is on the record `before`. They cannot add one. */
+function withCheckedLinks(op, before, stateOf) {
   const set = { ...op.set };
   for (const { field, to, cascade } of linksSetBy(op)) {
-    const isDeleted = (id) => stateOf(to, id) === 'deleted';
-    if (idsIn(set[field]).some((id) => stateOf(to, id) !== 'live' && !isDeleted(id))) {
-      throw notFound(`That ${to}`, { fields: { [field]: 'Not found' } });
-    }
-    if (cascade && isDeleted(set[field])) {
+    const isGone = (id) => stateOf(to, id) !== 'live' && !idsIn(before?.[field]).includes(id);
+    const wasKnown = (id) =>
+      ['deleted', 'revoked'].includes(stateOf(to, id)) || (!cascade && idsIn(op.was?.[field]).includes(id));
+    const gone = idsIn(set[field]).filter(isGone);
+    if (!gone.every(wasKnown)) throw notFound(`That ${to}`, { fields: { [field]: 'Not found' } });
+    if (cascade && gone.length) {
+      if (stateOf(to, set[field]) === 'revoked') throw notShared(set[field]);
       throw conflict('parentDeleted', `Its ${to} was deleted.`, { parent: { type: to, id: set[field] } });
     }
-    set[field] = withoutIds(set[field], isDeleted);
+    set[field] = withoutIds(set[field], isGone);
   }
   return { ...op, set };
 }
@@ -82,12 +106,15 @@ function refuseLostWrites(ops, author, clock) {
  * Merges a change's ops with what the server has, and checks them. Gives the ops to apply, each with the values that
  * its author `typed`, or throws the refusal.
  */
-export function admitOps(ops, { tables, versions }, { ownerId, author, now }) {
+export function admitOps(ops, working, { circle, author, now }) {
+  const { tables, versions } = working;
   const clock = { now: now.toISOString(), today: indiaDay(now) };
-  const stateOf = statesAfter(ops, versions, { ownerId, author });
+  const stateOf = statesAfter(ops, working, { circle, author });
   const inState = (state) => ops.filter(({ type, id }) => stateOf(type, id) === state);
   const [stranger] = [...inState('foreign'), ...inState('absent').filter(({ set }) => set)];
   if (stranger) throw notFound(`That ${stranger.type}`);
+  const [revoked] = inState('revoked');
+  if (revoked) throw notShared(revoked.id);
   refuseLostWrites(
     inState('deleted').filter(({ set }) => set),
     author,
@@ -99,17 +126,26 @@ export function admitOps(ops, { tables, versions }, { ownerId, author, now }) {
     recordOf: (type, id) => written.get(id) ?? tables[type].get(id),
     isUnseen: (id, field) => isUnseenBy(author, lastEditOf(versions.get(id)?.edits ?? [], field)),
   };
+  // Whoever generates another person's record again may fill in its blanks, but replaces nothing.
+  const yielding = {
+    ...server,
+    isUnseen(id, field) {
+      const edits = versions.get(id)?.edits;
+      return Boolean(edits && (lastEditOf(edits, field) || !lastEditOf(edits, 'createdAt')));
+    },
+  };
   const disputed = [];
   const admitted = inState('live').flatMap((op) => {
     if (op.delete) return op;
-    const merged = mergeOp(op, server);
-    if (merged.disputed.length) disputed.push({ id: op.id, fields: merged.disputed });
+    const isAnothers = generatesAnothers(op, tables[op.type].get(op.id), circle.reader.id);
+    const merged = mergeOp(op, isAnothers ? yielding : server);
+    if (author && merged.disputed.length) disputed.push({ id: op.id, fields: merged.disputed });
     if (disputed.length || !merged.set) return [];
 
     const before = server.recordOf(op.type, op.id);
     const checked = checkOp({ ...op, set: merged.set }, { before, ...clock });
     if (checked.issues) throw invalidIssues(checked.issues);
-    const { set, ...rest } = withCheckedLinks(checked.op, stateOf);
+    const { set, ...rest } = withCheckedLinks(checked.op, before, stateOf);
     written.set(op.id, { ...before, ...set });
     return { ...rest, set: { ...set, ...op.serverSet }, typed: typedValues(before ? op : { ...rest, set }) };
   });

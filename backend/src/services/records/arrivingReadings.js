@@ -1,16 +1,20 @@
 // What the server knows about a reading that its sender could not: the true time, and what other phones have sent.
 import { isTimedAfter, planMoveBack } from '@pahiya/core/odometer';
 import { ENTRY_TYPES } from '@pahiya/core/records';
-import { runSql } from '../../database.js';
+import { Prisma, runSql } from '../../database.js';
 import { raw, sql } from '../sql.js';
+import { readableBy, readerOf } from './readers.js';
 import { tableNameOf } from './rows.js';
 
-const MOMENTS = raw(
-  [
-    ...['reading', ...ENTRY_TYPES].map((type) => `SELECT "ownerId", "odometerAt" AS "at" FROM "${tableNameOf(type)}"`),
-    'SELECT "ownerId", COALESCE("endedAt", "startedAt") FROM "Trip"',
-  ].join(' UNION ALL '),
-);
+function momentsSeenBy(reader) {
+  const ofType = (column) => (type) =>
+    sql`SELECT ${raw(`${column} AS "at" FROM "${tableNameOf(type)}"`)} WHERE ${readableBy(reader, type)}`;
+  const readings = ['reading', ...ENTRY_TYPES].map(ofType('"odometerAt"'));
+  return Prisma.join(
+    [...readings, ...['trip', 'drive'].map(ofType('COALESCE("endedAt", "startedAt")'))],
+    ' UNION ALL ',
+  );
+}
 
 const withEachOp = (changes, revise) => changes.map((change) => ({ ...change, ops: change.ops.map(revise) }));
 
@@ -20,9 +24,10 @@ export async function movedBackToNow({ db, clock }, ownerId, changes) {
   const nowMs = now.getTime();
   const ops = changes.flatMap((change) => change.ops);
   if (!ops.some((op) => isTimedAfter(op, nowMs))) return changes;
+  const reader = await readerOf(db, { id: ownerId });
   const [{ latest }] = await runSql(
     db,
-    sql`SELECT max("at") AS "latest" FROM (${MOMENTS}) moment WHERE "ownerId" = ${ownerId} AND "at" <= ${now}`,
+    sql`SELECT max("at") AS "latest" FROM (${momentsSeenBy(reader)}) moment WHERE "at" <= ${now}`,
   );
   return withEachOp(changes, planMoveBack(ops, { nowMs, latestMs: Date.parse(latest) || 0 }));
 }

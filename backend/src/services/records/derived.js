@@ -7,31 +7,34 @@ import { inGarageOrder } from '@pahiya/core/vehicles';
 import { runSql } from '../../database.js';
 import { columnsOf, sql } from '../sql.js';
 import { odometersOf } from './odometers.js';
+import { asSeenBy, readableBy } from './readers.js';
 
-const vehicleRows = (ownerId) => sql`
-  SELECT "id", "mileageKmpl", "defaultAt", "soldOn", "createdAt" FROM "Vehicle" WHERE "ownerId" = ${ownerId}`;
+const vehicleRows = (reader) => sql`
+  SELECT "id", "mileageKmpl", "defaultAt", "soldOn", "createdAt", "ownerId" FROM "Vehicle" WHERE ${readableBy(reader, 'vehicle')}`;
 
-const servicesWith = (ids) =>
-  sql`SELECT ${columnsOf('MaintenanceEvent')} FROM "MaintenanceEvent" WHERE "id" = ANY (${ids})`;
+const servicesWith = (reader, ids) =>
+  sql`SELECT ${columnsOf('MaintenanceEvent')} FROM "MaintenanceEvent" WHERE "id" = ANY (${ids})
+    AND ${readableBy(reader, 'maintenanceEvent')}`;
 
-const vehiclesOf = async (ctx, ownerId) => tableOf(await runSql(ctx.db, vehicleRows(ownerId)));
+const vehiclesOf = async (ctx, reader) =>
+  tableOf((await runSql(ctx.db, vehicleRows(reader))).map((row) => asSeenBy(reader, 'vehicle', row)));
 
 const DERIVERS = {
-  async vehicle(ctx, ownerId) {
-    const vehicles = await vehiclesOf(ctx, ownerId);
-    const odometerOf = await odometersOf(ctx, vehicles);
+  async vehicle(ctx, reader) {
+    const vehicles = await vehiclesOf(ctx, reader);
+    const odometerOf = await odometersOf(ctx, vehicles, reader);
     const [first] = inGarageOrder(recordsOf(vehicles));
     return ({ id }) => ({ odometerKm: odometerOf(id).km, isDefault: id === first?.id });
   },
-  async trip(ctx, ownerId, trips) {
-    const vehicles = trips.every(({ mileageKmpl }) => mileageKmpl) ? null : await vehiclesOf(ctx, ownerId);
+  async trip(ctx, reader, trips) {
+    const vehicles = trips.every(({ mileageKmpl }) => mileageKmpl) ? null : await vehiclesOf(ctx, reader);
     return (trip) => tripCost(trip, vehicles?.get(trip.vehicleId));
   },
-  async reminder(ctx, ownerId, reminders) {
-    const vehicles = await vehiclesOf(ctx, ownerId);
-    const odometerOf = await odometersOf(ctx, vehicles);
+  async reminder(ctx, reader, reminders) {
+    const vehicles = await vehiclesOf(ctx, reader);
+    const odometerOf = await odometersOf(ctx, vehicles, reader);
     const serviceIds = reminders.flatMap(({ maintenanceId }) => maintenanceId ?? []);
-    const services = tableOf(serviceIds.length ? await runSql(ctx.db, servicesWith(serviceIds)) : []);
+    const services = tableOf(serviceIds.length ? await runSql(ctx.db, servicesWith(reader, serviceIds)) : []);
     const today = indiaDay(ctx.clock.now());
     return (reminder) => {
       const { km: odometerKm, meterChanges } = odometerOf(reminder.vehicleId);
@@ -42,8 +45,8 @@ const DERIVERS = {
   },
 };
 
-export async function withDerived(ctx, ownerId, type, records) {
+export async function withDerived(ctx, reader, type, records) {
   if (!DERIVERS[type] || !records.length) return records;
-  const derive = await DERIVERS[type](ctx, ownerId, records);
+  const derive = await DERIVERS[type](ctx, reader, records);
   return records.map((record) => Object.assign(record, derive(record)));
 }

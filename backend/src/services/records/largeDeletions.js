@@ -8,9 +8,9 @@ const PAGE = 1000;
 /** Whether ops may delete more records than can be worked on at once without keeping other people waiting. */
 export const mayBeLargeDeletion = (ops, owner) => owner.syncCounter > PAGE && ops.every((op) => op.delete);
 
-async function deleteDependants(db, ownerId, { ids, from, field }, write) {
+async function deleteDependants(db, reader, { ids, from, field }, write) {
   for (;;) {
-    const page = await findLinkedRecords(db, ownerId, { type: from, field, ids, limit: PAGE });
+    const page = await findLinkedRecords(db, reader, { type: from, field, ids, limit: PAGE });
     if (page.length < PAGE) return;
     await write(page.map(({ id }) => ({ type: from, id, delete: true, isCascade: true }))).catch((error) => {
       // A conflict is about the deletion that its author asked for.
@@ -23,13 +23,13 @@ async function deleteDependants(db, ownerId, { ids, from, field }, write) {
 }
 
 /** Applies deletions whole or not at all, first taking what goes with them a page at a time. */
-export async function deleteInPages(db, ownerId, { id, ops }, write) {
+export async function deleteInPages(db, reader, { id, ops }, write) {
   await runSql(db, sql`SAVEPOINT deletion`);
   try {
     for (const type of new Set(ops.map((op) => op.type))) {
       const ids = ops.filter((op) => op.type === type).map((op) => op.id);
       for (const link of linksTo(type).filter(({ cascade }) => cascade)) {
-        await deleteDependants(db, ownerId, { ...link, ids }, write);
+        await deleteDependants(db, reader, { ...link, ids }, write);
       }
     }
     await write(ops, id);

@@ -1,7 +1,7 @@
 // An owner's odometers by core's rule, from as few rows as will do.
 import { ENTRY_TYPES, odometerIn, tableOf } from '@pahiya/core/records';
 import { runSql } from '../../database.js';
-import { raw, sql } from '../sql.js';
+import { columnsOf, raw, sql } from '../sql.js';
 import { tableNameOf } from './rows.js';
 
 const ENTRIES = ENTRY_TYPES.map(
@@ -31,6 +31,10 @@ const tripRows = (vehicleIds, moments) => sql`
   FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since")
   JOIN "Trip" t ON t."vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"`;
 
+const driveRows = (vehicleIds, moments) => sql`
+  SELECT ${columnsOf('Drive', 'd')} FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since")
+  JOIN "Drive" d ON d."vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"`;
+
 const tablesOf = (vehicle, rows) => ({
   vehicle,
   expense: tableOf(rows.filter(({ date }) => date)),
@@ -38,7 +42,7 @@ const tablesOf = (vehicle, rows) => ({
 });
 
 /** Gives a function from the id of one of `vehicles` to its odometer, of which `km` and `meterChanges` are whole. */
-export async function odometersOf({ db }, vehicles) {
+export async function odometersOf({ db }, vehicles, { hasShared = true } = {}) {
   const ids = [...vehicles.keys()];
   const rows = await runSql(db, readingRows(LATEST_AND_HIGHEST, ids));
   let tables = tablesOf(vehicles, rows);
@@ -52,6 +56,7 @@ export async function odometersOf({ db }, vehicles) {
     tables = tablesOf(vehicles, rows.concat(await runSql(db, readingRows(EVERY_READING, unsettled))));
 
   const moments = ids.map((id) => odometerIn(tables, id).reading?.at ?? '-infinity');
-  const withTrips = { ...tables, trip: tableOf(await runSql(db, tripRows(ids, moments))) };
+  const drive = tableOf(hasShared ? await runSql(db, driveRows(ids, moments)) : []);
+  const withTrips = { ...tables, drive, trip: tableOf(await runSql(db, tripRows(ids, moments))) };
   return (id) => (vehicles.has(id) ? odometerIn(withTrips, id) : { km: 0, meterChanges: [] });
 }

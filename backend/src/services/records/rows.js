@@ -1,6 +1,7 @@
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { runSql } from '../../database.js';
 import { columnsOf, insertInto, raw, sql } from '../sql.js';
+import { readableBy } from './readers.js';
 
 export const tableNameOf = (type) => `${type[0].toUpperCase()}${type.slice(1)}`;
 
@@ -20,20 +21,29 @@ export async function countAgainstLimit(db, type, ownerId) {
   return count;
 }
 
-/** An owner's records whose link `field` names one of `ids`. */
-export function findLinkedRecords(db, ownerId, { type, field, ids, limit = null }) {
+/** The records that a reader sees whose link `field` names one of `ids`. */
+export function findLinkedRecords(db, reader, { type, field, ids, limit = null }) {
   const { isList } = RECORD_TYPES[type].links.find((link) => link.field === field);
   const names = isList ? sql`&& ${ids}::uuid[]` : sql`= ANY (${ids})`;
   return runSql(
     db,
-    sql`${selectRecords(type)} WHERE "ownerId" = ${ownerId} AND ${raw(`"${field}"`)} ${names} LIMIT ${limit}`,
+    sql`${selectRecords(type)} WHERE ${readableBy(reader, type)} AND ${raw(`"${field}"`)} ${names} LIMIT ${limit}`,
   );
 }
 
-/** A statement that inserts or replaces whole rows. It leaves alone those of another owner, and unknown columns. */
-export const upsertInto = (table, rows) => sql`
-  ${insertInto(table, rows)} ON CONFLICT ("id") DO UPDATE SET (${columnsOf(table)}) = (${columnsOf(table, 'EXCLUDED')})
-  WHERE ${raw(`"${table}"`)}."ownerId" = EXCLUDED."ownerId"`;
+/** A statement that inserts or replaces whole rows. It leaves unknown columns alone. */
+export const upsertInto = (table, rows, key = '"id"') => sql`
+  ${insertInto(table, rows)}
+  ON CONFLICT (${raw(key)}) DO UPDATE SET (${columnsOf(table)}) = (${columnsOf(table, 'EXCLUDED')})`;
+
+/** Stores records, and gives them as stored. It leaves out any whose id belongs to none of `ownerIds`. */
+export function storeRecords(db, type, records, ownerIds) {
+  const table = tableNameOf(type);
+  return runSql(
+    db,
+    sql`${upsertInto(table, records)} WHERE ${quotedTable(type)}."ownerId" = ANY (${ownerIds}) RETURNING ${columnsOf(table)}`,
+  );
+}
 
 export const deleteRecords = (db, type, ids) =>
   runSql(db, sql`DELETE FROM ${quotedTable(type)} WHERE "id" = ANY (${ids})`);

@@ -1,4 +1,5 @@
-import { hasFollowUp, idsNamedBy, linksSetBy, linksTo, RECORD_TYPES, tableOf } from '@pahiya/core/records';
+import { hasFollowUp, idsNamedBy, isServerMade, linksSetBy, linksTo, RECORD_TYPES } from '@pahiya/core/records';
+import { canRead } from './readers.js';
 import { findLinkedRecords, findRecords } from './rows.js';
 import { findVersions } from './versions.js';
 
@@ -7,18 +8,38 @@ const TYPES = Object.keys(RECORD_TYPES);
 const idsOfType = (items, type) => items.filter((item) => item.type === type).map(({ id }) => id);
 
 /**
- * Loads every record that ops can reach: those that they touch or name, what their types' rules need, the other half
- * of a shared bill, and all that a deletion spreads to. `versions` also knows ids that are deleted or someone else's.
+ * @typedef {object} WorkingSet
+ * @property {Tables} tables Only records that the change's sender can see, so nothing reaches another's private ones.
+ * @property {Map<string, object>} versions The sender's, tombstones included.
+ * @property {Map<string, object[]>} othersVersions Other accounts' for the same ids.
+ * @property {Set<string>} askedIds Those whose versions have been looked for.
  */
-export async function loadWorkingSet(db, ownerId, ops) {
-  const versions = tableOf(await findVersions(db, [...new Set(idsNamedBy(ops))]));
-  const tables = Object.fromEntries(TYPES.map((type) => [type, new Map()]));
+
+export async function loadVersions(db, { versions, othersVersions, askedIds }, readerId, ids) {
+  ids.forEach((id) => askedIds.add(id));
+  for (const version of await findVersions(db, ids)) {
+    if (version.ownerId === readerId) versions.set(version.id, version);
+    else othersVersions.set(version.id, [...(othersVersions.get(version.id) ?? []), version]);
+  }
+}
+
+/**
+ * Loads every record that ops can reach: those that they touch or name, what their types' rules need, the other half
+ * of a shared bill, and all that a deletion spreads to.
+ * @returns {Promise<WorkingSet>}
+ */
+export async function loadWorkingSet(db, { reader, people }, ops) {
+  const tables = Object.fromEntries(TYPES.map((type) => [type, type === 'vehicleMember' ? people : new Map()]));
+  const working = { tables, versions: new Map(), othersVersions: new Map(), askedIds: new Set() };
+  await loadVersions(db, working, reader.id, [...new Set(idsNamedBy(ops))]);
 
   async function load(type, field, wanted) {
+    // The people came with the lock, and the server makes records only for a vehicle that has some.
+    if (tables[type] === people || (isServerMade(type) && !people.size)) return [];
     const ids = [...new Set(wanted)].filter((id) => id && !(field === 'id' && tables[type].has(id)));
     if (!ids.length) return [];
-    const found = field === 'id' ? findRecords(db, type, ids) : findLinkedRecords(db, ownerId, { type, field, ids });
-    const records = (await found).filter((record) => record.ownerId === ownerId);
+    const found = field === 'id' ? findRecords(db, type, ids) : findLinkedRecords(db, reader, { type, field, ids });
+    const records = (await found).filter((record) => canRead(reader, type, record));
     records.forEach((record) => tables[type].set(record.id, record));
     return records.map(({ id }) => id);
   }
@@ -31,7 +52,7 @@ export async function loadWorkingSet(db, ownerId, ops) {
     }
   }
 
-  const live = [...versions.values()].filter(({ deleted }) => !deleted);
+  const live = [...working.versions.values()].filter(({ deleted }) => !deleted);
   for (const type of new Set(live.map((version) => version.type))) await load(type, 'id', idsOfType(live, type));
 
   const needs = ops.filter(hasFollowUp).flatMap((op) => {
@@ -59,5 +80,5 @@ export async function loadWorkingSet(db, ownerId, ops) {
 
   const deletions = ops.filter((op) => op.delete);
   for (const type of new Set(deletions.map((op) => op.type))) await loadDependants(type, idsOfType(deletions, type));
-  return { tables, versions };
+  return working;
 }

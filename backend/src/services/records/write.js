@@ -8,7 +8,7 @@ import { conflict, invalid } from '../../errors.js';
 import { wellFormed } from './admitOps.js';
 import { applyChange } from './applyChange.js';
 import { movedBackToNow } from './arrivingReadings.js';
-import { getRecord, ownRecord } from './read.js';
+import { getRecord, readableRecord } from './read.js';
 
 // Sync has no such guard: two trips that were begun offline are both kept.
 async function refuseSecondTrip(db, ownerId, { type, id }, status) {
@@ -64,7 +64,7 @@ export async function updateRecord(ctx, user, type, id, body) {
   checkReminderStatus(type, { snoozedUntil: body.snoozedUntil, ...set });
   checkReadingDate(ctx, { odometerKm: current.odometerKm, ...set });
   async function guard(db) {
-    await ownRecord(db, user.id, type, id);
+    await readableRecord(db, user, type, id);
     await refuseSecondTrip(db, user.id, { type, id }, set.status);
   }
   await write(ctx, user, { type, id, set, overRest: true }, guard);
@@ -72,4 +72,9 @@ export async function updateRecord(ctx, user, type, id, body) {
 }
 
 export const deleteRecord = (ctx, user, type, id) =>
-  applyChange(ctx, user.id, { ops: [{ type, id, delete: true }] }, { guard: (db) => ownRecord(db, user.id, type, id) });
+  applyChange(
+    ctx,
+    user.id,
+    { ops: [{ type, id, delete: true }] },
+    { guard: (db) => readableRecord(db, user, type, id) },
+  );

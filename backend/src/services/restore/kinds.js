@@ -1,6 +1,7 @@
 import { runSql } from '../../database.js';
 import { closeAccount } from '../account/erasure.js';
 import { removeMember } from '../community/succession.js';
+import { reapplyMembership } from '../sharing/people.js';
 import { sql } from '../sql.js';
 
 const exists = (model, id) => model.count({ where: { id } });
@@ -40,6 +41,10 @@ export const REAPPLY = {
       await removeMember(db, communityId, userId);
     }
   },
+
+  endedMembership: reapplyMembership,
+
+  spentInvite: (db, { ids: [id] }) => db.invite.deleteMany({ where: { id } }),
 
   deletedPost: (db, { ids: [authorId, id] }) => db.post.deleteMany({ where: { id, authorId } }),
 

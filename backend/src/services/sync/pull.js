@@ -1,14 +1,25 @@
 import { MAX_RECORDS_PER_REPLY, tableOf } from '@pahiya/core/records';
 import { runSql } from '../../database.js';
+import { asSeenBy } from '../records/readers.js';
 import { findRecords } from '../records/rows.js';
 import { sql } from '../sql.js';
 import { checksumsFor } from './checksums.js';
 import { writeCursor } from './cursor.js';
 
-function forDevice(versions, records) {
-  const dataById = new Map(records.map(({ ownerId: _, ...data }) => [data.id, data]));
-  return versions.map(({ type, id, deleted }) =>
-    deleted ? { type, id, deleted } : { type, id, data: dataById.get(id) },
+/** A device is not sent its own account's id again with each record. */
+function dataFor(reader, type, record) {
+  const { ownerId, loggedBy, ...data } = asSeenBy(reader, type, record);
+  if (ownerId !== reader.id) data.ownerId = ownerId;
+  if (loggedBy !== reader.id || reader.hasShared) data.loggedBy = loggedBy;
+  return data;
+}
+
+function forDevice(reader, versions, records) {
+  const byId = tableOf(records);
+  return versions.map(({ type, id, deleted, revoked }) =>
+    deleted
+      ? { type, id, deleted, ...(revoked && { revoked }) }
+      : { type, id, data: dataFor(reader, type, byId.get(id)) },
   );
 }
 
@@ -24,7 +35,7 @@ async function countAfter(db, ownerId, counter) {
 export async function readPage(db, owner, since, { limit = MAX_RECORDS_PER_REPLY, check }) {
   const versions = await runSql(
     db,
-    sql`SELECT "id", "type", "counter", "deleted" FROM "RecordVersion"
+    sql`SELECT "id", "type", "counter", "deleted", "revoked" FROM "RecordVersion"
       WHERE "ownerId" = ${owner.id} AND "counter" > ${since}
       ORDER BY "counter" LIMIT ${Math.min(limit, MAX_RECORDS_PER_REPLY)}`,
   );
@@ -37,7 +48,7 @@ export async function readPage(db, owner, since, { limit = MAX_RECORDS_PER_REPLY
   const reached = versions.at(-1)?.counter ?? owner.syncCounter;
   const more = reached < owner.syncCounter;
   return {
-    records: forDevice(versions, records),
+    records: forDevice(owner, versions, records),
     cursor: writeCursor(reached, owner.syncEpoch),
     more,
     ...(more && { remaining: await countAfter(db, owner.id, reached) }),
@@ -54,5 +65,5 @@ export function pageAfterPush({ db, owner, writes }, since, { limit = MAX_RECORD
   }
   const records = writes.flatMap((write) => write.records);
   const cursor = writeCursor(owner.syncCounter, owner.syncEpoch);
-  return { records: forDevice([...tableOf(versions).values()], records), cursor, more: false };
+  return { records: forDevice(owner, [...tableOf(versions).values()], records), cursor, more: false };
 }

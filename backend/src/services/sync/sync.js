@@ -4,7 +4,7 @@ import { runSql, transaction } from '../../database.js';
 import { ApiError, conflict, tooLarge, unauthorized } from '../../errors.js';
 import { withOwnerLock } from '../records/applyChange.js';
 import { movedBackToNow, yieldingToUnseen } from '../records/arrivingReadings.js';
-import { sql } from '../sql.js';
+import { columnsOf, sql } from '../sql.js';
 import { appliedAmong, isKnownEpoch, readCursor, writeCursor } from './cursor.js';
 import { pageAfterPush, readPage } from './pull.js';
 
@@ -42,7 +42,7 @@ async function push({ db, owner, apply }, changes) {
 
 function pull(ctx, ownerId, since, options) {
   async function fromSnapshot(db) {
-    const [owner] = await runSql(db, sql`SELECT "id", "syncCounter", "syncEpoch" FROM "User" WHERE "id" = ${ownerId}`);
+    const [owner] = await runSql(db, sql`SELECT ${columnsOf('User')} FROM "User" WHERE "id" = ${ownerId}`);
     if (!owner) throw unauthorized();
     return readPage(db, owner, since, options);
   }

@@ -16,6 +16,7 @@ export default {
     expenseId: id.nullable(),
   },
   defaults: { photoIds: [] },
+  shared: { changedBy: 'logger' },
   links: {
     vehicleId: { to: 'vehicle', cascade: true },
     photoIds: { to: 'photo' },

@@ -23,6 +23,8 @@ export default {
     fullTank: z.boolean(),
     missedFill: z.boolean(),
     isEstimate: z.boolean(),
+    // Someone has said that it is not the same fill as another person's that looks like it.
+    isSeparate: z.boolean().nullable(),
     tripId: id.nullable(),
     maintenanceId: id.nullable(),
     buildEntryId: id.nullable(),
@@ -39,4 +41,5 @@ export default {
   mergeAsOne: [['amountInr', 'quantity', 'pricePerUnit']],
   automatic: ['odometerAt', 'mayLower', 'maintenanceId', 'buildEntryId'],
   prepare: stampReading,
+  shared: { changedBy: 'logger' },
 };

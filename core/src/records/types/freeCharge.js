@@ -12,4 +12,5 @@ export default {
   links: { vehicleId: { to: 'vehicle', cascade: true } },
   automatic: ['odometerAt', 'mayLower'],
   prepare: stampReading,
+  shared: { changedBy: 'logger' },
 };

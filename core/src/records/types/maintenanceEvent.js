@@ -29,5 +29,6 @@ export default {
   },
   automatic: ['odometerAt', 'mayLower', 'estimatedKm', 'expenseId'],
   prepare: stampReading,
+  shared: { changedBy: 'logger' },
   followUp: remindersFollowService,
 };

@@ -14,7 +14,8 @@ export default {
     // The typed trip that ended at this reading.
     tripId: id.nullable(),
   },
-  links: { vehicleId: { to: 'vehicle', cascade: true }, tripId: { to: 'trip', cascade: true } },
+  links: { vehicleId: { to: 'vehicle', cascade: true }, tripId: { to: 'trip', cascade: true, withinVehicle: true } },
+  shared: { changedBy: 'logger' },
   automatic: ['odometerAt', 'mayLower'],
   prepare: (set, { before, now }) => (before ? {} : { odometerAt: now }),
   followUp: vehicleFollowsReadings,

@@ -37,6 +37,7 @@ export default {
     ...(before?.maintenanceId && ('dueDate' in set || 'dueOdometerKm' in set) && { maintenanceId: null }),
   }),
   followUp: oneOpenReminder,
+  shared: { changedBy: 'all' },
   checks: [
     [hasTarget, rule('required', 'A reminder needs a date, an odometer reading or both', ['dueDate'])],
     [({ type, dueDate }) => dueDate || !isPaper(type), rule('required', 'A paper needs its expiry date', ['dueDate'])],

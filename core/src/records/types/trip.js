@@ -12,6 +12,7 @@ import {
   TRIP_STATUSES,
 } from '../../trips/index.js';
 import { allFollowUps } from '../defineType.js';
+import { driveFollowsTrip } from '../driveRules.js';
 import { readingFollowsTrip } from '../readingRules.js';
 import vehicle from './vehicle.js';
 
@@ -81,7 +82,7 @@ export default {
     }
     return startedAt && date !== indiaDay(before.startedAt) ? { date } : {};
   },
-  followUp: allFollowUps(readingFollowsTrip, estimateFollowsTrip),
+  followUp: allFollowUps(readingFollowsTrip, estimateFollowsTrip, driveFollowsTrip),
   checks: [
     [
       (trip) => !trip.endedAt || trip.endedAt >= trip.startedAt,

@@ -6,6 +6,8 @@ import { readPlate, VEHICLE_TYPES } from '../../vehicles/index.js';
 import { allFollowUps } from '../defineType.js';
 import { readingsFollowVehicle } from '../readingRules.js';
 
+const automatic = ['odometerAt', 'firstOdometerKm', 'firstOdometerAt', 'defaultAt'];
+
 export default {
   path: '/vehicles',
   fields: {
@@ -35,7 +37,9 @@ export default {
   links: { coverPhotoId: { to: 'photo' } },
   // Each `odometerKm` becomes a reading of its own, and two readings never conflict.
   settle: (field) => (field === 'odometerKm' ? 'mine' : undefined),
-  automatic: ['odometerAt', 'firstOdometerKm', 'firstOdometerAt', 'defaultAt'],
+  automatic,
+  // A member may add a reading, and choose their own default.
+  shared: { changedBy: 'owner', openFields: ['odometerKm', 'isDefault', ...automatic], isLogged: false },
   publicFlag: 'isPublic',
   followUp: allFollowUps(readingsFollowVehicle, tripsKeepMileage),
   prepare(set, { before, now }) {

@@ -1,0 +1,61 @@
+// What an erased member logged stays with the vehicle, without their name, notes or times of day.
+import { indiaDay } from '../dates/index.js';
+import { drivenAfter } from '../odometer/index.js';
+import { RECORD_TYPES } from '../records/index.js';
+
+const MOMENT_FIELDS = ['createdAt', 'odometerAt', 'startedAt', 'endedAt', 'doneAt', 'retargetedAt'];
+const PERSONAL_FIELDS = ['note', 'notes', 'receiptPhotoId', 'photoIds'];
+const STEP_MS = 1000;
+
+/** Anyone may settle or move a reminder, and nothing says who did, so those moments count as the member's too. */
+const isTheirs = (record, field, userId) => record.loggedBy === userId || ['doneAt', 'retargetedAt'].includes(field);
+
+/** Each of their moments becomes the earliest of its day that keeps its order, so that no figure changes. */
+function blurredMoments(entries, userId) {
+  const isFixed = new Map();
+  for (const { record } of entries) {
+    for (const field of MOMENT_FIELDS.filter((name) => record[name])) {
+      isFixed.set(record[field], isFixed.get(record[field]) || !isTheirs(record, field, userId));
+    }
+  }
+  const blurred = new Map();
+  let lastMs = 0;
+  for (const moment of [...isFixed.keys()].sort()) {
+    const earliestMs = Math.max(lastMs + STEP_MS, Date.parse(`${indiaDay(moment)}T00:00+05:30`));
+    lastMs = isFixed.get(moment) ? Date.parse(moment) : Math.min(Date.parse(moment), earliestMs);
+    blurred.set(moment, new Date(lastMs).toISOString());
+  }
+  return blurred;
+}
+
+/** A `progress` that tells nothing but how far the drive had come at each reading that was taken during it. */
+function blurredProgress(drive, readingMoments, blurred) {
+  const secondsTo = (moment) => (Date.parse(blurred.get(moment)) - Date.parse(blurred.get(drive.startedAt))) / 1000;
+  const metresBy = (moment) =>
+    Math.round((drive.distanceKm - drivenAfter({ ...drive, status: 'completed' }, moment)) * 1000);
+  const during = readingMoments.filter((moment) => moment > drive.startedAt && moment < drive.endedAt);
+  if (!during.length) return [];
+  const marks = during.flatMap((moment) =>
+    [Math.floor, Math.ceil].flatMap((round) => [round(secondsTo(moment)), metresBy(moment)]),
+  );
+  return [...marks, Math.ceil(secondsTo(drive.endedAt)) + 1, metresBy(drive.endedAt)];
+}
+
+/**
+ * The fields to overwrite so that a vehicle's records forget a person, as `{ type, id, fields }`.
+ * @param {{ type: string, record: object }[]} entries All that anyone has logged on the vehicle.
+ */
+export function fieldsForgetting(entries, userId) {
+  const blurred = blurredMoments(entries, userId);
+  const readingMoments = [...new Set(entries.flatMap(({ record }) => record.odometerAt ?? []))].sort();
+  return entries.flatMap(({ type, record }) => {
+    const moments = MOMENT_FIELDS.filter((field) => record[field] && isTheirs(record, field, userId));
+    const fields = Object.fromEntries(moments.map((field) => [field, blurred.get(record[field])]));
+    if (record.loggedBy === userId) {
+      fields.loggedBy = null;
+      for (const name of PERSONAL_FIELDS) if (name in record) fields[name] = RECORD_TYPES[type].defaults[name];
+      if (record.progress) fields.progress = blurredProgress(record, readingMoments, blurred);
+    }
+    return moments.length ? [{ type, id: record.id, fields }] : [];
+  });
+}

@@ -1,0 +1,2 @@
+export * from './forgetting.js';
+export * from './invites.js';
