@@ -15,6 +15,7 @@ import {
 import { addMod, STAFF } from '../../test/support/mods.js';
 import { addPapers } from '../../test/support/papers.js';
 import { addPhoto, storedFiles } from '../../test/support/photos.js';
+import { share } from '../../test/support/sharing.js';
 import { useServer } from '../../test/support/useServer.js';
 import purgeJob from '../src/jobs/purgeAccounts.js';
 
@@ -108,9 +109,15 @@ beforeAll(async () => {
   const friendsFiles = await storedFiles(server);
   const profile = { handle: NAME, displayName: NAME, email: `${NAME}@pahiya.example`, phone: `+91${PHONE}` };
   const person = await server.signUp({ ...STAFF, ...profile });
-  const { written, ...shared } = await fillCommunity(person, friend, await fillGarage(person));
+  const garage = await fillGarage(person);
+  const { written, ...shared } = await fillCommunity(person, friend, garage);
+  // A member's devices must be told which ids to drop, so this one goes too.
+  const driver = await share(person, garage.vehicleId, await server.signUp());
+  await driver.delete('/me').expect(200);
 
   const records = await server.ctx.db.recordVersion.findMany({ where: { ownerId: person.id } });
+  const { id: vehicleId } = await friend.add('vehicle');
+  await (await share(friend, vehicleId, person)).add('expense', { vehicleId, note: NAME });
   const sessions = await server.ctx.db.session.findMany({ where: { userId: person.id } });
   const traces = [NAME, PHONE, PLATE, ...written, ...[person, ...records, ...sessions].map(({ id }) => id)];
   Object.assign(scene, shared, {

@@ -226,7 +226,12 @@ export function createWitness() {
       const exists = (id) => present.has(`${id} exists`);
       const holds = (fact) =>
         present.has(fact) ||
-        (fact.endsWith(' deleted') && !exists(idOf(fact))) ||
+        // A past vehicle comes back when a later membership ends.
+        (fact.endsWith(' deleted') && (!exists(idOf(fact)) || sharedByPastId.has(idOf(fact)))) ||
+        // A bill's amount may wait as its service's cost.
+        lineageOf(idOf(fact)).some(
+          (id) => waiting.has(id + fact.slice(36).replace(/^ amountInr=/, ' costInr=')) && fact.includes(' amountInr='),
+        ) ||
         (fact.includes(' photo=') && !exists(fact.slice(-36)));
       const owed = [...saved].filter((fact) => !givenUp.has(fact));
       saved = new Set(owed.filter((fact) => present.has(fact) || waiting.has(fact)));
