@@ -9,6 +9,8 @@ export default {
     await db.session.deleteMany({ where: { expiresAt: { lt: now } } });
     await db.refreshToken.deleteMany({ where: { usedAt: { lt: new Date(now - 30 * DAY_MS) } } });
     await db.activity.deleteMany({ where: { createdAt: { lt: new Date(now - 90 * DAY_MS) } } });
+    // For a month, whoever tries an old code is told that it has expired.
+    await db.invite.deleteMany({ where: { expiresAt: { lt: new Date(now - 30 * DAY_MS) } } });
     await db.rateLimit.deleteMany({ where: { expire: { lt: now.getTime() } } });
   },
 };
