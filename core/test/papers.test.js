@@ -41,6 +41,7 @@ test.each(['insurance', 'licence'])(
       { validUntil: '2028-01-14', isPast: false, copies: [] },
       { validUntil: '2027-01-14', isPast: true, number: 'A1', copies: [{ format: 'jpg' }] },
     ]);
+    expect(box.book.agenda()).toMatchObject([{ type, status: 'upcoming', daysLeft: 372 }]);
     expect(box.leftOver()).toEqual([]);
     box.erase(box.current()[0]);
     expect(box.leftOver()).toMatchObject([{ id: old.id }]);

@@ -51,7 +51,9 @@ const PAPER_MONTHS = {
 const FIRST_YEARLY_PUC_YEAR = 2017;
 const YEARLY_FITNESS_AGE = 8;
 
-function paperMonths(type, { year }, day) {
+// A driving licence has no vehicle.
+function paperMonths(type, vehicle, day) {
+  const year = vehicle?.year;
   if (type === 'puc' && year && year < FIRST_YEARLY_PUC_YEAR) return 6;
   if (type === 'fitness' && year && Number(day.slice(0, 4)) - year >= YEARLY_FITNESS_AGE) return 12;
   return PAPER_MONTHS[type];
