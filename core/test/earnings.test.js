@@ -8,17 +8,20 @@ import { moneyBook } from './support/moneyBook.js';
 
 const FRIDAY = '2027-01-08';
 
-test('kept is the fares less all that was paid for that vehicle, by day, by week from Monday, and by month', () => {
+test('kept is the fares less what I paid for that vehicle, by day, by week from Monday, and by month', () => {
   const book = moneyBook(FRIDAY);
   book.add('repeatingCost', { category: 'rent', amountInr: 350, every: 'day', startsOn: '2027-01-07' });
   book.add('earning', { amountInr: 1290, date: FRIDAY });
   book.add('earning', { amountInr: 500, date: '2027-01-03' });
   book.add('expense', { category: 'fuel', amountInr: 300, date: FRIDAY });
   book.add('expense', { vehicleId: book.add('vehicle').id, date: FRIDAY });
+  book.add('expense', { date: FRIDAY }).loggedBy = 'someone who shares it';
   const kept = (unit) =>
-    takingsIn(book.tables, FRIDAY, [book.vehicle()], periodsUpTo(FRIDAY, { unit, count: 2 })).map(
-      ({ keptInr }) => keptInr,
-    );
+    takingsIn(
+      book.tables,
+      { userId: book.userId, today: FRIDAY, vehicles: [book.vehicle()] },
+      periodsUpTo(FRIDAY, { unit, count: 2 }),
+    ).map(({ keptInr }) => keptInr);
   expect(['day', 'week', 'month'].map(kept)).toEqual([
     [-350, 640],
     [500, 290],
@@ -41,7 +44,7 @@ test('distance is read between readings, and goes on at the usual pace after the
   book.add('expense', { date: '2027-01-06', odometerKm: 6200 });
   const all = { from: '2026-12-27', to: FRIDAY };
   const distanceIn = distancesOf(book.vehicle(), figureRecordsIn(book.tables, FRIDAY, book.vehicleId), all);
-  expect(distanceIn({ ...all, to: '2027-01-06' })).toMatchObject({ km: 1200, isEstimate: false });
+  expect(distanceIn({ ...all, to: '2027-01-06' })).toMatchObject({ km: 1200, edgeKm: 120, isEstimate: false });
   expect(distanceIn({ ...all, from: FRIDAY })).toMatchObject({ km: 120, knownKm: 0, isEstimate: true });
 });
 

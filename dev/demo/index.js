@@ -4,7 +4,7 @@ import { loadFolder } from '../../backend/src/loadFolder.js';
 import { applyChange } from '../../backend/src/services/records/applyChange.js';
 
 export const DEMO_OWNER = 'demo@pahiya.example';
-export const DEMO_DRIVER = 'driver@pahiya.example';
+export const DEMO_DRIVER = 'fares@pahiya.example';
 export const DEMO_STAFF = 'staff@pahiya.example';
 
 export const HISTORY_DAYS = 183;

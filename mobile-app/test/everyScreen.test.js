@@ -18,7 +18,7 @@ const records = [
   record('savedPlace', { tripId: trip.id }),
   record('photo', { albumId: album.id }),
   own('reminder', { type: 'insurance', dueDate: '2027-11-03', dueOdometerKm: null }),
-  ...['reading', 'expense', 'maintenanceEvent', 'buildEntry'].map((type) => own(type)),
+  ...['reading', 'expense', 'maintenanceEvent', 'buildEntry', 'repeatingCost'].map((type) => own(type)),
 ];
 const tour = tourOf({
   ...Object.fromEntries(records.map(({ type, id }) => [type, id])),

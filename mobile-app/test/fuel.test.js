@@ -24,17 +24,17 @@ async function saveAmount(amount) {
 
 test('with no price a charge still saves, the price is asked for once, and an answer is remembered', async () => {
   const { stored } = await renderApp({ records: [record('vehicle', { fuelType: 'electric' })] });
-  await press('Charge');
+  await press('Add charge');
   await screen.findByText(/Type it once/);
   await saveAmount('100');
 
-  await press('Charge');
+  await press('Add charge');
   expect(screen.queryByText(/Type it once/)).toBeNull();
   await press(/No price or quantity/);
   await type('Price per kWh', '8');
   await saveAmount('200');
 
-  await press('Charge');
+  await press('Add charge');
   await screen.findByText(/₹8.00 per kWh · Your price/);
   await saveAmount('400');
   expect((await stored('expense')).map(({ quantity }) => quantity)).toEqual([null, 25, 50]);
@@ -44,7 +44,7 @@ test('a price typed on another phone is offered, and an unlikely one is question
   const auto = record('vehicle', { fuelType: 'cng' });
   const earlier = { category: 'fuel', amountInr: 190, pricePerUnit: 95, quantity: 2, date: '2025-03-01' };
   const { stored } = await renderApp({ records: [auto, record('expense', { vehicleId: auto.id, ...earlier })] });
-  await press('Fuel');
+  await press('Add fuel');
   await press(/₹95.00 per kg · Your price, as of 1 Mar 2025/);
   await type('Price per kg', '9.6');
   await type('Amount', '288');
@@ -62,15 +62,15 @@ test('each fuel has its own price, and "Filled the tank" is remembered for each 
     records: [auto, record('vehicle')],
     replies: pricesOf({ cng: 80, petrol: 100 }),
   });
-  await press('Fuel');
+  await press('Add fuel');
   await press('Filled the tank', 'switch');
   await saveAmount('400');
 
-  await press('Fuel');
+  await press('Add fuel');
   await press('Petrol', 'tab');
   await saveAmount('150');
 
-  await press('Fuel');
+  await press('Add fuel');
   expect(await screen.findByRole('switch', { name: 'Filled the tank' })).toBeChecked();
   await press('Vehicle: RE');
   await press(/Swift/);
@@ -102,7 +102,7 @@ test.each([
 
 test('any two of rupees, quantity and rate give the third, and three that disagree are refused', async () => {
   const { stored } = await renderApp({ records: [record('vehicle', { fuelType: 'electric' })] });
-  await press('Charge');
+  await press('Add charge');
   await type('Quantity', '28');
   await type('Price per kWh', '8');
   await type('Amount', '2240');
@@ -118,13 +118,13 @@ test('home and public charging keep their own rates, and a free charge is listed
   const car = record('vehicle', { fuelType: 'electric' });
   const atHome = { category: 'fuel', chargePlace: 'home', amountInr: 80, quantity: 10, date: '2025-03-01' };
   const { stored } = await renderApp({ records: [car, record('expense', { vehicleId: car.id, ...atHome })] });
-  await press('Charge');
+  await press('Add charge');
   await press('Public', 'tab');
   await type('Price per kWh', '25');
   await saveAmount('500');
-  await press('Charge');
+  await press('Add charge');
   await saveAmount('240');
-  await press('Charge');
+  await press('Add charge');
   await press('Free', 'tab');
   await type('Quantity', '10');
   await press('Save');
@@ -155,13 +155,13 @@ test('a top-up with the full-tank switch left on is asked about', async () => {
     records: [bike, record('expense', { vehicleId: bike.id, ...full })],
     replies: pricesOf({ petrol: 111 }),
   });
-  await press('Fuel');
+  await press('Add fuel');
   await type('Odometer', '1230');
   await press('₹100');
   await press('Save ₹100');
   await screen.findByText('0.9 L is very little for 230 km.');
   await press('No, it was a top-up');
-  await screen.findByText('₹100 saved');
+  await screen.findByText('₹100 logged');
   expect(await stored('expense')).toMatchObject([{ fullTank: true }, { amountInr: 100, fullTank: false }]);
 });
 
@@ -178,7 +178,7 @@ test('a price of ₹500 a litre on a trip is questioned, and gives no fill its l
   await press('Done');
   await press('Save anyway');
   await press('Garage', 'tab');
-  await press('Fuel');
+  await press('Add fuel');
   await saveAmount('900');
   expect(await stored('expense')).toMatchObject([{ quantity: 9 }]);
 });
@@ -191,7 +191,7 @@ test("an expense that matches a service is offered as that service's bill", asyn
   await press('Save ₹1,200');
   await screen.findByText(/You already logged "Oil change"/);
   await press(/^Yes, one bill/);
-  await screen.findByText('₹1,200 saved');
+  await screen.findByText('₹1,200 logged');
   expect(await stored('expense')).toMatchObject([{ category: 'service', maintenanceId: service.id }]);
 });
 

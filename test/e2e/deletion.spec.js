@@ -1,6 +1,6 @@
 import { DAY_MS } from '@pahiya/core/dates';
 import { purgeAccounts } from '../../backend/src/services/account/purge.js';
-import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
+import { answer, backedUp, button, expect, field, signIn, test, text } from './fixtures.js';
 
 const storedKeys = async (context) => {
   const { origins } = await context.storageState({ indexedDB: true });
@@ -36,7 +36,7 @@ test('deleting in the app clears the phone, and signing in again offers to keep 
   await expect(text(page, 'This account is set to be deleted')).toBeVisible();
   await button(page, 'Keep my account').click();
   await expect(page.getByTestId('vehicle-card')).toBeVisible();
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
 });
 
 test('another phone keeps its copy while the deletion can be cancelled, and clears it after the erasure', async ({

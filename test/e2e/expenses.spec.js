@@ -135,7 +135,7 @@ test('an expense at 00:30 IST on 1 April is in April on a phone in New York', as
   const abroad = await anotherPhone({ timezoneId: 'America/New_York' });
   await signIn(abroad, server, owner, 'expenses?month=2026-04');
   await expect(monthTotal(abroad)).toHaveText('₹60');
-  await expect(rows(abroad)).toContainText('1 Apr');
+  await expect(abroad.getByTestId('expense-day')).toContainText('1 Apr');
 });
 
 test("a service's bill says that it is linked, takes the service along, and holds a receipt", async ({

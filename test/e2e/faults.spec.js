@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { RELEASE_SITES } from '../support/buildSites.js';
-import { answer, button, expect, field, signIn, tab, test, text } from './fixtures.js';
+import { answer, backedUp, button, expect, field, signIn, tab, test, text } from './fixtures.js';
 
 const sessionsOf = ({ ctx }, owner) => ctx.db.session.count({ where: { userId: owner.id } });
 
@@ -37,7 +37,9 @@ test('a first load that fails is not an empty garage, and a sync that hangs can 
   await expect(button(page, 'Add vehicle')).toHaveCount(0);
   await page.unroute('**/sync');
   await button(page, 'Try again').click();
-  await button(page, /All backed up/).click();
+  await backedUp(page);
+  await page.goto(`${server.url}/app/sync`);
+  await expect(text(page, /^Checked/)).toBeVisible();
 
   await page.route('**/sync', () => {}, { times: 1 });
   await Promise.all([page.waitForRequest('**/sync'), button(page, 'Sync now').click()]);
@@ -53,7 +55,7 @@ test('a damaged store opens, is pulled again, and tells of the change that it lo
 }) => {
   await owner.add('vehicle');
   await signIn(page, server, owner);
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   await page.route('**/sync', (route) => route.abort());
   await button(page, 'Add vehicle').click();
   await field(page, 'Make').fill('TVS');
@@ -69,7 +71,7 @@ test('a damaged store opens, is pulled again, and tells of the change that it lo
   await button(page, /1 unsent change was damaged/).click();
   await button(page, "I've checked").waitFor();
   await button(page, "I've checked").click();
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
 });
 
 test('a half-typed form comes back after a kill, and not once it is saved', async ({ page: first, server, owner }) => {

@@ -14,7 +14,7 @@ test('from Garage a fuel entry is two taps and the digits', async ({ page, serve
   await signIn(page, server, owner);
   await page.evaluate(() => addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true));
 
-  await button(page, 'Fuel').tap();
+  await button(page, 'Add fuel').tap();
   await expect(field(page, 'Amount')).toBeFocused();
   await page.keyboard.type('2000');
   await expect(text(page, '18.02 L at ₹111.00 · Gangtok, as of today')).toBeVisible();
@@ -65,7 +65,7 @@ test("a trip's fuel is an estimate only until the vehicle has real fills", async
   await page.goto(`${server.url}/app/expenses`);
   await expect(page.getByTestId('expense-row').filter({ hasText: 'Trip fuel' })).toContainText('₹50Estimate');
   await tab(page, 'Garage').click();
-  await button(page, 'Fuel').click();
+  await button(page, 'Add fuel').click();
   await field(page, 'Amount').fill('500');
   await button(page, 'Save ₹500').click();
   await expect.poll(() => onServer(owner)).toHaveLength(2);

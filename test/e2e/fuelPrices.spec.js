@@ -19,7 +19,7 @@ test('staff import prices, and an owner finds theirs in the app', async ({ page,
 
   await owner.add('vehicle');
   await Promise.all([page.waitForResponse('**/fuel-prices?*'), signIn(page, server, owner)]);
-  await button(page, 'Fuel').click();
+  await button(page, 'Add fuel').click();
   await expect(text(page, /₹112.40.*Pune, as of today/)).toBeVisible();
 });
 

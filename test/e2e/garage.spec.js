@@ -1,4 +1,4 @@
-import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
+import { answer, backedUp, button, expect, field, signIn, test, text } from './fixtures.js';
 
 test('Acceptance 1: add a vehicle manually', async ({ page, server }) => {
   await signIn(page, server, { email: 'fresh@pahiya.example' });
@@ -26,7 +26,7 @@ test('Acceptance 1: add a vehicle manually', async ({ page, server }) => {
   await button(page, 'Back').click();
   await expect(page.getByTestId('vehicle-card')).toHaveText('Tata Nexon');
   await expect(text(page, 'Add your first vehicle')).toHaveCount(0);
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
 });
 
 test('a lower odometer asks first, and leaving an edited form asks too', async ({ page, server, owner }) => {
@@ -53,7 +53,7 @@ test('a deleted vehicle comes back with Undo, and the server never hears of it',
   await expect(text(page, 'Add your first vehicle')).toBeVisible();
   await text(page, 'Undo').click();
   await expect(page.getByTestId('vehicle-card')).toHaveCount(1);
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   await owner.get(`/vehicles/${id}`).expect(200);
 });
 

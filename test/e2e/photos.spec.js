@@ -1,5 +1,5 @@
 import { addPhoto, jpeg, pickPhotos, picture, shownPhotos } from '../support/photos.js';
-import { answer, button, expect, field, signIn, test, text } from './fixtures.js';
+import { answer, backedUp, button, expect, field, signIn, test, text } from './fixtures.js';
 
 const photosOf = async (owner) => (await owner.get('/photos')).body.items;
 const uploadedOf = async (owner) => (await photosOf(owner)).filter(({ blobUrl }) => blobUrl);
@@ -74,7 +74,7 @@ test('a photo taken offline is shrunk upright, survives a reload and uploads lat
   await context.setOffline(false);
   await expect.poll(() => uploadedOf(owner)).toMatchObject([{ albumId: album.id, width: 1440, height: 1920 }]);
   await button(page, 'Back').click();
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
 });
 
 test('a 413 marks the photo failed, even after a reload, until it is retried', async ({

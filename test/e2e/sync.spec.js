@@ -1,7 +1,7 @@
-import { addVehicle, answer, button, expect, field, signIn, test, text } from './fixtures.js';
+import { addVehicle, answer, backedUp, button, expect, field, signIn, test, text } from './fixtures.js';
 
 async function addFuel(page, amount) {
-  await button(page, 'Fuel').click();
+  await button(page, 'Add fuel').click();
   await field(page, 'Amount').fill(amount);
   await button(page, /^Save ₹/).click();
 }
@@ -20,8 +20,8 @@ test('the Sync screen explains an expense whose vehicle was deleted elsewhere, a
 }) => {
   const [car, bike] = [await owner.add('vehicle'), await owner.add('vehicle', { make: 'Honda', model: 'Activa' })];
   await signIn(page, server, owner);
-  await expect(text(page, 'All backed up')).toBeVisible();
-  await button(page, 'Fuel').click();
+  await backedUp(page);
+  await button(page, 'Add fuel').click();
   await expect(text(page, 'Maharashtra')).toBeVisible();
   await button(page, 'Back').click();
   await context.setOffline(true);
@@ -35,7 +35,7 @@ test('the Sync screen explains an expense whose vehicle was deleted elsewhere, a
   await expect(text(page, /^Fuel · ₹320 · .* · Maruti Suzuki Swift$/)).toBeVisible();
   await button(page, 'Move to another vehicle').click();
   await answer(page, 'Honda Activa');
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   expect((await owner.get('/expenses')).body.items).toMatchObject([{ vehicleId: bike.id, amountInr: 320 }]);
 });
 
@@ -48,12 +48,12 @@ test('of two entries whose vehicle was deleted, one moves alone, and a petrol fi
   const car = await owner.add('vehicle', { odometerKm: 9000 });
   const diesel = await owner.add('vehicle', { make: 'Tata', model: 'Nexon', fuelType: 'diesel', odometerKm: 45_200 });
   await signIn(page, server, owner);
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   await context.route(`${server.url}/sync`, (route) => route.abort());
   await page.goto(`${server.url}/app/expense-form`);
   await field(page, 'Amount').fill('90');
   await button(page, /^Save ₹/).click();
-  await button(page, 'Fuel').click();
+  await button(page, 'Add fuel').click();
   await field(page, 'Amount').fill('500');
   await field(page, 'Odometer').fill('9150');
   await button(page, /^Save ₹/).click();
@@ -67,7 +67,7 @@ test('of two entries whose vehicle was deleted, one moves alone, and a petrol fi
   await answer(page, 'Tata Nexon');
   await expect(page.getByTestId('change')).toHaveText([/Fuel · ₹500/]);
   await button(page, 'Bring back Maruti Suzuki Swift').click();
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   expect((await owner.get('/expenses')).body.items).toMatchObject([{ vehicleId: car.id }, { vehicleId: diesel.id }]);
   expect((await owner.get('/vehicles')).body.items).toMatchObject([{ odometerKm: 45_200 }, { odometerKm: 9150 }]);
 });
@@ -80,7 +80,7 @@ test('a vehicle that the free limit refuses is marked on its card, and can be di
 }) => {
   await owner.add('vehicle');
   await signIn(page, server, owner);
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   await context.setOffline(true);
   await owner.add('vehicle');
   await addVehicle(page, 'tvs', 'jupiter');
@@ -93,14 +93,14 @@ test('a vehicle that the free limit refuses is marked on its card, and can be di
   await expect(button(page, 'See Premium')).toBeVisible();
   await button(page, 'Discard').click();
   await answer(page, 'Discard');
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   await expect(page.getByTestId('vehicle-card')).toHaveCount(2);
 });
 
 test('an entry made as the sign-in ends is sent after signing in again', async ({ page, server, owner }) => {
   await owner.add('vehicle');
   await signIn(page, server, owner);
-  await button(page, 'Fuel').click();
+  await button(page, 'Add fuel').click();
   await expect(text(page, 'Maharashtra')).toBeVisible();
   await button(page, 'Back').click();
   await owner.delete('/me/sessions');
@@ -120,5 +120,5 @@ test('one tab owns the store, and another can take over', async ({ page, context
   await expect(second.getByTestId('vehicle-card')).toBeVisible();
   await expect(text(page, 'Pahiya is open in another tab')).toBeVisible();
   await button(page, 'Use it here').click();
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
 });

@@ -1,5 +1,5 @@
 import { addPhoto, jpeg, pickPhotos } from '../support/photos.js';
-import { answer, button, expect, field, signIn, test as base, text } from './fixtures.js';
+import { answer, backedUp, button, expect, field, signIn, test as base, text } from './fixtures.js';
 
 const side = (page, name) => page.getByRole('group', { name });
 const listOf = async (owner, path) => (await owner.get(path)).body.items;
@@ -23,10 +23,10 @@ const test = base.extend({
 
   /** Gives a phone its signal back, and opens Garage once that says how the backup stands. */
   async reconnect({ server }, provide) {
-    await provide(async (phone, status = 'All backed up') => {
+    await provide(async (phone, status) => {
       await phone.unroute('**/sync');
       await phone.goto(`${server.url}/app/`);
-      await expect(text(phone, status)).toBeVisible();
+      await (status ? expect(text(phone, status)).toBeVisible() : backedUp(phone));
     });
   },
 });
@@ -71,7 +71,7 @@ test('deleting a vehicle waits for a fine that was logged elsewhere, and spares 
   expect(await listOf(owner, '/expenses')).toHaveLength(2);
 
   await button(one, 'Delete anyway').click();
-  await expect(text(one, 'All backed up')).toBeVisible();
+  await backedUp(one);
   expect(await listOf(owner, '/expenses')).toMatchObject([{ id: toll.id, vehicleId: bike.id }]);
 });
 
@@ -98,7 +98,7 @@ test('of two edits to a vehicle, the later reading stands unasked, and the varia
   await expect(side(one, 'On this phone')).toContainText('Variant: Old');
 
   await button(one, 'Use this instead').click();
-  await expect(text(one, 'All backed up')).toBeVisible();
+  await backedUp(one);
   expect(await listOf(owner, '/vehicles')).toMatchObject([{ odometerKm: 45_900, variant: 'Old' }]);
 });
 
@@ -143,7 +143,7 @@ test('two photos and two costs on one build entry are both photos, one expense a
   await expect(side(other, 'On another phone')).toContainText('Cost: ₹4,500');
   await expect(side(other, 'On this phone')).toHaveText('On this phoneCost: ₹4,800Use this instead');
   await button(other, 'Keep this').click();
-  await expect(text(other, 'All backed up')).toBeVisible();
+  await backedUp(other);
   expect((await listOf(owner, '/build-entries'))[0].photoIds).toHaveLength(2);
   expect(await listOf(owner, '/expenses')).toMatchObject([{ amountInr: 4500 }]);
 });

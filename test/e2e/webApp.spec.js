@@ -4,7 +4,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildServiceWorker, RELEASE_SITES } from '../support/buildSites.js';
 import { launchOptions, PHONE } from '../support/chromium.js';
-import { addVehicle, answer, button, expect, field, readyForOffline, signIn, test, text } from './fixtures.js';
+import {
+  addVehicle,
+  answer,
+  backedUp,
+  button,
+  expect,
+  field,
+  readyForOffline,
+  signIn,
+  test,
+  text,
+} from './fixtures.js';
 
 test.use({
   // eslint-disable-next-line no-empty-pattern
@@ -105,7 +116,7 @@ test('it opens and saves with no network, and caches nothing of the API', async 
   await expect.poll(fonts).toEqual(['loaded', 'loaded', 'loaded']);
 
   await context.setOffline(false);
-  await expect(text(offline, 'All backed up')).toBeVisible();
+  await backedUp(offline);
   const cached = (await storedFiles(offline)).map((file) => file.split('/')[1]);
   expect(new Set(cached)).toEqual(new Set(['app']));
 });
@@ -238,7 +249,7 @@ test("a click on a reminder's notification opens that reminder", async ({ page, 
   const { id } = await owner.add('reminder', { vehicleId, dueOdometerKm: 10_000 });
   await context.grantPermissions(['notifications']);
   await signIn(page, server, owner);
-  await expect(text(page, 'All backed up')).toBeVisible();
+  await backedUp(page);
   await readyForOffline(page);
 
   const [worker] = context.serviceWorkers();

@@ -24,6 +24,15 @@ export async function signIn(page, server, { email }, path = '') {
   await code.waitFor({ state: 'detached' });
 }
 
+/** Waits until Garage, or the Sync screen, has all of the owner's records and nothing left to send. */
+export async function backedUp(page, options) {
+  await button(page, 'Add vehicle').or(text(page, 'All backed up')).first().waitFor(options);
+  await page
+    .getByTestId('sync-waiting')
+    .first()
+    .waitFor({ ...options, state: 'detached' });
+}
+
 export async function addVehicle(page, make, model) {
   await button(page, 'Add vehicle').click();
   await field(page, 'Make').fill(make);

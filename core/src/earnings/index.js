@@ -2,6 +2,7 @@
 import { addDays, daysOf, monthOf, shiftMonth, weekdayOf } from '../dates/index.js';
 import { countedExpenses, datedWithin, spendingIn } from '../expenses/index.js';
 import { sumInr, toPaise } from '../money/index.js';
+import { isLoggedBy } from '../records/access.js';
 import { recordsLinkedTo } from '../records/tables.js';
 
 /**
@@ -40,12 +41,14 @@ export function takingsWithin(days, all) {
 }
 
 /** @returns {Takings[]} Those of some vehicles in each of `periodsUpTo`. Years of fares are gone through only once. */
-export function takingsIn(tables, today, vehicles, periods) {
+export function takingsIn(tables, { userId, today, vehicles }, periods) {
   const span = { from: periods[0].from, to: periods.at(-1).to };
   const gather = (entriesOf) => vehicles.flatMap(({ id }) => datedWithin(span, entriesOf(id)));
   const all = {
     earnings: gather((id) => recordsLinkedTo(tables.earning, 'vehicleId', id)),
-    spending: gather((id) => countedExpenses(spendingIn(tables, today, id))),
+    spending: gather((id) => countedExpenses(spendingIn(tables, today, id))).filter((entry) =>
+      isLoggedBy(entry, userId),
+    ),
   };
   return periods.map((days) => takingsWithin(days, all));
 }

@@ -1,6 +1,6 @@
 // Expenses, EMIs, rent and the payments of repeating costs are stored apart. Totals and lists read them as one.
 import { addDays, newestFirst } from '../dates/index.js';
-import { recordsLinkedTo, recordsOf } from '../records/tables.js';
+import { recordsLinkedTo, recordsOf, tripsDrivenIn } from '../records/tables.js';
 import { scheduleIn } from '../repeatingCosts/schedule.js';
 import { freeChargeAsFill } from './charging.js';
 import { isRunningCost } from './kinds.js';
@@ -27,7 +27,7 @@ export function figureRecordsIn(tables, today, vehicleId) {
     expenses: own('expense').concat(own('freeCharge').map(freeChargeAsFill), ...payments),
     services: own('maintenanceEvent'),
     readings: own('reading'),
-    trips: own('trip'),
+    trips: tripsDrivenIn(tables, vehicleId),
   };
 }
 

@@ -8,6 +8,7 @@ import { totalOf } from './stretches.js';
  * @typedef {object} Distance
  * @property {number} km Days before the first reading or after the last go at the vehicle's usual pace.
  * @property {number} knownKm The part of it that readings and trips tell.
+ * @property {number} edgeKm What `km` lacks of whole days, since the first and last readings are taken as at noon.
  * @property {boolean} isEstimate
  * @property {boolean} isWhole False if it has such days, and there is no usual pace yet.
  */
@@ -53,7 +54,7 @@ export function distancesOf(vehicle, { trips = [], ...records }, within) {
   const completed = trips.filter(({ status }) => status === 'completed');
   const tripKm = (days) => totalOf(datedWithin(days, completed), 'distanceKm');
   if (readings.length < 2)
-    return (days) => ({ km: tripKm(days), knownKm: tripKm(days), isEstimate: true, isWhole: false });
+    return (days) => ({ km: tripKm(days), knownKm: tripKm(days), edgeKm: 0, isEstimate: true, isWhole: false });
 
   const points = knownPoints(history, readings);
   const pace = recentKmPerDay(readings);
@@ -69,6 +70,7 @@ export function distancesOf(vehicle, { trips = [], ...records }, within) {
     return {
       km,
       knownKm: unread.reduce((sum, part) => sum + tripKm(part), readKm),
+      edgeKm: (datedWithin(days, [readings[0], readings.at(-1)]).length * (pace ?? 0)) / 2,
       isEstimate: km - measuredKm > km * ESTIMATED_SHARE,
       isWhole: pace !== null || !unread.length,
     };

@@ -87,6 +87,6 @@ function driversRecords(demo, record) {
 export default async function addMoney(ctx, demo) {
   const record = (type, name, set) => ({ type, id: demo.idOf(`${type}/${name}`), set });
   await demo.save(ownersRecords(demo, record));
-  const driver = await demo.addUser(DEMO_DRIVER, { handle: 'demo_driver', displayName: 'Demo Driver' });
+  const driver = await demo.addUser(DEMO_DRIVER, { handle: 'demo_fares', displayName: 'Demo Fares' });
   await demo.save(driversRecords(demo, record), driver);
 }

@@ -1,16 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { makeStyles, radius, space } from '../theme';
+import { BORDER, makeStyles, radius, space } from '../theme';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
 /** The room that scrolling content leaves at its foot, so that nothing stays under the button. */
 export const FLOATING_CLEARANCE = 88;
 
-export default function FloatingButton({ icon = Plus, label, onPress }) {
+/** It `isQuiet` on a screen whose one orange action is something else. */
+export default function FloatingButton({ icon = Plus, label, isQuiet, onPress }) {
   const styles = useStyles();
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon icon={icon} color="onAction" size={26} />
+    <Tappable aria-label={label} onPress={onPress} style={[styles.button, isQuiet ? styles.quiet : styles.main]}>
+      <Icon icon={icon} color={isQuiet ? 'link' : 'onAction'} size={26} />
     </Tappable>
   );
 }
@@ -25,7 +26,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.lg,
-    backgroundColor: colors.action,
-    boxShadow: `0 5px 12px ${colors.glow}`,
   },
+  main: { backgroundColor: colors.action, boxShadow: `0 5px 12px ${colors.glow}` },
+  quiet: { backgroundColor: colors.card, borderWidth: BORDER, borderColor: colors.outline },
 }));

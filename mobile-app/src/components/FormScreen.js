@@ -20,7 +20,9 @@ export default function FormScreen({ form, submitLabel, ...props }) {
       action: t('leave.action'),
       cancel: t('leave.cancel'),
     };
-    if (form.api.state.isSubmitting || (await confirm({ ...question, danger: true }))) navigation.dispatch(data.action);
+    // An action that `keepsTyped` carries the form's values on to the next screen.
+    const losesNothing = form.api.state.isSubmitting || data.action.keepsTyped;
+    if (losesNothing || (await confirm({ ...question, danger: true }))) navigation.dispatch(data.action);
   });
 
   // A reload or a closed tab never reaches the navigator, so the browser asks.

@@ -3,9 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { makeStyles, radius, space, TARGET, TYPE, useScheme } from '../theme';
 
-const UNDER_HEADER = 60;
-
-/** Draws toasts over its children. */
+/** Draws toasts over its children. They lie on a screen's title, clear of Back and of every figure. */
 export default function ToastHost({ children }) {
   const styles = useStyles();
   // Given an offset, the library leaves the status bar out of account.
@@ -16,7 +14,7 @@ export default function ToastHost({ children }) {
       <Toaster
         theme={useScheme()}
         position="top-center"
-        offset={top + UNDER_HEADER}
+        offset={top + space.xs}
         duration={2500}
         visibleToasts={1}
         toastOptions={styles}
@@ -27,7 +25,11 @@ export default function ToastHost({ children }) {
 
 const useStyles = makeStyles((colors) => ({
   style: {
-    paddingVertical: space.md,
+    minHeight: TARGET + space.sm,
+    justifyContent: 'center',
+    marginLeft: TARGET + space.xs,
+    marginRight: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.fieldBorder,

@@ -3,16 +3,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner';
 import { radius, space, TARGET, TYPE, useColors, useScheme } from '../theme';
 
-const UNDER_HEADER = 60;
+const CLEAR_OF_BACK = TARGET + space.xs;
 const STRONG = { ...TYPE.strong, lineHeight: `${TYPE.strong.lineHeight}px` };
 
+/** Toasts lie on a screen's title, clear of Back and of every figure. */
 export default function ToastHost({ children }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const offset = { top: useSafeAreaInsets().top + UNDER_HEADER };
+  const offset = { top: useSafeAreaInsets().top + space.xs, left: CLEAR_OF_BACK };
   const style = {
     ...STRONG,
-    paddingBlock: space.md,
+    width: `min(var(--width), 100vw - ${CLEAR_OF_BACK + space.sm}px)`,
+    minHeight: TARGET + space.sm,
+    paddingBlock: space.xs,
+    // Under a resting mouse a toast would stay for good, over the title's buttons.
+    pointerEvents: 'none',
     borderRadius: radius.md,
     borderColor: colors.fieldBorder,
     background: colors.card,
@@ -21,6 +26,7 @@ export default function ToastHost({ children }) {
   const actionButtonStyle = {
     ...STRONG,
     height: TARGET,
+    pointerEvents: 'auto',
     paddingInline: space.lg,
     borderRadius: radius.full,
     background: colors.action,

@@ -1,3 +1,4 @@
+import { isDay } from '@pahiya/core/dates';
 import { OTHER } from '@pahiya/core/sync';
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
@@ -38,7 +39,13 @@ export default function useEntryForm({
     // A draft goes on from the values that it began with, so that its "today" stays the day on which it was typed.
     const stored = { ...initial, ...draft.found?.initial };
     const entered = mapValues(stored, show);
-    return { stored, entered, withDraft: { ...entered, ...draft.found?.values }, controls: new Map() };
+    return {
+      stored,
+      entered,
+      withDraft: { ...entered, ...draft.found?.values },
+      controls: new Map(),
+      maxima: new Map(),
+    };
   });
   const [refusal, setRefusal] = useState(null);
   const isTouched = (entered, name) => !isSame(entered, opened.entered[name]);
@@ -48,6 +55,9 @@ export default function useEntryForm({
     let result = { value: isTouched(entered, name) ? blankAsNull(entered) : (opened.stored[name] ?? null) };
     if (inputs[name] && result.value !== null && isTouched(entered, name)) result = inputs[name].read(result.value);
     if (result.problem) return { error: t(`problems.${result.problem}`) };
+    // A calendar stops at a date field's `max`, but a browser lets a later day be typed.
+    const max = opened.maxima.get(name);
+    if (isDay(max) && result.value > max && isTouched(entered, name)) return { error: t('problems.future') };
     // A value from a later release reads as 'other', which need not be one of the field's choices.
     if (!fields[name] || (result.value === OTHER && !isTouched(entered, name))) return result;
     const { data, error } = fields[name].safeParse(result.value);
@@ -99,6 +109,7 @@ export default function useEntryForm({
     refusal,
     valuesOf,
     controls: opened.controls,
+    maxima: opened.maxima,
     isDirty,
     submit: () => (api.state.isSubmitting ? undefined : api.handleSubmit()),
     /** Whether the owner has typed or chosen something in a field, as opposed to the form having filled it. */

@@ -65,6 +65,7 @@ test('a free owner sells one of two vehicles and adds another, keeps every recor
   expect((await owner.get(`/vehicles/${vehicleId}`)).body).toMatchObject({ soldOn: today, isDefault: false });
 
   await owner.patch(`/vehicles/${vehicleId}`, { soldOn: null }).expect(403);
+  await owner.patch(`/vehicles/${third.id}`, { soldOn: addDays(today, 5) }).expect(400);
   await owner.patch(`/vehicles/${third.id}`, { soldOn: today }).expect(200);
   await owner.patch(`/vehicles/${vehicleId}`, { soldOn: null }).expect(200);
   expect((await owner.get('/reminders')).body.items).toMatchObject([{ status: 'overdue' }]);

@@ -25,10 +25,12 @@ function checkReminderStatus(type, { status, snoozedUntil }) {
   if (status === 'snoozed' && !snoozedUntil) throw invalid({ snoozedUntil: 'A snooze needs the day that it ends' });
 }
 
-/** A reading with a mistyped year would outrank every real one until then. */
-function checkReadingDate({ clock }, { odometerKm, date }) {
-  const isFarOff = day.safeParse(date).data > addDays(indiaDay(clock.now()), 365);
-  if (odometerKm != null && isFarOff) throw invalid({ date: 'A reading cannot be dated more than a year ahead' });
+/** A reading with a mistyped year would outrank every real one until then, and a sale takes effect at once. */
+function checkDates({ clock }, { odometerKm, date, soldOn }) {
+  const isAhead = (given, days) => day.safeParse(given).data > addDays(indiaDay(clock.now()), days);
+  if (isAhead(soldOn, 1)) throw invalid({ soldOn: 'Must not be in the future' });
+  if (odometerKm != null && isAhead(date, 365))
+    throw invalid({ date: 'A reading cannot be dated more than a year ahead' });
 }
 
 /** What a body changes. A record that is read and sent back holds figures that were worked out, and must not be stored. */
@@ -47,7 +49,7 @@ async function write(ctx, user, op, guard) {
 
 export async function createRecord(ctx, user, type, { id = randomUUID(), ...set }) {
   checkReminderStatus(type, set);
-  checkReadingDate(ctx, set);
+  checkDates(ctx, set);
   const [op] = wellFormed([{ type, id, set, overRest: true }]);
   async function guard(db) {
     const isTaken = await db.recordVersion.count({ where: { id: op.id, ownerId: user.id } });
@@ -62,7 +64,7 @@ export async function updateRecord(ctx, user, type, id, body) {
   const current = await getRecord(ctx, user, type, id);
   const set = changesIn(body, current);
   checkReminderStatus(type, { snoozedUntil: body.snoozedUntil, ...set });
-  checkReadingDate(ctx, { odometerKm: current.odometerKm, ...set });
+  checkDates(ctx, { odometerKm: current.odometerKm, ...set });
   async function guard(db) {
     await readableRecord(db, user, type, id);
     await refuseSecondTrip(db, user.id, { type, id }, set.status);

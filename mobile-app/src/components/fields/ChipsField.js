@@ -3,8 +3,8 @@ import Chip from '../Chip';
 import Row from '../Row';
 import FieldFrame from './FieldFrame';
 
-/** One of `options` (`{ value, label, icon? }`), or several when `value` is a list. */
-export default function ChipsField({ options, value, onChange, ...frame }) {
+/** One of `options` (`{ value, label, icon? }`), or several when `value` is a list. `children` follow them. */
+export default function ChipsField({ options, value, onChange, children, ...frame }) {
   const isMany = Array.isArray(value);
   const has = (one) => (isMany ? value.includes(one) : value === one);
   const toggled = (one) => (has(one) ? value.filter((other) => other !== one) : [...value, one]);
@@ -22,6 +22,7 @@ export default function ChipsField({ options, value, onChange, ...frame }) {
             onPress={() => onChange(isMany ? toggled(option.value) : option.value)}
           />
         ))}
+        {children}
       </Row>
     </FieldFrame>
   );

@@ -24,7 +24,7 @@ export default function DayPicker({ label, value, onChange, min, max, style, chi
 
   function change({ target }) {
     setTyped(target.value);
-    if (isDay(target.value) && target.validity.valid) onChange(target.value);
+    if (isDay(target.value)) onChange(target.value);
   }
 
   return (

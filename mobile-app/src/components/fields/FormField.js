@@ -14,6 +14,7 @@ const BoundControl = memo(function BoundControl({ form, name, as: Control = Text
 /** Binds a control (`as`, which takes `value`, `onChange` and `error`) to one field of a useEntryForm form. */
 export default function FormField(props) {
   const { form, name } = props;
+  form.maxima.set(name, props.max);
   const { state, handleChange } = useField({ form: form.api, name });
   const refused = form.refusal?.entered?.[name] === state.value ? form.refusal?.messages?.[name] : undefined;
   return (

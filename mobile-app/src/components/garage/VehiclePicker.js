@@ -1,15 +1,19 @@
 import { formatPlate, vehicleName } from '@pahiya/core/vehicles';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { useVehicles } from '../../hooks/useRecords';
+import { useAllVehicles } from '../../hooks/useRecords';
 import Chip from '../Chip';
 import Text from '../Text';
 import { choose } from '../dialogs';
 
-/** A pill that picks one of the owner's vehicles by id, or null too with `noneLabel`. One that `isFixed` only names it. */
-export default function VehiclePicker({ value, onChange, noneLabel, isFixed }) {
+/**
+ * A pill that picks one of `vehicles` by id, or null too with `noneLabel`. One that `isFixed` only names it. By default
+ * it offers the garage, and a past vehicle only if that is the one picked.
+ */
+export default function VehiclePicker({ vehicles: given, value, onChange, noneLabel, isFixed }) {
   const { t } = useTranslation();
-  const vehicles = useVehicles();
+  const all = useAllVehicles();
+  const vehicles = given ?? all.filter(({ id, soldOn }) => !soldOn || id === value);
   const label = vehicles.find(({ id }) => id === value)?.model ?? noneLabel ?? t('pickVehicle');
 
   async function pick() {

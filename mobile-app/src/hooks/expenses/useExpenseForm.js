@@ -1,8 +1,8 @@
 import { amountFor, figuresDisagree, isFill, likelyChargePlace } from '@pahiya/core/expenses';
 import { fuelsBoughtBy } from '@pahiya/core/fuel';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   fieldsFrom,
@@ -19,13 +19,13 @@ import { useAccount } from '../useAccount';
 import useEntryForm, { useFormState } from '../useEntryForm';
 import useFormat from '../useFormat';
 import { useFuelPrice } from '../useFuelPrice';
-import { useVehicles } from '../useRecords';
+import { useAllVehicles } from '../useRecords';
 import useToday from '../useToday';
 import useRateQuestion from './useRateQuestion';
 import useSaveExpense from './useSaveExpense';
 
-// The form's `chargePlace` may also be 'free', and its amount may be left to be worked out.
-const { chargePlace: _, amountInr: amount, ...otherFields } = RECORD_TYPES.expense.fields;
+// The form's `chargePlace` may also be 'free', its category a private one, and its amount left to be worked out.
+const { chargePlace: _, category: __, amountInr: amount, ...otherFields } = RECORD_TYPES.expense.fields;
 const FIELDS = { ...otherFields, amountInr: amount.nullable() };
 const REPRICING = [...FILL_FIGURES, 'category', 'chargePlace'];
 
@@ -50,10 +50,11 @@ export default function useExpenseForm({ expense, trip, params, fuelOnly }) {
   const format = useFormat();
   const navigation = useNavigation();
   const account = useAccount();
-  const vehicles = useVehicles();
+  const vehicles = useAllVehicles();
   const today = useToday();
   const { add, update } = useSaveExpense();
   const acceptRate = useRateQuestion();
+  const isRepeat = useRef(false);
   const vehicleWith = (id) => vehicles.find((one) => one.id === id) ?? vehicles[0];
   const habits = (vehicle, fuel) => habitsOf(account.state.getState().tables, vehicle, fuel);
 
@@ -94,7 +95,10 @@ export default function useExpenseForm({ expense, trip, params, fuelOnly }) {
     const following = fieldsFrom(values, figures);
     const isSaved = expense
       ? await update(expense, { ...changed, ...(isRepriced && following) })
-      : await add({ ...values, ...following, tripId: trip?.vehicleId === vehicle.id ? trip.id : null });
+      : await add(
+          { ...values, ...following, tripId: trip?.vehicleId === vehicle.id ? trip.id : null },
+          { undoable: isRepeat.current },
+        );
     if (isSaved) navigation.goBack();
   }
 
@@ -121,6 +125,24 @@ export default function useExpenseForm({ expense, trip, params, fuelOnly }) {
     choices,
     vehicle,
     local,
+    /** Saves a recent entry again. It takes one tap, so it can be undone. */
+    async repeat(entry) {
+      ['category', 'amountInr', 'note'].forEach((name) => form.fill(name, entry[name]));
+      isRepeat.current = true;
+      await form.submit();
+      isRepeat.current = false;
+    },
+    /** Hands what was typed to the form of a repeating cost. */
+    makeRepeating() {
+      const { vehicleId, category, amountInr, date } = presentValues(form);
+      const action = StackActions.replace('RepeatingCostForm', {
+        vehicleId,
+        category,
+        date,
+        ...(amountInr && { amountInr }),
+      });
+      navigation.dispatch({ ...action, keepsTyped: true });
+    },
     onFuelChange: (fuel) => follow(vehicle, fuel),
     onVehicleChange(id) {
       const fuels = fuelsBoughtBy(vehicleWith(id).fuelType);

@@ -10,7 +10,7 @@ import { useFormSave } from '../useSave';
 import useToday from '../useToday';
 import useSaveFill from './useSaveFill';
 
-/** How the expense form saves: `add(fields)`, and `update(expense, changed)`. Each resolves to whether it did. */
+/** How the expense form saves: `add(fields, options)`, and `update(expense, changed)`. Each resolves to whether it did. */
 export default function useSaveExpense() {
   const { t } = useTranslation('expenses');
   const { inr } = useFormat();
@@ -21,7 +21,7 @@ export default function useSaveExpense() {
   const askSameBill = useSameBillQuestion();
   const [id] = useState(account.newId);
 
-  async function add(fields) {
+  async function add(fields, { undoable }) {
     if (fields.category === 'fuel') return saveFill(id, fields);
     const { tables } = account.state.getState();
     const { amountInr } = fields;
@@ -31,7 +31,7 @@ export default function useSaveExpense() {
       : 'separate';
     if (!answer) return false;
     const ops = answer === 'same' ? joinedBillOps(tables, service, id, fields) : expenseOps(id, fields);
-    return save(ops, { message: t('savedAmount', { amount: inr(amountInr) }) });
+    return save(ops, { message: t('savedAmount', { amount: inr(amountInr) }), undoable });
   }
 
   function update(expense, changed) {

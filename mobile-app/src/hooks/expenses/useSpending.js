@@ -1,15 +1,15 @@
-import { countedExpenses, coveredEstimates, freeChargeAsFill } from '@pahiya/core/expenses';
+import { countedExpenses, coveredEstimates, figureRecordsIn, spendingIn } from '@pahiya/core/expenses';
 import { costPerKm, mileageOf } from '@pahiya/core/mileage';
-import { recordsLinkedTo, recordsOf } from '@pahiya/core/records';
+import { recordsOf } from '@pahiya/core/records';
 import { useCallback, useMemo } from 'react';
 import { useFocusedTables } from '../useRecords';
+import useToday from '../useToday';
 
-const ownedBy = (vehicleId, table) => recordsLinkedTo(table, 'vehicleId', vehicleId);
-
-/** One vehicle's expenses, or with no id the whole garage's. */
+/** One vehicle's expenses, or with no id every vehicle's, with EMIs, rent and repeating payments among them. */
 export function useExpenses(vehicleId) {
-  const { expense } = useFocusedTables();
-  return vehicleId ? ownedBy(vehicleId, expense) : recordsOf(expense);
+  const tables = useFocusedTables();
+  const today = useToday();
+  return useMemo(() => spendingIn(tables, today, vehicleId), [tables, today, vehicleId]);
 }
 
 /** The expenses that totals are made of. */
@@ -26,16 +26,9 @@ export function useCoveredEstimates() {
 
 /** Gives a function from a vehicle's id to the records that its figures come from. */
 function useFigureRecords() {
-  const { expense, freeCharge, maintenanceEvent, reading, trip } = useFocusedTables();
-  return useCallback(
-    (id) => ({
-      expenses: ownedBy(id, expense).concat(ownedBy(id, freeCharge).map(freeChargeAsFill)),
-      services: ownedBy(id, maintenanceEvent),
-      readings: ownedBy(id, reading),
-      trips: ownedBy(id, trip),
-    }),
-    [expense, freeCharge, maintenanceEvent, reading, trip],
-  );
+  const tables = useFocusedTables();
+  const today = useToday();
+  return useCallback((id) => figureRecordsIn(tables, today, id), [tables, today]);
 }
 
 export function useMileage(vehicle) {

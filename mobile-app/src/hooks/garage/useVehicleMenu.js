@@ -1,23 +1,34 @@
+import { isOwnedBy } from '@pahiya/core/records';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Handshake from 'lucide-react-native/icons/handshake';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '../../components/dialogs';
+import { useEarningVehicles, useSetEarns } from '../ownership/useOwnership';
 import useAskToShare from '../photos/useAskToShare';
+import { useUser } from '../useAccount';
 import { useLinkedRecords, useVehicles } from '../useRecords';
 import { useSave } from '../useSave';
 
-/** Gives a function that opens a vehicle's menu: set as default, public or private, delete. */
+/** Gives a function that opens a vehicle's menu. */
 export default function useVehicleMenu(vehicle) {
   const { t } = useTranslation('garage');
   const navigation = useNavigation();
+  const user = useUser();
   const save = useSave();
   const askToShare = useAskToShare();
   const buildLog = useLinkedRecords('buildEntry', 'vehicleId', vehicle?.id);
   const [current] = useVehicles();
+  const earns = useEarningVehicles().includes(vehicle);
+  const setEarns = useSetEarns();
+  const opener = (screen) => () => navigation.navigate(screen, { vehicleId: vehicle.id });
   const change = (set, message) => save([{ type: 'vehicle', id: vehicle.id, set }], { message: t(message) });
   const ask = (key, danger) =>
     confirm({
@@ -46,9 +57,20 @@ export default function useVehicleMenu(vehicle) {
     if (await save(ops, { message: t('vehicle.deleted'), undoable: true })) navigation.goBack();
   }
 
+  const ofPresentVehicle = () => [
+    current !== vehicle && { label: t('vehicle.setDefault'), icon: Star, run: makeDefault },
+    {
+      label: t(earns ? 'earnings:earns.stop' : 'earnings:earns.label'),
+      icon: IndianRupee,
+      run: () => setEarns(vehicle.id, !earns),
+    },
+    { label: t('repeatingCosts:title'), icon: Repeat, run: opener('RepeatingCosts') },
+  ];
+
   return () =>
     showMenu(vehicleName(vehicle), [
-      current !== vehicle && { label: t('vehicle.setDefault'), icon: Star, run: makeDefault },
+      ...(vehicle.soldOn ? [] : ofPresentVehicle()),
+      { label: t('ownership:cost.title'), icon: ChartPie, run: opener('CostToOwn') },
       vehicle.isPublic
         ? {
             label: t('vehicle.makePrivate'),
@@ -56,6 +78,10 @@ export default function useVehicleMenu(vehicle) {
             run: () => change({ isPublic: false }, 'vehicle.nowPrivate'),
           }
         : { label: t('vehicle.publish.action'), icon: Eye, run: publish },
+      isOwnedBy(vehicle, user.id) &&
+        (vehicle.soldOn
+          ? { label: t('ownership:past.menu'), icon: Handshake, run: opener('PastVehicle') }
+          : { label: t('ownership:sale.menu'), icon: Handshake, run: opener('SaleForm') }),
       { label: t('vehicle.delete.action'), icon: Trash, danger: true, run: erase },
     ]);
 }

@@ -1,11 +1,14 @@
 import account from './account';
 import community from './community';
+import earnings from './earnings';
 import expenses from './expenses';
 import garage from './garage';
 import mods from './mods';
 import odometer from './odometer';
+import ownership from './ownership';
 import papers from './papers';
 import photos from './photos';
+import repeatingCosts from './repeatingCosts';
 import service from './service';
 import transfer from './transfer';
 import trips from './trips';
@@ -27,7 +30,22 @@ import trips from './trips';
  * - `Host`: a component that stays mounted while signed in, for work that belongs to no screen. All that it imports
  *   is fetched before Garage.
  */
-const AREAS = [account, garage, trips, expenses, mods, community, service, papers, odometer, photos, transfer];
+const AREAS = [
+  account,
+  garage,
+  trips,
+  expenses,
+  earnings,
+  repeatingCosts,
+  ownership,
+  mods,
+  community,
+  service,
+  papers,
+  odometer,
+  photos,
+  transfer,
+];
 
 const routesOf = (pick) => AREAS.flatMap((area) => pick(area).map((route) => ({ chunk: area.chunk, ...route })));
 

@@ -1,21 +1,21 @@
-import { EXPENSE_CATEGORIES } from '@pahiya/core/expenses';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
+import useCategoryColor from '../../hooks/expenses/useCategoryColor';
 import useFormat from '../../hooks/useFormat';
-import { makeStyles, radius, space, TARGET, useColors } from '../../theme';
+import { makeStyles, radius, space, TARGET } from '../../theme';
 
 /** `categoryTotals` as one bar and its legend. Tapping a category picks it, and tapping it again lets it go. */
 export default function CategoryCard({ totals, value, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation('expenses');
-  const { series } = useColors();
+  const colorOf = useCategoryColor();
   const format = useFormat();
   if (!totals.length) return null;
-  const paint = (category) => ({ backgroundColor: series[EXPENSE_CATEGORIES.indexOf(category)] });
+  const paint = (category) => ({ backgroundColor: colorOf(category) });
 
   return (
     <Card style={styles.card}>

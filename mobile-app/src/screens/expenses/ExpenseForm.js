@@ -1,41 +1,31 @@
-import { CHARGE_KINDS, EXPENSE_CATEGORIES, isFill } from '@pahiya/core/expenses';
+import { CHARGE_KINDS, isFill, PRIVATE_CATEGORIES } from '@pahiya/core/expenses';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import FormScreen from '../../components/FormScreen';
-import SegmentedTabs from '../../components/SegmentedTabs';
-import ChipsField from '../../components/fields/ChipsField';
+import AmountField from '../../components/fields/AmountField';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
 import FormFold from '../../components/fields/FormFold';
-import SubmitButton from '../../components/fields/SubmitButton';
+import SaveAmountButton from '../../components/fields/SaveAmountButton';
 import SwitchField from '../../components/fields/SwitchField';
+import FormScreen from '../../components/FormScreen';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import PhotoField from '../../components/photos/PhotoField';
+import SegmentedTabs from '../../components/SegmentedTabs';
 import useExpenseForm from '../../hooks/expenses/useExpenseForm';
-import { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import useToday from '../../hooks/useToday';
 import { figuresOf, isFreeCharge } from '../../libs/expenses/expenseValues';
-import AmountField from './AmountField';
+import CategoryField from './CategoryField';
 import FillAmount from './FillAmount';
 import FillFields from './FillFields';
 import QuickAmounts from './QuickAmounts';
+import RecentEntries from './RecentEntries';
 import SourceBanner from './SourceBanner';
-import { CATEGORY_ICONS } from './categories';
 
 const FOLDED = ['note', 'receiptPhotoId', 'missedFill'];
-
-function SaveButton({ form, local, isFuel }) {
-  const { t } = useTranslation('expenses');
-  const format = useFormat();
-  const values = useFormValues(form);
-  const { amountInr } = isFuel ? figuresOf(values, local?.pricePerUnit) : values;
-  return (
-    <SubmitButton form={form} label={amountInr ? t('saveAmount', { amount: format.inr(amountInr) }) : t('save')} />
-  );
-}
 
 export default function ExpenseForm({ expense, trip, params, fuelOnly, onDelete }) {
   const { t } = useTranslation('expenses');
@@ -48,28 +38,19 @@ export default function ExpenseForm({ expense, trip, params, fuelOnly, onDelete 
   const ofFuel = { context: choices.fuelType };
   const hasSource = Boolean(expense?.maintenanceId || expense?.buildEntryId || expense?.isEstimate);
   const wasFuel = expense ? isFill(expense) : fuelOnly;
+  const isPrivate = PRIVATE_CATEGORIES.includes(choices.category);
+  const amountOf = (values) => (isFuel ? figuresOf(values, entry.local?.pricePerUnit) : values).amountInr;
 
   const date = <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} grow={isFuel} />;
   const category = !hasSource && !fuelOnly && !isFree && (
-    <FormField
-      form={form}
-      name="category"
-      as={ChipsField}
-      label={t('fields.category')}
-      options={EXPENSE_CATEGORIES.map((value) => ({
-        value,
-        label: t(`categories.${value}`),
-        icon: CATEGORY_ICONS[value],
-      }))}
-      onChange={entry.onCategoryChange}
-    />
+    <FormField form={form} name="category" as={CategoryField} onChange={entry.onCategoryChange} />
   );
 
   return (
     <FormScreen
       form={form}
       title={t(`${expense ? 'edit' : 'add'}${wasFuel ? 'Fuel' : 'Expense'}`, ofFuel)}
-      footer={<SaveButton form={form} local={entry.local} isFuel={isFuel} />}
+      footer={<SaveAmountButton form={form} amountOf={amountOf} />}
       actions={
         <FormField
           form={form}
@@ -95,9 +76,13 @@ export default function ExpenseForm({ expense, trip, params, fuelOnly, onDelete 
         <FormField form={form} name="amountInr" as={AmountField} label={t('fields.amount')} autoFocus={!expense} />
       )}
       {hasSource && <SourceBanner expense={expense} />}
-      {trip && <Banner tone="link" message={t('estimate.realPurchase', ofFuel)} />}
+      {trip && isFuel && <Banner tone="link" message={t('estimate.realPurchase', ofFuel)} />}
       {wasFuel && !expense && !isFree && <QuickAmounts form={form} vehicle={vehicle} />}
+      {!expense && !isFuel && <RecentEntries vehicleId={vehicle.id} onRepeat={entry.repeat} />}
       {!wasFuel && category}
+      {isPrivate && !expense && (
+        <Button small kind="outline" icon={Repeat} label={t('makeRepeating')} onPress={entry.makeRepeating} />
+      )}
       {isFuel ? <FillFields {...entry} dateField={date} isNew={!expense} /> : date}
       {!isFuel && expense?.odometerKm != null && (
         <FormField
@@ -124,7 +109,9 @@ export default function ExpenseForm({ expense, trip, params, fuelOnly, onDelete 
           />
         )}
         <FormField form={form} name="note" label={t('fields.note')} />
-        {!isFree && <FormField form={form} name="receiptPhotoId" as={PhotoField} label={t('fields.receipt')} />}
+        {!isFree && !isPrivate && (
+          <FormField form={form} name="receiptPhotoId" as={PhotoField} label={t('fields.receipt')} />
+        )}
         {wasFuel && category}
       </FormFold>
       {expense && (

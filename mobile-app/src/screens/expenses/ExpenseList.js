@@ -1,41 +1,46 @@
-import { monthOf } from '@pahiya/core/dates';
+import { addDays } from '@pahiya/core/dates';
+import { sumInr } from '@pahiya/core/money';
 import { StyleSheet } from 'react-native';
 import CardSlice from '../../components/CardSlice';
 import List from '../../components/List';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import useExpenseWords from '../../hooks/expenses/useExpenseWords';
 import { useCoveredEstimates } from '../../hooks/expenses/useSpending';
 import useFormat from '../../hooks/useFormat';
+import useToday from '../../hooks/useToday';
 import { space } from '../../theme';
 import ExpenseRow from './ExpenseRow';
 
-/**
- * Sorted expenses, one card a month. Each card is headed by its month, unless that is `namedMonth`, which the screen
- * has named already. `noteOf(expense)` stands in for the vehicle's name.
- */
-export default function ExpenseList({ expenses, namedMonth, noteOf, ...props }) {
+/** Sorted expenses, one card a day under that day's subtotal. `noteOf(expense)` stands in for the vehicle's name. */
+export default function ExpenseList({ expenses, noteOf, ...props }) {
   const format = useFormat();
+  const today = useToday();
   const wordsOf = useExpenseWords();
   const covered = useCoveredEstimates();
 
+  function subtotalFrom(start) {
+    let end = start;
+    while (expenses[end]?.date === expenses[start].date) end += 1;
+    return sumInr(expenses.slice(start, end).filter((expense) => !covered.has(expense)));
+  }
+
   function renderItem({ item, index }) {
-    const month = monthOf(item.date);
-    const [first, last] = [index - 1, index + 1].map((beside) => !expenses[beside]?.date.startsWith(month));
+    const first = expenses[index - 1]?.date !== item.date;
     const { title, detail, vehicle } = wordsOf(item);
     return (
       <>
-        {first && month !== namedMonth && (
-          <Text
-            role="heading"
-            aria-level={3}
-            variant="label"
-            color="quiet"
-            style={[styles.month, index > 0 && styles.next]}
-          >
-            {format.month(month)}
-          </Text>
+        {first && (
+          <Row between testID="expense-day" style={[styles.day, index > 0 && styles.next]}>
+            <Text role="heading" aria-level={3} variant="label" color="quiet">
+              {item.date < addDays(today, -1) ? format.weekdayDate(item.date) : format.day(item.date)}
+            </Text>
+            <Text variant="tag" color="quiet">
+              {format.inr(subtotalFrom(index))}
+            </Text>
+          </Row>
         )}
-        <CardSlice first={first} last={last}>
+        <CardSlice first={first} last={expenses[index + 1]?.date !== item.date}>
           <ExpenseRow
             expense={item}
             isCovered={covered.has(item)}
@@ -49,4 +54,7 @@ export default function ExpenseList({ expenses, namedMonth, noteOf, ...props }) 
   return <List joined data={expenses} renderItem={renderItem} {...props} />;
 }
 
-const styles = StyleSheet.create({ month: { paddingBottom: space.sm }, next: { paddingTop: space.lg } });
+const styles = StyleSheet.create({
+  day: { paddingBottom: space.xs, paddingRight: space.md },
+  next: { paddingTop: space.md },
+});

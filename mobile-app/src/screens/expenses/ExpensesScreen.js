@@ -1,33 +1,34 @@
 import { isDay, monthOf } from '@pahiya/core/dates';
 import { categoryTotals, datedIn } from '@pahiya/core/expenses';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import FloatingButton from '../../components/FloatingButton';
+import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
+import VehiclePicker from '../../components/garage/VehiclePicker';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
-import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
-import VehiclePicker from '../../components/garage/VehiclePicker';
 import useListedExpenses from '../../hooks/expenses/useListedExpenses';
 import { useCountedExpenses, useExpenses } from '../../hooks/expenses/useSpending';
 import useWithFreeCharges from '../../hooks/expenses/useWithFreeCharges';
-import { useVehicles } from '../../hooks/useRecords';
+import { useAllVehicles } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
 import CategoryCard from './CategoryCard';
 import ChargeSplitCard from './ChargeSplitCard';
 import ExpenseList from './ExpenseList';
 import ExpenseSearch from './ExpenseSearch';
+import MoneyLinks from './MoneyLinks';
 import MonthCard from './MonthCard';
 import NoExpenses from './NoExpenses';
 
 export default function ExpensesScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation('expenses');
   const thisMonth = monthOf(useToday());
-  const vehicles = useVehicles();
+  const vehicles = useAllVehicles();
   const vehicleId = vehicles.find(({ id }) => id === params.vehicleId)?.id;
   const month = isDay(`${params.month}-01`) ? params.month : thisMonth;
   const [query, setQuery] = useState(null);
@@ -43,12 +44,14 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
 
   if (!vehicles.length) return <NoVehiclesScreen title={t('tabs.Expenses')} />;
 
+  const mayAdd = !isSearching && vehicles.some(({ id, soldOn }) => !soldOn && (!vehicleId || id === vehicleId));
   const showMonth = (next) => navigation.setParams({ month: next === thisMonth ? undefined : next });
   const showVehicle = (id) => navigation.setParams({ vehicleId: id ?? undefined });
   const listTitle = category ? `categories.${category}` : month === thisMonth ? 'recent' : 'entries';
   const summary = (
     <>
       <MonthCard vehicleId={vehicleId} month={month} onChange={showMonth} />
+      <MoneyLinks vehicleId={vehicleId} />
       <CategoryCard totals={totals} value={category} onChange={pickCategory} />
       <ChargeSplitCard entries={entries} month={month} />
       {entries.length > 0 && (
@@ -64,14 +67,21 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
     <Screen
       title={t('tabs.Expenses')}
       scrolls={false}
-      actions={<VehiclePicker value={vehicleId} onChange={showVehicle} noneLabel={t('allVehicles')} />}
-      floating={
-        <FloatingButton label={t('addExpense')} onPress={() => navigation.navigate('ExpenseForm', { vehicleId })} />
+      actions={
+        <VehiclePicker vehicles={vehicles} value={vehicleId} onChange={showVehicle} noneLabel={t('allVehicles')} />
+      }
+      footer={
+        mayAdd && (
+          <Button
+            icon={Plus}
+            label={t('addExpense')}
+            onPress={() => navigation.navigate('ExpenseForm', { vehicleId })}
+          />
+        )
       }
     >
       <ExpenseList
         expenses={listed}
-        namedMonth={isSearching ? null : month}
         header={isSearching ? <ExpenseSearch query={query} onChange={setQuery} found={isFound && listed} /> : summary}
         empty={
           isFound ? (

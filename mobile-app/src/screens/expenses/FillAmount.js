@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import Text from '../../components/Text';
+import AmountField from '../../components/fields/AmountField';
 import FormField from '../../components/fields/FormField';
+import Text from '../../components/Text';
 import { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { figuresOf, isFreeCharge } from '../../libs/expenses/expenseValues';
-import AmountField from './AmountField';
 import FillPricing from './FillPricing';
 
 /** A fill's one big figure: its rupees with what they buy, or the kWh of a free charge. */

@@ -70,7 +70,7 @@ export default function MileageCard({ vehicle }) {
       {suitsTrips && mileageKmpl !== vehicle.mileageKmpl && (
         <Button small kind="outline" label={t('mileage.adopt', { mileage })} onPress={adopt} />
       )}
-      {kind === 'none' && (
+      {kind === 'none' && !vehicle.soldOn && (
         <Button
           small
           kind="outline"

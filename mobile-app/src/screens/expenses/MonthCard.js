@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Bars from '../../components/charts/Bars';
 import { choose, explain } from '../../components/dialogs';
 import Figure from '../../components/Figure';
 import HeroCard from '../../components/HeroCard';
@@ -20,7 +21,6 @@ import useFormat from '../../hooks/useFormat';
 import useToday from '../../hooks/useToday';
 import { space } from '../../theme';
 import CostLine from './CostLine';
-import MonthBars from './MonthBars';
 
 /** A month's total over a six-month chart, with the running totals for its year and for all time. */
 export default function MonthCard({ vehicleId, month, onChange }) {
@@ -29,8 +29,13 @@ export default function MonthCard({ vehicleId, month, onChange }) {
   const expenses = useCountedExpenses(vehicleId);
   const totals = useMemo(() => monthTotals(expenses), [expenses]);
   const lastMonth = [monthOf(useToday()), totals[0]?.month ?? month, month].sort().at(-1);
-  const bars = chartMonths(month, lastMonth).map((one) => ({ month: one, amountInr: spentIn(totals, one) }));
   const spent = (period) => format.inr(spentIn(totals, period));
+  const bars = chartMonths(month, lastMonth).map((one) => ({
+    key: one,
+    value: spentIn(totals, one),
+    label: format.shortMonth(one),
+    spoken: `${format.shortMonth(one)} ${one.slice(0, 4)}: ${spent(one)}`,
+  }));
   const year = month.slice(0, 4);
 
   async function pickMonth() {
@@ -82,7 +87,7 @@ export default function MonthCard({ vehicleId, month, onChange }) {
       </Stack>
       {totals.length > 0 && (
         <>
-          <MonthBars bars={bars} value={month} onChange={onChange} />
+          <Bars bars={bars} picked={month} onPick={onChange} />
           <Row between wrap>
             {runningTotal('year-total', t('yearTotal', { year }), year)}
             {runningTotal('running-total', t('allTime'))}

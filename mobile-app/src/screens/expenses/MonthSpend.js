@@ -1,5 +1,5 @@
-import { monthOf, shiftMonth } from '@pahiya/core/dates';
-import { datedIn } from '@pahiya/core/expenses';
+import { addMonths, monthOf } from '@pahiya/core/dates';
+import { datedIn, datedWithin } from '@pahiya/core/expenses';
 import { sumInr } from '@pahiya/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -17,15 +17,21 @@ export default function MonthSpend() {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
   const format = useFormat();
-  const month = monthOf(useToday());
-  const lastMonth = shiftMonth(month, -1);
+  const today = useToday();
+  const month = monthOf(today);
+  const monthAgo = addMonths(today, -1);
   const expenses = useCountedExpenses();
-  const [spent, spentBefore] = useMemo(
-    () => [month, lastMonth].map((one) => sumInr(datedIn(one, expenses))),
-    [expenses, month, lastMonth],
+  const spent = useMemo(() => sumInr(datedIn(month, expenses)), [expenses, month]);
+  const spentBefore = useMemo(
+    () => sumInr(datedWithin({ from: `${monthOf(monthAgo)}-01`, to: monthAgo }, expenses)),
+    [expenses, monthAgo],
   );
-  const before = t('spentBefore', { amount: format.inr(spentBefore), month: format.monthName(lastMonth) });
-  const fallback = spentBefore ? before : spent ? undefined : t('nothingYet');
+  const difference = Math.round(spent - spentBefore);
+  const comparison = t(`compared.${difference ? (difference > 0 ? 'more' : 'less') : 'same'}`, {
+    amount: format.inr(Math.abs(difference)),
+    month: format.monthName(monthAgo),
+  });
+  const fallback = spentBefore ? comparison : expenses.length ? undefined : t('nothingYet');
 
   return (
     <View testID="month-spend">

@@ -3,13 +3,13 @@ import { tripCost } from '@pahiya/core/trips';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import { iconOf } from '../../components/expenses/categoryIcons';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
 import { useAccount } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
 import { useLinkedRecords, useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
-import { iconOf } from './categories';
 
 /**
  * Adds a trip's fuel to the expenses, once. An owner who logs no fills gets its estimate in one tap. For one who does,

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import Explained from '../../components/Explained';
 import Figure from '../../components/Figure';
 import Row from '../../components/Row';
 import { useCountedExpenses, useExpenses, useMileage } from '../../hooks/expenses/useSpending';
@@ -56,12 +57,16 @@ export default function VehicleExpensesTab({ vehicle, header }) {
           <Card>
             <Row between wrap>
               <Figure label={format.monthName(month)} value={format.inr(sumInr(datedIn(month, counted)))} />
-              <Figure label={t('allTime')} value={format.inr(sumInr(totals))} />
+              <Explained accessibilityHint={t('ownership:cost.title')} onPress={open('CostToOwn')}>
+                <Figure label={t('allTime')} value={format.inr(sumInr(totals))} />
+              </Explained>
             </Row>
-            <Row align="stretch">
-              <Button small grow label={t('addFuel', { context: vehicle.fuelType })} onPress={open('FuelForm')} />
-              <Button small grow kind="outline" label={t('addExpense')} onPress={open('ExpenseForm')} />
-            </Row>
+            {!vehicle.soldOn && (
+              <Row align="stretch">
+                <Button small grow label={t('addFuel', { context: vehicle.fuelType })} onPress={open('FuelForm')} />
+                <Button small grow kind="outline" label={t('addExpense')} onPress={open('ExpenseForm')} />
+              </Row>
+            )}
           </Card>
           <CategoryCard totals={totals} value={category} onChange={pickCategory} />
           <ChargeSplitCard entries={entries} month={month} />

@@ -1,27 +1,27 @@
-import Navigation from 'lucide-react-native/icons/navigation';
 import Settings from 'lucide-react-native/icons/settings';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import { showMenu } from '../../components/dialogs';
 import FloatingButton from '../../components/FloatingButton';
-import HeroCard from '../../components/HeroCard';
+import NoVehicles from '../../components/garage/NoVehicles';
 import Logo from '../../components/Logo';
+import Avatar from '../../components/photos/Avatar';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import Tappable from '../../components/Tappable';
-import { showMenu } from '../../components/dialogs';
-import NoVehicles from '../../components/garage/NoVehicles';
-import Avatar from '../../components/photos/Avatar';
 import { useUser } from '../../hooks/useAccount';
 import useAddVehicle from '../../hooks/useAddVehicle';
 import { useVehicles } from '../../hooks/useRecords';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
 import { TARGET } from '../../theme';
-import MonthSpend from '../expenses/MonthSpend';
+import EarningOffer from '../earnings/EarningOffer';
+import PastVehiclesRow from '../ownership/PastVehiclesRow';
+import TodaysPayments from '../repeatingCosts/TodaysPayments';
 import DueBanner from '../service/DueBanner';
 import ReminderBell from '../service/ReminderBell';
 import SyncCard from '../sync/SyncCard';
-import QuickTiles from './QuickTiles';
+import DailyJobs from './DailyJobs';
 import VehicleCard from './VehicleCard';
 
 export default function GarageScreen({ navigation }) {
@@ -30,7 +30,7 @@ export default function GarageScreen({ navigation }) {
   const vehicles = useVehicles();
   const addVehicle = useAddVehicle();
   const isFirstPull = useIsFirstPull();
-  const syncCard = <SyncCard onPress={() => navigation.navigate('Sync')} />;
+  const syncCard = <SyncCard onlyIfWaiting onPress={() => navigation.navigate('Sync')} />;
 
   const openAccountMenu = () =>
     showMenu(`@${user.handle}`, [
@@ -50,7 +50,7 @@ export default function GarageScreen({ navigation }) {
           </Tappable>
         </>
       }
-      floating={vehicles.length > 0 && <FloatingButton label={t('addVehicle')} onPress={addVehicle} />}
+      floating={vehicles.length > 0 && <FloatingButton isQuiet label={t('addVehicle')} onPress={addVehicle} />}
     >
       {vehicles.length === 0 ? (
         <NoVehicles />
@@ -58,12 +58,10 @@ export default function GarageScreen({ navigation }) {
         <>
           {/* The figures below are not whole yet, which is said first. */}
           {isFirstPull && syncCard}
-          <HeroCard>
-            <MonthSpend />
-            <Button icon={Navigation} label={t('startTrip')} onPress={() => navigation.navigate('TripStart')} />
-          </HeroCard>
-          <QuickTiles />
+          <DailyJobs />
           <DueBanner />
+          <TodaysPayments />
+          <EarningOffer />
           <SectionTitle title={t('yourGarage')}>
             <Button kind="link" label={t('allReminders')} onPress={() => navigation.navigate('Reminders')} />
           </SectionTitle>
@@ -72,6 +70,7 @@ export default function GarageScreen({ navigation }) {
           ))}
         </>
       )}
+      <PastVehiclesRow />
       {!isFirstPull && syncCard}
     </Screen>
   );

@@ -46,6 +46,7 @@ export default function VehicleDetailScreen({ navigation, route }) {
         <Row between wrap grow>
           <Plate vehicle={vehicle} />
           <Row wrap>
+            {Boolean(vehicle.soldOn) && <Badge tone="due" label={t('ownership:past.badge')} />}
             {vehicles[0] === vehicle && <Badge label={t('vehicle.default')} />}
             <Badge
               tone={vehicle.isPublic ? 'link' : 'quiet'}

@@ -4,6 +4,7 @@ import Row from '../../components/Row';
 import ChipsField from '../../components/fields/ChipsField';
 import FormField from '../../components/fields/FormField';
 import FormFold from '../../components/fields/FormFold';
+import SwitchField from '../../components/fields/SwitchField';
 import ReadingDoubt from '../../components/garage/ReadingDoubt';
 import PhotoField from '../../components/photos/PhotoField';
 import { useFormValues } from '../../hooks/useEntryForm';
@@ -13,9 +14,19 @@ import useFormat from '../../hooks/useFormat';
 export default function VehicleFigureFields({ form, vehicle }) {
   const { t } = useTranslation('garage');
   const { distanceUnit, mileageUnit } = useFormat();
-  const { fuelType, odometerKm } = useFormValues(form);
+  const { type, fuelType, odometerKm } = useFormValues(form);
   const fuels = FUEL_TYPES.map((value) => ({ value, label: t(`fuelTypes.${value}`) }));
   const half = { form, grow: true, inputMode: 'decimal' };
+  const isAuto = type === 'autoRickshaw';
+  const earns = (
+    <FormField
+      form={form}
+      name="earns"
+      as={SwitchField}
+      label={t('earnings:earns.label')}
+      hint={t('earnings:earns.hint')}
+    />
+  );
 
   /** A saved km/L says nothing of km/kg. */
   function followFuel(chosen) {
@@ -43,12 +54,14 @@ export default function VehicleFigureFields({ form, vehicle }) {
         <FormField {...half} name="mileageKmpl" label={t('fields.mileage')} unit={mileageUnit(fuelType)} />
       </Row>
       <ReadingDoubt vehicleId={vehicle?.id} odometerKm={odometerKm} />
+      {isAuto && earns}
       <FormFold form={form} names={['bhp', 'torqueNm']} label={t('fields.more')} startsOpen={Boolean(vehicle)}>
         <Row align="flex-start">
           <FormField {...half} name="bhp" label={t('fields.bhp')} unit={t('units.bhp')} />
           <FormField {...half} name="torqueNm" label={t('fields.torque')} unit={t('units.nm')} />
         </Row>
         <FormField form={form} name="coverPhotoId" as={PhotoField} label={t('fields.photo')} />
+        {!isAuto && earns}
       </FormFold>
     </>
   );

@@ -1,4 +1,5 @@
 import { findMake, findModel, isElectricOnly, modelStarting } from '@pahiya/core/catalogue';
+import { earnsWith } from '@pahiya/core/ownership';
 import { RECORD_TYPES } from '@pahiya/core/records';
 import { FIRST_QUESTIONS, PAPER_TYPES, paperReminderOps, readingOps, typesFor } from '@pahiya/core/service';
 import { isSamePlate, LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
@@ -8,6 +9,7 @@ import GoneScreen from '../../components/GoneScreen';
 import FormField from '../../components/fields/FormField';
 import SwitchField from '../../components/fields/SwitchField';
 import MakeModelFields from '../../components/garage/MakeModelFields';
+import { useOwnershipOps } from '../../hooks/ownership/useOwnership';
 import useAskToShare from '../../hooks/photos/useAskToShare';
 import useAskForNotifications from '../../hooks/service/useAskForNotifications';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
@@ -44,6 +46,7 @@ function VehicleForm({ navigation, vehicle }) {
   const tables = useTables();
   const odometer = useOdometer(vehicle?.id);
   const lastYear = Number(useToday().slice(0, 4)) + 1;
+  const ownershipOps = useOwnershipOps();
   const askToShare = useAskToShare();
 
   const form = useEntryForm({
@@ -51,6 +54,7 @@ function VehicleForm({ navigation, vehicle }) {
       ...Object.fromEntries(NAMES.map((name) => [name, (vehicle ?? BLANK)[name]])),
       odometerKm: odometer?.km,
       remind: true,
+      earns: Boolean(vehicle && earnsWith(tables, vehicle.id)),
     },
     fields: {
       ...fields,
@@ -71,12 +75,13 @@ function VehicleForm({ navigation, vehicle }) {
     async onSubmit(values, changed) {
       if (!vehicle && !hasRoom()) return;
       const id = vehicle?.id ?? newId();
-      const { odometerKm, remind, ...set } = spelledAsListed(values, vehicle ? changed : values);
+      const { odometerKm, remind, earns, ...set } = spelledAsListed(values, vehicle ? changed : values);
       const papers = values.remind ? paperReminderOps({ ...values, id }, expiries, { reminders, newId }) : [];
       // Only a reading of its own can say whether the owner agreed to lower the odometer.
       const reading = vehicle && odometerKm != null ? readingOps(tables, id, odometerKm, new Date().toISOString()) : [];
       if (!vehicle) set.odometerKm = odometerKm ?? undefined;
-      if (!(await save([{ type: 'vehicle', id, set }, ...reading, ...papers]))) return;
+      const ownership = 'earns' in changed ? ownershipOps(id, { earns }) : [];
+      if (!(await save([{ type: 'vehicle', id, set }, ...reading, ...papers, ...ownership]))) return;
       if (vehicle?.isPublic && changed.coverPhotoId) await askToShare([changed.coverPhotoId]);
       if (vehicle) navigation.goBack();
       else navigation.replace('VehicleDetail', { id, ask: FIRST_QUESTIONS[0] });

@@ -40,12 +40,16 @@ function summaryOf(status, t, format) {
   return { icon: CloudCheck, tone: 'good', title: t('sync.backedUp'), subtitle: checked };
 }
 
-export default function SyncCard({ onPress }) {
+/** How the backup stands. With `onlyIfWaiting`, it is not there while all is well. */
+export default function SyncCard({ onlyIfWaiting, onPress }) {
   const { t } = useTranslation('garage');
+  const summary = summaryOf(useSyncStatus(), t, useFormat());
+  const isWaiting = summary.tone !== 'good';
+  if (onlyIfWaiting && !isWaiting) return null;
   return (
     <>
       <RowCard>
-        <ListRow {...summaryOf(useSyncStatus(), t, useFormat())} onPress={onPress} />
+        <ListRow testID={isWaiting ? 'sync-waiting' : undefined} {...summary} onPress={onPress} />
       </RowCard>
       <SyncProgress />
     </>

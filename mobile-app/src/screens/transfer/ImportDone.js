@@ -4,15 +4,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import { confirm } from '../../components/dialogs';
+import { CATEGORY_ICONS } from '../../components/expenses/categoryIcons';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
 import Text from '../../components/Text';
-import { confirm } from '../../components/dialogs';
 import { toast } from '../../components/toast';
 import useFormat from '../../hooks/useFormat';
 import { reportFailure } from '../../i18n/messages';
 import { counted } from '../../libs/transfer/counted';
-import { CATEGORY_ICONS } from '../expenses/categories';
 import ImportTotals from './ImportTotals';
 
 export default function ImportDone({ importing }) {

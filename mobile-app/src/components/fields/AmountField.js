@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Pressable, TextInput } from 'react-native';
-import Card from '../../components/Card';
-import Text from '../../components/Text';
+import Card from '../Card';
+import Text from '../Text';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { makeStyles, TYPE, useColors } from '../../theme';
 

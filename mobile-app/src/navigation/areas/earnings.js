@@ -1,0 +1,7 @@
+export default {
+  chunk: () => import('../chunks/earnings'),
+  screens: {
+    Earnings: { path: 'earnings' },
+    EarningForm: { path: 'fare-form', isDaily: true },
+  },
+};

@@ -1,0 +1,4 @@
+export default {
+  Earnings: () => require('../../screens/earnings/EarningsScreen').default,
+  EarningForm: () => require('../../screens/earnings/EarningFormScreen').default,
+};
