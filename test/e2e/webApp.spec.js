@@ -36,10 +36,11 @@ async function release(site, name) {
   const scripts = path.join(site, '_expo/static/js/web');
   const files = await readdir(scripts);
   async function renameScript(stem, namedIn) {
-    const before = files.find((file) => file.startsWith(`${stem}-`) && file.endsWith('.js'));
+    const source = await readFile(namedIn, 'utf8');
+    const before = files.find((file) => file.startsWith(`${stem}-`) && source.includes(file));
     const after = `${stem}-${name}.js`;
     await rename(path.join(scripts, before), path.join(scripts, after));
-    await writeFile(namedIn, (await readFile(namedIn, 'utf8')).replaceAll(before, after));
+    await writeFile(namedIn, source.replaceAll(before, after));
     return path.join(scripts, after);
   }
   await renameScript('words-hi', await renameScript('index', path.join(site, 'index.html')));
