@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gin;
-
 -- A text as bare words for PostgreSQL's parser, which under the C locale takes a danda, a curly quote or an emoji for
 -- part of a word, and under any locale reads "Swiftका" as one. It stems English itself, but not Hindi.
 CREATE FUNCTION search_words(typed text) RETURNS text LANGUAGE plpgsql IMMUTABLE AS $$
@@ -36,7 +34,7 @@ SELECT "id", NULL, "communityId", "createdAt", search_vector("text") FROM "Post"
 UNION ALL SELECT p."id", c."id", p."communityId", p."createdAt", search_vector(c."text")
 FROM "Comment" c JOIN "Post" p ON p."id" = c."postId";
 
-CREATE INDEX ON "SearchEntry" USING gin ("words", "communityId") WITH (fastupdate = off);
+CREATE INDEX ON "SearchEntry" USING gin ("words", (ARRAY["communityId"])) WITH (fastupdate = off);
 CREATE INDEX ON "SearchEntry" ("createdAt", "postId");
 CREATE INDEX ON "SearchEntry" ("communityId", "createdAt", "postId") WHERE "communityId" IS NOT NULL;
 CREATE UNIQUE INDEX ON "SearchEntry" ("postId", "commentId") NULLS NOT DISTINCT;

@@ -35,8 +35,10 @@ async function findPostKeys(db, viewer, matches, { communityId, ...query }) {
       WHERE true ${inCommunity} ${pageBy(KEYS, { ...query, limit: NEWEST_ENTRIES })}
     ) e WHERE ${matches}`);
   if (newest.length > query.limit) return newest;
+  // As the index of words has it. Asked plainly, PostgreSQL would read all of a large community.
+  const inIndex = andIf(communityId, sql`ARRAY[e."communityId"] @> ARRAY[${communityId}::uuid]`);
   return pageOf(
-    sql`SELECT ${ENTRY} FROM (SELECT ${ENTRY} FROM "SearchEntry" e WHERE ${matches} ${inCommunity} OFFSET 0) e`,
+    sql`SELECT ${ENTRY} FROM (SELECT ${ENTRY} FROM "SearchEntry" e WHERE ${matches} ${inIndex} OFFSET 0) e`,
   );
 }
 
