@@ -11,6 +11,7 @@ export async function demoIds({ db }) {
     paper: { ownerId, type: 'insurance' },
     photo: { ownerId, isShared: true },
     post: { status: 'visible', commentCount: { gt: 0 } },
+    tour: { ownerId },
     mod: { active: true },
     ...Object.fromEntries(
       ['reading', 'savedPlace', 'album', 'expense', 'maintenanceEvent', 'buildEntry', 'repeatingCost'].map((type) => [

@@ -18,7 +18,7 @@ export default {
     ImportTrip: { path: 'import-trip' },
     Tour: { path: 'tours/:id' },
     TourForm: { path: 'tour-form' },
-    ShareCard: { path: 'share-card', chunk: () => import('../chunks/shareCard') },
+    ShareCard: { path: 'share-card', chunk: () => import('../chunks/community') },
     SavedPlaces: { path: 'places' },
     PlaceForm: { path: 'places/:id' },
   },

@@ -8,6 +8,7 @@ export default {
   Bans: () => require('../../screens/community/BansScreen').default,
   Decision: () => require('../../screens/community/DecisionScreen').default,
   Compose: () => require('../../screens/community/ComposeScreen').default,
+  ShareCard: () => require('../../screens/trips/ShareCardScreen').default,
   Post: () => require('../../screens/community/PostScreen').default,
   PostLink: () => require('../../screens/postLinks/PostLinkScreen').default,
   ReportLink: () => require('../../screens/postLinks/ReportLinkScreen').default,

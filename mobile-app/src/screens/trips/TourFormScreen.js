@@ -26,6 +26,7 @@ import TitleSuggestion from './TitleSuggestion';
 import { dotted } from './wording';
 
 const PAGE = 20;
+const LATER_TRIPS = 2;
 
 function TripChecklist({ trips, value, onChange }) {
   const { t } = useTranslation('trips');
@@ -33,7 +34,7 @@ function TripChecklist({ trips, value, onChange }) {
   const tables = useTables();
   // An old tour opens at its own days, not at the hundreds of trips since.
   const [range, setRange] = useState(() => ({
-    from: Math.max(0, trips.findIndex(({ id }) => value.includes(id)) - PAGE / 2),
+    from: Math.max(0, trips.findIndex(({ id }) => value.includes(id)) - LATER_TRIPS),
     to: trips.findLastIndex(({ id }) => value.includes(id)) + 1 + PAGE,
   }));
   if (!trips.length) return null;

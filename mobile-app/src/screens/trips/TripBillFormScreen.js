@@ -8,13 +8,14 @@ import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import IconButton from '../../components/IconButton';
 import { PAYMENT_ICONS } from '../../components/trips/placeIcons';
+import useDeleteAndLeave from '../../hooks/useDeleteAndLeave';
 import useEntryForm from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
 import { useFormSave, useNewId } from '../../hooks/useSave';
 import { paymentKind } from './wording';
 
-function TripBillForm({ navigation, bill: { id, tripId, category, amountInr = null, note = null } }) {
+function TripBillForm({ navigation, onDelete, bill: { id, tripId, category, amountInr = null, note = null } }) {
   const { t } = useTranslation('trips');
   const save = useFormSave();
   const newId = useNewId();
@@ -24,23 +25,22 @@ function TripBillForm({ navigation, bill: { id, tripId, category, amountInr = nu
     icon: PAYMENT_ICONS[value],
   }));
 
-  async function saveAndLeave(op, saving) {
-    if (await save([{ type: 'tripBill', id: id ?? newId(), ...op }], saving)) navigation.goBack();
-  }
   const form = useEntryForm({
     initial: { category, amountInr, note },
     fields: RECORD_TYPES.tripBill.fields,
     inputs: { amountInr: useFormat().inputs.amount },
-    onSubmit: (values, changed) => saveAndLeave({ set: id ? changed : { ...values, tripId } }),
+    async onSubmit(values, changed) {
+      const op = id ? { id, set: changed } : { id: newId(), set: { ...values, tripId } };
+      if (await save([{ type: 'tripBill', ...op }])) navigation.goBack();
+    },
   });
-  const erase = () => saveAndLeave({ delete: true }, { message: t('bills.deleted'), undoable: true });
 
   return (
     <FormScreen
       form={form}
       title={t(id ? 'bills.edit' : 'bills.add')}
       submitLabel={t('bills.save')}
-      actions={id && <IconButton icon={Trash} color="bad" label={t('bills.delete')} onPress={erase} />}
+      actions={id && <IconButton icon={Trash} color="bad" label={t('bills.delete')} onPress={onDelete} />}
     >
       <FormField
         form={form}
@@ -58,9 +58,13 @@ function TripBillForm({ navigation, bill: { id, tripId, category, amountInr = nu
 }
 
 export default function TripBillFormScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation('trips');
+  const { isLeaving, deleteAndLeave } = useDeleteAndLeave();
   const saved = useRecord('tripBill', params.id);
   const trip = useRecord('trip', params.tripId);
   const category = TRIP_BILL_CATEGORIES.find((one) => one === params.category) ?? 'food';
   const bill = saved ?? (trip && { tripId: trip.id, category });
-  return bill ? <TripBillForm navigation={navigation} bill={bill} /> : <GoneScreen />;
+  if (!bill) return isLeaving ? null : <GoneScreen />;
+  const erase = () => deleteAndLeave('tripBill', bill.id, t('bills.deleted'));
+  return <TripBillForm navigation={navigation} bill={bill} onDelete={erase} />;
 }

@@ -17,6 +17,7 @@ import { confirm } from '../../components/dialogs';
 import useMissingCost from '../../hooks/trips/useMissingCost';
 import { usePlacesOf } from '../../hooks/trips/usePlaces';
 import useSendGpx from '../../hooks/trips/useSendGpx';
+import { useSuggestedTitle } from '../../hooks/trips/useTowns';
 import useTrack from '../../hooks/trips/useTrack';
 import { useSave } from '../../hooks/useSave';
 import tripTitle from '../../libs/trips/tripTitle';
@@ -35,6 +36,7 @@ function TripDetail({ trip, vehicle, navigation }) {
   const missing = useMissingCost(trip, vehicle);
   const track = useTrack(trip);
   const { pins } = usePlacesOf(trip);
+  const tourDayTitle = useSuggestedTitle(trip.tourId && !trip.title ? [trip] : []);
   const sendGpx = useSendGpx(trip);
   const open = (screen, params) => () => navigation.navigate(screen, params);
 
@@ -47,12 +49,11 @@ function TripDetail({ trip, vehicle, navigation }) {
 
   return (
     <Screen
-      title={tripTitle(t, trip, vehicle)}
+      title={tourDayTitle ?? tripTitle(t, trip, vehicle)}
       actions={
         <>
           <IconButton icon={Share2} label={t('card.open')} onPress={open('ShareCard', { tripId: trip.id })} />
           <IconButton icon={Pencil} label={t('editTrip')} onPress={open('TripForm', { id: trip.id })} />
-          <IconButton icon={Trash} label={t('erase.action')} onPress={erase} />
         </>
       }
     >
@@ -82,6 +83,7 @@ function TripDetail({ trip, vehicle, navigation }) {
         {Boolean(trip.route) && (
           <ListRow icon={FileUp} title={t('gpx.send')} subtitle={t('gpx.sendAbout')} onPress={sendGpx} />
         )}
+        <ListRow icon={Trash} tone="bad" title={t('erase.action')} trailing={null} onPress={erase} />
       </RowCard>
       <Button
         kind="outline"

@@ -36,7 +36,6 @@ export default function TripSpending({ trip }) {
           </Text>
         )}
       </SectionTitle>
-      <TripFuelButton trip={trip} />
       {others.length > 0 && (
         <RowCard>
           {others.map(({ id, category, note, amountInr }) => (
@@ -51,6 +50,7 @@ export default function TripSpending({ trip }) {
           ))}
         </RowCard>
       )}
+      <TripFuelButton trip={trip} />
       <Row wrap gap="xs">
         {Object.entries(FORM_OF).map(([category, screen]) => (
           <Chip

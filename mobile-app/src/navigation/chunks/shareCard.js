@@ -1,3 +1,0 @@
-export default {
-  ShareCard: () => require('../../screens/trips/ShareCardScreen').default,
-};
