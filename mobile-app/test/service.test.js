@@ -1,12 +1,18 @@
-import { addDays, addMonths, localDay } from '@pahiya/core/dates';
+import { addDays, addMonths, DAY_MS, localDay } from '@pahiya/core/dates';
+import { tableOf } from '@pahiya/core/records';
+import { agendaOf } from '@pahiya/core/service';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { memoryStorage } from '../../test/support/memoryStorage';
+import { accountStorage } from '../src/offline/scopedStorage';
+import { createNotifier } from '../src/offline/service/notifier';
+import notifications from '../src/services/notifications';
 import printer from '../src/services/print';
 import { centre } from './support/notificationCentre';
-import { press, record, renderApp, type } from './support/renderApp';
+import { press, record, renderApp, type, USER } from './support/renderApp';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -85,6 +91,37 @@ test('a tap that launches the app opens its reminder, once', async () => {
   expect(screen.getByRole('button', { name: 'Renewed' })).toBeOnTheScreen();
   expect(centre.lastResponse).toBeNull();
 });
+
+test.each([
+  ['whose alarm was cancelled', { isStillListed: true }, 1],
+  ['that fell due while the phone was off', { upMs: 60_000 }, Platform.OS === 'android' ? 1 : 0],
+  ['that was shown and swiped away', {}, 0],
+])(
+  'at the next launch, a notice %s is shown only if it was missed',
+  async (_, { isStillListed, upMs = 30 * DAY_MS }, count) => {
+    const paper = paperIn(10);
+    const tables = { vehicle: tableOf([car]), reminder: tableOf([{ id: paper.id, ...paper.set, createdAt: today }]) };
+    const storage = accountStorage(memoryStorage(), USER.id);
+    async function launch() {
+      const notifier = createNotifier({ notifications, storage });
+      await notifier.update({ agenda: agendaOf(tables, today), isOn: true, messageOf: (notice) => notice });
+      await notifier.pause();
+    }
+
+    await launch();
+    const [{ identifier, trigger }] = held();
+    if (!isStillListed) centre.held.delete(identifier);
+    const clocks = [
+      jest.spyOn(Date, 'now').mockReturnValue(trigger.timestamp + DAY_MS),
+      jest.spyOn(performance, 'now').mockReturnValue(upMs),
+    ];
+    await launch();
+    await launch();
+    clocks.forEach((clock) => clock.mockRestore());
+    expect(centre.shown.map((request) => request.identifier)).toEqual(Array(count).fill(identifier));
+    expect(held()).toHaveLength(4);
+  },
+);
 
 test('no more than 64 are held, and signing out takes them all away', async () => {
   centre.status = 'granted';

@@ -14,7 +14,7 @@ Notifications.setNotificationHandler({
   }),
 });
 
-const standingOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'refused');
+const permissionOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'refused');
 
 const send = ({ id, title, body, path }, trigger) =>
   Notifications.scheduleNotificationAsync({
@@ -41,8 +41,8 @@ export default {
   },
 
   /** 'granted', 'askable' or 'refused'. */
-  permission: async () => standingOf(await Notifications.getPermissionsAsync()),
-  ask: async () => standingOf(await Notifications.requestPermissionsAsync()),
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  ask: async () => permissionOf(await Notifications.requestPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
 
   show: (message) => send(message),
@@ -61,6 +61,20 @@ export default {
     await Notifications.dismissNotificationAsync(TRIP_ALARM);
     if (message) await sendLater({ ...message, id: TRIP_ALARM });
     else await Notifications.cancelScheduledNotificationAsync(TRIP_ALARM);
+  },
+
+  /**
+   * The ids of those scheduled messages (`{ id, at }`, all past) that were not shown. One whose alarm a battery saver
+   * cancelled is still on the list. One that fell due while an Android phone was off is struck from it at boot, so any
+   * from before then counts as dropped, unless it is on show.
+   */
+  async droppedAmong(messages) {
+    const waiting = (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+    const onShow = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    // This clock starts at boot and stops in deep sleep, so it errs towards showing a message twice.
+    const bootedAt = Platform.OS === 'android' ? Date.now() - performance.now() : 0;
+    const isDropped = ({ id, at }) => (waiting.includes(id) || at < bootedAt) && !onShow.includes(id);
+    return messages.filter(isDropped).map(({ id }) => id);
   },
 
   /** Takes away all that are held or on show. */

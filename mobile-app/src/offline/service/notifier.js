@@ -1,9 +1,11 @@
 import { DAY_MS } from '@pahiya/core/dates';
+import { omitFields } from '@pahiya/core/records';
 import { planNotices } from '@pahiya/core/service';
 import { isObject } from '../scopedStorage';
 import { createTaskQueue } from '../taskQueue';
 
-const KEY = 'notices';
+const HANDED_KEY = 'notices';
+const SCHEDULED_KEY = 'scheduledNotices';
 
 /** Keeps the device's notifications in step with one account's reminders, and remembers which it has shown. */
 export function createNotifier({ notifications, storage }) {
@@ -20,15 +22,28 @@ export function createNotifier({ notifications, storage }) {
     lastSchedule = schedule;
   }
 
+  const read = async (key) => (await storage.read(key, isObject)) ?? {};
+  const replace = (key, before, after) => JSON.stringify(after) !== JSON.stringify(before) && storage.write(key, after);
+
   async function run(request) {
     const { agenda, isOn, messageOf, channelName } = request;
     clearTimeout(timer);
     if (isCleared) return;
     const now = Date.now();
-    const handed = (await storage.read(KEY, isObject)) ?? {};
-    const plan = planNotices(agenda, { now, handed, isOn, capacity: notifications.capacity });
+    const handed = await read(HANDED_KEY);
+    const scheduled = await read(SCHEDULED_KEY);
+    // What the system was to show since the last plan, but dropped, counts as never handed over.
+    const past = Object.entries(scheduled).flatMap(([id, at]) => (at <= now ? { id, at } : []));
+    const dropped = past.length ? await notifications.droppedAmong(past) : [];
+    const plan = planNotices(agenda, {
+      now,
+      handed: omitFields(handed, dropped),
+      isOn,
+      capacity: notifications.capacity,
+    });
     // Noted first: after a kill, what was to be scheduled is handed over again, but nothing is shown again.
-    if (JSON.stringify(plan.handed) !== JSON.stringify(handed)) await storage.write(KEY, plan.handed);
+    await replace(HANDED_KEY, handed, plan.handed);
+    await replace(SCHEDULED_KEY, scheduled, Object.fromEntries(plan.schedule.map(({ id, at }) => [id, at])));
     await reschedule(plan.schedule.map(messageOf), plan.wanted, channelName);
     for (const notice of plan.show) await notifications.show(messageOf(notice));
     if (plan.nextAt - now <= DAY_MS) timer = setTimeout(() => update(request), plan.nextAt - Date.now());
