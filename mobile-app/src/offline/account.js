@@ -26,7 +26,7 @@ function createListeners() {
  * @property {string | 0} seen The cursor of the last whole pull that `tables` show.
  * @property {object[]} changes The outbox, each change with its `status`.
  * @property {number} damagedChanges Unsent changes that could not be read.
- * @property {Object<string, number>} uploads Unsent files by kind: 'tracks' and 'photos'.
+ * @property {Object<string, number>} uploads Unsent files by kind: 'tracks', 'photos' and 'copies'.
  * @property {?string} syncedAt Null while the device lacks a whole copy of the server's records.
  * @property {{ me: string, fuelPrices: string }} [stamps] From the last sync. Each changes with what it names.
  * @property {boolean} isSyncing
@@ -142,7 +142,7 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
       return true;
     }),
 
-    /** For the queues that follow records up ('tracks', 'photos'): when to try, what is unsent, and when to wipe. */
+    /** For the queues that follow records up: when to try, what is unsent, and when to wipe. */
     onSynced: synced.add,
     onClear: cleared.add,
     countUploads: (kind, count) => state.setState(({ uploads }) => ({ uploads: { ...uploads, [kind]: count } })),

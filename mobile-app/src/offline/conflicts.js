@@ -88,7 +88,7 @@ const withRevivals = ({ ops, deletedElsewhere = {} }, tables) =>
 
 /**
  * How to keep a change whose records were deleted elsewhere: its `ops`, and the `parents` to make again before them.
- * Null if this device cannot, as for a photo, whose picture went with it.
+ * Null if this device cannot, as for a photo or a paper's copy, whose file went with it.
  */
 export function revivalOf(change, tables) {
   const ops = withRevivals(change, tables);
@@ -98,8 +98,8 @@ export function revivalOf(change, tables) {
   const missing = ops
     .flatMap((op) => (op.set ? lineageOf(op, find) : []))
     .filter(({ type, id }) => !tables[type]?.has(id) && !opOn(id)?.create);
-  const isPhotoGone = ops.some(({ type, id }) => type === 'photo' && copyOf(id));
-  if (isPhotoGone || missing.some(({ id }) => !copyOf(id))) return null;
+  const isFileGone = ops.some(({ type, id }) => RECORD_TYPES[type]?.readOnly.blobUrl && copyOf(id));
+  if (isFileGone || missing.some(({ id }) => !copyOf(id))) return null;
   const parents = new Map(missing.map(({ type, id }) => [id, revival(type, copyOf(id), tables)]));
   return { ops, parents: [...parents.values()] };
 }

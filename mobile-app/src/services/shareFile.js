@@ -7,6 +7,7 @@ const APPLE_TYPES = {
   'application/zip': 'public.zip-archive',
   'image/jpeg': 'public.jpeg',
   'image/png': 'public.png',
+  'text/calendar': 'com.apple.ical.ics',
 };
 
 function cachedFile(name, text) {

@@ -3,7 +3,7 @@ import { derivedId, isOwnedBy, mayApply } from '@pahiya/core/records';
 import { edit, erase, make } from '../../support/ops.js';
 
 const DELETABLE =
-  'expense expense maintenanceEvent buildEntry reminder trip savedPlace tripBill tour photo album reading earning'.split(
+  'expense expense maintenanceEvent buildEntry reminder trip savedPlace tripBill tour photo album reading paper paperCopy licence earning'.split(
     ' ',
   );
 
@@ -90,6 +90,13 @@ function anyEdit(device, { pick, below, chance }) {
     }),
     () => [make('reminder', { vehicleId })],
     () => [make('buildEntry', { vehicleId, date, title: words() })],
+    () => [chance(0.2) ? make('licence', { number: words() }) : make('paper', { vehicleId, number: words() })],
+    on('paper', (paper) => [make('paperCopy', { vehicleId: paper.vehicleId, paperId: paper.id })]),
+    change(
+      pick(['paper', 'licence']),
+      () => ({ number: words() }),
+      () => ({ issuer: words() }),
+    ),
     on('reminder', markDone, ({ doneAt }) => !doneAt),
     on('buildEntry', logCost),
     on('buildEntry', addPhoto, ({ photoIds }) => photoIds.length < 3),

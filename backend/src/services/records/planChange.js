@@ -1,4 +1,4 @@
-import { countedAgainstLimit, hasPremium, limitOf } from '@pahiya/core/plans';
+import { COPY_LIMITS, countedAgainstLimit, hasPremium, limitOf } from '@pahiya/core/plans';
 import { applyOps, omitFields, pastVehicleIdOf, RECORD_TYPES, toPastVehicles } from '@pahiya/core/records';
 import { ApiError, conflict } from '../../errors.js';
 import { admitOps } from './admitOps.js';
@@ -35,6 +35,8 @@ async function checkLimit(db, effect, tables, { circle, now }) {
     const counted = (records) => countedAgainstLimit(records.filter((record) => record?.ownerId === ownerId));
     const growth = counted(written) - counted(idsOf(effect).map((id) => tables[type].get(id)));
     if (growth <= 0 || (await countAgainstLimit(db, type, ownerId)) + growth <= limit) continue;
+    if (COPY_LIMITS[type])
+      throw new ApiError(403, 'limitReached', `An account holds ${limit} such copies.`, { limit: type });
     const [code, plan] = hasPremium(owner, now) ? ['limitReached', 'Premium'] : ['premiumRequired', 'The free plan'];
     throw new ApiError(403, code, `${plan} holds ${limit} ${type}s.`, { limit: type });
   }

@@ -1,3 +1,4 @@
+import { bodyOf } from '@pahiya/core/service';
 import { hasContent } from '@pahiya/core/community';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
@@ -36,7 +37,7 @@ export default function PostBody({ post, onOpen }) {
           {Boolean(text) &&
             (onOpen ? <Text numberOfLines={LINES_IN_LISTS}>{text}</Text> : <LinkedText>{text}</LinkedText>)}
           {story && <StoryCard story={story} vehicle={vehicle} />}
-          {isBuild && vehicle && !photoIds.length && <VehicleArt type={vehicle.type} style={styles.art} />}
+          {isBuild && vehicle && !photoIds.length && <VehicleArt type={bodyOf(vehicle)} style={styles.art} />}
         </Frame>
       )}
       {story && !onOpen && <StoryRoute story={story} />}

@@ -1,3 +1,4 @@
+import { localDay } from '@pahiya/core/dates';
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,10 @@ import Figure from '../../components/Figure';
 import List from '../../components/List';
 import Row from '../../components/Row';
 import Tappable from '../../components/Tappable';
+import CommunityOffer from '../../components/community/CommunityOffer';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer } from '../../hooks/useRecords';
+import useToday from '../../hooks/useToday';
 import MileageCard from '../expenses/MileageCard';
 import VehiclePapersCard from '../papers/VehiclePapersCard';
 import FirstQuestions from './FirstQuestions';
@@ -20,6 +23,7 @@ export default function VehicleSpecsTab({ vehicle, header }) {
   const { t } = useTranslation('garage');
   const navigation = useNavigation();
   const format = useFormat();
+  const isFirstDay = localDay(vehicle.createdAt) === useToday();
   const odometer = useOdometer(vehicle.id);
   const { bhp, torqueNm, mileageKmpl, fuelType, year, variant } = vehicle;
 
@@ -73,6 +77,7 @@ export default function VehicleSpecsTab({ vehicle, header }) {
       </Card>
       <MileageCard vehicle={vehicle} />
       <VehiclePapersCard vehicle={vehicle} />
+      {isFirstDay && <CommunityOffer vehicle={vehicle} />}
     </>
   );
   return <List header={content} data={NO_ROWS} renderItem={null} />;

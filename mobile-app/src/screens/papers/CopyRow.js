@@ -1,3 +1,4 @@
+import { mayApply } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -9,6 +10,7 @@ import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import { ON_DEVICE, useWhereIs } from '../../hooks/papers/useCopyFiles';
+import { useUser } from '../../hooks/useAccount';
 import { useSave } from '../../hooks/useSave';
 import { radius } from '../../theme';
 import CopyImage from './CopyImage';
@@ -21,7 +23,9 @@ export default function CopyRow({ paper, copy }) {
   const where = useWhereIs()(copy);
   const isPhoto = format === 'jpg';
   const name = t(isPhoto ? 'photoName' : 'pdfName', { place: paper.copies.indexOf(copy) + 1 });
-  const erase = () => save([{ type, id, delete: true }], { message: t('erase.copyDone'), undoable: true });
+  const deletion = { type, id, delete: true };
+  const mayErase = mayApply(deletion, copy, useUser().id);
+  const erase = () => save([deletion], { message: t('erase.copyDone'), undoable: true });
   return (
     <Row gap="none">
       <Stack grow>
@@ -34,7 +38,7 @@ export default function CopyRow({ paper, copy }) {
           onPress={() => navigation.navigate('PaperViewer', { paperId: paper.id, id })}
         />
       </Stack>
-      <IconButton icon={Trash} color="quiet" label={t('erase.copy', { name })} onPress={erase} />
+      {mayErase && <IconButton icon={Trash} color="quiet" label={t('erase.copy', { name })} onPress={erase} />}
     </Row>
   );
 }

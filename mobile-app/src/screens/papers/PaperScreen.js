@@ -1,4 +1,5 @@
 import { isSameDocument, paperDeletionOps } from '@pahiya/core/papers';
+import { isOwnedBy } from '@pahiya/core/records';
 import { vehicleName } from '@pahiya/core/vehicles';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Hash from 'lucide-react-native/icons/hash';
@@ -18,6 +19,7 @@ import { confirm, showMenu } from '../../components/dialogs';
 import { usePapers } from '../../hooks/papers/usePapers';
 import usePaperWords from '../../hooks/papers/usePaperWords';
 import useAddToCalendar from '../../hooks/service/useAddToCalendar';
+import { useUser } from '../../hooks/useAccount';
 import { useRecord } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { iconOf } from '../service/looks';
@@ -30,11 +32,13 @@ import ValidityBadge from './ValidityBadge';
 function PaperPage({ navigation, paper, history, isJustRenewed }) {
   const { t } = useTranslation('papers');
   const save = useSave();
+  const user = useUser();
   const words = usePaperWords();
   const { id, type, number, issuer, helpline, reminder, copies, isPast } = paper;
   const vehicle = useRecord('vehicle', paper.vehicleId);
   const addToCalendar = useAddToCalendar({ ...reminder, type, vehicle });
   const name = words.name(paper);
+  const mayErase = copies.every((copy) => isOwnedBy(copy, user.id));
   const edit = () => navigation.navigate('PaperForm', { id });
 
   async function erase() {
@@ -44,7 +48,10 @@ function PaperPage({ navigation, paper, history, isJustRenewed }) {
   }
 
   const openMenu = () =>
-    showMenu(name, [!isPast && addToCalendar, { label: t('delete'), icon: Trash, danger: true, run: erase }]);
+    showMenu(name, [
+      !isPast && addToCalendar,
+      mayErase && { label: t('delete'), icon: Trash, danger: true, run: erase },
+    ]);
 
   return (
     <Screen
