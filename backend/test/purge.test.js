@@ -62,6 +62,7 @@ async function fillGarage(person) {
   await person.add('fixedPayment', { vehicleId, note: NAME });
   const { id: repeatingCostId } = await person.add('repeatingCost', { vehicleId, note: NAME });
   await person.add('paymentChange', { repeatingCostId });
+  await person.put('/me/email-reminders', { isOn: true }).expect(200);
   await addPapers(person, vehicleId, NAME);
   await person.add('buildEntry', { vehicleId, title: NAME });
   const { id: albumId } = await person.add('album', { name: NAME });

@@ -7,6 +7,7 @@ model User {
   city                String?
   state               String?
   language            String    @default("en")
+  emailReminders      Boolean   @default(false)
   avatarPhotoId       String?   @db.Uuid
   role                String    @default("user")
   isPremium           Boolean   @default(false)

@@ -2,7 +2,9 @@ import { languageTag, profileSchema, userSchema } from '@pahiya/core/accounts';
 import { id } from '@pahiya/core/fields';
 import { pickLanguage } from '@pahiya/core/languages';
 import { z } from 'zod';
+import { originOf } from '../middleware/originOf.js';
 import { endAllSessions } from '../services/auth/sessions.js';
+import { setEmailReminders } from '../services/emailReminders/subscription.js';
 import { presentAccount, updateProfile } from '../services/profile.js';
 
 export default [
@@ -29,6 +31,15 @@ export default [
       .partial(),
     reply: userSchema,
     handle: ({ ctx, user, body }) => updateProfile(ctx, user, body),
+  },
+  {
+    method: 'put',
+    path: '/me/email-reminders',
+    who: 'signedIn',
+    summary: 'Turn reminders by email on or off',
+    body: z.object({ isOn: z.boolean() }),
+    reply: userSchema,
+    handle: ({ ctx, user, body, req }) => setEmailReminders(ctx, user, { ...body, origin: originOf(ctx, req) }),
   },
   {
     method: 'delete',

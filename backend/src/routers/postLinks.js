@@ -3,6 +3,7 @@ import { id, text } from '@pahiya/core/fields';
 import { PHOTO_SIZES } from '@pahiya/core/photos';
 import { z } from 'zod';
 import { sendImage } from '../middleware/sendImage.js';
+import { originOf } from '../middleware/originOf.js';
 import { pageRoute } from '../pages/pageRoute.js';
 import { noPostPage, postPage } from '../pages/postPage.js';
 import { findLink, makeLink, withdrawLink } from '../services/postLinks/links.js';
@@ -18,8 +19,7 @@ import { networkOf, spend } from '../services/rateLimit.js';
 const VISITS = { name: 'linkVisits', uses: 1200, seconds: 60, message: 'Too many requests. Try again in a minute.' };
 
 const codeParams = z.object({ code: text(200) });
-const originOf = (req) => `${req.protocol}://${req.host}`;
-const present = (req, link) => ({ url: link && `${originOf(req)}/p/${link.code}` });
+const present = (ctx, req, link) => ({ url: link && `${originOf(ctx, req)}/p/${link.code}` });
 
 function admitVisitor({ ctx, req, res }) {
   res.set('X-Robots-Tag', 'noindex, nofollow, noarchive');
@@ -33,7 +33,7 @@ export default [
     who: 'signedIn',
     summary: 'The public link of a post of yours, if it has one',
     reply: z.object({ url: z.url().nullable() }),
-    handle: async ({ ctx, user, params, req }) => present(req, await findLink(ctx, user, params.id)),
+    handle: async ({ ctx, user, params, req }) => present(ctx, req, await findLink(ctx, user, params.id)),
   },
   {
     method: 'post',
@@ -42,7 +42,7 @@ export default [
     summary: 'Make a link that shows a post of yours to anyone who has it. Safe to repeat',
     reply: z.object({ url: z.url() }),
     status: 201,
-    handle: async ({ ctx, user, params, req }) => present(req, await makeLink(ctx, user, params.id)),
+    handle: async ({ ctx, user, params, req }) => present(ctx, req, await makeLink(ctx, user, params.id)),
   },
   {
     method: 'delete',
@@ -58,7 +58,10 @@ export default [
     async render(call, language) {
       const { code } = call.params;
       await admitVisitor(call);
-      return postPage(language, await getLinkedPostWithPhotos(call.ctx, code), { origin: originOf(call.req), code });
+      return postPage(language, await getLinkedPostWithPhotos(call.ctx, code), {
+        origin: originOf(call.ctx, call.req),
+        code,
+      });
     },
     refused: (language, body, problem) => noPostPage(language, problem),
   }),

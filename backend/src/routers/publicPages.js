@@ -8,8 +8,10 @@ import { ApiError } from '../errors.js';
 import { codePage, contactPage, donePage } from '../pages/deletionPages.js';
 import { legalPage } from '../pages/legalPage.js';
 import { pageRoute } from '../pages/pageRoute.js';
+import { unsubscribePage } from '../pages/unsubscribePage.js';
 import { requestDeletionByCode } from '../services/account/deletion.js';
 import { sendCode } from '../services/auth/signInCodes.js';
+import { subscriberOf, unsubscribe } from '../services/emailReminders/subscription.js';
 import { publicSetup } from '../services/platform.js';
 
 const FORM = {
@@ -28,7 +30,21 @@ function contactIn(body) {
   return email ? { email } : { phone };
 }
 
+const unsubscribeStep = (step, work, route) =>
+  pageRoute({
+    ...route,
+    path: '/unsubscribe/:token',
+    params: z.object({ token: z.string().max(200) }),
+    async render({ ctx, params }, language) {
+      await work(ctx, params.token);
+      return unsubscribePage(language, params.token, step);
+    },
+    refused: (language) => unsubscribePage(language, 'unknown', 'broken'),
+  });
+
 export default [
+  unsubscribeStep('ask', subscriberOf, { summary: 'The page that a reminder mail links to' }),
+  unsubscribeStep('done', unsubscribe, { method: 'post', summary: 'Stop reminders by email, with no sign-in' }),
   ...LEGAL_NAMES.map((name) =>
     pageRoute({
       path: `/${name}`,

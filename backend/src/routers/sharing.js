@@ -1,5 +1,6 @@
 import { id, moment } from '@pahiya/core/fields';
 import { z } from 'zod';
+import { originOf } from '../middleware/originOf.js';
 import { pageOf } from '../services/paging.js';
 import { acceptInvite, createInvite, listInvites, previewInvite, withdrawInvite } from '../services/sharing/invites.js';
 import { removeMember } from '../services/sharing/people.js';
@@ -18,7 +19,7 @@ export default [
     status: 201,
     async handle({ ctx, user, params, req }) {
       const made = await createInvite(ctx, user, params.id);
-      return { ...made, url: `${req.protocol}://${req.host}/app/join?code=${made.code}` };
+      return { ...made, url: `${originOf(ctx, req)}/app/join?code=${made.code}` };
     },
   },
   {

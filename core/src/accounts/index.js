@@ -53,6 +53,7 @@ export const userSchema = z.object({
   city: z.string().nullable(),
   state: z.string().nullable(),
   language: z.string().describe('The language of mail to this account'),
+  emailReminders: z.boolean(),
   avatarPhotoId: id.nullable(),
   avatarUrl: z.string().nullable(),
   role: z.enum(['user', 'platformModerator']),

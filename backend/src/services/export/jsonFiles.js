@@ -31,6 +31,7 @@ export const OTHER_ROWS = {
   'attached-photos': { model: 'attachedPhoto', mine: 'ownerId', key: 'photoId' },
   'shared-trips': { model: 'tripStory', mine: 'ownerId', key: 'sourceId' },
   'privacy-zones': { model: 'privacyZone', mine: 'ownerId', key: 'id' },
+  'email-reminders': { model: 'reminderMail', mine: 'userId', key: 'userId' },
   purchases: { model: 'purchase', mine: 'userId', key: 'id' },
   wishlist: { model: 'wishlistItem', mine: 'userId', key: 'id', label: nameOf('modId', 'mod') },
   'mod-suggestions': { model: 'modSuggestion', mine: 'userId', key: 'id' },

@@ -22,6 +22,10 @@ export const REAPPLY = {
 
   suspension: (db, { ids: [id], isInForce }) => db.user.updateMany({ where: { id }, data: { suspended: isInForce } }),
 
+  // Only an unsubscribe is done again. Whoever subscribed since the backup finds the switch off.
+  emailReminders: async (db, { ids: [id], isInForce }) =>
+    isInForce || db.user.updateMany({ where: { id }, data: { emailReminders: false } }),
+
   signOut: (db, { ids: [userId, id] }) => db.session.deleteMany({ where: { id, userId } }),
 
   async block(db, { ids, isInForce, at }) {

@@ -8,6 +8,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
+import EmailRemindersRow from '../../components/account/EmailRemindersRow';
 import { useUser } from '../../hooks/useAccount';
 import { useIsLanguageLate } from '../../hooks/useLanguage';
 import ChoiceRow from './ChoiceRow';
@@ -50,6 +51,7 @@ export default function PreferenceSettings() {
         onPress={() => navigation.navigate('City')}
       />
       <NotificationsRow />
+      <EmailRemindersRow />
     </SettingsGroup>
   );
 }

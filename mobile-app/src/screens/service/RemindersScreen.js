@@ -6,9 +6,11 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import List from '../../components/List';
+import RowCard from '../../components/RowCard';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import EmailRemindersRow from '../../components/account/EmailRemindersRow';
 import NoVehicles from '../../components/garage/NoVehicles';
 import useAgenda from '../../hooks/service/useAgenda';
 import { useVehicles } from '../../hooks/useRecords';
@@ -49,7 +51,14 @@ export default function RemindersScreen({ navigation, route }) {
       )}
       <ReminderCard item={item} showsActions={index < pressing} />
       {index === pressing - 1 && <ReadingBanner />}
-      {index === rows.length - 1 && <NotificationBanner />}
+      {index === rows.length - 1 && (
+        <>
+          <NotificationBanner />
+          <RowCard>
+            <EmailRemindersRow />
+          </RowCard>
+        </>
+      )}
     </Stack>
   );
 
