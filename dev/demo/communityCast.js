@@ -55,12 +55,13 @@ export const COMMUNITIES = {
   },
 };
 
-/** Each is `hours` old. A comment is its author, its text and whoever reported it. */
+/** Each is `hours` old. A comment is its author, its text and whoever reported it. `replies` answer the last. */
 export const postsFor = ({ idOf }) => [
   {
     by: 'owner',
     to: 'riders',
     hours: 4200,
+    isPinned: true,
     text: 'Welcome! Say hello, and tell us what you ride.',
     likedBy: 'rider tourer',
   },
@@ -135,9 +136,10 @@ export const postsFor = ({ idOf }) => [
     tripId: idOf('storyTrip'),
     vehicleId: idOf('bike'),
     likedBy: 'rider driver tourer',
-    comments: [
-      ['rider', 'How is the road after the rains?'],
+    comments: [['rider', 'How is the road after the rains?']],
+    replies: [
       ['owner', 'Fine, apart from the last few bends.'],
+      ['rider', 'बढ़िया, Sunday को चलते हैं।'],
     ],
   },
 ];

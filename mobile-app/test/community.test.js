@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
-import { RefreshControl } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { press, record, renderApp, type } from './support/renderApp';
 
@@ -70,4 +70,35 @@ test('a suspended owner reads the feed, is told why, and is offered no way to po
   expect(await screen.findByText(POST.text)).toBeOnTheScreen();
   expect(screen.getByText(/Your account is suspended/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('New post')).toBeNull();
+});
+
+test('activity opens an answer, whose link opens in the browser, though it also holds a kind from a later release', async () => {
+  const { id: postId, author, createdAt } = POST;
+  const comment = { id: 'c', postId, author, text: 'See https://parts.example/pads', status: 'visible', createdAt };
+  const item = {
+    id: 'a',
+    kind: 'comment',
+    actor: author,
+    postId,
+    commentId: 'c',
+    details: {},
+    isSeen: false,
+    createdAt,
+  };
+  const markSeen = jest.fn(() => ({}));
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({
+    path: 'activity',
+    replies: {
+      'GET /activity': () => page(item, { ...item, id: 'b', kind: 'mention' }),
+      'POST /activity/seen': markSeen,
+      [`GET /posts/${postId}`]: () => POST,
+      [`GET /posts/${postId}/comments`]: () => page(comment),
+    },
+  });
+  expect(await screen.findByText('Update Pahiya to see this')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Ghat Runner (@ghat_runner) commented on your post'));
+  fireEvent.press(await screen.findByText('https://parts.example/pads'));
+  expect(openURL.mock.calls).toEqual([['https://parts.example/pads']]);
+  expect(markSeen).toHaveBeenCalledTimes(1);
 });

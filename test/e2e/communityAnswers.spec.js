@@ -25,7 +25,7 @@ test('on a new server, one owner asks, a second answers, the first sees a dot, a
   await Promise.all([asker.add('vehicle'), helper.add('vehicle')]);
   await signIn(page, server, asker, 'community');
   await button(page, 'New post').click();
-  await expect(button(page, 'Post to: Maruti Suzuki Swift owners')).toBeVisible();
+  await expect(button(page, 'Post to: Swift owners')).toBeVisible();
   await field(page, 'Your post').fill(QUESTION);
   await button(page, 'Post').click();
   await expect(button(page, 'Comments, 0')).toBeVisible();

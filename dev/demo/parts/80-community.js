@@ -3,6 +3,7 @@ import { createComment } from '../../../backend/src/services/community/comments.
 import { createCommunity } from '../../../backend/src/services/community/communities.js';
 import { follow } from '../../../backend/src/services/community/follows.js';
 import { joinCommunity } from '../../../backend/src/services/community/members.js';
+import { setPinned } from '../../../backend/src/services/community/postMarks.js';
 import { createPost, setLiked } from '../../../backend/src/services/community/posts.js';
 import { moderate } from '../../../backend/src/services/moderation/actions.js';
 import { ban } from '../../../backend/src/services/moderation/bans.js';
@@ -49,7 +50,8 @@ export default async function addCommunity(ctx, demo) {
     for (const member of others) await joinCommunity(founding, member, communityIds[key]);
   }
 
-  for (const { by, to, hours, likedBy, comments = [], reportedBy, removedFor, ...fields } of postsFor(demo)) {
+  for (const sample of postsFor(demo)) {
+    const { by, to, hours, likedBy, comments = [], replies = [], isPinned, reportedBy, removedFor, ...fields } = sample;
     const post = { kind: 'general', photoIds: [], communityId: communityIds[to], ...fields };
     const { id } = await createPost(hoursAgo(hours), people[by], post);
     const later = hoursAgo(hours - 1);
@@ -57,8 +59,11 @@ export default async function addCommunity(ctx, demo) {
       createReport(later, reporter, { targetType, targetId, reason });
 
     for (const fan of named(likedBy)) await setLiked(later, fan, id, true);
-    for (const [index, [name, text, reporters]] of comments.entries()) {
-      const comment = await createComment(hoursAgo(hours - (index + 1) / 4), people[name], id, { text });
+    if (isPinned) await setPinned(later, people.owner, id, true);
+    let comment;
+    for (const [index, [name, text, reporters]] of [...comments, ...replies].entries()) {
+      const parentId = index < comments.length ? null : comment.id;
+      comment = await createComment(hoursAgo(hours - (index + 1) / 4), people[name], id, { text, parentId });
       for (const reporter of named(reporters)) await report(reporter, 'comment', comment.id, 'dangerous');
     }
     for (const reporter of named(reportedBy)) await report(reporter, 'post', id, 'spam');

@@ -1,4 +1,5 @@
 import { runSql } from '../../database.js';
+import { LIMITS } from '../community/limits.js';
 import {
   communityOf,
   isCommentReadableBy,
@@ -10,6 +11,7 @@ import {
   sql,
 } from '../community/sql.js';
 import { newestPaging } from '../newestPaging.js';
+import { spend } from '../rateLimit.js';
 
 /** Past this many, a post's own count stands in for those whom the viewer may see. */
 const LIKERS_CHECKED = raw('20');
@@ -19,9 +21,10 @@ const likersFor = (viewer) => sql`
   WHERE a."kind" = 'like' AND l."postId" = p."id" AND l."userId" <> a."userId" AND ${mayReach(viewer, 'l."userId"')}`;
 
 /** What the viewer has been told of, newest first, less whatever has since been undone or gone from their sight. */
-export async function listActivity({ db }, viewer, query) {
+export async function listActivity(ctx, viewer, query) {
+  await spend(ctx, LIMITS.refreshes, viewer.id);
   const rows = await runSql(
-    db,
+    ctx.db,
     sql`
     SELECT a."id", a."kind", a."postId", a."commentId", a."details", a."isSeen", a."createdAt", item."text",
       item."actorCount", ${personOf(viewer, 'item."actorId"')} AS "actor", ${communityOf('a."communityId"')} AS "community"
@@ -45,8 +48,8 @@ export async function listActivity({ db }, viewer, query) {
 }
 
 /** What arrived after `through`, while the list was on its way to the screen, stays new. */
-export const markActivitySeen = ({ db }, user, through) =>
-  db.activity.updateMany({
-    where: { userId: user.id, isSeen: false, createdAt: { lte: through } },
-    data: { isSeen: true },
-  });
+export async function markActivitySeen(ctx, user, through) {
+  await spend(ctx, LIMITS.refreshes, user.id);
+  const where = { userId: user.id, isSeen: false, createdAt: { lte: through } };
+  await ctx.db.activity.updateMany({ where, data: { isSeen: true } });
+}

@@ -3,7 +3,9 @@ import { id, moment } from '@pahiya/core/fields';
 import { z } from 'zod';
 import { runSql } from '../../database.js';
 import { keyPaging } from '../paging.js';
+import { spend } from '../rateLimit.js';
 import { fitFor, vehiclesOf } from './communityFit.js';
+import { LIMITS } from './limits.js';
 import { postsById } from './postViews.js';
 import { isBannedFrom, isFindableBy, pageBy, raw, sql } from './sql.js';
 
@@ -15,6 +17,7 @@ export const discoverPaging = keyPaging({ fit: z.int32(), createdAt: moment, id 
 
 /** Recent posts from every community: those for the viewer's own model first, then make, then type of vehicle. */
 export async function listDiscover(ctx, viewer, query) {
+  await spend(ctx, LIMITS.refreshes, viewer.id);
   const fit = fitFor(await vehiclesOf(ctx, viewer));
   const since = new Date(ctx.clock.now() - DAYS_AHEAD_OF_OTHERS * DAY_MS);
   const keys = await runSql(

@@ -13,6 +13,7 @@ export const LIMITS = {
   comments: limit('comments', 300),
   changes: limit('changes', 300),
   searches: limit('searches', 3000),
+  refreshes: limit('refreshes', 6000),
   follows: limit('follows', 300),
   reports: limit('reports', 60),
   stories: limit('stories', 120),

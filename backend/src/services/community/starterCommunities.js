@@ -43,7 +43,8 @@ const STARTERS = [
   ...Object.entries(TYPES).map(([vehicleType, fields]) => ({ vehicleType, ...fields })),
   ...Object.entries(MODELS).flatMap(([make, models]) =>
     Object.entries(models).map(([model, inHindi]) => ({
-      name: `${make} ${model} owners`,
+      // "Swift owners" fits where a post names its community. "RE owners" would mean nothing.
+      name: model.length > 3 ? `${model} owners` : `${make} ${model} owners`,
       make,
       model,
       description: `Questions, tips and builds from ${model} owners.\n${inHindi} वालों के सवाल, सुझाव और बिल्ड।`,

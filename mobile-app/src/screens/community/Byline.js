@@ -21,7 +21,7 @@ export default function Byline({ author, content, note, size = 40, children }) {
         <Avatar user={author} size={size} />
         <Stack gap="none" grow>
           <PersonName person={author} />
-          <Text variant="small" color="quiet" numberOfLines={2}>
+          <Text variant="small" color="quiet">
             {[note, content && format.ago(content.createdAt), content?.editedAt && t('editing.mark')]
               .filter(Boolean)
               .join(' · ')}
