@@ -8,7 +8,7 @@ import { settingsFromEnvironment } from '../backend/src/environment.js';
 import { serve } from '../backend/src/serve.js';
 import { ADDRESSES } from './addresses.js';
 import { DATABASE_URL } from './database.js';
-import { DEMO_DRIVER, DEMO_OWNER, DEMO_STAFF, loadDemo } from './demo/index.js';
+import { DEMO_DRIVER, DEMO_MEMBER, DEMO_OWNER, DEMO_STAFF, loadDemo } from './demo/index.js';
 import { DEV_SETTINGS } from './settings.js';
 import { createStandIns } from './standIns/index.js';
 
@@ -33,7 +33,7 @@ Pahiya is running. The first load of the app takes a minute while it is bundled.
   API            ${ADDRESSES.api}
 
 Sign in as ${DEMO_OWNER} (a full garage), ${DEMO_DRIVER} (fares and rent),
-${DEMO_STAFF} (staff), or with any new email or number.
+${DEMO_MEMBER} (shares the first one's car), ${DEMO_STAFF} (staff), or with any new email or number.
 Codes appear here and at ${ADDRESSES.api}dev/inbox
 Make the plate lookup answer or fail at ${ADDRESSES.api}dev/lookup
 `);

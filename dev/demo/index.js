@@ -5,6 +5,7 @@ import { applyChange } from '../../backend/src/services/records/applyChange.js';
 
 export const DEMO_OWNER = 'demo@pahiya.example';
 export const DEMO_DRIVER = 'fares@pahiya.example';
+export const DEMO_MEMBER = 'family@pahiya.example';
 export const DEMO_STAFF = 'staff@pahiya.example';
 
 export const HISTORY_DAYS = 183;

@@ -10,6 +10,8 @@ export const tourOf = (ids) => ({
     ]),
   ),
   Sync: 'sync',
+  Members: `members/${ids.vehicle}`,
+  Join: 'join',
 
   Trips: 'trips',
   TripStart: 'trip-start',

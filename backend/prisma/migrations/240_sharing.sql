@@ -9,6 +9,7 @@ ALTER TABLE "RecordVersion"
 -- "sharedDefaults" holds a member's own "defaultAt" for each vehicle that is shared with them.
 ALTER TABLE "User" ADD COLUMN "hasShared" boolean NOT NULL DEFAULT false, ADD COLUMN "sharedDefaults" jsonb;
 
+ALTER TABLE "Vehicle" ADD COLUMN "wasShared" boolean;
 ALTER TABLE "Reading" ADD COLUMN "loggedBy" uuid;
 ALTER TABLE "Expense" ADD COLUMN "loggedBy" uuid, ADD COLUMN "isSeparate" boolean;
 ALTER TABLE "FreeCharge" ADD COLUMN "loggedBy" uuid;

@@ -19,6 +19,7 @@ model Vehicle {
   defaultAt       DateTime? @db.Timestamptz(3)
   coverPhotoId    String?   @db.Uuid
   soldOn          DateTime? @db.Date
+  wasShared       Boolean?
   createdAt       DateTime  @db.Timestamptz(3)
   updatedAt       DateTime  @db.Timestamptz(3)
 }

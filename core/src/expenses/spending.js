@@ -1,6 +1,6 @@
 // Expenses, EMIs, rent and the payments of repeating costs are stored apart. Totals and lists read them as one.
 import { addDays, newestFirst } from '../dates/index.js';
-import { recordsLinkedTo, recordsOf, tripsDrivenIn } from '../records/tables.js';
+import { peopleOf, recordsLinkedTo, recordsOf, tripsDrivenIn } from '../records/tables.js';
 import { scheduleIn } from '../repeatingCosts/schedule.js';
 import { freeChargeAsFill } from './charging.js';
 import { isRunningCost } from './kinds.js';
@@ -22,7 +22,9 @@ export function spendingIn(tables, today, vehicleId) {
 /** The records that a vehicle's distance, mileage and cost per km come from. */
 export function figureRecordsIn(tables, today, vehicleId) {
   const own = (type) => ofVehicle(tables[type], vehicleId);
-  const payments = paymentsOf(own('repeatingCost').filter(isRunningCost), tables, today);
+  // Repeating costs are private, and all who share a vehicle must get the same figures.
+  const isShared = peopleOf(tables, vehicleId).length > 1;
+  const payments = isShared ? [] : paymentsOf(own('repeatingCost').filter(isRunningCost), tables, today);
   return {
     expenses: own('expense').concat(own('freeCharge').map(freeChargeAsFill), ...payments),
     services: own('maintenanceEvent'),

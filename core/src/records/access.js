@@ -38,7 +38,7 @@ export const pastVehicleIdOf = (vehicleId, userId) => derivedId(vehicleId, `past
 export const pastVehicleOp = (vehicle, userId, today) => ({
   type: 'vehicle',
   id: pastVehicleIdOf(vehicle.id, userId),
-  set: { ...pickFields(vehicle, PAST_VEHICLE_FIELDS), soldOn: today },
+  set: { ...pickFields(vehicle, PAST_VEHICLE_FIELDS), soldOn: today, wasShared: true },
   create: true,
   suggested: 'all',
 });

@@ -59,7 +59,8 @@ function tripEndingAt(tables, vehicleId, odometerAt) {
 function afterVehicleOp({ op, after, tables }) {
   if (!after || !setsAny(op, VEHICLE_FIELDS)) return [];
   const records = recordsIn(tables, after.id);
-  const typed = readingsShownOn(after).slice(records.length ? -1 : 0);
+  // One change may set it twice, and each is a reading.
+  const typed = readingsShownOn({ ...after, ...op.set }).slice(records.length ? -1 : 0);
   const ops = typed.map(({ odometerKm, odometerAt }, index) => {
     const { sentAt = odometerAt, mayLower } = (index === typed.length - 1 && op.reading) || {};
     const id = records.find((record) => record.odometerAt === odometerAt)?.id ?? readingIdOf(after.id, sentAt);

@@ -7,7 +7,7 @@ import {
   readingMoment,
   withoutSlips,
 } from '../odometer/index.js';
-import { applyOps, odometerIn, recordsLinkedTo, recordsOf } from '../records/index.js';
+import { applyOps, odometerIn, recordsLinkedTo, recordsOf, tripsDrivenIn } from '../records/index.js';
 import { readingIdOf } from '../records/readingRules.js';
 
 const NEAR_DAYS = 7;
@@ -33,7 +33,7 @@ export function estimatedKmOn(tables, vehicleId, day, today) {
 export function latestReadingMoment(tables, vehicleId, now) {
   const moments = [
     ...readingsIn(tables, vehicleId).map(({ at }) => at),
-    ...recordsLinkedTo(tables.trip, 'vehicleId', vehicleId)
+    ...tripsDrivenIn(tables, vehicleId)
       .filter(({ status }) => status === 'completed')
       .map(({ startedAt, endedAt }) => endedAt ?? startedAt),
   ];

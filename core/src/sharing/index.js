@@ -1,2 +1,3 @@
 export * from './forgetting.js';
 export * from './invites.js';
+export * from './sameFills.js';

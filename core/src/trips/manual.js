@@ -1,7 +1,7 @@
 import { roundTo } from '../money/index.js';
 import { justAfter, justBefore, odometerOf, readingMoment } from '../odometer/index.js';
 import { derivedId } from '../records/derivedId.js';
-import { odometerIn, recordsLinkedTo } from '../records/tables.js';
+import { odometerIn, tripsDrivenIn } from '../records/tables.js';
 
 const timedAt = (moment) => ({ startedAt: moment, endedAt: moment });
 
@@ -20,9 +20,11 @@ export function redatedTiming(tables, trip, date, clock) {
   return timedAt(wouldPass && date <= reading.date ? aheadOf(reading) : moment);
 }
 
-/** A mileage typed for a trip also goes to a vehicle that has none. */
+/** A mileage typed for a trip also goes to a vehicle that has none, unless its owner is someone else. */
 export const mileageOps = (vehicle, mileageKmpl) =>
-  mileageKmpl && !vehicle.mileageKmpl ? [{ type: 'vehicle', id: vehicle.id, set: { mileageKmpl } }] : [];
+  mileageKmpl && !vehicle.mileageKmpl && !vehicle.ownerId
+    ? [{ type: 'vehicle', id: vehicle.id, set: { mileageKmpl } }]
+    : [];
 
 /** The ops that add a typed trip. With `readings` (`{ fromKm, toKm }`), they give its distance and its end reading. */
 export function manualTripOps(tables, { id, readings, ...fields }, clock) {
@@ -50,7 +52,7 @@ export function manualTripOps(tables, { id, readings, ...fields }, clock) {
 
   const isOnOldMeter = meterChanges.some((change) => date < change.date);
   const ops = endingAt(reading?.at > moment && !isOnOldMeter ? reading.at : moment);
-  const trips = recordsLinkedTo(tables.trip, 'vehicleId', vehicleId);
+  const trips = tripsDrivenIn(tables, vehicleId);
   // If recorded trips have already taken the odometer further, this one was missed among them and simply adds.
   return odometerOf(ops[1].set, { entries: [], trips }).km < km ? [tripAt(moment)] : ops;
 }

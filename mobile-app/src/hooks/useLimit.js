@@ -1,5 +1,5 @@
 import { countedAgainstLimit, hasPremium, limitOf } from '@pahiya/core/plans';
-import { recordsOf } from '@pahiya/core/records';
+import { isOwnedBy, recordsOf } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../components/toast';
@@ -17,7 +17,9 @@ export default function useLimit(type) {
 
   return ({ adding = 1, next } = {}) => {
     const now = new Date();
-    const count = countedAgainstLimit(recordsOf(account.state.getState().tables[type]));
+    const count = countedAgainstLimit(
+      recordsOf(account.state.getState().tables[type]).filter((one) => isOwnedBy(one, user.id)),
+    );
     if (count + adding <= limitOf(type, user, now)) return true;
     if (hasPremium(user, now)) toast.error(t('errors.limitReached'));
     else navigation.navigate('Premium', { limit: type, ...(next && { next }) });

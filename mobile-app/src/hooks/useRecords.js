@@ -1,8 +1,8 @@
-import { odometerIn, recordsLinkedTo, recordsOf } from '@pahiya/core/records';
+import { isOwnedBy, odometerIn, recordsLinkedTo, recordsOf } from '@pahiya/core/records';
 import { inGarageOrder, pastVehicles } from '@pahiya/core/vehicles';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
-import { useAccountState } from './useAccount';
+import { useAccountState, useUser } from './useAccount';
 
 // The lists are shared between screens and keep their identity until a record changes. Copy one before sorting it.
 
@@ -30,6 +30,12 @@ export function useFocusedTables() {
 export function useVehicles() {
   const vehicles = useRecords('vehicle');
   return useMemo(() => inGarageOrder(vehicles), [vehicles]);
+}
+
+/** The garage without the vehicles that others share with this person. */
+export function useOwnVehicles() {
+  const { id } = useUser();
+  return useVehicles().filter((vehicle) => isOwnedBy(vehicle, id));
 }
 
 /** The garage, and then the past vehicles, whose history stays readable. */

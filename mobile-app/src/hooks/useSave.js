@@ -1,4 +1,4 @@
-import { MAX_OPS_PER_CHANGE, odometerWarning, withLowering } from '@pahiya/core/records';
+import { MAX_OPS_PER_CHANGE, mayApply, odometerWarning, withLowering } from '@pahiya/core/records';
 import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,6 +57,12 @@ export function useSave(view) {
   }
 
   return async (given, { message, undoable, onUndone, replacing } = {}) => {
+    const { tables } = account.state.getState();
+    // What the app generates may meet another person's record, and is merged with it.
+    if (!given.every((op) => op.suggested || mayApply(op, tables[op.type]?.get(op.id), account.id))) {
+      toast.error(t('sharing:entry.notYours'));
+      return false;
+    }
     try {
       const ops = await askAboutOdometer(given);
       if (!ops) return false;

@@ -54,7 +54,7 @@ function vehicleNames(vehicles) {
 }
 
 async function* csvFiles(ctx, ownerId) {
-  const names = vehicleNames(await ctx.db.vehicle.findMany({ where: { ownerId }, orderBy: { createdAt: 'asc' } }));
+  const names = vehicleNames((await Array.fromAsync(recordPages(ctx, ownerId, 'vehicle'))).flat().reverse());
   async function* linesOf({ type, header, rowOf }) {
     yield writeSheet([header]);
     for await (const records of recordPages(ctx, ownerId, type)) {

@@ -65,6 +65,7 @@ export default {
       ],
       [
         'Your papers, and reminders by email',
+        'If you share a vehicle, its owner and members see your name, what you log for it, tolls and notes included, and when and how far you drove it, but not your routes, photos or earnings. What you logged stays with the vehicle if you leave. If you delete your account, it stays without your name, notes or times of day.',
         'Copies of your papers and driving licence are kept on our server and on every phone that you sign in on. The community and our staff cannot see them in Pahiya. People whom you invite to a vehicle see its papers, but never your licence. A copy that you download or open in another app stays there when you sign out.',
         'If you turn on reminders by email, our mail provider gets your address, the model of your vehicle and what is due, but no copies. Every such mail has a link that stops them.',
       ],

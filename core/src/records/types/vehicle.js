@@ -31,6 +31,8 @@ export default {
     coverPhotoId: id.nullable(),
     // The day that it was sold or returned. With one, it is a past vehicle.
     soldOn: day.nullable(),
+    // It stands for someone else's vehicle, of which its owner was a member until `soldOn`.
+    wasShared: z.boolean().nullable(),
   },
   defaults: { odometerKm: 0, isPublic: false },
   readOnly: { isDefault: z.boolean() },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import VehicleArt from './VehicleArt';
 /** The empty state of every screen that needs a vehicle. */
 export default function NoVehicles() {
   const { t } = useTranslation('garage');
+  const navigation = useNavigation();
   const addVehicle = useAddVehicle();
   if (useIsFirstPull()) return <FirstPull />;
   return (
@@ -20,6 +22,7 @@ export default function NoVehicles() {
       message={t('empty.message')}
     >
       <Button icon={Plus} label={t('addVehicle')} onPress={addVehicle} />
+      <Button kind="link" label={t('sharing:join.withCode')} onPress={() => navigation.navigate('Join')} />
     </EmptyState>
   );
 }

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
 import { toast } from '../toast';
 import { PickingFor, useRescuedFor } from '../../hooks/photos/useInterruptedPick';
 import useViewPhotos from '../../hooks/photos/useViewPhotos';
@@ -33,9 +34,14 @@ export default function PhotoField({ value, onChange, max = 10, consent, label, 
   const [tooMany, setTooMany] = useState(null);
   const addedHere = useRef(new Set());
   const isMany = Array.isArray(value);
-  const ids = idsIn(value);
+  const { tables } = useAccount().state.getState();
+  // Another person's photos on a shared entry stay on it, unseen.
+  const [othersIds] = useState(() => idsIn(value).filter((id) => tables.vehicleMember?.size && !tables.photo?.has(id)));
+  const ids = idsIn(value).filter((id) => !othersIds.includes(id));
+  const othersNote = ids.length < idsIn(value).length ? t('sharing:entry.othersPhoto') : undefined;
   const action = t(isMany ? 'field.addMany' : ids.length ? 'field.change' : 'field.add');
-  const setIds = (next) => onChange(isMany ? next.slice(0, max) : (next.at(-1) ?? null));
+  const setIds = (next) =>
+    onChange(isMany ? [...othersIds, ...next].slice(0, max) : (next.at(-1) ?? othersIds[0] ?? null));
 
   // Undo comes seconds later, when the field may hold other photos.
   const putBack = useRef(null);
@@ -68,7 +74,7 @@ export default function PhotoField({ value, onChange, max = 10, consent, label, 
   useRescuedFor(label, (rescued) => take(rescued, { areNew: true }));
 
   return (
-    <FieldFrame label={label} hint={tooMany ?? hint} error={error}>
+    <FieldFrame label={label} hint={tooMany ?? othersNote ?? hint} error={error}>
       <Row wrap role="group" aria-label={label}>
         {ids.map((id, index) => (
           <PhotoTile

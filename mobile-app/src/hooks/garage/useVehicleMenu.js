@@ -9,10 +9,12 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { confirm, showMenu } from '../../components/dialogs';
 import { useEarningVehicles, useSetEarns } from '../ownership/useOwnership';
 import useAskToShare from '../photos/useAskToShare';
+import { useOthersNames } from '../sharing/usePeople';
 import { useUser } from '../useAccount';
 import { useLinkedRecords, useVehicles } from '../useRecords';
 import { useSave } from '../useSave';
@@ -27,13 +29,14 @@ export default function useVehicleMenu(vehicle) {
   const buildLog = useLinkedRecords('buildEntry', 'vehicleId', vehicle?.id);
   const [current] = useVehicles();
   const earns = useEarningVehicles().includes(vehicle);
+  const names = useOthersNames(vehicle?.id);
   const setEarns = useSetEarns();
   const opener = (screen) => () => navigation.navigate(screen, { vehicleId: vehicle.id });
   const change = (set, message) => save([{ type: 'vehicle', id: vehicle.id, set }], { message: t(message) });
-  const ask = (key, danger) =>
+  const ask = (key, { danger, warning } = {}) =>
     confirm({
       title: t(`${key}.title`, { name: vehicleName(vehicle) }),
-      message: t(`${key}.message`),
+      message: [t(`${key}.message`), warning].filter(Boolean).join('\n\n'),
       action: t(`${key}.action`),
       danger,
     });
@@ -52,7 +55,8 @@ export default function useVehicleMenu(vehicle) {
   }
 
   async function erase() {
-    if (!(await ask('vehicle.delete', true))) return;
+    const warning = names && t('sharing:affected.vehicle', { names });
+    if (!(await ask('vehicle.delete', { danger: true, warning }))) return;
     const ops = [{ type: 'vehicle', id: vehicle.id, delete: true }];
     if (await save(ops, { message: t('vehicle.deleted'), undoable: true })) navigation.goBack();
   }
@@ -65,23 +69,32 @@ export default function useVehicleMenu(vehicle) {
       run: () => setEarns(vehicle.id, !earns),
     },
     { label: t('repeatingCosts:title'), icon: Repeat, run: opener('RepeatingCosts') },
+    {
+      label: t(names ? 'sharing:members.title' : 'sharing:menu', { vehicle: vehicle.model }),
+      icon: Users,
+      run: opener('Members'),
+    },
+  ];
+
+  const ofOwner = () => [
+    vehicle.isPublic
+      ? {
+          label: t('vehicle.makePrivate'),
+          icon: EyeOff,
+          run: () => change({ isPublic: false }, 'vehicle.nowPrivate'),
+        }
+      : { label: t('vehicle.publish.action'), icon: Eye, run: publish },
+
+    vehicle.soldOn
+      ? { label: t('ownership:past.menu'), icon: Handshake, run: opener('PastVehicle') }
+      : { label: t('ownership:sale.menu'), icon: Handshake, run: opener('SaleForm') },
+    { label: t('vehicle.delete.action'), icon: Trash, danger: true, run: erase },
   ];
 
   return () =>
     showMenu(vehicleName(vehicle), [
       ...(vehicle.soldOn ? [] : ofPresentVehicle()),
       { label: t('ownership:cost.title'), icon: ChartPie, run: opener('CostToOwn') },
-      vehicle.isPublic
-        ? {
-            label: t('vehicle.makePrivate'),
-            icon: EyeOff,
-            run: () => change({ isPublic: false }, 'vehicle.nowPrivate'),
-          }
-        : { label: t('vehicle.publish.action'), icon: Eye, run: publish },
-      isOwnedBy(vehicle, user.id) &&
-        (vehicle.soldOn
-          ? { label: t('ownership:past.menu'), icon: Handshake, run: opener('PastVehicle') }
-          : { label: t('ownership:sale.menu'), icon: Handshake, run: opener('SaleForm') }),
-      { label: t('vehicle.delete.action'), icon: Trash, danger: true, run: erase },
+      ...(isOwnedBy(vehicle, user.id) ? ofOwner() : []),
     ]);
 }

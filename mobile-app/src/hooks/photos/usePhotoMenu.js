@@ -4,7 +4,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { choose, showMenu } from '../../components/dialogs';
-import { useVehicles } from '../useRecords';
+import { useOwnVehicles } from '../useRecords';
 import { useSave } from '../useSave';
 import useAskToShare from './useAskToShare';
 import usePhotoActions from './usePhotoActions';
@@ -12,7 +12,7 @@ import usePhotoActions from './usePhotoActions';
 /** Gives a function that opens a photo's menu: use as a cover, move, delete. */
 export default function usePhotoMenu(photo, { onRemoved }) {
   const { t } = useTranslation('photos');
-  const vehicles = useVehicles();
+  const vehicles = useOwnVehicles();
   const save = useSave();
   const askToShare = useAskToShare();
   const { canMove, move, erase } = usePhotoActions();

@@ -102,6 +102,7 @@ export function createRecordWords({ t, format, find }) {
   return {
     typeName,
     name,
+    value,
 
     /** Such as "Toll · ₹900 · 8 Jan". */
     brief: (type, id) => (find(type, id) && dotted(details(type, find(type, id)))) || typeName(type),

@@ -10,6 +10,7 @@ import papers from './papers';
 import photos from './photos';
 import repeatingCosts from './repeatingCosts';
 import service from './service';
+import sharing from './sharing';
 import transfer from './transfer';
 import trips from './trips';
 
@@ -44,6 +45,7 @@ const AREAS = [
   papers,
   odometer,
   photos,
+  sharing,
   transfer,
 ];
 

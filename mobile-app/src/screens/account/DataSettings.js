@@ -5,6 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Images from 'lucide-react-native/icons/images';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import SettingsGroup from './SettingsGroup';
@@ -12,6 +13,7 @@ import SettingsGroup from './SettingsGroup';
 const ICONS = {
   Sync: CloudUpload,
   Albums: Images,
+  Join: Users,
   Import: FileUp,
   Export: FileDown,
   BlockedPeople: UserRoundX,

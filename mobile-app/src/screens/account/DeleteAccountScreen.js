@@ -10,6 +10,7 @@ import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import MembersWarning from '../../components/sharing/MembersWarning';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useDeleteAccount } from '../../hooks/account/useLeaving';
@@ -41,6 +42,7 @@ export default function DeleteAccountScreen({ navigation }) {
         </>
       }
     >
+      <MembersWarning />
       {STEPS.map(({ name, icon, tone }) => (
         <Card key={name}>
           <Row gap="md" align="flex-start">

@@ -10,6 +10,7 @@ import LegalLinks from '../../components/account/LegalLinks';
 import FormField from '../../components/fields/FormField';
 import SubmitButton from '../../components/fields/SubmitButton';
 import SwitchField from '../../components/fields/SwitchField';
+import useIsInvited from '../../hooks/sharing/useIsInvited';
 import { useUser } from '../../hooks/useAccount';
 import useEntryForm from '../../hooks/useEntryForm';
 import { useUpdateProfile } from '../../hooks/useProfile';
@@ -23,6 +24,7 @@ export default function OnboardingScreen() {
   const { id, displayName, handle, city, state } = useUser();
   const updateProfile = useUpdateProfile();
   const signOut = useSignOut();
+  const isInvited = useIsInvited();
   const next = useRef(null);
 
   const form = useEntryForm({
@@ -46,10 +48,14 @@ export default function OnboardingScreen() {
       leading={<Logo />}
       actions={<Button kind="link" label={t('signOut.action')} onPress={signOut} />}
       footer={
-        <>
-          <SubmitButton form={form} label={t('onboarding.addVehicle')} onPress={() => finish('VehicleForm')} />
-          <Button kind="link" label={t('onboarding.skip')} onPress={() => finish(null)} />
-        </>
+        isInvited ? (
+          <SubmitButton form={form} label={t('sharing:join.next')} />
+        ) : (
+          <>
+            <SubmitButton form={form} label={t('onboarding.addVehicle')} onPress={() => finish('VehicleForm')} />
+            <Button kind="link" label={t('onboarding.skip')} onPress={() => finish(null)} />
+          </>
+        )
       }
     >
       <Row>

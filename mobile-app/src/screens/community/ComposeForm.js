@@ -35,7 +35,8 @@ const postFrom = ({ tripId, tourId, vehicleId, photoIds, ...values }, tables) =>
   ...values,
   tripId: values.kind === 'tripStory' && tables.trip?.has(tripId) ? tripId : null,
   tourId: values.kind === 'tripStory' && !tripId && tables.tour?.has(tourId) ? tourId : null,
-  vehicleId: tables.vehicle?.has(vehicleId) ? vehicleId : null,
+  // A post names only its author's own vehicle.
+  vehicleId: tables.vehicle?.has(vehicleId) && !tables.vehicle.get(vehicleId).ownerId ? vehicleId : null,
   photoIds: photoIds.filter((id) => tables.photo?.has(id)),
 });
 

@@ -2,6 +2,7 @@ import { freeChargeAsFill, recordTypeOf } from '@pahiya/core/expenses';
 import { useTranslation } from 'react-i18next';
 import NoVehiclesScreen from '../../components/garage/NoVehiclesScreen';
 import GoneScreen from '../../components/GoneScreen';
+import IfEditable from '../../components/sharing/IfEditable';
 import useDeleteAndLeave from '../../hooks/useDeleteAndLeave';
 import { useRecord, useVehicles } from '../../hooks/useRecords';
 import ExpenseForm from './ExpenseForm';
@@ -19,5 +20,9 @@ export default function ExpenseFormScreen({ route: { params = {} }, fuelOnly }) 
 
   if (params.id && !expense) return isLeaving ? null : <GoneScreen />;
   if (!expense && !vehicles.length) return <NoVehiclesScreen title={t(fuelOnly ? 'addFuel' : 'addExpense')} />;
-  return <ExpenseForm key={params.id} {...{ expense, trip, params, fuelOnly }} onDelete={erase} />;
+  return (
+    <IfEditable type={freeCharge ? 'freeCharge' : 'expense'} id={params.id}>
+      <ExpenseForm key={params.id} {...{ expense, trip, params, fuelOnly }} onDelete={erase} />
+    </IfEditable>
+  );
 }

@@ -7,6 +7,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import useExpenseWords from '../../hooks/expenses/useExpenseWords';
 import { useCoveredEstimates } from '../../hooks/expenses/useSpending';
+import { useLoggerName } from '../../hooks/sharing/usePeople';
 import useFormat from '../../hooks/useFormat';
 import useToday from '../../hooks/useToday';
 import { space } from '../../theme';
@@ -17,6 +18,7 @@ export default function ExpenseList({ expenses, noteOf, ...props }) {
   const format = useFormat();
   const today = useToday();
   const wordsOf = useExpenseWords();
+  const loggerName = useLoggerName();
   const covered = useCoveredEstimates();
 
   function subtotalFrom(start) {
@@ -45,7 +47,7 @@ export default function ExpenseList({ expenses, noteOf, ...props }) {
             expense={item}
             isCovered={covered.has(item)}
             title={title}
-            notes={[noteOf ? noteOf(item) : vehicle, detail]}
+            notes={[noteOf ? noteOf(item) : vehicle, loggerName(item), detail]}
           />
         </CardSlice>
       </>

@@ -12,6 +12,8 @@ import VehiclePicker from '../../components/garage/VehiclePicker';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
+import SameFillCard from '../../components/sharing/SameFillCard';
+import WhoPaidCards from '../../components/sharing/WhoPaidCards';
 import useListedExpenses from '../../hooks/expenses/useListedExpenses';
 import { useCountedExpenses, useExpenses } from '../../hooks/expenses/useSpending';
 import useWithFreeCharges from '../../hooks/expenses/useWithFreeCharges';
@@ -51,6 +53,8 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
   const summary = (
     <>
       <MonthCard vehicleId={vehicleId} month={month} onChange={showMonth} />
+      <SameFillCard />
+      <WhoPaidCards vehicleId={vehicleId} month={month} />
       <MoneyLinks vehicleId={vehicleId} />
       <CategoryCard totals={totals} value={category} onChange={pickCategory} />
       <ChargeSplitCard entries={entries} month={month} />

@@ -1,5 +1,6 @@
 import { fuelOf } from '@pahiya/core/expenses';
 import { roundTo } from '@pahiya/core/money';
+import { isOwnedBy } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
@@ -11,6 +12,7 @@ import Figure from '../../components/Figure';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useMileage } from '../../hooks/expenses/useSpending';
+import { useUser } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
 import { useSave } from '../../hooks/useSave';
 import MileageSum from './MileageSum';
@@ -22,6 +24,7 @@ export default function MileageCard({ vehicle }) {
   const navigation = useNavigation();
   const format = useFormat();
   const save = useSave();
+  const isOwn = isOwnedBy(vehicle, useUser().id);
   const result = useMileage(vehicle);
   const { kind, fuel, kmPerUnit, km, fullTanks, trend, leftOut, needs, hasOtherFuel } = result;
   const context = fuel;
@@ -67,7 +70,7 @@ export default function MileageCard({ vehicle }) {
       </Row>
       {trend.length > 1 && <MileageTrend trend={trend} fuel={fuel} />}
       {notes.length > 0 && <Text color="quiet">{notes.join(' ')}</Text>}
-      {suitsTrips && mileageKmpl !== vehicle.mileageKmpl && (
+      {isOwn && suitsTrips && mileageKmpl !== vehicle.mileageKmpl && (
         <Button small kind="outline" label={t('mileage.adopt', { mileage })} onPress={adopt} />
       )}
       {kind === 'none' && !vehicle.soldOn && (

@@ -9,6 +9,7 @@ import Logo from '../../components/Logo';
 import Avatar from '../../components/photos/Avatar';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
+import SameFillCard from '../../components/sharing/SameFillCard';
 import Tappable from '../../components/Tappable';
 import { useUser } from '../../hooks/useAccount';
 import useAddVehicle from '../../hooks/useAddVehicle';
@@ -59,6 +60,7 @@ export default function GarageScreen({ navigation }) {
           {/* The figures below are not whole yet, which is said first. */}
           {isFirstPull && syncCard}
           <DailyJobs />
+          <SameFillCard />
           <DueBanner />
           <TodaysPayments />
           <EarningOffer />

@@ -1,3 +1,4 @@
+import { isOwnedBy } from '@pahiya/core/records';
 import { vehicleName } from '@pahiya/core/vehicles';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,6 +13,8 @@ import SegmentedTabs from '../../components/SegmentedTabs';
 import Plate from '../../components/garage/Plate';
 import VehicleCover from '../../components/photos/VehicleCover';
 import useVehicleMenu from '../../hooks/garage/useVehicleMenu';
+import { useOthersNames } from '../../hooks/sharing/usePeople';
+import { useUser } from '../../hooks/useAccount';
 import { useRecord, useVehicles } from '../../hooks/useRecords';
 import VehicleExpensesTab from '../expenses/VehicleExpensesTab';
 import VehicleAlbumsTab from '../photos/VehicleAlbumsTab';
@@ -34,6 +37,8 @@ export default function VehicleDetailScreen({ navigation, route }) {
   const vehicles = useVehicles();
   const hasPhoto = Boolean(useRecord('photo', vehicle?.coverPhotoId));
   const openMenu = useVehicleMenu(vehicle);
+  const user = useUser();
+  const audience = useOthersNames(route.params.id) ? 'sharing:badge' : 'vehicle.private';
   if (!vehicle) return <GoneScreen />;
 
   const tab = Object.hasOwn(TABS, route.params.tab) ? route.params.tab : 'specs';
@@ -46,11 +51,13 @@ export default function VehicleDetailScreen({ navigation, route }) {
         <Row between wrap grow>
           <Plate vehicle={vehicle} />
           <Row wrap>
-            {Boolean(vehicle.soldOn) && <Badge tone="due" label={t('ownership:past.badge')} />}
+            {Boolean(vehicle.soldOn) && (
+              <Badge tone="due" label={t(vehicle.wasShared ? 'sharing:past.badge' : 'ownership:past.badge')} />
+            )}
             {vehicles[0] === vehicle && <Badge label={t('vehicle.default')} />}
             <Badge
               tone={vehicle.isPublic ? 'link' : 'quiet'}
-              label={t(vehicle.isPublic ? 'vehicle.public' : 'vehicle.private')}
+              label={t(vehicle.isPublic ? 'vehicle.public' : audience)}
             />
           </Row>
         </Row>
@@ -69,11 +76,13 @@ export default function VehicleDetailScreen({ navigation, route }) {
       scrolls={false}
       actions={
         <>
-          <IconButton
-            icon={Pencil}
-            label={t('editVehicle')}
-            onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })}
-          />
+          {isOwnedBy(vehicle, user.id) && (
+            <IconButton
+              icon={Pencil}
+              label={t('editVehicle')}
+              onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })}
+            />
+          )}
           <IconButton icon={EllipsisVertical} label={t('more')} onPress={openMenu} />
         </>
       }

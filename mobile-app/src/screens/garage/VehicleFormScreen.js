@@ -1,6 +1,6 @@
 import { findMake, findModel, isElectricOnly, modelStarting } from '@pahiya/core/catalogue';
 import { earnsWith } from '@pahiya/core/ownership';
-import { RECORD_TYPES } from '@pahiya/core/records';
+import { isOwnedBy, RECORD_TYPES } from '@pahiya/core/records';
 import { FIRST_QUESTIONS, PAPER_TYPES, paperReminderOps, readingOps, typesFor } from '@pahiya/core/service';
 import { isSamePlate, LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import MakeModelFields from '../../components/garage/MakeModelFields';
 import { useOwnershipOps } from '../../hooks/ownership/useOwnership';
 import useAskToShare from '../../hooks/photos/useAskToShare';
 import useAskForNotifications from '../../hooks/service/useAskForNotifications';
+import { useUser } from '../../hooks/useAccount';
 import useEntryForm, { useFormState } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import useLimit from '../../hooks/useLimit';
@@ -122,5 +123,7 @@ function VehicleForm({ navigation, vehicle }) {
 
 export default function VehicleFormScreen({ navigation, route }) {
   const vehicle = useRecord('vehicle', route.params?.id);
-  return route.params?.id && !vehicle ? <GoneScreen /> : <VehicleForm navigation={navigation} vehicle={vehicle} />;
+  const user = useUser();
+  const isOwn = vehicle && isOwnedBy(vehicle, user.id);
+  return route.params?.id && !isOwn ? <GoneScreen /> : <VehicleForm navigation={navigation} vehicle={vehicle} />;
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import SegmentedTabs from '../../components/SegmentedTabs';
+import IfEditable from '../../components/sharing/IfEditable';
 import Text from '../../components/Text';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
@@ -84,5 +85,10 @@ function MeterForm({ navigation, vehicle, change }) {
 export default function MeterFormScreen({ navigation, route: { params = {} } }) {
   const change = useRecord('reading', params.id);
   const vehicle = useRecord('vehicle', change?.vehicleId ?? params.vehicleId);
-  return vehicle ? <MeterForm navigation={navigation} vehicle={vehicle} change={change} /> : <GoneScreen />;
+  if (!vehicle) return <GoneScreen />;
+  return (
+    <IfEditable type="reading" id={params.id}>
+      <MeterForm navigation={navigation} vehicle={vehicle} change={change} />
+    </IfEditable>
+  );
 }

@@ -7,6 +7,7 @@ import GoneScreen from '../../components/GoneScreen';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
 import ReadingDoubt from '../../components/garage/ReadingDoubt';
+import IfEditable from '../../components/sharing/IfEditable';
 import useEntryForm, { useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
@@ -54,5 +55,10 @@ function ReadingForm({ navigation, reading }) {
 
 export default function ReadingFormScreen({ navigation, route }) {
   const reading = useRecord('reading', route.params.id);
-  return reading ? <ReadingForm navigation={navigation} reading={reading} /> : <GoneScreen />;
+  if (!reading) return <GoneScreen />;
+  return (
+    <IfEditable type="reading" id={reading.id}>
+      <ReadingForm navigation={navigation} reading={reading} />
+    </IfEditable>
+  );
 }

@@ -8,6 +8,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
+import { useLoggerName } from '../../hooks/sharing/usePeople';
 import useFormat from '../../hooks/useFormat';
 import { useTables } from '../../hooks/useRecords';
 
@@ -25,6 +26,7 @@ export default function ReadingRow({ reading, isSlip }) {
   const navigation = useNavigation();
   const format = useFormat();
   const tables = useTables();
+  const logger = useLoggerName()(reading.source);
   const { kind, icon, screen, id } = originOf(reading, tables);
   const origin = t(`origins.${kind}`, {
     context: tables.vehicle.get(reading.source.vehicleId)?.fuelType,
@@ -36,7 +38,7 @@ export default function ReadingRow({ reading, isSlip }) {
       testID="reading"
       icon={icon}
       title={format.distance(reading.km, 0)}
-      subtitle={`${format.day(reading.date)} · ${origin}`}
+      subtitle={[format.day(reading.date), origin, logger].filter(Boolean).join(' · ')}
       trailing={mark ? <Badge tone="due" label={mark} /> : undefined}
       onPress={() => navigation.navigate(screen, { id })}
     />

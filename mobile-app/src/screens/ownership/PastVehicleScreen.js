@@ -6,6 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -85,6 +86,15 @@ export default function PastVehicleScreen({ navigation, route }) {
     );
   }
   const date = format.fullDate(vehicle.soldOn);
+  if (vehicle.wasShared) {
+    return (
+      <Screen title={vehicleName(vehicle)}>
+        <EmptyState icon={Users} title={t('sharing:past.until', { date })} message={t('sharing:past.message')}>
+          <Button label={t('past.records')} onPress={openRecords} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={vehicleName(vehicle)}

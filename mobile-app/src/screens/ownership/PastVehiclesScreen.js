@@ -20,7 +20,7 @@ export default function PastVehiclesScreen({ navigation }) {
       <ListRow
         leading={<VehicleCover vehicle={vehicle} size="thumb" style={styles.cover} />}
         title={vehicleName(vehicle)}
-        subtitle={t('past.until', { date: format.fullDate(vehicle.soldOn) })}
+        subtitle={t(vehicle.wasShared ? 'sharing:past.until' : 'past.until', { date: format.fullDate(vehicle.soldOn) })}
         onPress={() => navigation.navigate('PastVehicle', { vehicleId: vehicle.id })}
       />
     </RowCard>

@@ -6,6 +6,7 @@ import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
+import MembersWarning from '../../components/sharing/MembersWarning';
 import Text from '../../components/Text';
 import { useOwnership, useOwnershipOps } from '../../hooks/ownership/useOwnership';
 import useEntryForm from '../../hooks/useEntryForm';
@@ -54,6 +55,7 @@ function PriceForm({ vehicle, isSale }) {
       submitLabel={t(isSelling ? 'sale.action' : 'save')}
     >
       <Text color="quiet">{t(isSelling ? 'sale.about' : 'purchase.about', { name: vehicleName(vehicle) })}</Text>
+      {isSelling && <MembersWarning vehicleId={vehicle.id} />}
       {isSale && (
         <>
           <FormField form={form} name="soldOn" as={DateField} label={t('fields.soldOn')} max={today} />

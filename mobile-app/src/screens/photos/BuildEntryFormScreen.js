@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import GoneScreen from '../../components/GoneScreen';
 import Screen from '../../components/Screen';
 import NoVehicles from '../../components/garage/NoVehicles';
+import IfEditable from '../../components/sharing/IfEditable';
 import { useAllVehicles, useRecord } from '../../hooks/useRecords';
 import BuildEntryForm from './BuildEntryForm';
 
@@ -14,7 +15,12 @@ export default function BuildEntryFormScreen({ route }) {
   const vehicle = vehicles.find((one) => one.id === vehicleId) ?? vehicles.find(({ soldOn }) => !soldOn);
 
   if (id && !entry) return <GoneScreen />;
-  if (vehicle) return <BuildEntryForm entry={entry} start={{ vehicleId: vehicle.id, modId, part }} />;
+  if (vehicle)
+    return (
+      <IfEditable type="buildEntry" id={id}>
+        <BuildEntryForm entry={entry} start={{ vehicleId: vehicle.id, modId, part }} />
+      </IfEditable>
+    );
   return (
     <Screen title={t('build.add')}>
       <NoVehicles />

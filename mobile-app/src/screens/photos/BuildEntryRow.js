@@ -1,3 +1,4 @@
+import { isLoggedBy, mayApply } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -14,6 +15,8 @@ import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
 import PhotoStrip from '../../components/photos/PhotoStrip';
 import useBuildEntryMenu from '../../hooks/photos/useBuildEntryMenu';
+import { useLoggerName } from '../../hooks/sharing/usePeople';
+import { useAccount } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
 import { makeStyles, radius, space, TARGET } from '../../theme';
 
@@ -34,7 +37,12 @@ export default function BuildEntryRow({ entry, isEditable, first, last }) {
   const { t } = useTranslation('photos');
   const navigation = useNavigation();
   const format = useFormat();
-  const { id, title, date, costInr, notes, modId, photoIds } = entry;
+  const { id, title, date, costInr, notes, modId } = entry;
+  const account = useAccount();
+  const logger = useLoggerName()(entry);
+  const photoIds = entry.photoIds.filter(
+    (one) => isLoggedBy(entry, account.id) || account.state.getState().tables.photo?.has(one),
+  );
   const part = entry.part === title ? null : entry.part;
   const Heading = isEditable ? Tappable : View;
   const edit = () => navigation.navigate('BuildEntryForm', { id });
@@ -50,11 +58,11 @@ export default function BuildEntryRow({ entry, isEditable, first, last }) {
         <Row gap="none" style={styles.head}>
           <Heading style={styles.title} {...(isEditable && { onPress: edit })}>
             <Text variant="label" color="quiet">
-              {[format.day(date), costInr && format.inr(costInr)].filter(Boolean).join(' · ')}
+              {[format.day(date), costInr && format.inr(costInr), isEditable && logger].filter(Boolean).join(' · ')}
             </Text>
             <Text variant="name">{title}</Text>
           </Heading>
-          {isEditable && <OwnerControls entry={entry} />}
+          {isEditable && mayApply({ type: 'buildEntry' }, entry, account.id) && <OwnerControls entry={entry} />}
         </Row>
         {Boolean(notes) && <Text>{notes}</Text>}
         <PhotoStrip ids={photoIds} />

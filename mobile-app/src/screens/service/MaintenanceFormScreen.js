@@ -11,6 +11,7 @@ import SwitchField from '../../components/fields/SwitchField';
 import ReadingDoubt from '../../components/garage/ReadingDoubt';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import PhotoField from '../../components/photos/PhotoField';
+import IfEditable from '../../components/sharing/IfEditable';
 import useMaintenanceForm from '../../hooks/service/useMaintenanceForm';
 import useOpenReminder from '../../hooks/service/useOpenReminder';
 import useFormat from '../../hooks/useFormat';
@@ -134,8 +135,10 @@ export default function MaintenanceFormScreen({ route }) {
   const reminder = useOpenReminder(reminderId);
   if ((id && !service) || (reminderId && !SERVICE_TYPES.includes(reminder?.type))) return <GoneScreen />;
   return (
-    <WithVehicle id={(service ?? reminder)?.vehicleId ?? vehicleId} title={t('visit.title')}>
-      {(vehicle) => <MaintenanceForm key={id ?? reminderId} {...{ service, reminder, vehicle }} />}
-    </WithVehicle>
+    <IfEditable type="maintenanceEvent" id={id}>
+      <WithVehicle id={(service ?? reminder)?.vehicleId ?? vehicleId} title={t('visit.title')}>
+        {(vehicle) => <MaintenanceForm key={id ?? reminderId} {...{ service, reminder, vehicle }} />}
+      </WithVehicle>
+    </IfEditable>
   );
 }

@@ -4,6 +4,7 @@ import CardSlice from '../../components/CardSlice';
 import ListRow from '../../components/ListRow';
 import SyncMark from '../../components/SyncMark';
 import Text from '../../components/Text';
+import { useLoggerName } from '../../hooks/sharing/usePeople';
 import useFormat from '../../hooks/useFormat';
 import { jobNames, kilometresOf } from '../../libs/service/visitWords';
 import { iconOf } from './looks';
@@ -13,6 +14,7 @@ export default function ServiceRow({ services, index, showsCost = true }) {
   const { t } = useTranslation('service');
   const [navigation, format] = [useNavigation(), useFormat()];
   const service = services[index];
+  const logger = useLoggerName()(service);
   const { id, type, date, workshop, notes, costInr } = service;
   // "Other work" says nothing by itself.
   const facts = [
@@ -20,6 +22,7 @@ export default function ServiceRow({ services, index, showsCost = true }) {
     kilometresOf(t, format, service),
     workshop,
     type === 'other' && !service.title && notes,
+    logger,
   ];
   return (
     <CardSlice first={index === 0} last={index === services.length - 1}>

@@ -19,7 +19,7 @@ export default function RefusalActions({ change }) {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const tables = useTables();
-  const { retry, askToDiscard } = useChangeActions(change);
+  const { retry, askToDiscard, move } = useChangeActions(change);
   const { code, limit } = change.error;
   const editable = code === 'invalid' && change.ops.find(({ type, id }) => EDITORS[type] && tables[type]?.has(id));
 
@@ -35,6 +35,7 @@ export default function RefusalActions({ change }) {
           onPress={() => navigation.navigate(EDITORS[editable.type], { id: editable.id })}
         />
       )}
+      {code === 'notShared' && move && <Button small kind="outline" label={t('move')} onPress={move} />}
       <Row>
         <Button small grow kind="outline" label={t('tryAgain')} onPress={retry} />
         <Button small grow kind="danger" label={t('discard.action')} onPress={askToDiscard} />

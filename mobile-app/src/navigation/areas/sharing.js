@@ -1,0 +1,7 @@
+export default {
+  chunk: () => import('../chunks/sharing'),
+  screens: {
+    Members: { path: 'members/:vehicleId' },
+    Join: { path: 'join' },
+  },
+};
