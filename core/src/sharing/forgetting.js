@@ -11,12 +11,20 @@ const STEP_MS = 1000;
 const isTheirs = (record, field, userId) => record.loggedBy === userId || ['doneAt', 'retargetedAt'].includes(field);
 
 /** Each of their moments becomes the earliest of its day that keeps its order, so that no figure changes. */
-function blurredMoments(entries, userId) {
+function blurredMoments(entries, readingMoments, userId) {
   const isFixed = new Map();
   for (const { record } of entries) {
     for (const field of MOMENT_FIELDS.filter((name) => record[name])) {
       isFixed.set(record[field], isFixed.get(record[field]) || !isTheirs(record, field, userId));
     }
+  }
+  // A reading that was taken during another person's drive splits that drive, and is no secret from them.
+  const othersDrives = entries.filter(({ type, record }) => type === 'drive' && record.loggedBy !== userId);
+  for (const at of readingMoments.filter((moment) => !isFixed.get(moment))) {
+    isFixed.set(
+      at,
+      othersDrives.some(({ record }) => record.startedAt < at && at < record.endedAt),
+    );
   }
   const blurred = new Map();
   let lastMs = 0;
@@ -46,8 +54,8 @@ function blurredProgress(drive, readingMoments, blurred) {
  * @param {{ type: string, record: object }[]} entries All that anyone has logged on the vehicle.
  */
 export function fieldsForgetting(entries, userId) {
-  const blurred = blurredMoments(entries, userId);
   const readingMoments = [...new Set(entries.flatMap(({ record }) => record.odometerAt ?? []))].sort();
+  const blurred = blurredMoments(entries, readingMoments, userId);
   return entries.flatMap(({ type, record }) => {
     const moments = MOMENT_FIELDS.filter((field) => record[field] && isTheirs(record, field, userId));
     const fields = Object.fromEntries(moments.map((field) => [field, blurred.get(record[field])]));

@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import Figure from '../../components/Figure';
 import List from '../../components/List';
 import Row from '../../components/Row';
+import MembersRow from '../../components/sharing/MembersRow';
 import Tappable from '../../components/Tappable';
 import CommunityOffer from '../../components/community/CommunityOffer';
 import useFormat from '../../hooks/useFormat';
@@ -75,6 +76,7 @@ export default function VehicleSpecsTab({ vehicle, header }) {
           onPress={() => navigation.navigate('OdometerForm', { vehicleId: vehicle.id })}
         />
       </Card>
+      <MembersRow vehicleId={vehicle.id} />
       <MileageCard vehicle={vehicle} />
       <VehiclePapersCard vehicle={vehicle} />
       {isFirstDay && <CommunityOffer vehicle={vehicle} />}

@@ -25,6 +25,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { reportFailure } from '../../i18n/messages';
 import MemberList from './MemberList';
+import RecentDrives from './RecentDrives';
 import SharingTerms from './SharingTerms';
 
 // A code is often read out to someone in the room, who should then appear in the list.
@@ -128,6 +129,7 @@ function OwnersScreen({ vehicle }) {
       {latest && (
         <Button small kind="outline" label={t('invite.another')} onPress={() => create().catch(showFailure)} />
       )}
+      <RecentDrives vehicleId={vehicle.id} />
       <SharingTerms />
     </Screen>
   );
@@ -142,6 +144,7 @@ export default function MembersScreen({ route }) {
   return (
     <Screen title={t('members.title', { vehicle: vehicle.model })}>
       <MemberList vehicle={vehicle} />
+      <RecentDrives vehicleId={vehicle.id} />
       <SharingTerms />
     </Screen>
   );
