@@ -11,6 +11,7 @@ import { idsIn } from './tables.js';
  * @property {true} [delete]
  * @property {true} [create] Added by `checkOp` when the record is new. Without it, `set` makes no record.
  * @property {object} [was] On an edit from a device, the values that it replaces.
+ * @property {string} [partnerId] On such an edit, the other half of its bill, if the values are copied there.
  * @property {string[] | 'all'} [suggested] Fields that the app filled in. They give way to another phone's values.
  * @property {?string} [loggedBy] When a vehicle's owner brings back another person's entry, who had logged it.
  * @property {true} [byServer] On the server's own writes to the types that it alone makes.
@@ -37,6 +38,7 @@ const opSchema = z
     create: z.literal(true).optional(),
     loggedBy: id.nullish(),
     was: z.record(z.string(), z.unknown()).optional(),
+    partnerId: id.optional(),
     suggested: z.union([z.literal('all'), z.array(z.string()).max(100)]).optional(),
   })
   .refine((op) => Boolean(op.set) !== Boolean(op.delete), rule('invalid', 'An op has either set or delete'));
@@ -77,6 +79,7 @@ export function createBlocker({ mayCreate = (op) => op.create } = {}) {
     add({ ops }) {
       for (const op of ops) {
         touched.add(op.id);
+        if (op.partnerId) touched.add(op.partnerId);
         if (mayCreate(op)) unmade.add(op.id);
         if (!op.create) linksSetBy(op).forEach(({ to, cascade }) => cascade && parentTypes.add(to));
       }

@@ -35,7 +35,9 @@ export function withReplacedValues(op, record) {
     record,
     Object.keys(op.set).flatMap((name) => groupOf(op.type, name)),
   );
-  return { ...op, set: { ...was, ...op.set }, was };
+  const isCopied = ({ field, shares = {} }) => record[field] && Object.keys(shares).some((name) => name in op.set);
+  const link = RECORD_TYPES[op.type].links.find(isCopied);
+  return { ...op, set: { ...was, ...op.set }, was, ...(link && { partnerId: record[link.field] }) };
 }
 
 /** The fields of an op that are stamps for `names`, as the moment of a reading is for its number. */

@@ -5,6 +5,15 @@ import { withoutUnknownValues } from '@pahiya/core/sync';
 import { lastKnownIn, lineageOf } from './lastKnown';
 import { isConflict } from './outbox';
 
+/** A new bill only repeats what the same change types on its service, which is where those values are merged. */
+function withCopiesSuggested(op, ops) {
+  const copies = RECORD_TYPES[op.type].links.flatMap(({ field, cascade, shares }) => {
+    const source = cascade && shares && op.set[field] && ops.find(({ id }) => id === op.set[field]);
+    return source?.set ? Object.keys(shares).filter((own) => op.set[own] === source.set[shares[own]]) : [];
+  });
+  return copies.length && op.suggested !== 'all' ? { ...op, suggested: [...(op.suggested ?? []), ...copies] } : op;
+}
+
 /** Ops checked against `tables`, each edit with what it replaces in `seenTables`. Throws if one is not valid. */
 export function checkedOps(ops, { tables, seenTables, now }) {
   const moment = { now: now.toISOString(), today: localDay(now) };
@@ -18,11 +27,16 @@ export function checkedOps(ops, { tables, seenTables, now }) {
     if (checked.issues) throw Object.assign(new Error(`This ${type} is not valid`), { code: 'invalid', ...checked });
     latest.set(id, { ...before, ...checked.op.set });
     if (!Object.keys(checked.op.set).length) return [];
+    if (!before) return [withCopiesSuggested(checked.op, ops)];
     // A form that meant to generate a record may find that another phone just has. It saw no values on it.
     const replaced = seenRecord ?? (tables[type]?.has(id) ? RECORD_TYPES[type].defaults : before);
-    return [before && !op.was ? withReplacedValues(checked.op, replaced) : checked.op];
+    return [op.was ? checked.op : withReplacedValues(checked.op, replaced)];
   });
 }
+
+/** Of several values of `seen`, the one that had seen least. A cursor begins with its counter. */
+export const leastSeen = (cursors) =>
+  cursors.reduce((least, one) => (Number.parseInt(one, 10) < Number.parseInt(least, 10) ? one : least));
 
 /** An unsent change hides what has since been pulled about its records, so ops on those have seen no more than it had. */
 export function seenThrough(changes, ops, { seen, serverTables }) {
@@ -40,7 +54,7 @@ export function seenThrough(changes, ops, { seen, serverTables }) {
   const restedOn = new Set(sources.map(({ id }) => id));
   const hides = (change) =>
     change.ops.some(({ id }) => restedOn.has(id)) || lineageIds(change.ops).some((id) => edited.has(id));
-  return older.find(hides)?.seen ?? seen;
+  return leastSeen([seen, ...older.filter(hides).map((change) => change.seen)]);
 }
 
 /** How far the answer to a question has seen: no further than the question, if an unsent change hid the other side. */

@@ -53,27 +53,41 @@ export function splitConflict(change, serverTables) {
   ];
 }
 
-/** The changes whose question a reply's records have answered or altered, ready for the server to judge again. */
-export function reopenedBy(replyRecords, changes) {
-  const waiting = changes.filter((change) => isConflict(change) || change.error?.parent || change.error?.recordId);
-  const news = new Map(waiting.length ? replyRecords.map((record) => [record.id, record]) : []);
+/**
+ * The changes whose question a reply's records have answered or altered, ready for the server to judge again. A deletion
+ * only loses the ops that are done already: its owner may have gone on using the record, so it never goes unanswered.
+ */
+export function afterHearing(replyRecords, changes) {
+  const questions = changes.filter((change) => isConflict(change) || change.error?.parent || change.error?.recordId);
+  const news = new Map(questions.length ? replyRecords.map((record) => [record.id, record]) : []);
   const isAgreed = ({ id, set }) =>
     set && Object.entries(set).every(([name, value]) => isSameValue(value, news.get(id)?.data?.[name]));
-  function isReopened(change) {
-    // What was no longer shared may be again.
-    if (change.error.recordId) return Boolean(news.get(change.error.recordId)?.data);
-    const deletedIds = deletedIdsOf(change);
-    if (deletedIds.length) return deletedIds.some((id) => news.get(id)?.data);
-    const concerned = [...change.ops, ...(change.error.unseen ?? [])];
-    return concerned.some(({ id }) => news.get(id)?.deleted) || change.ops.some(isAgreed);
-  }
-  return waiting.filter(isReopened).map((change) => ({ ...change, error: undefined }));
+  const isOvertaken = (op) => news.get(op.id)?.deleted || isAgreed(op);
+  return questions.flatMap((change) => {
+    // What was deleted, or no longer shared, may be back.
+    const goneIds = change.error.recordId ? [change.error.recordId] : deletedIdsOf(change);
+    if (goneIds.length ? !goneIds.some((id) => news.get(id)?.data) : !change.ops.some(isOvertaken)) return [];
+    if (change.error.kind === 'wouldDelete') return { ...change, ops: change.ops.filter((op) => !isOvertaken(op)) };
+    return { ...change, error: undefined };
+  });
+}
+
+/** The values that the other half of a record's bill has in `tables`, under the record's own names for them. */
+function partnersValues(type, record, tables) {
+  const pairs = RECORD_TYPES[type].links.flatMap(({ field, to, shares = {} }) =>
+    Object.entries(shares).map(([own, theirs]) => [own, tables[to]?.get(record[field])?.[theirs]]),
+  );
+  return Object.fromEntries(pairs.filter(([, value]) => value));
 }
 
 /** An op that makes a deleted record again. It comes back private, since it may have been made so unseen. */
 function revival(type, record, tables, edited = {}) {
   const { publicFlag } = RECORD_TYPES[type];
-  const old = { ...fieldsToResend(type, record, tables), ...(publicFlag && { [publicFlag]: false }) };
+  const old = {
+    ...fieldsToResend(type, record, tables),
+    ...partnersValues(type, record, tables),
+    ...(publicFlag && { [publicFlag]: false }),
+  };
   const typed = omitFields(edited, [publicFlag]);
   const suggested = Object.keys(omitFields(old, Object.keys(typed)));
   return { type, id: record.id, create: true, set: { ...old, ...typed }, suggested, loggedBy: record.loggedBy };
@@ -82,6 +96,9 @@ function revival(type, record, tables, edited = {}) {
 /** A change's ops, with each edit of a record that is no longer in `tables` turned into the whole record. */
 const withRevivals = ({ ops, deletedElsewhere = {} }, tables) =>
   ops.map((op) => {
+    if (op.create && Array.isArray(op.suggested)) {
+      return { ...op, set: { ...op.set, ...pickFields(partnersValues(op.type, op.set, tables), op.suggested) } };
+    }
     const record = op.set && !op.create && !tables[op.type]?.has(op.id) && deletedElsewhere[op.id];
     return record ? revival(op.type, record, tables, op.set) : op;
   });

@@ -11,12 +11,12 @@ import { withReadingRecords } from '@pahiya/core/service';
 import { createStore } from 'zustand/vanilla';
 import { checkedOps, seenByAnswer, seenThrough } from './authoring';
 import { countOps, packChanges } from './batches';
-import { deletedIdsOf, reopenedBy, revivalOf, splitConflict } from './conflicts';
+import { afterHearing, deletedIdsOf, revivalOf, splitConflict } from './conflicts';
 import { keepingDeleted, lastKnownIn } from './lastKnown';
 import { afterDenials, pastIdsIn, withNamesOfRevoked } from './leaving';
 import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
 import { afterRegaining, opsLostInRestore, vehiclesLostInRestore } from './recovery';
-import { afterDeleting, afterDiscarding, afterMakingRoom, afterReplacing, mendedBy } from './repairs';
+import { afterDeleting, afterDiscarding, afterReplacing, joinedToMakeRoom, mendedBy } from './repairs';
 import { openServerCopy } from './serverCopy';
 import { createTaskQueue } from './taskQueue';
 import { withdrawals } from './withdrawals';
@@ -79,10 +79,7 @@ export async function openLedger({ userId, storage, newId, now }) {
   const check = (ops, view) =>
     checkedOps(ops, { tables: state.getState().tables, seenTables: view.tables, now: now() });
 
-  function seenFor(ops, { seen }) {
-    const isPresent = seen === state.getState().seen;
-    return isPresent ? seenThrough(outbox.changes(), ops, { seen, serverTables: server.tables() }) : seen;
-  }
+  const seenFor = (ops, { changes, seen }) => seenThrough(changes, ops, { seen, serverTables: server.tables() });
 
   const changeOf = (ops, order) => ({ id: newId(), order, savedAt: now().toISOString(), ops });
   const nextOrder = () => Math.floor(outbox.changes().at(-1)?.order ?? 0) + 1;
@@ -197,7 +194,9 @@ export async function openLedger({ userId, storage, newId, now }) {
       const revival = revivalOf(change, tables);
       if (!revival) return;
       await putFirst(revival.parents, { device, seen });
-      await outbox.put({ ...again, ops: revival.ops });
+      // Only making a record again needs the deletion to have been seen. Other edits are no newer than they were.
+      const isRevival = change.error.kind === 'deletedElsewhere' || !change.device;
+      await outbox.put({ ...again, ops: revival.ops, seen: isRevival ? seen : change.seen });
     }),
 
     /** Drops what later changes have made pointless, and lets what makes something private go ahead of a refusal. */
@@ -206,7 +205,7 @@ export async function openLedger({ userId, storage, newId, now }) {
       await dropOutdatedBy(outbox.changes());
       await rewrite(afterRegaining(outbox.changes(), server.tables()));
       await rewrite(afterDenials(outbox.changes(), server.tables(), userId));
-      await rewrite(afterMakingRoom(outbox.changes()));
+      await putAll(joinedToMakeRoom(outbox.changes(), newId));
       await putFirst(withdrawals(outbox.changes(), server.tables(), state.getState().tables), {
         isWithdrawal: true,
         device,
@@ -238,7 +237,7 @@ export async function openLedger({ userId, storage, newId, now }) {
       const isApplied = ({ id }) => appliedIds.has(id);
       await putAll(withCopiesOfDeleted(reply).filter((change) => !isApplied(change)));
       if (hasStopped()) await dropOutdatedBy(outbox.changes().filter(isApplied));
-      await putAll(reopenedBy(reply.records, outbox.changes()));
+      await rewrite(afterHearing(reply.records, outbox.changes()));
       await store(reply);
       if (!reply.more) await outbox.remove(outbox.changes().filter(isApplied));
       // Laying a long outbox over the records anew after each reply would make sending it take quadratic time.
@@ -258,13 +257,14 @@ export async function openLedger({ userId, storage, newId, now }) {
     receiveRestored: queued(async (reply) => {
       const { syncedAt, cursor, seen } = server.position();
       const isWhole = Boolean(syncedAt) && cursor === seen;
-      for (const ops of opsLostInRestore(server.storedTables(), reply.records, { userId, isWhole }).reverse()) {
-        await putFirst(ops, { error: { code: 'restored' } });
+      // A restored server gives its counter's values out again, so they no longer tell what was seen.
+      await putAll(outbox.changes().flatMap((change) => (change.seen ? { ...change, seen: 0 } : [])));
+      const offers = opsLostInRestore(server.storedTables(), reply.records, { userId, isWhole });
+      for (const { ops, mustAsk } of offers.reverse()) {
+        await putFirst(ops, { error: { code: 'restored' }, device, seen: mustAsk ? 0 : reply.cursor });
       }
       await leaveLostVehicles(reply);
       await putAll(withCopiesOfDeleted(reply));
-      // A restored server gives its counter's values out again, so they no longer tell what was seen.
-      await putAll(outbox.changes().flatMap((change) => (change.seen ? { ...change, seen: 0 } : [])));
       await server.startAgain();
       await store(reply);
     }),

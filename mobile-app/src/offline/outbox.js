@@ -1,4 +1,4 @@
-import { createBlocker, fromRelease1, isSharedType } from '@pahiya/core/records';
+import { createBlocker, fromRelease1, idsNamedBy, isSharedType } from '@pahiya/core/records';
 import { isObject } from './scopedStorage';
 
 const keyOf = ({ id }) => `outbox/${id}`;
@@ -14,6 +14,7 @@ const fromFormat1 = (change) => (change.device ? change : { ...change, ops: chan
  * @property {number} order
  * @property {string} savedAt
  * @property {string} [partOf] The same for the changes that one large action, such as an import, was split into.
+ * @property {string[]} [replaces] The changes that were joined into this one. They stay stored until it is removed.
  * @property {object} [error] The server's refusal.
  * @property {Object<string, object>} [deletedElsewhere] By id, copies of deleted records that it needs.
  */
@@ -21,8 +22,10 @@ const fromFormat1 = (change) => (change.device ? change : { ...change, ops: chan
 /** The changes that the server has not yet applied, in order. Each is stored with one write. */
 export async function openOutbox(storage) {
   const inOrder = (list) => list.sort((a, b) => a.order - b.order);
-  let changes = inOrder((await storage.entries('outbox/', isChange)).map(([, change]) => fromFormat1(change)));
-  const readable = new Set(changes.map(keyOf));
+  const stored = (await storage.entries('outbox/', isChange)).map(([, change]) => fromFormat1(change));
+  const replacedIds = new Set(stored.flatMap(({ replaces = [] }) => replaces));
+  let changes = inOrder(stored.filter(({ id }) => !replacedIds.has(id)));
+  const readable = new Set(stored.map(keyOf));
   let damagedKeys = (await storage.keys('outbox/')).filter((key) => !readable.has(key));
 
   return {
@@ -38,10 +41,11 @@ export async function openOutbox(storage) {
 
     async put(change) {
       await storage.write(keyOf(change), change);
-      changes = inOrder([...changes.filter(({ id }) => id !== change.id), change]);
+      changes = inOrder([...changes.filter(({ id }) => id !== change.id && !change.replaces?.includes(id)), change]);
     },
 
     async remove(gone) {
+      await storage.remove(gone.flatMap(({ replaces = [] }) => replaces).map((id) => keyOf({ id })));
       await storage.remove(gone.map(keyOf));
       const ids = new Set(gone.map(({ id }) => id));
       if (ids.size) changes = changes.filter(({ id }) => !ids.has(id));
@@ -52,10 +56,18 @@ export async function openOutbox(storage) {
 /** Whether a change waits for its author to choose between it and what was done elsewhere. Until then it shows nowhere. */
 export const isConflict = ({ error }) => error?.code === 'conflict';
 
+/** Whether a change is a question about a record that still stands, and can go on being used meanwhile. */
+export const isAboutLiveRecord = (change) => isConflict(change) && change.error.kind !== 'deletedElsewhere';
+
 /** Whether a change was refused because its records are not, or no longer, its author's to change. */
 export const isDenied = ({ error }) => ['forbidden', 'notShared'].includes(error?.code);
 
-const opsShownOf = (change) => (isDenied(change) ? change.ops.filter(({ type }) => !isSharedType(type)) : change.ops);
+function opsShownOf(change) {
+  const { ops, error } = change;
+  if (isDenied(change)) return ops.filter(({ type }) => !isSharedType(type));
+  // A record that was moved to something deleted elsewhere stays in sight where it was.
+  return error?.parent ? ops.filter((op) => op.create || !idsNamedBy([op]).includes(error.parent.id)) : ops;
+}
 
 /** The ops to lay over the server's records, by action. Tables are copied for each, so a large one is joined again. */
 export function opsToShow(changes) {
@@ -72,8 +84,7 @@ export function withStatuses(changes) {
   const blocker = createBlocker();
   return changes.map((change) => {
     const isStopped = Boolean(change.error) || blocker.blocks(change);
-    // A record in conflict can go on being used, unless it has been deleted.
-    if (isConflict(change) ? change.error.kind === 'deletedElsewhere' : isStopped) blocker.add(change);
+    if (isStopped && !isAboutLiveRecord(change)) blocker.add(change);
     return { ...change, status: change.error ? 'refused' : isStopped ? 'blocked' : 'waiting' };
   });
 }

@@ -9,7 +9,7 @@ import {
   RECORD_TYPES,
   recordsOf,
 } from '@pahiya/core/records';
-import { fieldsToResend } from './lastKnown';
+import { fieldsToResend, lineageOf } from './lastKnown';
 
 const differing = (fields, other) =>
   Object.fromEntries(
@@ -27,8 +27,8 @@ function unknownFields(type, { id, ownerId, updatedAt, ...record }) {
  * @param {Tables} copy The device's copy of the server's records.
  * @param {object[]} restored Every record and tombstone that the server has now.
  * @param {{ userId: string, isWhole: boolean }} options Only in a whole copy does absence show a deletion.
- * @returns {Op[][]} The ops that this release understands, then those for unknown types and fields. They must go in
- *   separate changes, since a server that went back a release as well would refuse the latter.
+ * @returns {{ ops: Op[], mustAsk?: true }[]} Groups that must go in separate changes. Deletions that would take something
+ *   written since the restore `mustAsk`. Unknown types and fields would be refused by a server that went back a release.
  */
 export function opsLostInRestore(copy, restored, { userId, isWhole }) {
   // Of another's vehicle, a person answers only for what they logged.
@@ -77,9 +77,13 @@ export function opsLostInRestore(copy, restored, { userId, isWhole }) {
     .filter(({ type, id, data }) => isWhole && data?.updatedAt < heardUntil && !copy[type]?.has(id))
     .filter(({ type, data }) => isMine(type, data))
     .map(({ type, id }) => ({ type, id, delete: true }));
+  const findOnServer = (type, id) => onServer.get(id)?.data;
+  const writtenSince = restored.filter(({ data }) => data?.updatedAt > heardUntil);
+  const inUse = new Set(writtenSince.flatMap((record) => lineageOf(record, findOnServer)).map(({ id }) => id));
   return [
-    [...creations, ...edits, ...deletions],
-    [...unknownCreations, ...unknownEdits],
+    { ops: [...creations, ...edits, ...deletions.filter(({ id }) => !inUse.has(id))] },
+    { ops: deletions.filter(({ id }) => inUse.has(id)), mustAsk: true },
+    { ops: [...unknownCreations, ...unknownEdits] },
   ];
 }
 

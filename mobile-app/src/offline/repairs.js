@@ -1,15 +1,17 @@
 // How the outbox is rewritten when a stopped change is fixed, discarded or made pointless by a later one.
 // Each function gives the changes that differ. One that is left with no ops is to be removed.
 import { createBlocker, idsIn, linksSetBy, MAX_OPS_PER_CHANGE, omitFields, withoutIds } from '@pahiya/core/records';
+import { leastSeen } from './authoring';
 import { lastKnownIn, lineageOf } from './lastKnown';
-import { isConflict, withStatuses } from './outbox';
+import { isAboutLiveRecord, withStatuses } from './outbox';
 
 const rewritten = (change, ops, error) =>
   change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops, error }];
 
 /**
  * Changes as if some ops had never been made. Where such an op made a record, ops that cannot exist without it go too,
- * and other links to it are cleared. `missingIds` are records that are gone already.
+ * and other links to it are cleared. Its deletion stays, so that a kill midway cannot bring it back. `missingIds` are
+ * records that are gone already.
  */
 export function withoutOps(isDropped, changes, serverTables, missingIds = []) {
   const missing = new Set(missingIds);
@@ -17,11 +19,11 @@ export function withoutOps(isDropped, changes, serverTables, missingIds = []) {
 
   function remainderOf(op) {
     const broken = linksSetBy(op).filter(({ field }) => idsIn(op.set[field]).some(isMissing));
-    if (isDropped(op) || (isMissing(op.id) && !op.create) || broken.some(({ cascade }) => cascade)) {
+    if (isDropped(op) || (isMissing(op.id) && op.set && !op.create) || broken.some(({ cascade }) => cascade)) {
       if (op.create && !serverTables[op.type]?.has(op.id)) missing.add(op.id);
       return [];
     }
-    missing.delete(op.id);
+    if (op.create) missing.delete(op.id);
     const cleared = broken.map(({ field }) => [field, withoutIds(op.set[field], isMissing)]);
     return [cleared.length ? { ...op, set: { ...op.set, ...Object.fromEntries(cleared) } } : op];
   }
@@ -43,7 +45,10 @@ const opsAfter = ({ order }, changes) => changes.flatMap((change) => (change.ord
 export function afterDeleting(later, changes, serverTables) {
   const deletions = later.map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete) }));
   if (!deletions.some(({ ops }) => ops.length)) return [];
-  const find = lastKnownIn(changes, serverTables);
+  const find = lastKnownIn(
+    changes.map((change) => (isAboutLiveRecord(change) ? { ...change, ops: [] } : change)),
+    serverTables,
+  );
   const stopped = withStatuses(changes).filter(({ status }) => status !== 'waiting');
   const unwanted = new Set(
     stopped.flatMap((change) => {
@@ -58,44 +63,49 @@ export function afterDeleting(later, changes, serverTables) {
 
 /** A value in conflict needs no answer once its own author has replaced it, in one of the `later` changes. */
 export const afterReplacing = (later, changes) =>
-  changes
-    .filter((change) => isConflict(change) && change.error.kind !== 'deletedElsewhere')
-    .flatMap((change) => {
-      const edits = opsAfter(change, later);
-      const ops = change.ops.flatMap((op) => {
-        const replaced = edits.flatMap(({ id, set: fields = {} }) => (id === op.id ? Object.keys(fields) : []));
-        if (!op.set || !replaced.some((name) => name in op.set)) return op;
-        const set = omitFields(op.set, replaced);
-        return Object.keys(set).length ? { ...op, set } : [];
-      });
-      return rewritten(change, ops, change.error);
+  changes.filter(isAboutLiveRecord).flatMap((change) => {
+    const edits = opsAfter(change, later);
+    const ops = change.ops.flatMap((op) => {
+      const replaced = edits.flatMap(({ id, set: fields = {} }) => (id === op.id ? Object.keys(fields) : []));
+      if (!op.set || !replaced.some((name) => name in op.set)) return op;
+      const set = omitFields(op.set, replaced);
+      return Object.keys(set).length ? { ...op, set } : [];
     });
+    return rewritten(change, ops, change.error);
+  });
+
+function mustPrecede(earlier, later) {
+  const blocker = createBlocker();
+  blocker.add(earlier);
+  return blocker.blocks(later);
+}
 
 /**
  * A record over a plan's limit waits for room, while the deletion or sale that would make it may have to wait for that
- * record. As one change, with all between them, both go.
+ * record. As one change, with those between them that it waits for, both go.
  */
-export function afterMakingRoom(changes) {
+export function joinedToMakeRoom(outbox, newId) {
+  const changes = withStatuses(outbox).filter((change) => !isAboutLiveRecord(change));
   const refused = changes.find(({ error }) => error?.limit);
-  if (!refused) return [];
-  const blocker = createBlocker();
-  blocker.add(refused);
-  const behind = [];
-  for (const change of changes.slice(changes.indexOf(refused) + 1).filter((one) => !isConflict(one))) {
-    if (!blocker.blocks(change)) continue;
-    blocker.add(change);
-    behind.push(change);
-    if (!change.ops.some((op) => (op.delete || op.set.soldOn) && op.type === refused.error.limit)) continue;
-    const ops = [refused, ...behind].flatMap((one) => one.ops);
-    const others = changes.filter((one) => !behind.includes(one) && one !== refused && one.order < change.order);
-    const isFree = withStatuses([...others, { ops }]).at(-1).status === 'waiting';
-    // Within one change, deletions come last.
-    const keepsOrder = behind.every((one) => one === change || one.ops.every((op) => op.set));
-    if (!isFree || !keepsOrder || ops.length > MAX_OPS_PER_CHANGE) return [];
-    const joined = { ...refused, ops, error: undefined };
-    return [...behind.map((one) => ({ ...one, ops: [] })), joined];
-  }
-  return [];
+  const makesRoom = (op) => (op.delete || op.set.soldOn) && op.type === refused?.error.limit;
+  const last = changes.findIndex(({ status, ops }) => status === 'blocked' && ops.some(makesRoom));
+  const earlier = changes.slice(0, last);
+  if (last < 0 || earlier.some(({ status }) => status === 'waiting')) return [];
+
+  const parts = earlier.reduceRight(
+    (later, change) => (later.some((one) => mustPrecede(change, one)) ? [change, ...later] : later),
+    [changes[last]],
+  );
+  const ops = parts.flatMap((part) => part.ops);
+  // Within one change, deletions come last.
+  const canJoin = (part) => !part.error && part.ops.every((op) => op.set);
+  if (parts[0] !== refused || !parts.slice(1, -1).every(canJoin) || ops.length > MAX_OPS_PER_CHANGE) return [];
+  const { order, savedAt } = refused;
+  const { device } = changes[last];
+  const seen = leastSeen(parts.map((part) => part.seen ?? 0));
+  const replaces = parts.flatMap((part) => [part.id, ...(part.replaces ?? [])]);
+  const deletedElsewhere = Object.assign({}, ...parts.map((part) => part.deletedElsewhere));
+  return [{ id: newId(), order, savedAt, ops, device, seen, replaces, deletedElsewhere }];
 }
 
 /** Refused changes whose faulty fields a new edit sets, with those values in place and ready to go again. */

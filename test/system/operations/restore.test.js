@@ -5,9 +5,12 @@ import { loadDemo } from '../../../dev/demo/index.js';
 import { edit, erase, make } from '../../support/ops.js';
 import { startProcess } from '../../support/processes.js';
 import { everyRow } from '../../support/everyRow.js';
+import { callerAt } from '../../support/people.js';
+import { startServer } from '../../support/server.js';
 import { useServer } from '../../support/useServer.js';
 import { createDevice, noNetwork, shownOn } from '../sync/device.js';
 import { storedOn } from '../sync/serverRecords.js';
+import { statuses, syncAll, withRecord } from '../sync/twoPhones.js';
 import { restoredCopyOf } from './drill.js';
 
 const server = useServer();
@@ -51,4 +54,23 @@ test('a backup restores whole, and a device that is ahead of it loses nothing', 
   await phone.account.retry(() => true).then(phone.account.sync);
   expect(phone.state().changes).toEqual([]);
   expect(withoutTimes(await storedOn(restored, owner))).toEqual(withoutTimes(before));
+});
+
+test('what a device offers a restored server destroys nothing typed since', { timeout: 180_000 }, async () => {
+  const { one, owner, record } = await withRecord(server, 'expense');
+  const bike = { ...(await owner.add('vehicle')), type: 'vehicle' };
+  await syncAll(one);
+  const DATABASE_URL = await restoredCopyOf(server.env.DATABASE_URL);
+  await one.account.save([erase(bike), edit(record, { amountInr: 550 })]).then(one.account.sync);
+
+  const restored = await startServer({ env: { DATABASE_URL } });
+  onTestFinished(restored.stop);
+  const script = callerAt(restored.url, owner.accessToken);
+  await script.post('/expenses', make('expense', { vehicleId: bike.id, amountInr: 2500 }).set).expect(201);
+  await syncAll(Object.assign(one, { url: restored.url }));
+  await script.patch(`/expenses/${record.id}`, { amountInr: 600 }).expect(200);
+  await one.account.retry(() => true).then(one.account.sync);
+
+  expect(statuses(one).sort()).toEqual(['editedElsewhere', 'wouldDelete']);
+  expect((await script.get('/expenses')).body.items.map(({ amountInr }) => amountInr).sort()).toEqual([2500, 600]);
 });

@@ -115,8 +115,10 @@ export function admitOps(ops, working, { circle, author, now }) {
   if (stranger) throw notFound(`That ${stranger.type}`);
   const [revoked] = inState('revoked');
   if (revoked) throw notShared(revoked.id);
+  // An edit that had to wait may arrive after its own author has deleted the record.
+  const isGivenUp = ({ id, create }) => !create && versions.get(id)?.edits[0]?.devices.includes(author?.device);
   refuseLostWrites(
-    inState('deleted').filter(({ set }) => set),
+    inState('deleted').filter((op) => op.set && !isGivenUp(op)),
     author,
     clock,
   );

@@ -20,14 +20,18 @@ export const unseenAmong = (versions, author) =>
 
 /** The parts of a change that delete any of the `records`: a deletion, or a field such as a bill's cleared cost. */
 export function partsThatDelete(records, ops, tables) {
-  function deletesAny(op) {
-    const after = applyOps(tables, [op]);
-    return records.some(({ type, id }) => !after[type].has(id));
+  function countLeftBy(part) {
+    const after = applyOps(tables, part);
+    return records.filter(({ type, id }) => after[type].has(id)).length;
   }
+  // A deletion also takes what the same change has moved under it.
+  const writes = ops.filter((op) => !op.delete);
+  const deletesAny = (op) =>
+    records.some(({ id }) => id === op.id) || countLeftBy([...writes, op]) < countLeftBy(writes);
   return ops.flatMap((op) => {
-    if (op.delete) return records.some(({ id }) => id === op.id) || deletesAny(op) ? { id: op.id } : [];
+    if (op.delete) return deletesAny(op) ? { id: op.id } : [];
     const edited = op.create ? [] : Object.keys(op.set);
-    const fields = edited.filter((name) => deletesAny({ ...op, set: pickFields(op.set, [name]) }));
+    const fields = edited.filter((name) => countLeftBy([{ ...op, set: pickFields(op.set, [name]) }]) < records.length);
     return fields.length ? { id: op.id, fields } : [];
   });
 }
