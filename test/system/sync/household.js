@@ -1,4 +1,5 @@
 // The simulation's accounts, and its own account of who shares what, kept with none of the product's rules.
+import { isDeepStrictEqual } from 'node:util';
 import { DAY_MS } from '@pahiya/core/dates';
 import {
   isDerivedId,
@@ -17,7 +18,8 @@ import { recordsIn } from './device.js';
 import { secretOf } from './randomEdits.js';
 import { tablesOn } from './serverRecords.js';
 
-const SEEN_BY_MEMBERS = 'vehicle vehicleMember drive reading expense maintenanceEvent buildEntry reminder'.split(' ');
+const SEEN_BY_MEMBERS =
+  'vehicle vehicleMember drive reading expense maintenanceEvent buildEntry reminder paper paperCopy'.split(' ');
 
 const narrowed = (tables, revise) =>
   Object.fromEntries(
@@ -32,14 +34,13 @@ function unlessOvertaken(error) {
   if (!['notFound', 'vehicleSold', 'inviteUnknown'].includes(error.code)) throw error;
 }
 
-export function createHousehold({ server, dice, witness, count }) {
+export function createHousehold({ server, dice, witness, trace, count }) {
   const everyone = [];
   let present = [];
   let memberships = [];
   // A reply may be read just after the ending that it came before, so endings count from the next step.
   let endings = [];
   const appliedIds = new Set();
-  const leaks = [];
 
   const isMember = (userId, vehicleId) =>
     memberships.some((one) => one.user.id === userId && one.vehicleId === vehicleId);
@@ -48,7 +49,7 @@ export function createHousehold({ server, dice, witness, count }) {
 
   function search(person, text, where) {
     const found = everyone.filter((other) => other !== person && text.includes(secretOf(other)));
-    if (found.length) leaks.push(`Another's private value is in ${where}`);
+    if (found.length) witness.noteFault(`Another's private value is in ${where}`);
   }
 
   function closeStep() {
@@ -68,6 +69,7 @@ export function createHousehold({ server, dice, witness, count }) {
     const wasMember = await ctx.db.vehicleMember.count({ where: { vehicleId: vehicle.id, userId: user.id } });
     witness.notePastVehicle(vehicle.id, pastVehicleIdOf(vehicle.id, user.id));
     memberships.push(membership);
+    trace.note({ name: user.id }, 'JOINS', [{ id: vehicle.id }]);
     const { code } = await createInvite(ctx, owner, vehicle.id);
     await acceptInvite(ctx, { user }, code);
     count(wasMember ? 'rejoins' : 'joins');
@@ -78,6 +80,7 @@ export function createHousehold({ server, dice, witness, count }) {
     const { vehicleId, owner, user } = membership;
     const isLeaving = dice.chance(0.5);
     endings.push((one) => one === membership);
+    trace.note({ name: user.id }, 'LEAVES', [{ id: vehicleId }]);
     await removeMember(server.ctx, isLeaving ? user : owner, vehicleId, user.id);
     count(isLeaving ? 'leavings' : 'removals');
   }
@@ -102,7 +105,7 @@ export function createHousehold({ server, dice, witness, count }) {
       }
       search(person, JSON.stringify([results, records]), `a reply to ${name}`);
       const stray = records.find(({ type, data }) => data && !maySee(person, type, data));
-      if (stray) leaks.push(`${name} was sent another's ${stray.type}`);
+      if (stray) witness.noteFault(`${name} was sent another's ${stray.type}`, stray.id);
     },
 
     /** A device's `copy` is exactly what its person may see of the server's `tables`, and gives the same odometers. */
@@ -113,16 +116,21 @@ export function createHousehold({ server, dice, witness, count }) {
         'defaultAt' in one && one.ownerId !== person.id ? { ...one, defaultAt: sharedDefaults?.[one.id] ?? null } : one;
       const visible = narrowed(tables, (record, type) => maySee(person, type, record) && withOwnDefault(record));
       const named = (record) => ({ ownerId: person.id, loggedBy: person.id, ...record });
-      expect(recordsIn(copy).map(named)).toEqual(recordsIn(visible).map(named));
-      for (const id of visible.vehicle.keys()) expect(odometerIn(copy, id).km).toBe(odometerIn(tables, id).km);
+      const sides = [copy, visible].map((side) => tableOf(recordsIn(side).map(named)));
+      const differs = (id) => !isDeepStrictEqual(...sides.map((side) => side.get(id)));
+      const oddId = sides.flatMap((side) => [...side.keys()]).find(differs);
+      if (oddId) witness.noteFault(`${name}'s copy differs from the server's at ${oddId}`, oddId);
+      for (const id of oddId ? [] : visible.vehicle.keys()) {
+        if (odometerIn(copy, id).km !== odometerIn(tables, id).km)
+          witness.noteFault(`${name}'s odometer differs on ${id}`, id);
+      }
 
       search(person, [...disk.values.values()].join(), `${name}'s storage`);
       for (const [type, { path }] of Object.entries(RECORD_TYPES)) {
         const { items } = await account.api.get(path);
         search(person, JSON.stringify(items), path);
-        if (items.some((record) => !maySee(person, type, record))) leaks.push(`${path} lists another's record`);
+        if (items.some((record) => !maySee(person, type, record))) witness.noteFault(`${path} lists another's record`);
       }
-      expect(leaks).toEqual([]);
       const { rows } = await server.ctx.pool.query(
         'SELECT deadlocks::int FROM pg_stat_database WHERE datname = current_database()',
       );
@@ -142,6 +150,7 @@ export function createHousehold({ server, dice, witness, count }) {
       const data = { deletionRequestedAt: new Date(ctx.clock.now() - 15 * DAY_MS) };
       await ctx.db.user.update({ where: { id: person.id }, data });
       await purgeAccounts(ctx);
+      trace.note({ name: person.id }, 'IS ERASED');
       witness.noteUpheaval();
       present = present.map((one) => (one === person ? newcomer : one));
       memberships = memberships.filter(({ owner, user }) => owner !== person && user !== person);

@@ -36,7 +36,7 @@ function anyEdit(device, { pick, below, chance }) {
   if (chance(0.002)) return [edit(any('vehicle'), { soldOn: date })];
   const past = chance(0.015) && any('vehicle', ({ soldOn }) => soldOn);
   if (past) return [chance(0.8) ? erase(past) : edit(past, { soldOn: null })];
-  const clutter = ['photo', 'album'].find((type) => device.records(type).length > 40);
+  const clutter = ['photo', 'album', 'tour', 'licence'].find((type) => device.records(type).length > 40);
   if (clutter && chance(0.2)) return [erase(any(clutter))];
 
   const on = (type, opsFor, isFit) => () => {

@@ -5,7 +5,7 @@ import { randomEdit } from './randomEdits.js';
 const SLOW_LINK = { changes: 3, records: 120 };
 
 /** Phones whose networks and disks fail at random, and the people who use them. The `witness` is told all. */
-export function createStorm({ server, dice, witness, count, onReply }) {
+export function createStorm({ server, dice, witness, trace, count, onReply }) {
   let isStormy = false;
   const happens = (name, probability) => isStormy && dice.chance(probability) && count(name);
 
@@ -45,6 +45,7 @@ export function createStorm({ server, dice, witness, count, onReply }) {
 
   function createStormyDevice(name) {
     const device = createDevice(server);
+    trace.watchOutbox(device);
     return Object.assign(device, {
       name,
       inTransit: [],
@@ -58,11 +59,18 @@ export function createStorm({ server, dice, witness, count, onReply }) {
         const response = await reachServer(device, send, changes);
         await inTransit(device);
         const isTooLong = device.isSlow && response.data.records?.length > SLOW_LINK.records;
-        return (isTooLong && happens('slowPages', 1)) || happens('droppedReplies', 0.05) ? noNetwork() : response;
+        if ((isTooLong && happens('slowPages', 1)) || happens('droppedReplies', 0.05)) return noNetwork();
+        const { records, cursor, more, restored } = response.data;
+        trace.note(device, 'hears', records, { cursor, more, restored });
+        return response;
       },
       async onWrite(write, kill) {
-        if (happens('fullStorage', 0.01)) throw new Error('The disk is full');
+        if (happens('fullStorage', 0.01)) {
+          trace.note(device, 'is full');
+          throw new Error('The disk is full');
+        }
         if (!happens('kills', 0.005)) return write();
+        trace.note(device, 'is killed');
         kill();
         if (dice.chance(0.5)) await write();
         throw new Error('Killed');

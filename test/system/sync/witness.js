@@ -1,11 +1,14 @@
 // Judges sync by what people saved and what they had before them, with none of the product's own rules.
 // A fact is one line such as "<id> note=Khalapur plaza".
 
-const TYPED = 'vehicleId date amountInr costInr note notes title name workshop variant odometerKm'.split(' ');
+const TYPED = 'vehicleId date amountInr costInr note notes title name workshop variant odometerKm number issuer'.split(
+  ' ',
+);
 const PARENTS = {
   expense: ['vehicleId', 'maintenanceId', 'buildEntryId'],
   savedPlace: ['tripId'],
   tripBill: ['tripId'],
+  paperCopy: ['vehicleId', 'paperId'],
   album: [],
   tour: [],
 };
@@ -65,23 +68,39 @@ function factsOnlyIn(tables, others) {
   });
 }
 
-export function createWitness() {
+export function createWitness(trace) {
   let saved = new Set();
   const givenUp = new Set();
   const parents = new Map();
+  // For each half of a bill, the other half and what it calls the amount.
+  const otherHalves = new Map();
   // What the server applied, in order, and for each change how much of that its author had seen: at least and at most.
   const history = [];
   const applied = new Set();
   const sights = new Map();
   const lastSharedAt = new Map();
   const faults = [];
-  let events = [];
 
   const addParent = (id, parent) => parents.set(id, (parents.get(id) ?? new Set()).add(parent));
   const lineageOf = (id) => [id, ...[...(parents.get(id) ?? [])].flatMap(lineageOf)];
-  const othersSince = (device, since) => history.slice(since).flatMap((one) => (one.device === device ? [] : one.ops));
   const isPersonal = ({ set, create }) =>
     create || [...TYPED, 'tourId', 'soldOn', 'photoIds', 'isShared'].some((name) => set && name in set);
+
+  /** Whether `holds` for any change that was applied after so many. */
+  function hasHappenedSince(since, holds) {
+    for (let index = history.length - 1; index >= since; index -= 1) if (holds(history[index])) return true;
+    return false;
+  }
+  const othersDid = (device, since, holds) =>
+    hasHappenedSince(since, (one) => one.device !== device && one.ops.some(holds));
+
+  /** A bill and its service show one amount, day and vehicle. This gives the same fact as said of the other half. */
+  function twinsOf(fact) {
+    const half = otherHalves.get(idOf(fact));
+    const [name, value] = fact.slice(37).split('=');
+    if (!half || !BILL_FIELDS.includes(name)) return [];
+    return [`${half.id} ${sameField(name) === 'amountInr' ? half.amountField : name}=${value}`];
+  }
 
   function clashes(mine, theirs) {
     const isOneBill = parents.get(mine.id)?.has(theirs.id) || parents.get(theirs.id)?.has(mine.id);
@@ -104,30 +123,28 @@ export function createWitness() {
   const NEEDS_ASKING = {
     editedElsewhere: clashes,
     deletedElsewhere: (mine, theirs) => isPersonal(mine) && takes(theirs, mine.id),
-    wouldDelete: (mine, theirs) => isPersonal(theirs) && takes(mine, theirs.id),
+    wouldDelete: (mine, theirs) =>
+      isPersonal(theirs) && [theirs.id, ...factsIn(theirs).flatMap(twinsOf).map(idOf)].some((id) => takes(mine, id)),
   };
   // Services and reminders close, reopen and delete each other by rules that this does not repeat.
   const followsRules = (mine, theirs) =>
     [mine, theirs].some(({ type }) => type === 'reminder') &&
     [mine, theirs].some(({ type }) => type === 'maintenanceEvent');
 
-  /** What happened to a record since the last check, to explain a fault. */
-  function storyOf(id) {
-    const isRelated = (op) =>
-      op.id === id ||
-      (lineageOf(id).includes(op.id) && (op.delete || op.type !== 'vehicle')) ||
-      parents.get(op.id)?.has(id);
-    const wordsFor = (op) =>
-      `${op.create ? 'new ' : ''}${op.type} ${op.id.slice(0, 4)}${factsIn(op)
-        .map((fact) => fact.slice(36, 56))
-        .join('')}`;
-    return events
-      .flatMap(({ device, what, ops }) => ops.filter(isRelated).map((op) => `${device.name} ${what}: ${wordsFor(op)}`))
-      .slice(-200);
+  function noteFault(fault, id) {
+    const lineage = lineageOf(id);
+    const isRelated = (item) =>
+      item.id === id ||
+      (lineage.includes(item.id) && (item.delete || item.deleted || item.create || item.type !== 'vehicle')) ||
+      parents.get(item.id)?.has(id);
+    if (faults.includes(fault)) return;
+    faults.push(fault);
+    trace.tell(fault, isRelated);
   }
-  const noteFault = (fault, id) => faults.push([fault, ...storyOf(id)]);
 
   return {
+    faults,
+    noteFault,
     historyLength: () => history.length,
 
     /** After a join, a restore or requests that race, this cannot tell who had seen what, so any question is fair. */
@@ -152,6 +169,10 @@ export function createWitness() {
       const meant = ops.flatMap(factsIn).filter((fact) => appeared.includes(fact) || deleted.includes(idOf(fact)));
       for (const { type, id, set } of opsOnlyIn(after, before)) {
         parentsIn(type, set).forEach((parent) => addParent(id, parent));
+        const sourceId = type === 'expense' && (set?.maintenanceId ?? set?.buildEntryId);
+        if (!sourceId) continue;
+        otherHalves.set(id, { id: sourceId, amountField: 'costInr' });
+        otherHalves.set(sourceId, { id, amountField: 'amountInr' });
       }
       // A service moves to another vehicle with its bill.
       for (const fact of appeared) if (fact.includes(' vehicleId=')) addParent(idOf(fact), fact.slice(-36));
@@ -165,18 +186,23 @@ export function createWitness() {
           .filter((fact) => !stillUnsent.has(fact)),
         ...before.changes.flatMap((change) => change.ops.filter(isTouched).flatMap(factsIn)).filter(isOverwritten),
       ];
-      const broughtBack = appeared.filter((fact) => fact.endsWith('exists')).map((fact) => `${idOf(fact)} deleted`);
-      [...vanished, ...withdrawn, ...broughtBack].forEach((fact) => givenUp.add(fact));
+      // What is brought back stays off the screen while an unsent deletion hides its vehicle.
+      const remade = what === 'saves' ? [] : opsOnlyIn(after, before).flatMap((op) => (op.create ? op.id : []));
+      const broughtBack = [...appeared.filter((fact) => fact.endsWith('exists')).map(idOf), ...remade];
+      // Giving up a whole bill leaves its service's cost standing.
+      const takesTwin = (fact) =>
+        otherHalves.get(idOf(fact))?.amountField === 'amountInr' || after.tables.expense?.has(idOf(fact));
+      for (const fact of [...vanished, ...withdrawn]) {
+        givenUp.add(fact);
+        if (takesTwin(fact)) twinsOf(fact).forEach((twin) => givenUp.add(twin));
+      }
+      broughtBack.forEach((id) => givenUp.add(`${id} deleted`));
       meant.forEach((fact) => saved.add(fact));
 
       const settled = before.changes.filter(
         ({ id, error }) => error && !after.changes.some((one) => one.id === id && one.error),
       );
-      events.push({
-        device,
-        what: `${what} at ${pulledUpTo}`,
-        ops: [...ops, ...settled.flatMap((change) => change.ops)],
-      });
+      trace.note(device, what.toUpperCase(), [...ops, ...settled.flatMap((change) => change.ops)], { pulledUpTo });
 
       // An older unsent change hides on screen what was pulled since.
       const older = before.changes.filter(({ error }) => error?.code !== 'conflict');
@@ -191,15 +217,17 @@ export function createWitness() {
     },
 
     /** The server's answer to one change of a device's. */
-    noteResult(device, { id, ops }, { status, error }) {
+    noteResult(device, { id, ops, seen }, { status, error }) {
       const { atLeast = 0, atMost = Infinity } = sights.get(id) ?? {};
-      if (!applied.has(id) && error?.code !== 'waiting')
-        events.push({ device, what: error?.kind ?? error?.code ?? `applied as ${history.length + 1}`, ops });
+      if (!applied.has(id) && error?.code !== 'waiting') {
+        trace.note(device, error ? 'is refused' : `is applied as ${history.length + 1}`, ops, { id, seen, error });
+      }
       if (error?.code === 'invalid') noteFault(`Refused: ${error.message}`, ops[0].id);
-      if (error?.code === 'conflict' && !history.slice(atLeast).some(({ isUpheaval }) => isUpheaval)) {
-        const unseen = othersSince(device, atLeast);
+      if (error?.code === 'conflict' && !hasHappenedSince(atLeast, ({ isUpheaval }) => isUpheaval)) {
         const isNeeded = (mine) =>
-          unseen.some(
+          othersDid(
+            device,
+            atLeast,
             (theirs) =>
               NEEDS_ASKING[error.kind](mine, theirs) ||
               (error.kind !== 'editedElsewhere' && followsRules(mine, theirs)),
@@ -209,8 +237,8 @@ export function createWitness() {
       }
       if (status !== 'applied' || applied.has(id)) return;
       for (const { id: photoId } of ops.filter(({ set }) => set?.isShared)) {
-        const unseen = othersSince(device, Math.max(atMost, lastSharedAt.get(photoId) ?? 0));
-        if (unseen.some((op) => op.id === photoId && !op.create && op.set?.isShared === false)) {
+        const since = Math.max(atMost, lastSharedAt.get(photoId) ?? 0);
+        if (othersDid(device, since, (op) => op.id === photoId && !op.create && op.set?.isShared === false)) {
           noteFault('An unseen "private" was undone', photoId);
         }
         lastSharedAt.set(photoId, history.length);
@@ -220,25 +248,19 @@ export function createWitness() {
     },
 
     /** Once all have synced: each saved fact is there, was given up by someone who had it before them, or is waiting. */
-    faultsIn(tables, states) {
+    checkNothingIsLost(tables, states) {
       const present = new Set(factsOnlyIn(tables, {}));
-      const waiting = new Set(states.flatMap(unsentFacts));
+      const waiting = new Set(states.flatMap(unsentFacts).flatMap((fact) => [fact, ...twinsOf(fact)]));
       const exists = (id) => present.has(`${id} exists`);
       const holds = (fact) =>
         present.has(fact) ||
         // A past vehicle comes back when a later membership ends.
         (fact.endsWith(' deleted') && (!exists(idOf(fact)) || sharedByPastId.has(idOf(fact)))) ||
-        // A bill's amount may wait as its service's cost.
-        lineageOf(idOf(fact)).some(
-          (id) => waiting.has(id + fact.slice(36).replace(/^ amountInr=/, ' costInr=')) && fact.includes(' amountInr='),
-        ) ||
         (fact.includes(' photo=') && !exists(fact.slice(-36)));
       const owed = [...saved].filter((fact) => !givenUp.has(fact));
       saved = new Set(owed.filter((fact) => present.has(fact) || waiting.has(fact)));
       givenUp.clear();
       for (const fact of owed) if (!holds(fact) && !waiting.has(fact)) noteFault(`Lost: ${fact}`, idOf(fact));
-      events = events.slice(-1000);
-      return faults;
     },
   };
 }
