@@ -3,6 +3,7 @@ import { closeAccount } from '../account/erasure.js';
 import { removeMember } from '../community/succession.js';
 import { reapplyMembership } from '../sharing/people.js';
 import { sql } from '../sql.js';
+import { reapplyStatus } from './reapplyStatus.js';
 
 const exists = (model, id) => model.count({ where: { id } });
 
@@ -49,6 +50,13 @@ export const REAPPLY = {
   endedMembership: reapplyMembership,
 
   spentInvite: (db, { ids: [id] }) => db.invite.deleteMany({ where: { id } }),
+
+  hiddenPost: reapplyStatus('post', 'hidden'),
+  removedPost: reapplyStatus('post', 'removed'),
+  hiddenComment: reapplyStatus('comment', 'hidden'),
+  removedComment: reapplyStatus('comment', 'removed'),
+
+  withdrawnLink: (db, { ids: [authorId, id] }) => db.postLink.deleteMany({ where: { id, authorId } }),
 
   deletedPost: (db, { ids: [authorId, id] }) => db.post.deleteMany({ where: { id, authorId } }),
 
