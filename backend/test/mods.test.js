@@ -124,6 +124,37 @@ describe('GET /mods', () => {
     await fc.assert(fc.asyncProperty(filters, check), { numRuns: 50 });
   });
 
+  test.each([{}, { q: 'part' }])(
+    'for an electric vehicle, engine parts come last on any page size, with %o',
+    async (query) => {
+      const parts = {
+        Silencer: 'exhaust',
+        Seat: 'seatCovers',
+        Remap: 'performance',
+        Brake: 'performance',
+        Lamp: 'lighting',
+      };
+      await load(
+        Object.entries(parts).map(([name, category], index) => ({
+          name: `${name} part`,
+          category,
+          priceMinInr: 100 + index,
+        })),
+      );
+      const scooter = await owner.add('vehicle', { type: 'bike', make: 'Ather', model: '450X', fuelType: 'electric' });
+      const order = async (filters) =>
+        (await everyPage({ ...query, ...filters, sort: 'priceLow' })).map(({ name }) => name.split(' ')[0]).join(' ');
+
+      for (const limit of [1, 2, 3, 20])
+        expect(await order({ vehicleId: scooter.id, limit })).toBe('Seat Brake Lamp Silencer Remap');
+      expect(await order({ vehicleType: 'bike', fuelType: 'petrol' })).toBe('Silencer Seat Remap Brake Lamp');
+
+      const sheet = 'Name,Category,Lowest price,Highest price,Needs engine\nRemap part,,,,no';
+      await staff.post('/staff/mods/import?reason=Motor').type('text/csv').send(sheet).expect(200);
+      expect(await order({ vehicleType: 'bike', fuelType: 'electric' })).toBe('Seat Remap Brake Lamp Silencer');
+    },
+  );
+
   test.each([
     'category=horns',
     'make=Tata',
@@ -156,6 +187,21 @@ describe('the wishlist', () => {
     expect(await wishesOf(staff)).toMatchObject([{ vehicleId: null }]);
     await owner.delete(`/vehicles/${car.id}`).expect(204);
     expect(await wishesOf(owner)).toMatchObject([{ modId: mod.id, vehicleId: null }]);
+  });
+
+  test('holds one mod for two vehicles, and gives up either alone', async () => {
+    const path = `/wishlist/${(await addMod(staff)).id}`;
+    const car = await owner.add('vehicle');
+    const bike = await owner.add('vehicle', { type: 'bike' });
+    const vehicleIds = async () => (await wishesOf(owner)).map(({ vehicleId }) => vehicleId).sort();
+    for (const vehicleId of [null, car.id, bike.id, null]) await owner.put(path, { vehicleId }).expect(204);
+    expect(await vehicleIds()).toEqual([car.id, bike.id].sort());
+
+    await owner.delete(`${path}?vehicleId=${car.id}`).expect(204);
+    expect(await vehicleIds()).toEqual([bike.id]);
+    await owner.put(path, { vehicleId: car.id });
+    await owner.delete(`/vehicles/${bike.id}`).expect(204);
+    expect(await vehicleIds()).toEqual([car.id]);
   });
 
   test('keeps a retired mod, without its links', async () => {

@@ -14,18 +14,25 @@ const ORDERS = {
 };
 const COLUMNS = raw(MOD_COLUMNS.map((column) => `"${column}"`).join());
 
-export const modPaging = keyPaging({ createdAt: moment, priceMinInr: z.number(), priceMaxInr: z.number(), id });
+export const modPaging = keyPaging({
+  createdAt: moment,
+  priceMinInr: z.number(),
+  priceMaxInr: z.number(),
+  isEnginePart: z.boolean().optional(),
+  id,
+});
 
-async function vehicleToFit(ctx, user, { vehicleId, vehicleType, make, model }) {
-  if (!vehicleId) return vehicleType && { type: vehicleType, make, model };
+async function vehicleToFit(ctx, user, { vehicleId, vehicleType, make, model, fuelType }) {
+  if (!vehicleId) return vehicleType && { type: vehicleType, make, model, fuelType };
   return readableRecord(ctx.db, user, 'vehicle', vehicleId);
 }
 
-async function findMods(ctx, { category, budgetMin, budgetMax, q, sort, cursor, limit }, vehicle) {
+async function findMods(ctx, { category, budgetMin, budgetMax, isEnginePart, q, sort, cursor, limit }, vehicle) {
   const { column, direction } = ORDERS[sort];
   const pageFrom = (after) => pageBy(ownColumns([column, 'id']), { cursor: after, limit }, direction);
   const keys = vehicle && sql`${vehicleFitKeys(vehicle)}::text[]`;
   const filtered = sql`
+    ${andIf(isEnginePart !== undefined, sql`"isEnginePart" = ${isEnginePart}`)}
     ${andIf(category, sql`"category" = ${category}`)} ${andIf(budgetMin, sql`"priceMaxInr" >= ${budgetMin}`)}
     ${andIf(budgetMax !== undefined, sql`"priceMinInr" <= ${budgetMax}`)} ${pageFrom(cursor)}`;
   const modsWhere = (condition) => sql`SELECT ${COLUMNS} FROM "Mod" WHERE ${condition}`;
@@ -47,6 +54,16 @@ async function findMods(ctx, { category, budgetMin, budgetMax, q, sort, cursor, 
   return runSql(ctx.db, modsWhere(sql`"id" = ANY (ARRAY(SELECT "id" FROM (${chosen}) AS chosen)) ${pageFrom()}`));
 }
 
+/** Two lists, one after the other. The cursor says which of them it is in. */
+async function findWithEnginePartsLast(ctx, filters, vehicle) {
+  const find = (isEnginePart, cursor) => findMods(ctx, { ...filters, isEnginePart, cursor }, vehicle);
+  if (filters.cursor?.isEnginePart) return find(true, filters.cursor);
+  const others = await find(false, filters.cursor);
+  return others.length > filters.limit ? others : [...others, ...(await find(true))];
+}
+
 export async function browseMods(ctx, user, filters) {
-  return modPaging.page(await findMods(ctx, filters, await vehicleToFit(ctx, user, filters)), filters);
+  const vehicle = await vehicleToFit(ctx, user, filters);
+  const find = vehicle?.fuelType === 'electric' ? findWithEnginePartsLast : findMods;
+  return modPaging.page(await find(ctx, filters, vehicle), filters);
 }
