@@ -15,8 +15,8 @@ const STYLE = `
   .text { font-size: 18px; white-space: pre-wrap }
   .photos { display: grid; grid-template-columns: 1fr 1fr; gap: 8px }
   .photos img { width: 100%; height: auto; max-height: 80vh; border-radius: 14px; background: var(--line); object-fit: cover }
-  .photos a:first-child { grid-column: span 2 }
-  .photos a + a img { aspect-ratio: 1 }
+  .wide { grid-column: span 2 }
+  .square img { aspect-ratio: 1 }
   .story { padding: 16px; border-radius: 14px; background: ${BRAND.ink}; color: ${BRAND.cream};
     outline: 1.5px solid var(--line); --quiet: #a9adb6 }
   .story strong { display: block; font-size: 34px; line-height: 1.3 }
@@ -59,9 +59,11 @@ function storyCard(t, story) {
 function gallery(t, photos, path) {
   const tiles = photos.map(({ id, width, height }, index) => {
     const url = `${path}/photos/${id}`;
-    const source = index ? `src="${url}?size=thumb" loading="lazy"` : `src="${url}"`;
+    // The rest go in pairs, so one that is left over takes a whole row too.
+    const isWide = index === 0 || (index === photos.length - 1 && index % 2 === 1);
+    const source = `src="${url}?size=${isWide ? 'display' : 'thumb'}" loading="${index ? 'lazy' : 'eager'}"`;
     const alt = t('postLinks:page.photo', { number: index + 1 });
-    return `<a href="${url}"><img ${source} width="${width}" height="${height}" alt="${alt}"></a>`;
+    return `<a href="${url}" class="${isWide ? 'wide' : 'square'}"><img ${source} width="${width}" height="${height}" alt="${alt}"></a>`;
   });
   return `<div class="photos">${tiles.join('')}</div>`;
 }
