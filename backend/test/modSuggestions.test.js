@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { itemsOf } from '../../test/support/community.js';
 import { addMod, modFields, STAFF, SUGGESTION, suggestMod } from '../../test/support/mods.js';
 import { addPhoto } from '../../test/support/photos.js';
+import { share } from '../../test/support/sharing.js';
 import { useServer } from '../../test/support/useServer.js';
 
 const server = useServer();
@@ -85,4 +86,17 @@ test.each(
   expect([build.photoIds, build.costInr]).toEqual([[], undefined]);
   await hide(car, reader);
   expect(await itemsOf(reader, `/mods/${modId}/builds`)).toEqual([]);
+});
+
+test("a member's entry is linked and their wish names the shared car, but neither is made public", async () => {
+  const { id: vehicleId } = await owner.add('vehicle', { isPublic: true });
+  const member = await share(owner, vehicleId, await server.signUp());
+  const entry = await member.add('buildEntry', { vehicleId });
+  const suggestion = await suggestMod(member, { buildEntryId: entry.id });
+  const { id: modId } = (await decide(suggestion, 'approve', modFields()).expect(201)).body;
+  await member.put(`/wishlist/${modId}`, { vehicleId }).expect(204);
+
+  expect(await itemsOf(owner, '/build-entries')).toMatchObject([{ modId }]);
+  expect(await itemsOf(member, '/wishlist')).toMatchObject([{ vehicleId }]);
+  expect(await itemsOf(staff, `/mods/${modId}/builds`)).toEqual([]);
 });

@@ -12,7 +12,7 @@ import {
   join,
   report,
 } from '../../test/support/community.js';
-import { addMod, STAFF } from '../../test/support/mods.js';
+import { addMod, STAFF, suggestMod } from '../../test/support/mods.js';
 import { addPapers } from '../../test/support/papers.js';
 import { addPhoto, storedFiles } from '../../test/support/photos.js';
 import { share } from '../../test/support/sharing.js';
@@ -70,6 +70,7 @@ async function fillGarage(person) {
   await person.delete(`/photos/${(await addPhoto(person)).id}`).expect(204);
   await person.patch('/me', { avatarPhotoId: photoId, shareAvatar: true }).expect(200);
   await person.put(`/wishlist/${(await addMod(person)).id}`, { vehicleId });
+  await suggestMod(person, { name: NAME });
   const receipt = server.store.receiptFor(NAME, new Date(Date.now() + 30 * DAY_MS));
   await person.post('/me/purchases', { receipt }).expect(200);
   return { vehicleId, tripId, photoIds: [photoId] };
@@ -82,6 +83,7 @@ async function fillCommunity(person, friend, shared) {
   await addCommunity(person, { name: `Only ${NAME}` });
   await join(friend, community);
   const post = await addPost(person, { kind: 'tripStory', text: NAME, communityId: community.id, ...shared });
+  await person.post(`/posts/${post.id}/link`).expect(201);
   const friendsPost = await addPost(friend, { communityId: community.id });
   const comment = await addComment(person, friendsPost, NAME);
   for (const one of [post, friendsPost]) {

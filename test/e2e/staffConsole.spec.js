@@ -162,7 +162,7 @@ test.describe('staff', () => {
       .expect(200);
 
     const catalogue = ['', '/import', '/new', `/${mod.id}`].map((path) => `catalogue${path}`);
-    for (const path of ['', 'users', 'deletions', 'log', 'prices', 'missing', ...catalogue, 'reports']) {
+    for (const path of ['', 'users', 'deletions', 'log', 'suggestions', 'prices', 'missing', ...catalogue, 'reports']) {
       await desk.goto(`${server.url}/console/${path}`, { waitUntil: 'networkidle' });
       await desk.getByRole('main').waitFor();
       expect.soft(await accessibilityFaults(desk), path).toEqual([]);

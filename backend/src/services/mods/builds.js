@@ -2,7 +2,7 @@ import { runSql } from '../../database.js';
 import { buildLogPaging } from '../community/showcase.js';
 import { isShownTo, isVehicleShownTo, pageBy, personOf, sharedPhotos, sql } from '../community/sql.js';
 
-/** The entries that fitted a mod, on public vehicles. Columns are named one by one, so that no cost slips out. */
+/** Owners' own entries for a mod, on public vehicles. Columns are named one by one, so that no cost slips out. */
 export async function listModBuilds(ctx, viewer, modId, query) {
   const rows = await runSql(
     ctx.db,
@@ -12,7 +12,7 @@ export async function listModBuilds(ctx, viewer, modId, query) {
       ${personOf(viewer, 'v."ownerId"')} AS "owner"
     FROM "BuildEntry" b JOIN "Vehicle" v ON v."id" = b."vehicleId"
     WHERE b."modId" = ${modId} AND ${isVehicleShownTo(viewer)} AND ${isShownTo(viewer, 'v."ownerId"')}
-      AND EXISTS (SELECT FROM "User" WHERE "id" = v."ownerId" AND "handle" IS NOT NULL)
+      AND b."loggedBy" = v."ownerId" AND EXISTS (SELECT FROM "User" WHERE "id" = v."ownerId" AND "handle" IS NOT NULL)
     ${pageBy({ date: 'b."date"', createdAt: 'b."createdAt"', id: 'b."id"' }, query)}`,
   );
   return buildLogPaging.page(rows, query);

@@ -9,6 +9,7 @@ import { newestPaging } from '../newestPaging.js';
 import { keyPaging } from '../paging.js';
 import { spend } from '../rateLimit.js';
 import { withOwnerLock } from '../records/applyChange.js';
+import { canRead, readerOf } from '../records/readers.js';
 import { insertMod, refuseTakenName } from './curate.js';
 import { findMod } from './present.js';
 
@@ -48,7 +49,7 @@ export async function listSuggestionQueue(ctx, staff, query) {
   return suggestionQueuePaging.page(rows, query);
 }
 
-/** Runs `work(suggestion, { db, apply })` on a suggestion that is still waiting, under its owner's lock. */
+/** Runs `work(suggestion, locked)` on a suggestion that is still waiting, under its owner's lock. */
 async function decide(ctx, id, work) {
   const found = await ctx.db.modSuggestion.findUnique({ where: { id } });
   if (!found) throw notFound('That suggestion');
@@ -61,15 +62,20 @@ async function decide(ctx, id, work) {
   });
 }
 
-/** The build entry that a suggestion came from is linked to its mod, unless the owner has linked another since. */
+/** Links the entry that a suggestion came from, if it is still the suggester's to change and has no mod yet. */
+async function linkBuildEntry({ db, owner, apply }, id, modId) {
+  const entry = await db.buildEntry.findFirst({ where: { id, loggedBy: owner.id, modId: null } });
+  if (!entry || !canRead(await readerOf(db, owner), 'buildEntry', entry)) return;
+  await apply({ ops: [{ type: 'buildEntry', id, set: { modId } }] });
+}
+
 const approveAs = (ctx, staff, id, reason, getMod) =>
-  decide(ctx, id, async ({ userId, buildEntryId }, { db, apply }) => {
+  decide(ctx, id, async ({ userId, buildEntryId }, locked) => {
+    const { db } = locked;
     const mod = await getMod(db);
     const modId = mod.id;
     await db.modSuggestion.update({ where: { id }, data: { status: 'approved', modId } });
-    if (buildEntryId && (await db.buildEntry.count({ where: { id: buildEntryId, ownerId: userId, modId: null } }))) {
-      await apply({ ops: [{ type: 'buildEntry', id: buildEntryId, set: { modId } }] });
-    }
+    if (buildEntryId) await linkBuildEntry(locked, buildEntryId, modId);
     await logAction(db, { actorId: staff.id, action: 'approveSuggestion', targetType: 'mod', targetId: modId, reason });
     const details = { name: mod.name, modId };
     await addActivity(db, { userId, kind: 'modApproved', createdAt: ctx.clock.now(), details });

@@ -2,6 +2,7 @@
 import { isWishFor, MAX_WISHLIST_ITEMS } from '@pahiya/core/mods';
 import { transaction } from '../../database.js';
 import { conflict } from '../../errors.js';
+import { canRead, readerOf } from '../records/readers.js';
 import { lockRow } from '../sql.js';
 import { findMod, forOwners, MOD_SELECT } from './present.js';
 
@@ -12,12 +13,14 @@ export async function listWishlist({ db }, user) {
   return { items: items.map((item) => ({ ...item, mod: mods.get(item.modId) })), nextCursor: null };
 }
 
-export const addToWishlist = (ctx, { id: userId }, modId, { vehicleId }) =>
+export const addToWishlist = (ctx, user, modId, { vehicleId }) =>
   transaction(ctx, async (db) => {
+    const userId = user.id;
     await findMod({ db }, modId);
     await lockRow(db, 'User', userId);
     // A vehicle that has not synced yet is no reason to lose the wish.
-    const vehicle = vehicleId && (await db.vehicle.findFirst({ where: { id: vehicleId, ownerId: userId } }));
+    const named = vehicleId && (await db.vehicle.findUnique({ where: { id: vehicleId } }));
+    const vehicle = named && canRead(await readerOf(db, user), 'vehicle', named) ? named : null;
     const wishes = await db.wishlistItem.findMany({ where: { userId, modId } });
     const same = wishes.find((wish) => isWishFor(wish, vehicle?.id));
     if (same) return db.wishlistItem.updateMany({ where: { id: same.id }, data: { vehicleId: vehicle?.id } });

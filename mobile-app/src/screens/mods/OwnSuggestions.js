@@ -1,4 +1,5 @@
 import { newestFirst } from '@pahiya/core/dates';
+import { isLoggedBy } from '@pahiya/core/records';
 import { useNavigation } from '@react-navigation/native';
 import Hammer from 'lucide-react-native/icons/hammer';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
 import SectionTitle from '../../components/SectionTitle';
 import usePagedList from '../../hooks/community/usePagedList';
+import { useUser } from '../../hooks/useAccount';
 import { useRecords } from '../../hooks/useRecords';
 import { CATEGORY_ICONS } from './categoryIcons';
 import SectionEnd from './SectionEnd';
@@ -17,8 +19,10 @@ const TONES = { waiting: 'due', approved: 'good', declined: 'quiet' };
 export default function OwnSuggestions() {
   const { t } = useTranslation('mods');
   const navigation = useNavigation();
+  const user = useUser();
   const suggestions = usePagedList('modSuggestions', '/mod-suggestions', null, { staleTime: 0 });
   const entries = useRecords('buildEntry')
+    .filter((entry) => isLoggedBy(entry, user.id))
     .filter(({ id, modId }) => !modId && !suggestions.items.some(({ buildEntryId }) => buildEntryId === id))
     .sort(newestFirst)
     .slice(0, MOST_ENTRIES);
