@@ -20,6 +20,13 @@ export const tourOf = (ids) => ({
   TripDetail: `trips/${ids.trip}`,
   TripSummary: `trips/${ids.trip}/summary`,
   TripForm: `trips/${ids.trip}/edit`,
+  TrimTrip: `trips/${ids.trip}/trim`,
+  NewPlace: `trips/${ids.trip}/new-place`,
+  TripBillForm: `trip-bill?tripId=${ids.trip}`,
+  ImportTrip: 'import-trip',
+  Tour: `tours/${ids.tour}`,
+  TourForm: `tour-form?id=${ids.tour}`,
+  ShareCard: `share-card?tourId=${ids.tour}`,
   SavedPlaces: 'places',
   PlaceForm: `places/${ids.savedPlace}`,
 
