@@ -12,6 +12,9 @@ const EDITORS = {
   maintenanceEvent: 'MaintenanceForm',
   reminder: 'ReminderForm',
   buildEntry: 'BuildEntryForm',
+  earning: 'EarningForm',
+  fixedPayment: 'ExpenseForm',
+  repeatingCost: 'RepeatingCostForm',
 };
 
 /** Fix, retry or discard a refused change. The fix on offer depends on why it was refused. */
