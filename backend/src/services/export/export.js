@@ -54,7 +54,9 @@ function vehicleNames(vehicles) {
 }
 
 async function* csvFiles(ctx, ownerId) {
-  const names = vehicleNames((await Array.fromAsync(recordPages(ctx, ownerId, 'vehicle'))).flat().reverse());
+  const vehicles = [];
+  for await (const page of recordPages(ctx, ownerId, 'vehicle')) vehicles.push(...page);
+  const names = vehicleNames(vehicles.reverse());
   async function* linesOf({ type, header, rowOf }) {
     yield writeSheet([header]);
     for await (const records of recordPages(ctx, ownerId, type)) {
