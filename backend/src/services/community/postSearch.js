@@ -28,6 +28,8 @@ async function findPostKeys(db, viewer, matches, { communityId, ...query }) {
       sql`SELECT DISTINCT ON (e."createdAt", e."postId") e."createdAt", e."postId" AS "id"
       FROM (${entries} ORDER BY e."createdAt" DESC, e."postId" DESC OFFSET 0) e
       WHERE ${isEntryFindableBy(viewer)} ${pageBy(KEYS, query)}`,
+      // A plan made for the average community would sort all of a large one.
+      { prepare: !communityId },
     );
   const newest = await pageOf(sql`
     SELECT ${ENTRY} FROM (
@@ -35,7 +37,7 @@ async function findPostKeys(db, viewer, matches, { communityId, ...query }) {
       WHERE true ${inCommunity} ${pageBy(KEYS, { ...query, limit: NEWEST_ENTRIES })}
     ) e WHERE ${matches}`);
   if (newest.length > query.limit) return newest;
-  // As the index of words has it. Asked plainly, PostgreSQL would read all of a large community.
+  // The index of words has exactly this expression.
   const inIndex = andIf(communityId, sql`ARRAY[e."communityId"] @> ARRAY[${communityId}::uuid]`);
   return pageOf(
     sql`SELECT ${ENTRY} FROM (SELECT ${ENTRY} FROM "SearchEntry" e WHERE ${matches} ${inIndex} OFFSET 0) e`,
