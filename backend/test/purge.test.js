@@ -90,6 +90,7 @@ async function fillCommunity(person, friend, shared) {
     await addComment(friend, one);
     await Promise.all([person, friend].map((fan) => fan.post(`/posts/${one.id}/likes`)));
   }
+  await person.put(`/posts/${friendsPost.id}/mute`).expect(204);
   await Promise.all([follow(person, friend), follow(friend, person)]);
   await Promise.all([person.post(`/users/${blocked.id}/blocks`), blocker.post(`/users/${person.id}/blocks`)]);
 
