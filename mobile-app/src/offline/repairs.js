@@ -43,7 +43,8 @@ const opsAfter = ({ order }, changes) => changes.flatMap((change) => (change.ord
 
 /** What its owner went on to delete, in one of the `later` changes, is no longer wanted, and nor is its refusal. */
 export function afterDeleting(later, changes, serverTables) {
-  const deletions = later.map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete) }));
+  // A refused deletion may never happen, and its record may be in use again.
+  const deletions = later.map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete && !change.error) }));
   if (!deletions.some(({ ops }) => ops.length)) return [];
   const find = lastKnownIn(
     changes.map((change) => (isAboutLiveRecord(change) ? { ...change, ops: [] } : change)),

@@ -3,7 +3,7 @@ import { derivedId, isOwnedBy, mayApply } from '@pahiya/core/records';
 import { edit, erase, make } from '../../support/ops.js';
 
 const DELETABLE =
-  'expense expense maintenanceEvent buildEntry reminder trip savedPlace tripBill tour photo album reading paper paperCopy licence earning'.split(
+  'expense expense maintenanceEvent buildEntry reminder trip savedPlace tripBill tour photo album reading paper paperCopy licence earning fixedPayment repeatingCost paymentChange ownership'.split(
     ' ',
   );
 
@@ -75,7 +75,15 @@ function anyEdit(device, { pick, below, chance }) {
     () => [make('expense', { vehicleId, date, amountInr: amount(), tripId: any('trip')?.id })],
     () => Array.from({ length: chance(0.02) ? 100 : 2 }, () => make('expense', { vehicleId, date, note: words() })),
     () => [make('trip', { vehicleId, distanceKm: below(300), title: secret(), route: secret() })],
-    () => [make('earning', { vehicleId, date, amountInr: amount(), note: secret() })],
+    pick([
+      () => [make('earning', { vehicleId, date, amountInr: amount(), note: secret() })],
+      () => [make(pick(['fixedPayment', 'repeatingCost']), { vehicleId, amountInr: amount(), note: secret() })],
+      on('repeatingCost', ({ id }) => [
+        make('paymentChange', { repeatingCostId: id, date, kind: 'once', amountInr: amount() }),
+      ]),
+      () => [make('ownership', { vehicleId, purchaseInr: unique() })],
+      change(pick(['earning', 'repeatingCost', 'fixedPayment']), () => ({ amountInr: amount() })),
+    ]),
     change(
       'trip',
       () => ({ notes: secret() }),

@@ -70,6 +70,19 @@ describe('a deletion that is in question', () => {
     expect([statuses(one), one.records('expense')]).toMatchObject([['wouldDelete'], [{ amountInr: 3000 }]]);
   });
 
+  test('does not take an entry that is moved to its vehicle afterwards', async () => {
+    const phones = await overLimit(await twoPhones(server));
+    const { one, owner, car, vehicleId, third } = phones;
+    const toll = make('expense', { vehicleId: third.id, amountInr: 85 });
+    await owner.add('reminder', { vehicleId });
+    await saveEach(one, toll, erase(car));
+    await syncAll(one);
+    await saveEach(one, edit(toll, { vehicleId }));
+    await syncAll(one);
+    await upgrade(phones);
+    expect([statuses(one), one.records('expense')]).toMatchObject([['wouldDelete'], [{ vehicleId, amountInr: 85 }]]);
+  });
+
   test('needs no answer once the vehicle is deleted elsewhere', async () => {
     const { one, owner, vehicleId } = await asked();
     await owner.delete(`/vehicles/${vehicleId}`);

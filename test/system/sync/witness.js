@@ -1,20 +1,23 @@
 // Judges sync by what people saved and what they had before them, with none of the product's own rules.
 // A fact is one line such as "<id> note=Khalapur plaza".
 
-const TYPED = 'vehicleId date amountInr costInr note notes title name workshop variant odometerKm number issuer'.split(
-  ' ',
-);
+const TYPED =
+  'vehicleId date amountInr costInr note notes title name workshop variant odometerKm number issuer purchaseInr'.split(
+    ' ',
+  );
 const PARENTS = {
   expense: ['vehicleId', 'maintenanceId', 'buildEntryId'],
   savedPlace: ['tripId'],
   tripBill: ['tripId'],
   paperCopy: ['vehicleId', 'paperId'],
+  paymentChange: ['repeatingCostId'],
   album: [],
   tour: [],
 };
 const BILL_FIELDS = ['amountInr', 'costInr', 'date', 'vehicleId'];
 
 const parentsIn = (type, fields = {}) => (PARENTS[type] ?? ['vehicleId']).flatMap((name) => fields[name] ?? []);
+const sourceOf = (type, fields = {}) => type === 'expense' && (fields.maintenanceId ?? fields.buildEntryId);
 const idOf = (fact) => fact.slice(0, 36);
 const sameField = (name) => (name === 'costInr' ? 'amountInr' : name);
 
@@ -37,7 +40,10 @@ function factsOf(type, id, fields) {
 
 function factsIn({ type, id, set, suggested = [] }) {
   if (!set) return [`${id} deleted`];
-  const typed = Object.fromEntries(Object.entries(set).filter(([name]) => !suggested.includes(name)));
+  // A new bill's amount and vehicle were typed, on its service.
+  const isTyped = (name) =>
+    !suggested.includes(name) || (sourceOf(type, set) && ['amountInr', 'vehicleId'].includes(name));
+  const typed = Object.fromEntries(Object.entries(set).filter(([name]) => isTyped(name)));
   return [
     ...factsOf(type, id, typed),
     ...(type === 'vehicle' && typed.odometerKm ? [`${id} read=${set.odometerKm}`] : []),
@@ -169,7 +175,7 @@ export function createWitness(trace) {
       const meant = ops.flatMap(factsIn).filter((fact) => appeared.includes(fact) || deleted.includes(idOf(fact)));
       for (const { type, id, set } of opsOnlyIn(after, before)) {
         parentsIn(type, set).forEach((parent) => addParent(id, parent));
-        const sourceId = type === 'expense' && (set?.maintenanceId ?? set?.buildEntryId);
+        const sourceId = sourceOf(type, set);
         if (!sourceId) continue;
         otherHalves.set(id, { id: sourceId, amountField: 'costInr' });
         otherHalves.set(sourceId, { id, amountField: 'amountInr' });

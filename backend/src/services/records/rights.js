@@ -1,5 +1,6 @@
 // What a change may do to a shared vehicle's records, and whose they are afterwards.
 import {
+  idsIn,
   isDerivedId,
   isSameValue,
   isServerMade,
@@ -22,7 +23,8 @@ function opsInEffect({ type, written, deleted }, tables) {
   const { fields, links } = RECORD_TYPES[type];
   const edits = written.flatMap((record) => {
     const before = tables[type].get(record.id);
-    const isClearedLink = (name) => record[name] === null && links.some(({ field }) => field === name);
+    const isClearedLink = (name) =>
+      links.some(({ field }) => field === name) && idsIn(record[name]).every((id) => idsIn(before[name]).includes(id));
     const isEdited = (name) => before && !isSameValue(before[name], record[name]) && !isClearedLink(name);
     const set = Object.keys(fields).flatMap((name) => (isEdited(name) ? [[name, record[name]]] : []));
     return set.length ? [{ type, id: record.id, set: Object.fromEntries(set) }] : [];

@@ -85,6 +85,17 @@ export async function beginMembership(locked, vehicle, userId) {
   await setVisibility(db, { vehicleId: vehicle.id, userId }, { revoked: false });
 }
 
+/** More is about to move to a past vehicle, so whoever deletes it without having heard of that must be asked. */
+async function markAsEdited(db, { id, ownerId }) {
+  await renumber(db, ownerId, sql`SELECT ${id}::uuid, 'vehicle', 0`, { revoked: false });
+  await runSql(
+    db,
+    sql`UPDATE "RecordVersion"
+      SET "edits" = jsonb_build_array('{"devices": [], "fields": ["soldOn"]}' || jsonb_build_object('counter', "counter")) || "edits"
+      WHERE "id" = ${id} AND "ownerId" = ${ownerId}`,
+  );
+}
+
 async function makePastVehicle(locked, { vehicleId, userId }, today) {
   const { db } = locked;
   const [vehicle] = await findRecords(db, 'vehicle', [vehicleId]);
@@ -92,6 +103,7 @@ async function makePastVehicle(locked, { vehicleId, userId }, today) {
   const [past] = await findRecords(db, 'vehicle', [op.id]);
   if (past?.ownerId === userId) {
     if (past.soldOn) await applyAsServer(locked, userId, [{ type: 'vehicle', id: past.id, set: { soldOn: today } }]);
+    await markAsEdited(db, past);
     return past;
   }
   // Others can work the id out, and must not gain someone's journal by taking it first.
