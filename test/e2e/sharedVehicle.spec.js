@@ -102,6 +102,8 @@ test('someone with no account joins by a link, settles a doubled fill, and is re
   const guest = await anotherPhone();
   await signIn(guest, server, { email: 'meera@pahiya.example' }, `join?code=${code}`);
   await field(guest, 'Your name').fill('Meera');
+  await field(guest, 'City or town').fill('pun');
+  await button(guest, 'Pune, Maharashtra').click();
   await guest.getByRole('switch').click();
   await button(guest, 'Continue').click();
   await expect(text(guest, /Tolls and their plazas/)).toBeVisible();

@@ -1,5 +1,5 @@
 // An unsent change may be about records that no screen shows any more: deleted by itself, or on another phone.
-import { isSharedType, linksSetBy, ownFields, RECORD_TYPES, withoutIds } from '@pahiya/core/records';
+import { idsIn, isSharedType, linksSetBy, ownFields, RECORD_TYPES, withoutIds } from '@pahiya/core/records';
 
 /** Gives `find(type, id)`: a record as this device last knew it, unsent edits included, even if it has been deleted. */
 export function lastKnownIn(changes, serverTables) {
@@ -14,11 +14,13 @@ export function lastKnownIn(changes, serverTables) {
   };
 }
 
-/** The fields with which to make a record again. No one can set a link to another person's photo or trip. */
-export function fieldsToResend(type, record, tables) {
+/** A record's fields to send again. No one can link to another's photo or trip, unless the `stored` record does. */
+export function fieldsToResend(type, record, tables, stored = {}) {
   const set = ownFields(type, record);
   const privateLinks = linksSetBy({ type, set }).filter(({ to }) => record.loggedBy !== undefined && !isSharedType(to));
-  for (const { field, to } of privateLinks) set[field] = withoutIds(set[field], (id) => !tables[to]?.has(id));
+  for (const { field, to } of privateLinks) {
+    set[field] = withoutIds(set[field], (id) => !tables[to]?.has(id) && !idsIn(stored[field]).includes(id));
+  }
   return set;
 }
 

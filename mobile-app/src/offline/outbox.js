@@ -60,7 +60,7 @@ export const isConflict = ({ error }) => error?.code === 'conflict';
 export const isAboutLiveRecord = (change) => isConflict(change) && change.error.kind !== 'deletedElsewhere';
 
 /** Whether a change was refused because its records are not, or no longer, its author's to change. */
-export const isDenied = ({ error }) => ['forbidden', 'notShared'].includes(error?.code);
+export const isDenied = ({ error }) => error?.code === 'forbidden' || Boolean(error?.recordId);
 
 function opsShownOf(change) {
   const { ops, error } = change;

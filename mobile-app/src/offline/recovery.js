@@ -3,8 +3,9 @@ import {
   isOwnedBy,
   isRecordType,
   isServerMade,
+  isSharedType,
   linksSetBy,
-  ownFields,
+  peopleOf,
   pickFields,
   RECORD_TYPES,
   recordsOf,
@@ -33,8 +34,7 @@ function unknownFields(type, { id, ownerId, updatedAt, ...record }) {
 export function opsLostInRestore(copy, restored, { userId, isWhole }) {
   // Of another's vehicle, a person answers only for what they logged.
   const isMine = (type, record) =>
-    !isServerMade(type) &&
-    (isOwnedBy(record, userId) || (isLoggedBy(record, userId) && copy.vehicle?.has(record.vehicleId)));
+    !isServerMade(type) && (isOwnedBy(record, userId) || (type !== 'vehicle' && isLoggedBy(record, userId)));
   const onServer = new Map(restored.map((record) => [record.id, record]));
   const creations = [];
   const edits = [];
@@ -47,13 +47,14 @@ export function opsLostInRestore(copy, restored, { userId, isWhole }) {
     const isMissing = !onServer.has(id);
     let theirs = isMissing ? {} : onServer.get(id).data;
     if (!theirs || theirs.updatedAt >= record.updatedAt) return;
-    const edit = (ops, set) => Object.keys(set).length && ops.push({ type, id, set });
+    const edit = (ops, set) =>
+      Object.keys(set).length && ops.push({ type, id, set, was: pickFields(theirs, Object.keys(set)) });
     const unknown = unknownFields(type, record);
     if (isMissing && !isRecordType(type)) unknownCreations.push({ type, id, set: unknown, create: true });
     else edit(unknownEdits, differing(unknown, theirs));
     if (!isRecordType(type)) return;
 
-    const fields = fieldsToResend(type, record, copy);
+    const fields = fieldsToResend(type, record, copy, theirs);
     if (isMissing) {
       // An optional link may name a record that comes later, so it is set once all of them exist.
       const optional = linksSetBy({ type, set: fields }).filter(({ cascade }) => !cascade);
@@ -61,8 +62,7 @@ export function opsLostInRestore(copy, restored, { userId, isWhole }) {
       theirs = { ...fields, ...Object.fromEntries(optional.map(({ field }) => [field, defaults[field]])) };
       creations.push({ type, id, set: theirs, create: true, loggedBy: record.loggedBy });
     }
-    const lost = Object.keys(differing(ownFields(type, record), theirs));
-    edit(edits, differing(pickFields(fields, lost), theirs));
+    edit(edits, differing(fields, theirs));
   }
 
   for (const type of new Set([...Object.keys(RECORD_TYPES), ...Object.keys(copy)])) {
@@ -72,10 +72,12 @@ export function opsLostInRestore(copy, restored, { userId, isWhole }) {
     }
   }
 
-  // A record that the device must have heard of, yet lacks, was deleted after the backup.
+  // A record that the device must have heard of, yet lacks, was deleted after the backup. But an entry of
+  // a shared vehicle may only have been moved out of this account's sight.
+  const mayHaveMoved = (type, { vehicleId }) => isSharedType(type) && peopleOf(copy, vehicleId).length > 0;
   const deletions = restored
     .filter(({ type, id, data }) => isWhole && data?.updatedAt < heardUntil && !copy[type]?.has(id))
-    .filter(({ type, data }) => isMine(type, data))
+    .filter(({ type, data }) => isOwnedBy(data, userId) && !isServerMade(type) && !mayHaveMoved(type, data))
     .map(({ type, id }) => ({ type, id, delete: true }));
   const findOnServer = (type, id) => onServer.get(id)?.data;
   const writtenSince = restored.filter(({ data }) => data?.updatedAt > heardUntil);

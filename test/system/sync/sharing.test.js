@@ -89,7 +89,10 @@ test('after a restore a member offers only what they logged, and neither a remov
   const { owner, member, asha, ravi, vehicleId } = await family(own);
   const driver = await share(owner, vehicleId, await own.signUp());
   const { code, id } = (await owner.post(`/vehicles/${vehicleId}/invites`)).body;
+  const bike = await owner.add('vehicle');
+  const moved = await member.add('expense', { vehicleId, amountInr: 3 });
   const restore = await backUp(own);
+  await owner.patch(`/expenses/${moved.id}`, { vehicleId: bike.id }).expect(200);
   await owner.delete(`/vehicles/${vehicleId}/members/${driver.id}`).expect(204);
   await owner.delete(`/vehicles/${vehicleId}/invites/${id}`).expect(204);
   await owner.add('expense', { vehicleId, amountInr: 1 });
@@ -105,6 +108,7 @@ test('after a restore a member offers only what they logged, and neither a remov
   const payers = ravi.records('expense').map(({ amountInr, loggedBy }) => [amountInr, loggedBy]);
   expect(Object.fromEntries(payers)).toEqual({ 1: owner.id, 2: member.id });
   expect(ravi.state().changes).toEqual([]);
+  expect(asha.state().tables.expense.get(moved.id)).toMatchObject({ vehicleId: bike.id });
 
   const phone = await createDevice(own).launch(driver);
   onTestFinished(phone.kill);

@@ -112,7 +112,7 @@ export function admitOps(ops, working, { circle, author, now }) {
   const stateOf = statesAfter(ops, working, { circle, author });
   const inState = (state) => ops.filter(({ type, id }) => stateOf(type, id) === state);
   const [stranger] = [...inState('foreign'), ...inState('absent').filter(({ set }) => set)];
-  if (stranger) throw notFound(`That ${stranger.type}`);
+  if (stranger) throw notFound(`That ${stranger.type}`, isSharedType(stranger.type) && { recordId: stranger.id });
   const [revoked] = inState('revoked');
   if (revoked) throw notShared(revoked.id);
   // An edit that had to wait may arrive after its own author has deleted the record.
