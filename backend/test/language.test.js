@@ -9,7 +9,11 @@ async function subjectOfCode(body) {
 }
 
 test('a sign-in in a language that the server lacks gets its code in English', async () => {
-  expect(await subjectOfCode({ email: 'tamil@pahiya.example', language: 'ta' })).toContain('sign-in code');
+  expect(await subjectOfCode({ email: 'french@pahiya.example', language: 'fr' })).toContain('sign-in code');
+});
+
+test('a sign-in in Tamil gets its code in Tamil', async () => {
+  expect(await subjectOfCode({ email: 'tamil@pahiya.example', language: 'ta-IN' })).toContain('பஹியா லாகின்');
 });
 
 test("mail comes in the account's language, unless the request names another", async () => {

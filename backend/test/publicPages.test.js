@@ -19,8 +19,9 @@ test.each(['/terms', '/privacy'])('%s names the operator, as text, and the griev
 
 test.each([
   ['', 'hi-IN,en;q=0.5', 'hi'],
-  ['', 'ta-IN', 'en'],
+  ['', 'fr', 'en'],
   ['?lang=en', 'hi', 'en'],
+  ['', 'ta-IN', 'ta'],
   ['?lang=fr', 'hi', 'hi'],
 ])('a page asked for as "%s" by a browser in %s is in %s', async (query, accepted, language) => {
   const { text } = await server.signedOut.get(`/delete-account${query}`).set('Accept-Language', accepted);

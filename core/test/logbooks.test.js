@@ -139,6 +139,12 @@ describe('a spreadsheet', () => {
     ['tolls beside the fuel', 'Date,Litres,Amount,Toll\n15/1/26,5,520,100', 'fuel 520,toll 100'],
     ['a rate and no amount', 'Date,Qty,₹/L\n15/1/26,5,104.5', 'fuel 522.5'],
     ['litres under the name of the fuel', 'Date,Petrol,Amount\n15/1/26,5,520', 'fuel 520'],
+    [
+      'Tamil',
+      'தேதி,விவரம்,தொகை\n15 ஜனவரி 2026,பெட்ரோல்,ரூ.500\nவெள்ளிக்கிழமை 16 ஜன 2026,அபராதம்,1000 ரூபாய்',
+      'fuel 500,fine 1000',
+    ],
+    ['Tamil columns of costs', 'தேதி,கேஸ்,டோல்\n15/1/26,300,20', 'fuel 300,toll 20'],
     ['Hindi', 'तारीख,विवरण,रकम\n१५/१/२०२६,पेट्रोल,५००\n16/1/2026,चालान,1000', 'fuel 500,fine 1000'],
     ["a driver's words", 'तारीख,विवरण,खर्चा\n15/1/26,गैस,300', 'fuel 300'],
     ['a column for gas', 'तारीख,गैस,पार्किंग\n15/1/26,300,20', 'fuel 300,parking 20'],

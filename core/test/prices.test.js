@@ -45,7 +45,7 @@ test.each([
   ['Goa,,petrol,,', 'The row has no price.'],
   ['Goa,,kerosene,70,', '"kerosene" is not a fuel'],
   ['Gondor,,petrol,100,', '"Gondor" is not a state'],
-  ['Delhi,دہلی,petrol,100,', 'in English or Hindi'],
+  ['Delhi,دہلی,petrol,100,', 'in English'],
   [',Aurangabad,petrol,100,', 'Give its state.'],
   ['Goa,,petrol,100,31/02/2026', 'is not a date'],
   ['Goa,,petrol,100,01/07/2027', 'is in the future'],

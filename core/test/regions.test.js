@@ -11,14 +11,24 @@ test.each([
   expect(Object.values(placeIn(language, { city, state }))).toEqual(shown);
 });
 
-test('every city that has a Hindi name is shown by it, and that leads back to the stored name', () => {
-  const isHindi = (name) => /\p{Script=Devanagari}/u.test(name);
-  for (const { name, state } of searchCities('', Infinity).filter(({ otherNames }) => otherNames.some(isHindi))) {
-    const shown = placeIn('hi', { city: name, state });
-    expect(shown.city).toSatisfy(isHindi);
+test.each([
+  ['hi', /\p{Script=Devanagari}/u],
+  ['ta', /\p{Script=Tamil}/u],
+])('every city that has a name in %s is shown by it, and that leads back to the stored name', (language, script) => {
+  const isLocal = (name) => script.test(name);
+  for (const { name, state } of searchCities('', Infinity).filter(({ otherNames }) => otherNames.some(isLocal))) {
+    const shown = placeIn(language, { city: name, state });
+    expect(shown.city).toSatisfy(isLocal);
     expect(findCity(shown.city, findState(shown.state).name)).toMatchObject({ name, state });
   }
 });
+
+test.each([
+  ['சென்னை', 'Chennai'],
+  ['கோவை', 'Coimbatore'],
+  ['திருச்சி', 'Tiruchirappalli'],
+  ['பெங்களூர்', 'Bengaluru'],
+])('%s finds %s', (typed, name) => expect(searchCities(typed)[0].name).toBe(name));
 
 test.each(['Gorakhpur', 'गोरखपुर'])('%s is the city in Uttar Pradesh before the village in Haryana', (name) => {
   expect(findCity(name).state).toBe('Uttar Pradesh');

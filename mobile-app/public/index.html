@@ -45,7 +45,10 @@
     </style>
   </head>
   <body>
-    <noscript>Pahiya needs JavaScript. <span lang="hi">पहिया के लिए JavaScript चालू करें।</span></noscript>
+    <noscript
+      >Pahiya needs JavaScript. <span lang="hi">पहिया के लिए JavaScript चालू करें।</span>
+      <span lang="ta">பஹியாவுக்கு JavaScript தேவை.</span></noscript
+    >
     <div id="root"></div>
   </body>
 </html>

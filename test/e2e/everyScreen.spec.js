@@ -6,7 +6,7 @@ import { demoIds } from '../support/demoIds.js';
 import { tourOf } from '../support/tour.js';
 import { expect, signIn, test } from './fixtures.js';
 
-const SMALL_DARK_HINDI = { viewport: { width: 320, height: 640 }, colorScheme: 'dark', locale: 'hi-IN' };
+const SMALL = { viewport: { width: 320, height: 640 } };
 const NO_SUCH_ID = '00000000-0000-4000-8000-000000000000';
 
 async function demoOwner({ ctx }) {
@@ -23,8 +23,9 @@ const newOwner = (hasVehicle) => async (server) => {
 
 const VISITS = {
   'full-light-390': [demoOwner],
-  'full-dark-hindi-320': [demoOwner, SMALL_DARK_HINDI],
-  'one-vehicle-light-320': [newOwner(true), { viewport: SMALL_DARK_HINDI.viewport }],
+  // Tamil runs longest, so it gets the fullest screens.
+  'full-dark-tamil-320': [demoOwner, { ...SMALL, colorScheme: 'dark', locale: 'ta-IN' }],
+  'one-vehicle-light-hindi-320': [newOwner(true), { ...SMALL, locale: 'hi-IN' }],
   'empty-dark-390': [newOwner(false), { colorScheme: 'dark' }],
 };
 
@@ -42,6 +43,20 @@ function layoutFaults() {
         (element.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(element)),
     )
     .map(({ textContent }) => textContent);
+}
+
+/** Runs in the page: words of an Indian script that are too wide for their box, and so break across lines. */
+function brokenWords() {
+  const texts = [...document.querySelectorAll('[dir=auto]')].flatMap(({ childNodes }) => [...childNodes]);
+  return texts.flatMap((node) =>
+    [...(node.data ?? '').matchAll(/[\u0900-\u0dff]+/g)].flatMap(({ 0: word, index }) => {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lines = new Set([...range.getClientRects()].filter(({ width }) => width).map(({ top }) => top));
+      return lines.size > 1 ? `${word} breaks in mid-word` : [];
+    }),
+  );
 }
 
 /** Gives a function that waits until the page has made no request for a moment. */
@@ -73,6 +88,7 @@ const faultsOn = async (page) => [
   ...(await accessibilityFaults(page)),
   ...(await smallTargets(page)),
   ...(await page.evaluate(layoutFaults)),
+  ...(await page.evaluate(brokenWords)),
 ];
 
 for (const [visit, [prepare, phone]] of Object.entries(VISITS)) {

@@ -21,6 +21,20 @@ test('onboarding scrolls to the terms that it needs, and Back from the first for
   await expect(button(page, 'Profile and settings')).toHaveText('R');
 });
 
+test('the first screen offers each language in its own script, and Tamil finds Chennai', async ({ page, server }) => {
+  const downloads = [];
+  page.on('request', (request) => downloads.push(...(/words-[a-z]+/.exec(request.url()) ?? [])));
+  await page.goto(`${server.url}/app/`);
+  await expect(button(page, 'हिन्दी')).toBeInViewport({ ratio: 1 });
+  await button(page, 'தமிழ்').click();
+  await expect(button(page, 'English')).toBeInViewport({ ratio: 1 });
+
+  await signIn(page, server, { email: 'murugan@pahiya.example' });
+  await field(page, 'ஊர்').fill('சென்னை');
+  await expect(button(page, 'சென்னை, தமிழ்நாடு')).toBeVisible();
+  expect(new Set(downloads)).toEqual(new Set(['words-ta']));
+});
+
 test("a title of one long word leaves the header's buttons in view", async ({ page, server, owner }) => {
   const { id } = await owner.add('album', { name: 'W'.repeat(32) });
   await signIn(page, server, owner, `albums/${id}`);

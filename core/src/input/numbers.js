@@ -22,6 +22,6 @@ export function readNumber(text) {
 export const readAmount = (text) =>
   readNumber(
     plainText(text)
-      .replace(/^(-?)\s*(₹|rs\.?|inr|रु\.?|रू\.?)\s*/i, '$1')
-      .replace(/(\/[-=]|₹|rs\.?|inr|rupees?|र[ुू]प(ये|ए|या)|रु\.?)$/i, ''),
+      .replace(/^(-?)\s*(₹|rs\.?|inr|रु\.?|रू\.?|ரூ\.?)\s*/i, '$1')
+      .replace(/(\/[-=]|₹|rs\.?|inr|rupees?|र[ुू]प(ये|ए|या)|रु\.?|ரூ(பாய்|\.)?)$/i, ''),
   );

@@ -6,7 +6,7 @@ import { isBlankCell, isTotalsRow, readCellNumber } from '../sheets/index.js';
 
 const LITRES_IN = { gallon: 3.785411784, ukGallon: 4.54609 };
 // "forgot" or a formula's #DIV/0! in place of a reading means that there is none.
-const NO_FIGURE = /^(#.*|[^\d०-९０-９]*)$/;
+const NO_FIGURE = /^(#.*|[^\d०-९௦-௯０-９]*)$/;
 const ONE_GROUP = /^[^\d,]*[1-9]\d{0,2},\d{3}\D*$/;
 const { fields } = RECORD_TYPES.expense;
 

@@ -8,24 +8,25 @@ export const ROW_KINDS = [...SPENDING_CATEGORIES, 'reading', 'earning', 'purchas
 
 const anyOf = (...patterns) => new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
 
-const VEHICLE = '(car|bike|scoot(er|y)|motor ?(cycle|bike)|vehicle|(two|four|[24]).?wheeler|gaa?di|गाड़ी|कार|बाइक)';
+const VEHICLE =
+  '(car|bike|scoot(er|y)|motor ?(cycle|bike)|vehicle|(two|four|[24]).?wheeler|gaa?di|गाड़ी|कार|बाइक|வண்டி|கார்(?!ட)|பைக்)';
 const PURCHASE = anyOf(
   new RegExp(`(price of|cost of|bought|purchased?( of)?|^new) (the |a |my )?(new |used )?(${VEHICLE}|auto)$`),
   new RegExp(`^${VEHICLE} (purchased?|price|bought|खरीद.?)( price)?$`),
   /purchase price|on.?road price|ex.?showroom/,
 );
 const RECHARGE =
-  /(tag|wallet).{0,20}(re-?charg|top.?up|load)|(re-?charg|top.?up|load|add).{0,30}(tag|wallet)|^recharge|रिचार्ज/i;
+  /(tag|wallet).{0,20}(re-?charg|top.?up|load)|(re-?charg|top.?up|load|add).{0,30}(tag|wallet)|^recharge|रिचार्ज|ரீசார்ஜ்/i;
 const REPAIR = anyOf(
   /\bservic(es?|ing|ed)\b|maint|repair|workshop|mechanic|labou?r|overhaul|punct[ue]r|\bdent(ing)?\b|welding|towing/,
-  /सर्विस|मरम्मत|मिस्त्री|पं(क्)?चर/,
+  /सर्विस|मरम्मत|मिस्त्री|पं(क्)?चर|சர்வீஸ்|ரிப்பேர்|பழுது|மெக்கானிக்|பஞ்சர்/,
 );
 const REPLACEMENT =
   /replac|\bchang(e|ed|ing)\b|\bfix|fitting|flush|bleed|adjust|inspect|check.?up|\bparts?\b|spare|बदल/i;
 const VEHICLE_PARTS = anyOf(
   /\bt[yi]res?\b|brake|clutch|engine\b|coolant|radiator|gear ?(box|oil)|suspension|shock|\bstruts?\b|steering|wiper|winds[hc]|bumper/,
   /spark ?plug|carbur|injector|alternator|silencer|muffler|align|wheels?\b|sprocket|axle|head ?l(ight|amp)|\bhorns?\b|\bmobil\b/,
-  /transmission|टायर|इंजन|ब्रेक|क्लच|मोबिल/,
+  /transmission|टायर|इंजन|ब्रेक|क्लच|मोबिल|டயர்|[இஎ]ன்ஜின்|பிரேக்|கிளட்ச்/,
 );
 const OTHER_PARTS = anyOf(
   /\boil\b|filter|\bbelt|\bchain\b|bearing|gasket|\bhose|\bpipe|valve|sensor|gauge|\bbulb|\bfuse|cable|mirror|fluid/,
@@ -33,11 +34,12 @@ const OTHER_PARTS = anyOf(
 );
 const FUEL_SELLERS =
   /indian ?oil|(bharat|hindustan) ?petroleum|\b(iocl?|hpcl|bpcl|nayara|jio.?bp)\b|(filling|service) st(atio)?n|^(hp|shell|essar)$/gi;
-const FUEL_WORD = /\b(re)?fuel|\bgas\b|\bfill(ed)?.?ups?\b|^fill(ed|ing)?$|full tank|tank full|ईंधन|तेल|गैस/i;
+const FUEL_WORD = /\b(re)?fuel|\bgas\b|\bfill(ed)?.?ups?\b|^fill(ed|ing)?$|full tank|tank full|ईंधन|तेल|गैस|எரிபொருள்|கேஸ்/i;
 // What people write around the name of a fuel when it is fuel that they bought.
 const ABOUT_A_FILL = anyOf(
   /\b(for|from|in|to|by|with|via)\b.*|\b(re)?(fuel|fill)\w*|petrol|diesel|cng|lpg|gas\w*|charg\w+|\bev\b|electricity/,
   /full|tank|top|\bup\b|pump|bunk|station|premium|regular|speed|power|shell|\bhp\b|\bl(trs?|it\w+)?\b|\brs\b|the/,
+  /பெட்ரோல்|டீசல்|சிஎன்ஜி|எரிபொருள்|கேஸ்|சார்ஜிங்|போட்ட(து|ேன்)/,
   /पेट्रोल|डीज़?ल|सीएनजी|ईंधन|तेल|गैस|(भर|डल)वाया|[\d\s.,:;()/₹@+-]/,
   new RegExp(VEHICLE),
 );
@@ -46,6 +48,7 @@ const HOUSEHOLD = anyOf(
   /\bhouse|\bhome\b(?! ?charg|$)|kitchen|cooking|\bmaid|laundry|society|family|school|tuition|education|medic|doctor|health(?! check)|pharma/,
   /cloth|toiletr|\b(taxi|cab|bus|metro|pets?)\b|apparel|shopping|beauty|salon|\bgift|movie|entertain|subscription|netflix|\b(mobile|phone)(?! (hold|mount|charger))|internet|broadband/,
   /(electric\w*|water|gas|power) bill|(gas|lpg) cylinder$|utilit|(life|term) (insur|plan)|\blic\b|\btrain\b|flight|hotel|खाना|राशन|सब्ज|दूध|दवा|घर/,
+  /சாப்பாடு|உணவு|மளிகை|காய்கறி|மருந்து|வீடு|வீட்டு(?! சார்ஜ)|சமையல்/,
 );
 
 // The first match wins. Work comes before what it was done on or with: a "fuel pump repair" is no fill, and a
@@ -56,41 +59,44 @@ const MEANINGS = [
   [RECHARGE, { reason: 'recharge' }],
   [/refund|cash ?back|reimburs|revers(al|ed)|claim (received|settle)/i, { reason: 'income' }],
   [
-    /\bfines?\b(?! tun)|chall?an|penalty|(speeding|traffic) ticket|^tickets?$|चालान|जुर्माना|multa|штраф/i,
+    /\bfines?\b(?! tun)|chall?an|penalty|(speeding|traffic) ticket|^tickets?$|चालान|जुर्माना|அபராதம்|ஃபைன்|multa|штраф/i,
     { kind: 'fine' },
   ],
-  [/parking(?! (brake|light|sensor|cam))|पार्किंग|estaciona|parcheggio|парковк/i, { kind: 'parking' }],
-  [/\btolls?\b|toll ?(plaza|gate|way)|fast ?t?ag|\bnetc\b|टोल|ped[aá]g|peaje|péage|\bmaut/i, { kind: 'toll' }],
+  [/parking(?! (brake|light|sensor|cam))|पार्किंग|பார்க்கிங்|estaciona|parcheggio|парковк/i, { kind: 'parking' }],
+  [/\btolls?\b|toll ?(plaza|gate|way)|fast ?t?ag|\bnetc\b|टोल|டோல்|சுங்க|ped[aá]g|peaje|péage|\bmaut/i, { kind: 'toll' }],
   [/(wash(ing)?|cleaning) service/i, { kind: 'washing' }],
   [REPAIR, { kind: 'service' }],
-  [/insur|बीमा|seguro|assicura|assurance|versicherung|страхов/i, { kind: 'insurance' }],
+  [/insur|बीमा|இன்[சஷ]ூரன்ஸ்|காப்பீடு|seguro|assicura|assurance|versicherung|страхов/i, { kind: 'insurance' }],
   [/\bpuc\b|pollution|\btax\b|registration|\brto\b|permit|fitness|licen[cs]e/i, { kind: 'papers' }],
-  [/\bemi\b|\bloan\b|किस्त/i, { kind: 'emi' }],
-  [/\brent\b/i, { kind: 'rent' }],
+  [/\bemi\b|\bloan\b|किस्त|தவணை/i, { kind: 'emi' }],
+  [/\brent\b|வாடகை/i, { kind: 'rent' }],
   [
     /accessor|\bmods?\b|modif|tuning|(seat|body) cover|(cng|lpg) kit|dash ?cam|stereo|speaker|alloy|\bmats?\b|guard\b|helmet|acess[oó]rio|тюнинг/i,
     { kind: 'mod' },
   ],
-  [/\b(car)?wash(ing|ed|es)?\b|detailing|polish|^(\w+ )?cleaning$|धुलाई|वॉश|lava[gd-]|мойка/i, { kind: 'washing' }],
+  [/\b(car)?wash(ing|ed|es)?\b|detailing|polish|^(\w+ )?cleaning$|धुलाई|वॉश|வாஷ்|lava[gd-]|мойка/i, { kind: 'washing' }],
   [anyOf(REPLACEMENT, VEHICLE_PARTS, OTHER_PARTS), { kind: 'service' }],
   [{ test: (text) => jobsNamedIn(text).length > 0 }, { kind: 'service' }],
   [{ test: (text) => FUEL_WORD.test(text) || Boolean(readCellFuel(text)) }, { kind: 'fuel' }],
-  [/earning|^earned|\bfares?\b|\b(uber|ola|rapido)\b|sa[vw]aa?ri|kama+i|कमाई|सवारी|आमदनी/i, { kind: 'earning' }],
-  [/salary|income|bonus|interest|dividend|\bsold\b|वेतन|तनख्वाह/i, { reason: 'income' }],
+  [
+    /earning|^earned|\bfares?\b|\b(uber|ola|rapido)\b|sa[vw]aa?ri|kama+i|कमाई|सवारी|आमदनी|சவாரி|வருமானம்/i,
+    { kind: 'earning' },
+  ],
+  [/salary|income|bonus|interest|dividend|\bsold\b|वेतन|तनख्वाह|சம்பளம்/i, { reason: 'income' }],
   [
     /transfer|\b(neft|rtgs|atm|sip|ppf)\b|invest|mutual fund|deposit|withdraw|card (bill|payment)/i,
     { reason: 'transfer' },
   ],
   [HOUSEHOLD, { reason: 'household' }],
   [/^purchased?$/i, { kind: 'purchase', isVague: true }],
-  [/^others?\b|\bmisc|अन्य/i, { kind: 'other', isVague: true }],
+  [/^others?\b|\bmisc|अन्य|மற்றவை|இதர/i, { kind: 'other', isVague: true }],
 ];
 
 // A home has repairs, insurance and gas too. These words belong to vehicles alone.
 const ONLY_OF_VEHICLES = anyOf(
   new RegExp(`(^|[^a-z])${VEHICLE}s?(?![a-z])`),
   /petrol|diesel|\bcng\b|fuel|\btoll|fast ?t?ag|\bnetc\b|parking|challan|\bpuc\b|\brto\b|punct[ue]r|mechanic|\bmotor\b|\bev\b/,
-  /पेट्रोल|डीज़?ल|सीएनजी|टोल|पार्किंग|चालान/,
+  /पेट्रोल|डीज़?ल|सीएनजी|टोल|पार्किंग|चालान|பெட்ரோல்|டீசல்|சிஎன்ஜி|டோல்|பார்க்கிங்/,
   VEHICLE_PARTS,
 );
 

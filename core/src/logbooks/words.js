@@ -3,20 +3,22 @@ import { hasUnknownStateCode, readPlate } from '../vehicles/index.js';
 
 const JOB_WORDS = Object.entries({
   oilChange:
-    /(engine|motor) oil|oil change|change of oil|changed? (the )?oil|^oil$|\bmobil\b|ऑयल|इंजन तेल|मोबिल|óleo|aceite|olio|ölwechsel|масла/i,
-  tyreRotation: /rotat|रोटेशन|rodízio|rotaci/i,
-  brakePads: /brake ?(pad|shoe|repl)|\bbrakes\b|ब्रेक|pastilh|pastill|колодки/i,
-  battery: /batter|बैटरी|bater[ií]a|аккумулятор/i,
-  generalService: /\bservic(es?|ing)\b|tune.?up|सर्विस|revisão|tagliando/i,
-  tyreChange: /new t[yi]res?|t[yi]res? (change|repl)|(changed?|replaced?) (\w+ ){0,2}t[yi]res?|^t[yi]res?$|टायर बदल/i,
-  wheelAlignment: /align|अलाइन/i,
-  chain: /^(?!.*(timing|key) ?chain).*\bchain\b|sprocket|चेन/i,
-  clutch: /clutch|क्लच/i,
-  airFilter: /air ?filter|एयर फ़?िल्टर/i,
-  coolant: /coolant|antifreeze|कूलेंट/i,
+    /(engine|motor) oil|oil change|change of oil|changed? (the )?oil|^oil$|\bmobil\b|ऑयल|इंजन तेल|मोबिल|ஆயில்|óleo|aceite|olio|ölwechsel|масла/i,
+  tyreRotation: /rotat|रोटेशन|ரொட்டேஷன்|rodízio|rotaci/i,
+  brakePads: /brake ?(pad|shoe|repl)|\bbrakes\b|ब्रेक|பிரேக்|pastilh|pastill|колодки/i,
+  battery: /batter|बैटरी|பேட்டரி|bater[ií]a|аккумулятор/i,
+  generalService: /\bservic(es?|ing)\b|tune.?up|सर्विस|சர்வீஸ்|revisão|tagliando/i,
+  tyreChange:
+    /new t[yi]res?|t[yi]res? (change|repl)|(changed?|replaced?) (\w+ ){0,2}t[yi]res?|^t[yi]res?$|टायर बदल|டயர் மாற்ற/i,
+  wheelAlignment: /align|अलाइन|அலைன்/i,
+  chain: /^(?!.*(timing|key) ?chain).*\bchain\b|sprocket|चेन|செயின்/i,
+  clutch: /clutch|क्लच|கிளட்ச்/i,
+  airFilter: /air ?filter|एयर फ़?िल्टर|ஏர் ஃ?பில்டர்/i,
+  coolant: /coolant|antifreeze|कूलेंट|கூலன்ட்/i,
 });
 
-const YES = /^(y|yes|true|1([.,]0*)?|full( tank)?|x|[✓✔]\ufe0f?|haa?n?|हाँ|हां|फुल|s[ií]m?|sì|ja|oui|tak|да)\.?$/i;
+const YES =
+  /^(y|yes|true|1([.,]0*)?|full( tank)?|x|[✓✔]\ufe0f?|haa?n?|हाँ|हां|फुल|ஆம்|ஆமா|ஃபுல்|s[ií]m?|sì|ja|oui|tak|да)\.?$/i;
 
 const PLATE = /\b([a-z]{2}[ -]?\d{1,2}[ -]?[a-z]{1,3}[ -]?\d{4}|\d\d[ -]?bh[ -]?\d{4}[ -]?[a-z]{1,2})\b/gi;
 
@@ -25,7 +27,7 @@ export const spaced = (text) => text.slice(0, 300).normalize('NFKC').replace(/_/
 export const isYes = (cell) => Boolean(cell) && YES.test(spaced(cell));
 
 /** Whether a cell has a number other than 0 in it. */
-export const hasFigure = (cell = '') => /[1-9१-९１-９]/.test(cell);
+export const hasFigure = (cell = '') => /[1-9१-९௧-௯１-９]/.test(cell);
 
 /** The number plate in a text, if any. */
 export const plateIn = (text) =>
@@ -36,8 +38,8 @@ export const jobsNamedIn = (text) => JOB_WORDS.filter(([, words]) => words.test(
 
 /** 'mile' or 'km', if a header says which. */
 export function distanceUnitIn(header = '') {
-  if (/\b(mi|miles?|milhas|millas)\b|мил|मील/i.test(spaced(header))) return 'mile';
-  return /km|kilomet|км|किमी/i.test(header) ? 'km' : undefined;
+  if (/\b(mi|miles?|milhas|millas)\b|мил|मील|மைல்/i.test(spaced(header))) return 'mile';
+  return /km|kilomet|км|किमी|கி\.? ?மீ/i.test(header) ? 'km' : undefined;
 }
 
 /** 'gallon', 'ukGallon' or 'gasVolume' for a header in one of those. Litres, kg and kWh need no converting. */

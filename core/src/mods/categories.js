@@ -2,15 +2,15 @@ import { searchKey } from '../input/index.js';
 
 // Each category's English name, then what else people call it. Model-compiled.
 const NAMES = {
-  exhaust: ['Exhausts', 'Silencers', 'Mufflers', 'एग्ज़ॉस्ट', 'साइलेंसर'],
-  lighting: ['Lighting', 'Lights', 'लाइटिंग', 'बत्ती'],
-  alloys: ['Alloys', 'Alloy wheels', 'Wheels', 'अलॉय व्हील', 'पहिया'],
-  seatCovers: ['Seat covers', 'Seats', 'सीट कवर'],
-  suspension: ['Suspension', 'Shockers', 'सस्पेंशन', 'शॉकर'],
-  bodyKit: ['Body kits', 'Body', 'बॉडी किट'],
-  audio: ['Audio', 'Music', 'ऑडियो', 'म्यूज़िक'],
-  wrap: ['Wraps', 'Stickers', 'रैप', 'स्टिकर'],
-  performance: ['Performance', 'Performance parts', 'परफ़ॉर्मेंस'],
+  exhaust: ['Exhausts', 'Silencers', 'Mufflers', 'एग्ज़ॉस्ट', 'साइलेंसर', 'சைலன்சர்'],
+  lighting: ['Lighting', 'Lights', 'लाइटिंग', 'बत्ती', 'லைட்'],
+  alloys: ['Alloys', 'Alloy wheels', 'Wheels', 'अलॉय व्हील', 'पहिया', 'அலாய் வீல்'],
+  seatCovers: ['Seat covers', 'Seats', 'सीट कवर', 'சீட் கவர்'],
+  suspension: ['Suspension', 'Shockers', 'सस्पेंशन', 'शॉकर', 'சஸ்பென்ஷன்'],
+  bodyKit: ['Body kits', 'Body', 'बॉडी किट', 'பாடி கிட்'],
+  audio: ['Audio', 'Music', 'ऑडियो', 'ஆடியோ', 'म्यूज़िक'],
+  wrap: ['Wraps', 'Stickers', 'रैप', 'स्टिकर', 'ரேப்', 'ஸ்டிக்கர்'],
+  performance: ['Performance', 'Performance parts', 'பவர்', 'परफ़ॉर्मेंस'],
 };
 
 export const MOD_CATEGORIES = Object.keys(NAMES);

@@ -47,7 +47,7 @@ export function readPlace(typed) {
   const { data: city } = text(80).safeParse(plainText(typed.city).replace(/\s+/g, ' '));
   if (city === undefined) return { error: "The city's name is over 80 characters long." };
   const isStatewide = isBlankCell(city) || /^(all(cities)?|state(wide|average)?|wholestate)$/.test(searchKey(city));
-  if (!isStatewide && !searchKey(city)) return { error: `Write the city ${quoted(city)} in English or Hindi.` };
+  if (!isStatewide && !searchKey(city)) return { error: `Write the city ${quoted(city)} in English.` };
   if (!typed.state && isStatewide) return { error: 'Give a state or a city.' };
   if (!typed.state && findState(city)) return readPlace({ state: city, city: '' });
 

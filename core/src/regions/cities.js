@@ -15,7 +15,7 @@ Jaipur|RJ
 Navi Mumbai|MH
 Lucknow|UP
 Nagpur|MH
-Coimbatore|TN
+Coimbatore|TN|Kovai
 Indore|MP
 Vadodara|GJ|Baroda
 Kallakurichi|TN
@@ -43,7 +43,7 @@ Ranchi|JH
 Amritsar|PB
 Prayagraj|UP|Allahabad
 Visakhapatnam|AP|Vizag
-Teni|TN
+Teni|TN|Theni
 Jabalpur|MP
 Howrah|WB|Haora
 Tiruchirappalli|TN|Trichy
@@ -121,7 +121,7 @@ Udaipur|RJ
 Korba|CG
 Mangaluru|KA|Mangalore
 Jhansi|UP
-Thoothukudi|TN
+Thoothukudi|TN|Tuticorin
 Nellore|AP
 Panihati|WB
 Rajahmundry|AP
@@ -162,7 +162,7 @@ Noida|UP
 Kakinada|AP
 Panipat|HR
 Dindigul|TN
-Tanjore|TN
+Tanjore|TN|Thanjavur
 Parbhani|MH
 Darbhanga|BR
 Alwar|RJ
@@ -487,7 +487,7 @@ Parli Vaijnath|MH
 Kishanganj|BR
 Mainpuri|UP
 Khamgaon|MH
-Negapatam|TN
+Negapatam|TN|Nagapattinam
 Chilakalurupet|AP
 Gudiyatham|TN
 Makrana|RJ
@@ -612,7 +612,7 @@ Shahabad|UP
 Chandpur|UP
 Gokak|KA
 Sikandarabad|UP
-Virudunagar|TN
+Virudunagar|TN|Virudhunagar
 Dausa|RJ
 Valsad|GJ
 Ambikapur|CG
@@ -678,7 +678,7 @@ Basavakalyan|KA
 Chengalpattu|TN
 Chopda|MH
 Panaji|GA|Panjim
-Thenkasi|TN
+Thenkasi|TN|Tenkasi
 Yadgir|KA
 Gangarampur|WB
 Ramanathapuram|TN
@@ -1997,7 +1997,7 @@ Kuzhithurai|TN
 Dhariwal|PB
 Polasara|OD
 Kishtwar|JK
-Kanniyakumari|TN
+Kanniyakumari|TN|Kanyakumari
 Achhnera|UP
 Chillupar|UP
 Jainagar|BR
@@ -2693,7 +2693,7 @@ Navelim|GA
 Thirukattupalli|TN
 Kankon|GA
 Sayalkudi|TN
-Seven Pagodas|TN
+Seven Pagodas|TN|Mamallapuram|Mahabalipuram
 Loharu|HR
 Wadgaon|MH
 Karambakkudi|TN

@@ -3,7 +3,8 @@ import { readRows, ROWS_ABOVE_HEADER, SHEET_PROBLEMS } from './rows.js';
 
 const SAMPLE_ROWS = 50;
 const SAMPLE_CHARACTERS = 200_000;
-const TOTAL = /^(([a-z]{3,9}[ -]?)?totals?( (spent|amount|cost|expenses?))?|sum|कुल( योग| खर्च)?|योग) ?:?$/i;
+const TOTAL =
+  /^(([a-z]{3,9}[ -]?)?totals?( (spent|amount|cost|expenses?))?|sum|कुल( योग| खर्च)?|योग|மொத்தம்|மொத்த(ச்)? செலவு) ?:?$/i;
 
 /** A column's name as it is matched: whole, and without what it has in brackets, such as a unit. */
 function keysOf(cell) {

@@ -3,7 +3,7 @@ import { plainText, readAmount } from '../input/index.js';
 const LONGEST_NUMBER = 40;
 const BARE = /^-?\d+(\.\d+)?$/;
 const NOTHING = /^(|[-–—]+|n\/?a|n\.a\.?|nil|null|none|nan)$/i;
-const RUPEES = '₹|rs\\.?|inr|rupees?|रुपये|र[ुू]\\.?';
+const RUPEES = '₹|rs\\.?|inr|rupees?|रुपये|र[ुू]\\.?|ரூபாய்|ரூ\\.?';
 const OTHER_SIGNS = '(?:us|[acrs])?\\$|[€£¥₽₩₺₱฿₫₪₴৳]|zł|kč|руб';
 const OTHER_CODES =
   'usd|eur|euros?|gbp|aed|sar|qar|omr|kwd|bhd|[acn][uaz]d|sgd|myr|chf|jpy|cny|zar|[nlp][pk]r|bdt|sek|nok|dkk|pln|czk|kc|kr|zl|huf|brl|thb|idr|php|rub|dollars?|pounds|pence';
@@ -13,11 +13,11 @@ const CURRENCY = new RegExp(`^(-?)\\s*(${RUPEES}|[?\\ufffd]|${OTHER_SIGNS}|${OTH
 const CURRENCY_AFTER = new RegExp(`\\s*(/[-=]|${RUPEES}|${OTHER_SIGNS}|${OTHER_CODES})$`, 'i');
 const SIDE = /^([dc])r\b\.?\s*|\s*\(?([dc])r\.?\)?$/i;
 const UNITS = {
-  litre: 'l|lt|ltrs?|lit|litres?|liters?|लीटर',
+  litre: 'l|lt|ltrs?|lit|litres?|liters?|लीटर|லிட்டர்|லி',
   gallon: 'gal|gallons?',
-  kg: 'kgs?|किलो',
+  kg: 'kgs?|किलो|கிலோ',
   kwh: 'kwh|units?',
-  km: 'kms?|किमी',
+  km: 'kms?|किमी|கி\\.?மீ',
   mile: 'mi|miles?',
 };
 const UNIT = new RegExp(

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, SpaceGrotesk_700Bold };
 
-// Each file is a family of its own. In a browser the weight is for the system font that draws Hindi.
+// Each file is a family of its own. In a browser the weight is for the system font that draws Indian scripts.
 const face = (name, fontWeight) =>
   Platform.OS === 'web' ? { fontFamily: `${name}, system-ui, sans-serif`, fontWeight } : { fontFamily: name };
 

@@ -9,9 +9,9 @@ import { andIf, isBannedFrom, pageBy, raw, sql } from './sql.js';
 
 /** What people call each type of vehicle, as search keys. */
 const TYPE_WORDS = JSON.stringify({
-  car: 'cars कारें',
-  bike: 'bikes motorcycles scooters scooty twowheelers बाइक मोटरसाइकिल स्कूटर स्कूटी',
-  autoRickshaw: 'autos autorickshaws erickshaws threewheelers ऑटोरिक्शा ईरिक्शा',
+  car: 'cars कारें கார்கள்',
+  bike: 'bikes motorcycles scooters scooty twowheelers बाइक मोटरसाइकिल स्कूटर स्कूटी பைக் ஸ்கூட்டர் ஸ்கூட்டி',
+  autoRickshaw: 'autos autorickshaws erickshaws threewheelers ऑटोरिक्शा ईरिक्शा ஆட்டோ',
 });
 
 export const communityPaging = keyPaging({ memberCount: z.int32(), id });

@@ -16,7 +16,7 @@ import { createRowJudge } from './rowKinds.js';
 import { dateRank } from './titles.js';
 
 const WORDED = ['category', 'work', 'label', 'note'];
-const SUMMARY = /\b(sub)?totals?\b|\b(sum|average|avg|balance)\b|कुल/i;
+const SUMMARY = /\b(sub)?totals?\b|\b(sum|average|avg|balance)\b|कुल|மொத்த/i;
 const FAILED = /fail|declin|reject|cancel|revers|unsuccess|void/i;
 const FUEL_SOLD_BY = { kg: 'cng', kwh: 'electric' };
 // The words that a statement puts before the name of a plaza.

@@ -7,10 +7,10 @@ import { countsRows, valuesIn } from './evidence.js';
 import { amountsOfKind } from './meanings.js';
 import { figureMeaning, flagMeaning, namesAmount, namesDate, namesMoney, wordMeaning } from './titles.js';
 
-const NO = /^(n|no|false|0([.,]0*)?|part(ial)?|nahi|नहीं)$/i;
+const NO = /^(n|no|false|0([.,]0*)?|part(ial)?|nahi|नहीं|இல்லை)$/i;
 const SIDES = Object.entries({
-  debit: /^(d|dr|db|debit(ed)?|exp(ense)?s?|out|paid|withdrawal|खर्च)\.?$/i,
-  credit: /^(c|cr|credit(ed)?|income|in|received|deposit|जमा|आय)\.?$/i,
+  debit: /^(d|dr|db|debit(ed)?|exp(ense)?s?|out|paid|withdrawal|खर्च|செலவு)\.?$/i,
+  credit: /^(c|cr|credit(ed)?|income|in|received|deposit|जमा|आय|வரவு)\.?$/i,
   transfer: /^transfer/i,
 });
 const LENGTHS = ['length', 'distance', 'odometer'];

@@ -128,7 +128,7 @@ function settleLengths({ all, one, set, askAbout }) {
   else if (!distance) set(one('startOdometer'), 'odometer');
 }
 
-const namesTotal = ({ words }) => /total|sum|कुल/.test(words);
+const namesTotal = ({ words }) => /total|sum|कुल|மொத்த/.test(words);
 
 /** Beside "Uber", "Ola" and "Cash", or "Parts" and "Labour", only their total counts. */
 function settleParts({ all, one, set, kindAmounts, unknown }) {
@@ -216,7 +216,7 @@ function unitOf(column) {
   const typed = readCellNumber(cells[0]).unit;
   if (meaning !== 'quantity') return distanceUnitIn(words) ?? typed;
   if (/ or /.test(words)) return undefined;
-  const named = (/kwh|units|यूनिट/.test(words) && 'kwh') || (/kg|किलो/.test(words) && 'kg');
+  const named = (/kwh|units|यूनिट|யூனிட்/.test(words) && 'kwh') || (/kg|किलो|கிலோ/.test(words) && 'kg');
   return volumeUnitIn(words) ?? (named || typed);
 }
 

@@ -25,7 +25,7 @@ const ROWS_FOR_TABLE = 3;
  */
 
 const filled = ({ cells }) => cells.filter(Boolean);
-const isValue = (cell) => /[\d०-९０-９]/.test(cell) && (isNumber(cell) || isDate(cell));
+const isValue = (cell) => /[\d०-९௦-௯０-９]/.test(cell) && (isNumber(cell) || isDate(cell));
 const isEntry = ({ cells }) => cells.some(isDate) && cells.some(isNumber);
 const isAllWords = (row) => !row.cells.some((cell) => /^\d[\d\s.,/:-]*$/.test(cell)) && !row.cells.some(isValue);
 const couldBeHeader = (row) => isAllWords(row) && filled(row).length > 1;
