@@ -18,6 +18,7 @@ export { default as photos } from './photos.json' with { type: 'json' };
 export { default as postLinks } from './postLinks.json' with { type: 'json' };
 export { default as repeatingCosts } from './repeatingCosts.json' with { type: 'json' };
 export { default as service } from './service.json' with { type: 'json' };
+export { default as sharing } from './sharing.json' with { type: 'json' };
 export { default as sync } from './sync.json' with { type: 'json' };
 export { default as transfer } from './transfer.json' with { type: 'json' };
 export { default as trips } from './trips.json' with { type: 'json' };

@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import Logo from '../../components/Logo';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import LanguageChip from '../../components/account/LanguageChip';
+import LanguageChips from '../../components/account/LanguageChips';
 import LegalLinks from '../../components/account/LegalLinks';
 import FormField from '../../components/fields/FormField';
 import SubmitButton from '../../components/fields/SubmitButton';
@@ -59,7 +59,7 @@ export default function OnboardingScreen() {
       }
     >
       <Row>
-        <LanguageChip />
+        <LanguageChips />
       </Row>
       <NameFields
         form={form}

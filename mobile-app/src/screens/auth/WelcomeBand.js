@@ -7,7 +7,7 @@ import Logo from '../../components/Logo';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import LanguageChips from '../../components/account/LanguageChip';
+import LanguageChips from '../../components/account/LanguageChips';
 import VehicleArt from '../../components/garage/VehicleArt';
 import { radius, Scheme, space, useColors } from '../../theme';
 
@@ -25,7 +25,7 @@ export default function WelcomeBand({ isCompact }) {
     >
       <StatusBar style="light" />
       <Scheme value="dark">
-        <Row gap="sm" wrap>
+        <Row wrap>
           <Logo size={40} />
           <Text role="heading" aria-level={1} variant="title" grow>
             {t('appName')}
