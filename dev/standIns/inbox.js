@@ -16,7 +16,8 @@ export default function createInbox() {
     inbox.emit('message', message);
   }
 
-  const row = ({ to, code }) => `<li><strong>${code ?? 'A notice'}</strong> for ${escapeHtml(to)}</li>`;
+  const row = ({ to, code, subject = 'A notice' }) =>
+    `<li><strong>${code ?? escapeHtml(subject)}</strong> for ${escapeHtml(to)}</li>`;
   const pages = express.Router().get('/inbox', (req, res) => {
     const rows = messages.slice(-30).reverse().map(row).join('');
     res.set('Refresh', '3').send(devPage('Inbox', `<ul>${rows || '<li>Ask for a code in the app.</li>'}</ul>`));
@@ -24,7 +25,7 @@ export default function createInbox() {
 
   return {
     adapters: {
-      mail: { send: (mail) => receive({ ...mail, code: /\d{6}/.exec(mail.text)?.[0] }) },
+      mail: { send: (mail) => receive({ ...mail, code: /\d{6}/.exec(mail.subject)?.[0] }) },
       sms: {
         sendCode: ({ phone, code }) => receive({ to: phone, code }),
         sendNotice: ({ phone }) => receive({ to: phone }),
