@@ -15,10 +15,10 @@ export const answer = (page, name) => button(page.getByRole('dialog'), name).cli
 /** Opens the app at a path under /app/ and signs in by email, with the code from the inbox. */
 export async function signIn(page, server, { email }, path = '') {
   await page.goto(`${server.url}/app/${path}`);
-  const code = field(page, /^(Code|कोड)$/);
-  await tab(page, /^(Email|ईमेल)$/).click();
-  await field(page, /^(Email|ईमेल)$/).fill(email);
-  await button(page, /^(Send code|कोड भेजें)$/).click();
+  const code = field(page, /^(Code|कोड|OTP)$/);
+  await tab(page, /^(Email|ईमेल|ஈமெயில்)$/).click();
+  await field(page, /^(Email|ईमेल|ஈமெயில்)$/).fill(email);
+  await button(page, /^(Send code|कोड भेजें|OTP அனுப்பு)$/).click();
   await code.waitFor();
   await code.fill(server.inbox.codeFor(email));
   await code.waitFor({ state: 'detached' });

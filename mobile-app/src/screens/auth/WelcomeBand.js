@@ -25,12 +25,16 @@ export default function WelcomeBand({ isCompact }) {
     >
       <StatusBar style="light" />
       <Scheme value="dark">
-        <Row wrap>
-          <Logo size={40} />
-          <Text role="heading" aria-level={1} variant="title" grow>
-            {t('appName')}
-          </Text>
-          <LanguageChips />
+        <Row wrap between>
+          <Row>
+            <Logo size={40} />
+            <Text role="heading" aria-level={1} variant="title" grow>
+              {t('appName')}
+            </Text>
+          </Row>
+          <Row>
+            <LanguageChips />
+          </Row>
         </Row>
         {!isCompact && (
           <>
