@@ -1,5 +1,6 @@
 import { indiaDay } from '../dates/index.js';
 import { checkOp, pickFields } from './checkOp.js';
+import { copyTable } from './copyTable.js';
 import { typedFields } from './merge.js';
 import { RECORD_TYPES } from './recordTypes.js';
 import { idsIn, tableOf } from './tables.js';
@@ -20,7 +21,7 @@ function draftOf(original) {
   const tables = { ...original };
   let frozen = original;
   const writable = (type) => {
-    if (tables[type] === frozen[type]) tables[type] = new Map(frozen[type]);
+    if (tables[type] === frozen[type]) tables[type] = copyTable(frozen[type]);
     return tables[type];
   };
   return {

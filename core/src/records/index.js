@@ -2,6 +2,7 @@ export * from './access.js';
 export * from './applyOps.js';
 export * from './changes.js';
 export * from './checkOp.js';
+export * from './copyTable.js';
 export * from './derivedId.js';
 export { driveOp } from './driveRules.js';
 export * from './edits.js';

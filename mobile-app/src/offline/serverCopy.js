@@ -1,5 +1,5 @@
 // The last state heard from the server, stored in buckets so that no value grows large.
-import { tableOf } from '@pahiya/core/records';
+import { copyTable, tableOf } from '@pahiya/core/records';
 import { withKnownValues } from '@pahiya/core/sync';
 
 const FORMAT = 2;
@@ -115,7 +115,7 @@ export async function openServerCopy(storage) {
     async store({ records, cursor, more }, syncedAt = position.syncedAt) {
       if (position.cursor === 0 && !Object.keys(buckets).length) await storage.clear('records/');
       if (records.length) tables = { ...tables };
-      for (const type of new Set(records.map((record) => record.type))) tables[type] = new Map(tables[type]);
+      for (const type of new Set(records.map((record) => record.type))) tables[type] = copyTable(tables[type]);
       records.forEach(place);
       // Later buckets go first, so that a record that moved is in its new one before it leaves the old.
       for (const bucket of [...unsaved].sort((a, b) => b.number - a.number)) {
