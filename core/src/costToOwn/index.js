@@ -11,6 +11,7 @@ import { ownershipOf } from '../ownership/index.js';
  * years and had its fuel logged for two months, so each part has a rate of its own, and the rates are added.
  * @property {'logged' | 'repeating' | 'lostValue'} kind
  * @property {number} amountInr
+ * @property {string} from
  * @property {number} months At least one.
  * @property {import('../mileage/distance.js').Distance} distance
  *
@@ -56,9 +57,9 @@ function yearsOf({ from, to }) {
   return Array.from({ length: to.slice(0, 4) - first + 1 }, (_, index) => String(first + index));
 }
 
-/** The months of some days, or their years if there are more than twelve. */
+/** The months of some days, or their years if there are more than eighteen. */
 function periodsOf(days) {
-  const months = Array.from({ length: 13 }, (_, index) => shiftMonth(monthOf(days.from), index));
+  const months = Array.from({ length: 19 }, (_, index) => shiftMonth(monthOf(days.from), index));
   return months.at(-1) <= monthOf(days.to) ? yearsOf(days) : months.filter((month) => month <= monthOf(days.to));
 }
 
@@ -93,7 +94,7 @@ export function costToOwn(vehicle, tables, today, year) {
   const parts = Object.entries(amounts).flatMap(([kind, amountInr]) => {
     const own = overlapOf(days, { ...days, from: life.starts[kind] });
     const months = Math.max(1, Math.round((10 * countDays(own)) / MONTH_DAYS) / 10);
-    return amountInr ? { kind, amountInr, months, distance: distanceIn(own) } : [];
+    return amountInr ? { kind, amountInr, from: own.from, months, distance: distanceIn(own) } : [];
   });
   const rateBy = (sizeOf) => parts.reduce((rate, part) => rate + part.amountInr / sizeOf(part), 0);
   const knowsDistance =

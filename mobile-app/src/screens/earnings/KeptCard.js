@@ -58,7 +58,7 @@ export default function KeptCard({ unit, back, charted, onPick }) {
     key: one.back,
     value: one.keptInr,
     label: words.label(one.from),
-    spoken: `${words.name(one)}: ${format.inr(one.keptInr)}`,
+    spoken: `${words.label(one.from)}, ${words.name(one)}: ${format.inr(one.keptInr)}`,
   }));
 
   function perKm() {

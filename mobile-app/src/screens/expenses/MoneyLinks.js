@@ -4,6 +4,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import { useFocusedTables } from '../../hooks/useRecords';
@@ -24,10 +25,12 @@ export default function MoneyLinks({ vehicleId }) {
   ].filter(Boolean);
   if (!links.length) return null;
   return (
-    <Row gap="xs" wrap>
+    <Row wrap style={styles.chips}>
       {links.map(({ screen, ...chip }) => (
         <Chip key={screen} {...chip} onPress={() => navigation.navigate(screen, { vehicleId })} />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

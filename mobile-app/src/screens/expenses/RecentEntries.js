@@ -1,6 +1,7 @@
 import { entriesToRepeat } from '@pahiya/core/expenses';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
 import { CATEGORY_ICONS } from '../../components/expenses/categoryIcons';
 import Row from '../../components/Row';
@@ -26,7 +27,7 @@ export default function RecentEntries({ vehicleId, onRepeat }) {
       <Text variant="label" color="quiet">
         {t('logAgain')}
       </Text>
-      <Row gap="xs" wrap>
+      <Row wrap style={styles.chips}>
         {entries.map((entry) => (
           <Chip
             key={entry.key}
@@ -40,3 +41,5 @@ export default function RecentEntries({ vehicleId, onRepeat }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

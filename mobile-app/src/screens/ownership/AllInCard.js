@@ -15,6 +15,7 @@ export default function AllInCard({ cost }) {
   const format = useFormat();
   const { parts, perMonth, perKm, isPerKmEstimate, totalInr, days } = cost;
   const unit = format.distanceUnit;
+  const loggedFrom = parts.find(({ kind }) => kind === 'logged')?.from;
   const rates = [
     {
       testID: 'all-in-month',
@@ -58,6 +59,7 @@ export default function AllInCard({ cost }) {
           from: format.fullDate(days.from),
           to: format.fullDate(days.to),
         })}
+        {loggedFrom > days.from && ` ${t('cost.loggedFrom', { date: format.fullDate(loggedFrom) })}`}
         {perKm === null && ` ${t('cost.perKmNeeds', { unit })}`}
       </Text>
     </HeroCard>

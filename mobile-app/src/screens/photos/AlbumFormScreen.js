@@ -6,14 +6,14 @@ import ChipsField from '../../components/fields/ChipsField';
 import FormField from '../../components/fields/FormField';
 import useEntryForm from '../../hooks/useEntryForm';
 import useLimit from '../../hooks/useLimit';
-import { useRecord, useVehicles } from '../../hooks/useRecords';
+import { useAllVehicles, useRecord } from '../../hooks/useRecords';
 import { useFormSave, useNewId } from '../../hooks/useSave';
 
 function AlbumForm({ navigation, album, vehicleId }) {
   const { t } = useTranslation('photos');
   const save = useFormSave();
   const newId = useNewId();
-  const vehicles = useVehicles();
+  const vehicles = useAllVehicles();
   const hasRoom = useLimit('album');
 
   const form = useEntryForm({

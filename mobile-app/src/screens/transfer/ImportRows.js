@@ -12,7 +12,7 @@ import { confirm } from '../../components/dialogs';
 import { toast } from '../../components/toast';
 import VehiclePicker from '../../components/garage/VehiclePicker';
 import useFormat from '../../hooks/useFormat';
-import { useVehicles } from '../../hooks/useRecords';
+import { useAllVehicles } from '../../hooks/useRecords';
 import { reportFailure } from '../../i18n/messages';
 import { counted } from '../../libs/transfer/counted';
 import ImportFile from './ImportFile';
@@ -38,7 +38,7 @@ function listsOf(proposed) {
 export default function ImportRows({ importing, onColumns }) {
   const { t } = useTranslation('transfer');
   const format = useFormat();
-  const vehicles = useVehicles();
+  const vehicles = useAllVehicles();
   const { source, proposed, rows, plan, context, vehicle, isReading, changeRows } = importing;
   const [wantedFilter, setFilter] = useState('all');
   const [openedId, setOpenedId] = useState(null);
