@@ -1,10 +1,11 @@
 // What an erased member logged stays with the vehicle, without their name, notes or times of day.
 import { indiaDay } from '../dates/index.js';
 import { drivenAfter } from '../odometer/index.js';
-import { RECORD_TYPES } from '../records/index.js';
+import { withoutIds } from '../records/index.js';
 
 const MOMENT_FIELDS = ['createdAt', 'odometerAt', 'startedAt', 'endedAt', 'doneAt', 'retargetedAt'];
-const PERSONAL_FIELDS = ['note', 'notes', 'receiptPhotoId', 'photoIds'];
+const NOTE_FIELDS = ['note', 'notes'];
+const PHOTO_FIELDS = ['receiptPhotoId', 'photoIds'];
 const STEP_MS = 1000;
 
 /** Anyone may settle or move a reminder, and nothing says who did, so those moments count as the member's too. */
@@ -52,8 +53,9 @@ function blurredProgress(drive, readingMoments, blurred) {
 /**
  * The fields to overwrite so that a vehicle's records forget a person, as `{ type, id, fields }`.
  * @param {{ type: string, record: object }[]} entries All that anyone has logged on the vehicle.
+ * @param {Set<string>} [photoIds] The person's own photos. Those that the owner added to their entries stay.
  */
-export function fieldsForgetting(entries, userId) {
+export function fieldsForgetting(entries, userId, photoIds = new Set()) {
   const readingMoments = [...new Set(entries.flatMap(({ record }) => record.odometerAt ?? []))].sort();
   const blurred = blurredMoments(entries, readingMoments, userId);
   return entries.flatMap(({ type, record }) => {
@@ -61,7 +63,9 @@ export function fieldsForgetting(entries, userId) {
     const fields = Object.fromEntries(moments.map((field) => [field, blurred.get(record[field])]));
     if (record.loggedBy === userId) {
       fields.loggedBy = null;
-      for (const name of PERSONAL_FIELDS) if (name in record) fields[name] = RECORD_TYPES[type].defaults[name];
+      for (const name of NOTE_FIELDS) if (name in record) fields[name] = null;
+      for (const name of PHOTO_FIELDS)
+        if (name in record) fields[name] = withoutIds(record[name], (id) => photoIds.has(id));
       if (record.progress) fields.progress = blurredProgress(record, readingMoments, blurred);
     }
     return moments.length ? [{ type, id: record.id, fields }] : [];

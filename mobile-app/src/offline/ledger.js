@@ -255,11 +255,11 @@ export async function openLedger({ userId, storage, newId, now }) {
 
     /** Replaces the copy with the server's whole state. What that lacks goes to the head of the outbox, to be offered. */
     receiveRestored: queued(async (reply) => {
-      const { syncedAt, cursor, seen } = server.position();
+      const { syncedAt, cursor, seen, isDamaged } = server.position();
       const isWhole = Boolean(syncedAt) && cursor === seen;
       // A restored server gives its counter's values out again, so they no longer tell what was seen.
       await putAll(outbox.changes().flatMap((change) => (change.seen ? { ...change, seen: 0 } : [])));
-      const offers = opsLostInRestore(server.storedTables(), reply.records, { userId, isWhole });
+      const offers = opsLostInRestore(server.storedTables(), reply.records, { userId, isWhole, isDamaged });
       for (const { ops, mustAsk } of offers.reverse()) {
         await putFirst(ops, { error: { code: 'restored' }, device, seen: mustAsk ? 0 : reply.cursor });
       }

@@ -24,14 +24,30 @@ function unknownFields(type, { id, ownerId, updatedAt, ...record }) {
 }
 
 /**
+ * The ids that the server has as gone though they may have come back since its backup. Records come in the order of their
+ * last write, so a tombstone is `surely` older than the `copy` if something that the copy has follows it, and `perhaps`
+ * older unless something new precedes it.
+ */
+function returnedSinceBackup(copy, restored, { userId, heardUntil }) {
+  const own = ({ type, id }) => copy[type]?.get(id);
+  const firstNew = restored.findIndex(({ data }) => data?.updatedAt > heardUntil);
+  const older = firstNew < 0 ? restored : restored.slice(0, firstNew);
+  const heardCount = older.findLastIndex((one) => one.data && one.data.updatedAt === own(one)?.updatedAt) + 1;
+  const idsAmong = (records) =>
+    new Set(records.filter((one) => one.deleted && own(one) && isOwnedBy(own(one), userId)).map(({ id }) => id));
+  return { surely: idsAmong(older.slice(0, heardCount)), perhaps: idsAmong(older.slice(heardCount)) };
+}
+
+/**
  * The ops that give the server what this device had heard and it lacks, as after a restore from a backup.
  * @param {Tables} copy The device's copy of the server's records.
  * @param {object[]} restored Every record and tombstone that the server has now.
- * @param {{ userId: string, isWhole: boolean }} options Only in a whole copy does absence show a deletion.
- * @returns {{ ops: Op[], mustAsk?: true }[]} Groups that must go in separate changes. Deletions that would take something
- *   written since the restore `mustAsk`. Unknown types and fields would be refused by a server that went back a release.
+ * @param {{ userId: string, isWhole: boolean, isDamaged: boolean }} options Only in a whole copy does absence show a
+ *   deletion. A damaged one says nothing of a restore, so no deletion on the server is doubted.
+ * @returns {{ ops: Op[], mustAsk?: true }[]} Groups that must go in separate changes. What might undo something done since
+ *   the restore `mustAsk`. Unknown types and fields would be refused by a server that went back a release.
  */
-export function opsLostInRestore(copy, restored, { userId, isWhole }) {
+export function opsLostInRestore(copy, restored, { userId, isWhole, isDamaged }) {
   // Of another's vehicle, a person answers only for what they logged.
   const isMine = (type, record) =>
     !isServerMade(type) && (isOwnedBy(record, userId) || (type !== 'vehicle' && isLoggedBy(record, userId)));
@@ -40,13 +56,18 @@ export function opsLostInRestore(copy, restored, { userId, isWhole }) {
   const edits = [];
   const unknownCreations = [];
   const unknownEdits = [];
-  let heardUntil = '';
+  const heardUntil = Object.values(copy)
+    .flatMap(recordsOf)
+    .reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), '');
+  const returned = returnedSinceBackup(copy, isDamaged ? [] : restored, { userId, heardUntil });
 
   function offer(type, record) {
     const { id } = record;
-    const isMissing = !onServer.has(id);
+    const isMissing = !onServer.has(id) || returned.surely.has(id) || returned.perhaps.has(id);
     let theirs = isMissing ? {} : onServer.get(id).data;
-    if (!theirs || theirs.updatedAt >= record.updatedAt) return;
+    // A past vehicle that the server has made anew lacks all that was typed on the first.
+    const isMadeAnew = type === 'vehicle' && theirs?.createdAt !== record.createdAt;
+    if (!theirs || (theirs.updatedAt >= record.updatedAt && !isMadeAnew)) return;
     const edit = (ops, set) =>
       Object.keys(set).length && ops.push({ type, id, set, was: pickFields(theirs, Object.keys(set)) });
     const unknown = unknownFields(type, record);
@@ -66,10 +87,7 @@ export function opsLostInRestore(copy, restored, { userId, isWhole }) {
   }
 
   for (const type of new Set([...Object.keys(RECORD_TYPES), ...Object.keys(copy)])) {
-    for (const record of recordsOf(copy[type])) {
-      if (record.updatedAt > heardUntil) heardUntil = record.updatedAt;
-      if (isMine(type, record)) offer(type, record);
-    }
+    for (const record of recordsOf(copy[type])) if (isMine(type, record)) offer(type, record);
   }
 
   // A record that the device must have heard of, yet lacks, was deleted after the backup. But an entry of
@@ -82,9 +100,13 @@ export function opsLostInRestore(copy, restored, { userId, isWhole }) {
   const findOnServer = (type, id) => onServer.get(id)?.data;
   const writtenSince = restored.filter(({ data }) => data?.updatedAt > heardUntil);
   const inUse = new Set(writtenSince.flatMap((record) => lineageOf(record, findOnServer)).map(({ id }) => id));
+  const findInCopy = (type, id) => copy[type]?.get(id);
+  const isInDoubt = (op) =>
+    op.delete ? inUse.has(op.id) : lineageOf(op, findInCopy).some(({ id }) => returned.perhaps.has(id));
+  const ops = [...creations, ...edits, ...deletions];
   return [
-    { ops: [...creations, ...edits, ...deletions.filter(({ id }) => !inUse.has(id))] },
-    { ops: deletions.filter(({ id }) => inUse.has(id)), mustAsk: true },
+    { ops: ops.filter((op) => !isInDoubt(op)) },
+    { ops: ops.filter(isInDoubt), mustAsk: true },
     { ops: [...unknownCreations, ...unknownEdits] },
   ];
 }

@@ -170,10 +170,15 @@ export function createHousehold({ server, dice, witness, trace, count }) {
     },
 
     /** Memberships outlast a restore, unless the backup is older than their vehicle or has it as sold. */
-    async noteRestore() {
+    async noteRestore(before) {
       await purgeAccounts(server.ctx);
       const { vehicle } = await tablesOn(server);
       memberships = memberships.filter(({ vehicleId }) => vehicle.get(vehicleId)?.soldOn === null);
+      // Only a photo's owner can link to it, and they cannot once its entry is no longer theirs to see.
+      const isStranded = (entry) => (id) =>
+        before.photo.has(id) && !maySee({ id: before.photo.get(id).ownerId }, 'buildEntry', entry);
+      const strandedOn = (entry) => ({ id: entry.id, photoIds: entry.photoIds.filter(isStranded(entry)) });
+      witness.noteErasure(narrowed({ buildEntry: before.buildEntry }, strandedOn), []);
       witness.noteUpheaval();
       count('restores');
     },

@@ -1,10 +1,13 @@
 import { pastVehicleIdOf } from '@pahiya/core/records';
-import { expect, onTestFinished, test } from 'vitest';
-import { erase } from '../../support/ops.js';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { purgeAccounts } from '../../../backend/src/services/account/purge.js';
+import { edit, erase } from '../../support/ops.js';
+import { startServer } from '../../support/server.js';
 import { share, sharedCar } from '../../support/sharing.js';
 import { useServer } from '../../support/useServer.js';
+import { backUp } from '../operations/drill.js';
 import { createDevice, noNetwork } from './device.js';
-import { statuses, syncAll } from './twoPhones.js';
+import { chooseMine, statuses, syncAll } from './twoPhones.js';
 
 const server = useServer();
 
@@ -33,4 +36,56 @@ test('a member can delete their own photo from an entry that has become the owne
   await share(owner, bike.id, member);
   await member.delete(`/photos/${photo.id}`).expect(204);
   expect((await owner.get(`/build-entries/${entry.id}`)).body.photoIds).toEqual([]);
+});
+
+async function eraseAccount({ ctx }, { id }) {
+  await ctx.db.user.update({ where: { id }, data: { deletionRequestedAt: new Date(0) } });
+  await purgeAccounts(ctx);
+}
+
+test('erasing a member takes their photos off their entry, and leaves the owner’s', async () => {
+  const { owner, member, vehicleId } = await sharedCar(server);
+  const photoIds = [(await member.add('photo')).id, (await owner.add('photo')).id];
+  const entry = await member.add('buildEntry', { vehicleId, photoIds: photoIds.slice(0, 1) });
+  await owner.patch(`/build-entries/${entry.id}`, { photoIds }).expect(200);
+  await eraseAccount(server, member);
+  expect((await owner.get(`/build-entries/${entry.id}`)).body.photoIds).toEqual(photoIds.slice(1));
+});
+
+describe('after a restore, the owner’s phone offers', () => {
+  /** The owner's expenses, once `work` has been done after a backup, and the phone has resent what a restore lost. */
+  async function expensesAfterRestore(prepare, work) {
+    const own = await startServer({ env: { LOG_LEVEL: 'silent' } });
+    onTestFinished(() => own.stop());
+    const { owner, member, vehicleId } = await sharedCar(own);
+    const toll = { ...(await member.add('expense', { vehicleId })), type: 'expense' };
+    const phone = await createDevice(own).launch(owner);
+    onTestFinished(phone.kill);
+    await syncAll(phone);
+    phone.onRequest = noNetwork;
+    await phone.account.save([edit(toll, { amountInr: 150 })]);
+    await prepare?.({ member, toll });
+    const restore = await backUp(own);
+    await syncAll(phone);
+    await work({ own, member, phone });
+    await syncAll(phone);
+    await restore();
+    await syncAll(Object.assign(phone, { url: own.url }));
+    await phone.account.retry(() => true).then(phone.account.sync);
+    if (statuses(phone).length) await chooseMine(phone).then(phone.account.sync);
+    return (await phone.account.api.get('/expenses')).items;
+  }
+
+  test('a correction to an erased member’s entry', async () => {
+    const expenses = await expensesAfterRestore(undefined, ({ own, member }) => eraseAccount(own, member));
+    expect(expenses).toMatchObject([{ amountInr: 150, loggedBy: null }]);
+  });
+
+  test('an entry that was deleted before the backup and brought back since', async () => {
+    const expenses = await expensesAfterRestore(
+      ({ member, toll }) => member.delete(`/expenses/${toll.id}`),
+      ({ phone }) => chooseMine(phone),
+    );
+    expect(expenses).toMatchObject([{ amountInr: 150 }]);
+  });
 });

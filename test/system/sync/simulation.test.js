@@ -114,10 +114,11 @@ async function simulate(devicesPerAccount) {
     async [RESTORE_AT]() {
       const savedBefore = new Set(devices.flatMap((device) => device.state().changes.map(({ savedAt }) => savedAt)));
       await Promise.all(devices.map((device) => device.kill()));
+      const before = await tablesOn(server);
       await restore();
       steerDatabase();
       await server.ctx.db.user.updateMany({ data: { isPremium: true } });
-      await household.noteRestore();
+      await household.noteRestore(before);
       await settle();
       const isOffer = (change) => change.error && !savedBefore.has(change.savedAt);
       for (const device of [...devices, ...devices]) await device.account.retry(isOffer).then(device.account.sync);

@@ -108,6 +108,8 @@ export function createWitness(trace) {
     return [`${half.id} ${sameField(name) === 'amountInr' ? half.amountField : name}=${value}`];
   }
 
+  const waitingIn = (states) => states.flatMap(unsentFacts).flatMap((fact) => [fact, ...twinsOf(fact)]);
+
   function clashes(mine, theirs) {
     const isOneBill = parents.get(mine.id)?.has(theirs.id) || parents.get(theirs.id)?.has(mine.id);
     const typed = ({ set = {}, suggested = [] }) =>
@@ -163,7 +165,7 @@ export function createWitness(trace) {
 
     /** An erasure takes some `tables`, and all that was unsent in the account's `states`. */
     noteErasure(tables, states) {
-      [...factsOnlyIn(tables, {}), ...states.flatMap(unsentFacts)].forEach((fact) => givenUp.add(fact));
+      [...factsOnlyIn(tables, {}), ...waitingIn(states)].forEach((fact) => givenUp.add(fact));
     },
 
     /** One thing that a person did, from their device's state `before` and `after`. `ops` are what they typed. */
@@ -256,7 +258,7 @@ export function createWitness(trace) {
     /** Once all have synced: each saved fact is there, was given up by someone who had it before them, or is waiting. */
     checkNothingIsLost(tables, states) {
       const present = new Set(factsOnlyIn(tables, {}));
-      const waiting = new Set(states.flatMap(unsentFacts).flatMap((fact) => [fact, ...twinsOf(fact)]));
+      const waiting = new Set(waitingIn(states));
       const exists = (id) => present.has(`${id} exists`);
       const holds = (fact) =>
         present.has(fact) ||

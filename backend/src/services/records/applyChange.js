@@ -1,5 +1,6 @@
 // Every write to a synced record goes through here.
 import { randomUUID } from 'node:crypto';
+import { justAfter } from '@pahiya/core/odometer';
 import { peopleOf } from '@pahiya/core/records';
 import { runSql, transaction } from '../../database.js';
 import { busy } from '../../errors.js';
@@ -34,9 +35,11 @@ async function store(db, circle, changeId, planned) {
     );
   }
 
+  // The server repeats its own writes after a restore, and a device's later edits must still count as newer then.
+  const stampOf = ({ updatedAt }) => (planned.isByServer && updatedAt ? justAfter(updatedAt) : circle.lockedAt);
   const records = [];
   for (const { type, written } of effects.filter((effect) => effect.written.length)) {
-    const rows = written.map((record) => ({ ...record, updatedAt: circle.lockedAt }));
+    const rows = written.map((record) => ({ ...record, updatedAt: stampOf(record) }));
     const stored = await storeRecords(db, type, rows, [...accounts.keys()]);
     // Fewer rows means that another account took one of the new ids a moment ago. The next try is told so.
     if (stored.length < rows.length) throw busy();

@@ -96,5 +96,6 @@ export async function planChange(db, sent, sender) {
 
   for (const effect of effects) await checkLimit(db, effect, tables, sender);
   const numbered = versionsAfter({ ops, effects, after }, working, sender);
-  return { effects, people: after.vehicleMember, sharedDefaults, ...numbered };
+  const isByServer = sent.every((op) => op.byServer);
+  return { effects, people: after.vehicleMember, sharedDefaults, isByServer, ...numbered };
 }

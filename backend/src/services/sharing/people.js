@@ -41,7 +41,9 @@ async function forget(locked, { id, ownerId, vehicleId, userId }) {
     const records = await runSql(db, sql`${selectRecords(type)} WHERE "vehicleId" = ${vehicleId}`);
     records.forEach((record) => entries.push({ type, record }));
   }
-  const ops = fieldsForgetting(entries, userId).map(({ fields, ...op }) => ({ ...op, set: {}, serverSet: fields }));
+  const photos = await runSql(db, sql`SELECT "id" FROM "Photo" WHERE "ownerId" = ${userId}`);
+  const forgotten = fieldsForgetting(entries, userId, new Set(photos.map((photo) => photo.id)));
+  const ops = forgotten.map(({ fields, ...op }) => ({ ...op, set: {}, serverSet: fields }));
   await applyAsServer(locked, ownerId, [...ops, { type: 'vehicleMember', id, delete: true }]);
 }
 
