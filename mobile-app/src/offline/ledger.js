@@ -15,7 +15,7 @@ import { afterHearing, deletedIdsOf, revivalOf, splitConflict } from './conflict
 import { keepingDeleted, lastKnownIn } from './lastKnown';
 import { afterDenials, pastIdsIn, withNamesOfRevoked } from './leaving';
 import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
-import { afterRegaining, opsLostInRestore, vehiclesLostInRestore } from './recovery';
+import { afterRegaining, opsLostInRestore, vehiclesLostInRestore, withoutErasedMembers } from './recovery';
 import { afterDeleting, afterDiscarding, afterReplacing, joinedToMakeRoom, mendedBy } from './repairs';
 import { openServerCopy } from './serverCopy';
 import { createTaskQueue } from './taskQueue';
@@ -259,7 +259,8 @@ export async function openLedger({ userId, storage, newId, now }) {
       const isWhole = Boolean(syncedAt) && cursor === seen;
       // A restored server gives its counter's values out again, so they no longer tell what was seen.
       await putAll(outbox.changes().flatMap((change) => (change.seen ? { ...change, seen: 0 } : [])));
-      const offers = opsLostInRestore(server.storedTables(), reply.records, { userId, isWhole, isDamaged });
+      const copy = withoutErasedMembers(server.storedTables(), reply.records);
+      const offers = opsLostInRestore(copy, reply.records, { userId, isWhole, isDamaged });
       for (const { ops, mustAsk } of offers.reverse()) {
         await putFirst(ops, { error: { code: 'restored' }, device, seen: mustAsk ? 0 : reply.cursor });
       }

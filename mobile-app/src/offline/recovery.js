@@ -1,4 +1,5 @@
 import {
+  applyOps,
   isLoggedBy,
   isOwnedBy,
   isRecordType,
@@ -8,8 +9,11 @@ import {
   peopleOf,
   pickFields,
   RECORD_TYPES,
+  recordsLinkedTo,
   recordsOf,
+  tableOf,
 } from '@pahiya/core/records';
+import { fieldsForgetting } from '@pahiya/core/sharing';
 import { fieldsToResend, lineageOf } from './lastKnown';
 
 const differing = (fields, other) =>
@@ -21,6 +25,21 @@ const differing = (fields, other) =>
 function unknownFields(type, { id, ownerId, updatedAt, ...record }) {
   const { fields = {}, readOnly = {} } = RECORD_TYPES[type] ?? {};
   return Object.fromEntries(Object.entries(record).filter(([name]) => !(name in fields) && !(name in readOnly)));
+}
+
+/** The `copy` as it would be had it heard of the members whom the `restored` server has erased. */
+export function withoutErasedMembers(copy, restored) {
+  const onServer = tableOf(restored);
+  const isErased = ({ id, vehicleId }) => onServer.get(vehicleId)?.data && onServer.get(id)?.deleted;
+  return recordsOf(copy.vehicleMember)
+    .filter(isErased)
+    .reduce((tables, { vehicleId, userId }) => {
+      const entries = Object.keys(tables)
+        .filter((type) => RECORD_TYPES[type]?.readOnly.loggedBy)
+        .flatMap((type) => recordsLinkedTo(tables[type], 'vehicleId', vehicleId).map((record) => ({ type, record })));
+      const ops = fieldsForgetting(entries, userId).map(({ fields, ...op }) => ({ ...op, set: fields }));
+      return applyOps(tables, ops);
+    }, copy);
 }
 
 /**
@@ -51,7 +70,7 @@ export function opsLostInRestore(copy, restored, { userId, isWhole, isDamaged })
   // Of another's vehicle, a person answers only for what they logged.
   const isMine = (type, record) =>
     !isServerMade(type) && (isOwnedBy(record, userId) || (type !== 'vehicle' && isLoggedBy(record, userId)));
-  const onServer = new Map(restored.map((record) => [record.id, record]));
+  const onServer = tableOf(restored);
   const creations = [];
   const edits = [];
   const unknownCreations = [];

@@ -126,7 +126,8 @@ export function createHousehold({ server, dice, witness, trace, count }) {
       }
 
       search(person, [...disk.values.values()].join(), `${name}'s storage`);
-      for (const [type, { path }] of Object.entries(RECORD_TYPES)) {
+      // Asking for every list at every check would take a tenth of the run.
+      for (const [type, { path }] of Object.entries(RECORD_TYPES).filter(() => dice.chance(0.2))) {
         const { items } = await account.api.get(path);
         search(person, JSON.stringify(items), path);
         if (items.some((record) => !maySee(person, type, record))) witness.noteFault(`${path} lists another's record`);

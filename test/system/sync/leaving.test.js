@@ -58,7 +58,7 @@ describe('after a restore, the owner’s phone offers', () => {
     const own = await startServer({ env: { LOG_LEVEL: 'silent' } });
     onTestFinished(() => own.stop());
     const { owner, member, vehicleId } = await sharedCar(own);
-    const toll = { ...(await member.add('expense', { vehicleId })), type: 'expense' };
+    const toll = { ...(await member.add('expense', { vehicleId, note: 'Clinic' })), type: 'expense' };
     const phone = await createDevice(own).launch(owner);
     onTestFinished(phone.kill);
     await syncAll(phone);
@@ -68,7 +68,6 @@ describe('after a restore, the owner’s phone offers', () => {
     const restore = await backUp(own);
     await syncAll(phone);
     await work({ own, member, phone });
-    await syncAll(phone);
     await restore();
     await syncAll(Object.assign(phone, { url: own.url }));
     await phone.account.retry(() => true).then(phone.account.sync);
@@ -76,15 +75,21 @@ describe('after a restore, the owner’s phone offers', () => {
     return (await phone.account.api.get('/expenses')).items;
   }
 
-  test('a correction to an erased member’s entry', async () => {
-    const expenses = await expensesAfterRestore(undefined, ({ own, member }) => eraseAccount(own, member));
-    expect(expenses).toMatchObject([{ amountInr: 150, loggedBy: null }]);
-  });
+  test.each([true, false])(
+    'a correction to an erased member’s entry, but not their note (erasure heard: %s)',
+    async (isHeard) => {
+      const expenses = await expensesAfterRestore(undefined, async ({ own, member, phone }) => {
+        await eraseAccount(own, member);
+        if (isHeard) await syncAll(phone);
+      });
+      expect(expenses).toMatchObject([{ amountInr: 150, loggedBy: null, note: null }]);
+    },
+  );
 
   test('an entry that was deleted before the backup and brought back since', async () => {
     const expenses = await expensesAfterRestore(
       ({ member, toll }) => member.delete(`/expenses/${toll.id}`),
-      ({ phone }) => chooseMine(phone),
+      ({ phone }) => chooseMine(phone).then(phone.account.sync),
     );
     expect(expenses).toMatchObject([{ amountInr: 150 }]);
   });
