@@ -107,7 +107,13 @@ function unseenSharedValues({ type, set }, { recordOf, isUnseen }) {
  */
 export function mergeOp(op, server) {
   const record = server.recordOf(op.type, op.id);
-  const merged = record ? mergeInto(record, op, (name) => server.isUnseen(op.id, name)) : { set: op.set, disputed: [] };
+  // A bill that was made after its service's cost was typed has no edit of its own for that.
+  const isUnseenOnPartner =
+    (name) =>
+    ({ field, shares }) =>
+      shares?.[name] && record[field] && server.isUnseen(record[field], shares[name]);
+  const isUnseen = (name) => server.isUnseen(op.id, name) || RECORD_TYPES[op.type].links.some(isUnseenOnPartner(name));
+  const merged = record ? mergeInto(record, op, isUnseen) : { set: op.set, disputed: [] };
   const shared = unseenSharedValues({ ...op, set: merged.set }, server);
   const isBillOfNothing = Object.values(shared).includes(null);
   return { ...merged, set: isBillOfNothing ? undefined : { ...merged.set, ...shared } };

@@ -168,6 +168,15 @@ test('a bill that had to wait does not bring back a cost that its author has sin
   expect([statuses(one), one.records('expense')]).toMatchObject([[], [{ vehicleId, amountInr: 5000 }]]);
 });
 
+test("an amount typed on a bill that has been made again does not replace its service's unseen cost", async () => {
+  const { one, other, service, bill, vehicleId } = await withBill();
+  await saveEach(one, edit(bill, { amountInr: 1900 }));
+  const again = { ...make('expense', { vehicleId, amountInr: 2000, maintenanceId: service.id }), id: bill.id };
+  await saveEach(other, erase(bill), edit(service, { costInr: 2000 }), { ...again, suggested: 'all' });
+  await syncAll(other, one);
+  expect([statuses(one), one.records('expense')]).toMatchObject([['editedElsewhere'], [{ amountInr: 2000 }]]);
+});
+
 test('a form does not count as having shown what a stopped change hid, however many syncs it stays open for', async () => {
   const phones = await overLimit(await withRecord(server, 'expense'));
   const { one, owner, record, third, vehicleId } = phones;

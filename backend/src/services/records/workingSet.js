@@ -72,6 +72,13 @@ export async function loadWorkingSet(db, { reader, people }, ops) {
     }
   }
 
+  const otherHalves = ops
+    .flatMap(({ type, id, set }) =>
+      RECORD_TYPES[type].links.flatMap(({ field, shares }) => (set && shares && tables[type].get(id)?.[field]) || []),
+    )
+    .filter((id) => !working.askedIds.has(id));
+  if (otherHalves.length) await loadVersions(db, working, reader.id, otherHalves);
+
   // A new bill follows its source to a vehicle that the ops do not name, if that was moved unseen.
   for (const { to } of new Set(ops.flatMap(linksSetBy).filter(({ shares }) => shares))) {
     const vehicleIds = [...tables[to].values()].map(({ vehicleId }) => vehicleId);
