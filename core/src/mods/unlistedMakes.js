@@ -18,11 +18,12 @@ function likelyMake(typed) {
  * Gives `settle(fits)`: the entries as `{ value }`, or a `{ question: { make, suggestion } }` about a make that is not
  * listed.
  * @param {Record<string, string>} [makes] What each such make should be. One that stands for itself is a new make.
- * @param {string[]} [catalogueMakes] Those that mods have already. Without them, only a likely misspelling is doubted.
+ * A caller that gives none, not even `{}`, is not one that answers questions, so only a likely misspelling is doubted.
+ * @param {string[]} [catalogueMakes] Those that mods have already.
  */
-export function createMakeSettler(makes = {}, catalogueMakes) {
+export function createMakeSettler(makes, catalogueMakes = []) {
   const answers = new Map(
-    [...(catalogueMakes ?? []).map((make) => [make, make]), ...Object.entries(makes)].map(([typed, make]) => [
+    [...catalogueMakes.map((make) => [make, make]), ...Object.entries(makes ?? {})].map(([typed, make]) => [
       makeKey(typed),
       make,
     ]),
@@ -32,7 +33,7 @@ export function createMakeSettler(makes = {}, catalogueMakes) {
     const questions = fits
       .filter((fit) => isUnlisted(fit) && !answers.has(makeKey(fit.make)))
       .map(({ make }) => ({ make, suggestion: likelyMake(make) ?? null }));
-    const question = questions.find(({ suggestion }) => suggestion || catalogueMakes);
+    const question = questions.find(({ suggestion }) => suggestion || makes);
     if (question) return { question };
     return {
       value: fits.map((fit) => (isUnlisted(fit) ? { ...fit, make: answers.get(makeKey(fit.make)) ?? fit.make } : fit)),

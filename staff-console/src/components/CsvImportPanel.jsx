@@ -23,8 +23,8 @@ import Notice from './Notice';
  * @property {Record<string, string>} [makes] What each unknown make should be.
  */
 
-function post(url, { sheets, sheet, columns, makes }, reason) {
-  const params = { reason, columns: columns?.join(), makes: makes && JSON.stringify(makes) };
+function post(url, { sheets, sheet, columns, makes = {} }, reason) {
+  const params = { reason, columns: columns?.join(), makes: JSON.stringify(makes) };
   return api.post(url, sheets[sheet].text, { params, timeout: 0, headers: { 'Content-Type': 'text/csv' } });
 }
 
