@@ -92,17 +92,19 @@ describe.each([
   });
   const ENGLISH = 'My Swift’s brakes squeal after 40,000km. Is 5W-30 right for an XUV700? <b>Café</b>';
   const HINDI = 'मेरी गाड़ी का माइलेज कम है। “क्लच” के टायरों में ५०० रुपये लगे😀';
+  const TAMIL = 'சென்னையில் என் பைக்கில் டயர்கள் மாற்றினேன். வண்டிக்கு செலவு அதிகம்.';
   const MIXED = 'Activaकी सर्विस ke baad pickup नहीं।';
   const search = (q, more) => allTexts(reader, '/post-search', { q, ...more });
 
   beforeAll(async () => {
     await signUpPeople(server);
-    for (const text of [ENGLISH, HINDI, MIXED]) await addPost(writer, { text });
+    for (const text of [ENGLISH, HINDI, TAMIL, MIXED]) await addPost(writer, { text });
   });
 
   test.each([
     ...['BRAKE squealing', 'the swift brake', '40000 km', '5w30', 'xuv 700', 'cafe'].map((q) => [q, [ENGLISH]]),
     ...['माइलेज', 'गाडी', 'गा\u095cियों की माइलेज', 'क्लच', 'टायर', '500', 'लगे'].map((q) => [q, [HINDI]]),
+    ...['சென்னை', 'பைக்', 'டயர்', 'டயரை', 'வண்டி செலவில்'].map((q) => [q, [TAMIL]]),
     ...['activa सर्विस', 'pickup नहीं', 'सर्विस ka pickup?'].map((q) => [q, [MIXED]]),
     ...['काम', 'इलेज', 'brake माइलेज', '', 'the', "' & ! :* \\ % (", '😀'].map((q) => [q, []]),
   ])('for "%s"', async (q, texts) => expect(await search(q)).toEqual(texts));

@@ -1,5 +1,5 @@
 -- A text as bare words for PostgreSQL's parser, which under the C locale takes a danda, a curly quote or an emoji for
--- part of a word, and under any locale reads "Swiftका" as one. It stems English itself, but not Hindi.
+-- part of a word, and under any locale reads "Swiftका" as one. It stems English itself, not Hindi or Tamil.
 CREATE FUNCTION search_words(typed text) RETURNS text LANGUAGE plpgsql IMMUTABLE AS $$
 DECLARE words text;
 BEGIN
@@ -13,6 +13,9 @@ BEGIN
   -- "XUV700", "5W30" and "350cc" are also written apart. "i20" is not.
   words := regexp_replace(words, '[a-z0-9][a-z](?=[0-9])|[0-9](?=[a-z]{2})', '\& ', 'g');
   words := regexp_replace(' ' || words || ' ', ' (का|की|के|को|में|से|पर|ने|है|हैं|और|ka|ki|ke|ko|mein|hai|hain|aur)(?= )', '', 'g');
+  -- Tamil's plural and case endings, then the last sound, which an ending doubles or changes: பைக்கில் is பைக்.
+  words := regexp_replace(words, '([\u0b80-\u0bff]{3})((கள|(?<=[ா-ை])[யவ])?(ில்|ின்|ுக்கு|ை)|கள்|க்கு) ', '\1 ', 'g');
+  words := regexp_replace(words, '([\u0b80-\u0bff]{2})([க-ஹ])(்\2)?[்ுை]? ', '\1\2 ', 'g');
   RETURN regexp_replace(words, '([\u0900-\u0963]{2})(ियों|ियां|िया|िये|िए|ाओं|ाएं|ों|ें|ा|ि|ी|े) ', '\1 ', 'g');
 END $$;
 
