@@ -1,7 +1,10 @@
+import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { readLogbook } from '@pahiya/core/logbooks';
+import { SHEET_PROBLEMS } from '@pahiya/core/sheets';
 import { readWorkbook } from '@pahiya/core/workbooks';
+import { DAMAGE_RUNS, damaged, damagedBytes } from '../../test/support/damage.js';
 import { importFile } from '../../test/support/imports.js';
 
 // Saved by LibreOffice Calc, with formulas and with dates that could be read either way round.
@@ -36,3 +39,19 @@ test.each([
     () => changed(SHEET, (xml) => xml.replace('</sheetData>', '<row r="99999"><c r="XFD99999"><v>1</v></c></row>$&')),
   ],
 ])('a file is refused as %s', async (problem, bytes) => expect(await readWorkbook(bytes())).toEqual({ problem }));
+
+test('a workbook with a damaged zip or part is refused with a reason, or gives sound entries', async () => {
+  const withDamagedPart = [SHEET, 'xl/workbook.xml', 'xl/styles.xml', 'xl/sharedStrings.xml'].map((name) =>
+    damaged(strFromU8(unzipSync(WORKBOOK)[name])).map((xml) => changed(name, () => xml)),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(damagedBytes(WORKBOOK), ...withDamagedPart), async (bytes) => {
+      const { sheets, problem } = await readWorkbook(bytes);
+      if (!sheets) return problem in SHEET_PROBLEMS;
+      return sheets
+        .flatMap((sheet) => readLogbook(sheet.text, {}, sheet).expenses)
+        .every(({ amountInr, date }) => amountInr > 0 && Date.parse(date) > 0);
+    }),
+    DAMAGE_RUNS,
+  );
+});

@@ -38,3 +38,17 @@ export const damaged = (...texts) =>
         file,
       ),
     );
+
+/** One of these files, with some bytes changed, and at times cut short. */
+export const damagedBytes = (...files) =>
+  fc
+    .record({
+      file: fc.constantFrom(...files),
+      edits: fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 4 }),
+      lostShare: fc.constantFrom(0, 0, 0, 0, 0.01, 0.5),
+    })
+    .map(({ file, edits, lostShare }) => {
+      const bytes = Buffer.from(file);
+      for (const [place, value] of edits) bytes[place % bytes.length] = value;
+      return bytes.subarray(0, bytes.length * (1 - lostShare));
+    });

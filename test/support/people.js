@@ -17,6 +17,19 @@ export const callerAt = (url, accessToken) =>
     ]),
   );
 
+/** A signed-in caller, which can also `add` records. */
+export function accountAt(url, accessToken) {
+  const caller = callerAt(url, accessToken);
+
+  /** Makes a record through its REST route, from a sample with `fields` laid over it. */
+  async function add(type, fields) {
+    const { status, body } = await caller.post(RECORD_TYPES[type].path, { ...SAMPLES[type](), ...fields });
+    if (status !== 201) throw new Error(`Adding a ${type} answered ${status}: ${JSON.stringify(body)}`);
+    return body;
+  }
+  return { ...caller, add };
+}
+
 /** A signed-in account that has finished onboarding. `account` overrides columns, such as `role` or `isPremium`. */
 export async function signUp({ ctx, url }, account) {
   const handle = `owner_${randomUUID().slice(0, 8)}`;
@@ -32,13 +45,5 @@ export async function signUp({ ctx, url }, account) {
     },
   });
   const { user, ...tokens } = await startSession(ctx, row);
-  const caller = callerAt(url, tokens.accessToken);
-
-  /** Makes a record through its REST route, from a sample with `fields` laid over it. */
-  async function add(type, fields) {
-    const { status, body } = await caller.post(RECORD_TYPES[type].path, { ...SAMPLES[type](), ...fields });
-    if (status !== 201) throw new Error(`Adding a ${type} answered ${status}: ${JSON.stringify(body)}`);
-    return body;
-  }
-  return { ...user, ...tokens, ...caller, add };
+  return { ...user, ...tokens, ...accountAt(url, tokens.accessToken) };
 }

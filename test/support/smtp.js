@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 /** A real mail server on loopback for one test: its `url`, and the `mails` that it has taken, parsed. */
-export async function startSmtp() {
+export async function startSmtp(atEnd = onTestFinished) {
   const mails = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -12,6 +12,6 @@ export async function startSmtp() {
     onData: (stream, session, done) => simpleParser(stream).then((mail) => done(null, String(mails.push(mail)))),
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtp.close());
+  atEnd(() => smtp.close());
   return { mails, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
 }

@@ -1,18 +1,23 @@
 // BAD_REQUESTS sets the length of the run, and TEST_SEED its choices.
 import { randomUUID } from 'node:crypto';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { startSession } from '../../../backend/src/services/auth/sessions.js';
 import { DEMO_OWNER, loadDemo } from '../../../dev/demo/index.js';
 import { createDice } from '../../support/dice.js';
 import { change } from '../../support/ops.js';
-import { startProcess } from '../../support/processes.js';
+import { callerAt } from '../../support/people.js';
 import { SAMPLES } from '../../support/samples.js';
 import { useServer } from '../../support/useServer.js';
+import { startCappedServer } from './cappedServer.js';
 import { requestMaker } from './requests.js';
 
 const REQUESTS = Number(process.env.BAD_REQUESTS ?? 1000);
 const MODELS_BY_NAME = Object.entries({
+  vehicleMember: /vehicle-member/,
+  drive: /drive/,
+  invite: /invite/,
+  modSuggestion: /mod-suggestion/,
   vehicle: /vehicle/,
   tour: /tour/,
   tripBill: /trip-bill/,
@@ -55,6 +60,11 @@ async function fingerprint({ pool }) {
     'Report',
     'ModerationAction',
     'Mod',
+    'ModSuggestion',
+    'Ban',
+    'Activity',
+    'PostLink',
+    'Invite',
     'FuelPrice',
     'RecordVersion',
   ];
@@ -64,25 +74,32 @@ async function fingerprint({ pool }) {
   return rows[0];
 }
 
+/** Without a real code, a request for a post's link or an invite would get no further than its look-up. */
+async function liveCodes(person) {
+  const post = (await person.post('/posts', { text: `Ride ${dice.below(1e9)}` }).expect(201)).body;
+  const link = (await person.post(`/posts/${post.id}/link`)).body;
+  const host = await server.signUp();
+  const invite = (await host.post(`/vehicles/${(await host.add('vehicle')).id}/invites`).expect(201)).body;
+  return { p: link.url.split('/').at(-1), invites: invite.code };
+}
+
 test(
   'no malformed or over-limit request gives a 500, hangs or writes in part',
   { timeout: 120_000 + REQUESTS * 100 },
   async () => {
     const { ctx } = server;
     await loadDemo(ctx);
-    const api = await startProcess('backend/src/server.js', {
-      ...server.env,
-      NODE_OPTIONS: '--max-old-space-size=256',
-    });
-    onTestFinished(() => api.stop());
+    const apiUrl = await startCappedServer(server);
 
     let ids;
+    let codes;
     let accessToken;
     async function restock() {
       const data = { role: 'platformModerator', isPremium: true, premiumUntil: null, deletionRequestedAt: null };
       const user = await ctx.db.user.update({ where: { email: DEMO_OWNER }, data });
       ({ accessToken } = await startSession(ctx, user));
       await ctx.db.rateLimit.deleteMany();
+      codes = await liveCodes(callerAt(server.url, accessToken));
       const idsOf = (model) =>
         ctx.db[model].findMany({
           select: { id: true },
@@ -102,14 +119,19 @@ test(
       Object.entries(methods).map(([method, rest]) => ({ ...rest, path, method })),
     );
 
+    // Routes are drawn as from a pack of cards, so that even a short run reaches every one.
+    const pack = [];
+    const unreached = new Set(operations);
     function nextRequest(isLate) {
-      const operation = dice.pick(operations);
+      if (!pack.length) pack.push(...operations);
+      const [operation] = pack.splice(dice.below(pack.length), 1);
       // Deleting is left mostly to the end, so that the other requests have something to name.
       if (operation.method === 'delete' && !isLate) return nextRequest(isLate);
-      const type = Object.keys(RECORD_TYPES).find((name) => RECORD_TYPES[name].path === operation.path);
+      unreached.delete(operation);
+      const type = Object.keys(SAMPLES).find((name) => RECORD_TYPES[name].path === operation.path);
       const parent = type && RECORD_TYPES[type].links.find(({ cascade }) => cascade)?.field;
       const sample = type && { ...SAMPLES[type](), ...(parent && { [parent]: dice.pick(idsFor(parent)) }) };
-      const request = requestFor({ ...operation, sample });
+      const request = requestFor({ ...operation, sample, code: codes[operation.path.split('/')[1]] });
       if (!type || !request.value || dice.chance(0.5)) return request;
       const changes = [
         change({
@@ -125,10 +147,12 @@ test(
     const faults = [];
     for (let count = 0; count < REQUESTS; count += 1) {
       if (count % 100 === 0 || !accessToken) await restock();
-      const { method, address, type, body } = nextRequest(count > REQUESTS * 0.6);
+      const { method, address, type, body } = nextRequest(
+        count >= Math.min(REQUESTS * 0.6, REQUESTS - 2 * operations.length),
+      );
       const before = await fingerprint(ctx);
       const headers = { authorization: `Bearer ${accessToken}`, ...(type && { 'content-type': type }) };
-      const reply = await fetch(api.url + address, {
+      const reply = await fetch(apiUrl + address, {
         method: method.toUpperCase(),
         headers,
         body,
@@ -146,5 +170,6 @@ test(
     }
     console.log({ requests: REQUESTS, routes: operations.length, statuses });
     expect(faults).toEqual([]);
+    expect([...unreached]).toEqual([]);
   },
 );

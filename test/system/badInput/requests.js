@@ -68,6 +68,8 @@ const GOOD_TEXTS = [
 
 /** Requests made from the OpenAPI document: nearly valid, with a few values or the whole body replaced by odd ones. */
 export function requestMaker({ pick, below, chance }, idsFor) {
+  let liveCode;
+
   function valueFor(schema, name, oddness) {
     if (chance(oddness)) return pick(ODD_VALUES);
     const choices = schema.anyOf ?? schema.oneOf ?? schema.allOf;
@@ -89,6 +91,7 @@ export function requestMaker({ pick, below, chance }, idsFor) {
             .map(([key, property]) => [key, valueFor(property, key, oddness)]),
         ),
       string() {
+        if (name === 'code' && liveCode) return liveCode;
         if (/^[gu]uid$/.test(schema.format) || /Ids?$/.test(name))
           return chance(0.1) ? randomUUID() : pick(idsFor(name));
         if (schema.format === 'date-time') return new Date(1_790_000_000_000 + below(2e9) * 10).toISOString();
@@ -126,7 +129,8 @@ export function requestMaker({ pick, below, chance }, idsFor) {
     };
   }
 
-  return function requestFor({ method, path, parameters = [], requestBody, sample }) {
+  return function requestFor({ method, path, parameters = [], requestBody, sample, code }) {
+    liveCode = code;
     const oddness = pick([0.03, 0.15, 0.4]);
     const query = parameters
       .filter((one) => one.in === 'query' && chance(one.required ? 0.98 : 0.4))
