@@ -112,3 +112,11 @@ test('an EMI and papers leave cost per km alone, and monthly parking is part of 
   book.add('repeatingCost', { category: 'parking', amountInr: 1000, startsOn: '2027-01-15' });
   expect(perKm()).toBe(6);
 });
+
+test("a day's rent that was also typed in counts once, and any other payment beside it", () => {
+  const { book, paid } = withCost('2027-01-06', RENT);
+  book.add('fixedPayment', { category: 'rent', amountInr: 350, date: '2027-01-04' });
+  book.add('fixedPayment', { category: 'rent', amountInr: 100, date: '2027-01-05' });
+  book.add('fixedPayment', { category: 'emi', amountInr: 350, date: '2027-01-06' });
+  expect(paid().sort()).toEqual(['01-04 350', '01-05 100', '01-05 350', '01-06 350', '01-06 350']);
+});

@@ -12,10 +12,20 @@ const MOST_OFFERED = 3;
 const ofVehicle = (table, vehicleId) => (vehicleId ? recordsLinkedTo(table, 'vehicleId', vehicleId) : recordsOf(table));
 const paymentsOf = (costs, tables, today) => costs.map((cost) => scheduleIn(tables, cost, today).paid);
 
+const paymentKey = ({ vehicleId, date, category, amountInr }) => `${vehicleId}/${date}/${category}/${amountInr}`;
+
+/** Leaves out the repeating `payments` that were also typed in or imported, so that a day's rent or EMI counts once. */
+export function withoutLoggedPayments(tables, payments) {
+  if (!payments.length || !tables.fixedPayment?.size) return payments;
+  const logged = new Set(recordsOf(tables.fixedPayment).map(paymentKey));
+  return payments.filter((payment) => !logged.delete(paymentKey(payment)));
+}
+
 /** All that was paid for one vehicle or, with no id, for every one. Food and stay belong to a trip, and are not in it. */
 export function spendingIn(tables, today, vehicleId) {
   const own = (type) => ofVehicle(tables[type], vehicleId);
-  const others = [own('fixedPayment'), ...paymentsOf(own('repeatingCost'), tables, today)];
+  const payments = [].concat(...paymentsOf(own('repeatingCost'), tables, today));
+  const others = [own('fixedPayment'), withoutLoggedPayments(tables, payments)];
   return others.some(({ length }) => length) ? own('expense').concat(...others) : own('expense');
 }
 

@@ -1,4 +1,4 @@
-import { REPEAT_UNITS, REPEATING_CATEGORIES } from '@pahiya/core/expenses';
+import { REPEAT_UNITS, REPEATING_CATEGORIES, withoutLoggedPayments } from '@pahiya/core/expenses';
 import { sumInr } from '@pahiya/core/money';
 import { scheduleOf } from '@pahiya/core/repeatingCosts';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import GoneScreen from '../../components/GoneScreen';
 import useRepeatingCostForm, { fieldsOf } from '../../hooks/repeatingCosts/useRepeatingCostForm';
 import { useFormState, useFormValues } from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
-import { useRecord, useVehicles } from '../../hooks/useRecords';
+import { useRecord, useTables, useVehicles } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
 import { progressWords } from '../../libs/repeatingCosts/costWords';
 
@@ -26,10 +26,12 @@ function PaidSoFar({ form }) {
   const { t } = useTranslation('repeatingCosts');
   const format = useFormat();
   const today = useToday();
+  const tables = useTables();
   const cost = fieldsOf(useFormValues(form));
   if (!cost.amountInr || !cost.startsOn || cost.startsOn >= today) return null;
   const schedule = scheduleOf(cost, [], { today });
-  const figures = { progress: progressWords(t, format, cost, schedule), amount: format.inr(sumInr(schedule.paid)) };
+  const addedInr = sumInr(withoutLoggedPayments(tables, schedule.paid));
+  const figures = { progress: progressWords(t, format, cost, schedule), amount: format.inr(addedInr) };
   return <Banner tone="link" message={t('form.soFar', figures)} />;
 }
 

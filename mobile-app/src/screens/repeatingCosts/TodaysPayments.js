@@ -1,3 +1,4 @@
+import { withoutLoggedPayments } from '@pahiya/core/expenses';
 import { recordsOf } from '@pahiya/core/records';
 import { scheduleIn } from '@pahiya/core/repeatingCosts';
 import { useNavigation } from '@react-navigation/native';
@@ -25,7 +26,7 @@ export default function TodaysPayments() {
   const due = recordsOf(tables.repeatingCost)
     .filter(({ every, vehicleId }) => every === 'day' && !tables.vehicle.get(vehicleId)?.soldOn)
     .map((cost) => ({ cost, payment: scheduleIn(tables, cost, today).payments.at(-1) }))
-    .filter(({ payment }) => payment?.date === today);
+    .filter(({ payment }) => payment?.date === today && withoutLoggedPayments(tables, [payment]).length > 0);
   if (!due.length) return null;
 
   return (
