@@ -49,6 +49,14 @@ describe('two people’s fills', () => {
     expect(Boolean(askedOf('ravi', fill('asha', '1', one), fill('ravi', '2', other)))).toBe(isAsked);
   });
 
+  test('the fill that is kept takes the reading and litres that only the other had', () => {
+    const details = { odometerKm: 10_100, quantity: 20, fullTank: true };
+    const keeping = (...pair) => ({ ...pair[0], ...opsKeepingOne(pair[0], pair, 'asha')[1].set });
+    expect(keeping(fill('asha', '1'), fill('ravi', '2', details))).toMatchObject(details);
+    const own = { odometerKm: 10_101, quantity: 19, fullTank: false };
+    expect(keeping(fill('asha', '1', own), fill('ravi', '2', details))).toMatchObject(own);
+  });
+
   test('two members are never both offered to delete their own', () => {
     const fills = [fill('meera', '1'), fill('ravi', '2')];
     expect(askedOf('meera', ...fills)).toBeUndefined();

@@ -1,7 +1,7 @@
 // Two people at one pump may each log the fill, often before either phone has heard of the other's.
 import { addDays, compareDates, daysBetween } from '../dates/index.js';
 import { isFill } from '../expenses/index.js';
-import { loggerOf, mayApply, recordsLinkedTo, recordsOf } from '../records/index.js';
+import { loggerOf, mayApply, pickFields, recordsLinkedTo, recordsOf } from '../records/index.js';
 
 const RECENT_DAYS = 60;
 const DAYS_APART = 2;
@@ -38,12 +38,22 @@ export function sameFillsIn(tables, userId, today) {
   return undefined;
 }
 
+/** What mileage needs, and only the `other` person wrote down. */
+function lackedBy(fill, other) {
+  const lacksReading = fill.odometerKm == null && other.odometerKm != null;
+  const lacksQuantity = !fill.quantity && Boolean(other.quantity);
+  return {
+    ...(lacksReading && pickFields(other, ['odometerKm', 'odometerAt', 'mayLower', 'fullTank', 'missedFill'])),
+    ...(lacksQuantity && { quantity: other.quantity }),
+  };
+}
+
 /** The ops that keep one of a pair, or null if this person may not delete the other. */
 export function opsKeepingOne(fill, pair, userId) {
   const other = pair.find((one) => one !== fill);
   const deletion = { type: 'expense', id: other.id, delete: true };
   // With this edit, someone who has chosen the other way meanwhile is asked before the last of the two goes.
-  const mark = { type: 'expense', id: fill.id, set: { isSeparate: false } };
+  const mark = { type: 'expense', id: fill.id, set: { ...lackedBy(fill, other), isSeparate: false } };
   if (!mayApply(deletion, other, userId)) return null;
   return mayApply(mark, fill, userId) ? [deletion, mark] : [deletion];
 }
