@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { periodsUpTo, takingsIn } from '@pahiya/core/earnings';
+import { distanceBehind, periodsUpTo, takingsIn } from '@pahiya/core/earnings';
 import { entriesToRepeat, expenseEditOps, figureRecordsIn } from '@pahiya/core/expenses';
 import { distancesOf } from '@pahiya/core/mileage';
 import { earnsWith, ownershipOps } from '@pahiya/core/ownership';
@@ -46,6 +46,30 @@ test('distance is read between readings, and goes on at the usual pace after the
   const distanceIn = distancesOf(book.vehicle(), figureRecordsIn(book.tables, FRIDAY, book.vehicleId), all);
   expect(distanceIn({ ...all, to: '2027-01-06' })).toMatchObject({ km: 1200, edgeKm: 120, isEstimate: false });
   expect(distanceIn({ ...all, from: FRIDAY })).toMatchObject({ km: 120, knownKm: 0, isEstimate: true });
+});
+
+function kmThisMonth(book, today) {
+  const whose = { userId: book.userId, today, vehicles: [book.vehicle()] };
+  const [takings] = takingsIn(book.tables, whose, periodsUpTo(today, { unit: 'month', count: 1 }));
+  return distanceBehind(takings, book.tables, today).km;
+}
+
+test('a driver who begins on the 20th, at 100 km a day, has earned over 11 days and not 30', () => {
+  const book = moneyBook('2027-01-30');
+  book.add('expense', { date: '2027-01-20', odometerKm: 5000 });
+  book.add('expense', { date: '2027-01-30', odometerKm: 6000 });
+  for (const date of ['2027-01-20', '2027-01-30']) book.add('earning', { date });
+  expect(kmThisMonth(book, '2027-01-30')).toBe(1100);
+});
+
+test("three days' fares are not divided by one day's distance", () => {
+  const book = moneyBook(FRIDAY);
+  book.add('reading', { odometerKm: 50_000, odometerAt: `${FRIDAY}T01:00:00.000Z` });
+  book.add('reading', { odometerKm: 50_110, odometerAt: `${FRIDAY}T05:00:00.000Z` });
+  book.add('earning', { date: FRIDAY });
+  expect(kmThisMonth(book, FRIDAY)).toBe(110);
+  book.add('earning', { date: '2027-01-06' });
+  expect(kmThisMonth(book, FRIDAY)).toBe(0);
 });
 
 test('the commonest recent small costs are offered again, and no fill or old toll', () => {

@@ -1,6 +1,7 @@
 // What a driver kept: their earnings, less all that they paid for the vehicles that they earn with.
-import { addDays, daysOf, monthOf, shiftMonth, weekdayOf } from '../dates/index.js';
-import { countedExpenses, datedWithin, spendingIn } from '../expenses/index.js';
+import { addDays, daysOf, monthOf, overlapOf, shiftMonth, weekdayOf } from '../dates/index.js';
+import { countedExpenses, datedWithin, figureRecordsIn, spendingIn } from '../expenses/index.js';
+import { distancesOf } from '../mileage/index.js';
 import { sumInr, toPaise } from '../money/index.js';
 import { isLoggedBy } from '../records/access.js';
 import { recordsLinkedTo } from '../records/tables.js';
@@ -51,4 +52,30 @@ export function takingsIn(tables, { userId, today, vehicles }, periods) {
     ),
   };
   return periods.map((days) => takingsWithin(days, all));
+}
+
+/** From the first to the last day on which the vehicle of an `earning` has earned. */
+function daysEarning(tables, earning) {
+  const days = { from: earning.date, to: earning.date };
+  for (const { date } of recordsLinkedTo(tables.earning, 'vehicleId', earning.vehicleId)) {
+    if (date < days.from) days.from = date;
+    if (date > days.to) days.to = date;
+  }
+  return days;
+}
+
+/**
+ * The distance behind some takings, as `{ km, isEstimate }`. A vehicle that earned nothing in those days is taken to have
+ * stood still, and days before its first fare or after its last are left out. It is 0 km if only some days were measured.
+ */
+export function distanceBehind({ from, to, earnings }, tables, today) {
+  const distances = [...new Map(earnings.map((one) => [one.vehicleId, one]))].map(([id, earning]) => {
+    const days = overlapOf({ from, to }, daysEarning(tables, earning));
+    return distancesOf(tables.vehicle.get(id), figureRecordsIn(tables, today, id), days)(days);
+  });
+  const isPartial = distances.some(({ isWhole, isEstimate }) => !isWhole && !isEstimate);
+  return {
+    km: isPartial ? 0 : distances.reduce((sum, { km, edgeKm }) => sum + km + edgeKm, 0),
+    isEstimate: distances.some(({ isEstimate, edgeKm }) => isEstimate || edgeKm > 0),
+  };
 }

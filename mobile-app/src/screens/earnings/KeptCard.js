@@ -1,6 +1,4 @@
-import { overlapOf } from '@pahiya/core/dates';
-import { figureRecordsIn, totalsBy } from '@pahiya/core/expenses';
-import { distancesOf } from '@pahiya/core/mileage';
+import { distanceBehind } from '@pahiya/core/earnings';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
@@ -20,23 +18,6 @@ import { space } from '../../theme';
 
 const SHORTEST_KM = 10;
 
-/** The distance behind some takings. A vehicle that earned nothing in those days is taken to have stood still. */
-function useDistance({ from, to, earnings }) {
-  const tables = useFocusedTables();
-  const today = useToday();
-  return useMemo(() => {
-    const distances = totalsBy(earnings, ({ vehicleId }) => vehicleId).map(([id]) => {
-      const vehicle = tables.vehicle.get(id);
-      const days = overlapOf({ from, to }, { from, to: vehicle.soldOn ?? today });
-      return distancesOf(vehicle, figureRecordsIn(tables, today, id), days)(days);
-    });
-    return {
-      km: distances.reduce((sum, { km, edgeKm }) => sum + km + edgeKm, 0),
-      isEstimate: distances.some(({ isEstimate, edgeKm }) => isEstimate || edgeKm > 0),
-    };
-  }, [tables, today, from, to, earnings]);
-}
-
 /**
  * What was kept in the day, week or month that lies `back` before the present one, over a chart of its neighbours.
  * `charted` are their takings, each with its own `back`.
@@ -45,7 +26,9 @@ export default function KeptCard({ unit, back, charted, onPick }) {
   const { t } = useTranslation('earnings');
   const format = useFormat();
   const takings = charted.find((one) => one.back === back);
-  const { km, isEstimate } = useDistance(takings);
+  const tables = useFocusedTables();
+  const today = useToday();
+  const { km, isEstimate } = useMemo(() => distanceBehind(takings, tables, today), [takings, tables, today]);
   const words = {
     day: { name: ({ from }) => format.day(from), label: format.weekdayOf },
     week: {
