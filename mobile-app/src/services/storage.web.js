@@ -13,10 +13,11 @@ const change = (work) =>
     await Promise.all([done, ...work(store)]);
   });
 
-// Safari has AbortSignal.timeout only from version 16.
-function signalAfter(ms) {
+/** Aborts after `ms`, unless the lock has been granted: a slow phone can run the timer before it hears of the grant. */
+function signalIfStillWaiting(ms) {
   const controller = new AbortController();
-  setTimeout(() => controller.abort(), ms);
+  const abort = () => controller.abort();
+  setTimeout(() => navigator.locks.query().then(({ pending }) => pending.length > 0 && abort(), abort), ms);
   return controller.signal;
 }
 
@@ -35,7 +36,7 @@ export default {
     new Promise((resolve) => {
       if (isOwner) return resolve(true);
       // A page that is being reloaded can hold the lock for a moment longer.
-      const options = takeOver ? { steal: true } : { signal: signalAfter(HANDOVER_MS) };
+      const options = takeOver ? { steal: true } : { signal: signalIfStillWaiting(HANDOVER_MS) };
       const hold = () => {
         isOwner = true;
         resolve(true);
