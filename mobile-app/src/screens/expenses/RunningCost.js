@@ -17,6 +17,7 @@ export default function RunningCost({ vehicle }) {
   const format = useFormat();
   const cost = useCostsPerKm({ vehicleId: vehicle.id })[0]?.cost;
   const rate = (perKm) => formatRate(perKm * format.kmPerUnit);
+  const isAllFuel = cost && rate(cost.fuelPerKm) === rate(cost.perKm);
   const words = {
     context: vehicle.fuelType,
     unit: format.distanceUnit,
@@ -29,7 +30,7 @@ export default function RunningCost({ vehicle }) {
           <Figure
             label={t(cost.isEstimate ? 'cost.estimate' : 'cost.title', words)}
             value={rate(cost.perKm)}
-            note={t('cost.note', { ...words, rate: rate(cost.fuelPerKm) })}
+            note={t(isAllFuel ? 'cost.allFuel' : 'cost.note', { ...words, rate: rate(cost.fuelPerKm) })}
           />
         </Explained>
       ) : (

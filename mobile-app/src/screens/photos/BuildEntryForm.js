@@ -9,6 +9,7 @@ import VehiclePicker from '../../components/garage/VehiclePicker';
 import PhotoField from '../../components/photos/PhotoField';
 import { useShareOnSave } from '../../hooks/photos/useAskToShare';
 import useBuildEntryForm from '../../hooks/photos/useBuildEntryForm';
+import { useOthersNames } from '../../hooks/sharing/usePeople';
 import { useFormValues } from '../../hooks/useEntryForm';
 import { useRecord } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
@@ -20,6 +21,8 @@ export default function BuildEntryForm({ entry, start }) {
   const form = useBuildEntryForm(entry, start, shareOps);
   const { vehicleId, costInr } = useFormValues(form);
   const vehicle = useRecord('vehicle', vehicleId);
+  const names = useOthersNames(vehicleId);
+  const costHint = names ? t('build.costIsShared', { names }) : t('build.costIsPrivate');
   const today = useToday();
   const field = (name) => ({ form, name, label: t(`build.fields.${name}`) });
 
@@ -39,7 +42,7 @@ export default function BuildEntryForm({ entry, start }) {
       <FormField {...field('title')} placeholder={t('build.titleExample')} autoFocus={!entry && !start.part} required />
       <FormField {...field('photoIds')} as={PhotoField} consent={vehicle?.isPublic && consent} />
       <Row align="flex-start">
-        <FormField {...field('costInr')} prefix="₹" inputMode="decimal" hint={t('build.costIsPrivate')} grow />
+        <FormField {...field('costInr')} prefix="₹" inputMode="decimal" hint={costHint} grow />
         <FormField {...field('date')} as={DateField} max={today} grow />
       </Row>
       {Boolean(costInr) && <FormField {...field('logAsExpense')} as={SwitchField} hint={t('build.expenseHint')} />}
