@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, space } from '../theme';
+import { makeStyles, space, widthInLetters } from '../theme';
 import FieldScroll from './fields/FieldScroll';
 import { FLOATING_CLEARANCE } from './FloatingButton';
 import IconButton from './IconButton';
@@ -27,7 +27,13 @@ export default function Screen({ title, leading, actions, footer, floating, scro
         <Row style={[styles.header, hasBack && styles.withBack]} gap={hasBack ? 'none' : 'sm'}>
           {hasBack && <IconButton icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />}
           {leading}
-          <Text role="heading" aria-level={1} variant={title?.length > 18 ? 'heading' : 'title'} numberOfLines={2} grow>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={widthInLetters(title ?? '') > 18 ? 'heading' : 'title'}
+            numberOfLines={2}
+            grow
+          >
             {title}
           </Text>
           <Row gap="none" style={styles.actions}>

@@ -13,6 +13,11 @@ const regular = face('Inter_400Regular', '400');
 const semibold = face('Inter_600SemiBold', '600');
 const display = face('SpaceGrotesk_700Bold', '700');
 
+const WIDE_LETTERS = /[\u0b80-\u0bff]/g;
+
+/** About how many Latin letters would fill the room that a text takes. Tamil's are wider. */
+export const widthInLetters = (text) => text.length + 0.4 * (text.match(WIDE_LETTERS)?.length ?? 0);
+
 export const TYPE = {
   giant: { ...display, fontSize: 56, lineHeight: 66 },
   figure: { ...display, fontSize: 34, lineHeight: 44 },

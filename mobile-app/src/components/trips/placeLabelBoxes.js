@@ -1,3 +1,5 @@
+import { widthInLetters } from '../../theme';
+
 const LETTER_WIDTH = 7;
 const PLACE = { height: 28, padding: 38, clearance: 11 };
 const TOWN = { height: 18, padding: 8, clearance: 8 };
@@ -25,7 +27,7 @@ export function placeLabelBoxes(places, { positions, pixelOf }, frame) {
   const labels = [];
   for (const place of places.filter(({ name }) => name)) {
     const shape = place.isTown ? TOWN : PLACE;
-    const width = Math.min(shape.padding + LETTER_WIDTH * place.name.length, frame.width / 2);
+    const width = Math.min(shape.padding + LETTER_WIDTH * widthInLetters(place.name), frame.width / 2);
     const [best] = boxesAround(pixelOf(place), width, shape)
       .filter((box) => isInside(box) && !overlap(scaleBox, box) && !labels.some((label) => overlap(label.box, box)))
       .map((box) => ({ place, box, hidden: pixels.filter((pixel) => holds(box, pixel)).length }))

@@ -53,6 +53,6 @@ export default function PlanComparison() {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm + 2 },
-  free: { width: '20%' },
-  premium: { width: '32%' },
+  free: { width: '24%' },
+  premium: { width: '28%' },
 });

@@ -35,7 +35,7 @@ export default function CategoryCard({ totals, value, onChange }) {
             style={[styles.total, category === value && styles.picked]}
           >
             <View style={[styles.swatch, paint(category)]} />
-            <Row grow between wrap gap="none">
+            <Row grow between wrap gap="none" style={styles.words}>
               <Text>{t(`categories.${category}`)}</Text>
               <Text variant="strong">{format.inr(amountInr)}</Text>
             </Row>
@@ -57,6 +57,7 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   part: { flexBasis: 3 },
+  words: { columnGap: space.xs },
   total: {
     width: '50%',
     minHeight: TARGET,
