@@ -106,3 +106,11 @@ test('a track with thousands of pauses shows no line and makes no zones', () => 
   const track = driveThrough([0, 0], [600, 0]).map((point, index) => ({ ...point, segment: Math.floor(index / 3) }));
   expect(cut([track])).toMatchObject({ story: { route: null }, newZones: [] });
 });
+
+test("a tour with a typed day does not give its recorded days' time as that of the whole", () => {
+  const tracks = [driveTo({ lat: 18.5, lng: 73.8, ts: Date.UTC(2026, 0, 1), segment: 0 }, { lat: 18.7, lng: 73.8 })];
+  expect(cut(tracks).story.movingSeconds).toBeGreaterThan(0);
+  const { story } = cutStory({ tracks, zones: [], places: [], typedKm: 210 }, random);
+  expect(story.distanceKm).toBeGreaterThan(220);
+  expect(story.movingSeconds).toBeNull();
+});

@@ -52,7 +52,7 @@ export function cutStory({ tracks, zones, places, typedKm = 0, isUntimed }, rand
   const isNightStop = ({ category }) => tracks.length > 1 && category === 'hotel';
   const story = {
     distanceKm: roundTo(total('distanceKm') + typedKm, 1),
-    movingSeconds: isUntimed ? null : total('movingSeconds'),
+    movingSeconds: isUntimed || typedKm > 0 ? null : total('movingSeconds'),
     route: encodeRoute(joined),
     places: places.filter((place) => isPosition(place) && !isNightStop(place) && !isInZone(allZones, place)),
   };
