@@ -57,6 +57,11 @@ describe('two people’s fills', () => {
     expect(keeping(fill('asha', '1', own), fill('ravi', '2', details))).toMatchObject(own);
   });
 
+  test('a member is not offered to delete the only one with a reading, and the owner is asked', () => {
+    const fills = [fill('asha', '1'), fill('ravi', '2', { odometerKm: 10_100 })];
+    expect([askedOf('ravi', ...fills), askedOf('asha', ...fills)]).toEqual([undefined, fills]);
+  });
+
   test('two members are never both offered to delete their own', () => {
     const fills = [fill('meera', '1'), fill('ravi', '2')];
     expect(askedOf('meera', ...fills)).toBeUndefined();

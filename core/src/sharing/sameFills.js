@@ -16,12 +16,16 @@ function looksLikeOneFill(a, b) {
   return Math.abs(a.odometerKm - b.odometerKm) <= (isSameAmount ? SAME_OUTING_KM : SAME_SPOT_KM);
 }
 
+const lacksReading = (fill, other) => fill.odometerKm == null && other.odometerKm != null;
+
 /**
  * Two people's recent fills that may be one, and about which this person is asked; or undefined. A member can delete
- * only their own, so of two members only one is asked, or both fills could go.
+ * only their own, so of two members only one is asked, or both fills could go. If deleting it would lose the only
+ * reading, the question is left to the owner.
  */
 export function sameFillsIn(tables, userId, today) {
   const since = addDays(today, -RECENT_DAYS);
+  const mayDelete = (fill) => mayApply({ type: 'expense' }, fill, userId);
   for (const owner of recordsOf(tables.vehicleMember).filter(({ isOwner }) => isOwner)) {
     const fills = recordsLinkedTo(tables.expense, 'vehicleId', owner.vehicleId)
       .filter((one) => one.date >= since && isFill(one) && !one.isSeparate)
@@ -31,7 +35,7 @@ export function sameFillsIn(tables, userId, today) {
         if (daysBetween(first.date, second.date) > DAYS_APART) break;
         if (loggerOf(first, userId) === loggerOf(second, userId) || !looksLikeOneFill(first, second)) continue;
         const pair = loggerOf(second, userId) === owner.userId ? [second, first] : [first, second];
-        if (mayApply({ type: 'expense' }, pair[1], userId)) return pair;
+        if (mayDelete(pair[1]) && (mayDelete(pair[0]) || !lacksReading(...pair))) return pair;
       }
     }
   }
@@ -40,10 +44,10 @@ export function sameFillsIn(tables, userId, today) {
 
 /** What mileage needs, and only the `other` person wrote down. */
 function lackedBy(fill, other) {
-  const lacksReading = fill.odometerKm == null && other.odometerKm != null;
   const lacksQuantity = !fill.quantity && Boolean(other.quantity);
   return {
-    ...(lacksReading && pickFields(other, ['odometerKm', 'odometerAt', 'mayLower', 'fullTank', 'missedFill'])),
+    ...(lacksReading(fill, other) &&
+      pickFields(other, ['odometerKm', 'odometerAt', 'mayLower', 'fullTank', 'missedFill'])),
     ...(lacksQuantity && { quantity: other.quantity }),
   };
 }
