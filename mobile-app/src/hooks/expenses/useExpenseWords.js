@@ -37,7 +37,7 @@ export default function useExpenseWords() {
       return {
         category,
         title: title || expense.note || category,
-        detail: title ? expense.note : null,
+        detail: title && title !== expense.note ? expense.note : null,
         vehicle: vehicle?.get(expense.vehicleId)?.model,
       };
     };
