@@ -136,13 +136,13 @@ async function drill(oldCheckout, browser, bringAppUpToDate, atEnd) {
   await phone.returnToTrip();
   for (const metres of [120, 160]) await phone.driveTo(metres);
   await phone.endTrip();
-  await expect
-    .poll(async () => (await owner.get(`/trips/${tripId}`)).body)
-    .toMatchObject({ status: 'completed', distanceKm: expect.closeTo(0.16) });
+  const trip = async () => (await owner.get(`/trips/${tripId}`)).body;
+  await expect.poll(trip).toMatchObject({ status: 'completed', distanceKm: expect.closeTo(0.16) });
+  // Reloading first shows that a route's upload outlives the page.
+  await phone.open('sync');
+  await expect.poll(trip).toMatchObject({ storedPoints: (await trip()).pointCount });
 
   await expectBackedUp(phone);
-  const { pointCount, storedPoints } = (await owner.get(`/trips/${tripId}`)).body;
-  expect(storedPoints).toBe(Math.max(pointCount, 5));
   await expectOnPhone(phone, owner, Object.keys(RECORD_TYPES));
   for (const { id, odometerKm } of await listOf(owner, '/vehicles')) {
     await phone.open(`vehicles/${id}`);
