@@ -54,7 +54,7 @@ export function createFormat({ t, inMiles, uses24HourClock, today }) {
     fullDate,
     dayAndMonth,
     weekday,
-    weekdayOf: (day) => weekday(weekdayOf(day)),
+    weekdayOf: (day) => nameIn('chartWeekdays', weekdayOf(day)),
     weekdayDate: (day) => `${weekday(weekdayOf(day))} ${date(day)}`,
     /** Today, Yesterday, Tomorrow, or the date. */
     day(day) {
