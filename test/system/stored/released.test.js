@@ -11,8 +11,8 @@ import { callerAt } from '../../support/people.js';
 import { createTestDatabase } from '../../support/server.js';
 import { handFedLocation } from '../../support/tracks.js';
 import { useServer } from '../../support/useServer.js';
-import { createDevice, noNetwork, shownOn } from '../sync/device.js';
-import { storedOn } from '../sync/serverRecords.js';
+import { createDevice, noNetwork, recordsIn, shownOn } from '../sync/device.js';
+import { tablesOn } from '../sync/serverRecords.js';
 
 describe.each(readdirSync(import.meta.dirname).filter((name) => name.startsWith('format-')))('%s', (format) => {
   const folder = `${import.meta.dirname}/${format}`;
@@ -28,12 +28,13 @@ describe.each(readdirSync(import.meta.dirname).filter((name) => name.startsWith(
     return { env: { DATABASE_URL } };
   });
 
-  test('the database and its photos open whole once migrated', async () => {
+  test('the database and its files open whole once migrated', async () => {
     cpSync(`${folder}/media`, server.env.MEDIA_DIR, { recursive: true });
     const api = callerAt(server.url, (await startSession(server.ctx, owner)).accessToken);
     await recutJob.run(server.ctx);
     for (const [path, reply] of Object.entries(replies)) expect((await api.get(path)).body).toMatchObject(reply);
     await api.get(replies['/photos'].items[0].blobUrl).expect(200).expect('Content-Type', 'image/jpeg');
+    for (const { blobUrl } of shown.filter((record) => record.blobUrl)) await api.get(blobUrl).expect(200);
   });
 
   test("a phone's storage opens with no network, resumes its trip, and sends what was waiting", async () => {
@@ -53,6 +54,7 @@ describe.each(readdirSync(import.meta.dirname).filter((name) => name.startsWith(
     await (await phone.launch(owner)).account.sync();
     expect(cursors).not.toContain(0);
     expect(phone.state()).toMatchObject({ changes: [], damagedChanges: 0, failure: null });
-    expect(sampled(await storedOn(server, owner))).toMatchObject(shown.map(({ updatedAt, ...record }) => record));
+    const stored = recordsIn(await tablesOn(server));
+    expect(sampled(stored)).toMatchObject(shown.map(({ updatedAt, ...record }) => record));
   });
 });
