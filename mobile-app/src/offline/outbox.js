@@ -62,21 +62,24 @@ export const isAboutLiveRecord = (change) => isConflict(change) && change.error.
 /** Whether a change was refused because its records are not, or no longer, its author's to change. */
 export const isDenied = ({ error }) => error?.code === 'forbidden' || Boolean(error?.recordId);
 
-function opsShownOf(change) {
+function opsShownOf(change, madeIds) {
   const { ops, error } = change;
   if (isDenied(change)) return ops.filter(({ type }) => !isSharedType(type));
-  // A record that was moved to something deleted elsewhere stays in sight where it was.
-  return error?.parent ? ops.filter((op) => op.create || !idsNamedBy([op]).includes(error.parent.id)) : ops;
+  // A record that was moved to something deleted elsewhere stays in sight where it was, until that is brought back.
+  const isParentGone = error?.parent && !madeIds.has(error.parent.id);
+  return isParentGone ? ops.filter((op) => op.create || !idsNamedBy([op]).includes(error.parent.id)) : ops;
 }
 
 /** The ops to lay over the server's records, by action. Tables are copied for each, so a large one is joined again. */
 export function opsToShow(changes) {
   const actions = [];
+  const madeIds = new Set();
   for (const change of changes.filter((one) => !isConflict(one))) {
     if (change.partOf && change.partOf === actions.at(-1)?.[0].partOf) actions.at(-1).push(change);
     else actions.push([change]);
+    change.ops.forEach(({ id, create }) => create && madeIds.add(id));
   }
-  return actions.map((parts) => parts.flatMap(opsShownOf));
+  return actions.map((parts) => parts.flatMap((change) => opsShownOf(change, madeIds)));
 }
 
 /** Gives each change its `status`: 'refused', 'blocked' behind a refused one, or 'waiting' to be sent. */

@@ -206,6 +206,20 @@ test('bringing a vehicle back for an entry does not overwrite what was typed on 
   expect(one.records('expense')).toMatchObject([{ vehicleId: bike.id, note: 'Talegaon' }]);
 });
 
+test('an entry shows on a vehicle as soon as that is brought back, so that no one deletes it unawares', async () => {
+  const { one, owner, record, vehicleId } = await withRecord(server, 'expense');
+  const bike = await owner.add('vehicle');
+  await syncAll(one);
+  one.onRequest = noNetwork;
+  await owner.delete(`/vehicles/${bike.id}`);
+  await saveEach(one, make('reminder', { vehicleId: bike.id }), edit(record, { vehicleId: bike.id }));
+  await syncAll(one);
+  expect(one.records('expense')).toMatchObject([{ vehicleId }]);
+  one.onRequest = noNetwork;
+  await chooseMine(one);
+  expect(one.records('expense')).toMatchObject([{ vehicleId: bike.id }]);
+});
+
 test('a question about an entry outlasts a vehicle that the entry never reached', async () => {
   const phones = await withRecord(server, 'expense');
   const { one, owner, record } = phones;
