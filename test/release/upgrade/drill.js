@@ -76,11 +76,6 @@ async function addNewRecords({ owner, staff }) {
   return [`trips/${tripId}`, `vehicles/${vehicleId}?tab=maintenance`, `vehicles/${sharedId}`];
 }
 
-async function expectBackedUp(phone) {
-  await phone.open('sync');
-  await expect(text(phone.page, 'All backed up')).toBeVisible();
-}
-
 async function expectOnPhone(phone, owner, types) {
   const records = (await Promise.all(types.map((type) => listOf(owner, RECORD_TYPES[type].path)))).flat();
   const missing = (storage) => records.filter(({ id }) => !storage.includes(id));
@@ -103,12 +98,13 @@ const ORDERS = {
       await expect(text(phone.page, "Couldn't open your garage"), screen).toHaveCount(0);
     }
     await phone.addFuel(LATER_FUEL_INR);
-    await expectBackedUp(phone);
+    const figures = { paise: paise + LATER_FUEL_INR * 100, odometers };
+    await expect.poll(() => figuresOf(owner)).toEqual(figures);
     await phone.expectOldRelease();
 
     await phone.update();
-    await expectBackedUp(phone);
-    expect(await figuresOf(owner)).toEqual({ paise: paise + LATER_FUEL_INR * 100, odometers });
+    await expectOnPhone(phone, owner, Object.keys(RECORD_TYPES));
+    expect(await figuresOf(owner)).toEqual(figures);
   },
 
   async 'The app updates with its work still unsent'(phone, deployment, expectArrived) {
@@ -142,7 +138,7 @@ async function drill(oldCheckout, browser, bringAppUpToDate, atEnd) {
   await phone.open('sync');
   await expect.poll(trip).toMatchObject({ storedPoints: (await trip()).pointCount });
 
-  await expectBackedUp(phone);
+  await expect(text(phone.page, 'All backed up')).toBeVisible();
   await expectOnPhone(phone, owner, Object.keys(RECORD_TYPES));
   for (const { id, odometerKm } of await listOf(owner, '/vehicles')) {
     await phone.open(`vehicles/${id}`);
