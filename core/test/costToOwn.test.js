@@ -49,3 +49,8 @@ test('two months of logging are not spread over the five years that a car has lo
   book.add('expense', { category: 'fuel', amountInr: 8000, date: '2026-11-01' });
   expect(costToOwn(book.vehicle(), book.tables, TODAY)).toMatchObject({ perMonth: 5000 + 4000, perKm: null });
 });
+
+test('value that was lost since an unknown day counts in the total, and gives no rate', () => {
+  const { cost } = twoYears({ boughtOn: null, purchaseInr: 700_000, valueInr: 400_000 });
+  expect(cost()).toMatchObject({ totalInr: 420_000, perMonth: null, perKm: null });
+});

@@ -19,7 +19,7 @@ import { ownershipOf } from '../ownership/index.js';
  * @property {{ from: string, to: string }} days
  * @property {Part[]} parts
  * @property {number} totalInr
- * @property {number} perMonth
+ * @property {number | null} perMonth Null if value was lost, and no purchase date says over how long.
  * @property {number | null} perKm
  * @property {boolean} isPerKmEstimate
  * @property {{ category: string, amountInr: number }[]} categories With 'lostValue' among them.
@@ -75,7 +75,7 @@ export function costToOwn(vehicle, tables, today, year) {
   const days = overlapOf(life, year ? daysOf(year) : life);
   if (!countDays(days)) return null;
 
-  const { purchaseInr, saleInr, valueInr } = ownershipOf(tables, vehicle.id);
+  const { boughtOn, purchaseInr, saleInr, valueInr } = ownershipOf(tables, vehicle.id);
   const lastValueInr = (vehicle.soldOn && saleInr) || valueInr;
   const knowsLostValue = Boolean(purchaseInr && lastValueInr);
   const lostIn = (some) =>
@@ -97,6 +97,7 @@ export function costToOwn(vehicle, tables, today, year) {
     return amountInr ? { kind, amountInr, from: own.from, months, distance: distanceIn(own) } : [];
   });
   const rateBy = (sizeOf) => parts.reduce((rate, part) => rate + part.amountInr / sizeOf(part), 0);
+  const knowsSpan = !knowsLostValue || Boolean(boughtOn);
   const knowsDistance =
     parts.length > 0 && parts.every(({ distance }) => distance.isWhole && distance.knownKm >= MIN_COST_KM);
 
@@ -116,8 +117,8 @@ export function costToOwn(vehicle, tables, today, year) {
     days,
     parts,
     totalInr: sumInr(parts),
-    perMonth: rateBy(({ months }) => months),
-    perKm: knowsDistance ? rateBy(({ distance }) => distance.km) : null,
+    perMonth: knowsSpan ? rateBy(({ months }) => months) : null,
+    perKm: knowsSpan && knowsDistance ? rateBy(({ distance }) => distance.km) : null,
     isPerKmEstimate: parts.some(({ distance }) => distance.isEstimate),
     categories: categoryTotals([...counted, { category: 'lostValue', amountInr: amounts.lostValue }]),
     knowsLostValue,

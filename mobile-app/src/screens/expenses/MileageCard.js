@@ -30,7 +30,7 @@ export default function MileageCard({ vehicle }) {
   const context = fuel;
   const mileageKmpl = kind === 'none' ? null : roundTo(kmPerUnit, 1);
   const mileage = format.mileage(mileageKmpl, fuel);
-  const suitsTrips = mileageKmpl !== null && fuel === fuelOf({}, vehicle);
+  const suitsTrips = !vehicle.soldOn && mileageKmpl !== null && fuel === fuelOf({}, vehicle);
   const adopt = () =>
     save([{ type: 'vehicle', id: vehicle.id, set: { mileageKmpl } }], { message: t('mileage.adopted', { mileage }) });
 

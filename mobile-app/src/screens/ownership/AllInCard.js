@@ -15,6 +15,15 @@ export default function AllInCard({ cost }) {
   const format = useFormat();
   const { parts, perMonth, perKm, isPerKmEstimate, totalInr, days } = cost;
   const unit = format.distanceUnit;
+  if (perMonth === null) {
+    const total = format.inr(Math.round(totalInr));
+    return (
+      <HeroCard>
+        <Figure size="figure" label={t('figures:total')} value={total} note={t('cost.perMonthNeeds')} />
+      </HeroCard>
+    );
+  }
+
   const loggedFrom = parts.find(({ kind }) => kind === 'logged')?.from;
   const rates = [
     {
