@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useAddVehicle from '../../hooks/useAddVehicle';
+import { useRecords } from '../../hooks/useRecords';
 import { useIsFirstPull } from '../../hooks/useSyncStatus';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
@@ -14,11 +15,12 @@ export default function NoVehicles() {
   const { t } = useTranslation('garage');
   const navigation = useNavigation();
   const addVehicle = useAddVehicle();
+  const hasPastVehicles = useRecords('vehicle').length > 0;
   if (useIsFirstPull()) return <FirstPull />;
   return (
     <EmptyState
       art={<VehicleArt type="autoRickshaw" style={styles.art} />}
-      title={t('empty.title')}
+      title={t(hasPastVehicles ? 'empty.nextTitle' : 'empty.title')}
       message={t('empty.message')}
     >
       <Button icon={Plus} label={t('addVehicle')} onPress={addVehicle} />
