@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { addCommunity, addPost } from '../../test/support/community.js';
+import { holdLock } from '../../test/support/holdLock.js';
 import { change, make } from '../../test/support/ops.js';
 import { useServer } from '../../test/support/useServer.js';
 import { connect, Prisma, runSql, transaction } from '../src/database.js';
@@ -38,11 +38,7 @@ describe('counts come before content', () => {
 test('requests that wait for locks leave the pool to others, and finish afterwards', async () => {
   const bystander = await server.signUp();
   const owners = await Promise.all(Array.from({ length: 6 }, () => server.signUp()));
-  const locker = new pg.Client(server.env.DATABASE_URL);
-  await locker.connect();
-  onTestFinished(() => locker.end());
-  await locker.query('BEGIN');
-  await locker.query('SELECT FROM "User" WHERE "id" <> $1 FOR UPDATE', [bystander.id]);
+  const lock = await holdLock(server, 'SELECT FROM "User" WHERE "id" <> $1 FOR UPDATE', [bystander.id]);
 
   const waiting = Promise.all(
     owners.flatMap((owner) => [
@@ -50,13 +46,24 @@ test('requests that wait for locks leave the pool to others, and finish afterwar
       owner.post('/sync', { changes: [change(make('vehicle'))] }),
     ]),
   );
-  const waiters = async () =>
-    (await locker.query('SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))')).rowCount;
-  await expect.poll(waiters, { interval: 5, timeout: 10_000 }).toBeGreaterThan(0);
+  await lock.untilWaitedFor();
   await bystander.add('vehicle');
 
-  await locker.query('COMMIT');
+  await lock.release();
   expect((await waiting).map(({ status }) => status)).toEqual(Array(12).fill(200));
+});
+
+test('a crowd at a slow public link leaves the pool to owners', async () => {
+  const owner = await server.signUp();
+  const { url } = (await owner.post(`/posts/${(await addPost(owner)).id}/link`).expect(201)).body;
+  const lock = await holdLock(server, 'LOCK "PostLink"');
+
+  const visits = Promise.all(Array.from({ length: 12 }, () => server.signedOut.get(new URL(url).pathname)));
+  await lock.untilWaitedFor();
+  await owner.add('vehicle');
+
+  await lock.release();
+  expect((await visits).map(({ status }) => status)).toEqual(Array(12).fill(200));
 });
 
 test('Prisma and SQL share a transaction, and are undone together', async () => {

@@ -4,6 +4,7 @@ import { forbidden, invalidIssues, notFound, suspended } from '../errors.js';
 import { createKeyedQueue } from '../keyedQueue.js';
 import { authenticate } from '../services/auth/accessTokens.js';
 import { requireHandle } from '../services/community/people.js';
+import { networkOf } from '../services/rateLimit.js';
 import { parseJson, receiveJson } from './jsonBody.js';
 
 /**
@@ -17,7 +18,9 @@ import { parseJson, receiveJson } from './jsonBody.js';
  * @property {z.ZodType} [body]
  * @property {z.ZodType} [reply] With none, the route answers 204.
  * @property {number} [status]
- * @property {boolean} [oneAtATime] For a heavy route: one account's calls to it wait for each other.
+ * @property {boolean} [oneAtATime] For a heavy route: one caller's calls to it wait for each other.
+ * @property {boolean} [queuesVisitors] For a heavy route that needs no token. Each network waits as an account does,
+ *   and all of them together get one account's share of the pool.
  * @property {string} [consumes] A media type other than JSON. `before` then brings its parser.
  * @property {string} [produces] A media type other than JSON. `handle` then writes `res` itself.
  * @property {(ctx: object) => Function[]} [before] Middleware that runs once the caller is admitted.
@@ -74,7 +77,7 @@ const admit = (ctx, allow) => async (req, res, next) => {
   next();
 };
 
-function answer(ctx, route, accountQueue) {
+function answer(ctx, route, callerQueue) {
   const paramsSchema = paramsSchemaOf(route);
   const routeQueue = createKeyedQueue({ atOnce: route.oneAtATime ? 1 : Infinity, maxWaiting: MAX_WAITING });
 
@@ -90,7 +93,7 @@ function answer(ctx, route, accountQueue) {
   }
 
   return async (req, res) => {
-    if (!req.user) return respond(req, res);
+    if (!req.user && !route.queuesVisitors) return respond(req, res);
     // A place is taken once the body is here and left once a download starts, so a slow phone never blocks its owner.
     let responding;
     function start() {
@@ -98,7 +101,9 @@ function answer(ctx, route, accountQueue) {
       responding = respond(req, res);
       return Promise.race([responding, downloadStarts]);
     }
-    await routeQueue(req.user.id, () => accountQueue(req.user.id, start));
+    const caller = req.user?.id ?? networkOf(req.ip);
+    const takePlace = req.user ? start : () => callerQueue('visitors', start);
+    await routeQueue(caller, () => callerQueue(caller, takePlace));
     return responding;
   };
 }
@@ -106,7 +111,7 @@ function answer(ctx, route, accountQueue) {
 /** @param {Route[]} routes */
 export function mountRoutes(app, ctx, routes) {
   const atOnce = Math.ceil(ctx.settings.DATABASE_POOL_SIZE * POOL_SHARE);
-  const accountQueue = createKeyedQueue({ atOnce, maxWaiting: MAX_WAITING });
+  const callerQueue = createKeyedQueue({ atOnce, maxWaiting: MAX_WAITING });
   for (const route of routes) {
     if (!Object.hasOwn(AUDIENCES, route.who)) throw new Error(`${route.method} ${route.path} must say who may call it`);
     const json = takesJson(route) ? [receiveJson(route.who === 'anyone' ? '100kb' : '2mb')] : [];
@@ -116,7 +121,7 @@ export function mountRoutes(app, ctx, routes) {
       admit(ctx, AUDIENCES[route.who]),
       ...json,
       ...before,
-      answer(ctx, route, accountQueue),
+      answer(ctx, route, callerQueue),
     );
   }
 }

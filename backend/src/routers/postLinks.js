@@ -54,6 +54,7 @@ export default [
   pageRoute({
     path: '/p/:code',
     summary: "The page of a post's public link",
+    queuesVisitors: true,
     params: codeParams,
     async render(call, language) {
       const { code } = call.params;
@@ -70,6 +71,7 @@ export default [
     path: '/p/:code/photos/:id',
     who: 'anyone',
     summary: 'A photo on that page',
+    queuesVisitors: true,
     params: codeParams.extend({ id }),
     query: z.object({ size: z.enum(PHOTO_SIZES).default('display') }),
     produces: 'image/jpeg',
@@ -84,6 +86,8 @@ export default [
     path: '/p/:code/preview.jpg',
     who: 'anyone',
     summary: "That page's picture for chat apps",
+    queuesVisitors: true,
+    oneAtATime: true,
     params: codeParams,
     produces: 'image/jpeg',
     async handle(call) {

@@ -1,6 +1,7 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { text } from '@pahiya/core/fields';
 import { readPriceSheet } from '@pahiya/core/prices';
+import { transaction } from '../../database.js';
 import { conflict } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';
 import { onSheetThread } from '../staff/sheetThread.js';
@@ -28,7 +29,7 @@ async function loadFeed(ctx, now) {
 }
 
 /** @public For the sheet thread. */
-export async function loadSheet({ db }, { csv, changedAt, now }) {
+export async function loadSheet(ctx, { csv, changedAt, now }) {
   const days = { today: indiaDay(now), undated: indiaDay(Math.min(changedAt ?? now, now)) };
   const { rows, errors } = readPriceSheet(csv, days);
   if (errors[0]?.line === null) return { failure: errors[0].message, rowErrors: [] };
@@ -41,7 +42,9 @@ export async function loadSheet({ db }, { csv, changedAt, now }) {
   if (bad > all * BAD_SHARE) return { failure: `Too many rows have errors: ${bad} of ${all}.`, rowErrors };
 
   const dated = rows.map((row) => ({ ...row, fetchedAt: morningOf(row.date, now) }));
-  await writePrices(db, await againstTable(db, dated));
+  const prices = await againstTable(ctx.db, dated);
+  // A staff import may hold the prices' lock for minutes.
+  await transaction(ctx, (db) => writePrices(db, prices), { sqlOnly: true });
   return { failure: null, rowErrors, succeededAt: now, priceCount: rows.length };
 }
 
