@@ -9,6 +9,7 @@ import {
   HOME,
   nearestKm,
 } from '../../test/support/community.js';
+import { holdLock } from '../../test/support/holdLock.js';
 import { useServer } from '../../test/support/useServer.js';
 import recutJob from '../src/jobs/recutStories.js';
 
@@ -147,6 +148,41 @@ test('a tour is one story that hides every night, a hotel off the route too, and
   await reader.post('/posts', { tourId: tour.id }).expect(404);
   await author.delete(`/tours/${tour.id}`).expect(204);
   expect(await storyIn(post)).toEqual(story);
+});
+
+const queuedRecuts = async () =>
+  (await server.ctx.pool.query("SELECT FROM graphile_worker.jobs WHERE task_identifier = 'recutStories'")).rowCount;
+
+test('trimming or deleting a posted day queues the next cut at once', async () => {
+  const { tour, days } = await addTour();
+  await addPost(author, { kind: 'tripStory', tourId: tour.id });
+  const before = await queuedRecuts();
+  await author.delete(`/trips/${(await drive([20, 10], [30, 10])).id}`).expect(204);
+  expect(await queuedRecuts()).toBe(before);
+  const pointsFrom = new Date(Date.parse(days[0].startedAt) + 60_000).toISOString();
+  await author.patch(`/trips/${days[0].id}`, { pointsFrom }).expect(200);
+  expect(await queuedRecuts()).toBe(before + 1);
+  await recutJob.run(server.ctx);
+  await author.delete(`/trips/${days[1].id}`).expect(204);
+  expect(await queuedRecuts()).toBe(before + 2);
+});
+
+test('a day that is deleted while its story is being cut does not come back with that cut', async () => {
+  const { tour, days } = await addTour();
+  const post = await addPost(author, { kind: 'tripStory', tourId: tour.id });
+  await recutJob.run(server.ctx);
+  await author.delete(`/trips/${days[0].id}`).expect(204);
+
+  const deletion = await holdLock(
+    server,
+    `DELETE FROM "Trip" WHERE "id" = $1 AND "ownerId" = (SELECT "id" FROM "User" WHERE "id" = $2 FOR NO KEY UPDATE)`,
+    [days[1].id, author.id],
+  );
+  const cutting = recutJob.run(server.ctx);
+  await deletion.untilWaitedFor();
+  await deletion.release();
+  await cutting;
+  expect(nearestKm(await storyIn(post), fromHome(10, 5))).toBeGreaterThan(2);
 });
 
 test('a day that is deleted or trimmed leaves its tour’s story, and a later day does not join it', async () => {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_STORY_PLACES } from '@pahiya/core/community';
 import { totalKmOf } from '@pahiya/core/trips';
 import { runSql, transaction } from '../../database.js';
@@ -84,7 +85,16 @@ async function tripsToShow({ db }, ownerId, { tripId, tourId }) {
   return trips;
 }
 
-const rowOf = ({ places, ...figures }) => ({ ...figures, placeIds: places.map(({ id }) => id), needsCut: false });
+const AWAITING_CUT = { needsCut: true, route: null, distanceKm: null, movingSeconds: null };
+
+const extentsOf = (trips) => new Map(trips.map(({ id, pointsFrom, pointsUntil }) => [id, { pointsFrom, pointsUntil }]));
+
+/** What is stored of a story. If one of its `trips` was trimmed or deleted while it was cut, it awaits another cut. */
+async function rowOf(db, { places, ...figures }, trips) {
+  const current = await completedTrips(db, { id: { in: trips.map(({ id }) => id) } });
+  const isStale = !isDeepStrictEqual(extentsOf(current), extentsOf(trips));
+  return { ...figures, placeIds: places.map(({ id }) => id), needsCut: false, ...(isStale && AWAITING_CUT) };
+}
 
 /** Takes the line off each of an owner's stories that passes through a zone made since it was cut. */
 async function applyNewZones(ctx, ownerId) {
@@ -99,8 +109,7 @@ async function applyNewZones(ctx, ownerId) {
   );
   const sourceIds = await offThread(TASKS, 'storiesShowingZones', { stories, zones }, ownerId);
   await transaction(ctx, async (db) => {
-    const data = { needsCut: true, route: null, distanceKm: null, movingSeconds: null };
-    await db.tripStory.updateMany({ where: { ownerId, sourceId: { in: sourceIds } }, data });
+    await db.tripStory.updateMany({ where: { ownerId, sourceId: { in: sourceIds } }, data: AWAITING_CUT });
     await db.privacyZone.updateMany({ where: { id: { in: zones.map(({ id }) => id) } }, data: { isApplied: true } });
   });
 }
@@ -113,8 +122,8 @@ async function recutStoriesOf(ctx, ownerId) {
     if (!waiting) return;
     const { sourceId, tripIds, placeIds } = waiting;
     const trips = await completedTrips(ctx.db, { ownerId, id: { in: tripIds } });
-    const store = (db, story) =>
-      db.tripStory.updateMany({ where: { ownerId, sourceId, needsCut: true }, data: rowOf(story) });
+    const store = async (db, story) =>
+      db.tripStory.updateMany({ where: { ownerId, sourceId, needsCut: true }, data: await rowOf(db, story, trips) });
     await cut(ctx, ownerId, await sourceOf(ctx.db, trips, placeIds), store);
   }
 }
@@ -140,8 +149,8 @@ export const publishStory = (ctx, { id: ownerId }, { tripId, tourId }) =>
   ownerQueue(ownerId, async () => {
     const trips = await tripsToShow(ctx, ownerId, { tripId, tourId });
     const key = { ownerId, sourceId: tourId ?? tripId };
-    await cut(ctx, ownerId, await sourceOf(ctx.db, trips), (db, story) => {
-      const row = { ...key, tripId, tripIds: trips.map(({ id }) => id), ...rowOf(story) };
+    await cut(ctx, ownerId, await sourceOf(ctx.db, trips), async (db, story) => {
+      const row = { ...key, tripId, tripIds: trips.map(({ id }) => id), ...(await rowOf(db, story, trips)) };
       return db.tripStory.upsert({ where: { ownerId_sourceId: key }, create: row, update: row });
     });
     await recutStoriesOf(ctx, ownerId);

@@ -21,6 +21,17 @@ function membersLeaving({ effects }, { people }) {
     .filter(({ isOwner }) => !isOwner);
 }
 
+/** The database takes the line off a story whose trip is trimmed or deleted. This has the rest drawn again at once. */
+async function queueRecut(db, ownerId, effects) {
+  const { written = [], deleted = [] } = effects.find(({ type }) => type === 'trip') ?? {};
+  if (!deleted.length && !written.some(({ pointsFrom, pointsUntil }) => pointsFrom || pointsUntil)) return;
+  await runSql(
+    db,
+    sql`SELECT (graphile_worker.add_job('recutStories'))."id"
+    WHERE EXISTS (SELECT FROM "TripStory" WHERE "ownerId" = ${ownerId} AND "needsCut")`,
+  );
+}
+
 /** Gives the `circle` as the write leaves it, with the sender's `versions` and the `records` as they are stored. */
 async function store(db, circle, changeId, planned) {
   const { effects, people, sharedDefaults } = planned;
@@ -46,6 +57,7 @@ async function store(db, circle, changeId, planned) {
     records.push(...stored);
   }
   for (const { type, deleted } of effects) if (deleted.length) await deleteRecords(db, type, deleted);
+  await queueRecut(db, authorId, effects);
 
   const { syncCounter, syncEpoch } = accounts.get(authorId);
   const reader = { ...circle.reader, syncCounter, syncEpoch, sharedDefaults };
