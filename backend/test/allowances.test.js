@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@pahiya/core/dates';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { addPost } from '../../test/support/community.js';
 import { useServer } from '../../test/support/useServer.js';
 import { networkOf } from '../src/services/rateLimit.js';
 
@@ -101,4 +102,26 @@ describe('what the operator pays for', () => {
     expect(networkOf('::ffff:203.0.113.1')).toBe(networkOf('203.0.113.1'));
     expect(networkOf('::ffff:203.0.113.1')).not.toBe(networkOf('::ffff:203.0.113.2'));
   });
+});
+
+test('community routes refuse someone who has used up their allowance', async () => {
+  const person = await server.signUp({ role: 'platformModerator' });
+  const { id } = await addPost(person);
+  const calls = [
+    ['get', '/communities/for-post'],
+    ['get', '/communities/for-vehicle?type=car&make=Tata&model=Nexon'],
+    ['get', '/discover'],
+    ['get', '/activity'],
+    ['get', '/post-search?q=clutch'],
+    ['put', `/posts/${id}/mute`],
+    ['get', `/posts/${id}/link`],
+    ['delete', `/posts/${id}/link`],
+    ['get', `/mods/${id}/builds`],
+    ['get', '/mod-suggestions'],
+    ['get', '/staff/mod-suggestions'],
+    ['post', `/staff/mod-suggestions/${id}/decline`, { reason: 'Not road legal' }],
+  ];
+  for (const [method, path, body] of calls) expect((await person[method](path, body)).status, path).not.toBe(429);
+  await server.ctx.db.rateLimit.updateMany({ data: { points: 1_000_000 } });
+  for (const [method, path, body] of calls) expect((await person[method](path, body)).status, path).toBe(429);
 });

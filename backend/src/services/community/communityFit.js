@@ -1,5 +1,7 @@
 // Which communities suit a person's vehicles.
+import { spend } from '../rateLimit.js';
 import { selectCommunities, vehicleKey } from './communityViews.js';
+import { LIMITS } from './limits.js';
 import { andIf, isBannedFrom, raw, sql } from './sql.js';
 
 const SUGGESTIONS = raw('6');
@@ -50,6 +52,7 @@ export async function suggestCommunities(ctx, viewer) {
 
 /** The vehicle is described and not named, since one that was just added may not have reached the server. */
 export async function communityForVehicle(ctx, viewer, vehicle) {
+  await spend(ctx, LIMITS.refreshes, viewer.id);
   const [community = null] = await bestFor(ctx, viewer, [vehicle], IS_FOR_SOME_VEHICLES);
   return { community };
 }
@@ -59,6 +62,7 @@ export async function communityForVehicle(ctx, viewer, vehicle) {
  * first post starts in one that they have yet to join, so that someone who keeps to their profile is left there.
  */
 export async function communityForPost(ctx, viewer, { vehicleId }) {
+  await spend(ctx, LIMITS.refreshes, viewer.id);
   const vehicles = await vehiclesOf(ctx, viewer, vehicleId);
   const lastUsed = sql`
     WHERE ${IS_JOINED} ${andIf(vehicleId, suits(vehicles))} AND c."id" = (

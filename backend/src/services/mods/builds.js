@@ -1,9 +1,12 @@
 import { runSql } from '../../database.js';
+import { LIMITS } from '../community/limits.js';
 import { buildLogPaging } from '../community/showcase.js';
 import { isShownTo, isVehicleShownTo, pageBy, personOf, sharedPhotos, sql } from '../community/sql.js';
+import { spend } from '../rateLimit.js';
 
 /** Owners' own entries for a mod, on public vehicles. Columns are named one by one, so that no cost slips out. */
 export async function listModBuilds(ctx, viewer, modId, query) {
+  await spend(ctx, LIMITS.refreshes, viewer.id);
   const rows = await runSql(
     ctx.db,
     sql`

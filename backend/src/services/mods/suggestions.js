@@ -3,6 +3,7 @@ import { id as idSchema, moment } from '@pahiya/core/fields';
 import { runSql } from '../../database.js';
 import { conflict, notFound } from '../../errors.js';
 import { addActivity } from '../activity/addActivity.js';
+import { LIMITS } from '../community/limits.js';
 import { columnsOf, isStaying, lockRow, pageBy, personOf, sql } from '../community/sql.js';
 import { logAction } from '../moderation/actionLog.js';
 import { newestPaging } from '../newestPaging.js';
@@ -35,10 +36,13 @@ export async function suggestMod(ctx, { id: userId }, { id = randomUUID(), ...fi
   return stored;
 }
 
-export const listOwnSuggestions = async ({ db }, user, query) =>
-  newestPaging.page(await db.modSuggestion.findMany(newestPaging.args(query, { userId: user.id })), query);
+export async function listOwnSuggestions(ctx, user, query) {
+  await spend(ctx, LIMITS.refreshes, user.id);
+  return newestPaging.page(await ctx.db.modSuggestion.findMany(newestPaging.args(query, { userId: user.id })), query);
+}
 
 export async function listSuggestionQueue(ctx, staff, query) {
+  await spend(ctx, LIMITS.refreshes, staff.id);
   const rows = await runSql(
     ctx.db,
     sql`
@@ -50,7 +54,8 @@ export async function listSuggestionQueue(ctx, staff, query) {
 }
 
 /** Runs `work(suggestion, locked)` on a suggestion that is still waiting, under its owner's lock. */
-async function decide(ctx, id, work) {
+async function decide(ctx, staff, id, work) {
+  await spend(ctx, LIMITS.changes, staff.id);
   const found = await ctx.db.modSuggestion.findUnique({ where: { id } });
   if (!found) throw notFound('That suggestion');
   return withOwnerLock(ctx, found.userId, async (locked) => {
@@ -70,7 +75,7 @@ async function linkBuildEntry({ db, owner, apply }, id, modId) {
 }
 
 const approveAs = (ctx, staff, id, reason, getMod) =>
-  decide(ctx, id, async ({ userId, buildEntryId }, locked) => {
+  decide(ctx, staff, id, async ({ userId, buildEntryId }, locked) => {
     const { db } = locked;
     const mod = await getMod(db);
     const modId = mod.id;
@@ -91,7 +96,7 @@ export const matchSuggestion = (ctx, staff, id, { reason, modId }) =>
   approveAs(ctx, staff, id, reason, (db) => findMod({ db }, modId));
 
 export const declineSuggestion = (ctx, staff, id, { reason }) =>
-  decide(ctx, id, async ({ userId, name }, { db }) => {
+  decide(ctx, staff, id, async ({ userId, name }, { db }) => {
     await db.modSuggestion.update({ where: { id }, data: { status: 'declined', reason } });
     await logAction(db, { actorId: staff.id, action: 'declineSuggestion', targetType: 'catalogue', reason });
     await addActivity(db, { userId, kind: 'modDeclined', createdAt: ctx.clock.now(), details: { name, reason } });

@@ -2,6 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { transaction } from '../../database.js';
 import { conflict, forbidden } from '../../errors.js';
+import { LIMITS } from '../community/limits.js';
 import { lockPost } from '../community/postLock.js';
 import { getPost } from '../community/postViews.js';
 import { spend } from '../rateLimit.js';
@@ -17,6 +18,7 @@ async function requireAuthor(ctx, user, postId) {
 }
 
 export async function findLink(ctx, user, postId) {
+  await spend(ctx, LIMITS.refreshes, user.id);
   await requireAuthor(ctx, user, postId);
   return ctx.db.postLink.findUnique({ where: { postId } });
 }
@@ -34,6 +36,7 @@ export async function makeLink(ctx, user, postId) {
 }
 
 export async function withdrawLink(ctx, user, postId) {
+  await spend(ctx, LIMITS.changes, user.id);
   await requireAuthor(ctx, user, postId);
   await ctx.db.postLink.deleteMany({ where: { postId } });
 }
