@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import {
+  mileageAfterImport,
   planImport,
   readLogbook,
   readMessages,
@@ -211,4 +212,23 @@ test('earnings, an EMI and a purchase price each go to a private record, once, a
   expect(phone.plan(sheet)).toMatchObject({ groups: [], alreadyThere: 4 });
   phone.save(undoImport(groups));
   expect(types.flatMap(phone.all)).toEqual([]);
+});
+
+test('the preview’s mileage runs across a replaced meter', () => {
+  const book = garage();
+  book.add('reading', { vehicleId, oldMeterKm: 50_500, odometerKm: 0, odometerAt: '2026-03-20T06:00:00.000Z' });
+  const plan = book.plan(
+    [
+      'Date,Odometer,Litres,Amount,Full Tank',
+      '2026-03-01,50000,20,2000,Yes',
+      '2026-03-14,50300,20,2000,Yes',
+      '2026-03-27,160,20,2000,Yes',
+      '2026-04-14,460,20,2000,Yes',
+    ].join('\n'),
+  );
+  // 500 km on the old meter and 460 on the new, on 60 litres.
+  expect(mileageAfterImport(plan.vehicles[0], book.tables, moment.today)).toMatchObject({
+    kmPerUnit: 16,
+    fullTanks: 4,
+  });
 });

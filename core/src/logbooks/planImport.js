@@ -1,5 +1,6 @@
 import { indiaDay } from '../dates/index.js';
-import { recordTypeOf } from '../expenses/index.js';
+import { figureRecordsIn, recordTypeOf } from '../expenses/index.js';
+import { mileageOf } from '../mileage/index.js';
 import { readingMoment } from '../odometer/index.js';
 import { ownershipOf } from '../ownership/index.js';
 import { derivedId, odometerIn, recordsLinkedTo, recordsOf, unusedDerivedId } from '../records/index.js';
@@ -32,14 +33,21 @@ function placeCountedReadings(rows, own) {
 const billFor = ({ date, costInr, workshop }) => ({ date, category: 'service', amountInr: costInr, note: workshop });
 const isExpense = (entry) => recordTypeOf(entry) !== 'fixedPayment';
 
+/** The tables with the records that some ops make. No rule is run, so that a preview of thousands stays quick. */
+function withNewRecords(tables, creations) {
+  const after = { ...tables };
+  for (const [type, ops] of groupedBy(creations, ({ type }) => type)) {
+    after[type] = new Map(tables[type]);
+    ops.forEach(({ id, set }) => after[type].set(id, { id, ...set }));
+  }
+  return after;
+}
+
 /** The odometer before some groups of ops, and after. */
 function odometerAround(groups, { tables, vehicleId, now, today }) {
   const read = groups.map(([op]) => op).filter(({ set }) => set.odometerKm);
-  const after = { ...tables };
-  for (const [type, ops] of groupedBy(read, ({ type }) => type)) {
-    after[type] = new Map(tables[type]);
-    ops.forEach(({ id, set }) => after[type].set(id, { id, odometerAt: readingMoment(set.date, now, today), ...set }));
-  }
+  const timed = (op) => ({ ...op, set: { odometerAt: readingMoment(op.set.date, now, today), ...op.set } });
+  const after = withNewRecords(tables, read.map(timed));
   return {
     odometer: { fromKm: odometerIn(tables, vehicleId).km, toKm: odometerIn(after, vehicleId).km },
     highestKm: read.reduce((highest, { set }) => Math.max(highest, set.odometerKm), 0),
@@ -167,6 +175,13 @@ export function planImport({ rows: read = [], skipped, format }, context) {
     vehicles: plans.filter((plan) => plan.groups.length),
     odometer: plans[0].odometer,
   };
+}
+
+/** The mileage that one of a plan's `vehicles` will show once it is imported into `tables`. */
+export function mileageAfterImport({ vehicleId, groups }, tables, today) {
+  const creations = groups.flat().filter(({ create }) => create);
+  const records = figureRecordsIn(withNewRecords(tables, creations), today, vehicleId);
+  return mileageOf(tables.vehicle.get(vehicleId), records.expenses, records);
 }
 
 /** The groups that take an import's groups back. An expense that was only linked to a service stays. */

@@ -1,8 +1,6 @@
 import { fuelOf, isFill } from '@pahiya/core/expenses';
 import { FUEL_TYPES } from '@pahiya/core/fuel';
-import { tallyOf } from '@pahiya/core/logbooks';
-import { mileageOf } from '@pahiya/core/mileage';
-import { recordsLinkedTo } from '@pahiya/core/records';
+import { mileageAfterImport, tallyOf } from '@pahiya/core/logbooks';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Figure from '../../components/Figure';
@@ -11,12 +9,14 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import useImportWords from '../../hooks/transfer/useImportWords';
 import useFormat from '../../hooks/useFormat';
+import useToday from '../../hooks/useToday';
 import { counted } from '../../libs/transfer/counted';
 
 /** The odometer and the mileage that follow: the quickest check that a file was read rightly. */
 function Outcome({ plan, tables }) {
   const { t } = useTranslation('transfer');
   const format = useFormat();
+  const today = useToday();
   const [{ vehicleId, odometer }] = plan.vehicles;
   const { fromKm, toKm } = odometer;
   const { fills, mileage, quantities } = useMemo(() => {
@@ -26,10 +26,10 @@ function Outcome({ plan, tables }) {
       added.reduce((sum, fill) => sum + (fuelOf(fill, vehicle) === fuel ? fill.quantity : 0), 0);
     return {
       fills: added.length,
-      mileage: mileageOf(vehicle, [...recordsLinkedTo(tables.expense, 'vehicleId', vehicleId), ...added]),
+      mileage: mileageAfterImport(plan.vehicles[0], tables, today),
       quantities: FUEL_TYPES.map((fuel) => [quantityOf(fuel), fuel]).filter(([quantity]) => quantity),
     };
-  }, [plan, tables, vehicleId]);
+  }, [plan, tables, today, vehicleId]);
 
   return (
     <>
