@@ -121,3 +121,28 @@ test('two offline phones that each add an oil reminder leave one open, the one m
   }
   expect(await openReminders(owner)).toMatchObject([{ dueOdometerKm: 12_000 }]);
 });
+
+test('a bill’s corrected date moves its service’s estimated kilometres, over REST and sync alike', async () => {
+  const owner = await server.signUp();
+  const { id: vehicleId } = await owner.add('vehicle', { odometerKm: 20_000 });
+  await owner.add('expense', { vehicleId, date: '2025-03-01', odometerKm: 10_000 });
+  await owner.add('expense', { vehicleId, date: '2025-03-11', odometerKm: 11_000 });
+  const visit = { vehicleId, date: '2025-03-10' };
+  const service = await owner.add('maintenanceEvent', {
+    ...visit,
+    odometerKm: null,
+    estimatedKm: 10_900,
+    costInr: 1200,
+  });
+  const bill = await owner.add('expense', {
+    ...visit,
+    category: 'service',
+    amountInr: 1200,
+    maintenanceId: service.id,
+  });
+
+  await owner.patch(`/expenses/${bill.id}`, { date: '2025-03-06' }).expect(200);
+  expect(await listOf(owner, '/maintenance')).toMatchObject([{ date: '2025-03-06', estimatedKm: 10_500 }]);
+  await (await phoneOf(owner)).send([{ type: 'expense', id: bill.id, set: { date: '2025-03-03' } }]);
+  expect(await listOf(owner, '/maintenance')).toMatchObject([{ date: '2025-03-03', estimatedKm: 10_200 }]);
+});

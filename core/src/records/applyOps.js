@@ -108,6 +108,8 @@ function write(draft, ops) {
 
 export const hasFollowUp = ({ type, isCascade }) => !isCascade && Boolean(RECORD_TYPES[type]?.followUp);
 
+const concernsItsRule = (op) => hasFollowUp(op) && (RECORD_TYPES[op.type].followUp.concerns?.(op) ?? true);
+
 function followUp(draft, op, tablesBefore) {
   const before = tablesBefore[op.type]?.get(op.id);
   const after = draft.get(op.type, op.id);
@@ -132,7 +134,7 @@ function followUp(draft, op, tablesBefore) {
 export function applyOps(tables, ...changes) {
   const draft = draftOf(tables);
   for (const ops of changes) {
-    const withRules = ops.filter(hasFollowUp);
+    const withRules = ops.filter(concernsItsRule);
     const tablesBefore = withRules.length ? draft.snapshot() : null;
     write(draft, ops);
     withRules.forEach((op) => followUp(draft, op, tablesBefore));

@@ -1,5 +1,6 @@
 export * from './agenda.js';
 export * from './bills.js';
+export { estimatedKmOn } from './estimatedKm.js';
 export * from './firstDay.js';
 export * from './intervals.js';
 export * from './jobs.js';

@@ -1,33 +1,9 @@
-import { daysBetween } from '../dates/index.js';
-import {
-  isMeterChange,
-  isNearerOldMeter,
-  justAfter,
-  justBefore,
-  readingMoment,
-  withoutSlips,
-} from '../odometer/index.js';
+import { isMeterChange, isNearerOldMeter, justAfter, justBefore, readingMoment } from '../odometer/index.js';
 import { applyOps, odometerIn, recordsLinkedTo, recordsOf, tripsDrivenIn } from '../records/index.js';
 import { readingIdOf } from '../records/readingRules.js';
 
-const NEAR_DAYS = 7;
-
 /** A vehicle's typed readings, earliest first, from whole tables. */
 export const readingsIn = (tables, vehicleId) => odometerIn(tables, vehicleId).readings;
-
-/** What the meter showed on a day, judged from the readings on either side of it. Null if they all came much later. */
-export function estimatedKmOn(tables, vehicleId, day, today) {
-  const { km, reading, readings } = odometerIn(tables, vehicleId);
-  if (!reading) return null;
-  if (day >= today) return km;
-  const known = [...withoutSlips(readings), { date: today, km, totalKm: reading.totalKm + km - reading.km }];
-  const index = known.findIndex(({ date }) => date > day);
-  if (index === 0) return daysBetween(day, known[0].date) <= NEAR_DAYS ? known[0].km : null;
-  const before = known[index - 1];
-  const after = known[index];
-  const part = daysBetween(before.date, day) / daysBetween(before.date, after.date);
-  return Math.round(before.km + (after.totalKm - before.totalKm) * part);
-}
 
 /** The moment for a reading taken now: after every reading and trip, even one from a phone whose clock was ahead. */
 export function latestReadingMoment(tables, vehicleId, now) {

@@ -2,7 +2,7 @@ import { derivedId } from '../records/index.js';
 import { billOf } from './bills.js';
 import { followUpOf } from './jobs.js';
 import { erase, write } from './ops.js';
-import { estimatedKmOn, latestReadingMoment } from './readings.js';
+import { latestReadingMoment } from './readings.js';
 import { jobsInForce, settlingOps } from './reminderRules.js';
 
 const WORKED_OUT = ['title', 'dueDate', 'dueOdometerKm'];
@@ -73,11 +73,3 @@ export function serviceOps(tables, visit, { now, today, newId }) {
 
 /** Deletes a service. Its expense goes with it, and its reminders go back to how they were. */
 export const serviceDeletionOps = (tables, service) => [erase('maintenanceEvent', service)];
-
-/** When a bill is given another `date`, which its service shares, the service's estimated kilometres are that day's. */
-export function redatedBillOps(tables, bill, date, today) {
-  const service = tables.maintenanceEvent?.get(bill.maintenanceId);
-  if (!service || !date || service.odometerKm != null) return [];
-  const estimatedKm = estimatedKmOn(tables, service.vehicleId, date, today);
-  return write('maintenanceEvent', service.id, { estimatedKm }, service);
-}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CHARGE_PLACES, EXPENSE_CATEGORIES } from '../../expenses/kinds.js';
 import { amount, id, text } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
+import { estimatedKmFollowsBill } from '../../service/estimatedKm.js';
 import { readingFields, stampReading } from './odometerEntry.js';
 import trip from './trip.js';
 
@@ -42,4 +43,5 @@ export default {
   automatic: ['odometerAt', 'mayLower', 'maintenanceId', 'buildEntryId'],
   prepare: stampReading,
   shared: { changedBy: 'logger' },
+  followUp: estimatedKmFollowsBill,
 };

@@ -1,5 +1,5 @@
 import { expenseEditOps, expenseOps } from '@pahiya/core/expenses';
-import { joinedBillOps, redatedBillOps, serviceMatching } from '@pahiya/core/service';
+import { joinedBillOps, serviceMatching } from '@pahiya/core/service';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobNames } from '../../libs/service/visitWords';
@@ -7,7 +7,6 @@ import useSameBillQuestion from '../service/useSameBillQuestion';
 import { useAccount } from '../useAccount';
 import useFormat from '../useFormat';
 import { useFormSave } from '../useSave';
-import useToday from '../useToday';
 import useSaveFill from './useSaveFill';
 
 /** How the expense form saves: `add(fields, options)`, and `update(expense, changed)`. Each resolves to whether it did. */
@@ -15,7 +14,6 @@ export default function useSaveExpense() {
   const { t } = useTranslation('expenses');
   const { inr } = useFormat();
   const account = useAccount();
-  const today = useToday();
   const save = useFormSave();
   const saveFill = useSaveFill();
   const askSameBill = useSameBillQuestion();
@@ -34,10 +32,7 @@ export default function useSaveExpense() {
     return save(ops, { message: t('savedAmount', { amount: inr(amountInr) }), undoable });
   }
 
-  function update(expense, changed) {
-    const following = redatedBillOps(account.state.getState().tables, expense, changed.date, today);
-    return save([...expenseEditOps(expense, changed, id), ...following], { message: t('saved') });
-  }
+  const update = (expense, changed) => save(expenseEditOps(expense, changed, id), { message: t('saved') });
 
   return { add, update };
 }
