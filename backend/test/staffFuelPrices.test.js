@@ -43,6 +43,18 @@ describe('editing', () => {
     expect(await logged()).toEqual(Array(3).fill('editPrices'));
   });
 
+  test('a phone learns from its next sync that a price was corrected or removed', async () => {
+    const owner = await server.signUp();
+    const stamp = async () => (await owner.post('/sync', {}).expect(200)).body.stamps.fuelPrices;
+    const stamps = [];
+    for (const petrol of [110, 101, null]) {
+      await edit({ petrol }).expect(204);
+      stamps.push(await stamp());
+    }
+    expect(new Set(stamps).size).toBe(3);
+    expect(await stamp()).toBe(stamps.at(-1));
+  });
+
   test('a mistake is refused whole', async () => {
     const { body } = await edit({ diesel: 97, petrol: 1.17 }).expect(400);
     expect(body.error.fields['prices.petrol']).toContain('looks like a mistake');

@@ -73,3 +73,14 @@ test('staff reset a name, and hide a vehicle whatever its owner does next', asyn
   await hide(false);
   expect(await itemsOf(reader, buildLog)).toHaveLength(1);
 });
+
+test('a phone learns of a suspension, and of its end, from its next sync', async () => {
+  const stamp = async () => (await person.post('/sync', {}).expect(200)).body.stamps.me;
+  const atFirst = await stamp();
+  expect(await stamp()).toBe(atFirst);
+  await suspend(true);
+  const whileSuspended = await stamp();
+  expect(whileSuspended).not.toBe(atFirst);
+  await suspend(false);
+  expect(await stamp()).not.toBe(whileSuspended);
+});

@@ -84,7 +84,7 @@ export const tourOf = (ids) => ({
   Decision: `moderate/post/${ids.post}/remove`,
   Compose: 'compose',
   Post: `posts/${ids.post}`,
-  EditText: `posts/${ids.post}/edit`,
+  EditText: `posts/${ids.linkedPost}/edit`,
   PostLink: `posts/${ids.linkedPost}/link`,
   ReportLink: 'report/code',
   Profile: `people/${ids.user}`,
