@@ -60,7 +60,8 @@ export function defineType({ fields, defaults, readOnly, links = {}, checks = []
       ...link,
     })),
     defaults: { ...Object.fromEntries(nullable.map((name) => [name, null])), ...defaults },
-    schema: checks.reduce((schema, check) => schema.refine(...check), z.strictObject(shape)),
+    // A launch reads every type, and most are not written before the app closes.
+    schema: z.lazy(() => checks.reduce((schema, check) => schema.refine(...check), z.strictObject(shape))),
     editSchema: z.lazy(() => z.strictObject(shape).partial()),
   };
 }
