@@ -22,11 +22,12 @@ const fromFormat1 = (change) => (change.device ? change : { ...change, ops: chan
 /** The changes that the server has not yet applied, in order. Each is stored with one write. */
 export async function openOutbox(storage) {
   const inOrder = (list) => list.sort((a, b) => a.order - b.order);
-  const stored = (await storage.entries('outbox/', isChange)).map(([, change]) => fromFormat1(change));
+  const [keys, entries] = await Promise.all([storage.keys('outbox/'), storage.entries('outbox/', isChange)]);
+  const stored = entries.map(([, change]) => fromFormat1(change));
   const replacedIds = new Set(stored.flatMap(({ replaces = [] }) => replaces));
   let changes = inOrder(stored.filter(({ id }) => !replacedIds.has(id)));
   const readable = new Set(stored.map(keyOf));
-  let damagedKeys = (await storage.keys('outbox/')).filter((key) => !readable.has(key));
+  let damagedKeys = keys.filter((key) => !readable.has(key));
 
   return {
     changes: () => changes,

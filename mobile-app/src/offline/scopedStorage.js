@@ -57,6 +57,7 @@ export function scopedStorage(service, prefix) {
 
     async entries(start, isSound) {
       const names = await keys(start);
+      if (!names.length) return [];
       const texts = await readTexts(names).catch((failure) => readSingly(names, failure));
       return names
         .map((name, index) => [name, parse(name, texts[index], isSound)])

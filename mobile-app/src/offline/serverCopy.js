@@ -81,11 +81,8 @@ export async function openServerCopy(storage) {
 
   // Buckets with no cursor are left from a pull or a restart that was cut short. They will be pulled again.
   if (position?.cursor === 0 && !position.isDamaged) await storage.clear('records/');
-  const names = await storage.keys('records/');
-  const stored = (await storage.entries('records/', isBucket)).map(([name, records]) => [
-    ...name.split('/').slice(1),
-    records,
-  ]);
+  const [names, entries] = await Promise.all([storage.keys('records/'), storage.entries('records/', isBucket)]);
+  const stored = entries.map(([name, records]) => [...name.split('/').slice(1), records]);
   position ??= names.length ? DAMAGED : UNSYNCED;
   // Format 1 has no `seen`.
   position = { seen: position.syncedAt ? position.cursor : 0, ...position };
