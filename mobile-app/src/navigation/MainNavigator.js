@@ -1,6 +1,11 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import ErrorBoundary from '../components/ErrorBoundary';
 import { useUser } from '../hooks/useAccount';
 import { useReturnToDraft } from '../hooks/useFormDraft';
@@ -21,6 +26,8 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
 const linking = {
   prefixes: ['pahiya://'],
   config: { path: 'app', initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
+  // The app's own address names no screen, so an ordinary launch need not build a pattern for each of them.
+  getStateFromPath: (path, config) => (path === '/app/' ? undefined : getStateFromPath(path, config)),
 };
 
 /** Once Garage is on screen, fetches the other screens and has a browser store the release. */
@@ -56,18 +63,27 @@ const Screens = memo(function Screens({ gate }) {
   );
 });
 
+/** A new theme has every navigator draw its screens' frames again. */
+function useNavigationTheme() {
+  const colors = useColors();
+  const dark = useScheme() === 'dark';
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card, border: colors.hairline },
+    }),
+    [colors, dark],
+  );
+}
+
 export default function MainNavigator() {
   const user = useUser();
-  const colors = useColors();
+  const theme = useNavigationTheme();
   const container = useNavigationContainerRef();
   const [readyFor, setReadyFor] = useState(null);
   const gate = GATES.find(({ when }) => when(user));
   const stage = gate?.name ?? 'app';
-  const theme = {
-    ...DefaultTheme,
-    dark: useScheme() === 'dark',
-    colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card, border: colors.hairline },
-  };
 
   function onReady() {
     setReadyFor(stage);
