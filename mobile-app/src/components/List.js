@@ -1,5 +1,3 @@
-// The bare import runs the library with this module, so that a screen which is readied ahead has it ready too.
-import '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';

@@ -1,3 +1,6 @@
+// Runs the library with this module, so that a screen which is readied ahead has it ready too. Beside the named
+// import in List.js, Metro would put this off until the first list is drawn.
+import '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
