@@ -54,3 +54,10 @@ test('value that was lost since an unknown day counts in the total, and gives no
   const { cost } = twoYears({ boughtOn: null, purchaseInr: 700_000, valueInr: 400_000 });
   expect(cost()).toMatchObject({ totalInr: 420_000, perMonth: null, perKm: null });
 });
+
+test("a year's premium is not all put on the first two months", () => {
+  const book = moneyBook(TODAY);
+  book.add('expense', { category: 'insurance', amountInr: 12_000, date: '2026-11-01' });
+  book.add('expense', { category: 'fuel', amountInr: 8000, date: '2026-11-01' });
+  expect(costToOwn(book.vehicle(), book.tables, TODAY)).toMatchObject({ totalInr: 20_000, perMonth: 1000 + 4000 });
+});

@@ -9,7 +9,7 @@ import { ownershipOf } from '../ownership/index.js';
 /**
  * @typedef {object} Part One kind of cost, over the days for which it is known. A car may have lost value for seven
  * years and had its fuel logged for two months, so each part has a rate of its own, and the rates are added.
- * @property {'logged' | 'repeating' | 'lostValue'} kind
+ * @property {'logged' | 'repeating' | 'yearly' | 'lostValue'} kind
  * @property {number} amountInr
  * @property {string} from
  * @property {number} months At least one.
@@ -36,6 +36,11 @@ const PROMPT_START_DAYS = 45;
 
 const earliest = (day, entries) => entries.reduce((first, { date }) => (date < first ? date : first), day);
 
+function kindOf({ category, repeatingCostId }, tables) {
+  if (repeatingCostId) return tables.repeatingCost.get(repeatingCostId).every === 'year' ? 'yearly' : 'repeating';
+  return category === 'insurance' ? 'yearly' : 'logged';
+}
+
 /** A vehicle's counted spending, its last day, and the day from which each kind of cost is known. */
 function lifeOf(vehicle, tables, today) {
   const { boughtOn } = ownershipOf(tables, vehicle.id);
@@ -47,9 +52,20 @@ function lifeOf(vehicle, tables, today) {
     addedOn,
     spending.filter(({ repeatingCostId }) => !repeatingCostId),
   );
+  const yearly = earliest(
+    logged,
+    spending.filter((entry) => kindOf(entry, tables) === 'yearly'),
+  );
   const [from] = [boughtOn ?? repeating, repeating].sort();
   const startOf = (day) => (daysBetween(from, day) > PROMPT_START_DAYS ? day : from);
-  return { spending, from, to, starts: { logged: startOf(logged), repeating: startOf(repeating), lostValue: from } };
+  const starts = { logged: startOf(logged), repeating: startOf(repeating), yearly: startOf(yearly), lostValue: from };
+  return { spending, from, to, starts };
+}
+
+/** A premium pays for a year, however little of that year has gone. */
+function overWholeYear(part, days) {
+  const km = (part.distance.km * 12 * MONTH_DAYS) / countDays(days);
+  return { ...part, months: 12, distance: { ...part.distance, km, isEstimate: true } };
 }
 
 function yearsOf({ from, to }) {
@@ -86,15 +102,19 @@ export function costToOwn(vehicle, tables, today, year) {
 
   const records = figureRecordsIn(tables, today, vehicle.id);
   const distanceIn = distancesOf(vehicle, records, days);
+  const spentAs = (kind) => sumInr(counted.filter((entry) => kindOf(entry, tables) === kind));
   const amounts = {
-    logged: sumInr(counted.filter(({ repeatingCostId }) => !repeatingCostId)),
-    repeating: sumInr(counted.filter(({ repeatingCostId }) => repeatingCostId)),
+    logged: spentAs('logged'),
+    repeating: spentAs('repeating'),
+    yearly: spentAs('yearly'),
     lostValue: lostIn(days),
   };
   const parts = Object.entries(amounts).flatMap(([kind, amountInr]) => {
     const own = overlapOf(days, { ...days, from: life.starts[kind] });
     const months = Math.max(1, Math.round((10 * countDays(own)) / MONTH_DAYS) / 10);
-    return amountInr ? { kind, amountInr, from: own.from, months, distance: distanceIn(own) } : [];
+    if (!amountInr) return [];
+    const part = { kind, amountInr, from: own.from, months, distance: distanceIn(own) };
+    return kind === 'yearly' && months < 12 ? overWholeYear(part, own) : part;
   });
   const rateBy = (sizeOf) => parts.reduce((rate, part) => rate + part.amountInr / sizeOf(part), 0);
   const knowsSpan = !knowsLostValue || Boolean(boughtOn);
