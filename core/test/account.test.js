@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { translator } from '../../backend/src/translate.js';
 import { percentSaved } from '../src/billing/index.js';
 import { isPastGrace, purgeDateOf } from '../src/deletion/index.js';
 import { contactLink, legalDocument } from '../src/legal/index.js';
@@ -41,7 +42,7 @@ test.each([
 });
 
 test('a document leaves no gap where the operator is not known or not set', () => {
-  const contactOf = (setup) => legalDocument('privacy', 'en', setup).sections.at(-1).paragraphs;
+  const contactOf = (setup) => legalDocument('privacy', translator('en'), setup).sections.at(-1).paragraphs;
   expect(contactOf(null)[0]).toContain('once you are online');
   expect(contactOf({ operatorName: null, grievanceContact: null })).toEqual([
     expect.stringContaining('You can report'),
