@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { indiaDay } from '@pahiya/core/dates';
+import { serviceOps } from '@pahiya/core/maintenance';
 import { checkOp } from '@pahiya/core/records';
-import { renewalOps, serviceOps } from '@pahiya/core/service';
+import { renewalOps } from '@pahiya/core/reminders';
 import { expect, test } from 'vitest';
 import { useServer } from '../../test/support/useServer.js';
 

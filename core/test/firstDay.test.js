@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { modelStarting } from '@pahiya/core/catalogue';
-import { bodyOf, firstAnswerOps, unansweredQuestions } from '@pahiya/core/service';
+import { firstAnswerOps, unansweredQuestions } from '@pahiya/core/maintenance';
+import { bodyOf } from '@pahiya/core/reminders';
 import { expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';
 

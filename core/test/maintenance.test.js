@@ -1,15 +1,14 @@
-import { tableOf } from '@pahiya/core/records';
 import {
-  estimatedKmOn,
   expenseMatching,
   jobsOf,
   joinedBillOps,
   readingOps,
-  SERVICE_TYPES,
   serviceDeletionOps,
   serviceMatching,
   workshopsOf,
-} from '@pahiya/core/service';
+} from '@pahiya/core/maintenance';
+import { tableOf } from '@pahiya/core/records';
+import { estimatedKmOn, SERVICE_TYPES } from '@pahiya/core/reminders';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';

@@ -1,5 +1,5 @@
 import { addDays, HOUR_MS } from '@pahiya/core/dates';
-import { needsAttention, planNotices } from '@pahiya/core/service';
+import { needsAttention, planNotices } from '@pahiya/core/reminders';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';

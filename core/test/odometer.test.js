@@ -3,7 +3,7 @@ import { indiaDay } from '@pahiya/core/dates';
 import { monthTotals } from '@pahiya/core/expenses';
 import { isUnlikelyReading, odometerOf, readingsOf } from '@pahiya/core/odometer';
 import { applyOps, checkOp, odometerIn, odometerWarning, recordsOf } from '@pahiya/core/records';
-import { reminderStatus } from '@pahiya/core/service';
+import { reminderStatus } from '@pahiya/core/reminders';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SAMPLES } from '../../test/support/samples.js';

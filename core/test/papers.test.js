@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { copyOps, gloveboxOf, paperDeletionOps, paperOps, paperRenewal, papersIn } from '@pahiya/core/papers';
-import { paperReminderOps } from '@pahiya/core/service';
+import { paperReminderOps } from '@pahiya/core/reminders';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';

@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@pahiya/core/dates';
-import {
-  estimatedKmOn,
-  expectedArrival,
-  meterChangeOps,
-  readingOps,
-  readingsIn,
-  unexplainedFall,
-} from '@pahiya/core/service';
-import { endReadingOp, manualTripOps, tripReadings } from '@pahiya/core/trips';
+import { meterChangeOps, readingOps, readingsIn, unexplainedFall } from '@pahiya/core/maintenance';
 import { withLowering } from '@pahiya/core/records';
+import { estimatedKmOn, expectedArrival } from '@pahiya/core/reminders';
+import { endReadingOp, manualTripOps, tripReadings } from '@pahiya/core/trips';
 import { describe, expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';
 

@@ -1,11 +1,10 @@
 import { addDays } from '@pahiya/core/dates';
+import { readingOps, readingsIn } from '@pahiya/core/maintenance';
 import {
   expectedArrival,
   PAPER_TYPES,
   paperReminderOps,
-  readingOps,
   readingRequests,
-  readingsIn,
   reminderStatus,
   renewalOps,
   renewedUntil,
@@ -13,7 +12,7 @@ import {
   snoozeDays,
   suggestedInterval,
   typesFor,
-} from '@pahiya/core/service';
+} from '@pahiya/core/reminders';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { serviceBook } from './support/serviceBook.js';

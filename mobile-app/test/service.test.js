@@ -1,6 +1,6 @@
 import { addDays, addMonths, DAY_MS, localDay } from '@pahiya/core/dates';
 import { tableOf } from '@pahiya/core/records';
-import { agendaOf } from '@pahiya/core/service';
+import { agendaOf } from '@pahiya/core/reminders';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';

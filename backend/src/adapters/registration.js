@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PAPER_TYPES } from '@pahiya/core/service';
+import { PAPER_TYPES } from '@pahiya/core/reminders';
 import { z } from 'zod';
 import { jsonSetting, providerFault, requestSettings, sendTemplated } from './http/templatedRequest.js';
 

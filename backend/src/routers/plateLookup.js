@@ -1,6 +1,6 @@
 import { day } from '@pahiya/core/fields';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { PAPER_TYPES } from '@pahiya/core/service';
+import { PAPER_TYPES } from '@pahiya/core/reminders';
 import { LOOKED_UP_FIELDS } from '@pahiya/core/vehicles';
 import { z } from 'zod';
 import { lookUpPlate } from '../services/plateLookup.js';

@@ -1,4 +1,4 @@
-import { jobsOf } from '../service/index.js';
+import { jobsOf } from '../maintenance/index.js';
 
 const ABBREVIATIONS = /\b(cng|lpg|puc|emi)\b/gi;
 

@@ -1,7 +1,7 @@
 // Each takes a Paper (see papers.js). One that is new needs only its `id`, `type` and `vehicleId`.
+import { erase, write } from '../maintenance/ops.js';
 import { derivedId, pickFields } from '../records/index.js';
-import { renewalOps, suggestedInterval } from '../service/index.js';
-import { erase, write } from '../service/ops.js';
+import { renewalOps, suggestedInterval } from '../reminders/index.js';
 import { PAPER_DETAILS, paperIdFor } from './papers.js';
 
 const isLicence = ({ type }) => type === 'licence';

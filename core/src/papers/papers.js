@@ -1,6 +1,7 @@
 import { compareDates } from '../dates/index.js';
+import { isSameJob } from '../maintenance/index.js';
 import { derivedId, recordsLinkedTo, recordsOf } from '../records/index.js';
-import { isPaper, isSameJob, VEHICLE_PAPER_TYPES } from '../service/index.js';
+import { isPaper, VEHICLE_PAPER_TYPES } from '../reminders/index.js';
 
 /**
  * @typedef {object} Paper One issue of a document, put together from its records. A renewal makes another.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { serviceOps } from '@pahiya/core/maintenance';
 import { applyOps, checkOp, isDerivedId, odometerIn, recordsOf } from '@pahiya/core/records';
-import { agendaOf, serviceOps } from '@pahiya/core/service';
+import { agendaOf } from '@pahiya/core/reminders';
 import { SAMPLES } from '../../../test/support/samples.js';
 
 /** One vehicle's records, changed by checked ops. Like the server, it refuses a deleted id, unless that is a derived one. */

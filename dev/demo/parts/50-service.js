@@ -1,4 +1,5 @@
-import { paperReminderOps, serviceOps, suggestedInterval } from '@pahiya/core/service';
+import { serviceOps } from '@pahiya/core/maintenance';
+import { paperReminderOps, suggestedInterval } from '@pahiya/core/reminders';
 
 // `reminds` lists the jobs whose next reminder counts from that visit.
 const VISITS = {

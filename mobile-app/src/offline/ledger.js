@@ -1,4 +1,5 @@
 import { localDay } from '@pahiya/core/dates';
+import { withReadingRecords } from '@pahiya/core/maintenance';
 import {
   applyOps,
   isDerivedId,
@@ -7,7 +8,6 @@ import {
   pastVehicleOp,
   toPastVehicles,
 } from '@pahiya/core/records';
-import { withReadingRecords } from '@pahiya/core/service';
 import { createStore } from 'zustand/vanilla';
 import { checkedOps, seenByAnswer, seenThrough } from './authoring';
 import { countOps, packChanges } from './batches';

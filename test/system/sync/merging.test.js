@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildEntryOps } from '@pahiya/core/buildLog';
 import { addDays, indiaDay } from '@pahiya/core/dates';
+import { serviceOps } from '@pahiya/core/maintenance';
 import { odometerIn } from '@pahiya/core/records';
-import { serviceOps } from '@pahiya/core/service';
 import { describe, expect, test } from 'vitest';
 import { opsMovedTo } from '../../../mobile-app/src/offline/conflicts.js';
 import { edit, erase, make } from '../../support/ops.js';

@@ -1,8 +1,8 @@
 import { addDays, indiaDay } from '@pahiya/core/dates';
 import { spendingIn } from '@pahiya/core/expenses';
 import { ownershipOps } from '@pahiya/core/ownership';
+import { agendaOf } from '@pahiya/core/reminders';
 import { paymentOps, repeatingCostOps } from '@pahiya/core/repeatingCosts';
-import { agendaOf } from '@pahiya/core/service';
 import { expect, test } from 'vitest';
 import { edit, make } from '../../support/ops.js';
 import { useServer } from '../../support/useServer.js';

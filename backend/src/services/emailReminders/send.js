@@ -1,6 +1,6 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { formatNumber } from '@pahiya/core/money';
-import { noticeBody, openRemindersIn, planDailyNotices, remainingOf, reminderTitle } from '@pahiya/core/service';
+import { noticeBody, openRemindersIn, planDailyNotices, remainingOf, reminderTitle } from '@pahiya/core/reminders';
 import { runSql } from '../../database.js';
 import { translator } from '../../translate.js';
 import { tablesOf } from '../export/pages.js';

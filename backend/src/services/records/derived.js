@@ -1,7 +1,7 @@
 // Fields that the REST routes show but nothing stores. Devices work them out with the same rules from core.
 import { indiaDay } from '@pahiya/core/dates';
 import { recordsOf, tableOf } from '@pahiya/core/records';
-import { reminderStatus, targetsOf } from '@pahiya/core/service';
+import { reminderStatus, targetsOf } from '@pahiya/core/reminders';
 import { tripCost } from '@pahiya/core/trips';
 import { inGarageOrder } from '@pahiya/core/vehicles';
 import { runSql } from '../../database.js';

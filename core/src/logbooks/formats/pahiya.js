@@ -1,9 +1,9 @@
 import { CHARGE_PLACES, EXPENSE_CATEGORIES } from '../../expenses/index.js';
 import { searchKey } from '../../input/index.js';
-import { SERVICE_TYPES } from '../../service/index.js';
+import { SERVICE_TYPES } from '../../reminders/index.js';
 import { findTable, overflowTest, readCellFuel, valuesOf } from '../../sheets/index.js';
-import { OWN_SHEETS } from '../ownSheets.js';
 import { categoryNamedIn } from '../kinds.js';
+import { OWN_SHEETS } from '../ownSheets.js';
 import { isYes } from '../words.js';
 
 // An export from release 1.0 lacks these columns.

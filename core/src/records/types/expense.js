@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CHARGE_PLACES, EXPENSE_CATEGORIES } from '../../expenses/kinds.js';
 import { amount, id, text } from '../../fields/index.js';
 import { FUEL_TYPES } from '../../fuel/index.js';
-import { estimatedKmFollowsBill } from '../../service/estimatedKm.js';
+import { estimatedKmFollowsBill } from '../../reminders/estimatedKm.js';
 import { readingFields, stampReading } from './odometerEntry.js';
 import trip from './trip.js';
 

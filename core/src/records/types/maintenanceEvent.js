@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amount, id, odometerKm, text } from '../../fields/index.js';
-import { SERVICE_TYPES } from '../../service/kinds.js';
-import { remindersFollowService } from '../../service/reminderRules.js';
+import { remindersFollowService } from '../../maintenance/reminderRules.js';
+import { SERVICE_TYPES } from '../../reminders/kinds.js';
 import { readingFields, stampReading } from './odometerEntry.js';
 
 export default {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { day, id, moment, text, typed } from '../../fields/index.js';
 import { readHelpline } from '../../input/index.js';
-import { VEHICLE_PAPER_TYPES } from '../../service/kinds.js';
+import { VEHICLE_PAPER_TYPES } from '../../reminders/kinds.js';
 
 const details = {
   number: text(60).nullable(),

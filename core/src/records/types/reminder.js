@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { day, id, moment, odometerKm, rule, text } from '../../fields/index.js';
-import { hasTarget } from '../../service/intervals.js';
-import { isPaper, SERVICE_TYPES, VEHICLE_PAPER_TYPES } from '../../service/kinds.js';
-import { oneOpenReminder } from '../../service/reminderRules.js';
+import { oneOpenReminder } from '../../maintenance/reminderRules.js';
+import { hasTarget } from '../../reminders/intervals.js';
+import { isPaper, SERVICE_TYPES, VEHICLE_PAPER_TYPES } from '../../reminders/kinds.js';
 
 export default {
   path: '/reminders',

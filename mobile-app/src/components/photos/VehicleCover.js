@@ -1,4 +1,4 @@
-import { bodyOf } from '@pahiya/core/service';
+import { bodyOf } from '@pahiya/core/reminders';
 import { StyleSheet } from 'react-native';
 import { radius } from '../../theme';
 import VehicleArt from '../garage/VehicleArt';

@@ -1,5 +1,5 @@
 import { expenseEditOps, expenseOps } from '@pahiya/core/expenses';
-import { joinedBillOps, serviceMatching } from '@pahiya/core/service';
+import { joinedBillOps, serviceMatching } from '@pahiya/core/maintenance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobNames } from '../../libs/service/visitWords';

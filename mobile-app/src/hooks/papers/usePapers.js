@@ -1,5 +1,5 @@
 import { gloveboxOf, papersIn } from '@pahiya/core/papers';
-import { PAPER_TYPES, typesFor } from '@pahiya/core/service';
+import { PAPER_TYPES, typesFor } from '@pahiya/core/reminders';
 import { useMemo } from 'react';
 import { useTables } from '../useRecords';
 

@@ -1,4 +1,4 @@
-import { reminderTitle } from '@pahiya/core/service';
+import { reminderTitle } from '@pahiya/core/reminders';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/toast';

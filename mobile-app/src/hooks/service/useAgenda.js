@@ -1,4 +1,4 @@
-import { agendaOf } from '@pahiya/core/service';
+import { agendaOf } from '@pahiya/core/reminders';
 import { useTables } from '../useRecords';
 import useToday from '../useToday';
 

@@ -1,4 +1,5 @@
-import { expectedArrival, readingsIn } from '@pahiya/core/service';
+import { readingsIn } from '@pahiya/core/maintenance';
+import { expectedArrival } from '@pahiya/core/reminders';
 import { useMemo } from 'react';
 import { useTables } from '../useRecords';
 import useToday from '../useToday';

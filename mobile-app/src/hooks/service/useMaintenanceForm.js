@@ -1,15 +1,6 @@
+import { billOf, expenseMatching, followUpOf, jobsOf, serviceOps } from '@pahiya/core/maintenance';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import {
-  billOf,
-  estimatedKmOn,
-  expenseMatching,
-  followUpOf,
-  hasTarget,
-  jobsOf,
-  SERVICE_TYPES,
-  serviceKm,
-  serviceOps,
-} from '@pahiya/core/service';
+import { estimatedKmOn, hasTarget, SERVICE_TYPES, serviceKm } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { noticeBody, reminderTitle } from '@pahiya/core/service';
+import { noticeBody, reminderTitle } from '@pahiya/core/reminders';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';

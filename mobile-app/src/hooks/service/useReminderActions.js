@@ -1,5 +1,5 @@
 import { daysBetween } from '@pahiya/core/dates';
-import { isPaper, reminderTitle, snoozeDays } from '@pahiya/core/service';
+import { isPaper, reminderTitle, snoozeDays } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';

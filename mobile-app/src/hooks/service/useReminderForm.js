@@ -1,5 +1,6 @@
+import { isSameJob } from '@pahiya/core/maintenance';
 import { odometerIn, RECORD_TYPES } from '@pahiya/core/records';
-import { hasTarget, isPaper, isSameJob, suggestedInterval, targetsAfter, targetsOf } from '@pahiya/core/service';
+import { hasTarget, isPaper, suggestedInterval, targetsAfter, targetsOf } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { isPaper, reminderName } from '@pahiya/core/service';
+import { isPaper, reminderName } from '@pahiya/core/reminders';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useFormat from '../useFormat';

@@ -1,5 +1,5 @@
 import { compareDates, newestFirst } from '@pahiya/core/dates';
-import { serviceKm } from '@pahiya/core/service';
+import { serviceKm } from '@pahiya/core/reminders';
 import { useMemo } from 'react';
 import { useLinkedRecords } from '../useRecords';
 

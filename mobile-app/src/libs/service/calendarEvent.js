@@ -1,4 +1,4 @@
-import { DUE_WITHIN_DAYS } from '@pahiya/core/service';
+import { DUE_WITHIN_DAYS } from '@pahiya/core/reminders';
 import ical from 'ical-generator';
 
 // Seconds before the day begins, so that each rings at 09:00: a week ahead, and on the day before.

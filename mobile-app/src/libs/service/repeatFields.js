@@ -1,5 +1,6 @@
 // The Maintenance Form has three fields for each job: whether to remind of the next one, and after how long and how far.
-import { followUpOf, hasTarget, jobsOf, SERVICE_TYPES, suggestedInterval, targetsAfter } from '@pahiya/core/service';
+import { followUpOf, jobsOf } from '@pahiya/core/maintenance';
+import { hasTarget, SERVICE_TYPES, suggestedInterval, targetsAfter } from '@pahiya/core/reminders';
 
 const ROUTINE_JOBS = ['oilChange', 'generalService'];
 

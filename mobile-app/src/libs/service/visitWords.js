@@ -1,4 +1,5 @@
-import { jobsOf, serviceKm } from '@pahiya/core/service';
+import { jobsOf } from '@pahiya/core/maintenance';
+import { serviceKm } from '@pahiya/core/reminders';
 
 export const jobNames = (t, service) =>
   jobsOf(service)

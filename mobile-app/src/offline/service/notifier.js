@@ -1,6 +1,6 @@
 import { DAY_MS } from '@pahiya/core/dates';
 import { omitFields } from '@pahiya/core/records';
-import { planNotices } from '@pahiya/core/service';
+import { planNotices } from '@pahiya/core/reminders';
 import { isObject } from '../scopedStorage';
 import { createTaskQueue } from '../taskQueue';
 

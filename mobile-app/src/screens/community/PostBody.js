@@ -1,5 +1,5 @@
-import { bodyOf } from '@pahiya/core/service';
 import { hasContent } from '@pahiya/core/community';
+import { bodyOf } from '@pahiya/core/reminders';
 import { vehicleName } from '@pahiya/core/vehicles';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -1,12 +1,6 @@
 import { day, odometerKm } from '@pahiya/core/fields';
-import {
-  FIRST_QUESTIONS,
-  firstAnswerOps,
-  isPaper,
-  suggestedInterval,
-  typesFor,
-  unansweredQuestions,
-} from '@pahiya/core/service';
+import { FIRST_QUESTIONS, firstAnswerOps, unansweredQuestions } from '@pahiya/core/maintenance';
+import { isPaper, suggestedInterval, typesFor } from '@pahiya/core/reminders';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';

@@ -1,7 +1,8 @@
 import { findMake, findModel, isElectricOnly, modelStarting } from '@pahiya/core/catalogue';
+import { FIRST_QUESTIONS, readingOps } from '@pahiya/core/maintenance';
 import { earnsWith } from '@pahiya/core/ownership';
 import { isOwnedBy, RECORD_TYPES } from '@pahiya/core/records';
-import { FIRST_QUESTIONS, PAPER_TYPES, paperReminderOps, readingOps, typesFor } from '@pahiya/core/service';
+import { PAPER_TYPES, paperReminderOps, typesFor } from '@pahiya/core/reminders';
 import { isSamePlate, LOOKED_UP_FIELDS, vehicleName } from '@pahiya/core/vehicles';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';

@@ -1,15 +1,15 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { day, odometerKm } from '@pahiya/core/fields';
-import { meterChangeOps, unexplainedFall } from '@pahiya/core/service';
+import { meterChangeOps, unexplainedFall } from '@pahiya/core/maintenance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';
 import SegmentedTabs from '../../components/SegmentedTabs';
-import IfEditable from '../../components/sharing/IfEditable';
 import Text from '../../components/Text';
 import DateField from '../../components/fields/DateField';
 import FormField from '../../components/fields/FormField';
+import IfEditable from '../../components/sharing/IfEditable';
 import useEntryForm from '../../hooks/useEntryForm';
 import useFormat from '../../hooks/useFormat';
 import { useOdometer, useRecord, useTables } from '../../hooks/useRecords';

@@ -1,5 +1,5 @@
 import { odometerKm } from '@pahiya/core/fields';
-import { readingOps } from '@pahiya/core/service';
+import { readingOps } from '@pahiya/core/maintenance';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import FormScreen from '../../components/FormScreen';

@@ -1,7 +1,7 @@
 import { day } from '@pahiya/core/fields';
 import { paperOps } from '@pahiya/core/papers';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { isPaper } from '@pahiya/core/service';
+import { isPaper } from '@pahiya/core/reminders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';

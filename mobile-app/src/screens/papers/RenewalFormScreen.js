@@ -1,7 +1,7 @@
 import { amount, day } from '@pahiya/core/fields';
 import { PAPER_DETAILS, paperRenewal } from '@pahiya/core/papers';
 import { RECORD_TYPES } from '@pahiya/core/records';
-import { renewedUntil } from '@pahiya/core/service';
+import { renewedUntil } from '@pahiya/core/reminders';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';

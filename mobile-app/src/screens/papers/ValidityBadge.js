@@ -1,5 +1,5 @@
 import { daysBetween } from '@pahiya/core/dates';
-import { urgencyOf } from '@pahiya/core/service';
+import { urgencyOf } from '@pahiya/core/reminders';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import useToday from '../../hooks/useToday';

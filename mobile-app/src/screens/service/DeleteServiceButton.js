@@ -1,4 +1,4 @@
-import { billOf, serviceDeletionOps } from '@pahiya/core/service';
+import { billOf, serviceDeletionOps } from '@pahiya/core/maintenance';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';

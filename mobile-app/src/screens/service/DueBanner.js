@@ -1,4 +1,4 @@
-import { needsAttention } from '@pahiya/core/service';
+import { needsAttention } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -1,4 +1,4 @@
-import { SERVICE_TYPES, staleFrom, typesFor } from '@pahiya/core/service';
+import { SERVICE_TYPES, staleFrom, typesFor } from '@pahiya/core/reminders';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../components/FormScreen';
 import GoneScreen from '../../components/GoneScreen';

@@ -1,4 +1,4 @@
-import { hasTarget } from '@pahiya/core/service';
+import { hasTarget } from '@pahiya/core/reminders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import CardSlice from '../../components/CardSlice';

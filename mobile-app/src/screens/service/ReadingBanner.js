@@ -1,4 +1,4 @@
-import { readingRequests } from '@pahiya/core/service';
+import { readingRequests } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { needsAttention } from '@pahiya/core/service';
+import { needsAttention } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { needsAttention } from '@pahiya/core/service';
+import { needsAttention } from '@pahiya/core/reminders';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';

@@ -1,4 +1,5 @@
-import { isPaper, isSameJob, PAPER_TYPES, SERVICE_TYPES, typesFor } from '@pahiya/core/service';
+import { isSameJob } from '@pahiya/core/maintenance';
+import { isPaper, PAPER_TYPES, SERVICE_TYPES, typesFor } from '@pahiya/core/reminders';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import FormScreen from '../../components/FormScreen';

@@ -1,4 +1,4 @@
-import { needsAttention } from '@pahiya/core/service';
+import { needsAttention } from '@pahiya/core/reminders';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { sumInr } from '@pahiya/core/money';
-import { isPaper } from '@pahiya/core/service';
+import { isPaper } from '@pahiya/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';

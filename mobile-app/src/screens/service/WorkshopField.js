@@ -1,5 +1,5 @@
 import { nameSearch } from '@pahiya/core/input';
-import { workshopsOf } from '@pahiya/core/service';
+import { workshopsOf } from '@pahiya/core/maintenance';
 import { useMemo } from 'react';
 import SuggestField from '../../components/fields/SuggestField';
 import { useRecords } from '../../hooks/useRecords';

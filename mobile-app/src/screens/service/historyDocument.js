@@ -1,6 +1,6 @@
 import { escapeHtml } from '@pahiya/core/html';
 import { sumInr } from '@pahiya/core/money';
-import { isPaper } from '@pahiya/core/service';
+import { isPaper } from '@pahiya/core/reminders';
 import { formatPlate, vehicleName } from '@pahiya/core/vehicles';
 import { isEstimated, jobNames, kilometresOf } from '../../libs/service/visitWords';
 import { HISTORY_STYLES } from './historyStyles';

@@ -1,9 +1,9 @@
 // The kilometres of a service for which no reading was typed.
 import { daysBetween, indiaDay } from '../dates/index.js';
+import { write } from '../maintenance/ops.js';
+import { remindersFollowService } from '../maintenance/reminderRules.js';
 import { withoutSlips } from '../odometer/index.js';
 import { ENTRY_TYPES, odometerIn, tripsDrivenIn } from '../records/tables.js';
-import { write } from './ops.js';
-import { remindersFollowService } from './reminderRules.js';
 
 const NEAR_DAYS = 7;
 

@@ -2,8 +2,8 @@
 import { addDays, indiaDay, newestFirst } from '../dates/index.js';
 import { searchKey } from '../input/index.js';
 import { recordsLinkedTo } from '../records/tables.js';
-import { serviceKm } from './intervals.js';
-import { remainingOf, urgencyOf } from './status.js';
+import { serviceKm } from '../reminders/intervals.js';
+import { remainingOf, urgencyOf } from '../reminders/status.js';
 
 /** People add a reminder and then log the job that they have just had done. Anything older is history. */
 const LOGGED_LATE_DAYS = 30;

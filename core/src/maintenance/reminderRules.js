@@ -2,9 +2,9 @@
 import { compareDates, indiaDay } from '../dates/index.js';
 import { derivedId } from '../records/derivedId.js';
 import { recordsLinkedTo } from '../records/tables.js';
-import { serviceKm, targetsAfter } from './intervals.js';
+import { serviceKm, targetsAfter } from '../reminders/intervals.js';
+import { isPaper } from '../reminders/kinds.js';
 import { followUpOf, isOvertaken, isSameJob, jobsOf, openRemindersFor, remindersAfter } from './jobs.js';
-import { isPaper } from './kinds.js';
 import { erase, write } from './ops.js';
 
 const REOPENED_FIELDS = [

@@ -1,10 +1,10 @@
 // What a new vehicle's page asks, each named by the reminder that its answer sets.
 import { recordsLinkedTo } from '../records/tables.js';
-import { estimatedKmOn } from './estimatedKm.js';
-import { suggestedInterval } from './intervals.js';
+import { estimatedKmOn } from '../reminders/estimatedKm.js';
+import { suggestedInterval } from '../reminders/intervals.js';
+import { isPaper, typesFor } from '../reminders/kinds.js';
+import { paperReminderOps } from '../reminders/papers.js';
 import { openRemindersFor } from './jobs.js';
-import { isPaper, typesFor } from './kinds.js';
-import { paperReminderOps } from './papers.js';
 import { serviceOps } from './serviceOps.js';
 
 export const FIRST_QUESTIONS = ['insurance', 'puc', 'generalService'];

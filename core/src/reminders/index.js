@@ -1,15 +1,10 @@
 export * from './agenda.js';
-export * from './bills.js';
 export { estimatedKmOn } from './estimatedKm.js';
-export * from './firstDay.js';
 export * from './intervals.js';
-export * from './jobs.js';
 export * from './kinds.js';
 export * from './notices.js';
 export * from './noticeWords.js';
 export * from './pace.js';
 export * from './papers.js';
 export { bodyOf } from './parts.js';
-export * from './readings.js';
-export * from './serviceOps.js';
 export * from './status.js';
