@@ -67,7 +67,10 @@ export function afterHearing(replyRecords, changes) {
     // What was deleted, or no longer shared, may be back.
     const goneIds = change.error.recordId ? [change.error.recordId] : deletedIdsOf(change);
     if (goneIds.length ? !goneIds.some((id) => news.get(id)?.data) : !change.ops.some(isOvertaken)) return [];
-    if (change.error.kind === 'wouldDelete') return { ...change, ops: change.ops.filter((op) => !isOvertaken(op)) };
+    // What is no longer shared has not been deleted, and the server is left to say so.
+    const isRevoked = change.ops.some(({ id }) => news.get(id)?.revoked);
+    if (change.error.kind === 'wouldDelete' && !isRevoked)
+      return { ...change, ops: change.ops.filter((op) => !isOvertaken(op)) };
     return { ...change, error: undefined };
   });
 }

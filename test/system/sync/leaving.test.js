@@ -27,6 +27,19 @@ test('deleting a past vehicle does not take the trips that a second ending has m
   expect([statuses(phone), phone.records('trip')]).toMatchObject([['wouldDelete'], [{ id: trip.id }]]);
 });
 
+test('a deletion that is in question when its member is removed is still shown', async () => {
+  const { owner, member, vehicleId } = await sharedCar(server);
+  const { id } = await member.add('expense', { vehicleId });
+  const phone = await createDevice(server).launch(member);
+  onTestFinished(phone.kill);
+  await syncAll(phone);
+  await owner.patch(`/expenses/${id}`, { amountInr: 150 }).expect(200);
+  await phone.account.save([erase({ type: 'expense', id })]).then(phone.account.sync);
+  await owner.delete(`/vehicles/${vehicleId}/members/${member.id}`).expect(204);
+  await syncAll(phone);
+  expect(statuses(phone)).toEqual(['notShared']);
+});
+
 test('a member can delete their own photo from an entry that has become the owner’s', async () => {
   const { owner, member, vehicleId } = await sharedCar(server);
   const photo = await member.add('photo');
