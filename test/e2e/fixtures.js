@@ -10,7 +10,8 @@ export const readyForOffline = (page) =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
 
 // The browser itself logs every refused or failed request, which tests of refusals and of being offline cause.
-const isOurs = (message) => message.type() === 'error' && !message.text().startsWith('Failed to load resource');
+const FAILED_REQUEST = /^(Failed to load resource|An unknown error occurred when fetching the script)/;
+const isOurs = (message) => message.type() === 'error' && !FAILED_REQUEST.test(message.text());
 
 export const test = base.extend({
   sites: [TEST_SITES, { option: true }],
