@@ -229,6 +229,8 @@ export async function openLedger({ userId, storage, newId, now }) {
     refuse: queued(async (changeId, error) => {
       if (!findChange(changeId)) return;
       const change = { ...findChange(changeId), error };
+      // Otherwise two questions could offer two of its author's own values for one field.
+      await rewrite(afterReplacing([change], outbox.changes()));
       await rewrite(isConflict(change) ? splitConflict(change, server.tables()) : [change]);
     }),
 

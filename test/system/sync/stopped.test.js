@@ -220,6 +220,15 @@ test('an entry shows on a vehicle as soon as that is brought back, so that no on
   expect(one.records('expense')).toMatchObject([{ vehicleId: bike.id }]);
 });
 
+test('only the last of two values is in question, even while something else can still be undone', async () => {
+  const { one, owner, car, record } = await withRecord(server, 'expense');
+  await saveEach(one, edit(record, { note: 'Khalapur' }), edit(record, { note: 'Urse' }));
+  await one.account.save([edit(car, { variant: 'ZXi' })], { undoable: true });
+  await owner.patch(`/expenses/${record.id}`, { note: 'Talegaon' });
+  await syncAll(one);
+  expect(one.state().changes.filter(({ error }) => error)).toMatchObject([{ ops: [{ set: { note: 'Urse' } }] }]);
+});
+
 test('a question about an entry outlasts a vehicle that the entry never reached', async () => {
   const phones = await withRecord(server, 'expense');
   const { one, owner, record } = phones;
