@@ -15,8 +15,9 @@ const SIDES = [
 /** What everyone will and will not see, in the same words for the owner and for whoever joins. */
 export default function SharingTerms() {
   const { t } = useTranslation('sharing');
+  // With nothing else to focus, a keyboard could not scroll to the end of these.
   return SIDES.map(({ name, icon, tone, lines }) => (
-    <Card key={name}>
+    <Card key={name} tabIndex={0}>
       <Row gap="md">
         <IconTile icon={icon} tone={tone} />
         <Text role="heading" aria-level={2} variant="name" grow>

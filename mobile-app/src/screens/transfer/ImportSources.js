@@ -63,7 +63,8 @@ export default function ImportSources({ importing: { source, logbook, chooseFile
       ) : (
         <Text color="quiet">{t('import.about')}</Text>
       )}
-      <RowCard>
+      {/* With nothing else to focus, a keyboard could not scroll this screen. */}
+      <RowCard tabIndex={0}>
         {SOURCES.map(([name, icon]) => (
           <ListRow
             key={name}
