@@ -16,7 +16,7 @@ import { keepingDeleted, lastKnownIn } from './lastKnown';
 import { afterDenials, pastIdsIn, withNamesOfRevoked } from './leaving';
 import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
 import { afterRegaining, opsLostInRestore, vehiclesLostInRestore, withoutErasedMembers } from './recovery';
-import { afterDeleting, afterDiscarding, afterReplacing, joinedToMakeRoom, mendedBy } from './repairs';
+import { afterDeleting, afterDiscarding, afterReplacing, joinedToMakeRoom, mendedBy, withoutOps } from './repairs';
 import { openServerCopy } from './serverCopy';
 import { createTaskQueue } from './taskQueue';
 import { withdrawals } from './withdrawals';
@@ -193,6 +193,9 @@ export async function openLedger({ userId, storage, newId, now }) {
       }
       const revival = revivalOf(change, tables);
       if (!revival) return;
+      // The parents go first, where this device's own older deletion of them would pass for a later one.
+      const deletesParent = (op) => op.delete && revival.parents.some(({ id }) => id === op.id);
+      await rewrite(withoutOps(deletesParent, outbox.changes(), server.tables()));
       await putFirst(revival.parents, { device, seen });
       // Only making a record again needs the deletion to have been seen. Other edits are no newer than they were.
       const isRevival = change.error.kind === 'deletedElsewhere' || !change.device;

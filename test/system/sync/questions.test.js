@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { edit, erase } from '../../support/ops.js';
 import { useServer } from '../../support/useServer.js';
 import { noNetwork } from './device.js';
-import { chooseMine, chooseTheirs, statuses, syncAll, withRecord } from './twoPhones.js';
+import { chooseMine, chooseTheirs, statuses, syncAll, twoPhones, withRecord } from './twoPhones.js';
 
 const server = useServer();
 
@@ -65,4 +65,29 @@ test('an edit that an unsent move kept off the screen was not seen by whoever de
   await chooseTheirs(one);
   await syncAll(one);
   expect([statuses(one), one.records('expense')]).toMatchObject([['wouldDelete'], [{ amountInr: 150 }]]);
+});
+
+test('bringing a vehicle back outlasts an earlier deletion of it that is still in the outbox', async () => {
+  const { one, owner, car, toll } = await twoPhones(server, async (person) => ({
+    toll: await person.add('expense', { vehicleId: (await person.add('vehicle')).id }),
+  }));
+  await one.account.save([erase(car)]);
+  const storedDeletion = [...one.disk.values].filter(([key]) => key.includes('outbox/'));
+  await one.account.save([edit({ ...toll, type: 'expense' }, { note: 'Khalapur' })]);
+  await owner.patch(`/expenses/${toll.id}`, { vehicleId: car.id });
+  // The phone hears of the move from a page that comes before its deletion is answered.
+  for (const [key, value] of one.disk.values) {
+    if (key.includes('records/expense/')) one.disk.values.set(key, value.replace(toll.vehicleId, car.id));
+  }
+  await owner.delete(`/vehicles/${car.id}`);
+  await owner.add('vehicle');
+  await syncAll(await one.launch(owner));
+
+  // Storage failed to remove the applied deletion.
+  for (const entry of storedDeletion) one.disk.values.set(...entry);
+  await Object.assign(one, { onRequest: noNetwork }).launch(owner);
+  await one.account.insist(one.state().changes.find(({ error }) => error).id);
+  await syncAll(one);
+  expect(statuses(one)).toContain('premiumRequired');
+  expect(one.records('expense')).toMatchObject([{ note: 'Khalapur' }]);
 });
