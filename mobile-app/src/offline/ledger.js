@@ -98,8 +98,8 @@ export async function openLedger({ userId, storage, newId, now }) {
     );
   }
 
-  async function dropOutdatedBy(later) {
-    await rewrite(afterDeleting(later, outbox.changes(), server.tables()));
+  async function dropOutdatedBy(later, { areApplied }) {
+    await rewrite(afterDeleting(later, outbox.changes(), server.tables(), { areApplied }));
     await rewrite(afterReplacing(later, outbox.changes()));
   }
 
@@ -205,7 +205,7 @@ export async function openLedger({ userId, storage, newId, now }) {
     /** Drops what later changes have made pointless, and lets what makes something private go ahead of a refusal. */
     settleStopped: queued(async (isUndoable) => {
       if (!hasStopped() || outbox.changes().some(isUndoable)) return;
-      await dropOutdatedBy(outbox.changes());
+      await dropOutdatedBy(outbox.changes(), { areApplied: false });
       await rewrite(afterRegaining(outbox.changes(), server.tables()));
       await rewrite(afterDenials(outbox.changes(), server.tables(), userId));
       await putAll(joinedToMakeRoom(outbox.changes(), newId));
@@ -241,7 +241,7 @@ export async function openLedger({ userId, storage, newId, now }) {
     receive: queued(async (reply, appliedIds) => {
       const isApplied = ({ id }) => appliedIds.has(id);
       await putAll(withCopiesOfDeleted(reply).filter((change) => !isApplied(change)));
-      if (hasStopped()) await dropOutdatedBy(outbox.changes().filter(isApplied));
+      if (hasStopped()) await dropOutdatedBy(outbox.changes().filter(isApplied), { areApplied: true });
       await rewrite(afterHearing(reply.records, outbox.changes()));
       await store(reply);
       if (!reply.more) await outbox.remove(outbox.changes().filter(isApplied));

@@ -42,13 +42,14 @@ export function afterDiscarding(discarded, changes, serverTables) {
 const opsAfter = ({ order }, changes) => changes.flatMap((change) => (change.order > order ? change.ops : []));
 
 /** What its owner went on to delete, in one of the `later` changes, is no longer wanted, and nor is its refusal. */
-export function afterDeleting(later, changes, serverTables) {
+export function afterDeleting(later, changes, serverTables, { areApplied }) {
   // A refused deletion may never happen, and its record may be in use again.
   const deletions = later.map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete && !change.error) }));
   if (!deletions.some(({ ops }) => ops.length)) return [];
   const find = lastKnownIn(
     changes.map((change) => (isAboutLiveRecord(change) ? { ...change, ops: [] } : change)),
-    serverTables,
+    // Another phone may have moved a record under a deletion since it was made, and the server will then refuse it.
+    areApplied ? serverTables : {},
   );
   const stopped = withStatuses(changes).filter(({ status }) => status !== 'waiting');
   const unwanted = new Set(

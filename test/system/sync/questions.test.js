@@ -91,3 +91,16 @@ test('bringing a vehicle back outlasts an earlier deletion of it that is still i
   expect(statuses(one)).toContain('premiumRequired');
   expect(one.records('expense')).toMatchObject([{ note: 'Khalapur' }]);
 });
+
+test('a question stays when its record was moved, unseen, to a vehicle that this phone has tried to delete', async () => {
+  const { one, owner, car, toll } = await twoPhones(server, async (person) => ({
+    toll: await person.add('expense', { vehicleId: (await person.add('vehicle')).id }),
+  }));
+  await one.account.save([edit({ ...toll, type: 'expense' }, { amountInr: 85 })]);
+  // This one waits behind the first, and the deletion behind it.
+  await one.account.save([edit({ ...toll, type: 'expense' }, { note: 'Khalapur' }), edit(car, { variant: 'VXi' })]);
+  await one.account.save([erase(car)]);
+  await owner.patch(`/expenses/${toll.id}`, { vehicleId: car.id, amountInr: 90 });
+  await syncAll(one);
+  expect(statuses(one)).toEqual(['editedElsewhere', 'wouldDelete']);
+});
