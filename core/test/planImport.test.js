@@ -6,6 +6,7 @@ import {
   readLogbook,
   readMessages,
   rowsLike,
+  tallyOf,
   undoImport,
   vehicleNamed,
   withChoice,
@@ -99,6 +100,55 @@ test('a service takes the bill that is already there, and undoing leaves that bi
   expect([phone.total(), phone.all('maintenanceEvent').length]).toEqual([FUELIO_TOTAL, 1]);
   phone.save(undoImport(groups));
   expect(phone.all('expense')).toMatchObject([{ amountInr: 2400, maintenanceId: null }]);
+});
+
+const OWN_EXPORT = {
+  expenses: [
+    'Date,Vehicle,Category,Amount (INR),Odometer (km),Fuel,Quantity (L or kg or kWh),Full tank,Missed a fill,Trip estimate,Note',
+    '2026-03-01,Swift,Service,2400,,,,,,,Paid by card',
+    '2026-04-01,Swift,Service,900,,,,,,,Sai Motors',
+    '2026-05-01,Swift,Service,700,21000,,,,,,',
+    '2026-06-01,Swift,Service,500,,,,,,,Polish',
+  ],
+  services: [
+    'Date,Vehicle,Work done,Cost (INR),Logged as expense,Odometer (km),Workshop,Notes',
+    '2026-03-01,Swift,Oil change,2400,Yes,20000,Sai Motors,',
+    '2026-04-01,Swift,Battery,900,Yes,,Sai Motors,',
+    '2026-05-01,Swift,Clutch,700,Yes,,Sai Motors,',
+    '2026-06-01,Swift,Other,500,Yes,,,Polish',
+  ],
+};
+const planOwn = (phone, sheet) => phone.plan(OWN_EXPORT[sheet].join('\n'));
+
+test.each([
+  ['expenses', 'services'],
+  ['services', 'expenses'],
+])("our own export's %s and then its %s give each bill once, as it was", (first, second) => {
+  const phone = garage();
+  phone.save(planOwn(phone, first).groups);
+  const plan = planOwn(phone, second);
+  phone.save(plan.groups);
+  const bills = phone.all('maintenanceEvent').map(({ expenseId }) => phone.tables.expense.get(expenseId));
+  expect(bills).toMatchObject([
+    { category: 'service', amountInr: 2400, note: 'Paid by card' },
+    { category: 'service', amountInr: 900, note: 'Sai Motors' },
+    { category: 'service', amountInr: 700, note: null, odometerKm: 21_000 },
+    { category: 'service', amountInr: 500, note: 'Polish' },
+  ]);
+  expect([phone.total(), tallyOf(plan.rows).spentInr]).toEqual([4500, 0]);
+  expect([plan.odometer.toKm, odometerIn(phone.tables, vehicleId).km]).toEqual([21_000, 21_000]);
+  expect([first, second].flatMap((sheet) => planOwn(phone, sheet).groups)).toEqual([]);
+});
+
+test("an export's expenses leave a note that was typed since, and undoing them leaves the bills", () => {
+  const phone = garage();
+  const notes = () => phone.all('expense').map(({ note }) => note);
+  phone.save(planOwn(phone, 'services').groups);
+  phone.add('expense', { note: 'Paid in cash' }, phone.all('expense')[0].id);
+  const groups = phone.save(planOwn(phone, 'expenses').groups);
+  expect(notes()).toEqual(['Paid in cash', 'Sai Motors', null, 'Polish']);
+  phone.save(undoImport(groups));
+  expect(notes()).toEqual(['Paid in cash', 'Sai Motors', 'Sai Motors', null]);
 });
 
 test('a row dated in the future is left out', () => {

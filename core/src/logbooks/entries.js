@@ -84,12 +84,12 @@ export function tallyOf(rows) {
   const vehicleIds = [];
   const tally = { ticked: 0 };
   // One plain pass, since it runs over every row after each tick.
-  for (const { reason, kind, amountInr, date, vehicleId } of rows) {
+  for (const { reason, kind, amountInr, date, vehicleId, isCounted } of rows) {
     if (reason) continue;
     tally.ticked += 1;
     tally.from ??= date;
     tally.to = date;
-    paise[kind] = (paise[kind] ?? 0) + toPaise(amountInr);
+    if (!isCounted) paise[kind] = (paise[kind] ?? 0) + toPaise(amountInr);
     if (!vehicleIds.includes(vehicleId)) vehicleIds.push(vehicleId);
   }
   const totals = Object.keys(paise).map((kind) => ({ kind, amountInr: paise[kind] / 100 }));

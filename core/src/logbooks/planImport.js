@@ -4,8 +4,9 @@ import { mileageOf } from '../mileage/index.js';
 import { readingMoment } from '../odometer/index.js';
 import { ownershipOf } from '../ownership/index.js';
 import { derivedId, odometerIn, recordsLinkedTo, recordsOf, unusedDerivedId } from '../records/index.js';
+import { billCompletions, billFor, createBillLinker } from './bills.js';
 import { entriesOf } from './entries.js';
-import { matchEntries, poolOf, spendingKey } from './matching.js';
+import { matchEntries } from './matching.js';
 import { groupedBy } from './samples.js';
 import { createVehicleFinder } from './vehicles.js';
 
@@ -30,7 +31,6 @@ function placeCountedReadings(rows, own) {
   counted.forEach((row) => Object.assign(row, { odometerKm: startKm + row.countedKm }));
 }
 
-const billFor = ({ date, costInr, workshop }) => ({ date, category: 'service', amountInr: costInr, note: workshop });
 const isExpense = (entry) => recordTypeOf(entry) !== 'fixedPayment';
 
 /** The tables with the records that some ops make. No rule is run, so that a preview of thousands stays quick. */
@@ -45,7 +45,10 @@ function withNewRecords(tables, creations) {
 
 /** The odometer before some groups of ops, and after. */
 function odometerAround(groups, { tables, vehicleId, now, today }) {
-  const read = groups.map(([op]) => op).filter(({ set }) => set.odometerKm);
+  const read = groups
+    .map(([op]) => op)
+    .filter(({ set }) => set.odometerKm)
+    .map((op) => (op.create ? op : { ...op, set: { vehicleId, date: tables[op.type].get(op.id).date, ...op.set } }));
   const timed = (op) => ({ ...op, set: { odometerAt: readingMoment(op.set.date, now, today), ...op.set } });
   const after = withNewRecords(tables, read.map(timed));
   return {
@@ -83,6 +86,12 @@ function planVehicle(rows, allRows, context) {
     entry.isExact = isStatement || overruled === 'twin' || entry.isAnother;
   }
   const reasons = matchEntries(entriesByType, context);
+  const completions = billCompletions(entriesByType.expense, context);
+  const markCounted = ({ rowIds }) => rowIds.forEach((id) => Object.assign(allRows[id], { isCounted: true }));
+  for (const entry of completions.keys()) {
+    reasons.delete(entry);
+    markCounted(entry);
+  }
   // A vehicle has one price.
   const purchase = ownershipOf(tables, vehicleId).purchaseInr ? undefined : purchases.at(-1);
   purchases.forEach((entry) => entry === purchase || reasons.set(entry, 'alreadyThere'));
@@ -101,21 +110,22 @@ function planVehicle(rows, allRows, context) {
     };
   }
 
-  const takeLooseBill = poolOf(
-    own('expense').filter((one) => one.category === 'service' && !one.maintenanceId && !one.buildEntryId),
-    spendingKey,
-  );
+  const linkSavedBill = createBillLinker(context);
   function billOps(service) {
     if (!service.costInr || !service.logAsExpense) return [];
-    const loose = takeLooseBill(billFor(service));
-    if (loose) return [{ type: 'expense', id: loose.id, set: { maintenanceId: service.id } }];
-    return [
-      create('expense', { ...billFor(service), id: derivedId(service.id, 'expense'), maintenanceId: service.id }),
-    ];
+    const linkOps = linkSavedBill(service);
+    if (linkOps) markCounted(service);
+    return (
+      linkOps ?? [
+        create('expense', { ...billFor(service), id: derivedId(service.id, 'expense'), maintenanceId: service.id }),
+      ]
+    );
   }
 
   const groups = Object.entries(entriesByType).flatMap(([type, entries]) =>
-    entries.filter((entry) => !reasons.has(entry)).map((entry) => [create(type, entry), ...billOps(entry)]),
+    entries
+      .filter((entry) => !reasons.has(entry))
+      .map((entry) => completions.get(entry) ?? [create(type, entry), ...billOps(entry)]),
   );
   if (purchase) groups.push([purchaseOp(purchase, context)]);
   const alreadyThere = [...reasons.values()].filter((reason) => reason === 'alreadyThere').length;
@@ -144,16 +154,19 @@ function planVehicle(rows, allRows, context) {
  */
 export function planImport({ rows: read = [], skipped, format }, context) {
   const vehicleIdOf = createVehicleFinder(read, recordsOf(context.tables.vehicle), context.vehicleId);
+  const isOwnExport = format === 'pahiya';
   const rows = read.map((row) => {
     const ownReason = PLANNED_REASONS.includes(row.reason) ? null : row.reason;
     // A reading dated ahead would hold the odometer still.
-    const isAhead = row.date > context.today && format !== 'pahiya';
+    const isAhead = row.date > context.today && !isOwnExport;
     const isStrangers = !vehicleIdOf(row) && !row.overruled;
     const reason = ownReason ?? ((isAhead && 'future') || (isStrangers && 'otherVehicle') || null);
-    return { ...row, reason, vehicleId: vehicleIdOf(row) ?? context.vehicleId };
+    return { ...row, reason, isCounted: false, vehicleId: vehicleIdOf(row) ?? context.vehicleId };
   });
   const byVehicle = new Map([[context.vehicleId, []], ...groupedBy(rows, ({ vehicleId }) => vehicleId)]);
-  const plans = [...byVehicle].map(([vehicleId, own]) => planVehicle(own, rows, { ...context, vehicleId }));
+  const plans = [...byVehicle].map(([vehicleId, own]) =>
+    planVehicle(own, rows, { ...context, vehicleId, isOwnExport }),
+  );
 
   const groups = plans.flatMap((plan) => plan.groups);
   const created = (wanted) =>
@@ -184,8 +197,8 @@ export function mileageAfterImport({ vehicleId, groups }, tables, today) {
   return mileageOf(tables.vehicle.get(vehicleId), records.expenses, records);
 }
 
-/** The groups that take an import's groups back. An expense that was only linked to a service stays. */
+/** The groups that take an import's groups back. An expense that was only linked or completed stays. */
 export const undoImport = (groups) =>
   groups.map((ops) =>
-    ops.map((op) => (op.create ? { type: op.type, id: op.id, delete: true } : { ...op, set: { maintenanceId: null } })),
+    ops.map(({ type, id, create, was }) => (create ? { type, id, delete: true } : { type, id, set: was })),
   );

@@ -36,6 +36,7 @@ const LEAST_PURCHASE_INR = 5000;
  * @property {number} [countedKm] The distances up to it, added up, where the file has no readings.
  * @property {boolean} [isStatement] A bank wrote it, so it was never corrected, and its `time` tells it from its equals.
  * @property {boolean} [isFree] It is a charge that cost nothing.
+ * @property {boolean} [isCounted] It joins a bill that is saved already, and so adds nothing to spending.
  * @property {string} [plate]
  * @property {string} [visit] Services with the same one are one visit.
  */
