@@ -25,6 +25,16 @@ test.each([
   ['500.', 500],
   ['.5', 0.5],
   ['10,00,000', 1_000_000],
+  ['4 lakh', 400_000],
+  ['Rs. 4.35 Lakhs/-', 435_000],
+  ['1.1lac', 110_000],
+  ['₹4.5L', 450_000],
+  ['85k', 85_000],
+  ['4 lakh 50 thousand', 450_000],
+  ['1 lakh, 20,500 rupees', 120_500],
+  ['४ लाख', 400_000],
+  ['2 हज़ार 500 रुपये', 2500],
+  ['ரூ. 4 லட்சம் 50 ஆயிரம்', 450_000],
 ])('the amount %j is %d', (text, rupees) => {
   expect(atTheField(text)).toBe(rupees);
 });
@@ -33,6 +43,14 @@ test.each([
   ['15,65', 'strayComma'],
   ['1.200,50', 'strayComma'],
   ['0,500', 'strayComma'],
+  ['4,5 lakh', 'strayComma'],
+  ['4L', 'lakhOrLitres'],
+  ['4 lakh 50', 'bareRemainder'],
+  ['2k5', 'bareRemainder'],
+  ['4 lakh 5 lakh', 'notANumber'],
+  ['4-5 lakh', 'notANumber'],
+  ['4 kg', 'notANumber'],
+  ['lakh', 'notANumber'],
   ['abc', 'notANumber'],
   ['1e3', 'notANumber'],
   ['1.2.3', 'notANumber'],
@@ -43,6 +61,10 @@ test.each([
   ['10.005', 'paise'],
 ])('the amount %j is refused as %s', (text, cause) => {
   expect(atTheField(text)).toBe(cause);
+});
+
+test.each(['1.2 crore', '1.2 Cr', '1 करोड़ 20 लाख', '1.2 கோடி', '120 lakh'])('the price %j is ₹1,20,00,000', (text) => {
+  expect(readAmount(text)).toEqual({ value: 12_000_000 });
 });
 
 test('any amount that the app shows can be typed back, in any Indian script', () => {
@@ -65,7 +87,7 @@ test('a comma before one or two last digits is never guessed at', () => {
 
 test('any text gives either a number or a problem', () => {
   fc.assert(
-    fc.property(fc.string({ unit: fc.constantFrom(...'0159,. -₹Rs/e१') }), (text) => {
+    fc.property(fc.string({ unit: fc.constantFrom(...'0159,. -₹Rs/e१kL') }), (text) => {
       const { value, problem } = readAmount(text);
       expect(Number.isFinite(value)).toBe(problem === undefined);
     }),

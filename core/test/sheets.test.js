@@ -81,7 +81,17 @@ describe('numbers', () => {
     ['N/A', null],
   ])('%s is %s', (cell, value) => expect(readCellNumber(cell)).toEqual({ value }));
 
-  test.each(['15,65', 'abc', '1.5k', '2 lakh', '500+200', '#REF!'])('%s is refused', (cell) => {
+  test('thousands and lakhs are read, but Cr is a credit and L is litres', () => {
+    const cells = ['1.5k', '₹2 lakh', '500 Cr', '4L'].map((cell) => readCellNumber(cell));
+    expect(cells).toEqual([
+      { value: 1500 },
+      { value: 200_000 },
+      { value: 500, side: 'credit' },
+      { value: 4, unit: 'litre' },
+    ]);
+  });
+
+  test.each(['15,65', 'abc', '2 lakh 50', '500+200', '#REF!'])('%s is refused', (cell) => {
     expect(readCellNumber(cell)).toHaveProperty('problem');
   });
 
