@@ -91,7 +91,7 @@ describe('loading places', () => {
       { ...feature(pump), geometry: null },
       feature(pump, 'Point', [8e6, 2e6]),
     ];
-    expect(await load(odd)).toEqual({ features: 5, unlisted: 2, unnamed: 1, unplaced: 2 });
+    expect(await load(odd)).toEqual({ features: 5, unlisted: 2, unnamed: 1, unplaced: 2, closed: 0 });
   });
 
   test('a byte-order mark, and letters split between chunks, are read rightly', async () => {
@@ -120,6 +120,35 @@ describe('loading places', () => {
         stderr: expect.stringContaining('GeoJSON FeatureCollection'),
       });
     }
+  });
+});
+
+describe('loading places again', () => {
+  // Two states' pumps lie among each other, and both files list the one on their border.
+  const pumps = (ids) => ids.map((id) => node(id, { amenity: 'fuel', name: `Pump ${id}` }, id));
+  const LARGE_STATE = [1, 3, 5, 7, 9, 11, 13, 15, 17, 20];
+  const SMALL_STATE = [2, 4, 6, 8, 20];
+  const without = (closed, ids) => ids.filter((id) => !closed.includes(id));
+  const BOTH = [...new Set([...LARGE_STATE, ...SMALL_STATE])];
+  const loadedIds = async () =>
+    new Set((await server.ctx.db.place.findMany()).map(({ placeRef }) => Number(placeRef.split('/')[1])));
+
+  test("removes a state's closed pumps, and none of its neighbour's", async () => {
+    await load(pumps(LARGE_STATE));
+    await load(pumps(SMALL_STATE));
+    expect(await load(pumps(without([7], LARGE_STATE)))).toMatchObject({ closed: 1 });
+    expect(await loadedIds()).toEqual(new Set(without([7], BOTH)));
+    await load(pumps(without([7, 9, 4], BOTH)));
+    expect(await loadedIds()).toEqual(new Set(without([7, 9, 4], BOTH)));
+  });
+
+  test('removes nothing for one state after the country, an empty file, or one that is cut short', async () => {
+    await load(pumps(BOTH));
+    await load(pumps(LARGE_STATE));
+    await load([]);
+    const cutShort = Buffer.from(collection(pumps(BOTH)).slice(0, -40));
+    await expect(loadPlaces(server.ctx, Readable.from([cutShort]))).rejects.toThrow();
+    expect(await loadedIds()).toEqual(new Set(BOTH));
   });
 });
 

@@ -5,3 +5,10 @@ model Place {
   lat      Float
   lng      Float
 }
+
+model PlaceListing {
+  placeRef String
+  loadedAt DateTime @db.Timestamptz(3)
+
+  @@id([placeRef, loadedAt])
+}

@@ -32,6 +32,7 @@ await runCommand(async (database, [name, ...extra]) => {
   const skipped = Object.entries(SKIPPED).map(([reason, words]) => [words, counts[reason]]);
   return [
     `Skipped: ${listOf(skipped.filter(([, count]) => count))}.`,
+    ...(counts.closed ? [`Removed: ${formatNumber(counts.closed)} that this area's file no longer lists.`] : []),
     `Places now: ${listOf(Object.entries(await countPlaces(database)))}.`,
   ].join('\n');
 });
