@@ -10,6 +10,9 @@ const read = (text) => readMessages(text, { today });
 const spentIn = (text) =>
   read(text).expenses.map(({ category, amountInr, date }) => `${category} ${amountInr} ${date}`);
 
+const TAMIL_DEBIT =
+  'உங்கள் கணக்கு XX1234 இலிருந்து ரூ.500.00 05-01-2027 அன்று Sri Murugan Fuels க்கு டெபிட் செய்யப்பட்டது. இருப்பு ரூ.4,500. இதை நீங்கள் செய்யவில்லை எனில் ரத்து செய்ய அழைக்கவும்.';
+
 test.each(MESSAGES)('$issuer', ({ text, right }) => {
   const { expenses, questions } = read(text);
   const found = expenses.map(({ category, amountInr, date, plate }) => ({
@@ -29,6 +32,12 @@ test.each([
   ['Rs 600 paid at NAYARA on 06/01/2027. If the transaction failed, it will be refunded.', 'fuel 600 2027-01-06'],
   ['A/c X1 DEBIT:Rs.983.75 SAMPLE FUELS Bal:Rs.1234.67', 'fuel 983.75 2027-01-07'],
   ['आपके खाते से ₹५०० डेबिट किए गए, 05-01-2027 को SHARMA FILLING STATION को भुगतान', 'fuel 500 2027-01-05'],
+  ['आपने 05-01-2027 को शर्मा पेट्रोल पंप पर ₹500 का भुगतान किया', 'fuel 500 2027-01-05'],
+  [TAMIL_DEBIT, 'fuel 500 2027-01-05'],
+  ['இருப்பு ரூ.9,000. 05-01-2027 அன்று முருகன் பெட்ரோல் பங்கில் 300 ரூபாய் செலுத்தினீர்கள்', 'fuel 300 2027-01-05'],
+  ['உங்கள் கிரெடிட் கார்டு XX12 மூலம் HPCL ADYAR இல் ரூ.2,000 04/01/27 அன்று செலவிடப்பட்டது', 'fuel 2000 2027-01-04'],
+  ['பரனூர் சுங்கச்சாவடியில் 03-01-2027 அன்று ரூ.70 கழிக்கப்பட்டது. மீதி ரூ.90. ரீசார்ஜ் செய்யவும்', 'toll 70 2027-01-03'],
+  ['Rs 1.2 lakh paid to Sample Car Insurance on 04/01/27', 'insurance 120000 2027-01-04'],
 ])('%s', (text, expected) => expect(spentIn(text)).toEqual([expected]));
 
 test.each([
@@ -40,7 +49,24 @@ test.each([
   'Your credit limit has been increased to Rs 2,00,000',
   'Rs 350 spent on your BPCL SBI Card ending 1234 at SWIGGY on 04/01/27',
   'Shell India has requested Rs 500 from you. On approving, the money will be debited',
+  'SHARMA FUELS को ₹500 डेबिट किए जाएंगे',
+  'SHARMA FUELS से आपके खाते में ₹500 क्रेडिट किए गए, भुगतान संदर्भ 123456789012',
+  'HPCL இலிருந்து உங்கள் கணக்கில் ரூ.500 வரவு வைக்கப்பட்டது',
+  'HPCL க்கு ரூ.500 09-01-2027 அன்று டெபிட் செய்யப்படும்',
+  'HPCL இல் ரூ.500 பரிவர்த்தனை தோல்வியடைந்தது',
+  'HPCL இல் ரூ.500 பரிவர்த்தனைக்கான ஓடிபி 482913',
+  'HPCL இல் செலுத்தப்பட்ட ரூ.500 திருப்பி அளிக்கப்பட்டது',
+  'உங்கள் FASTag ரூ.500 ரீசார்ஜ் செய்யப்பட்டது',
+  'ஃபாஸ்டேக்கிற்கு ரூ.500 செலுத்தப்பட்டது',
+  'ATM இல் ரூ.2,000 எடுக்கப்பட்டது',
+  'அண்ணாச்சி மளிகை கடைக்கு ரூ.350 செலுத்தப்பட்டது',
 ])('%s is no spending', (text) => expect(read(text)).toMatchObject({ expenses: [], maintenance: [] }));
+
+test('Tamil messages pasted together each keep their payee', () => {
+  const toll = '06-01-2027 அன்று பரனூர் டோல் பிளாசாவில் உங்கள் FASTag மூலம் ரூ.70 செலுத்தப்பட்டது';
+  const notes = read(`${TAMIL_DEBIT}\n${toll}`).expenses.map(({ note }) => note);
+  expect(notes).toEqual(['Sri Murugan Fuels', 'பரனூர் டோல் பிளாசா']);
+});
 
 test('a payment abroad is asked about', () => {
   expect(read('USD 40 spent at SHELL on 04/01/27').questions).toMatchObject([{ id: 'currency', currency: 'USD' }]);

@@ -118,3 +118,11 @@ test('the limit counts rows, and not the title or the header', () => {
   const sheet = (rows) => `Tolls\nDate,Toll\n${'2026-01-15,50\n'.repeat(rows)}`;
   expect([read(sheet(100_000)).expenses.length, read(sheet(100_001)).problem]).toEqual([100_000, 'tooManyRows']);
 });
+
+test("a word with a second meaning is not a vehicle's beside a household's word", () => {
+  const ofHome = ['Groceries', 'Milk', 'Aadhar PUC card', '2nd PUC college fees', 'Kitchen motor repair'];
+  const ofVehicle = ['PUC renewal', 'Family car PUC', 'Motor insurance'];
+  const sheet = ['Date,Item,Amount', ...[...ofHome, ...ofVehicle].map((item) => `2026-03-13,${item},100`)];
+  const { expenses, maintenance } = readLogbook(sheet.join('\n'));
+  expect([expenses.map(({ note }) => note), maintenance]).toEqual([ofVehicle, []]);
+});

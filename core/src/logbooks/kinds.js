@@ -1,12 +1,10 @@
 // What a row's words say that the money was for.
 import { SPENDING_CATEGORIES } from '../expenses/index.js';
 import { readCellFuel } from '../sheets/index.js';
-import { jobsNamedIn, spaced } from './words.js';
+import { anyOf, jobsNamedIn, spaced } from './words.js';
 
 /** What a row can become: an expense of a category, or a record of its own. */
 export const ROW_KINDS = [...SPENDING_CATEGORIES, 'reading', 'earning', 'purchase'];
-
-const anyOf = (...patterns) => new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
 
 const VEHICLE =
   '(car|bike|scoot(er|y)|motor ?(cycle|bike)|vehicle|(two|four|[24]).?wheeler|gaa?di|गाड़ी|कार|बाइक|வண்டி|கார்(?!ட)|பைக்)';
@@ -45,9 +43,10 @@ const ABOUT_A_FILL = anyOf(
 );
 const HOUSEHOLD = anyOf(
   /food|eating|lunch|dinner|breakfast|snack|\btea\b|\bchai\b|coffee|restaurant|grocer|vegetable|fruit|\bmilk|kirana|swiggy|zomato/,
-  /\bhouse|\bhome\b(?! ?charg|$)|kitchen|cooking|\bmaid|laundry|society|family|school|tuition|education|medic|doctor|health(?! check)|pharma/,
+  /\bhouse|\bhome\b(?! ?charg|$)|kitchen|cooking|\bmaid|laundry|society|family|school|college|tuition|education|medic|doctor|health(?! check)|pharma/,
   /cloth|toiletr|\b(taxi|cab|bus|metro|pets?)\b|apparel|shopping|beauty|salon|\bgift|movie|entertain|subscription|netflix|\b(mobile|phone)(?! (hold|mount|charger))|internet|broadband/,
   /(electric\w*|water|gas|power) bill|(gas|lpg) cylinder$|utilit|(life|term) (insur|plan)|\blic\b|\btrain\b|flight|hotel|खाना|राशन|सब्ज|दूध|दवा|घर/,
+  /\baa?dhaa?r\b|\bpan card|passport|voter|ration card|आधार|ஆதார்/,
   /சாப்பாடு|உணவு|மளிகை|காய்கறி|மருந்து|வீடு|வீட்டு(?! சார்ஜ)|சமையல்/,
 );
 
@@ -95,10 +94,13 @@ const MEANINGS = [
 // A home has repairs, insurance and gas too. These words belong to vehicles alone.
 const ONLY_OF_VEHICLES = anyOf(
   new RegExp(`(^|[^a-z])${VEHICLE}s?(?![a-z])`),
-  /petrol|diesel|\bcng\b|fuel|\btoll|fast ?t?ag|\bnetc\b|parking|challan|\bpuc\b|\brto\b|punct[ue]r|mechanic|\bmotor\b|\bev\b/,
+  /petrol|diesel|\bcng\b|fuel|\btoll|fast ?t?ag|\bnetc\b|parking|challan|\brto\b|punct[ue]r|mechanic|\bev\b/,
   /पेट्रोल|डीज़?ल|सीएनजी|टोल|पार्किंग|चालान|பெட்ரோல்|டீசல்|சிஎன்ஜி|டோல்|பார்க்கிங்/,
   VEHICLE_PARTS,
 );
+
+// These are a vehicle's only while no word says otherwise: PUC is a college course too, and a motor pumps water.
+const MOSTLY_OF_VEHICLES = /\b(puc|motor)\b/i;
 
 /**
  * @typedef {object} Meaning What a text says. It has a `kind` or a `reason`, or neither if the text says nothing.
@@ -118,7 +120,7 @@ export function meaningOf(text) {
     .replace(/service (charge|tax|fee)s?/gi, '')
     .replace(/(\S) (before|after|near|at|on the way)\b.*/i, '$1')
     .trim();
-  const isOfVehicle = ONLY_OF_VEHICLES.test(subject);
+  const isOfVehicle = ONLY_OF_VEHICLES.test(subject) || (MOSTLY_OF_VEHICLES.test(subject) && !HOUSEHOLD.test(subject));
   const named = MEANINGS.find(([words]) => words.test(subject))?.[1];
   // "Life insurance", "house rent" and a "gas bill" only borrow a vehicle's words.
   const meaning = named?.kind && !isOfVehicle && HOUSEHOLD.test(subject) ? { reason: 'household' } : named;

@@ -22,6 +22,8 @@ const YES =
 
 const PLATE = /\b([a-z]{2}[ -]?\d{1,2}[ -]?[a-z]{1,3}[ -]?\d{4}|\d\d[ -]?bh[ -]?\d{4}[ -]?[a-z]{1,2})\b/gi;
 
+export const anyOf = (...patterns) => new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
+
 export const spaced = (text) => text.slice(0, 300).normalize('NFKC').replace(/_/g, ' ');
 
 export const isYes = (cell) => Boolean(cell) && YES.test(spaced(cell));

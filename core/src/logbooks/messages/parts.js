@@ -2,17 +2,17 @@
 import { readCellDay } from '../../sheets/index.js';
 import { plateIn } from '../words.js';
 
-const FIGURE = '(\\d[\\d,]*(?:\\.\\d{1,2})?)';
+const FIGURE = '(\\d[\\d,]*(?:\\.\\d{1,2})?(?: ?(?:(?:lakh|lac|crore)s?\\b|लाख|லட்சம்))?)';
 const MONEY = new RegExp(
   [
-    `(?:\\b(rs|inr|usd|eur|gbp|aed)|([₹$€£]|र[ुू]))\\.?[:\\s]*(?:${FIGURE}|(\\.\\d\\d))`,
-    `\\b${FIGURE}\\s*(?:(?:rs|inr)\\b(?![.:\\s]*\\d)|rupees|रुपये|/-)`,
+    `(?:\\b(rs|inr|usd|eur|gbp|aed)|([₹$€£]|र[ुू]|ரூ(?:பாய்)?))\\.?[:\\s]*(?:${FIGURE}|(\\.\\d\\d))`,
+    `\\b${FIGURE}\\s*(?:(?:rs|inr)\\b(?![.:\\s]*\\d)|rupees|रुपये|ரூபாய்|/-)`,
     `\\b(?:debited|credited|paid|spent|sent|amount|amt)\\s*(?:by|for|with|of|:)?\\s*${FIGURE}(?![\\d/:-]|[a-z])`,
   ].join('|'),
   'gi',
 );
 const BEFORE_BALANCE =
-  /(\bbal|balance|limit|\blmt|outstanding|\bavb?l|available|बैलेंस|शेष)[^\d.]{0,25}\.?[:\s-]*$|(\bbal|balance)\b.{0,60}\b(is|of)[:\s]*$/i;
+  /(\bbal|balance|limit|\blmt|outstanding|\bavb?l|available|बैलेंस|शेष|இருப்பு|பேலன்ஸ்|மீத[ிம]|வரம்பு)[^\d.]{0,25}\.?[:\s-]*$|(\bbal|balance)\b.{0,60}\b(is|of)[:\s]*$/i;
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const YEAR = "[-/ ,']{0,2}(?:20)?\\d\\d(?![\\d]|:\\d\\d(?!:\\d\\d:))";
 const WITH_YEAR = new RegExp(
@@ -27,8 +27,10 @@ const BEFORE_PAYEE =
   /\b(?:at|to|towards|for|merchant|plaza(?: name)?(?=\s*:)|location|info)\b[:\s-]+(?:vpa\s+)?|\s@\s*|\b(?:upi|inb)\/(?:\w+\/)?\w?\d+\//gi;
 const AFTER_PAYEE =
   /\s+(?:on|at|for|from|via|with|using|thru|through|by|is|was|has|dated|value|ref\w*|upi|utr|txn|avb?l|bal\w*|not you)\b|[.;!](?:\s|$)|\.(?=av|bal|not|ref|upi)|[\n(]|,? \d+[-/:]\d/i;
+const POSTPOSITION = /^(को|पर|में)$|(க்கு|ற்கு|இல்|ில்|(^|-)ல்)$/;
+const ENDS_PHRASE = /^[^@]*\d[^@]*$|[.,:;!।]$|^(से|ने|का|के|लिए|द्वारा|आपने|அன்று|மூலம்|ஐ|நீங்கள்)$|(ருந்து|க்கான|ப்பட்டு)$/;
 const NO_PAYEE =
-  /^(your?|ur|the|a\/?c|acct?|account|card|rs|inr|veh\w*|block|report|dispute|know|details|help|any|more|avoid|assistance|confirm|order|upi)\b|^\W*(\d[\d\s:./-]*([ap]m)?)?$|^₹|^\d{6}\d*(?!\d*@)|bank (a\/c|card)/i;
+  /^(your?|ur|the|a\/?c|acct?|account|card|rs|inr|veh\w*|block|report|dispute|know|details|help|any|more|avoid|assistance|confirm|order|upi)\b|^[^\w\u0904-\u0dff]*(\d[\d\s:./-]*([ap]m)?)?$|^₹|^\d{6}\d*(?!\d*@)|bank (a\/c|card)|आपक|खाते|कार्ड|உங்கள|கணக்க|கார்ட|^மணி$/i;
 
 /** The amount that moved, `{ amount, index }`, as opposed to a balance or a limit. */
 export function amountIn(text) {
@@ -48,7 +50,7 @@ export function amountIn(text) {
 
 /** Whether a message gives a one-time code. Many others only warn against sharing one. */
 export const isCode = (text) =>
-  /\b(\d{4,8} is|is (your|the))\b.{0,40}\b(otp|code|password|pin)\b|\b(otp|code|one.?time password)(\W{0,3}|.{0,120}?(\bis|:)\W{0,3})\d{4,8}\b(?![-/])|ओटीपी.{0,60}\d{4}/i.test(
+  /\b(\d{4,8} is|is (your|the))\b.{0,40}\b(otp|code|password|pin)\b|\b(otp|code|one.?time password)(\W{0,3}|.{0,120}?(\bis|:)\W{0,3})\d{4,8}\b(?![-/])|(ओटीपी|ஓடிபி|கடவுச்சொல்).{0,60}\d{4}/i.test(
     text,
   );
 
@@ -64,6 +66,27 @@ export function dayIn(text, today) {
   return { day: days.find((day) => day && day <= today), rest: text };
 }
 
+/** Tamil joins its postposition to a name, and changes the name's last letter. */
+const withoutPostposition = (phrase) =>
+  phrase
+    .replace(/த்த(ில்|ுக்கு|ிற்கு)$/, 'ம்')
+    .replace(/[வய](ில்|ுக்கு|ிற்கு)$/, '')
+    .replace(/(ில்|ுக்கு|ிற்கு)$/, '்')
+    .replace(POSTPOSITION, '');
+
+/** The names that come before a Hindi or Tamil "to" or "at". */
+function namesBeforePostpositions(text) {
+  const names = [];
+  let words = [];
+  for (const word of text.split(/\s+/)) {
+    words.push(word);
+    const isLast = POSTPOSITION.test(word);
+    if (isLast) names.push(withoutPostposition(words.join(' ')));
+    if (isLast || ENDS_PHRASE.test(word)) words = [];
+  }
+  return names;
+}
+
 /** Who was paid, or where. */
 export function payeeIn(text) {
   const following = [...text.matchAll(BEFORE_PAYEE)]
@@ -75,7 +98,7 @@ export function payeeIn(text) {
     .split('\n')
     .slice(1)
     .find((line) => /^[A-Z][A-Z &.'-]{3,40}$/.test(line));
-  return [credited, ...following, alone]
+  return [credited, ...following, ...namesBeforePostpositions(text), alone]
     .map((name = '') => name.replace(/^[\s._*-]+|[\s._*,-]+$/g, ''))
     .find((name) => !NO_PAYEE.test(name) && !plateIn(name))
     ?.slice(0, 60);
@@ -85,4 +108,5 @@ export function payeeIn(text) {
 export const nameAround = (pattern, text) =>
   (text.match(/[A-Z][A-Z&']+(?: [A-Z][A-Z&']*)*(?![a-z])/g) ?? []).find((name) => pattern.test(name));
 
-export const referenceIn = (text) => /\b(?:ref\w*|utr|rrn|upi|txn id)\b\D{0,10}(\d{9,})/i.exec(text)?.[1];
+export const referenceIn = (text) =>
+  /(?:\b(?:ref\w*|utr|rrn|upi|txn id)\b|संदर्भ|குறிப்பு)\D{0,10}(\d{9,})/i.exec(text)?.[1];

@@ -6,22 +6,22 @@ import { logbookOf } from '../logbook.js';
 import { plateIn } from '../words.js';
 import { amountIn, dayIn, isCode, nameAround, payeeIn, referenceIn } from './parts.js';
 import { splitMessages } from './splitMessages.js';
+import {
+  ADVICE,
+  FAILED,
+  MONEY_IN,
+  MONEY_OUT,
+  NOT_YET,
+  PAYMENT,
+  RECHARGE,
+  RECHARGE_ADVICE,
+  RETURNED,
+  STILL_TO_COME,
+} from './verbs.js';
 
 const MAX_CHARACTERS = 1_000_000;
-// What follows these words is the bank's advice, whose verbs say nothing of the payment.
-const ADVICE =
-  /\b(not (you|u)\b|if\b|never share|do not share|to (block|report|dispute)|for (dispute|quer|help)|t&c)[^]*/i;
-const FAILED =
-  /fail|declin|unsuccess|not (been )?(success|process|complet|debit|charg)|could ?n.?t|rejected|cancell?ed|due to (insufficient|low)|असफल|विफल/i;
-const NOT_YET =
-  /\b(will|shall|to) be (auto.?)?(debit|deduct|charg|paid)|\b(is|are|now|amount|amt|payment|total|min\w*) (over)?due\b|\bdue (on|by|date)|request|scheduled|pending|pay now|\bup ?to (rs|inr|₹)|pre.?approved|\bconvert\b|\b(get|win|earn|save|enjoy) (flat )?(rs|inr|₹|\d)/i;
-const RETURNED = /\binterest (of |inr|rs)|refund|revers(al|ed)|credited back/i;
-const RECHARGE = /re-?charg|top.?up|topped|\b(re)?loaded|added to|रिचार्ज/i;
-const MONEY_IN = /credited|received|deposited|cash ?back|(sent|paid) (to )?you\b(?!r)|\bcr\b|जमा/i;
-const MONEY_OUT =
-  /debited|\bdebit\b(?! card)|\b(paid|sent)\b(?! (to )?you\b)|spent|deducted|charged|withdrawn|transferred|fuell?ed|\bdr\b|भुगतान|डेबिट|काटे|कटे/i;
-const PAYMENT = /\b(txn|transaction|payment|purchase|used|using|swiped|toll|parking|card ending)\b/i;
-const TAG = /fast ?t?ag|\bnetc\b|\btag\b|\btoll/i;
+const TAG = /fast ?t?ag|\bnetc\b|\btag\b|\btoll|टोल|பாஸ்(ட் ?)?டேக|டோல்|சுங்க/i;
+const PARKING = /parking|पार्किंग|பார்க்கிங்/i;
 // Banks run a shop's words together and cut its name short, so these match within words.
 const FUEL_SHOP =
   /fuel|\bfue?$|petro(?!n)|filling|\bfill\w*$|hpcl|bpcl|iocl|indian ?oil|nayara|jio.?bp|\b(shell|essar|[hb]p|igl|mgl|cng)\b(?! gas)|ev ?charg/i;
@@ -41,10 +41,11 @@ function reasonAgainst(text, money) {
   if (RETURNED.test(told)) return 'income';
   const moved = new RegExp(`(${MONEY_IN.source})|${MONEY_OUT.source}`, 'i').exec(told);
   if (NOT_YET.test(moved ? told.slice(0, moved.index + moved[0].length) : told)) return 'notPayment';
-  const isAdvice = /(please|pls|to|kindly) recharge|recharge (now|your|soon|at|via)/i.test(lead);
+  if (moved && STILL_TO_COME.test(told.slice(moved.index))) return 'notPayment';
+  const isAdvice = RECHARGE_ADVICE.test(lead);
   if (RECHARGE.test(lead) && !isAdvice) return 'recharge';
   if (moved?.[1]) return TAG.test(told) ? 'recharge' : 'income';
-  if (/\batm\b|withdrawn|(towards|against) your .{0,30}(card|statement)/i.test(lead)) return 'transfer';
+  if (/\batm\b|withdrawn|एटीएम|ஏடிஎம்|(towards|against) your .{0,30}(card|statement)/i.test(lead)) return 'transfer';
   return moved || (PAYMENT.test(lead) && !isAdvice) ? undefined : 'notPayment';
 }
 
@@ -52,11 +53,12 @@ function reasonAgainst(text, money) {
 function purposeOf(text, payee, isAlone) {
   // Money that goes to a FASTag, and not from one, only fills it.
   const goesToTag =
-    /fast ?t?ag|netc/i.test(payee) ||
+    /fast ?t?ag|netc|பாஸ்(ட் ?)?டேக/i.test(payee) ||
     /\b(to|towards) (\S+ ){0,3}\S*(fastag|netc)/i.test(text.replace(ADVICE, '').replace(/to recharge.*/i, ''));
-  if (goesToTag && !/toll|plaza|parking/i.test(text)) return { reason: 'recharge' };
+  if (goesToTag && !/toll|plaza|टोल|டோல்|சுங்க/i.test(text) && !PARKING.test(text)) return { reason: 'recharge' };
   if (FUEL_SHOP.test(payee)) return { kind: 'fuel' };
-  if (TAG.test(text.replace(/toll.?free/gi, ''))) return { kind: /parking/i.test(text) ? 'parking' : tagKindAt(payee) };
+  if (TAG.test(text.replace(/toll.?free|टोल.?फ़?्री|டோல்.?ஃ?ப்ரீ/gi, '')))
+    return { kind: PARKING.test(text) ? 'parking' : tagKindAt(payee) };
   const named = meaningOf(payee);
   if (named.kind && named.isOfVehicle) return { kind: named.kind, isGuess: true };
   if (/challan/i.test(text)) return { kind: 'fine', isGuess: true };
