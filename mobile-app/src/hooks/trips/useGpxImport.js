@@ -31,7 +31,7 @@ export default function useGpxImport() {
 
   async function read({ size, text }) {
     if (size > MAX_GPX_BYTES) return { problem: 'tooBig' };
-    const gpx = readGpx(await text());
+    const gpx = await text().then(readGpx, () => ({ problem: 'notGpx' }));
     const found = gpx.problem ? gpx : tripOn(gpx, today);
     if (found.problem) return found;
     const twin = twinOf(found.trip, recordsOf(account.state.getState().tables.trip));
