@@ -32,9 +32,11 @@ export function accountAt(url, accessToken) {
 
 /** A signed-in account that has finished onboarding. `account` overrides columns, such as `role` or `isPremium`. */
 export async function signUp({ ctx, url }, account) {
-  const handle = `owner_${randomUUID().slice(0, 8)}`;
+  const id = randomUUID();
+  const handle = `owner_${id.slice(0, 8)}`;
   const row = await ctx.db.user.create({
     data: {
+      id,
       handle,
       email: `${handle}@pahiya.example`,
       displayName: 'Test Owner',

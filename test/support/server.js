@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -24,8 +24,10 @@ function steerableClock() {
   };
 }
 
+export const unusedDatabaseUrl = () => siblingUrl(`pahiya_test_${randomBytes(4).toString('hex')}`);
+
 export async function createTestDatabase() {
-  const url = siblingUrl(`pahiya_test_${randomUUID().slice(0, 8)}`);
+  const url = unusedDatabaseUrl();
   await ensureDatabase(url);
   return url;
 }

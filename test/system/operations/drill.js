@@ -8,7 +8,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { applyRestoreList, saveRestoreList } from '../../../backend/src/services/restore/restoreList.js';
 import { ensureDatabase, nameOf, runOn, siblingUrl } from '../../../dev/database.js';
-import { startServer } from '../../support/server.js';
+import { startServer, unusedDatabaseUrl } from '../../support/server.js';
 
 const { DRILL_RESTART_COMMAND } = process.env;
 
@@ -29,7 +29,7 @@ export const interruptDatabase = (url) =>
 
 /** Backs a database up, restores it as a new one, and gives that one's address. */
 export async function restoredCopyOf(url) {
-  const copy = siblingUrl(`pahiya_test_${randomUUID().slice(0, 8)}`);
+  const copy = unusedDatabaseUrl();
   if (DRILL_RESTART_COMMAND) {
     const file = path.join(tmpdir(), `${randomUUID()}.dump`);
     await promisify(execFile)('pg_dump', ['--format=custom', '--file', file, url]);

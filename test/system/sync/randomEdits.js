@@ -7,14 +7,10 @@ const DELETABLE =
     ' ',
   );
 
-let lastNumber = 100;
-/** No two typed values are alike, so that each can be looked for afterwards. */
-const unique = () => (lastNumber += 1);
-
 /** What is planted in all that an account keeps private. */
 export const secretOf = (account) => `निजी-${account.id.slice(0, 8)}`;
 
-function anyEdit(device, { pick, below, chance }) {
+function anyEdit(device, { pick, below, chance }, unique) {
   // Mostly one of a few records, the same on every phone, so that the phones get in each other's way.
   function any(type, isFit = () => true) {
     const records = device.records(type).filter(isFit);
@@ -139,9 +135,13 @@ function anyEdit(device, { pick, below, chance }) {
   return ops ?? [make('expense', { vehicleId, date, amountInr: amount() })];
 }
 
-/** The ops of one thing that a person might do with what their device shows. Now and then it is not theirs to do. */
-export function randomEdit(device, dice) {
-  const ops = anyEdit(device, dice);
-  const isAllowed = (op) => mayApply(op, device.state().tables[op.type]?.get(op.id), device.account.id);
-  return ops.every(isAllowed) || dice.chance(0.15) ? ops : randomEdit(device, dice);
+/** Gives the ops of one thing that a person might do with what their device shows. Now and then it is not theirs to do. */
+export function createEditor(dice) {
+  // No two typed values are alike, so that each can be looked for afterwards.
+  let lastNumber = 100;
+  return function randomEdit(device) {
+    const ops = anyEdit(device, dice, () => (lastNumber += 1));
+    const isAllowed = (op) => mayApply(op, device.state().tables[op.type]?.get(op.id), device.account.id);
+    return ops.every(isAllowed) || dice.chance(0.15) ? ops : randomEdit(device);
+  };
 }

@@ -6,6 +6,7 @@ import { createDice } from '../../support/dice.js';
 import { startServer } from '../../support/server.js';
 import { backUp } from '../operations/drill.js';
 import { createHousehold } from './household.js';
+import { makeReplayable, tick } from './replay.js';
 import { tablesOn } from './serverRecords.js';
 import { createStorm } from './storm.js';
 import { createTrace } from './trace.js';
@@ -15,6 +16,8 @@ const OPERATIONS = Number(process.env.SIMULATION_OPERATIONS ?? 1500);
 const CHECK_EVERY = 500;
 const REPORT_EVERY = 5000;
 const MOST_FAULTS = 40;
+// Until here requests reach the server one at a time, so a seed replays exactly. After it they race, as real ones do.
+const RACING_FROM = Math.round(OPERATIONS * 0.8);
 // Where in each cycle of so many operations the large events fall.
 const CYCLE = Math.min(OPERATIONS, 5000);
 const BACKUP_AT = Math.round(CYCLE * 0.5);
@@ -22,8 +25,9 @@ const ERASURE_AT = BACKUP_AT + 100;
 const RESTORE_AT = BACKUP_AT + 200;
 
 async function simulate(devicesPerAccount) {
-  const server = await startServer({ env: { LOG_LEVEL: 'silent' } });
   const dice = createDice();
+  makeReplayable(createDice(dice.below(2 ** 30)));
+  const server = await startServer({ env: { LOG_LEVEL: 'silent' } });
   const trace = createTrace();
   const witness = createWitness(trace);
   const tally = {};
@@ -137,7 +141,7 @@ async function simulate(devicesPerAccount) {
     if (event) await inCalm(devices, () => check().then(event));
     if (isReadOnly || !dice.chance(0.04)) return;
     // Every phone reaches the server just as the memberships change.
-    await Promise.all([household.changeMembers(), letOneOn(...devices)]);
+    await storm.allAtOnce([household.changeMembers, ...devices.map((device) => () => letOneOn(device))]);
     witness.noteUpheaval();
     for (const device of devices) if (!device.isRunning()) await recover(device);
   }
@@ -146,6 +150,8 @@ async function simulate(devicesPerAccount) {
   await inCalm([], check);
   for (let step = 1; step <= OPERATIONS && witness.faults.length < MOST_FAULTS; step += 1) {
     trace.step = step;
+    tick(dice.below(2000));
+    if (step === RACING_FROM) storm.startRacing();
     const { db } = server.ctx;
     const device = dice.pick(devices);
     if (dice.chance(device.isOffline ? 0.15 : 0.05)) device.isOffline = !device.isOffline;

@@ -1,12 +1,15 @@
 import { setImmediate as untilIdle } from 'node:timers/promises';
 import { createDevice, foreignReply, noNetwork } from './device.js';
-import { randomEdit } from './randomEdits.js';
+import { createEditor } from './randomEdits.js';
+import { tick } from './replay.js';
 
 const SLOW_LINK = { changes: 3, records: 120 };
 
 /** Phones whose networks and disks fail at random, and the people who use them. The `witness` is told all. */
 export function createStorm({ server, dice, witness, trace, count, onReply }) {
+  const randomEdit = createEditor(dice);
   let isStormy = false;
+  let isRacing = false;
   const happens = (name, probability) => isStormy && dice.chance(probability) && count(name);
 
   /** For the cursor of each whole pull, how many changes the server had applied by then. */
@@ -21,14 +24,23 @@ export function createStorm({ server, dice, witness, trace, count, onReply }) {
   const inTransit = (device) => isStormy && new Promise((resolve) => device.inTransit.push(resolve));
   const atServer = new Set();
 
-  async function letOneOn(...devices) {
-    devices.forEach((device) => device.inTransit.shift()?.());
+  async function letOneOn(device) {
+    device.inTransit.shift()?.();
     await untilIdle();
     while (atServer.size) await Promise.allSettled(atServer).then(() => untilIdle());
-    devices.forEach(pulledUpTo);
+    pulledUpTo(device);
+  }
+
+  /** Starts jobs together in a race, and otherwise one after another, from any of them. */
+  async function allAtOnce(jobs) {
+    const first = dice.below(jobs.length);
+    const inOrder = [...jobs.slice(first), ...jobs.slice(0, first)];
+    if (isRacing) await Promise.all(inOrder.map((job) => job()));
+    else for (const job of inOrder) await job();
   }
 
   function reachServer(device, send, changes) {
+    tick(10);
     const answering = send().then((response) => {
       const reply = JSON.parse(response.data || '{}');
       reply.results?.forEach((result, index) => {
@@ -55,7 +67,8 @@ export function createStorm({ server, dice, witness, trace, count, onReply }) {
         if ((isStormy && device.isOffline) || happens('droppedRequests', 0.05)) return noNetwork();
         if (happens('foreignReplies', 0.03)) return foreignReply(dice.pick([200, 401, 502]), '<html>');
         if (device.isSlow && changes.length > SLOW_LINK.changes && happens('slowUploads', 1)) return noNetwork();
-        if (happens('duplicates', 0.05)) reachServer(device, send, changes).catch(() => {});
+        const duplicate = happens('duplicates', 0.05) && reachServer(device, send, changes).catch(() => {});
+        if (!isRacing) await duplicate;
         const response = await reachServer(device, send, changes);
         await inTransit(device);
         const isTooLong = device.isSlow && response.data.records?.length > SLOW_LINK.records;
@@ -104,10 +117,19 @@ export function createStorm({ server, dice, witness, trace, count, onReply }) {
       return asPerson(device, 'discards', () => account.discard(stopped.id));
     }
     const undoable = dice.chance(0.02);
-    const ops = randomEdit(device, dice);
+    const ops = randomEdit(device);
     const change = await asPerson(device, 'saves', () => account.save(ops, { undoable }), ops);
     if (change && undoable) await asPerson(device, 'undoes', () => account.undo(change));
   }
 
-  return { happens, letOneOn, createStormyDevice, inCalm, asPerson, act };
+  return {
+    happens,
+    letOneOn,
+    allAtOnce,
+    startRacing: () => (isRacing = true),
+    createStormyDevice,
+    inCalm,
+    asPerson,
+    act,
+  };
 }

@@ -33,7 +33,7 @@ const renumber = (db, readerId, rows, { revoked }) =>
     sql`WITH
       chosen ("id", "type", "rank") AS (${rows}),
       numbered AS (
-        SELECT c."id", c."type", u."syncCounter" + row_number() OVER (ORDER BY c."rank") AS "counter"
+        SELECT c."id", c."type", u."syncCounter" + row_number() OVER (ORDER BY c."rank", c."id") AS "counter"
         FROM chosen c, "User" u WHERE u."id" = ${readerId}
       ),
       written AS (
