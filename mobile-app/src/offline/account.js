@@ -26,7 +26,7 @@ function createListeners() {
  * @property {string | 0} seen The cursor of the last whole pull that `tables` show.
  * @property {object[]} changes The outbox, each change with its `status`.
  * @property {number} damagedChanges Unsent changes that could not be read.
- * @property {Object<string, number>} uploads Unsent files by kind: 'tracks', 'photos' and 'copies'.
+ * @property {Object<string, ?number>} uploads Unsent files by kind, or null until its queue has counted them.
  * @property {?string} syncedAt Null while the device lacks a whole copy of the server's records.
  * @property {{ me: string, fuelPrices: string }} [stamps] From the last sync. Each changes with what it names.
  * @property {boolean} isSyncing
@@ -98,7 +98,12 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
     return Promise.all([drafts.close(), ledger.close()]);
   }
 
-  state.setState({ isSyncing: false, failure: null, progress: null, uploads: {} });
+  state.setState({
+    isSyncing: false,
+    failure: null,
+    progress: null,
+    uploads: { tracks: null, photos: null, copies: null },
+  });
   return {
     id: userId,
     /** @type {import('zustand').StoreApi<AccountState>} */

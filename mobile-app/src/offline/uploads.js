@@ -94,11 +94,6 @@ export function openUploads(account, files) {
     if (passing) throw passing;
   }
 
-  function count() {
-    const { length } = unsent();
-    if (length !== (account.state.getState().uploads[kind] ?? 0)) account.countUploads(kind, length);
-  }
-
   /** Runs the queue, and gives a function that stops it. */
   function start() {
     let isRunning = true;
@@ -106,6 +101,11 @@ export function openUploads(account, files) {
     // A sync may have ended before this starts.
     let syncs = account.state.getState().syncedAt ? 1 : 0;
     let syncsFollowed = 0;
+
+    function count() {
+      const { length } = unsent();
+      if (isLoaded && length !== account.state.getState().uploads[kind]) account.countUploads(kind, length);
+    }
 
     async function followSync() {
       const seen = syncs;
@@ -116,6 +116,7 @@ export function openUploads(account, files) {
     const queue = createRetrier(kind, async () => {
       if (!isLoaded) await Promise.all([files.load(), loadFailures()]);
       isLoaded = true;
+      count();
       await sendAll(() => isRunning).finally(followSync);
     });
 

@@ -12,7 +12,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { unsentWords } from '../../i18n/messages';
 
 function summaryOf(status, t, format) {
-  const { refused, unsent, syncedAt, isSyncing, progress, damagedChanges } = status;
+  const { refused, unsent, syncedAt, isSyncing, progress, damagedChanges, uploads } = status;
   const failure = status.failure ?? (status.hasSetAside && 'serverFault');
   const cause = failure && t([`sync.causes.${failure}`, 'sync.causes.serverFault']);
   if (failure === 'updateRequired')
@@ -36,20 +36,21 @@ function summaryOf(status, t, format) {
       ? { icon: CloudOff, tone: 'due', title: t('sync.notYet'), subtitle: t('sync.mayBeMissing') }
       : { icon: CloudDownload, tone: 'quiet', title: t('sync.fetching') };
   }
+  if (Object.values(uploads).includes(null))
+    return { icon: CloudUpload, tone: 'quiet', title: t('sync.checking'), isAtRest: true };
   const checked = isSyncing ? t('sync.checking') : t('sync.checked', { when: format.ago(syncedAt) });
-  return { icon: CloudCheck, tone: 'good', title: t('sync.backedUp'), subtitle: checked };
+  return { icon: CloudCheck, tone: 'good', title: t('sync.backedUp'), subtitle: checked, isAtRest: true };
 }
 
 /** How the backup stands. With `onlyIfWaiting`, it is not there while all is well. */
 export default function SyncCard({ onlyIfWaiting, onPress }) {
   const { t } = useTranslation('garage');
-  const summary = summaryOf(useSyncStatus(), t, useFormat());
-  const isWaiting = summary.tone !== 'good';
-  if (onlyIfWaiting && !isWaiting) return null;
+  const { isAtRest, ...summary } = summaryOf(useSyncStatus(), t, useFormat());
+  if (onlyIfWaiting && isAtRest) return null;
   return (
     <>
       <RowCard>
-        <ListRow testID={isWaiting ? 'sync-waiting' : undefined} {...summary} onPress={onPress} />
+        <ListRow testID={isAtRest ? undefined : 'sync-waiting'} {...summary} onPress={onPress} />
       </RowCard>
       <SyncProgress />
     </>
