@@ -16,6 +16,7 @@ export default [
     body: z.object({
       cursor: cursorSchema.default(0),
       changes: z.array(changeSchema.extend({ seen: cursorSchema.optional() })).default([]),
+      device: id.optional().describe('The sender, if some of its changes name none. It is never asked about those'),
       release: z.string().max(40).regex(RELEASE).optional().describe("The app's release. One that is too old gets 426"),
       limit: z.int().min(1).optional().describe('The most records wanted in the reply'),
       check: z.boolean().optional().describe('Asks for checksums with the last page'),

@@ -3,6 +3,7 @@
 import { pickFields } from './checkOp.js';
 import { derivedId } from './derivedId.js';
 import { RECORD_TYPES } from './recordTypes.js';
+import { peopleOf } from './tables.js';
 
 const PAST_VEHICLE_FIELDS = ['type', 'make', 'model', 'fuelType', 'mileageKmpl', 'year'];
 
@@ -30,6 +31,12 @@ export function mayApply({ type, set }, record, userId) {
   const leavesVehicle = !set || (set.vehicleId ?? record.vehicleId) !== record.vehicleId;
   const who = leavesVehicle ? deletedBy : changedBy;
   return who === 'all' || (who === 'logger' && isLoggedBy(record, userId));
+}
+
+/** A drive is made from its trip. A former member's trip has left the vehicle, so after a restore the owner resends it. */
+export function mayResendDrive(tables, { type, vehicleId, loggedBy }, userId) {
+  const people = type === 'drive' && loggedBy !== undefined ? peopleOf(tables, vehicleId) : [];
+  return people.some((one) => one.isOwner && one.userId === userId) && !people.some((one) => one.userId === loggedBy);
 }
 
 export const pastVehicleIdOf = (vehicleId, userId) => derivedId(vehicleId, `past/${userId}`);

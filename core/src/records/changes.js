@@ -12,6 +12,7 @@ import { idsIn } from './tables.js';
  * @property {true} [create] Added by `checkOp` when the record is new. Without it, `set` makes no record.
  * @property {object} [was] On an edit from a device, the values that it replaces.
  * @property {string} [partnerId] On such an edit, the other half of its bill, if the values are copied there.
+ * @property {string} [sourceId] The record of an earlier op, from which a rule makes this one.
  * @property {string[] | 'all'} [suggested] Fields that the app filled in. They give way to another phone's values.
  * @property {?string} [loggedBy] When a vehicle's owner brings back another person's entry, who had logged it.
  * @property {true} [byServer] On the server's own writes to the types that it alone makes.
@@ -39,6 +40,7 @@ const opSchema = z
     loggedBy: id.nullish(),
     was: z.record(z.string(), z.unknown()).optional(),
     partnerId: id.optional(),
+    sourceId: id.optional(),
     suggested: z.union([z.literal('all'), z.array(z.string()).max(100)]).optional(),
   })
   .refine((op) => Boolean(op.set) !== Boolean(op.delete), rule('invalid', 'An op has either set or delete'));
@@ -66,15 +68,17 @@ export const idsNamedBy = (ops) =>
   ops.flatMap((op) => [op.id, ...linksSetBy(op).flatMap(({ field }) => idsIn(op.set[field]))]);
 
 /**
- * Walks changes in order, and tells which must not overtake those that have stopped: one that touches their records,
- * names a record that they make, or deletes a record that they may be moving something out of.
+ * Walks changes in order, and tells which must not overtake those that have stopped: one that touches their records or
+ * what rules make from them, names a record that they make, or deletes a record that they may be moving something out of.
  */
 export function createBlocker({ mayCreate = (op) => op.create } = {}) {
   const touched = new Set();
   const unmade = new Set();
   const parentTypes = new Set();
   const mustWait = (op) =>
-    touched.has(op.id) || (op.delete ? parentTypes.has(op.type) : idsNamedBy([op]).some((named) => unmade.has(named)));
+    touched.has(op.id) ||
+    touched.has(op.sourceId) ||
+    (op.delete ? parentTypes.has(op.type) : idsNamedBy([op]).some((named) => unmade.has(named)));
   return {
     add({ ops }) {
       for (const op of ops) {

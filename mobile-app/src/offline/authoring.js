@@ -1,6 +1,6 @@
 // What a new change says about its author: the values that they replaced, and how far they had seen.
 import { localDay } from '@pahiya/core/dates';
-import { checkOp, isSameValue, RECORD_TYPES, withReplacedValues } from '@pahiya/core/records';
+import { applyOps, checkOp, hasFollowUp, isSameValue, RECORD_TYPES, withReplacedValues } from '@pahiya/core/records';
 import { withoutUnknownValues } from '@pahiya/core/sync';
 import { lastKnownIn, lineageOf } from './lastKnown';
 import { isConflict } from './outbox';
@@ -31,6 +31,23 @@ export function checkedOps(ops, { tables, seenTables, now }) {
     // A form that meant to generate a record may find that another phone just has. It saw no values on it.
     const replaced = seenRecord ?? (tables[type]?.has(id) ? RECORD_TYPES[type].defaults : before);
     return [op.was ? checked.op : withReplacedValues(checked.op, replaced)];
+  });
+}
+
+/**
+ * A rule may have made a record from an unsent op, as a new vehicle's first reading is made. An op on that record names
+ * its source, so that it cannot reach the server first.
+ */
+export function withSources(ops, { tables, serverTables, shownActions }) {
+  const isUnsent = ({ type, id }) => tables[type]?.has(id) && !serverTables[type]?.has(id);
+  if (!ops.some(isUnsent)) return ops;
+  const actions = shownActions();
+  const createdIds = new Set(actions.flat().flatMap(({ id, create }) => (create ? id : [])));
+  return ops.map((op) => {
+    if (!isUnsent(op) || createdIds.has(op.id)) return op;
+    let soFar = serverTables;
+    const source = actions.find((action) => (soFar = applyOps(soFar, action))[op.type]?.has(op.id))?.find(hasFollowUp);
+    return source ? { ...op, sourceId: source.id } : op;
   });
 }
 

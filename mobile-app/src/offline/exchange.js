@@ -67,7 +67,8 @@ export function createExchange({ ledger, link, storage, isUndoable, onProgress }
 
   /** Sends one request and stores its reply. Gives whether there are more pages. */
   async function round(changes) {
-    const reply = await link.send({ cursor: ledger.cursor(), changes, check: isCheckDue || undefined });
+    const device = changes.every((change) => change.device) ? undefined : ledger.device;
+    const reply = await link.send({ cursor: ledger.cursor(), changes, device, check: isCheckDue || undefined });
     const { stamps } = reply;
     if (!shallow(stamps, ledger.state.getState().stamps)) ledger.state.setState({ stamps });
     if (reply.restored) return addToFreshCopy(reply).then(replaceCopy);

@@ -1,21 +1,15 @@
 import { localDay } from '@pahiya/core/dates';
 import { withReadingRecords } from '@pahiya/core/maintenance';
-import {
-  applyOps,
-  isDerivedId,
-  MAX_OPS_PER_CHANGE,
-  MAX_OPS_PER_REQUEST,
-  pastVehicleOp,
-  toPastVehicles,
-} from '@pahiya/core/records';
+import { applyOps, MAX_OPS_PER_CHANGE, MAX_OPS_PER_REQUEST, toPastVehicles } from '@pahiya/core/records';
 import { createStore } from 'zustand/vanilla';
-import { checkedOps, seenByAnswer, seenThrough } from './authoring';
+import { checkedOps, seenByAnswer, seenThrough, withSources } from './authoring';
 import { countOps, packChanges } from './batches';
 import { afterHearing, deletedIdsOf, revivalOf, splitConflict } from './conflicts';
+import { readGoneIds, storeGoneIds } from './goneIds';
 import { keepingDeleted, lastKnownIn } from './lastKnown';
 import { afterDenials, pastIdsIn, withNamesOfRevoked } from './leaving';
 import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
-import { afterRegaining, opsLostInRestore, vehiclesLostInRestore, withoutErasedMembers } from './recovery';
+import { afterLosingVehicles, afterRegaining, opsLostInRestore } from './recovery';
 import { afterDeleting, afterDiscarding, afterReplacing, joinedToMakeRoom, mendedBy, withoutOps } from './repairs';
 import { openServerCopy } from './serverCopy';
 import { createTaskQueue } from './taskQueue';
@@ -35,6 +29,8 @@ export async function openLedger({ userId, storage, newId, now }) {
   // The server does the same with these ops when they arrive.
   const afterLeaving = (ops) => toPastVehicles(ops, pastIdsIn(server.tables(), userId));
 
+  const shownActions = () => opsToShow(outbox.changes()).map(afterLeaving);
+
   function publish(tables) {
     const base = server.tables();
     const changes = outbox.changes();
@@ -45,7 +41,7 @@ export async function openLedger({ userId, storage, newId, now }) {
       damagedChanges: outbox.damagedCount(),
       ...(!isBehind && { seen: server.position().seen }),
       ...(isStale && {
-        tables: tables ?? applyOps(withReadingRecords(base), ...opsToShow(changes).map(afterLeaving)),
+        tables: tables ?? applyOps(withReadingRecords(base), ...shownActions()),
         changes: withStatuses(changes),
       }),
     });
@@ -69,15 +65,15 @@ export async function openLedger({ userId, storage, newId, now }) {
   }
 
   async function store(reply) {
-    const spent = reply.records
-      .filter(({ id, deleted, revoked }) => deleted && !revoked && isDerivedId(id))
-      .map(({ id }) => id);
-    if (spent.length) await storage.write(`spent/${spent[0]}`, spent);
+    await storeGoneIds(storage, reply.records, server.tables(), userId);
     await server.store(reply, reply.more ? undefined : now().toISOString());
   }
 
-  const check = (ops, view) =>
-    checkedOps(ops, { tables: state.getState().tables, seenTables: view.tables, now: now() });
+  function check(ops, view) {
+    const { tables } = state.getState();
+    const checked = checkedOps(ops, { tables, seenTables: view.tables, now: now() });
+    return withSources(checked, { tables, serverTables: server.tables(), shownActions });
+  }
 
   const seenFor = (ops, { changes, seen }) => seenThrough(changes, ops, { seen, serverTables: server.tables() });
 
@@ -109,24 +105,10 @@ export async function openLedger({ userId, storage, newId, now }) {
     return putAll(packed.map((own, index) => ({ ...changeOf(own, first + index), ...marks })));
   }
 
-  /** A restored server may know nothing of a membership, so here the device moves its private records itself. */
-  async function leaveLostVehicles({ records }) {
-    const copy = server.tables();
-    const lost = vehiclesLostInRestore(copy, records, userId);
-    const pastOps = new Map(lost.map((vehicle) => [vehicle.id, pastVehicleOp(vehicle, userId, localDay(now()))]));
-    const isMissing = (op) => !copy.vehicle.has(op.id) && !records.some(({ id }) => id === op.id);
-    await putFirst(check([...pastOps.values()].filter(isMissing), state.getState()));
-    await putAll(
-      outbox.changes().flatMap((change) => {
-        const ops = toPastVehicles(afterLeaving(change.ops), (id) => pastOps.get(id)?.id);
-        return ops === change.ops ? [] : { ...change, ops };
-      }),
-    );
-  }
-
   publish();
   return {
     state,
+    device,
     cursor: () => server.position().cursor,
     serverTables: server.tables,
     isCopyDamaged: () => Boolean(server.position().isDamaged),
@@ -218,7 +200,7 @@ export async function openLedger({ userId, storage, newId, now }) {
 
     /** The ids that a generated record cannot take: those in use, and generated ones that were deleted. */
     usedIds: queued(async () => {
-      const spent = (await storage.entries('spent/', Array.isArray)).flatMap(([, ids]) => ids);
+      const spent = await readGoneIds(storage, 'spent');
       const stored = Object.values(server.tables()).flatMap((table) => [...table.keys()]);
       return new Set([...spent, ...stored, ...outbox.changes().flatMap(({ ops }) => ops.map(({ id }) => id))]);
     }),
@@ -260,16 +242,21 @@ export async function openLedger({ userId, storage, newId, now }) {
 
     /** Replaces the copy with the server's whole state. What that lacks goes to the head of the outbox, to be offered. */
     receiveRestored: queued(async (reply) => {
-      const { syncedAt, cursor, seen, isDamaged } = server.position();
-      const isWhole = Boolean(syncedAt) && cursor === seen;
       // A restored server gives its counter's values out again, so they no longer tell what was seen.
       await putAll(outbox.changes().flatMap((change) => (change.seen ? { ...change, seen: 0 } : [])));
-      const copy = withoutErasedMembers(server.storedTables(), reply.records);
-      const offers = opsLostInRestore(copy, reply.records, { userId, isWhole, isDamaged });
+      const revokedIds = new Set(await readGoneIds(storage, 'revoked'));
+      const offers = opsLostInRestore(server.storedTables(), reply.records, {
+        userId,
+        position: server.position(),
+        revokedIds,
+      });
       for (const { ops, mustAsk } of offers.reverse()) {
         await putFirst(ops, { error: { code: 'restored' }, device, seen: mustAsk ? 0 : reply.cursor });
       }
-      await leaveLostVehicles(reply);
+      const person = { userId, today: localDay(now()) };
+      const { pastVehicleOps, moved } = afterLosingVehicles(outbox.changes(), server.tables(), reply.records, person);
+      await putFirst(check(pastVehicleOps, state.getState()));
+      await putAll(moved);
       await putAll(withCopiesOfDeleted(reply));
       await server.startAgain();
       await store(reply);

@@ -4,17 +4,19 @@ import {
   isOwnedBy,
   isRecordType,
   isServerMade,
-  isSharedType,
   linksSetBy,
-  peopleOf,
+  mayResendDrive,
+  pastVehicleOp,
   pickFields,
   RECORD_TYPES,
   recordsLinkedTo,
   recordsOf,
   tableOf,
+  toPastVehicles,
 } from '@pahiya/core/records';
 import { fieldsForgetting } from '@pahiya/core/sharing';
 import { fieldsToResend, lineageOf } from './lastKnown';
+import { pastIdsIn } from './leaving';
 
 const differing = (fields, other) =>
   Object.fromEntries(
@@ -28,7 +30,7 @@ function unknownFields(type, { id, ownerId, updatedAt, ...record }) {
 }
 
 /** The `copy` as it would be had it heard of the members whom the `restored` server has erased. */
-export function withoutErasedMembers(copy, restored) {
+function withoutErasedMembers(copy, restored) {
   const onServer = tableOf(restored);
   const isErased = ({ id, vehicleId }) => onServer.get(vehicleId)?.data && onServer.get(id)?.deleted;
   return recordsOf(copy.vehicleMember)
@@ -59,25 +61,33 @@ function returnedSinceBackup(copy, restored, { userId, heardUntil }) {
 
 /**
  * The ops that give the server what this device had heard and it lacks, as after a restore from a backup.
- * @param {Tables} copy The device's copy of the server's records.
+ * @param {Tables} stored The device's copy of the server's records.
  * @param {object[]} restored Every record and tombstone that the server has now.
- * @param {{ userId: string, isWhole: boolean, isDamaged: boolean }} options Only in a whole copy does absence show a
- *   deletion. A damaged one says nothing of a restore, so no deletion on the server is doubted.
+ * @param {{ userId: string, position: Position, revokedIds: Set<string> }} options Only in a whole copy does absence
+ *   show a deletion. A damaged one says nothing of a restore, so no deletion on the server is doubted.
  * @returns {{ ops: Op[], mustAsk?: true }[]} Groups that must go in separate changes. What might undo something done since
  *   the restore `mustAsk`. Unknown types and fields would be refused by a server that went back a release.
  */
-export function opsLostInRestore(copy, restored, { userId, isWhole, isDamaged }) {
+export function opsLostInRestore(stored, restored, { userId, position, revokedIds }) {
+  const { syncedAt, cursor, seen, isDamaged } = position;
+  const isWhole = Boolean(syncedAt) && cursor === seen;
+  const copy = withoutErasedMembers(stored, restored);
+  const vehicleMember = tableOf(restored.flatMap(({ type, data }) => (type === 'vehicleMember' && data) || []));
   // Of another's vehicle, a person answers only for what they logged.
-  const isMine = (type, record) =>
-    !isServerMade(type) && (isOwnedBy(record, userId) || (type !== 'vehicle' && isLoggedBy(record, userId)));
+  function isMine(type, record) {
+    if (isServerMade(type)) return mayResendDrive({ vehicleMember }, { ...record, type }, userId);
+    return isOwnedBy(record, userId) || (type !== 'vehicle' && isLoggedBy(record, userId));
+  }
   const onServer = tableOf(restored);
   const creations = [];
   const edits = [];
   const unknownCreations = [];
   const unknownEdits = [];
+  // A cursor ends with the moment of the newest change, which may have been a deletion.
+  const newestChangeAt = new Date(Number(String(seen).split('~')[2] ?? 0)).toISOString();
   const heardUntil = Object.values(copy)
     .flatMap(recordsOf)
-    .reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), '');
+    .reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), newestChangeAt);
   const returned = returnedSinceBackup(copy, isDamaged ? [] : restored, { userId, heardUntil });
 
   function offer(type, record) {
@@ -109,12 +119,10 @@ export function opsLostInRestore(copy, restored, { userId, isWhole, isDamaged })
     for (const record of recordsOf(copy[type])) if (isMine(type, record)) offer(type, record);
   }
 
-  // A record that the device must have heard of, yet lacks, was deleted after the backup. But an entry of
-  // a shared vehicle may only have been moved out of this account's sight.
-  const mayHaveMoved = (type, { vehicleId }) => isSharedType(type) && peopleOf(copy, vehicleId).length > 0;
+  // A record that the device must have heard of, yet lacks, was deleted after the backup, unless a member moved it away.
   const deletions = restored
     .filter(({ type, id, data }) => isWhole && data?.updatedAt < heardUntil && !copy[type]?.has(id))
-    .filter(({ type, data }) => isOwnedBy(data, userId) && !isServerMade(type) && !mayHaveMoved(type, data))
+    .filter(({ type, id, data }) => isOwnedBy(data, userId) && !isServerMade(type) && !revokedIds.has(id))
     .map(({ type, id }) => ({ type, id, delete: true }));
   const findOnServer = (type, id) => onServer.get(id)?.data;
   const writtenSince = restored.filter(({ data }) => data?.updatedAt > heardUntil);
@@ -130,10 +138,21 @@ export function opsLostInRestore(copy, restored, { userId, isWhole, isDamaged })
   ];
 }
 
-/** The vehicles that were shared with this account in its `copy`, and that the `restored` server does not show it. */
-export function vehiclesLostInRestore(copy, restored, userId) {
-  const live = new Set(restored.filter(({ type, data }) => type === 'vehicle' && data).map(({ id }) => id));
-  return recordsOf(copy.vehicle).filter((vehicle) => !isOwnedBy(vehicle, userId) && !live.has(vehicle.id));
+/**
+ * A `restored` server may know nothing of a vehicle that was shared with this account, so the device leaves it by
+ * itself. Gives the ops that make the past vehicles, and the `changes` whose private records have `moved` to them.
+ */
+export function afterLosingVehicles(changes, copy, restored, { userId, today }) {
+  const onServer = tableOf(restored);
+  const lost = recordsOf(copy.vehicle).filter((one) => !isOwnedBy(one, userId) && !onServer.get(one.id)?.data);
+  const pastOps = new Map(lost.map((vehicle) => [vehicle.id, pastVehicleOp(vehicle, userId, today)]));
+  return {
+    pastVehicleOps: [...pastOps.values()].filter(({ id }) => !copy.vehicle.has(id) && !onServer.has(id)),
+    moved: changes.flatMap((change) => {
+      const ops = toPastVehicles(toPastVehicles(change.ops, pastIdsIn(copy, userId)), (id) => pastOps.get(id)?.id);
+      return ops === change.ops ? [] : { ...change, ops };
+    }),
+  };
 }
 
 /** The offers from a restore that hold edits which the server has by now, without those edits. */

@@ -66,8 +66,8 @@ test('erasing a member takes their photos off their entry, and leaves the owner�
 });
 
 describe('after a restore, the owner’s phone offers', () => {
-  /** The owner's expenses, once `work` has been done after a backup, and the phone has resent what a restore lost. */
-  async function expensesAfterRestore(prepare, work) {
+  /** One of the owner's lists, once `work` has been done after a backup, and the phone has resent what a restore lost. */
+  async function listAfterRestore({ prepare, work, path = '/expenses' }) {
     const own = await startServer({ env: { LOG_LEVEL: 'silent' } });
     onTestFinished(() => own.stop());
     const { owner, member, vehicleId } = await sharedCar(own);
@@ -77,33 +77,62 @@ describe('after a restore, the owner’s phone offers', () => {
     await syncAll(phone);
     phone.onRequest = noNetwork;
     await phone.account.save([edit(toll, { amountInr: 150 })]);
-    await prepare?.({ member, toll });
+    await prepare?.({ own, member, toll });
     const restore = await backUp(own);
     await syncAll(phone);
-    await work({ own, member, phone });
+    await work({ own, owner, member, phone, toll });
     await restore();
     await syncAll(Object.assign(phone, { url: own.url }));
     await phone.account.retry(() => true).then(phone.account.sync);
     if (statuses(phone).length) await chooseMine(phone).then(phone.account.sync);
-    return (await phone.account.api.get('/expenses')).items;
+    return (await phone.account.api.get(path)).items;
   }
 
   test.each([true, false])(
     'a correction to an erased member’s entry, but not their note (erasure heard: %s)',
     async (isHeard) => {
-      const expenses = await expensesAfterRestore(undefined, async ({ own, member, phone }) => {
+      async function work({ own, member, phone }) {
         await eraseAccount(own, member);
         if (isHeard) await syncAll(phone);
-      });
-      expect(expenses).toMatchObject([{ amountInr: 150, loggedBy: null, note: null }]);
+      }
+      expect(await listAfterRestore({ work })).toMatchObject([{ amountInr: 150, loggedBy: null, note: null }]);
     },
   );
 
+  test('the entry of someone who joined and was erased since the backup, but not their note', async () => {
+    async function work({ own, owner, phone, toll: { vehicleId } }) {
+      const driver = await share(owner, vehicleId, await own.signUp());
+      await driver.add('maintenanceEvent', { vehicleId, workshop: 'Sai Motors', notes: 'After the clinic' });
+      await syncAll(phone);
+      await eraseAccount(own, driver);
+    }
+    const services = await listAfterRestore({ work, path: '/maintenance' });
+    expect(services).toMatchObject([{ workshop: 'Sai Motors', loggedBy: null, notes: null }]);
+  });
+
+  test('the drive of someone who joined and left since the backup', async () => {
+    let driver;
+    const prepare = async ({ own }) => (driver = await own.signUp());
+    async function work({ owner, phone, toll: { vehicleId } }) {
+      await share(owner, vehicleId, driver);
+      await driver.add('trip', { vehicleId, distanceKm: 42 });
+      await driver.delete(`/vehicles/${vehicleId}/members/${driver.id}`).expect(204);
+      await syncAll(phone);
+    }
+    const drives = await listAfterRestore({ prepare, work, path: '/drives' });
+    expect(drives).toMatchObject([{ distanceKm: 42, loggedBy: driver.id }]);
+  });
+
   test('an entry that was deleted before the backup and brought back since', async () => {
-    const expenses = await expensesAfterRestore(
-      ({ member, toll }) => member.delete(`/expenses/${toll.id}`),
-      ({ phone }) => chooseMine(phone).then(phone.account.sync),
-    );
+    const expenses = await listAfterRestore({
+      prepare: ({ member, toll }) => member.delete(`/expenses/${toll.id}`),
+      work: ({ phone }) => chooseMine(phone).then(phone.account.sync),
+    });
     expect(expenses).toMatchObject([{ amountInr: 150 }]);
+  });
+
+  test('the deletion of a member’s entry', async () => {
+    const work = ({ member, phone, toll }) => member.delete(`/expenses/${toll.id}`).then(() => syncAll(phone));
+    expect(await listAfterRestore({ work })).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { edit, erase } from '../../support/ops.js';
+import { edit, erase, make } from '../../support/ops.js';
 import { useServer } from '../../support/useServer.js';
 import { noNetwork } from './device.js';
 import { chooseMine, chooseTheirs, statuses, syncAll, twoPhones, withRecord } from './twoPhones.js';
@@ -103,4 +103,32 @@ test('a question stays when its record was moved, unseen, to a vehicle that this
   await owner.patch(`/expenses/${toll.id}`, { vehicleId: car.id, amountInr: 90 });
   await syncAll(one);
   expect(statuses(one)).toEqual(['editedElsewhere', 'wouldDelete']);
+});
+
+test.each([
+  ['corrected', (reading) => edit(reading, { odometerKm: 4520 }), [4520]],
+  ['deleted', erase, []],
+])('the first reading of a vehicle that waits for room can be %s meanwhile', async (_, opFor, readings) => {
+  const { one, owner, car } = await twoPhones(server, (person) => person.add('vehicle').then(() => {}));
+  const bike = make('vehicle', { odometerKm: 45_200 });
+  const ofBike = ({ vehicleId }) => vehicleId === bike.id;
+  await one.account.save([bike]);
+  await one.account.save([opFor({ ...one.records('reading').find(ofBike), type: 'reading' })]);
+  await syncAll(one);
+  expect(statuses(one)).toEqual(['premiumRequired', 'blocked']);
+  await owner.delete(`/vehicles/${car.id}`);
+  await one.account.retry(() => true).then(one.account.sync);
+  const { items } = (await owner.get('/readings')).body;
+  expect(items.filter(ofBike).map(({ odometerKm }) => odometerKm)).toEqual(readings);
+});
+
+test('a deletion is not asked about the same phone’s edit from release 1.0', async () => {
+  const { one, owner, record } = await withRecord(server, 'expense');
+  const { id, order, savedAt } = await one.account.save([edit(record, { amountInr: 85 })]);
+  const asRelease1 = { id, order, savedAt, ops: [edit(record, { amountInr: 85 })] };
+  one.disk.values.set(`account/${owner.id}/outbox/${id}`, JSON.stringify(asRelease1));
+  await one.launch(owner);
+  await one.account.save([erase(record)]);
+  await syncAll(one);
+  expect([statuses(one), (await owner.get('/expenses')).body.items]).toEqual([[], []]);
 });

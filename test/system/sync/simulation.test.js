@@ -64,7 +64,7 @@ async function simulate(devicesPerAccount) {
   async function recover(device) {
     await device.kill();
     await inCalm([device], () =>
-      device.wasActing ? asPerson(device, 'reopens', () => relaunch(device)) : relaunch(device),
+      device.typedOps ? asPerson(device, 'reopens', () => relaunch(device), device.typedOps) : relaunch(device),
     );
   }
 
@@ -162,10 +162,10 @@ async function simulate(devicesPerAccount) {
     if (!isReadOnly && happens('expiredSignIns', 0.002)) await db.session.deleteMany();
     if (!isReadOnly && dice.chance(0.01)) await db.user.updateMany({ data: { isPremium: dice.chance(0.6) } });
 
-    device.wasActing = true;
+    device.typedOps = [];
     await storm.act(device);
     if (!device.isRunning()) await recover(device);
-    device.wasActing = false;
+    device.typedOps = null;
     if (dice.chance(0.7)) await letOneOn(device);
     if (!device.isRunning()) await recover(device);
     if (devicesPerAccount.length > 1) await shareAndUnshare(step);

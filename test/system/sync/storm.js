@@ -118,6 +118,7 @@ export function createStorm({ server, dice, witness, trace, count, onReply }) {
     }
     const undoable = dice.chance(0.02);
     const ops = randomEdit(device);
+    device.typedOps = ops;
     const change = await asPerson(device, 'saves', () => account.save(ops, { undoable }), ops);
     if (change && undoable) await asPerson(device, 'undoes', () => account.undo(change));
   }

@@ -83,12 +83,12 @@ export async function lockAccount(db, userId, clock, newcomerId) {
   const as = (id, newcomer) => lockAccount(db, id, clock, newcomer);
   const locked = { db, clock, owner: circle.reader, writes: [], apply, as };
 
-  async function apply({ id, ops: given }, author) {
+  async function apply({ id, ops: given, sentBy }, author) {
     const ops = wellFormed(given);
     // A refusal midway through a large deletion takes back its writes, so they count only at the end.
     const writes = [];
     async function write(part, changeId = randomUUID(), latest = writes.at(-1)?.circle ?? circle) {
-      const planned = await planChange(db, part, { circle: latest, author, now: clock.now() });
+      const planned = await planChange(db, part, { circle: latest, author, sentBy, now: clock.now() });
       const leaving = membersLeaving(planned, latest);
       for (const member of leaving) await endMembership(locked, member);
       if (leaving.length) await write(part, changeId, await lockCircle(db, userId));

@@ -70,10 +70,11 @@ async function loadReachedVersions(db, effects, working, { id: readerId, hasShar
 
 /**
  * Works out all that ops would write, or throws their refusal. It writes nothing.
- * @param {{ circle: import('./readers.js').Circle, author?: object, now: Date }} sender
+ * @param {{ circle: import('./readers.js').Circle, author?: object, sentBy?: string, now: Date }} sender A plain write
+ *   has no `author`, but the device that it is `sentBy` knows of it.
  */
 export async function planChange(db, sent, sender) {
-  const { circle, author } = sender;
+  const { circle, author, sentBy } = sender;
   const { reader } = circle;
   const working = await loadWorkingSet(db, circle, sent);
   const { tables, versions } = working;
@@ -95,7 +96,8 @@ export async function planChange(db, sent, sender) {
   if (disputed.length) throw wouldDelete(disputed, unseen);
 
   for (const effect of effects) await checkLimit(db, effect, tables, sender);
-  const numbered = versionsAfter({ ops, effects, after }, working, sender);
+  const writer = author ?? (sentBy && { device: sentBy, seen: Infinity });
+  const numbered = versionsAfter({ ops, effects, after }, working, { circle, author: writer });
   const isByServer = sent.every((op) => op.byServer);
   return { effects, people: after.vehicleMember, sharedDefaults, isByServer, ...numbered };
 }

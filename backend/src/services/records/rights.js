@@ -7,6 +7,7 @@ import {
   isSharedType,
   linksSetBy,
   mayApply,
+  mayResendDrive,
   peopleOf,
   RECORD_TYPES,
   recordsLinkedTo,
@@ -52,7 +53,16 @@ function checkVehicleOf(op, tables, after) {
 
 /** Throws unless the sender may do all that a change does. `sent` are its ops as they came, and `ops` as admitted. */
 export function checkRights({ sent, ops, effects, after }, tables, userId) {
-  const reserved = ops.find((op) => isServerMade(op.type) && !op.byServer && !op.isCascade);
+  // Another of the owner's phones may have resent it first, and then there is nothing left to write.
+  const isResent = ({ type, set, create, loggedBy }) =>
+    create
+      ? mayResendDrive(tables, { type, vehicleId: set.vehicleId, loggedBy }, userId)
+      : loggedBy !== undefined &&
+        !opsInEffect(
+          effects.find((effect) => effect.type === type),
+          tables,
+        ).length;
+  const reserved = ops.find((op) => isServerMade(op.type) && !op.byServer && !op.isCascade && !isResent(op));
   if (reserved) throw forbidden(`Only the server writes a ${reserved.type}.`);
   ops.forEach((op) => checkVehicleOf(op, tables, after));
   if (!tables.vehicleMember.size) return;

@@ -8,7 +8,7 @@ import { findRecords, selectRecords } from '../records/rows.js';
 import { sql } from '../sql.js';
 import { applyAsServer, beginMembership, endMembership, everyoneOf, nameOf } from './memberships.js';
 
-const LOGGED_TYPES = Object.keys(RECORD_TYPES).filter((type) => RECORD_TYPES[type].readOnly.loggedBy);
+export const LOGGED_TYPES = Object.keys(RECORD_TYPES).filter((type) => RECORD_TYPES[type].readOnly.loggedBy);
 
 const clockAt = (moment) => ({ now: () => new Date(moment) });
 
@@ -34,13 +34,19 @@ export const renameInVehicles = (ctx, userId) =>
     }
   });
 
-async function forget(locked, { id, ownerId, vehicleId, userId }) {
-  const { db } = await locked.as(ownerId);
+/** All that anyone has logged on a vehicle, as `{ type, record }`. */
+export async function entriesOf(db, { vehicleId, ownerId }) {
   const entries = [];
   for (const type of LOGGED_TYPES) {
-    const records = await runSql(db, sql`${selectRecords(type)} WHERE "vehicleId" = ${vehicleId}`);
-    records.forEach((record) => entries.push({ type, record }));
+    const where = sql`"vehicleId" = ${vehicleId} AND "ownerId" = ${ownerId}`;
+    for (const record of await runSql(db, sql`${selectRecords(type)} WHERE ${where}`)) entries.push({ type, record });
   }
+  return entries;
+}
+
+async function forget(locked, { id, ownerId, vehicleId, userId }) {
+  const { db } = await locked.as(ownerId);
+  const entries = await entriesOf(db, { vehicleId, ownerId });
   const photos = await runSql(db, sql`SELECT "id" FROM "Photo" WHERE "ownerId" = ${userId}`);
   const forgotten = fieldsForgetting(entries, userId, new Set(photos.map((photo) => photo.id)));
   const ops = forgotten.map(({ fields, ...op }) => ({ ...op, set: {}, serverSet: fields }));
@@ -63,7 +69,11 @@ export async function reapplyMembership(db, { ids: [userId, vehicleId], isInForc
   const [vehicle] = await findRecords(db, 'vehicle', [vehicleId]);
   if (!vehicle || vehicle.ownerId === userId || !(await db.user.count({ where: { id: userId } }))) return;
   const locked = await lockAccount(db, vehicle.ownerId, clockAt(at));
-  const member = (await everyoneOf(db, vehicleId)).find((one) => one.userId === userId && !one.endedAt);
-  if (member && hasEnded) await endMembership(locked, member);
-  else if (!member && !hasEnded && !vehicle.soldOn) await beginMembership(locked, vehicle, userId);
+  const findMember = async () => (await everyoneOf(db, vehicleId)).find((one) => one.userId === userId);
+  const before = await findMember();
+  // One that both began and ended since the backup leaves its record too, so that its entries keep their author.
+  const mustBegin = !before || (before.endedAt && !hasEnded);
+  if (mustBegin && !vehicle.soldOn) await beginMembership(locked, vehicle, userId);
+  const member = await findMember();
+  if (hasEnded && member && !member.endedAt) await endMembership(locked, member);
 }

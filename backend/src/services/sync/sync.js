@@ -4,17 +4,18 @@ import { runSql, transaction } from '../../database.js';
 import { ApiError, conflict, tooLarge, unauthorized } from '../../errors.js';
 import { withOwnerLock } from '../records/applyChange.js';
 import { movedBackToNow, yieldingToUnseen } from '../records/arrivingReadings.js';
+import { forgettingErased } from '../sharing/resentEntries.js';
 import { columnsOf, sql } from '../sql.js';
 import { appliedAmong, isKnownEpoch, readCursor, writeCursor } from './cursor.js';
 import { pageAfterPush, readPage } from './pull.js';
 
-function applySent({ id, ops, device, seen = 0 }, apply) {
+function applySent({ id, ops, device, seen = 0 }, apply, sentBy) {
   if (device) return apply({ id, ops }, { device, seen: readCursor(seen).counter });
   // Even in a plain write, a generated record that is made again must not blank the first with its defaults.
-  return apply({ id, ops: ops.map((op) => (isDerivedId(op.id) ? fromRelease1(op) : op)) });
+  return apply({ id, sentBy, ops: ops.map((op) => (isDerivedId(op.id) ? fromRelease1(op) : op)) });
 }
 
-async function push({ db, owner, apply }, changes) {
+async function push({ db, owner, apply }, changes, device) {
   const ids = changes.map(({ id }) => id);
   const applied = new Set((await appliedAmong(db, owner.id, ids)).map(({ id }) => id));
   // A plain write does not say which of its records are new.
@@ -26,7 +27,7 @@ async function push({ db, owner, apply }, changes) {
     try {
       if (!applied.has(change.id)) {
         if (hasConflict || blocker.blocks(change)) throw conflict('waiting', 'An earlier change was refused.');
-        await applySent(change, apply);
+        await applySent(change, apply, device);
         applied.add(change.id);
       }
       results.push({ id: change.id, status: 'applied' });
@@ -49,7 +50,7 @@ function pull(ctx, ownerId, since, options) {
   return transaction(ctx, fromSnapshot, { isolationLevel: 'RepeatableRead', sqlOnly: true });
 }
 
-export async function sync(ctx, user, { cursor, changes, release, limit, check }) {
+export async function sync(ctx, user, { cursor, changes, device, release, limit, check }) {
   const oldest = ctx.settings.OLDEST_APP_RELEASE;
   if (release && oldest && isOlderRelease(release, oldest)) {
     throw new ApiError(426, 'updateRequired', `Update the app to release ${oldest} or later to back up.`);
@@ -66,9 +67,10 @@ export async function sync(ctx, user, { cursor, changes, release, limit, check }
   }
   if (!changes.length) return { results: [], ...(await pull(ctx, user.id, counter, { limit, check })) };
   const seenByAll = Math.min(...changes.map(({ seen = cursor }) => readCursor(seen).counter));
-  const arrived = await movedBackToNow(ctx, user.id, await yieldingToUnseen(ctx, user, seenByAll, changes));
+  const timed = await movedBackToNow(ctx, user.id, await yieldingToUnseen(ctx, user, seenByAll, changes));
+  const arrived = await forgettingErased(ctx, user, timed);
   const pushAndPull = async (locked) => ({
-    results: await push(locked, arrived),
+    results: await push(locked, arrived, device),
     ...(await pageAfterPush(locked, counter, { limit, check })),
   });
   return withOwnerLock(ctx, user.id, pushAndPull, { sqlOnly: true });
