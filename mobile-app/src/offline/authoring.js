@@ -69,8 +69,9 @@ export function seenThrough(changes, ops, { seen, serverTables }) {
   // A bill shows the values of its service.
   const sources = edits.flatMap((op) => lineageOf(op, find)).filter(({ type }) => type !== 'vehicle');
   const restedOn = new Set(sources.map(({ id }) => id));
-  const hides = (change) =>
-    change.ops.some(({ id }) => restedOn.has(id)) || lineageIds(change.ops).some((id) => edited.has(id));
+  const lineage = new Set(lineageIds(edits));
+  const covers = (op) => (op.delete ? lineage : restedOn).has(op.id);
+  const hides = (change) => change.ops.some(covers) || lineageIds(change.ops).some((id) => edited.has(id));
   return leastSeen([seen, ...older.filter(hides).map((change) => change.seen)]);
 }
 

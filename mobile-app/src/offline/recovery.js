@@ -47,7 +47,7 @@ function withoutErasedMembers(copy, restored) {
 /**
  * The ids that the server has as gone though they may have come back since its backup. Records come in the order of their
  * last write, so a tombstone is `surely` older than the `copy` if something that the copy has follows it, and `perhaps`
- * older unless something new precedes it.
+ * older unless something new precedes it. A revoked one is always in doubt, since a restore ends memberships again.
  */
 function returnedSinceBackup(copy, restored, { userId, heardUntil }) {
   const own = ({ type, id }) => copy[type]?.get(id);
@@ -56,7 +56,8 @@ function returnedSinceBackup(copy, restored, { userId, heardUntil }) {
   const heardCount = older.findLastIndex((one) => one.data && one.data.updatedAt === own(one)?.updatedAt) + 1;
   const idsAmong = (records) =>
     new Set(records.filter((one) => one.deleted && own(one) && isOwnedBy(own(one), userId)).map(({ id }) => id));
-  return { surely: idsAmong(older.slice(0, heardCount)), perhaps: idsAmong(older.slice(heardCount)) };
+  const doubtful = [...older.slice(heardCount), ...restored.slice(older.length).filter(({ revoked }) => revoked)];
+  return { surely: idsAmong(older.slice(0, heardCount)), perhaps: idsAmong(doubtful) };
 }
 
 /**

@@ -1,5 +1,5 @@
 // The last state heard from the server, stored in buckets so that no value grows large.
-import { copyTable, tableOf } from '@pahiya/core/records';
+import { copyTable, RECORD_TYPES, tableOf } from '@pahiya/core/records';
 import { withKnownValues } from '@pahiya/core/sync';
 
 const FORMAT = 2;
@@ -26,6 +26,10 @@ const isBucket = (records) => records.every(({ id }) => typeof id === 'string');
 
 const sizeOf = (value) => JSON.stringify(value).length + 1;
 const measured = (bucket) => (bucket.size ??= sizeOf(bucket.records));
+
+// Written in this order, no kill leaves a deleted vehicle's entries on show, or a record that moved in neither bucket.
+const TYPES = Object.keys(RECORD_TYPES);
+const lastFirst = (a, b) => TYPES.indexOf(b.type) - TYPES.indexOf(a.type) || b.number - a.number;
 
 export async function openServerCopy(storage) {
   let position = await storage.read('position', isPosition);
@@ -114,8 +118,7 @@ export async function openServerCopy(storage) {
       if (records.length) tables = { ...tables };
       for (const type of new Set(records.map((record) => record.type))) tables[type] = copyTable(tables[type]);
       records.forEach(place);
-      // Later buckets go first, so that a record that moved is in its new one before it leaves the old.
-      for (const bucket of [...unsaved].sort((a, b) => b.number - a.number)) {
+      for (const bucket of [...unsaved].sort(lastFirst)) {
         await storage.write(`records/${bucket.type}/${bucket.number}`, bucket.records);
         unsaved.delete(bucket);
       }

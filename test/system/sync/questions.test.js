@@ -132,3 +132,16 @@ test('a deletion is not asked about the same phone’s edit from release 1.0', a
   await syncAll(one);
   expect([statuses(one), (await owner.get('/expenses')).body.items]).toEqual([[], []]);
 });
+
+test('what an unsent deletion of the vehicle keeps off the screen was not seen by whoever insists on deleting it', async () => {
+  const { one, owner, car, record: trip } = await withRecord(server, 'trip');
+  await one.account.save([erase(trip)]);
+  await owner.add('savedPlace', { tripId: trip.id });
+  await syncAll(one);
+  const slip = await one.account.save([erase(car)], { undoable: true });
+  await owner.add('tripBill', { tripId: trip.id, amountInr: 2200 });
+  await syncAll(one);
+  await chooseMine(one);
+  await one.account.undo(slip).then(one.account.sync);
+  expect([statuses(one), one.records('tripBill')]).toMatchObject([['wouldDelete'], [{ amountInr: 2200 }]]);
+});

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { scopedStorage } from '../../../mobile-app/src/offline/scopedStorage.js';
 import { openServerCopy } from '../../../mobile-app/src/offline/serverCopy.js';
 import { memoryStorage } from '../../support/memoryStorage.js';
@@ -38,4 +38,17 @@ test('a kill at any write leaves each record as it was or as it became, in value
     }),
     { numRuns: 40 },
   );
+});
+
+test('a kill while a deletion is stored never leaves an entry without its vehicle', async () => {
+  const storage = memoryStorage();
+  const records = [
+    { type: 'vehicle', id: 'car' },
+    { type: 'expense', id: 'toll' },
+  ];
+  await (await open(storage)).store({ records: records.map((one) => ({ ...one, data: {} })), cursor: '1' });
+  const write = vi.fn().mockImplementationOnce(storage.write).mockRejectedValue(new Error('Killed'));
+  await expect((await open({ ...storage, write })).store({ records, cursor: '2' })).rejects.toThrow('Killed');
+  const { vehicle, expense } = (await open(storage)).tables();
+  expect([vehicle.size, expense.size]).toEqual([1, 0]);
 });

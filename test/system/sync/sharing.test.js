@@ -116,3 +116,19 @@ test('after a restore a member offers only what they logged, and neither a remov
   expect(phone.records('vehicle')).toMatchObject([{ id: pastVehicleIdOf(vehicleId, driver.id) }]);
   await expect(phone.account.api.post('/invites/accept', { code })).rejects.toMatchObject({ code: 'inviteUnknown' });
 });
+
+test('an entry that a former member took to their own vehicle since a backup is shown to them after a restore', async () => {
+  const own = await startServer({ env: { LOG_LEVEL: 'silent' } });
+  onTestFinished(() => own.stop());
+  const { member, ravi, vehicleId, remove } = await family(own);
+  const scooter = await member.add('vehicle');
+  const { id } = await member.add('expense', { vehicleId, amountInr: 85 });
+  const restore = await backUp(own);
+  await member.patch(`/expenses/${id}`, { vehicleId: scooter.id }).expect(200);
+  await syncAll(ravi);
+  await remove();
+
+  await restore();
+  await syncAll(Object.assign(ravi, { url: own.url }));
+  expect(ravi.state().changes).toMatchObject([{ ops: [{ set: { vehicleId: scooter.id, amountInr: 85 } }] }]);
+});
