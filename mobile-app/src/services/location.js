@@ -21,6 +21,7 @@ const UPDATES = {
 
 let listener;
 let firstFixDueFrom = 0;
+let hasRefused = false;
 
 // The system runs this with no screen mounted, so it is defined when the module loads. It never wakes a killed app.
 defineTask(TASK, async ({ data, error }) => {
@@ -31,14 +32,23 @@ defineTask(TASK, async ({ data, error }) => {
   await listener(fresh.map(fixOf));
 });
 
-async function accessOf({ status, android, ios }) {
-  if (status !== 'granted') return status;
-  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
-  return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'off';
+async function askPermission() {
+  const answer = await Location.requestForegroundPermissionsAsync();
+  hasRefused = !answer.granted;
+  return answer;
 }
 
-async function stop() {
-  if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+// Android calls "Only this time" denied once it has lapsed, though the owner refused nothing.
+const isUndetermined = ({ granted, canAskAgain }) => !granted && canAskAgain && !hasRefused;
+
+async function accessOf(permission) {
+  const { granted, android, ios } = permission;
+  if (isUndetermined(permission)) return 'undetermined';
+  const isOn = await Location.hasServicesEnabledAsync();
+  // With Location off, iOS calls every app's permission denied.
+  if (!granted) return isOn || IS_ANDROID ? 'denied' : 'off';
+  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
+  return isOn ? 'granted' : 'off';
 }
 
 export default {
@@ -48,7 +58,7 @@ export default {
   access: async () => accessOf(await Location.getForegroundPermissionsAsync()),
 
   async requestAccess() {
-    const access = await accessOf(await Location.requestForegroundPermissionsAsync());
+    const access = await accessOf(await askPermission());
     if (access !== 'off' || !IS_ANDROID) return access;
     // Android has a prompt of its own for turning location on, which rejects if the owner declines.
     return Location.enableNetworkProviderAsync().then(
@@ -60,17 +70,23 @@ export default {
   /** Names the one function that takes each batch of fixes. The system waits for its promise. */
   listen: (onFixes) => void (listener = onFixes),
 
-  /** `notice` is the `{ title, body }` that Android shows while recording. It must be called with the app open. */
+  /**
+   * Starts fixes, or asks for them afresh. `notice` is the `{ title, body }` that Android shows while recording.
+   * Android refuses unless the app is in front, so a running task is never stopped first.
+   */
   async start(notice) {
     // With Location off, Android would start the service, ask for no fixes and report nothing.
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is off');
-    // After a forced close the task can report as started and deliver nothing, so it always starts afresh.
-    await stop();
+    // A permission given for one time lapses during a pause, or with a kill.
+    if (isUndetermined(await Location.getForegroundPermissionsAsync())) await askPermission();
     firstFixDueFrom = Date.now() - FRESH_MS;
     const foregroundService = { notificationTitle: notice.title, notificationBody: notice.body };
     await Location.startLocationUpdatesAsync(TASK, { ...UPDATES, foregroundService });
   },
-  stop,
+
+  async stop() {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+  },
 
   /** One fix, or null. */
   locate: () => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(fixOf, () => null),
