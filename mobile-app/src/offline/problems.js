@@ -21,6 +21,12 @@ export const orStorageFailure = (operation) =>
     throw new StorageFailure(cause);
   });
 
+/** For a `catch` whose caller has words of its own for any failure but a full disk. */
+export function nullUnlessStorageFailure(error) {
+  if (error instanceof StorageFailure) throw error;
+  return null;
+}
+
 /** An error's true kind: the code that the API or the app gave it, or 'unexpected' for a fault in the app. */
 export const kindOf = (error) =>
   typeof error?.code === 'string' && /^[a-z]/.test(error.code) ? error.code : 'unexpected';

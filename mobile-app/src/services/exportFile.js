@@ -1,20 +1,21 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ApiFailure } from '../api/request';
 import { API_URL } from '../constants/addresses';
+import { isDiskFull } from './fullDisk';
 
 const REFUSALS = { 401: 'unauthorized', 403: 'premiumRequired', 429: 'tooMany' };
 
-const folder = () => new Directory(Paths.cache, 'export');
+export const exportFolder = () => new Directory(Paths.cache, 'export');
 
 function discard() {
-  if (folder().exists) folder().delete();
+  if (exportFolder().exists) exportFolder().delete();
 }
 
 // The download tells of a refusal only in its message, as "response has status: 403".
-function failureOf({ message }) {
-  const status = /has status:? (\d{3})/.exec(message)?.[1];
+function failureOf(error) {
+  const status = /has status:? (\d{3})/.exec(error.message)?.[1];
   if (status) return new ApiFailure({ code: REFUSALS[status] ?? 'serverFault' }, Number(status));
-  return new ApiFailure({ code: /ENOSPC|space/.test(message) ? 'storage' : 'offline' });
+  return new ApiFailure({ code: isDiskFull(error) ? 'storage' : 'offline' });
 }
 
 function isZip(file) {
@@ -32,10 +33,10 @@ export default {
   async download(api, { name, signal, onBytes }) {
     const headers = await api.headers();
     discard();
-    folder().create();
     const options = { headers, signal, onProgress: ({ bytesWritten }) => onBytes(bytesWritten) };
     try {
-      const file = await File.downloadFileAsync(`${API_URL}/me/export`, new File(folder(), name), options);
+      exportFolder().create();
+      const file = await File.downloadFileAsync(`${API_URL}/me/export`, new File(exportFolder(), name), options);
       if (!isZip(file)) throw new Error('Something else answered, such as a Wi-Fi portal');
       return { uri: file.uri, size: file.size };
     } catch (error) {

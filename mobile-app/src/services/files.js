@@ -33,7 +33,12 @@ function folderOf(accountId, kind = 'photos') {
     list: async () => ({ permanent: namesIn(permanent), cached: namesIn(cached) }),
     add: async (name, uri) => moveTo(permanent, name, new File(uri)),
     // By way of the cache, so that a kill or a full disk leaves no half of a file to be taken for the whole.
-    write: async (name, bytes) => moveTo(permanent, name, cache(name, bytes)),
+    async write(name, bytes) {
+      const file = cache(name, bytes);
+      // Android writes as many bytes as fit, and reports no error.
+      if (file.size !== bytes.length) throw new Error('The file was cut short');
+      await moveTo(permanent, name, file);
+    },
     /** `{ uri }` for text that is about to be handed to another app. */
     temporary: async (name, text) => cache(name, text),
     moveToCache: async (name) => moveTo(cached, name, new File(permanent, name)),

@@ -3,24 +3,29 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { StorageFailure } from '../offline/problems';
+import { rethrowNamingFullDisk } from './fullDisk';
 
 const urisOf = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 
 /** Opens the camera. Gives the picked files, as the library does, or null if the camera may not be used. */
 export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  return granted ? urisOf(await ImagePicker.launchCameraAsync()) : null;
+  return granted ? ImagePicker.launchCameraAsync().then(urisOf, rethrowNamingFullDisk) : null;
 }
 
 /** Opens the phone's own picker, which needs no permission: the app gets only what is chosen. */
-export const choosePhotos = async (most) =>
-  urisOf(await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: most > 1, selectionLimit: most }));
+export const choosePhotos = (most) =>
+  ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: most > 1, selectionLimit: most }).then(
+    urisOf,
+    rethrowNamingFullDisk,
+  );
 
 /** What was picked when Android closed the app to free memory. `openedAt` is when the picker was opened, in ms. */
 export async function interruptedPicks(openedAt) {
-  const pending = urisOf(await ImagePicker.getPendingResultAsync());
+  const pending = await ImagePicker.getPendingResultAsync().then(urisOf, () => []);
   if (pending.length || !openedAt) return pending;
-  // The library forgets its result when the whole process dies, but the camera has still written the file.
+  // The library loses its result if the process dies or it cannot copy the file, but the camera has still written it.
   const folder = new Directory(Paths.cache, 'ImagePicker');
   const isNewPhoto = ({ size, modificationTime }) => size > 0 && modificationTime >= openedAt;
   return folder.exists
@@ -31,6 +36,13 @@ export async function interruptedPicks(openedAt) {
     : [];
 }
 
+/** It still says where the photo was taken. Android makes no copy of a file of unknown type, and gives the owner's own. */
+function erasePickersCopy(uri) {
+  if (uri.startsWith('file:') && new File(uri).exists) new File(uri).delete();
+}
+
+const hasJpegEnd = (bytes) => bytes.findLastIndex((byte, index) => byte === 0xd9 && bytes[index - 1] === 0xff) > 0;
+
 /** A picked file as `{ width, height, thumb, display }`: upright JPEGs, whatever its kind and whatever its label. */
 export async function shrink(uri, { hasThumb = true } = {}) {
   const bitmaps = [];
@@ -39,7 +51,10 @@ export async function shrink(uri, { hasThumb = true } = {}) {
   async function copyOf(image, side) {
     const context = hold(ImageManipulator.manipulate(image));
     const copy = hold(await context.resize(shrunkTo(image, side)).renderAsync());
-    return { copy, ...(await copy.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })) };
+    const saved = await copy.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+    // On Android, a save that ran out of space still reports success.
+    if (!hasJpegEnd(await new File(saved.uri).bytes())) throw new StorageFailure();
+    return { copy, ...saved };
   }
 
   try {
@@ -49,9 +64,10 @@ export async function shrink(uri, { hasThumb = true } = {}) {
     const display = await copyOf(upright, PHOTO_SIDES.display);
     const thumb = hasThumb ? await copyOf(display.copy, PHOTO_SIDES.thumb) : null;
     return { width: display.width, height: display.height, thumb: thumb?.uri, display: display.uri };
+  } catch (error) {
+    return rethrowNamingFullDisk(error);
   } finally {
     bitmaps.forEach((bitmap) => bitmap.release());
-    // This is the picker's own copy in the app's cache, and it still says where the photo was taken.
-    new File(uri).delete();
+    erasePickersCopy(uri);
   }
 }

@@ -1,5 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { exportFolder } from './exportFile';
+import { rethrowNamingFullDisk } from './fullDisk';
 
 const APPLE_TYPES = {
   'application/gpx+xml': 'com.topografix.gpx',
@@ -10,16 +12,18 @@ const APPLE_TYPES = {
   'text/calendar': 'com.apple.ical.ics',
 };
 
-function cachedFile(name, text) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+// It lies with the export, so that it leaves the phone when its owner signs out.
+async function writeText(name, text) {
+  exportFolder().create({ idempotent: true });
+  const file = new File(exportFolder(), name);
   file.write(text);
   return file.uri;
 }
 
 /** Hands other apps a local file (`uri`), which they see under the name that it ends in, or a new one of some `text`. */
-export default async function shareFile({ name, text, uri = cachedFile(name, text), mimeType, title }) {
+export default async function shareFile({ name, text, uri, mimeType, title }) {
+  const path = uri ?? (await writeText(name, text).catch(rethrowNamingFullDisk));
   // On iOS a captured view comes as a bare path.
-  const url = uri.startsWith('/') ? `file://${uri}` : uri;
+  const url = path.startsWith('/') ? `file://${path}` : path;
   return shareAsync(url, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: title });
 }

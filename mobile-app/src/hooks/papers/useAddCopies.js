@@ -3,6 +3,7 @@ import { COPY_LIMITS } from '@pahiya/core/plans';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportFailure } from '../../i18n/messages';
+import { nullUnlessStorageFailure } from '../../offline/problems';
 import { useWhilePicking } from '../photos/useInterruptedPick';
 import { useAccount } from '../useAccount';
 import { useServices } from '../useServices';
@@ -22,7 +23,7 @@ export default function useAddCopies(paper) {
   const type = paper.type === 'licence' ? 'licenceCopy' : 'paperCopy';
 
   async function storePhoto(file) {
-    const picture = await photoPicker.shrink(file, { hasThumb: false }).catch(() => null);
+    const picture = await photoPicker.shrink(file, { hasThumb: false }).catch(nullUnlessStorageFailure);
     if (!picture) return setProblem(t('refused.notPhoto'));
     return copyFiles.addPhoto(paper.id, picture);
   }
@@ -45,7 +46,7 @@ export default function useAddCopies(paper) {
 
   async function pickPhotos(from) {
     const picking = from === 'camera' ? photoPicker.takePhoto() : photoPicker.choosePhotos(MOST_AT_ONCE);
-    const picked = await picking.catch(() => null);
+    const picked = await picking.catch(nullUnlessStorageFailure);
     return picked ? storeEach(picked, storePhoto) : setProblem(t(`photos:add.refused.${from}`));
   }
 

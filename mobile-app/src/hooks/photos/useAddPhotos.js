@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/toast';
 import { reportFailure } from '../../i18n/messages';
+import { nullUnlessStorageFailure } from '../../offline/problems';
 import useLimit from '../useLimit';
 import { useServices } from '../useServices';
 import { useWhilePicking } from './useInterruptedPick';
@@ -22,6 +23,7 @@ export default function useAddPhotos() {
   const { copies } = usePhotoLibrary();
   const hasRoom = useLimit('photo');
   const [progress, setProgress] = useState(null);
+  const sayFailed = (error) => toast.error(reportFailure(t, error, 'photo'), LINGERING);
 
   async function store(picked, fields) {
     const ids = [];
@@ -30,12 +32,12 @@ export default function useAddPhotos() {
       for (const [done, file] of picked.entries()) {
         if (!hasRoom()) break;
         setProgress({ done, total: picked.length });
-        const picture = await photoPicker.shrink(file).catch(() => null);
+        const picture = await photoPicker.shrink(file).catch(nullUnlessStorageFailure);
         if (picture) ids.push(await copies.add(picture, fields));
         else unreadable += 1;
       }
     } catch (error) {
-      toast.error(reportFailure(t, error, 'photo'), LINGERING);
+      sayFailed(error);
     }
     setProgress(null);
     if (unreadable) toast.error(t('add.unreadable', { count: unreadable }), LINGERING);
@@ -45,7 +47,7 @@ export default function useAddPhotos() {
   async function pickAndStore(from, { most, onTooMany, fields }) {
     if (!hasRoom()) return [];
     const picked = await (from === 'camera' ? photoPicker.takePhoto() : photoPicker.choosePhotos(most)).catch(
-      () => null,
+      nullUnlessStorageFailure,
     );
     if (!picked) {
       const action = { label: t('openSettings'), onClick: () => openSettings() };
@@ -57,7 +59,10 @@ export default function useAddPhotos() {
   }
 
   const add = (from, { most = MOST_AT_ONCE, onTooMany = (words) => toast.error(words, LINGERING), ...fields } = {}) =>
-    whilePicking(fields, () => pickAndStore(from, { most, onTooMany, fields }));
+    whilePicking(fields, () => pickAndStore(from, { most, onTooMany, fields })).catch((error) => {
+      sayFailed(error);
+      return [];
+    });
 
   return { add, progress };
 }
