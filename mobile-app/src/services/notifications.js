@@ -3,6 +3,8 @@ import { Linking, Platform } from 'react-native';
 
 const CHANNEL = 'reminders';
 const TRIP_ALARM = 'tripAlarm';
+// A time that has just passed is refused by iOS, which counts in whole seconds, and silently dropped by Android.
+const SOONEST_MS = 2000;
 
 // Without a handler, nothing is shown while the app is open.
 Notifications.setNotificationHandler({
@@ -14,7 +16,15 @@ Notifications.setNotificationHandler({
   }),
 });
 
-const permissionOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'refused');
+/** On Android the owner can turn the channel off from a notification itself, and the permission stays granted. */
+const isChannelOff = async () =>
+  Platform.OS === 'android' &&
+  (await Notifications.getNotificationChannelAsync(CHANNEL))?.importance === Notifications.AndroidImportance.NONE;
+
+async function permissionOf({ granted, canAskAgain }) {
+  if (!granted) return canAskAgain ? 'askable' : 'refused';
+  return (await isChannelOff()) ? 'refused' : 'granted';
+}
 
 const send = ({ id, title, body, path }, trigger) =>
   Notifications.scheduleNotificationAsync({
@@ -24,12 +34,15 @@ const send = ({ id, title, body, path }, trigger) =>
   });
 
 const sendLater = (message) =>
-  send(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.at });
+  send(message, {
+    type: Notifications.SchedulableTriggerInputTypes.DATE,
+    date: Math.max(message.at, Date.now() + SOONEST_MS),
+  });
 
 /** Local notifications. A message is `{ id, title, body, path, at }`: `path` is the link that a tap opens. */
 export default {
-  /** How many messages can be held for later. iOS keeps 64 and drops the rest. */
-  capacity: 64,
+  /** How many messages can be held for later. iOS keeps 64, of which one is left for the trip alarm. */
+  capacity: 63,
 
   /** Names the Android channel. Android 13 shows no permission prompt until there is one. */
   async prepare(name) {
