@@ -1,14 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { MINUTE_MS } from '@pahiya/core/dates';
-import { API_URL } from '../constants/addresses';
+import { AppState } from 'react-native';
 
-// NetInfo would otherwise ask Google whether the internet is there.
-NetInfo.configure({
-  reachabilityUrl: `${API_URL}/health`,
-  reachabilityTest: async (response) => response.status === 200,
-  reachabilityShortTimeout: 2 * MINUTE_MS,
-  reachabilityLongTimeout: 15 * MINUTE_MS,
-});
+// On iOS, NetInfo would otherwise keep asking Google whether the internet is there. A sync finds that out.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// iOS tells an app of no change that happens while it is in the background.
+AppState.addEventListener('change', (state) => state === 'active' && NetInfo.refresh());
 
 export default {
   /** Tells `listener` whether there is a connection, now and on each change. Gives a function that stops it. */
