@@ -26,6 +26,7 @@ export default function GoogleRouteMap({ lines, places, marker, style }) {
   const scheme = useScheme();
   const map = useRef(null);
   const [isFollowing, setFollowing] = useState(true);
+  const [lastRegion, setLastRegion] = useState(null);
   const region = useMemo(() => regionAround([...lines.flat(), ...places]), [lines, places]);
 
   useEffect(() => {
@@ -44,19 +45,21 @@ export default function GoogleRouteMap({ lines, places, marker, style }) {
 
   // On Android, react-native-maps overwrites the child at the index where another is inserted, which leaves stale pins
   // and loses lines. So a map's children only ever change their props, and another set of them gets a map of its own.
-  const childKeys = [...route.map(({ key }) => key), ...places.map(({ id }) => id), Boolean(marker)].join();
+  // So does another scheme, which Android reads only once.
+  const mapKey = [scheme, ...route.map(({ key }) => key), ...places.map(({ id }) => id), Boolean(marker)].join();
 
   return (
     <View style={[styles.frame, style]}>
       <MapView
-        key={childKeys}
+        key={mapKey}
         ref={map}
         aria-label={t('route')}
         provider={PROVIDER_GOOGLE}
-        initialRegion={region}
+        initialRegion={isFollowing ? region : (lastRegion ?? region)}
         userInterfaceStyle={scheme}
         toolbarEnabled={false}
         onRegionChangeStart={(_, { isGesture }) => isGesture && setFollowing(false)}
+        onRegionChangeComplete={(reached) => setLastRegion(reached)}
         style={StyleSheet.absoluteFill}
       >
         {route}
