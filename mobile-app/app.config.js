@@ -13,6 +13,9 @@ const PAGE = '#f6f4ef';
 const DARK_PAGE = '#14161a';
 const ORANGE = '#ff7a1a';
 
+/** What an iPhone's permission prompts say. The App Store wants one for motion, whose sensors expo-location links. */
+const purposesIn = (language) => require(`../core/src/languages/${language}/permissions.json`);
+
 module.exports = ({ projectRoot }) => {
   const own = (file) => `./${path.relative(projectRoot, path.join(__dirname, file))}`;
   return {
@@ -27,9 +30,9 @@ module.exports = ({ projectRoot }) => {
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
-      // The share sheet's Save Image needs this.
-      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Pahiya saves a trip story to your photos when you ask it to.' },
+      infoPlist: { ...purposesIn('en') },
     },
+    locales: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, { ios: purposesIn(code) }])),
     android: {
       package: APP_ID,
       allowBackup: false,
@@ -60,23 +63,13 @@ module.exports = ({ projectRoot }) => {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: 'Pahiya uses your location to record a trip that you start.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          // expo-location links the motion sensors, and the App Store refuses a build that says nothing of them.
-          motionUsagePermission: 'Pahiya does not read your motion or fitness activity.',
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
         },
       ],
-      [
-        'expo-image-picker',
-        {
-          photosPermission: 'Pahiya opens the photos that you choose to add.',
-          cameraPermission: 'Pahiya uses the camera when you take a photo of a vehicle, a trip or a bill.',
-          microphonePermission: false,
-        },
-      ],
+      ['expo-image-picker', { microphonePermission: false }],
       [
         'react-native-maps',
         { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },

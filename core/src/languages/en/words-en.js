@@ -14,6 +14,7 @@ export { default as odometer } from './odometer.json' with { type: 'json' };
 export { default as ownership } from './ownership.json' with { type: 'json' };
 export { default as pages } from './pages.json' with { type: 'json' };
 export { default as papers } from './papers.json' with { type: 'json' };
+export { default as permissions } from './permissions.json' with { type: 'json' };
 export { default as photos } from './photos.json' with { type: 'json' };
 export { default as postLinks } from './postLinks.json' with { type: 'json' };
 export { default as repeatingCosts } from './repeatingCosts.json' with { type: 'json' };
