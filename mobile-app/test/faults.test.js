@@ -1,16 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { memoryStorage } from '../../test/support/memoryStorage';
-import { pictureFile, standInForCodecs } from './support/camera';
+import { pictureFile } from './standIns/camera';
 import { press, record, renderApp, type } from './support/renderApp';
-
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: async () => ({ granted: true }),
-  launchCameraAsync: jest.fn(),
-  getPendingResultAsync: async () => null,
-}));
 
 /** Gives the storage as a kill at this moment would leave it. */
 function kill({ storage }) {
@@ -18,30 +12,6 @@ function kill({ storage }) {
   screen.unmount();
   return left;
 }
-
-/** The phone's real storage service, as a new launch finds it. */
-function launchStorage() {
-  let storage;
-  jest.isolateModules(() => {
-    jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
-    jest.doMock('expo-file-system', () => ({ Directory, File, Paths }));
-    storage = require('../src/services/storage').default;
-  });
-  return storage;
-}
-
-test('unsent work outlives AsyncStorage wiping itself, and what was sent does not come back', async () => {
-  const keys = ['outbox/older', 'outbox/new_one', 'trips/points/t/000000', 'outbox/sent', 'position'].map(
-    (name) => `account/a/${name}`,
-  );
-  await AsyncStorage.setItem(keys[0], 'stored by 1.0');
-  const storage = launchStorage();
-  for (const key of keys.slice(1)) await storage.write(key, 'पेट्रोल');
-  await storage.remove(['account/a/outbox/sent']);
-
-  await AsyncStorage.clear();
-  expect(await launchStorage().read(keys)).toEqual(['stored by 1.0', 'पेट्रोल', 'पेट्रोल', null, null]);
-});
 
 test('a keystore that keeps throwing ends the sign-in as an expiry does, with the outbox whole', async () => {
   const broken = () => Promise.reject(new Error('Could not decrypt the value'));
@@ -69,7 +39,6 @@ test('a sign-out with no signal reaches the server at a later launch', async () 
 });
 
 test('killed while the camera is open, the form comes back with its words and the photo', async () => {
-  standInForCodecs();
   jest.spyOn(File.prototype, 'modificationTime', 'get').mockImplementation(Date.now);
   const { services } = await renderApp({ records: [record('vehicle')], path: 'build-entry?part=Fog%20lamps' });
   await type('Cost', '4,500');
@@ -78,9 +47,7 @@ test('killed while the camera is open, the form comes back with its words and th
   await press('Camera');
   await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
   const storage = kill(services);
-  const cameraFolder = new Directory(Paths.cache, 'ImagePicker');
-  cameraFolder.create();
-  await new File(pictureFile()).move(cameraFolder);
+  pictureFile();
 
   const { stored } = await renderApp({ services: { storage } });
   await screen.findByLabelText('Remove photo 1');
@@ -98,3 +65,19 @@ test('the app names its release, and one that is too old says so and goes on wor
   expect(screen.getByText(/Swift/)).toBeOnTheScreen();
   expect(JSON.parse(sync.mock.calls[0][0].data).release).toBe('1.0.7');
 });
+
+if (Platform.OS === 'ios') {
+  test('only a swipe from the edge goes back, and from a half-filled form it asks first', async () => {
+    await renderApp({ records: [record('vehicle')], path: 'build-entry?part=Fog%20lamps' });
+    const top = () => screen.UNSAFE_getAllByType('RNSScreen').at(-1).props;
+    // Left undefined, this is on from iOS 26.
+    expect(top()).toMatchObject({ fullScreenSwipeEnabled: 'false' });
+    expect(top().gestureEnabled).not.toBe(false);
+
+    await type('Cost', '4,500');
+    await waitFor(() => expect(top().preventNativeDismiss).toBe(true));
+    await act(async () => top().onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
+    await press('Keep editing');
+    expect(screen.getByLabelText('Cost')).toHaveDisplayValue('4,500');
+  });
+}

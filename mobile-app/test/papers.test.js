@@ -5,10 +5,10 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import * as photoPicker from '../src/services/photoPicker';
-import { pictureFile, standInForCodecs } from './support/camera';
+import { pictureFile } from './standIns/camera';
+import { disk } from './standIns/disk';
+import { otherApps } from './standIns/otherApps';
 import { press, record, renderApp, USER } from './support/renderApp';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const car = record('vehicle');
 const paper = record('paper', { vehicleId: car.id, helpline: '1800 (000) 0000' });
@@ -38,7 +38,6 @@ test("another phone's PDF is fetched ahead, opens in this phone's viewer, and le
     },
   };
   const openLink = jest.fn(async () => {});
-  startActivityAsync.mockResolvedValue({});
   await renderApp({ records: [car, paper], replies, path: 'papers', services: { openLink } });
   await screen.findByText('Your copy is on this phone');
   const [file] = storedFiles().list();
@@ -51,7 +50,7 @@ test("another phone's PDF is fetched ahead, opens in this phone's viewer, and le
   await press('Open PDF');
   expect((Platform.OS === 'android' ? startActivityAsync : shareAsync).mock.lastCall).toMatchObject(
     Platform.OS === 'android'
-      ? ['android.intent.action.VIEW', { type: 'application/pdf', flags: 1 }]
+      ? ['android.intent.action.VIEW', { data: expect.stringMatching(/^content:/), type: 'application/pdf', flags: 1 }]
       : [file.uri, { UTI: 'com.adobe.pdf' }],
   );
 
@@ -64,7 +63,6 @@ test("another phone's PDF is fetched ahead, opens in this phone's viewer, and le
 });
 
 test('a copy that was being photographed when Android closed the app becomes a copy, never a photo', async () => {
-  standInForCodecs();
   const hanging = { ...photoPicker, takePhoto: () => new Promise(() => {}), interruptedPicks: async () => [] };
   const { services } = await renderApp({
     records: [car, paper],
@@ -78,4 +76,12 @@ test('a copy that was being photographed when Android closed the app becomes a c
   const { stored } = await renderApp({ services: { storage: services.storage, photoPicker: rescuing } });
   await waitFor(async () => expect(await stored('paperCopy')).toMatchObject([{ paperId: paper.id, format: 'jpg' }]));
   expect(await stored('photo')).toEqual([]);
+});
+
+test('a PDF that the picker has no room to copy is blamed on storage', async () => {
+  await renderApp({ records: [car, paper], path: `papers/${paper.id}` });
+  otherApps.chosen = { name: 'policy.pdf', content: '%PDF-1.7 %%EOF' };
+  disk.freeBytes = 0;
+  await press(/^PDF/);
+  expect(await screen.findByText(/storage may be full/)).toBeOnTheScreen();
 });

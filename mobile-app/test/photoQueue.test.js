@@ -5,7 +5,7 @@ import { ApiFailure } from '../src/api/request';
 import { openAccount, UNDO_MS } from '../src/offline/account';
 import { openLibrary } from '../src/offline/photos/library';
 import files from '../src/services/files';
-import { pictureFile } from './support/camera';
+import { pictureFile } from './standIns/camera';
 
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const picture = () => ({ width: 4, height: 3, thumb: pictureFile(), display: pictureFile() });

@@ -1,35 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { keptInFrame, WHOLE, zoomedAt } from '../src/libs/photos/zoom';
-import { pictureAt, pictureFile, standInForCodecs } from './support/camera';
+import { bytesOf, camera, PICTURE, pictureAt, pictureFile } from './standIns/camera';
+import { disk } from './standIns/disk';
 import { press, record, renderApp, type } from './support/renderApp';
 
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-  getPendingResultAsync: jest.fn(),
-}));
-
-beforeEach(standInForCodecs);
-
-const picked = (...uris) => ({ canceled: false, assets: uris.map((uri) => ({ uri, mimeType: 'image/jpeg' })) });
 const drawn = async (id) => (await screen.findByTestId(`photo-${id}`, { includeHiddenElements: true })).props;
 
 test('a refused camera costs only itself, and HEIC from the gallery is kept as a small JPEG', async () => {
   const album = record('album');
   const { stored } = await renderApp({ records: [album], path: `albums/${album.id}` });
   expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  camera.isAllowed = false;
   await press('Camera');
   await screen.findByText('Allow the camera in Settings, or pick from your gallery.');
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 
-  const original = pictureFile();
-  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce(picked(original));
+  await press('Gallery');
+  expect(await stored('photo')).toEqual([]);
+  camera.chosen = [PICTURE];
   await press('Gallery');
   await screen.findByLabelText('Waiting to upload');
   const [photo] = await stored('photo');
@@ -37,14 +29,26 @@ test('a refused camera costs only itself, and HEIC from the gallery is kept as a
   const [{ uri }] = (await drawn(photo.id)).source;
   expect(uri.startsWith(Paths.document.uri)).toBe(true);
   expect(pictureAt(uri)).toEqual({ width: 480, height: 360, format: 'jpeg' });
-  expect(new File(original).exists).toBe(false);
+  expect(new Directory(Paths.cache, 'ImagePicker').list()).toEqual([]);
+});
+
+test.each([
+  ['to take a photo', 0],
+  ['for its small copies', bytesOf(PICTURE).length + 60],
+])('with no room %s, storage is blamed and no broken photo is kept', async (_, freeBytes) => {
+  const album = record('album');
+  const { stored } = await renderApp({ records: [album], path: `albums/${album.id}` });
+  camera.chosen = [PICTURE];
+  disk.freeBytes = freeBytes;
+  await press('Camera');
+  await screen.findByText(/storage may be full/);
+  expect(await stored('photo')).toEqual([]);
 });
 
 test('a build entry from the catalogue keeps its mod, its photo and its expense, all offline', async () => {
   const [car, modId] = [record('vehicle'), randomUUID()];
   const { stored } = await renderApp({ records: [car], path: `build-entry?modId=${modId}&part=Fog%20lamps` });
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
-  ImagePicker.launchCameraAsync.mockResolvedValueOnce(picked(pictureFile()));
+  camera.chosen = [PICTURE];
   await press('Add photos');
   await press('Camera');
   await screen.findByLabelText('Remove photo 1');
@@ -60,7 +64,7 @@ test('a build entry from the catalogue keeps its mod, its photo and its expense,
 });
 
 test('a photo that was being taken when the phone closed the app is rescued', async () => {
-  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(picked(pictureFile()));
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: pictureFile() }] });
   const { stored } = await renderApp();
   await waitFor(async () => expect(await stored('photo')).toMatchObject([{ albumId: null, isShared: false }]));
 });

@@ -2,7 +2,7 @@ import { addDays, addMonths, DAY_MS, localDay } from '@pahiya/core/dates';
 import { tableOf } from '@pahiya/core/records';
 import { agendaOf } from '@pahiya/core/reminders';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -11,11 +11,9 @@ import { accountStorage } from '../src/offline/scopedStorage';
 import { createNotifier } from '../src/offline/service/notifier';
 import notifications from '../src/services/notifications';
 import printer from '../src/services/print';
-import { centre } from './support/notificationCentre';
+import { disk } from './standIns/disk';
+import { centre } from './standIns/notificationCentre';
 import { press, record, renderApp, type, USER } from './support/renderApp';
-
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const today = localDay(Date.now());
 const car = record('vehicle', { odometerKm: 9000, plate: 'MH12AB1234' });
@@ -123,12 +121,15 @@ test.each([
   },
 );
 
-test('no more than 64 are held, and signing out takes them all away', async () => {
+test("no more than 64 are held, a trip's alarm pushes none out, and signing out takes them all away", async () => {
   centre.status = 'granted';
   const papers = Array.from({ length: 30 }, (_, index) => paperIn(index * 20 - 5));
   await renderApp({ records: [car, ...papers], path: 'settings' });
-  await holds(64);
   await waitFor(() => expect(centre.shown).toHaveLength(1));
+  const reminders = held();
+  await notifications.setTripAlarm({ title: 'Recording stopped', at: Date.now() + 300_000 });
+  expect(held()).toHaveLength(64);
+  expect(held()).toEqual(expect.arrayContaining(reminders));
   await press('Sign out');
   await press(/^Sign out/);
   await screen.findByText('Send code');
@@ -136,11 +137,6 @@ test('no more than 64 are held, and signing out takes them all away', async () =
 });
 
 test('the history is shared as an A4 PDF under a telling name, and a failure is shown', async () => {
-  printToFileAsync.mockImplementation(async () => {
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.create();
-    return { uri: file.uri };
-  });
   const service = record('maintenanceEvent', { vehicleId: car.id, costInr: 1200 });
   await renderApp({ records: [car, service], path: `service-history/${car.id}` });
   await press('Share PDF');
@@ -159,7 +155,7 @@ test('the history is shared as an A4 PDF under a telling name, and a failure is 
     'application/pdf',
   ]);
 
-  printToFileAsync.mockRejectedValue(new Error('No space left'));
+  disk.freeBytes = 0;
   await press('Share PDF');
   expect(await screen.findByText(/Couldn't make the PDF/)).toBeOnTheScreen();
 

@@ -1,14 +1,18 @@
+import { Buffer } from 'node:buffer';
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import storage from '../src/services/storage';
 import tokens from '../src/services/tokens';
 import { press, renderApp, type, USER } from './support/renderApp';
 
-jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
-  getItemAsync: jest.fn(async () => null),
-  setItemAsync: jest.fn(async () => {}),
-}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+  };
+});
 
 const accessToken = `head.${Buffer.from(JSON.stringify({ sub: USER.id, iat: 0, exp: 900 })).toString('base64url')}.seal`;
 
@@ -44,6 +48,7 @@ test('a new owner signs in by phone, is onboarded, and has tokens only in the se
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('tokens', expect.stringContaining('the-refresh-token'), {
     keychainAccessible: 'afterFirstUnlock',
   });
+  expect(await tokens.read()).toMatchObject({ refreshToken: 'the-refresh-token' });
   expect((await storage.read(await storage.keys(''))).join()).not.toContain('the-refresh-token');
 });
 

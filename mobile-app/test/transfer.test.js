@@ -1,21 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { sumInr } from '@pahiya/core/money';
 import { DRIVVO } from '../../test/support/logbooks';
+import { disk } from './standIns/disk';
+import { otherApps } from './standIns/otherApps';
 import { press, record, renderApp, type } from './support/renderApp';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-
-function offerFile(content) {
-  const copy = new File(Paths.cache, 'picked.csv');
-  copy.write(content);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name: 'drivvo.csv', uri: copy.uri }] });
-  return copy;
-}
+const offerFile = (content) => (otherApps.chosen = { name: 'drivvo.csv', content });
 
 const serverSends = (content) =>
   jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, file) => {
@@ -26,16 +19,15 @@ const serverSends = (content) =>
 
 test('a logbook is imported with no network, and its copy is not left behind', async () => {
   const { stored } = await renderApp({ path: 'import', records: [record('vehicle')] });
-  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   await press('Choose a file');
-  const copy = offerFile(DRIVVO);
+  offerFile(`\uFEFF${DRIVVO}`);
   await press('Choose a file');
   await press('Import 5 entries');
 
   await screen.findByText('5 entries added to your Swift');
   expect(sumInr(await stored('expense'))).toBe(5040.5);
   expect(await stored('maintenanceEvent')).toMatchObject([{ costInr: 900, expenseId: expect.any(String) }]);
-  expect(copy.exists).toBe(false);
+  expect(new Directory(Paths.cache, 'DocumentPicker').list()).toEqual([]);
 });
 
 test("a file whose readings are above the odometer may be another vehicle's", async () => {
@@ -96,9 +88,11 @@ test.each([
   [/needs Premium/, new Error('Unable to download a file: response has status: 403')],
   [/server had a problem/, new Error('Unable to download a file: response has status 502')],
   [/You're offline/, '<html>Sign in to Wi-Fi</html>'],
-])('a failed export says %s and leaves no file', async (message, reply) => {
+  [/storage may be full/, 'PK the zip', 4],
+])('a failed export says %s and leaves no file', async (message, reply, freeBytes = Infinity) => {
   await renderApp({ path: 'export', user: { isPremium: true } });
   serverSends(reply);
+  disk.freeBytes = freeBytes;
   await press('Export my data');
   await screen.findByText(message);
   expect(new Directory(Paths.cache, 'export').exists).toBe(false);

@@ -9,8 +9,8 @@ import { trackStore } from '../src/offline/trips/trackStore';
 import location from '../src/services/location';
 import notifications from '../src/services/notifications';
 import storage from '../src/services/storage';
-import { deliver, deliverError } from './support/gps';
-import { centre } from './support/notificationCentre';
+import { deliver, deliverError, gps } from './standIns/gps';
+import { centre } from './standIns/notificationCentre';
 
 const notice = {
   title: 'Recording',
@@ -27,7 +27,10 @@ async function startTrip() {
   return { recorder, road: drive({ km: 3, from: { ...ORIGIN, ts: Date.now() } }) };
 }
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  gps.permission = 'granted';
+  return AsyncStorage.clear();
+});
 
 test('updates run in a foreground service and are never paused by the system', async () => {
   await startTrip();
@@ -52,7 +55,7 @@ test('each batch is stored before the task returns, also before any account is o
 test('a batch that finds storage unreadable is kept, and recording goes on', async () => {
   const { road } = await startTrip();
   launch();
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Locked'));
+  jest.spyOn(AsyncStorage, 'getItem').mockRejectedValueOnce(new Error('Locked'));
   await deliver(road.slice(0, 100));
   expect(await Location.hasStartedLocationUpdatesAsync()).toBe(true);
   await deliver(road.slice(100));
@@ -82,13 +85,40 @@ test('if updates cannot start, no trip is begun', async () => {
 });
 
 test('with Location off, neither a start nor a resume pretends to record', async () => {
-  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  gps.isOn = false;
   await expect(startTrip()).rejects.toMatchObject({ code: 'noLocation' });
+  gps.isOn = true;
   const { recorder } = await startTrip();
   await recorder.pause();
-  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  gps.isOn = false;
   await expect(recorder.resume(notice)).rejects.toMatchObject({ code: 'noLocation' });
   expect(recorder.state.getState().recording.status).toBe('paused');
+});
+
+test('a restart that Android refuses, as the screen has just been locked, leaves the recording running', async () => {
+  const { recorder, road } = await startTrip();
+  gps.isAppInFront = false;
+  await recorder.revive(notice).catch(() => {});
+  await deliver(road);
+  expect(await storedPoints()).toHaveLength(301);
+});
+
+test('a permission for one time is asked for again after a pause or a kill, and a refusal is taken as one', async () => {
+  const { recorder, road } = await startTrip();
+  await recorder.pause();
+  gps.lapse();
+  expect(await location.access()).toBe('undetermined');
+  await recorder.resume(notice);
+  await deliver(road.slice(0, 100));
+  gps.lapse();
+  await recorder.revive(notice);
+  await deliver(road.slice(100));
+  expect(await storedPoints()).toHaveLength(301);
+
+  Object.assign(gps.lapse(), { answer: 'denied', prompts: 0 });
+  await expect(recorder.revive(notice)).rejects.toThrow();
+  await expect(recorder.revive(notice)).rejects.toThrow();
+  expect([gps.prompts, await location.access()]).toEqual([1, 'denied']);
 });
 
 test('a batch that arrives late still counts its corner', async () => {

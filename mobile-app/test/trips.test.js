@@ -4,7 +4,8 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { drive, moved, ORIGIN } from '../../test/support/tracks';
-import { deliver, nativeFix } from './support/gps';
+import { deliver, gps } from './standIns/gps';
+import { otherApps } from './standIns/otherApps';
 import { press, record, renderApp, type } from './support/renderApp';
 
 jest.mock('expo-constants', () => {
@@ -30,19 +31,14 @@ test('location is explained, then asked for; each kind of refusal offers setting
   const { stored } = await openTripStart();
   await screen.findByText("We'll ask for your location");
   if (Platform.OS === 'android') await screen.findByText('Before your first trip');
-  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(gps.prompts).toBe(0);
 
-  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
-  const rough = Platform.select({
-    android: { android: { accuracy: 'coarse' } },
-    ios: { ios: { accuracy: 'reduced' } },
-  });
-  for (const [reply, words] of [
-    [{ status: 'granted' }, "Your phone's location is off"],
-    [{ status: 'granted', ...rough }, 'Location is only approximate'],
-    [{ status: 'denied' }, "Location isn't allowed"],
+  for (const [phone, words] of [
+    [{ isOn: false }, "Your phone's location is off"],
+    [{ isOn: true, answer: 'approximate' }, 'Location is only approximate'],
+    [{ answer: 'denied' }, "Location isn't allowed"],
   ]) {
-    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(reply);
+    Object.assign(gps, { permission: 'undetermined', ...phone });
     await press('Start trip');
     await screen.findByText(words);
   }
@@ -112,7 +108,7 @@ test('Trip Live says when fixes stop, and a place saved during a pause is where 
   await type('Name', 'Sunset point');
   await press('Save');
   await screen.findByText(/^We don't know where you are yet/);
-  Location.getCurrentPositionAsync.mockResolvedValueOnce(nativeFix(viewpoint));
+  gps.position = viewpoint;
   await press('Save');
   await waitFor(async () =>
     expect(await stored('savedPlace')).toMatchObject([{ category: 'scenic', lat: viewpoint.lat }]),
@@ -183,4 +179,16 @@ test('a typed trip takes its ends, its time and a named place with its bill', as
   await waitFor(async () => expect(await stored('tripBill')).toMatchObject([{ category: 'food', amountInr: 180 }]));
   expect(await stored('savedPlace')).toMatchObject([{ name: 'Misal stall', lat: null }]);
   expect(await stored('trip')).toMatchObject([{ origin: 'Pune', destination: 'Wai', movingSeconds: 6000 }]);
+});
+
+test('a photo that is chosen as a GPX file is refused in plain words, and a byte order mark does no harm', async () => {
+  await renderApp({ path: 'import-trip', records: [record('vehicle')] });
+  otherApps.chosen = { name: 'ghat.jpg', content: Uint8Array.of(0xff, 0xd8, 0xff, 0xd9) };
+  await press('Choose a GPX file');
+  await screen.findByText(/That isn't a GPX file/);
+
+  const track = '<trk><trkseg><trkpt lat="18.5" lon="73.8"/><trkpt lat="18.51" lon="73.8"/></trkseg></trk>';
+  otherApps.chosen = { name: 'ghat.gpx', content: `\uFEFF<?xml version="1.0"?><gpx>${track}</gpx>` };
+  await press(/^Choose/);
+  expect(await screen.findByText('This file has no times')).toBeOnTheScreen();
 });

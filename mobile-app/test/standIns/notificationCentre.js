@@ -2,6 +2,9 @@
 import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
 import { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
 import { parseTrigger } from 'expo-notifications/build/scheduleNotificationAsync';
+import { IS_ANDROID, nativeError } from './platform';
+
+const MOST_HELD = IS_ANDROID ? Infinity : 64;
 
 export const centre = {
   reset: () =>
@@ -16,6 +19,8 @@ export const centre = {
       listeners: new Set(),
     }),
 
+  turnOff: (id) => (centre.channels[id].importance = AndroidImportance.NONE),
+
   tap(request) {
     const response = { notification: { request } };
     centre.lastResponse = response;
@@ -25,11 +30,24 @@ export const centre = {
 
 const permissions = async () => ({ granted: centre.status === 'granted', canAskAgain: centre.status !== 'denied' });
 
+function hold(request) {
+  const { timestamp } = request.trigger;
+  if (IS_ANDROID && timestamp < Date.now()) return;
+  if (!IS_ANDROID && timestamp - (timestamp % 1000) <= Date.now())
+    throw nativeError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE', 'time interval must be greater than 0');
+  centre.held.set(request.identifier, request);
+  const soonestFirst = [...centre.held.values()].sort((a, b) => a.trigger.timestamp - b.trigger.timestamp);
+  soonestFirst.slice(MOST_HELD).forEach(({ identifier }) => centre.held.delete(identifier));
+}
+
 export const expoNotifications = {
   AndroidImportance,
   SchedulableTriggerInputTypes,
   setNotificationHandler: (handler) => (centre.handler = handler),
-  setNotificationChannelAsync: async (id, channel) => (centre.channels[id] = channel),
+  // Once a channel exists, only its owner can raise its importance.
+  setNotificationChannelAsync: async (id, { name, importance }) =>
+    (centre.channels[id] = { importance, ...centre.channels[id], name }),
+  getNotificationChannelAsync: async (id) => centre.channels[id] ?? null,
   getPermissionsAsync: permissions,
   requestPermissionsAsync() {
     Object.assign(centre, { status: centre.answer, prompts: centre.prompts + 1 });
@@ -37,7 +55,7 @@ export const expoNotifications = {
   },
   async scheduleNotificationAsync(given) {
     const request = { ...given, trigger: parseTrigger(given.trigger) };
-    if (request.trigger?.type === 'date') centre.held.set(request.identifier, request);
+    if (request.trigger?.type === 'date') hold(request);
     else centre.shown.push(request);
   },
   getAllScheduledNotificationsAsync: async () => [...centre.held.values()],

@@ -1,3 +1,0 @@
-jest.mock('expo-notifications', () => require('../support/notificationCentre').expoNotifications);
-
-beforeEach(() => require('../support/notificationCentre').centre.reset());
