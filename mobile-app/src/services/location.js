@@ -54,7 +54,7 @@ async function accessOf(permission) {
 export default {
   needsOpenPage: false,
 
-  /** 'granted', 'undetermined', 'denied', 'approximate' or 'off'. Only `requestAccess` prompts. */
+  /** 'granted', 'undetermined', 'denied', 'approximate' or 'off'. It never prompts. */
   access: async () => accessOf(await Location.getForegroundPermissionsAsync()),
 
   async requestAccess() {
