@@ -1,5 +1,6 @@
 import { findCity, findState, placeIn, searchCities } from '@pahiya/core/regions';
 import { expect, test } from 'vitest';
+import positions from '../src/towns/positions.js';
 
 test.each([
   ['hi', 'Lucknow', 'Uttar Pradesh', 'लखनऊ', 'उत्तर प्रदेश'],
@@ -37,4 +38,25 @@ test.each(['Gorakhpur', 'गोरखपुर'])('%s is the city in Uttar Prade
 test('no town is listed twice in one state', () => {
   const places = searchCities('', Infinity).map(({ name, state }) => `${name}, ${state}`);
   expect(new Set(places).size).toBe(places.length);
+});
+
+test.each([
+  ['Tanjore', 'Thanjavur'],
+  ['Cuddapah', 'Kadapa'],
+  ['Palghat', 'Palakkad'],
+  ['Bijapur', 'Vijayapura'],
+  ['Alwaye', 'Aluva'],
+  ['Ooty', 'Udhagamandalam'],
+  ['होशंगाबाद', 'Narmadapuram'],
+])("%s is found under today's name, %s", (former, name) => {
+  expect([searchCities(former)[0].name, findCity(former).name, findCity(name).name]).toEqual([name, name, name]);
+});
+
+test("a route names each town as the list of cities does, so that the town's translations are found", () => {
+  const towns = positions
+    .trim()
+    .split('\n')
+    .map((row) => row.split('|'));
+  const listed = new Set(searchCities('', Infinity).map(({ name, state }) => `${name}, ${state}`));
+  expect(towns.filter(([name, code]) => !listed.has(`${name}, ${findState(code).name}`))).toEqual([]);
 });

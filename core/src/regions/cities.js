@@ -1,5 +1,5 @@
 // Name | its state's first plate code | other names, the largest place first.
-// Places are from GeoNames (geonames.org, CC BY 4.0). Former names are model-compiled.
+// Places are from GeoNames (geonames.org, CC BY 4.0). Later names, spellings and former names are model-compiled.
 export default `
 Mumbai|MH|Bombay
 Delhi|DL
@@ -18,7 +18,7 @@ Nagpur|MH
 Coimbatore|TN|Kovai
 Indore|MP
 Vadodara|GJ|Baroda
-Kallakurichi|TN
+Kallakurichi|TN|Kallakkurichchi
 Patna|BR
 Bhopal|MP
 Ludhiana|PB
@@ -28,22 +28,22 @@ Agra|UP
 Rajkot|GJ
 Najafgarh|DL
 Jamshedpur|JH
-Nashik|MH
+Nashik|MH|Nasik
 Pimpri|MH
 Kalyan|MH
 Thane|MH
 Meerut|UP
-Nowrangapur|OD
+Nabarangpur|OD|Nowrangapur
 Faridabad|HR
 Ghaziabad|UP
 Dhanbad|JH
 Dombivli|MH
-Varanasi|UP|Benares
+Varanasi|UP|Benares|Banaras
 Ranchi|JH
 Amritsar|PB
 Prayagraj|UP|Allahabad
 Visakhapatnam|AP|Vizag
-Teni|TN|Theni
+Theni|TN|Teni
 Jabalpur|MP
 Howrah|WB|Haora
 Tiruchirappalli|TN|Trichy
@@ -51,7 +51,7 @@ Chhatrapati Sambhajinagar|MH|Aurangabad
 Shivaji Nagar|MH
 Solapur|MH
 Srinagar|JK
-Tiruppur|TN
+Tiruppur|TN|Tirupur
 Chandigarh|CH
 Jodhpur|RJ
 Salem|TN
@@ -75,7 +75,7 @@ Raipur|CG
 Gorakhpur|UP
 Puducherry|PY|Pondicherry
 Bhilai|CG
-Borivli|MH
+Borivali|MH|Borivli
 Bhavnagar|GJ
 Kochi|KL|Cochin
 Amravati|MH
@@ -86,7 +86,7 @@ Bokaro|JH
 Warangal|TG
 Nanded|MH
 Kozhikode|KL|Calicut
-Raurkela|OD
+Rourkela|OD|Raurkela
 Guntur|AP
 Dehradun|UK
 Erode|TN
@@ -107,16 +107,16 @@ Bhatpara|WB
 Jammu|JK
 Kurnool|AP
 Ujjain|MP
-Ramgundam|TG
+Ramagundam|TG|Ramgundam
 Maheshtala|WB
 Shyamnagar|WB
 Malegaon|MH
-Davangere|KA
+Davanagere|KA|Davangere
 Jalgaon|MH
 Akola|MH
 Belagavi|KA|Belgaum
 Rajpur Sonarpur|WB
-Gaya|BR
+Gaya Ji|BR|Gaya
 Udaipur|RJ
 Korba|CG
 Mangaluru|KA|Mangalore
@@ -124,37 +124,37 @@ Jhansi|UP
 Thoothukudi|TN|Tuticorin
 Nellore|AP
 Panihati|WB
-Rajahmundry|AP
+Rajamahendravaram|AP|Rajahmundry
 Ahilyanagar|MH|Ahmednagar
-Kollam|KL
-Dhulia|MH
+Kollam|KL|Quilon
+Dhule|MH|Dhulia
 Bhagalpur|BR
 Punasa|MP
 Muzaffarnagar|UP
 Latur|MH
-Kukatpalli|TG
+Kukatpally|TG|Kukatpalli
 Ambattur|TN
 Ballari|KA|Bellary
 Muzaffarpur|BR
 Kamarhati|WB
 Mathura|UP
 Patiala|PB
-Chanda|MH
+Chandrapur|MH|Chanda
 Bhilwara|RJ
-Brahmapur|OD
+Brahmapur|OD|Berhampur
 Shahjahanpur|UP|Shahjanpur
 Shivamogga|KA|Shimoga
 New Delhi|DL
 Rohtak|HR
-Thrissur|KL
+Thrissur|KL|Trichur
 Tumakuru|KA|Tumkur
 Firozabad|UP
 Nizamabad|TG
 Kulti|WB
-Barddhaman|WB
+Bardhaman|WB|Barddhaman|Burdwan
 Barasat|WB
 Mulugu|TG
-Bali|WB
+Bally|WB|Bali
 Hisar|HR
 Rampur|UP
 Greater Noida|UP
@@ -162,13 +162,13 @@ Noida|UP
 Kakinada|AP
 Panipat|HR
 Dindigul|TN
-Tanjore|TN|Thanjavur
+Thanjavur|TN|Tanjore
 Parbhani|MH
 Darbhanga|BR
 Alwar|RJ
 Bilaspur|CG
 Ichalkaranji|MH
-Bijapur|KA
+Vijayapura|KA|Bijapur
 Aizawl|MZ
 Ranipet|TN
 Jalna|MH
@@ -188,20 +188,19 @@ Sagar|MP|Saugor
 Mau|UP
 Bihar Sharif|BR
 Hapur|UP
-Bathinda|PB
+Bathinda|PB|Bhatinda
 Farrukhabad|UP
-Alappuzha|KL
-Anantapur|AP
+Alappuzha|KL|Alleppey
+Ananthapuramu|AP|Anantapur
 Ratlam|MP
-Ramagundam|TG
 Sivakasi|TN
 Karur|TN
-Ooty|TN
-Ganganagar|RJ
+Udhagamandalam|TN|Ooty
+Sri Ganganagar|RJ|Ganganagar
 Hosur|TN
 Bharatpur|RJ
 Karimnagar|TG
-Shrirampur|WB
+Serampore|WB|Shrirampur
 Raichur|KA
 Quthbullapur|TG
 Karnal|HR
@@ -212,7 +211,7 @@ Gosaba|WB
 Kanchipuram|TN
 Mirzapur|UP
 Kharagpur|WB
-Amarnath|MH
+Ambarnath|MH|Amarnath
 Pali|RJ
 Yamunanagar|HR
 Rewa|MP
@@ -229,7 +228,7 @@ Panchkula|HR
 Sikar|RJ
 Bulandshahr|UP
 Purnia|BR
-Hospet|KA
+Hosapete|KA|Hospet
 Gurugram|HR|Gurgaon
 Sambhal|UP
 Gandhinagar|GJ
@@ -245,11 +244,11 @@ Singrauli|MP
 Phusro|JH
 Junagadh|GJ
 Sujangarh|RJ
-Ellore|AP
-Bhusaval|MH
+Eluru|AP|Ellore
+Bhusawal|MH|Bhusaval
 Khandwa|MP
 Bahraich|UP|Bahraigh
-Karaikkudi|TN
+Karaikudi|TN|Karaikkudi
 Sirsa|HR
 Chandannagar|WB
 Baharampur|WB
@@ -258,7 +257,7 @@ Surendranagar|GJ
 Vizianagaram|AP
 Neyveli|TN
 Proddatur|AP
-Hugli|WB
+Hooghly|WB|Hugli
 Amroha|UP
 Tambaram|TN
 Pathankot|PB
@@ -272,7 +271,7 @@ Puri|OD
 Haldia|WB
 Khammam|TG
 Raiganj|WB
-Ingraj Bazar|WB
+English Bazar|WB|Ingraj Bazar|Malda
 Jaunpur|UP
 Kumbakonam|TN
 Fatehpur|UP
@@ -309,12 +308,12 @@ Silchar|AS
 Banda|UP
 Morena|MP
 Tonk|RJ
-Raj-Nandgaon|CG
-Serilingampalle|TG
+Rajnandgaon|CG
+Serilingampally|TG|Serilingampalle
 Virar|MH
 Malkajgiri|TG
 Shantipur|WB
-Barakpur|WB
+Barrackpore|WB|Barakpur
 Ambala|HR
 Krishnanagar|WB
 Saharsa|BR
@@ -332,7 +331,7 @@ Thanesar|HR
 Tiruvannamalai|TN
 Anand|GJ
 Kanchrapara|WB
-Mahbubnagar|TG
+Mahabubnagar|TG|Mahbubnagar
 Dimapur|NL
 Robertsonpet|KA
 Chhindwara|MP
@@ -343,7 +342,7 @@ Gonda|UP|Gonda City
 Bhuj|GJ
 Hindupur|AP
 Shillong|ML
-Palghat|KL
+Palakkad|KL|Palghat
 Godhra|GJ
 Kishangarh|RJ
 Raniganj|WB
@@ -359,28 +358,28 @@ Yavatmal|MH
 Halisahar|WB
 Panvel|MH
 Titagarh|WB
-Cuddapah|AP
+Kadapa|AP|Cuddapah
 Bettiah|BR
 Hathras|UP
 Lalitpur|UP
 Kolar|KA
 Mandsaur|MP
 Gondia|MH
-Rajapalaiyam|TN
-Darjiling|WB
-Mohali|PB
+Rajapalayam|TN|Rajapalaiyam
+Darjeeling|WB|Darjiling
+Mohali|PB|SAS Nagar
 Palanpur|GJ
-Dam Dam|WB
+Dum Dum|WB|Dam Dam
 Hardoi|UP
-Puruliya|WB
+Purulia|WB|Puruliya
 Dibrugarh|AS
 Palwal|HR
 Nalgonda|TG
 Bhadreswar|WB
 Vejalpur|GJ
-Chikmagalur|KA
+Chikkamagaluru|KA|Chikmagalur
 Raigarh|CG
-Guntakal Junction|AP
+Guntakal|AP|Guntakal Junction
 Gangapur|RJ
 Deoli|DL
 Siwan|BR
@@ -399,9 +398,9 @@ Yelahanka|KA
 Gudivada|AP
 Baidyabati|WB
 Basti|UP
-Balasore|OD
+Balasore|OD|Baleshwar
 Dharmavaram|AP
-Maler Kotla|PB
+Malerkotla|PB
 Wardha|MH
 Jhunjhunu|RJ|Jhunjhunun
 Satara|MH
@@ -411,23 +410,23 @@ Chas|JH
 Pudukkottai|TN
 Rewari|HR
 Sri Vijaya Puram|AN|Port Blair
-Suriapet|TG
+Suryapet|TG|Suriapet
 Bangaon|WB
 Chhatarpur|MP
 Ashoknagar Kalyangarh|WB
 Achalpur|MH
-Navadwip|WB
-Barsi|MH
+Nabadwip|WB|Navadwip
+Barshi|MH|Barsi
 Sultanpur|UP
 Ambur|TN
-Hoshangabad|MP
+Narmadapuram|MP|Hoshangabad
 Sawai Madhopur|RJ
 Madanapalle|AP
-Bansbaria|WB
-Tadepallegudem|AP
+Bansberia|WB|Bansbaria
+Tadepalligudem|AP|Tadepallegudem
 Jalpaiguri|WB
-Chittaurgarh|RJ
-Gangawati|KA
+Chittorgarh|RJ|Chittaurgarh
+Gangavathi|KA|Gangawati
 Khurja|UP
 Ponnani|KL
 Barnala|PB
@@ -441,14 +440,14 @@ Kashipur|UK
 Ghazipur|UP
 Begusarai|BR
 Amaravati|AP
-Dhaulpur|RJ
+Dholpur|RJ|Dhaulpur
 Mormugao|GA
-Ferozepore|PB
+Ferozepur|PB|Ferozepore|Firozpur
 Gondal|GJ
 Malappuram|KL
 Seoni|MP
 Jagadhri|HR
-Mirialguda|TG
+Miryalaguda|TG|Mirialguda
 Udgir|MH
 Chirmiri|CG
 Jamalpur|BR
@@ -461,21 +460,21 @@ Amreli|GJ
 Shikohabad|UP
 Kasganj|UP
 Sehore|MP
-Ranibennur|KA
+Ranebennur|KA|Ranibennur
 Jagtial|TG
-Bhadrakh|OD
+Bhadrak|OD|Bhadrakh
 Bundi|RJ
-Mughal Sarai|UP
+Pandit Deen Dayal Upadhyaya Nagar|UP|Mughal Sarai
 Shamli|UP
 Hinganghat|MH
-Villupuram|TN
+Viluppuram|TN|Villupuram
 Amalner|MH
 Bagalkot|KA
-Tellicherry|KL
+Thalassery|KL|Tellicherry
 Narasaraopet|AP
 Nagaur|RJ
 Nawada|BR
-Jahanabad|BR
+Jehanabad|BR|Jahanabad
 Chalisgaon|MH
 Buxar|BR
 Aurangabad|BR
@@ -487,18 +486,18 @@ Parli Vaijnath|MH
 Kishanganj|BR
 Mainpuri|UP
 Khamgaon|MH
-Negapatam|TN|Nagapattinam
-Chilakalurupet|AP
+Nagapattinam|TN|Negapatam
+Chilakaluripet|AP|Chilakalurupet
 Gudiyatham|TN
 Makrana|RJ
 Banswara|RJ
 Baraut|UP
-Closepet|KA
+Ramanagara|KA|Closepet
 Kalyani|WB
-Tadpatri|AP
+Tadipatri|AP|Tadpatri
 Kapurthala|PB
-Disa|GJ
-Ballalpur|MH
+Deesa|GJ|Disa
+Ballarpur|MH|Ballalpur
 Kohima|NL
 Betul|MP
 Balangir|OD
@@ -508,7 +507,7 @@ Kovilpatti|TN
 Vaniyambadi|TN
 Bhandara|MH
 Roha|MH
-Muktsar|PB
+Sri Muktsar Sahib|PB|Muktsar
 Lakhisarai|BR|Luckeesarai
 Barmer|RJ
 Muradnagar|UP
@@ -529,19 +528,19 @@ Chirala|AP
 Jharia|JH
 Akot|MH
 Rajpura|PB
-Madgaon|GA
-Sardarshahr|RJ
+Margao|GA|Madgaon
+Sardarshahar|RJ|Sardarshahr
 Mayiladuthurai|TN
 Kamthi|MH
-Paradip Garh|OD
-Paramagudi|TN
+Paradip|OD|Paradip Garh
+Paramakudi|TN|Paramagudi
 Dharashiv|MH|Osmanabad
 Aruppukkottai|TN
-Baruni|BR
+Barauni|BR|Baruni
 Bijnor|UP
-Anakapalle|AP
+Anakapalli|AP|Anakapalle
 Najibabad|UP
-Dohad|GJ
+Dahod|GJ|Dohad
 Ramgarh|JH
 Kavali|AP
 Fatehpur|RJ
@@ -553,7 +552,7 @@ Dhoraji|GJ
 Rayachoti|AP
 Khambhat|GJ
 Nirmal|TG
-Emmiganur|AP
+Yemmiganur|AP|Emmiganur
 Jeypore|OD
 Kotkapura|PB
 Udhampur|JK
@@ -564,30 +563,30 @@ Anantnag|JK
 Karaikal|PY
 Jharsuguda|OD
 Brajarajnagar|OD
-Kottagudem|TG
+Kothagudem|TG|Kottagudem
 Nawabganj|UP
 Arakkonam|TN
-Koch Bihar|WB
+Cooch Behar|WB|Koch Bihar
 Doddaballapura|KA
 Bhadohi|UP
-Katoya|WB
+Katwa|WB|Katoya
 Jamui|BR
 Harihar|KA
-Mancheral|TG
+Mancherial|TG|Mancheral
 Kadayanallur|TN
-Daltonganj|JH
+Medininagar|JH|Daltonganj
 Faridkot|PB
 Balrampur|UP
-Baramula|JK
+Baramulla|JK|Baramula
 Dhulian|WB
 Mawana|UP
 Budge Budge|WB
-Kundla|GJ
+Savarkundla|GJ|Kundla
 Manmad|MH
 Kannauj|UP
-Malaut|PB
+Malout|PB|Malaut
 Nagina|UP
-Badagara|KL
+Vadakara|KL|Badagara
 Jagdalpur|CG
 Jhumri Telaiya|JH
 Konnagar|WB
@@ -596,7 +595,7 @@ Hingoli|MH
 Bodinayakkanur|TN
 Khadki|MH
 Dhrangadhra|GJ
-Paloncha|TG
+Palvancha|TG|Paloncha|Palwancha
 Gudur|AP
 Ankleshwar|GJ
 Tikamgarh|MP
@@ -607,12 +606,11 @@ Bela|UP
 Bodhan|TG
 Rabkavi|KA
 Karauli|RJ
-Savarkundla|GJ
 Shahabad|UP
 Chandpur|UP
 Gokak|KA
 Sikandarabad|UP
-Virudunagar|TN|Virudhunagar
+Virudhunagar|TN|Virudunagar
 Dausa|RJ
 Valsad|GJ
 Ambikapur|CG
@@ -622,9 +620,9 @@ Chintamani|KA
 Faridpur|UP
 Pusad|MH
 Madhubani|BR
-Sirsilla|TG
+Sircilla|TG|Sirsilla
 Vapi|GJ
-Kamareddi|TG
+Kamareddy|TG|Kamareddi
 Bolpur|WB
 Ranaghat|WB
 Fazilka|PB
@@ -633,32 +631,31 @@ Dadri|UP
 Auraiya|UP
 Bapatla|AP
 Payyannur|KL
-Talipparamba|KL
+Taliparamba|KL|Talipparamba
 Tindivanam|TN
 Shirpur|MH
 Basoda|MP
 Jorhat|AS
-Sindhnur|KA
+Sindhanur|KA|Sindhnur
 Bargarh|OD
 Washim|MH
 Visnagar|GJ
-Palwancha|TG
 Keshod|GJ
-Kannangad|KL
+Kanhangad|KL|Kannangad
 Bisalpur|UP
 Tanuku|AP
 Attili|AP
 Balotra|RJ
 Pithampur|MP
 Munnar|KL
-Chamrajnagar|KA
+Chamarajanagar|KA|Chamrajnagar
 Pattukkottai|TN
 Jaisalmer|RJ
 Araria|BR
-Harda Khas|MP
+Harda|MP|Harda Khas
 Sangamner|MH
 Jaora|MP
-Buldana|MH
+Buldhana|MH|Buldana
 Mettupalayam|TN
 Anjar|GJ
 Bellampalli|TG
@@ -678,25 +675,25 @@ Basavakalyan|KA
 Chengalpattu|TN
 Chopda|MH
 Panaji|GA|Panjim
-Thenkasi|TN|Tenkasi
+Tenkasi|TN|Thenkasi
 Yadgir|KA
 Gangarampur|WB
 Ramanathapuram|TN
 Jagraon|PB
-Alipur Duar|WB
+Alipurduar|WB
 Kopargaon|MH
 Bongaigaon|AS
 Malkapur|MH
 Karanja|MH
 Khatauli|UP
 Ashoknagar|MP
-Siuri|WB
+Suri|WB|Siuri
 Nabha|PB
 Siddipet|TG
 Bhawanipatna|OD
 Khopoli|MH
 Karwar|KA
-Kayankulam|KL
+Kayamkulam|KL|Kayankulam
 Chinnachowk|AP
 Bishnupur|WB
 Markapur|AP
@@ -711,20 +708,20 @@ Tandur|TG
 Kalamassery|KL
 Suratgarh|RJ
 Mannargudi|TN
-Sopur|JK
+Sopore|JK|Sopur
 Arni|TN
-Kannur|KL
-Dhuburi|AS
+Kannur|KL|Cannanore
+Dhubri|AS|Dhuburi
 Puliyangudi|TN
 Sheopur|MP
 Renukut|UP
 Dhenkanal|OD
 Dabwali|HR
-Sibsagar|AS
+Sivasagar|AS|Sibsagar
 Rath|UP
 Jamkhandi|KA
 Sirsi|KA
-Vriddhachalam|TN
+Virudhachalam|TN|Vriddhachalam
 Vinukonda|AP
 Tiptur|KA
 Sahaswan|UP
@@ -733,25 +730,25 @@ Sirhind|PB
 Dabra|MP
 Cumbum|TN
 Arambagh|WB
-Himatnagar|GJ
+Himmatnagar|GJ|Himatnagar
 Ladnun|RJ
 Nipani|MH
 Borsad|GJ
-Koratla|TG
+Korutla|TG|Koratla
 Kiratpur|UP
 Vrindavan|UP
 Haveri|KA
 Supaul|BR
 Giridih|JH
 Bangaon|BR
-Rayadrug|AP
+Rayadurg|AP|Rayadrug
 North Lakhimpur|AS
 Tohana|HR
 Gangoh|UP
 Mangalagiri|AP
 Narasapur|AP
-Sangareddi|TG
-Kodar|TG
+Sangareddy|TG|Sangareddi
+Kodad|TG|Kodar
 Ullal|KA
 Mangrol|GJ
 Gola Gokarannath|UP
@@ -761,15 +758,15 @@ Thiruvarur|TN
 Attur|TN
 Chidambaram|TN
 Tarn Taran|PB
-Udumalaippettai|TN
-Lonavla|MH
+Udumalaipettai|TN|Udumalaippettai
+Lonavala|MH|Lonavla
 Shahada|MH
 Nawalgarh|RJ
 Nedumangad|KL
 Nimbahera|RJ
 Kadi|GJ
 Sira|KA
-Chik Ballapur|KA
+Chikkaballapur|KA|Chik Ballapur
 Bardoli|GJ
 Jhargram|WB
 Samastipur|BR
@@ -780,20 +777,19 @@ Sherkot|UP
 Katras|JH
 Palakollu|AP
 Wani|MH
-Naksalbari|WB
-Tiruvalla|KL
-Ponnuru|AP
+Naxalbari|WB|Naksalbari
+Thiruvalla|KL|Tiruvalla
+Ponnur|AP|Ponnuru
 Diphu|AS
 Sitamarhi|BR
 Chhibramau|UP
 Tilhar|UP
 Ilkal|KA
-Bada Barabil|OD
+Barbil|OD|Bada Barabil
 Mettur|TN
 Kuchaman|RJ
 Panruti|TN
 Una|GJ
-Ponnur|AP
 Kollegal|KA
 Shegaon|MH
 Upleta|GJ
@@ -803,7 +799,7 @@ Dabhoi|GJ
 Bari|RJ
 Obra|UP
 Gohana|HR
-Jatani|OD
+Jatni|OD|Jatani
 Namakkal|TN
 Gadwal|TG
 Palitana|GJ
@@ -814,11 +810,11 @@ Islampur|WB
 Karad|MH
 Kottayam|KL
 Jalaun|UP
-Karimganj|AS
-Mokameh|BR
+Sribhumi|AS|Karimganj
+Mokama|BR|Mokameh
 Etawa|MP
-Wanparti|TG
-Samalkot|AP
+Wanaparthy|TG|Wanparti
+Samarlakota|AP|Samalkot
 Anjangaon|MH
 Dholka|GJ
 Tirur|KL
@@ -826,7 +822,7 @@ Kandi|WB
 Ghatal|WB
 Unjha|GJ
 Sendhwa|MP
-Tiruttangal|TN
+Thiruthangal|TN|Tiruttangal
 Siddhapur|GJ
 Dhuri|PB
 Sidhi|MP
@@ -839,8 +835,8 @@ Gaddi Annaram|TG
 Sattenapalle|AP
 Hiriyur|KA
 Challakere|KA
-Rampur Hat|WB
-Masaurhi Buzurg|BR
+Rampurhat|WB
+Masaurhi|BR|Masaurhi Buzurg
 Nuzvid|AP
 Shajapur|MP
 Puttur|KA
@@ -862,13 +858,12 @@ Pithapuram|AP
 Amalapuram|AP
 Tuni|AP
 Sihor|GJ
-Diglur|MH
-Barbil|OD
+Deglur|MH|Diglur
 Biswan|UP
 Kosi|UP
-Ropar|PB
+Rupnagar|PB|Ropar
 Dandeli|KA
-Parvatipuram|AP
+Parvathipuram|AP|Parvatipuram
 Arcot|TN
 Jhalawar|RJ
 Petlad|GJ
@@ -876,21 +871,21 @@ Umred|MH
 Bhatapara|CG
 Kaliyaganj|WB
 Nasirabad|RJ
-Idappadi|TN
-Gohadi|MP
+Edappadi|TN|Idappadi
+Gohad|MP|Gohadi
 Khagaul|BR
 Chiplun|MH
-Changanacheri|KL
+Changanassery|KL|Changanacheri
 Ramnagar|UK
 Sillod|MH
 Macherla|AP
 Tundla|UP
-Mannarakkat|KL
+Mannarkkad|KL|Mannarakkat
 Ottappalam|KL
 Goalpara|AS
-Kankanhalli|KA
+Kanakapura|KA|Kankanhalli
 Madhupur|JH
-Madhipura|BR
+Madhepura|BR|Madhipura
 Charkhi Dadri|HR
 Dumraon|BR
 Mahasamund|CG
@@ -898,25 +893,25 @@ Gajraula|UP
 Abu Road|RJ
 Nanjangud|KA
 Salur|AP
-Bhongir|TG
+Bhuvanagiri|TG|Bhongir
 Aonla|UP
 Khagaria|BR
 Dhampur|UP
 Sardhana|UP
 Didwana|RJ
-Jalor|RJ
+Jalore|RJ|Jalor
 Rajgarh|RJ
 Barh|BR
 Baduria|WB
 Shorapur|KA
 Jugsalai|JH
-Kizhake Chalakudi|KL
+Chalakudy|KL|Kizhake Chalakudi
 Sidlaghatta|KA
 Dahanu|MH
 Rasipuram|TN
 Punganuru|AP
 Mandapeta|AP
-Poonamalle|TN
+Poonamallee|TN|Poonamalle
 Barpeta|AS
 Tamluk|WB
 Bhabhua|BR
@@ -939,7 +934,7 @@ Hunsur|KA
 Pithoragarh|UK
 Jangaon|TG
 Atrauli|UP
-Narsimhapur|MP
+Narsinghpur|MP|Narsimhapur
 Mulbagal|KA
 Mudhol|KA
 Gudalur|TN
@@ -949,7 +944,7 @@ Alangad|KL
 Punalur|KL
 Padrauna|UP
 Gumia|JH
-Bail-Hongal|KA
+Bailhongal|KA
 Shujalpur|MP
 Jaisingpur|MH
 Chatra|JH
@@ -961,8 +956,8 @@ Yeola|MH
 Sheikhpura|BR
 Gulaothi|UP
 Seohara|UP
-Zahirabad|TG
-Karsiyang|WB
+Zaheerabad|TG|Zahirabad
+Kurseong|WB|Karsiyang
 Manglaur|UK
 Gangakher|MH
 Nohar|RJ
@@ -970,20 +965,19 @@ Ganj Dundwara|UP
 Nanpara|UP
 Atarra|UP
 Teghra|BR
-Bhaisa|TG
+Bhainsa|TG|Bhaisa
 Dondaicha|MH
-Vite|MH
+Vita|MH|Vite
 Peddapuram|AP
 Mahmudabad|UP
 Pakur|JH
-Cherthala|KL
+Cherthala|KL|Shertallai
 Nayudupet|AP
 Halol|GJ
 Kharar|PB
 Bhadrachalam|TG
 Rampura|PB
 Mattanur|KL
-Shertallai|KL
 Sironj|MP
 Daund|MH
 Parlakimidi|AP
@@ -999,7 +993,7 @@ Harpanahalli|KA
 Itanagar|AR
 Gumla|JH
 Ozar|MH
-Bhimunipatnam|AP
+Bheemunipatnam|AP|Bhimunipatnam
 Kapadvanj|GJ
 Thoubal|MN
 Morar|MP
@@ -1016,7 +1010,7 @@ Jhajjar|HR
 Varangaon|MH
 Jammalamadugu|AP
 Jasdan|GJ
-Kendraparha|OD
+Kendrapara|OD|Kendraparha
 Gobardanga|WB
 Yellandu|TG
 Merta|RJ
@@ -1026,14 +1020,14 @@ Godda|JH
 Kotputli|RJ
 Pandhurna|MP
 Ramnagar|BR
-Dig|RJ
+Deeg|RJ|Dig
 Kandhla|UP
 Vikarabad|TG
 Varkala|KL
 Saint Thomas Mount|TN
 Sainthia|WB
 Tumsar|MH
-Peranampattu|TN
+Pernambut|TN|Peranampattu
 Barhiya|BR
 Kalimpong|WB
 Ramachandrapuram|AP
@@ -1042,26 +1036,26 @@ Selu|MH
 Bhinmal|RJ
 Bangarapet|KA
 Sivaganga|TN
-Tirupparangunram|TN
+Thiruparankundram|TN|Tirupparangunram
 Shoranur|KL
 Bikramganj|BR
 Sojat|RJ
-Khurda|OD
+Khordha|OD|Khurda
 Jaspur|UK
 Than|GJ
 Jintur|MH
 Khekra|UP
 Balapur|MH
 Dinhata|WB
-Naini Tal|UK
+Nainital|UK
 Kyathampalle|TG
 Sikandra Rao|UP
-Palmaner|AP
+Palamaner|AP|Palmaner
 Jajpur|OD
 Canning|WB
 Khairabad|UP
 Kannad|MH
-Athni|KA
+Athani|KA|Athni
 Biaora|MP
 Katol|MH
 Arvi|MH
@@ -1072,14 +1066,14 @@ Limbdi|GJ
 Bilara|RJ
 Sundargarh|OD
 Manvi|KA
-Fatwa|BR
+Fatuha|BR|Fatwa
 Jambusar|GJ
 Devakottai|TN
 Digras|MH
 Warora|MH
-Homnabad|KA
+Humnabad|KA|Homnabad
 Gadarwara|MP
-Chidawa|RJ
+Chirawa|RJ|Chidawa
 Champa|CG
 Naugachhia|BR
 Hoskote|KA
@@ -1092,26 +1086,25 @@ Mehkar|MH
 Hilsa|BR
 Bharthana|UP
 Raisen|MP
-Jalarpet|TN
+Jolarpettai|TN|Jalarpet
 Burla|OD
-Dahegam|GJ
+Dehgam|GJ|Dahegam
 Garhwa|JH
 Chakradharpur|JH
 Ambah|MP
-Kallakkurichchi|TN
 Ghatampur|UP
 Akividu|AP
 Kovvur|AP
 Solan|HP
-Murtajapur|MH
+Murtizapur|MH|Murtajapur
 Ahmadpur|MH
 Gursahaiganj|UP
 Periyakulam|TN
-Mapuca|GA
+Mapusa|GA|Mapuca
 Taki|WB
 Saundatti|KA
 Vaijapur|MH
-Ghatsila|JH
+Ghatshila|JH|Ghatsila
 Hasimara|WB
 Sathupalli|TG
 Puranpur|UP
@@ -1133,7 +1126,7 @@ Parasia|MP
 Nathdwara|RJ
 Shahabad|HR
 Giddarbaha|PB
-Akalkot|MH
+Akkalkot|MH|Akalkot
 Aroor|KL
 Chinnamanur|TN
 Ghosi|UP
@@ -1168,7 +1161,7 @@ Bhawani Mandi|MP
 Chetwayi|KL
 Vetapalem|AP
 Shahbazpur|BR
-Mahbubabad|TG
+Mahabubabad|TG|Mahbubabad
 Maihar|MP
 Dibai|UP
 Robertsganj|UP
@@ -1183,8 +1176,8 @@ Channarayapatna|KA
 Ellenabad|HR
 Pathri|MH
 Bhadra|RJ
-Bantval|KA
-Kotamangalam|KL
+Bantwal|KA|Bantval
+Kothamangalam|KL|Kotamangalam
 Leh|LA
 Bairagnia|BR
 Bangarmau|UP
@@ -1225,18 +1218,18 @@ Daryapur|MH
 Ramganj Mandi|RJ
 Gariadhar|GJ
 Kakrala|UP
-Arantangi|TN
+Aranthangi|TN|Arantangi
 Samalkha|HR
 Kovur|AP
 Tuljapur|MH
-Morsi|MH
+Morshi|MH|Morsi
 Babina|UP
 Dongargarh|CG
 Ashta|MH
 Igatpuri|MH
 Radhanpur|GJ
 Budhana|UP
-Lunavada|GJ
+Lunawada|GJ|Lunavada
 Betamcherla|AP
 Rajpipla|GJ
 Barpeta Road|AS
@@ -1245,16 +1238,16 @@ Umarkhed|MH
 Waris Aliganj|BR
 Pulgaon|MH
 Kawardha|CG
-Buddh Gaya|BR
+Bodh Gaya|BR|Buddh Gaya
 Lakshmeshwar|KA
 Atmakur|AP
-Seram|KA
+Sedam|KA|Seram
 Niwai|RJ
 Dubrajpur|WB
 Jalalabad|UP
 Sanand|GJ
 Kodaikanal|TN
-Chikodi|KA
+Chikkodi|KA|Chikodi
 Tasgaon|MH
 Kodinar|GJ
 Kichha|UK
@@ -1271,8 +1264,8 @@ Bakhtiyarpur|BR
 Agar|MP
 Nilanga|MH
 Satana|MH
-Patamundai|OD
-Angamali|KL
+Pattamundai|OD|Patamundai
+Angamaly|KL|Angamali
 Golaghat|AS
 Manipal|KA
 Tadepalle|AP
@@ -1298,7 +1291,7 @@ Ichchapuram|AP
 Bahjoi|UP
 Tuensang|NL
 Dharangaon|MH
-Pulivendla|AP
+Pulivendula|AP|Pulivendla
 Peddapalli|TG
 Madikeri|KA
 Kopaganj|UP
@@ -1326,7 +1319,7 @@ Chaksu|RJ
 Porur|TN
 Bhadasar|RJ
 Wai|MH
-Jagatsinghapur|OD
+Jagatsinghpur|OD|Jagatsinghapur
 Bagasra|GJ
 Kadur|KA
 Dharmanagar|TR
@@ -1353,18 +1346,18 @@ Nakodar|PB
 Karamsad|GJ
 Manali|TN
 Dharmabad|MH
-Vedaraniyam|TN
-Jayamkondacholapuram|TN
+Vedaranyam|TN|Vedaraniyam
+Jayankondam|TN|Jayamkondacholapuram
 Kalka|HP
 Umarga|MH
-Pinjaur|HR
+Pinjore|HR|Pinjaur
 Bisauli|UP
-Turaiyur|TN
-Pavugada|KA
+Thuraiyur|TN|Turaiyur
+Pavagada|KA|Pavugada
 Ambasamudram|TN
 Zamania|UP
 Shirdi|MH
-Bandipura|JK
+Bandipora|JK|Bandipura
 Kokrajhar|AS
 Palladam|TN
 Muddebihal|KA
@@ -1398,12 +1391,12 @@ Karamadai|TN
 Ramapuram|AP
 Nawanshahr|PB
 Mankachar|ML
-Razampeta|AP
+Rajampet|AP|Razampeta
 Sabalgarh|MP
 Hailakandi|AS
 Jagdispur|BR
 Jagdishpur|UP
-Sirur|MH
+Shirur|MH|Sirur
 Rawatsar|RJ
 Shamsabad|UP
 Partur|MH
@@ -1421,7 +1414,7 @@ Gangtok|SK
 Malur|KA
 Usilampatti|TN
 Un|GJ
-Mudbidri|KA
+Moodbidri|KA|Mudbidri
 Rajakhera|RJ
 Manwat|MH
 Wadi|KA
@@ -1438,7 +1431,7 @@ Remuna|OD
 Sri Madhopur|RJ
 Walajapet|TN
 Pedana|AP
-Ferokh|KL
+Feroke|KL|Ferokh
 Salaya|GJ
 Musiri|TN
 Khair|UP
@@ -1454,8 +1447,8 @@ Narsinghgarh|MP
 Talaja|GJ
 Dharmadam|KL
 Bhongaon|UP
-Tiruchchendur|TN
-Sasvad|MH
+Tiruchendur|TN|Tiruchchendur
+Saswad|MH|Sasvad
 Ambad|MH
 Ramgarh|RJ
 Jalalabad|PB
@@ -1467,18 +1460,18 @@ Umaria|MP
 Devarkonda|TG
 Dhamnod|MP
 Bilari|UP
-Muvattupula|KL
-Adur|KL
+Muvattupuzha|KL|Muvattupula
+Adoor|KL|Adur
 Saoner|MH
 Raisinghnagar|RJ
 Miranpur Katra|UP
-Kalpatta|KL
+Kalpetta|KL|Kalpatta
 Arangaon|MH
 Kalavoor|KL
 Mansa|GJ
 Zunheboto|NL
 Mainaguri|WB
-Nagar Karnul|TG
+Nagarkurnool|TG|Nagar Karnul
 Khedbrahma|GJ
 Taranagar|RJ
 Palkonda|AP
@@ -1486,7 +1479,6 @@ Dhari|GJ
 Jewar|UP
 Kalyandurg|AP
 Dighwara|BR
-Muvattupuzha|KL
 Bachhraon|UP
 Irinjalakuda|KL
 Mangrul Pir|MH
@@ -1496,7 +1488,7 @@ Ariyalur|TN
 Ponmana|KL
 Manavadar|GJ
 Sirsaganj|UP
-Sanchor|RJ
+Sanchore|RJ|Sanchor
 Sandur|KA
 Chodavaram|AP
 Surandai|TN
@@ -1506,7 +1498,7 @@ Suar|UP
 Manoharpur|RJ
 Rajura|MH
 Kotagiri|TN
-Rusera|BR
+Rosera|BR|Rusera
 Azhiyur|KL
 Nelamangala|KA
 Soron|UP
@@ -1517,7 +1509,7 @@ Malpura|RJ
 Alangulam|TN
 Addanki|AP
 Milak|UP
-Coondapoor|KA
+Kundapura|KA|Coondapoor
 Lakheri|RJ
 Lalgola|WB
 Utraula|UP
@@ -1529,13 +1521,13 @@ Badami|KA
 Mavoor|KL
 Mavelikara|KL
 Maur|PB
-Hole Narsipur|KA
+Holenarasipura|KA|Hole Narsipur
 Dhanaura|UP
 Piravam|KL
 Mandi|HP
 Shrigonda|MH
 Pandua|WB
-Punch|JK
+Poonch|JK|Punch
 Pilani|RJ
 Giddalur|AP
 Maddur|KA
@@ -1549,14 +1541,14 @@ Dasna|UP
 Adirampattinam|TN
 Talikota|KA
 Maner|BR
-Birmitrapur|OD
+Biramitrapur|OD|Birmitrapur
 Erraguntla|AP
 Bamor Kalan|MP
 Kalakkadu|TN
-Razam|AP
+Rajam|AP|Razam
 Kareli|MP
 Jalgaon Jamod|MH
-Rajaori|JK
+Rajouri|JK|Rajaori
 Jaswantnagar|UP
 Afzalgarh|UP
 Byadgi|KA
@@ -1585,16 +1577,16 @@ Kundarkhi|UP
 Gundlupet|KA
 Bilgram|UP
 Bidhuna|UP
-Perumpavur|KL
+Perumbavoor|KL|Perumpavur
 Berasia|MP
 Gobindpur|JH
-Kotdwara|UK
+Kotdwar|UK|Kotdwara
 Bhawanipur|BR
 Kasba|BR
 Naharlagun|AR
 Samba|JK
 Vepagunta|AP
-Kulittalai|TN
+Kulithalai|TN|Kulittalai
 Banmankhi|BR
 Sheoganj|RJ
 Indapur|MH
@@ -1609,7 +1601,6 @@ Aliganj|UP
 Raver|MH
 Panagar|MP
 Hangal|KA
-Perumbavoor|KL
 Ratia|HR
 Pauri|UK
 Shahganj|UP
@@ -1661,7 +1652,7 @@ Mahendragarh|HR
 Jais|UP
 Pawayan|UP
 Chhabra|RJ
-Khajuraho Group of Monuments|MP
+Khajuraho|MP|Khajuraho Group of Monuments
 Sadri|RJ
 Jandiala|PB
 Uran|MH
@@ -1684,30 +1675,30 @@ Banganapalle|AP
 Asandh|HR
 Hadagalli|KA
 Anupshahr|UP
-Lumding Railway Colony|AS
+Lumding|AS|Lumding Railway Colony
 Songadh|GJ
 Kithor|UP
 Machhlishahr|UP
 Baloda Bazar|CG
-Devanhalli|KA
+Devanahalli|KA|Devanhalli
 Gursarai|UP
 Ringas|RJ
 Arumuganeri|TN
 Vayalar|KL
 Ahraura|UP
 Rampachodavaram|AP
-Malakanagiri|OD
+Malkangiri|OD|Malakanagiri
 Kanigiri|AP
 Chengannur|KL
 Chandauli|UP
 Dakor|GJ
 Paramathi Velur|TN
 Sandi|UP
-Padam|LA
+Padum|LA|Padam
 Marayur|KL
 Kolasib|MZ
 Shiraguppi|MH
-Abu|RJ
+Mount Abu|RJ|Abu
 Sheohar|BR
 Kunda|UP
 Deori Khas|MP
@@ -1760,15 +1751,15 @@ Nandgaon|MH
 Kushtagi|KA
 Sikandarpur|UP
 Kumbalam|KL
-Srisailain|AP
+Srisailam|AP|Srisailain
 Barki Saria|JH
 Ayakudi|TN
 Gangapur|MH
-Aluva|KL
+Aluva|KL|Alwaye
 Rajaldesar|RJ
 Hastinapur|UP
 Pathardi|MH
-Colgong|BR
+Kahalgaon|BR|Colgong
 Chettipalaiyam|TN
 Manasa|MP
 Bhachau|GJ
@@ -1788,8 +1779,7 @@ Taramangalam|TN
 Diu|DD
 Manihari|BR
 Lalganj|UP
-Alwaye|KL
-Kharakvasla|MH
+Khadakwasla|MH|Kharakvasla
 Dhanera|GJ
 Penugonda|AP
 Mariani|AS
@@ -1797,7 +1787,7 @@ Ladwa|HR
 Nagar|RJ
 Doraha|PB
 Morinda|PB
-Duliagaon|AS
+Duliajan|AS|Duliagaon
 Panchla|WB
 Nadbai|RJ
 Jhinjhak|UP
@@ -1811,7 +1801,7 @@ Chhatapur|BR
 Basni|RJ
 Khategaon|MP
 Ramtek|MH
-Savantvadi|MH
+Sawantwadi|MH|Savantvadi
 Monoharpur|WB
 Bagha Purana|PB
 Injambakkam|TN
@@ -1839,18 +1829,18 @@ Pipri|MH
 Muluppilagadu|KL
 Kurinjippadi|TN
 Kudligi|KA
-Vemalwada|TG
+Vemulawada|TG|Vemalwada
 Saidpur|UP
 Phulpur|UP
 Kutiatodu|KL
 Balarampur|WB
 Sambhar|RJ
 Karmala|MH
-Vaikam|KL
+Vaikom|KL|Vaikam
 Raghunathpur|WB
 Amarpur|BR
-Hinjilikatu|OD
-Uttamapalaiyam|TN
+Hinjilicut|OD|Hinjilikatu
+Uthamapalayam|TN|Uttamapalaiyam
 Tarana|MP
 Pariyapuram|KL
 Mukerian|PB
@@ -1859,10 +1849,10 @@ Rania|HR
 Kalamnuri|MH
 Itimadpur|UP
 Banswada|TG
-Saiha|MZ
+Siaha|MZ|Saiha
 Cumbum|AP
 Matabhanga|WB
-Vattalkundu|TN
+Batlagundu|TN|Vattalkundu
 Mahwah|RJ
 Bissau|RJ
 Todaraisingh|RJ
@@ -1896,7 +1886,7 @@ Mayang Imphal|MN
 Adra|WB
 Someshwar|KA
 Sadalgi|KA
-Tinnanur|TN
+Thiruninravur|TN|Tinnanur
 Kailashahar|TR
 Beohari|MP
 Namagiripettai|TN
@@ -2036,7 +2026,7 @@ Dhaurahra|UP
 Khairagarh|CG
 Maksi|MP
 Afzalpur|KA
-Narayangarh|HR
+Naraingarh|HR|Narayangarh
 Mungaoli|MP
 Pulwama|JK
 Sirumugai|TN
@@ -2054,7 +2044,7 @@ Ranikhet|UK
 Kuppam|AP
 Suket|RJ
 Sangod|RJ
-Kulu|HP
+Kullu|HP|Kulu
 Deoranian|UP
 Kattanam|KL
 Marakkanam|TN
@@ -2068,11 +2058,11 @@ Aklera|RJ
 Sonari|AS
 Kapren|RJ
 Palakkodu|TN
-Chandor|MH
+Chandwad|MH|Chandor
 Patnagarh|OD
 Lawar Khas|UP
 Sriramnagar|TG
-Dharamsala|HP
+Dharamshala|HP|Dharamsala
 Pinahat|UP
 Bijawar|MP
 Jansath|UP
@@ -2087,7 +2077,7 @@ Singur|WB
 Belsand|BR
 Kuju|JH
 Kalmeshwar|MH
-Maham|HR
+Meham|HR|Maham
 Bhawanigarh|PB
 Wazirganj|UP
 Shahpur|MP
@@ -2108,7 +2098,7 @@ Bali|RJ
 Ghatkesar|TG
 Banga|PB
 Chhaprauli|UP
-Kodarma|JH
+Koderma|JH|Kodarma
 Konnur|KA
 Irugur|TN
 Balachor|PB
@@ -2116,7 +2106,7 @@ Surianwan|UP
 Tekari|BR
 Dharur|MH
 Kirandul|CG
-French Rocks|KA
+Pandavapura|KA|French Rocks
 Amlagora|WB
 Hungund|KA
 Vasudevanallur|TN
@@ -2131,7 +2121,7 @@ Birpur|BR
 Harij|GJ
 Velur|TN
 Sulya|KA
-Baud|OD
+Boudh|OD|Baud
 Mulgund|KA
 Ponda|GA
 Shahpur|UP
@@ -2164,7 +2154,7 @@ Khirkiyan|MP
 Rampura|MP
 Padampur|RJ
 Namrup|AS
-Along|AR
+Aalo|AR|Along
 Sanaur|PB
 Saraipali|CG
 Honavar|KA
@@ -2177,12 +2167,12 @@ Chetput|TN
 Ramjibanpur|WB
 Daboh|MP
 Wer|RJ
-Nasrullahganj|MP
+Bhairunda|MP|Nasrullahganj
 Kharsia|CG
 Pataudi|HR
 Gurmatkal|KA
 Behat|UP
-Nimaparha|OD
+Nimapada|OD|Nimaparha
 Burhar|MP
 Barka Kana|JH
 Jalali|UP
@@ -2293,7 +2283,7 @@ Amarpatan|MP
 Junagarh|CG
 Challapalle|AP
 Papanasam|TN
-Konarka|OD
+Konark|OD|Konarka
 Mahudha|GJ
 Nagamangala|KA
 Honnali|KA
@@ -2339,7 +2329,7 @@ Sultanpur|PB
 Jasidih|JH
 Sancoale|GA
 Narnaund|HR
-Gandarbal|JK
+Ganderbal|JK|Gandarbal
 Chennimalai|TN
 Bahula|WB
 Bilgi|KA
@@ -2349,11 +2339,11 @@ Badvel|AP
 Makum|AS
 Kamalganj|UP
 Mahgawan|MP
-Babai|MP
+Makhan Nagar|MP|Babai
 Pushkar|RJ
 Baihar|MP
 Bandikui|RJ
-Anamalais|TN
+Anaimalai|TN|Anamalais
 Nambiyur|TN
 Cuncolim|GA
 Piriyapatna|KA
@@ -2387,7 +2377,7 @@ Jagalur|KA
 Dumra|BR
 Pennagaram|TN
 Bhudgaon|MH
-Kankauli|MH
+Kankavli|MH|Kankauli
 Khatima|UK
 Boisar|MH
 Neelankarai|TN
@@ -2424,12 +2414,12 @@ Dornakal|TG
 Mirganj|UP
 Punahana|HR
 Bhikangaon|MP
-Dicholi|GA
+Bicholim|GA|Dicholi
 Kathor|GJ
 Pipili|OD
 Dalkola|WB
-Srivardhan|MH
-Anandpur|PB
+Shrivardhan|MH|Srivardhan
+Anandpur Sahib|PB|Anandpur
 Mundra|GJ
 Khuldabad|MH
 Gangolli|KA
@@ -2533,7 +2523,7 @@ Kaveripatnam|TN
 Razole|AP
 Devadanappatti|TN
 Thiruvidaimaruthur|TN
-Kyelang|HP
+Keylong|HP|Kyelang
 Dharampuri|MP
 Chirgaon|UP
 Shankargarh|UP
@@ -2554,7 +2544,7 @@ Lakhipur|AS
 Bilaspur|HP
 Kirakat|UP
 Ghiror|UP
-Kharhial|OD
+Khariar|OD|Kharhial
 Rajapur|UP
 Ramkola|UP
 Rabupura|UP
@@ -2565,7 +2555,7 @@ Majitha|PB
 Nizamabad|UP
 Ziro|AR
 Pandaria|CG
-Joshimath|UK
+Jyotirmath|UK|Joshimath
 Amloh|PB
 Kargil|LA
 Dirba|PB
@@ -2597,7 +2587,7 @@ Chopan|UP
 Gopamau|UP
 Shahkot|PB
 Rani|RJ
-Shupiyan|JK
+Shopian|JK|Shupiyan
 Nagarukhra City|WB
 Lohogaon|MH
 Patiali|UP
@@ -2657,7 +2647,7 @@ Basugaon|AS
 Bandora|GA
 Shahpura|MP
 Bachhrawan|UP
-Akhnur|JK
+Akhnoor|JK|Akhnur
 Dudhi|UP
 Dudhani|MH
 Kurara|UP
@@ -2691,9 +2681,9 @@ Gandai|CG
 Iluppur|TN
 Navelim|GA
 Thirukattupalli|TN
-Kankon|GA
+Canacona|GA|Kankon
 Sayalkudi|TN
-Seven Pagodas|TN|Mamallapuram|Mahabalipuram
+Mamallapuram|TN|Seven Pagodas|Mahabalipuram
 Loharu|HR
 Wadgaon|MH
 Karambakkudi|TN
@@ -2810,10 +2800,10 @@ Chechat|RJ
 Badarwas|MP
 Chhutmalpur|UP
 Bisenda Buzurg|UP
-Cherrapunji|ML
+Sohra|ML|Cherrapunji
 Cheyyur|TN
 Chikitigarh|OD
-Saitlaw|MZ
+Saitual|MZ|Saitlaw
 Kattupputtur|TN
 Badarpur|AS
 Satrikh|UP
@@ -3001,7 +2991,7 @@ Namli|MP
 Kampil|UP
 Candolim|GA
 Eral|TN
-Kangar|HP
+Kangra|HP|Kangar
 Dabhol|MH
 Needamangalam|TN
 Bhojudih|JH
@@ -3015,7 +3005,7 @@ Singoli|MP
 Sohagi|MP
 Haraiya|UP
 Puttaparthi|AP
-Mustafabad|HR
+Saraswati Nagar|HR|Mustafabad
 Iklehra|MP
 Chelakara|KL
 Manjeshvar|KL
@@ -3072,7 +3062,7 @@ Perur|TN
 Manali|HP
 Hariana|PB
 Konganapuram|TN
-Valpoy|GA
+Valpoi|GA|Valpoy
 Antu|UP
 Kandri|MH
 Singapperumalkovil|TN
@@ -3091,7 +3081,7 @@ Tarabha|OD
 Jandiala Guru|PB
 Golakganj|AS
 Azhikkal|KL
-Riasi|JK
+Reasi|JK|Riasi
 Kalundri|MH
 Musafir-Khana|UP
 Arimalam|TN
@@ -3118,7 +3108,7 @@ Chicalim|GA
 Narasimharajapura|KA
 Bag|MP
 Iawar|MP
-Pahlgam|JK
+Pahalgam|JK|Pahlgam
 Tira Sujanpur|HP
 Barkot|UK
 Piploda|MP
@@ -3213,7 +3203,7 @@ Khaur|JK
 Ghumarwin|HP
 Vijayapuri|TN
 Manpur|MP
-Bhim Tal|UK
+Bhimtal|UK
 Aldona|GA
 Alur|KA
 Ghansor|MP
@@ -3304,7 +3294,7 @@ Matheran|MH
 Jawala Mukhi|HP
 Dusi|TN
 Gopinathpur|JH
-Jogindarnagar|HP
+Jogindernagar|HP|Jogindarnagar
 Kasauli|HP
 Raiwala Bara|UK
 Ramnagar|WB
@@ -3313,7 +3303,7 @@ Aruvankad|TN
 Diguvametta|AP
 Koppa|KA
 Varca|GA
-Sravana Belgola|KA
+Shravanabelagola|KA|Sravana Belgola
 Bhandardaha|WB
 Sanvordem|GA
 Madhogarh|MP
@@ -3335,7 +3325,7 @@ Chandil|JH
 Kadambur|TN
 Mandholi Kalan|HR
 Sanivarsante|KA
-Neturhat|JH
+Netarhat|JH|Neturhat
 Kalpeni|LD
 Sham Churasi|PB
 Pandoh|HP
@@ -3407,7 +3397,7 @@ Jogighopa|AS
 Chetlat|LD
 Reddivaripalle|AP
 Madhavkampa|GJ
-Devaprayag|UK
+Devprayag|UK|Devaprayag
 Ganguvada|AP
 Shivani Pisa|MH
 Pipalkoti|UK

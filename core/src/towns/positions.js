@@ -1,5 +1,5 @@
 // Name | its state's first plate code | latitude | longitude | thousands of people, the largest place first.
-// From GeoNames (geonames.org, CC BY 4.0), with Lonavala and Keylong spelt as on their road signs.
+// From GeoNames (geonames.org, CC BY 4.0), under the names in regions/cities.js.
 export default `
 Mumbai|MH|19.07|72.88|12692
 Delhi|DL|28.65|77.23|10928
@@ -34,7 +34,7 @@ Pimpri|MH|18.62|73.81|1285
 Kalyan|MH|19.24|73.14|1262
 Thane|MH|19.2|72.96|1262
 Meerut|UP|28.98|77.71|1223
-Nowrangapur|OD|19.23|82.55|1221
+Nabarangpur|OD|19.23|82.55|1221
 Faridabad|HR|28.41|77.31|1220
 Ghaziabad|UP|28.66|77.44|1199
 Dhanbad|JH|23.8|86.43|1196
@@ -44,9 +44,9 @@ Ranchi|JH|23.34|85.31|1120
 Amritsar|PB|31.62|74.88|1092
 Prayagraj|UP|25.45|81.84|1073
 Visakhapatnam|AP|17.68|83.2|1063
-Teni|TN|10.01|77.48|1035
+Theni|TN|10.01|77.48|1035
 Jabalpur|MP|23.17|79.95|1030
-Haora|WB|22.58|88.32|1028
+Howrah|WB|22.58|88.32|1028
 Tiruchirappalli|TN|10.82|78.7|1023
 Chhatrapati Sambhajinagar|MH|19.88|75.34|1016
 Shivaji Nagar|MH|18.53|73.85|1000
@@ -68,7 +68,7 @@ Narela|DL|28.85|77.09|800
 Jalandhar|PB|31.33|75.58|785
 Thiruvananthapuram|KL|8.49|76.95|784
 Kota|RJ|25.18|75.84|763
-Bhubaneshwar|OD|20.27|85.83|762
+Bhubaneswar|OD|20.27|85.83|762
 Aligarh|UP|27.88|78.08|753
 Bareilly|UP|28.37|79.43|745
 Moradabad|UP|28.84|78.78|721
@@ -76,7 +76,7 @@ Raipur|CG|21.23|81.63|680
 Gorakhpur|UP|26.77|83.37|674
 Puducherry|PY|11.93|79.83|657
 Bhilai|CG|21.21|81.43|625
-Borivli|MH|19.23|72.86|610
+Borivali|MH|19.23|72.86|610
 Bhavnagar|GJ|21.76|72.15|606
 Kochi|KL|9.94|76.26|605
 Amravati|MH|20.93|77.75|604
@@ -87,9 +87,9 @@ Bokaro|JH|23.67|86.15|564
 Warangal|TG|18|79.58|558
 Nanded|MH|19.16|77.31|551
 Kozhikode|KL|11.25|75.78|550
-Raurkela|OD|22.23|84.86|536
+Rourkela|OD|22.23|84.86|536
 Guntur|AP|16.3|80.46|531
-Dehra Dun|UK|30.32|78.03|522
+Dehradun|UK|30.32|78.03|522
 Erode|TN|11.34|77.73|522
 Bhayandar|MH|19.3|72.85|520
 Durgapur|WB|23.52|87.31|519
@@ -108,16 +108,16 @@ Bhatpara|WB|22.87|88.4|483
 Jammu|JK|32.73|74.86|466
 Kurnool|AP|15.83|78.04|460
 Ujjain|MP|23.18|75.78|457
-Ramgundam|TG|18.8|79.45|452
+Ramagundam|TG|18.8|79.45|452
 Maheshtala|WB|22.51|88.25|448
 Shyamnagar|WB|22.83|88.37|442
 Malegaon|MH|20.55|74.53|435
-Davangere|KA|14.47|75.93|435
+Davanagere|KA|14.47|75.93|435
 Jalgaon|MH|21|75.57|429
 Akola|MH|20.71|77|429
 Belagavi|KA|15.85|74.5|429
 Rajpur Sonarpur|WB|22.44|88.43|424
-Gaya|BR|24.8|85|424
+Gaya Ji|BR|24.8|85|424
 Udaipur|RJ|24.59|73.71|423
 Korba|CG|22.35|82.7|419
 Mangaluru|KA|12.92|74.86|417
@@ -125,25 +125,25 @@ Jhansi|UP|25.46|78.58|413
 Thoothukudi|TN|8.77|78.13|411
 Nellore|AP|14.45|79.99|404
 Panihati|WB|22.69|88.37|379
-Rajahmundry|AP|17|81.78|376
+Rajamahendravaram|AP|17|81.78|376
 Ahilyanagar|MH|19.09|74.74|367
 Kollam|KL|8.88|76.58|367
-Dhulia|MH|20.9|74.78|367
+Dhule|MH|20.9|74.78|367
 Bhagalpur|BR|25.24|86.97|362
 Punasa|MP|22.23|76.39|350
 Muzaffarnagar|UP|29.47|77.7|350
 Latur|MH|18.4|76.57|349
-Kukatpalli|TG|17.48|78.41|342
+Kukatpally|TG|17.48|78.41|342
 Ambattur|TN|13.1|80.16|341
 Ballari|KA|15.14|76.92|337
 Muzaffarpur|BR|26.12|85.39|333
 Kamarhati|WB|22.67|88.38|333
 Mathura|UP|27.5|77.67|331
 Patiala|PB|30.34|76.39|329
-Chanda|MH|19.95|79.3|328
+Chandrapur|MH|19.95|79.3|328
 Bhilwara|RJ|25.35|74.64|326
 Brahmapur|OD|19.31|84.79|325
-Shahjanpur|UP|27.88|79.91|320
+Shahjahanpur|UP|27.88|79.91|320
 Shivamogga|KA|13.93|75.57|320
 New Delhi|DL|28.64|77.22|318
 Rohtak|HR|28.89|76.59|317
@@ -152,10 +152,10 @@ Tumakuru|KA|13.34|77.1|307
 Firozabad|UP|27.15|78.4|306
 Nizamabad|TG|18.67|78.1|305
 Kulti|WB|23.73|86.84|305
-Barddhaman|WB|23.26|87.86|302
+Bardhaman|WB|23.26|87.86|302
 Barasat|WB|22.72|88.48|298
 Mulugu|TG|18.19|79.94|298
-Bali|WB|22.65|88.34|297
+Bally|WB|22.65|88.34|297
 Hisar|HR|29.15|75.72|296
 Rampur|UP|28.81|79.03|296
 Greater Noida|UP|28.5|77.54|294
@@ -163,13 +163,13 @@ Noida|UP|28.58|77.33|294
 Kakinada|AP|16.96|82.24|293
 Panipat|HR|29.39|76.97|293
 Dindigul|TN|10.37|77.98|293
-Tanjore|TN|10.79|79.14|291
+Thanjavur|TN|10.79|79.14|291
 Parbhani|MH|19.27|76.77|290
 Darbhanga|BR|26.15|85.9|287
 Alwar|RJ|27.56|76.62|283
 Bilaspur|CG|22.08|82.16|283
 Ichalkaranji|MH|16.69|74.46|274
-Bijapur|KA|16.82|75.72|271
+Vijayapura|KA|16.82|75.72|271
 Aizawl|MZ|23.73|92.72|265
 Ranipet|TN|12.93|79.33|264
 Jalna|MH|19.84|75.89|262
@@ -185,24 +185,24 @@ Tirupati|AP|13.64|79.42|251
 Sonipat|HR|29|77.02|251
 Avadi|TN|13.12|80.11|250
 Tiruvottiyur|TN|13.16|80.3|248
-Saugor|MP|23.84|78.74|247
+Sagar|MP|23.84|78.74|247
 Mau|UP|25.94|83.56|246
 Bihar Sharif|BR|25.2|85.52|244
 Hapur|UP|28.73|77.78|243
 Bathinda|PB|30.21|74.94|243
 Farrukhabad|UP|27.39|79.58|241
 Alappuzha|KL|9.49|76.33|241
-Anantapur|AP|14.68|77.61|240
+Ananthapuramu|AP|14.68|77.61|240
 Ratlam|MP|23.33|75.04|237
 Ramagundam|TG|18.75|79.47|235
 Sivakasi|TN|9.45|77.8|235
 Karur|TN|10.96|78.08|234
-Ooty|TN|11.41|76.69|233
-Ganganagar|RJ|29.92|73.88|232
+Udhagamandalam|TN|11.41|76.69|233
+Sri Ganganagar|RJ|29.92|73.88|232
 Hosur|TN|12.74|77.83|230
 Bharatpur|RJ|27.22|77.49|229
 Karimnagar|TG|18.44|79.13|229
-Shrirampur|WB|22.75|88.34|226
+Serampore|WB|22.75|88.34|226
 Raichur|KA|16.2|77.36|226
 Quthbullapur|TG|17.5|78.46|226
 Karnal|HR|29.69|76.98|225
@@ -213,14 +213,14 @@ Gosaba|WB|22.16|88.8|223
 Kanchipuram|TN|12.84|79.7|222
 Mirzapur|UP|25.14|82.56|220
 Kharagpur|WB|22.34|87.33|220
-Amarnath|MH|19.2|73.17|218
+Ambarnath|MH|19.2|73.17|218
 Pali|RJ|25.77|73.32|210
 Yamunanagar|HR|30.13|77.28|209
 Rewa|MP|24.53|81.29|208
 Secunderabad|TG|17.5|78.54|204
 Bidar|KA|17.91|77.52|204
 Agartala|TR|23.84|91.28|203
-Monghyr|BR|25.38|86.47|203
+Munger|BR|25.38|86.47|203
 Deoghar|JH|24.49|86.7|203
 Burhanpur|MP|21.31|76.23|203
 Nadiad|GJ|22.69|72.86|202
@@ -230,11 +230,11 @@ Panchkula|HR|30.7|76.85|200
 Sikar|RJ|27.61|75.14|200
 Bulandshahr|UP|28.4|77.86|199
 Purnia|BR|25.78|87.47|198
-Hospet|KA|15.27|76.39|198
+Hosapete|KA|15.27|76.39|198
 Gurugram|HR|28.46|77.03|197
 Sambhal|UP|28.59|78.57|196
 Gandhinagar|GJ|23.22|72.68|196
-Murwara|MP|23.84|80.39|196
+Katni|MP|23.84|80.39|196
 Kumarapalayam|TN|11.45|77.71|195
 Nangloi Jat|DL|28.68|77.07|194
 Machilipatnam|AP|16.19|81.14|193
@@ -246,11 +246,11 @@ Singrauli|MP|24.2|82.67|186
 Phusro|JH|23.76|86|186
 Junagadh|GJ|21.52|70.46|184
 Sujangarh|RJ|27.7|74.47|184
-Ellore|AP|16.71|81.1|183
-Bhusaval|MH|21.04|75.78|183
+Eluru|AP|16.71|81.1|183
+Bhusawal|MH|21.04|75.78|183
 Khandwa|MP|21.82|76.35|183
-Bahraigh|UP|27.57|81.59|182
-Karaikkudi|TN|10.07|78.77|182
+Bahraich|UP|27.57|81.59|182
+Karaikudi|TN|10.07|78.77|182
 Sirsa|HR|29.54|75.03|182
 Chandannagar|WB|22.86|88.37|181
 Baharampur|WB|24.11|88.25|181
@@ -259,7 +259,7 @@ Surendranagar|GJ|22.73|71.65|180
 Vizianagaram|AP|18.12|83.41|179
 Neyveli|TN|11.61|79.5|179
 Proddatur|AP|14.75|78.55|178
-Hugli|WB|22.91|88.4|177
+Hooghly|WB|22.91|88.4|177
 Amroha|UP|28.9|78.47|176
 Tambaram|TN|12.93|80.13|175
 Pathankot|PB|32.27|75.65|174
@@ -273,7 +273,7 @@ Puri|OD|19.8|85.83|171
 Haldia|WB|22.06|88.11|171
 Khammam|TG|17.25|80.14|171
 Raiganj|WB|25.61|88.12|170
-Ingraj Bazar|WB|25|88.15|170
+English Bazar|WB|25|88.15|170
 Jaunpur|UP|25.75|82.69|170
 Kumbakonam|TN|10.96|79.39|167
 Fatehpur|UP|25.93|80.81|166
@@ -304,18 +304,18 @@ Bahadurgarh|HR|28.69|76.94|154
 Hazaribagh|JH|23.99|85.36|154
 Bharuch|GJ|21.7|72.98|154
 Medinipur|WB|22.42|87.32|153
-Fyzabad|UP|26.77|82.15|153
-Dinapore|BR|25.64|85.05|153
+Faizabad|UP|26.77|82.15|153
+Danapur|BR|25.64|85.05|153
 Silchar|AS|24.83|92.8|152
 Banda|UP|25.48|80.33|152
 Morena|MP|26.5|78|152
 Tonk|RJ|26.17|75.79|151
-Raj-Nandgaon|CG|21.1|81.03|151
-Serilingampalle|TG|17.49|78.3|151
+Rajnandgaon|CG|21.1|81.03|151
+Serilingampally|TG|17.49|78.3|151
 Virar|MH|19.46|72.81|150
 Malkajgiri|TG|17.45|78.53|150
 Shantipur|WB|23.25|88.43|150
-Barakpur|WB|22.77|88.36|148
+Barrackpore|WB|22.77|88.36|148
 Ambala|HR|30.36|76.8|147
 Krishnanagar|WB|23.41|88.49|146
 Saharsa|BR|25.88|86.6|146
@@ -333,18 +333,18 @@ Thanesar|HR|29.97|76.83|138
 Tiruvannamalai|TN|12.23|79.08|138
 Anand|GJ|22.55|72.95|138
 Kanchrapara|WB|22.96|88.43|137
-Mahbubnagar|TG|16.74|77.99|136
+Mahabubnagar|TG|16.74|77.99|136
 Dimapur|NL|25.91|93.72|136
 Robertsonpet|KA|12.96|78.28|135
 Chhindwara|MP|22.06|78.94|135
 Mandya|KA|12.52|76.9|135
 Bankura|WB|23.23|87.07|134
 Hajipur|BR|25.68|85.21|134
-Gonda City|UP|27.13|81.95|134
+Gonda|UP|27.13|81.95|134
 Bhuj|GJ|23.25|69.67|133
 Hindupur|AP|13.83|77.49|133
 Shillong|ML|25.57|91.88|133
-Palghat|KL|10.77|76.65|133
+Palakkad|KL|10.77|76.65|133
 Godhra|GJ|22.77|73.61|132
 Kishangarh|RJ|26.59|74.85|132
 Raniganj|WB|23.62|87.13|131
@@ -360,28 +360,28 @@ Yavatmal|MH|20.39|78.13|128
 Halisahar|WB|22.93|88.42|128
 Panvel|MH|18.99|73.11|128
 Titagarh|WB|22.74|88.37|128
-Cuddapah|AP|14.48|78.82|127
+Kadapa|AP|14.48|78.82|127
 Bettiah|BR|26.8|84.5|127
 Hathras|UP|27.6|78.05|127
 Lalitpur|UP|24.69|78.42|126
 Kolar|KA|13.14|78.13|126
 Mandsaur|MP|24.07|75.07|125
 Gondia|MH|21.46|80.19|125
-Rajapalaiyam|TN|9.45|77.55|124
-Darjiling|WB|27.03|88.27|124
+Rajapalayam|TN|9.45|77.55|124
+Darjeeling|WB|27.03|88.27|124
 Mohali|PB|30.68|76.72|123
 Palanpur|GJ|24.17|72.44|123
-Dam Dam|WB|22.63|88.42|123
+Dum Dum|WB|22.63|88.42|123
 Hardoi|UP|27.39|80.13|123
-Puruliya|WB|23.33|86.36|123
+Purulia|WB|23.33|86.36|123
 Dibrugarh|AS|27.48|94.91|122
 Palwal|HR|28.14|77.33|122
 Nalgonda|TG|17.05|79.27|122
 Bhadreswar|WB|22.82|88.34|122
 Vejalpur|GJ|22.69|73.56|122
-Chikmagalur|KA|13.32|75.77|121
+Chikkamagaluru|KA|13.32|75.77|121
 Raigarh|CG|21.9|83.4|121
-Guntakal Junction|AP|15.17|77.36|121
+Guntakal|AP|15.17|77.36|121
 Gangapur|RJ|26.47|76.72|120
 Deoli|DL|28.5|77.23|120
 Siwan|BR|26.22|84.36|119
@@ -402,33 +402,33 @@ Baidyabati|WB|22.79|88.33|116
 Basti|UP|26.79|82.72|115
 Balasore|OD|21.49|86.93|114
 Dharmavaram|AP|14.41|77.72|114
-Maler Kotla|PB|30.53|75.88|114
+Malerkotla|PB|30.53|75.88|114
 Wardha|MH|20.74|78.6|114
-Jhunjhunun|RJ|28.13|75.4|113
+Jhunjhunu|RJ|28.13|75.4|113
 Satara|MH|17.69|73.99|113
-Chanduasi|UP|28.45|78.78|113
-Mothihari|BR|26.65|84.92|112
+Chandausi|UP|28.45|78.78|113
+Motihari|BR|26.65|84.92|112
 Chas|JH|23.64|86.17|112
 Pudukkottai|TN|10.38|78.82|112
 Rewari|HR|28.2|76.62|112
 Sri Vijaya Puram|AN|11.67|92.75|112
-Suriapet|TG|17.14|79.62|112
+Suryapet|TG|17.14|79.62|112
 Bangaon|WB|23.05|88.83|112
 Chhatarpur|MP|24.92|79.59|112
 Ashoknagar Kalyangarh|WB|22.86|88.64|111
 Achalpur|MH|21.26|77.51|111
-Navadwip|WB|23.41|88.37|111
-Barsi|MH|18.23|75.69|111
+Nabadwip|WB|23.41|88.37|111
+Barshi|MH|18.23|75.69|111
 Sultanpur|UP|26.26|82.07|110
 Ambur|TN|12.79|78.72|110
-Hoshangabad|MP|22.75|77.73|109
+Narmadapuram|MP|22.75|77.73|109
 Sawai Madhopur|RJ|26.02|76.34|109
 Madanapalle|AP|13.55|78.5|109
-Bansbaria|WB|22.95|88.4|108
-Tadepallegudem|AP|16.82|81.53|108
+Bansberia|WB|22.95|88.4|108
+Tadepalligudem|AP|16.82|81.53|108
 Jalpaiguri|WB|26.52|88.73|108
-Chittaurgarh|RJ|24.89|74.62|107
-Gangawati|KA|15.43|76.53|106
+Chittorgarh|RJ|24.89|74.62|107
+Gangavathi|KA|15.43|76.53|106
 Khurja|UP|28.25|77.86|106
 Ponnani|KL|10.77|75.92|106
 Barnala|PB|30.38|75.55|105
@@ -442,14 +442,14 @@ Kashipur|UK|29.21|78.96|103
 Ghazipur|UP|25.58|83.58|103
 Begusarai|BR|25.42|86.13|103
 Amaravati|AP|16.51|80.52|103
-Dhaulpur|RJ|26.69|77.88|102
+Dholpur|RJ|26.69|77.88|102
 Mormugao|GA|15.39|73.81|102
-Ferozepore|PB|30.93|74.61|102
+Ferozepur|PB|30.93|74.61|102
 Gondal|GJ|21.96|70.8|102
 Malappuram|KL|11.04|76.08|101
 Seoni|MP|22.09|79.55|101
 Jagadhri|HR|30.17|77.3|101
-Mirialguda|TG|16.87|79.56|101
+Miryalaguda|TG|16.87|79.56|101
 Udgir|MH|18.39|77.12|101
 Chirmiri|CG|23.19|82.35|101
 Jamalpur|BR|25.31|86.49|101
@@ -462,21 +462,21 @@ Amreli|GJ|21.6|71.21|100
 Shikohabad|UP|27.11|78.59|100
 Kasganj|UP|27.81|78.65|99
 Sehore|MP|23.2|77.08|99
-Ranibennur|KA|14.62|75.63|99
+Ranebennur|KA|14.62|75.63|99
 Jagtial|TG|18.8|78.92|99
-Bhadrakh|OD|21.05|86.52|99
+Bhadrak|OD|21.05|86.52|99
 Bundi|RJ|25.44|75.64|99
-Mughal Sarai|UP|25.28|83.12|98
+Pandit Deen Dayal Upadhyaya Nagar|UP|25.28|83.12|98
 Shamli|UP|29.45|77.31|98
 Hinganghat|MH|20.55|78.84|98
-Villupuram|TN|11.94|79.49|97
+Viluppuram|TN|11.94|79.49|97
 Amalner|MH|21.04|75.06|97
 Bagalkot|KA|16.19|75.7|97
-Tellicherry|KL|11.75|75.49|97
+Thalassery|KL|11.75|75.49|97
 Narasaraopet|AP|16.23|80.05|97
 Nagaur|RJ|27.2|73.73|97
 Nawada|BR|24.89|85.54|97
-Jahanabad|BR|25.21|84.99|96
+Jehanabad|BR|25.21|84.99|96
 Chalisgaon|MH|20.46|75.02|96
 Buxar|BR|25.57|83.98|96
 Aurangabad|BR|24.75|84.37|96
@@ -488,18 +488,18 @@ Parli Vaijnath|MH|18.85|76.53|95
 Kishanganj|BR|26.1|87.95|95
 Mainpuri|UP|27.23|79.03|95
 Khamgaon|MH|20.71|76.57|95
-Negapatam|TN|10.76|79.84|94
-Chilakalurupet|AP|16.09|80.17|94
+Nagapattinam|TN|10.76|79.84|94
+Chilakaluripet|AP|16.09|80.17|94
 Gudiyatham|TN|12.95|78.87|94
 Makrana|RJ|27.04|74.72|94
 Banswara|RJ|23.54|74.44|94
 Baraut|UP|29.1|77.26|94
-Closepet|KA|12.72|77.28|94
+Ramanagara|KA|12.72|77.28|94
 Kalyani|WB|22.98|88.43|93
-Tadpatri|AP|14.91|78.01|93
+Tadipatri|AP|14.91|78.01|93
 Kapurthala|PB|31.38|75.38|93
-Disa|GJ|24.26|72.18|92
-Ballalpur|MH|19.85|79.35|92
+Deesa|GJ|24.26|72.18|92
+Ballarpur|MH|19.85|79.35|92
 Kohima|NL|25.68|94.11|92
 Betul|MP|21.9|77.9|92
 Bagaha|BR|24.53|85.06|91
@@ -510,8 +510,8 @@ Kovilpatti|TN|9.17|77.87|90
 Vaniyambadi|TN|12.68|78.62|90
 Bhandara|MH|21.17|79.65|90
 Roha|MH|18.44|73.12|90
-Muktsar|PB|30.47|74.52|90
-Luckeesarai|BR|25.18|86.09|90
+Sri Muktsar Sahib|PB|30.47|74.52|90
+Lakhisarai|BR|25.18|86.09|90
 Barmer|RJ|25.75|71.39|89
 Muradnagar|UP|28.78|77.5|89
 Tinsukia|AS|27.49|95.36|89
@@ -531,19 +531,19 @@ Chirala|AP|15.82|80.35|87
 Jharia|JH|23.74|86.42|87
 Akot|MH|21.1|77.06|87
 Rajpura|PB|30.48|76.59|87
-Madgaon|GA|15.28|73.96|87
-Sardarshahr|RJ|28.44|74.49|87
+Margao|GA|15.28|73.96|87
+Sardarshahar|RJ|28.44|74.49|87
 Mayiladuthurai|TN|11.1|79.66|87
 Kamthi|MH|21.22|79.2|86
-Paradip Garh|OD|20.32|86.61|86
-Paramagudi|TN|9.55|78.59|86
+Paradip|OD|20.32|86.61|86
+Paramakudi|TN|9.55|78.59|86
 Dharashiv|MH|18.18|76.04|86
 Aruppukkottai|TN|9.51|78.1|85
-Baruni|BR|25.48|85.97|85
+Barauni|BR|25.48|85.97|85
 Bijnor|UP|29.37|78.14|85
-Anakapalle|AP|17.69|83|84
+Anakapalli|AP|17.69|83|84
 Najibabad|UP|29.61|78.34|84
-Dohad|GJ|22.83|74.26|84
+Dahod|GJ|22.83|74.26|84
 Ramgarh|JH|23.63|85.52|84
 Kavali|AP|14.92|79.99|83
 Fatehpur|RJ|28|74.96|83
@@ -555,7 +555,7 @@ Dhoraji|GJ|21.73|70.45|81
 Rayachoti|AP|14.06|78.75|81
 Khambhat|GJ|22.32|72.62|81
 Nirmal|TG|19.1|78.34|81
-Emmiganur|AP|15.77|77.48|81
+Yemmiganur|AP|15.77|77.48|81
 Jeypore|OD|18.86|82.57|81
 Kotkapura|PB|30.58|74.83|81
 Udhampur|JK|32.92|75.14|80
@@ -566,30 +566,30 @@ Anantnag|JK|33.73|75.15|80
 Karaikal|PY|10.92|79.83|80
 Jharsuguda|OD|21.86|84.01|79
 Brajarajnagar|OD|21.82|83.92|79
-Kottagudem|TG|17.55|80.62|79
+Kothagudem|TG|17.55|80.62|79
 Nawabganj|UP|26.93|81.2|79
 Arakkonam|TN|13.08|79.67|79
-Koch Bihar|WB|26.32|89.44|79
+Cooch Behar|WB|26.32|89.44|79
 Doddaballapura|KA|13.29|77.54|79
 Bhadohi|UP|25.39|82.57|79
-Katoya|WB|23.65|88.13|78
+Katwa|WB|23.65|88.13|78
 Jamui|BR|24.93|86.22|78
 Harihar|KA|14.51|75.81|78
-Mancheral|TG|18.87|79.43|78
+Mancherial|TG|18.87|79.43|78
 Kadayanallur|TN|9.07|77.34|78
-Daltonganj|JH|24.04|84.07|78
+Medininagar|JH|24.04|84.07|78
 Faridkot|PB|30.67|74.76|77
 Balrampur|UP|27.43|82.19|77
-Baramula|JK|34.21|74.34|77
+Baramulla|JK|34.21|74.34|77
 Dhulian|WB|24.68|87.95|77
 Mawana|UP|29.1|77.92|77
 Budge Budge|WB|22.48|88.18|77
-Kundla|GJ|21.34|71.31|77
+Savarkundla|GJ|21.34|71.31|77
 Manmad|MH|20.25|74.44|77
 Kannauj|UP|27.05|79.92|77
-Malaut|PB|30.21|74.48|77
+Malout|PB|30.21|74.48|77
 Nagina|UP|29.44|78.44|77
-Badagara|KL|11.6|75.58|76
+Vadakara|KL|11.6|75.58|76
 Jagdalpur|CG|19.08|82.02|76
 Jhumri Telaiya|JH|24.43|85.53|76
 Konnagar|WB|22.7|88.34|76
@@ -598,7 +598,7 @@ Hingoli|MH|19.71|77.14|76
 Bodinayakkanur|TN|10.01|77.35|76
 Khadki|MH|18.56|73.85|76
 Dhrangadhra|GJ|22.99|71.47|76
-Paloncha|TG|17.6|80.7|75
+Palvancha|TG|17.6|80.7|75
 Gudur|AP|14.15|79.85|75
 Ankleshwar|GJ|21.63|72.99|75
 Tikamgarh|MP|24.74|78.83|75
@@ -614,7 +614,7 @@ Shahabad|UP|27.64|79.94|74
 Chandpur|UP|29.14|78.27|74
 Gokak|KA|16.17|74.82|73
 Sikandarabad|UP|28.45|77.7|73
-Virudunagar|TN|9.59|77.96|73
+Virudhunagar|TN|9.59|77.96|73
 Dausa|RJ|26.89|76.34|73
 Valsad|GJ|20.61|72.93|73
 Ambikapur|CG|23.12|83.19|73
@@ -624,9 +624,9 @@ Chintamani|KA|13.4|78.05|72
 Faridpur|UP|28.21|79.54|72
 Pusad|MH|19.91|77.58|72
 Madhubani|BR|26.35|86.07|72
-Sirsilla|TG|18.39|78.81|71
+Sircilla|TG|18.39|78.81|71
 Vapi|GJ|20.37|72.91|71
-Kamareddi|TG|18.32|78.34|71
+Kamareddy|TG|18.32|78.34|71
 Bolpur|WB|23.66|87.7|71
 Ranaghat|WB|23.18|88.57|71
 Fazilka|PB|30.4|74.03|71
@@ -635,32 +635,32 @@ Dadri|UP|28.55|77.55|71
 Auraiya|UP|26.46|79.51|71
 Bapatla|AP|15.9|80.47|70
 Payyannur|KL|12.09|75.2|70
-Talipparamba|KL|12.04|75.36|70
+Taliparamba|KL|12.04|75.36|70
 Tindivanam|TN|12.23|79.66|70
 Shirpur|MH|21.35|74.88|70
 Basoda|MP|23.85|77.94|69
 Jorhat|AS|26.76|94.2|69
-Sindhnur|KA|15.77|76.76|69
+Sindhanur|KA|15.77|76.76|69
 Bargarh|OD|21.33|83.62|69
 Washim|MH|20.11|77.13|69
 Visnagar|GJ|23.7|72.55|69
-Palwancha|TG|17.58|80.68|69
+Palvancha|TG|17.58|80.68|69
 Keshod|GJ|21.3|70.25|69
-Kannangad|KL|12.31|75.11|68
+Kanhangad|KL|12.31|75.11|68
 Bisalpur|UP|28.29|79.81|68
 Tanuku|AP|16.75|81.68|68
 Attili|AP|16.7|81.6|68
 Balotra|RJ|25.83|72.24|68
 Pithampur|MP|22.6|75.7|68
 Munnar|KL|10.09|77.06|68
-Chamrajnagar|KA|11.92|76.94|68
+Chamarajanagar|KA|11.92|76.94|68
 Pattukkottai|TN|10.42|79.32|68
 Jaisalmer|RJ|26.92|70.9|68
 Araria|BR|26.15|87.51|67
-Harda Khas|MP|22.34|77.09|67
+Harda|MP|22.34|77.09|67
 Sangamner|MH|19.57|74.21|67
 Jaora|MP|23.64|75.13|67
-Buldana|MH|20.53|76.19|67
+Buldhana|MH|20.53|76.19|67
 Mettupalayam|TN|11.3|76.94|67
 Anjar|GJ|23.11|70.03|67
 Bellampalli|TG|19.06|79.49|67
@@ -680,25 +680,25 @@ Basavakalyan|KA|17.87|76.95|66
 Chengalpattu|TN|12.69|79.98|66
 Chopda|MH|21.25|75.3|66
 Panaji|GA|15.5|73.83|66
-Thenkasi|TN|8.96|77.31|65
+Tenkasi|TN|8.96|77.31|65
 Yadgir|KA|16.77|77.14|65
 Gangarampur|WB|25.4|88.53|65
 Ramanathapuram|TN|9.37|78.83|65
 Jagraon|PB|30.79|75.47|65
-Alipur Duar|WB|26.48|89.52|65
+Alipurduar|WB|26.48|89.52|65
 Kopargaon|MH|19.88|74.48|65
 Bongaigaon|AS|26.48|90.56|65
 Malkapur|MH|20.89|76.2|65
 Karanja|MH|20.48|77.49|65
 Khatauli|UP|29.28|77.73|65
 Ashoknagar|MP|24.58|77.73|65
-Siuri|WB|23.91|87.53|65
+Suri|WB|23.91|87.53|65
 Nabha|PB|30.38|76.15|65
 Siddipet|TG|18.11|78.85|65
 Bhawanipatna|OD|19.91|83.17|64
 Khopoli|MH|18.79|73.35|64
 Karwar|KA|14.81|74.13|64
-Kayankulam|KL|9.18|76.5|64
+Kayamkulam|KL|9.18|76.5|64
 Chinnachowk|AP|14.47|78.83|64
 Bishnupur|WB|23.07|87.32|64
 Markapur|AP|15.73|79.27|64
@@ -713,20 +713,20 @@ Tandur|TG|17.25|77.58|63
 Kalamassery|KL|10.06|76.33|63
 Suratgarh|RJ|29.32|73.9|63
 Mannargudi|TN|10.67|79.45|63
-Sopur|JK|34.29|74.47|63
+Sopore|JK|34.29|74.47|63
 Arni|TN|12.67|79.28|63
 Kannur|KL|11.87|75.36|63
-Dhuburi|AS|26.02|89.99|63
+Dhubri|AS|26.02|89.99|63
 Puliyangudi|TN|9.18|77.4|62
 Sheopur|MP|25.66|76.7|62
 Renukut|UP|24.22|83.04|62
 Dhenkanal|OD|20.66|85.6|62
 Dabwali|HR|29.95|74.74|62
-Sibsagar|AS|26.98|94.64|62
+Sivasagar|AS|26.98|94.64|62
 Rath|UP|25.59|79.57|62
 Jamkhandi|KA|16.5|75.29|62
 Sirsi|KA|14.62|74.84|62
-Vriddhachalam|TN|11.52|79.32|61
+Virudhachalam|TN|11.52|79.32|61
 Vinukonda|AP|16.05|79.74|61
 Tiptur|KA|13.26|76.48|61
 Sahaswan|UP|28.07|78.75|61
@@ -735,25 +735,25 @@ Sirhind|PB|30.64|76.38|61
 Dabra|MP|25.89|78.33|61
 Cumbum|TN|9.74|77.28|61
 Arambagh|WB|22.88|87.78|61
-Himatnagar|GJ|23.6|72.97|61
+Himmatnagar|GJ|23.6|72.97|61
 Ladnun|RJ|27.65|74.4|60
 Nipani|MH|16.4|74.38|60
 Borsad|GJ|22.41|72.9|60
-Koratla|TG|18.82|78.71|60
+Korutla|TG|18.82|78.71|60
 Kiratpur|UP|29.51|78.21|60
 Vrindavan|UP|27.58|77.7|60
 Haveri|KA|14.79|75.4|60
 Supaul|BR|26.11|86.59|60
 Giridih|JH|24.19|86.31|60
 Bangaon|BR|25.87|86.51|60
-Rayadrug|AP|14.7|76.85|60
+Rayadurg|AP|14.7|76.85|60
 North Lakhimpur|AS|27.23|94.1|60
 Tohana|HR|29.71|75.9|60
 Gangoh|UP|29.78|77.26|60
 Mangalagiri|AP|16.43|80.57|59
 Narasapur|AP|16.43|81.7|59
-Sangareddi|TG|17.62|78.09|59
-Kodar|TG|17|79.97|59
+Sangareddy|TG|17.62|78.09|59
+Kodad|TG|17|79.97|59
 Ullal|KA|12.81|74.86|59
 Mangrol|GJ|21.12|70.11|59
 Gola Gokarannath|UP|28.08|80.47|59
@@ -763,7 +763,7 @@ Thiruvarur|TN|10.77|79.64|59
 Attur|TN|11.59|78.6|59
 Chidambaram|TN|11.4|79.69|59
 Tarn Taran|PB|31.45|74.93|59
-Udumalaippettai|TN|10.59|77.25|59
+Udumalaipettai|TN|10.59|77.25|59
 Lonavala|MH|18.75|73.41|59
 Shahada|MH|21.55|74.47|58
 Nawalgarh|RJ|27.85|75.27|58
@@ -771,7 +771,7 @@ Nedumangad|KL|8.6|77|58
 Nimbahera|RJ|24.62|74.68|58
 Kadi|GJ|23.3|72.33|58
 Sira|KA|13.74|76.9|58
-Chik Ballapur|KA|13.44|77.73|58
+Chikkaballapur|KA|13.44|77.73|58
 Bardoli|GJ|21.12|73.11|58
 Jhargram|WB|22.45|87|58
 Samastipur|BR|25.86|85.78|58
@@ -782,15 +782,15 @@ Sherkot|UP|29.33|78.57|57
 Katras|JH|23.8|86.3|57
 Palakollu|AP|16.52|81.73|57
 Wani|MH|20.05|78.95|57
-Naksalbari|WB|26.68|88.22|57
-Tiruvalla|KL|9.38|76.58|57
-Ponnuru|AP|16.07|80.55|57
+Naxalbari|WB|26.68|88.22|57
+Thiruvalla|KL|9.38|76.58|57
+Ponnur|AP|16.07|80.55|57
 Diphu|AS|25.84|93.43|57
 Sitamarhi|BR|26.59|85.49|57
 Chhibramau|UP|27.15|79.5|57
 Tilhar|UP|27.96|79.74|57
 Ilkal|KA|15.96|76.11|57
-Bada Barabil|OD|22.11|85.39|57
+Barbil|OD|22.11|85.39|57
 Mettur|TN|11.79|77.8|57
 Kuchaman|RJ|27.15|74.86|57
 Panruti|TN|11.78|79.55|57
@@ -805,7 +805,7 @@ Dabhoi|GJ|22.18|73.43|56
 Bari|RJ|26.65|77.62|56
 Obra|UP|24.42|82.99|56
 Gohana|HR|29.14|76.7|56
-Jatani|OD|20.16|85.71|56
+Jatni|OD|20.16|85.71|56
 Namakkal|TN|11.22|78.17|56
 Gadwal|TG|16.23|77.8|56
 Palitana|GJ|21.52|71.82|56
@@ -816,11 +816,11 @@ Islampur|WB|26.27|88.19|56
 Karad|MH|17.29|74.18|56
 Kottayam|KL|9.59|76.52|55
 Jalaun|UP|26.14|79.34|55
-Karimganj|AS|24.87|92.36|55
-Mokameh|BR|25.4|85.92|55
+Sribhumi|AS|24.87|92.36|55
+Mokama|BR|25.4|85.92|55
 Etawa|MP|24.18|78.2|55
-Wanparti|TG|16.37|78.07|55
-Samalkot|AP|17.06|82.18|55
+Wanaparthy|TG|16.37|78.07|55
+Samarlakota|AP|17.06|82.18|55
 Anjangaon|MH|21.16|77.31|55
 Dholka|GJ|22.73|72.44|55
 Tirur|KL|10.91|75.92|55
@@ -828,7 +828,7 @@ Kandi|WB|23.96|88.04|55
 Ghatal|WB|22.66|87.73|55
 Unjha|GJ|23.8|72.39|55
 Sendhwa|MP|21.69|75.1|55
-Tiruttangal|TN|9.48|77.83|54
+Thiruthangal|TN|9.48|77.83|54
 Siddhapur|GJ|23.92|72.37|54
 Dhuri|PB|30.37|75.87|54
 Sidhi|MP|24.4|81.88|54
@@ -841,13 +841,13 @@ Gaddi Annaram|TG|17.37|78.52|54
 Sattenapalle|AP|16.39|80.15|54
 Hiriyur|KA|13.95|76.62|54
 Challakere|KA|14.32|76.65|54
-Rampur Hat|WB|24.18|87.78|53
-Masaurhi Buzurg|BR|25.35|85.03|53
+Rampurhat|WB|24.18|87.78|53
+Masaurhi|BR|25.35|85.03|53
 Nuzvid|AP|16.79|80.85|53
 Shajapur|MP|23.43|76.28|53
 Puttur|KA|12.76|75.2|53
 Kasaragod|KL|12.5|74.99|53
-Ajodhya|UP|26.8|82.2|53
+Ayodhya|UP|26.8|82.2|53
 Mubarakpur|UP|26.09|83.29|53
 Phaltan|MH|17.99|74.43|53
 Sandila|UP|27.07|80.52|53
@@ -864,13 +864,13 @@ Pithapuram|AP|17.12|82.25|53
 Amalapuram|AP|16.58|82.01|53
 Tuni|AP|17.36|82.55|53
 Sihor|GJ|21.71|71.96|53
-Diglur|MH|18.55|77.58|53
+Deglur|MH|18.55|77.58|53
 Barbil|OD|22.1|85.38|53
 Biswan|UP|27.5|81|53
 Kosi|UP|27.79|77.44|52
-Ropar|PB|30.97|76.53|52
+Rupnagar|PB|30.97|76.53|52
 Dandeli|KA|15.27|74.62|52
-Parvatipuram|AP|18.78|83.43|52
+Parvathipuram|AP|18.78|83.43|52
 Arcot|TN|12.91|79.32|52
 Jhalawar|RJ|24.6|76.17|52
 Petlad|GJ|22.48|72.8|52
@@ -878,21 +878,21 @@ Umred|MH|20.85|79.33|52
 Bhatapara|CG|21.73|81.95|52
 Kaliyaganj|WB|25.63|88.33|52
 Nasirabad|RJ|26.3|74.73|52
-Idappadi|TN|11.59|77.84|52
-Gohadi|MP|26.43|78.44|52
+Edappadi|TN|11.59|77.84|52
+Gohad|MP|26.43|78.44|52
 Khagaul|BR|25.58|85.05|52
 Chiplun|MH|17.53|73.51|51
-Changanacheri|KL|9.44|76.54|51
+Changanassery|KL|9.44|76.54|51
 Ramnagar|UK|29.39|79.13|51
 Sillod|MH|20.3|75.65|51
 Macherla|AP|16.48|79.44|51
 Tundla|UP|27.21|78.24|51
-Mannarakkat|KL|10.99|76.46|51
+Mannarkkad|KL|10.99|76.46|51
 Ottappalam|KL|10.77|76.38|51
 Goalpara|AS|26.18|90.63|51
-Kankanhalli|KA|12.55|77.42|51
+Kanakapura|KA|12.55|77.42|51
 Madhupur|JH|24.27|86.64|51
-Madhipura|BR|25.92|86.79|51
+Madhepura|BR|25.92|86.79|51
 Charkhi Dadri|HR|28.59|76.27|51
 Dumraon|BR|25.55|84.15|51
 Mahasamund|CG|21.11|82.09|50
@@ -900,25 +900,25 @@ Gajraula|UP|28.85|78.24|50
 Abu Road|RJ|24.48|72.78|50
 Nanjangud|KA|12.12|76.68|50
 Salur|AP|18.52|83.2|50
-Bhongir|TG|17.52|78.89|50
+Bhuvanagiri|TG|17.52|78.89|50
 Aonla|UP|28.27|79.17|50
 Khagaria|BR|25.5|86.47|50
 Dhampur|UP|29.31|78.51|50
 Sardhana|UP|29.15|77.61|50
 Didwana|RJ|27.4|74.58|50
-Jalor|RJ|25.35|72.62|50
+Jalore|RJ|25.35|72.62|50
 Rajgarh|RJ|28.64|75.39|50
 Barh|BR|25.48|85.71|50
 Baduria|WB|22.74|88.79|50
 Shorapur|KA|16.52|76.76|50
 Jugsalai|JH|22.78|86.18|49
-Kizhake Chalakudi|KL|10.3|76.34|49
+Chalakudy|KL|10.3|76.34|49
 Sidlaghatta|KA|13.39|77.86|49
 Dahanu|MH|19.97|72.71|49
 Rasipuram|TN|11.46|78.19|49
 Punganuru|AP|13.37|78.57|49
 Mandapeta|AP|16.86|81.93|49
-Poonamalle|TN|13.05|80.11|49
+Poonamallee|TN|13.05|80.11|49
 Barpeta|AS|26.32|91.01|49
 Tamluk|WB|22.3|87.93|49
 Bhabhua|BR|25.04|83.61|49
@@ -941,7 +941,7 @@ Hunsur|KA|12.3|76.29|48
 Pithoragarh|UK|29.58|80.21|48
 Jangaon|TG|17.73|79.15|48
 Atrauli|UP|28.03|78.29|48
-Narsimhapur|MP|22.95|79.18|48
+Narsinghpur|MP|22.95|79.18|48
 Mulbagal|KA|13.16|78.39|47
 Mudhol|KA|16.33|75.28|47
 Gudalur|TN|9.68|77.25|47
@@ -951,7 +951,7 @@ Alangad|KL|10.1|76.29|47
 Punalur|KL|9.02|76.92|47
 Padrauna|UP|26.9|83.98|47
 Gumia|JH|23.8|85.83|47
-Bail-Hongal|KA|15.81|74.86|47
+Bailhongal|KA|15.81|74.86|47
 Shujalpur|MP|23.41|76.71|47
 Jaisingpur|MH|16.78|74.55|47
 Chatra|JH|24.21|84.87|47
@@ -963,8 +963,8 @@ Yeola|MH|20.04|74.49|47
 Sheikhpura|BR|25.14|85.84|47
 Gulaothi|UP|28.59|77.79|47
 Seohara|UP|29.21|78.59|47
-Zahirabad|TG|17.68|77.61|47
-Karsiyang|WB|26.88|88.28|46
+Zaheerabad|TG|17.68|77.61|47
+Kurseong|WB|26.88|88.28|46
 Manglaur|UK|29.79|77.88|46
 Gangakher|MH|18.97|76.75|46
 Nohar|RJ|29.18|74.77|46
@@ -972,9 +972,9 @@ Ganj Dundwara|UP|27.73|78.94|46
 Nanpara|UP|27.86|81.5|46
 Atarra|UP|25.29|80.57|46
 Teghra|BR|25.49|85.94|46
-Bhaisa|TG|19.11|77.96|46
+Bhainsa|TG|19.11|77.96|46
 Dondaicha|MH|21.32|74.57|46
-Vite|MH|17.27|74.54|46
+Vita|MH|17.27|74.54|46
 Peddapuram|AP|17.08|82.14|46
 Mahmudabad|UP|27.29|81.12|46
 Pakur|JH|24.64|87.84|46
@@ -985,7 +985,7 @@ Kharar|PB|30.75|76.65|46
 Bhadrachalam|TG|17.67|80.89|46
 Rampura|PB|30.26|75.24|46
 Mattanur|KL|11.93|75.57|46
-Shertallai|KL|9.69|76.34|45
+Cherthala|KL|9.69|76.34|45
 Sironj|MP|24.1|77.69|45
 Daund|MH|18.46|74.58|45
 Parlakimidi|AP|18.78|84.09|45
@@ -1001,7 +1001,7 @@ Harpanahalli|KA|14.79|75.99|45
 Itanagar|AR|27.09|93.61|45
 Gumla|JH|23.04|84.54|45
 Ozar|MH|20.09|73.93|45
-Bhimunipatnam|AP|17.89|83.45|45
+Bheemunipatnam|AP|17.89|83.45|45
 Tanda|UP|28.98|78.94|45
 Kapadvanj|GJ|23.02|73.07|45
 Thoubal|MN|24.64|94|44
@@ -1019,7 +1019,7 @@ Jhajjar|HR|28.61|76.66|44
 Varangaon|MH|21.02|75.91|44
 Jammalamadugu|AP|14.85|78.38|44
 Jasdan|GJ|22.04|71.21|44
-Kendraparha|OD|20.5|86.42|44
+Kendrapara|OD|20.5|86.42|44
 Gobardanga|WB|22.88|88.75|44
 Yellandu|TG|17.59|80.32|44
 Merta|RJ|26.65|74.03|44
@@ -1029,14 +1029,14 @@ Godda|JH|24.83|87.21|44
 Kotputli|RJ|27.7|76.2|44
 Pandhurna|MP|21.6|78.53|44
 Ramnagar|BR|27.16|84.32|43
-Dig|RJ|27.47|77.33|43
+Deeg|RJ|27.47|77.33|43
 Kandhla|UP|29.32|77.27|43
 Vikarabad|TG|17.34|77.9|43
 Varkala|KL|8.73|76.72|43
 Saint Thomas Mount|TN|13|80.2|43
 Sainthia|WB|23.95|87.68|43
 Tumsar|MH|21.38|79.73|43
-Peranampattu|TN|12.93|78.72|43
+Pernambut|TN|12.93|78.72|43
 Barhiya|BR|25.29|86.02|43
 Kalimpong|WB|27.07|88.47|43
 Ramachandrapuram|AP|16.84|82.03|43
@@ -1045,26 +1045,26 @@ Selu|MH|19.45|76.44|43
 Bhinmal|RJ|25|72.27|43
 Bangarapet|KA|12.99|78.18|43
 Sivaganga|TN|9.85|78.48|43
-Tirupparangunram|TN|9.88|78.07|43
+Thiruparankundram|TN|9.88|78.07|43
 Shoranur|KL|10.76|76.27|43
 Bikramganj|BR|25.21|84.25|43
 Sojat|RJ|25.93|73.67|43
-Khurda|OD|20.18|85.62|43
+Khordha|OD|20.18|85.62|43
 Jaspur|UK|29.28|78.83|43
 Than|GJ|22.57|71.2|43
 Jintur|MH|19.61|76.69|42
 Khekra|UP|28.87|77.28|42
 Balapur|MH|20.67|76.77|42
 Dinhata|WB|26.14|89.46|42
-Naini Tal|UK|29.4|79.45|42
+Nainital|UK|29.4|79.45|42
 Kyathampalle|TG|19.67|78.53|42
 Sikandra Rao|UP|27.69|78.38|42
-Palmaner|AP|13.2|78.75|42
+Palamaner|AP|13.2|78.75|42
 Jajpur|OD|20.85|86.34|42
 Canning|WB|22.31|88.67|42
 Khairabad|UP|27.53|80.75|42
 Kannad|MH|20.26|75.14|42
-Athni|KA|16.73|75.06|42
+Athani|KA|16.73|75.06|42
 Biaora|MP|23.92|76.91|42
 Katol|MH|21.27|78.59|42
 Arvi|MH|21|78.23|42
@@ -1075,14 +1075,14 @@ Limbdi|GJ|22.57|71.81|42
 Bilara|RJ|26.18|73.71|42
 Sundargarh|OD|22.12|84.03|42
 Manvi|KA|15.99|77.05|42
-Fatwa|BR|25.51|85.31|42
+Fatuha|BR|25.51|85.31|42
 Jambusar|GJ|22.05|72.8|42
 Devakottai|TN|9.95|78.82|42
 Digras|MH|20.1|77.72|42
 Warora|MH|20.23|79|42
-Homnabad|KA|17.77|77.12|41
+Humnabad|KA|17.77|77.12|41
 Gadarwara|MP|22.92|78.78|41
-Chidawa|RJ|28.24|75.64|41
+Chirawa|RJ|28.24|75.64|41
 Champa|CG|22.04|82.64|41
 Naugachhia|BR|25.39|87.1|41
 Hoskote|KA|13.07|77.8|41
@@ -1095,26 +1095,26 @@ Mehkar|MH|20.15|76.57|41
 Hilsa|BR|25.32|85.28|41
 Bharthana|UP|26.75|79.22|41
 Raisen|MP|23.33|77.78|41
-Jalarpet|TN|12.57|78.57|41
+Jolarpettai|TN|12.57|78.57|41
 Burla|OD|21.51|83.87|41
-Dahegam|GJ|23.17|72.82|41
+Dehgam|GJ|23.17|72.82|41
 Garhwa|JH|24.16|83.81|41
 Chakradharpur|JH|22.68|85.63|41
 Ambah|MP|26.7|78.23|41
-Kallakkurichchi|TN|11.74|78.96|40
+Kallakurichi|TN|11.74|78.96|40
 Ghatampur|UP|26.15|80.17|40
 Akividu|AP|16.58|81.38|40
 Kovvur|AP|17.02|81.73|40
 Solan|HP|30.91|77.11|40
-Murtajapur|MH|20.73|77.37|40
+Murtizapur|MH|20.73|77.37|40
 Ahmadpur|MH|18.71|76.94|40
 Gursahaiganj|UP|27.11|79.73|40
 Periyakulam|TN|10.12|77.54|40
-Mapuca|GA|15.59|73.81|40
+Mapusa|GA|15.59|73.81|40
 Taki|WB|22.59|88.93|40
 Saundatti|KA|15.77|75.12|40
 Vaijapur|MH|19.93|74.73|40
-Ghatsila|JH|22.59|86.48|40
+Ghatshila|JH|22.59|86.48|40
 Hasimara|WB|26.75|89.35|40
 Sathupalli|TG|17.25|80.87|40
 Puranpur|UP|28.51|80.15|40
@@ -1136,7 +1136,7 @@ Parasia|MP|22.19|78.76|39
 Nathdwara|RJ|24.94|73.82|39
 Shahabad|HR|30.17|76.87|39
 Giddarbaha|PB|30.2|74.67|39
-Akalkot|MH|17.52|76.21|39
+Akkalkot|MH|17.52|76.21|39
 Aroor|KL|9.87|76.31|39
 Chinnamanur|TN|9.84|77.38|39
 Ghosi|UP|26.11|83.54|39
@@ -1171,7 +1171,7 @@ Bhawani Mandi|MP|24.42|75.84|38
 Chetwayi|KL|10.53|76.05|38
 Vetapalem|AP|15.79|80.31|38
 Shahbazpur|BR|26.3|87.29|38
-Mahbubabad|TG|17.6|80|38
+Mahabubabad|TG|17.6|80|38
 Maihar|MP|24.27|80.76|38
 Dibai|UP|28.21|78.26|38
 Robertsganj|UP|24.69|83.07|38
@@ -1186,8 +1186,8 @@ Channarayapatna|KA|12.91|76.39|38
 Ellenabad|HR|29.45|74.66|38
 Pathri|MH|19.26|76.43|38
 Bhadra|RJ|29.1|75.17|38
-Bantval|KA|12.89|75.03|38
-Kotamangalam|KL|10.06|76.63|38
+Bantwal|KA|12.89|75.03|38
+Kothamangalam|KL|10.06|76.63|38
 Leh|LA|34.16|77.58|37
 Bairagnia|BR|26.74|85.27|37
 Bangarmau|UP|26.89|80.21|37
@@ -1228,18 +1228,18 @@ Daryapur|MH|20.93|77.33|36
 Ramganj Mandi|RJ|24.65|75.94|36
 Gariadhar|GJ|21.54|71.58|36
 Kakrala|UP|27.89|79.19|36
-Arantangi|TN|10.17|78.99|36
+Aranthangi|TN|10.17|78.99|36
 Samalkha|HR|29.24|77.01|36
 Kovur|AP|14.5|79.98|36
 Tuljapur|MH|18.01|76.07|36
-Morsi|MH|21.34|78.01|36
+Morshi|MH|21.34|78.01|36
 Babina|UP|25.24|78.47|36
 Dongargarh|CG|21.19|80.75|36
 Ashta|MH|16.95|74.41|35
 Igatpuri|MH|19.7|73.56|35
 Radhanpur|GJ|23.83|71.61|35
 Budhana|UP|29.29|77.47|35
-Lunavada|GJ|23.13|73.61|35
+Lunawada|GJ|23.13|73.61|35
 Betamcherla|AP|15.45|78.15|35
 Rajpipla|GJ|21.87|73.5|35
 Barpeta Road|AS|26.5|90.97|35
@@ -1248,16 +1248,16 @@ Umarkhed|MH|19.6|77.69|35
 Waris Aliganj|BR|25.02|85.64|35
 Pulgaon|MH|20.72|78.32|35
 Kawardha|CG|22.01|81.23|35
-Buddh Gaya|BR|24.7|84.99|35
+Bodh Gaya|BR|24.7|84.99|35
 Lakshmeshwar|KA|15.13|75.47|35
 Atmakur|AP|15.88|78.59|35
-Seram|KA|17.18|77.29|35
+Sedam|KA|17.18|77.29|35
 Niwai|RJ|26.36|75.92|35
 Dubrajpur|WB|23.79|87.38|35
 Jalalabad|UP|27.73|79.66|35
 Sanand|GJ|22.99|72.38|35
 Kodaikanal|TN|10.24|77.49|35
-Chikodi|KA|16.43|74.59|35
+Chikkodi|KA|16.43|74.59|35
 Shahabad|UP|28.57|79.01|35
 Tasgaon|MH|17.04|74.6|35
 Kodinar|GJ|20.79|70.7|35
@@ -1275,8 +1275,8 @@ Bakhtiyarpur|BR|25.46|85.53|35
 Agar|MP|23.71|76.02|35
 Nilanga|MH|18.12|76.75|34
 Satana|MH|20.59|74.2|34
-Patamundai|OD|20.58|86.56|34
-Angamali|KL|10.19|76.39|34
+Pattamundai|OD|20.58|86.56|34
+Angamaly|KL|10.19|76.39|34
 Golaghat|AS|26.51|93.96|34
 Manipal|KA|13.35|74.78|34
 Tadepalle|AP|16.48|80.6|34
@@ -1304,7 +1304,7 @@ Ichchapuram|AP|19.11|84.69|34
 Bahjoi|UP|28.39|78.63|34
 Tuensang|NL|26.27|94.82|34
 Dharangaon|MH|21.01|75.27|34
-Pulivendla|AP|14.42|78.22|34
+Pulivendula|AP|14.42|78.22|34
 Peddapalli|TG|18.61|79.37|34
 Madikeri|KA|12.43|75.74|34
 Kopaganj|UP|26.02|83.57|34
@@ -1332,7 +1332,7 @@ Chaksu|RJ|26.61|75.95|33
 Porur|TN|13.04|80.16|33
 Bhadasar|RJ|28.32|74.29|33
 Wai|MH|17.95|73.89|33
-Jagatsinghapur|OD|20.26|86.17|33
+Jagatsinghpur|OD|20.26|86.17|33
 Bagasra|GJ|21.49|70.95|33
 Kadur|KA|13.55|76.01|33
 Dharmanagar|TR|24.37|92.17|33
@@ -1359,19 +1359,19 @@ Nakodar|PB|31.13|75.47|32
 Karamsad|GJ|22.54|72.9|32
 Manali|TN|13.17|80.27|32
 Dharmabad|MH|18.89|77.85|32
-Vedaraniyam|TN|10.37|79.85|32
-Jayamkondacholapuram|TN|11.21|79.36|32
+Vedaranyam|TN|10.37|79.85|32
+Jayankondam|TN|11.21|79.36|32
 Kalka|HP|30.84|76.94|32
 Umarga|MH|17.84|76.62|32
-Pinjaur|HR|30.8|76.92|32
+Pinjore|HR|30.8|76.92|32
 Bisauli|UP|28.31|78.94|32
-Turaiyur|TN|11.15|78.6|32
-Pavugada|KA|14.1|77.28|32
+Thuraiyur|TN|11.15|78.6|32
+Pavagada|KA|14.1|77.28|32
 Ambasamudram|TN|8.71|77.45|32
 Zamania|UP|25.42|83.56|32
 Malkapur|MH|17.26|74.18|32
 Shirdi|MH|19.77|74.48|32
-Bandipura|JK|34.42|74.64|32
+Bandipora|JK|34.42|74.64|32
 Kokrajhar|AS|26.4|90.27|32
 Palladam|TN|10.99|77.29|32
 Muddebihal|KA|16.34|76.13|32
@@ -1405,12 +1405,12 @@ Karamadai|TN|11.24|76.96|31
 Ramapuram|AP|13.1|79.18|31
 Nawanshahr|PB|31.12|76.12|31
 Mankachar|ML|25.53|89.86|31
-Razampeta|AP|14.2|79.16|31
+Rajampet|AP|14.2|79.16|31
 Sabalgarh|MP|26.25|77.41|31
 Hailakandi|AS|24.68|92.56|31
 Jagdispur|BR|25.47|84.42|31
 Jagdishpur|UP|26.75|80.55|31
-Sirur|MH|18.83|74.38|31
+Shirur|MH|18.83|74.38|31
 Rawatsar|RJ|29.27|74.4|31
 Shamsabad|UP|27.02|78.12|31
 Partur|MH|19.6|76.22|31
@@ -1428,7 +1428,7 @@ Gangtok|SK|27.33|88.61|31
 Malur|KA|13|77.94|31
 Usilampatti|TN|9.97|77.79|31
 Un|GJ|23.89|71.77|31
-Mudbidri|KA|13.07|75|31
+Moodbidri|KA|13.07|75|31
 Rajakhera|RJ|26.9|78.17|31
 Manwat|MH|19.3|76.5|31
 Wadi|KA|17.05|76.99|31
@@ -1446,7 +1446,7 @@ Sri Madhopur|RJ|27.47|75.6|30
 Udaipur|RJ|27.72|75.47|30
 Walajapet|TN|12.93|79.37|30
 Pedana|AP|16.26|81.14|30
-Ferokh|KL|11.18|75.84|30
+Feroke|KL|11.18|75.84|30
 Salaya|GJ|22.31|69.6|30
 Musiri|TN|10.95|78.44|30
 Khair|UP|27.94|77.84|30
@@ -1462,8 +1462,8 @@ Narsinghgarh|MP|23.71|77.09|30
 Talaja|GJ|21.35|72.03|30
 Dharmadam|KL|11.78|75.47|30
 Bhongaon|UP|27.25|79.18|30
-Tiruchchendur|TN|8.5|78.12|30
-Sasvad|MH|18.34|74.03|30
+Tiruchendur|TN|8.5|78.12|30
+Saswad|MH|18.34|74.03|30
 Ambad|MH|19.61|75.79|30
 Ramgarh|RJ|27.25|75.18|30
 Jalalabad|PB|30.61|74.26|30
@@ -1475,18 +1475,18 @@ Umaria|MP|23.52|80.84|30
 Devarkonda|TG|16.69|78.92|30
 Dhamnod|MP|22.21|75.47|30
 Bilari|UP|28.62|78.8|30
-Muvattupula|KL|9.98|76.58|30
-Adur|KL|9.16|76.73|30
+Muvattupuzha|KL|9.98|76.58|30
+Adoor|KL|9.16|76.73|30
 Saoner|MH|21.39|78.92|30
 Raisinghnagar|RJ|29.54|73.45|30
 Miranpur Katra|UP|28.03|79.67|30
-Kalpatta|KL|11.61|76.08|30
+Kalpetta|KL|11.61|76.08|30
 Arangaon|MH|19.03|74.72|30
 Kalavoor|KL|9.57|76.33|30
 Mansa|GJ|23.43|72.66|30
 Zunheboto|NL|25.97|94.52|29
 Mainaguri|WB|26.56|88.82|29
-Nagar Karnul|TG|16.48|78.33|29
+Nagarkurnool|TG|16.48|78.33|29
 Khedbrahma|GJ|24.03|73.05|29
 Taranagar|RJ|28.67|75.03|29
 Palkonda|AP|18.6|83.76|29
@@ -1505,7 +1505,7 @@ Ariyalur|TN|11.14|79.08|29
 Ponmana|KL|9.01|76.52|29
 Manavadar|GJ|21.5|70.14|29
 Sirsaganj|UP|27.06|78.69|29
-Sanchor|RJ|24.75|71.77|29
+Sanchore|RJ|24.75|71.77|29
 Sandur|KA|15.09|76.55|29
 Chodavaram|AP|17.83|82.94|29
 Surandai|TN|8.98|77.42|29
@@ -1515,7 +1515,7 @@ Suar|UP|29.03|79.06|29
 Manoharpur|RJ|27.3|75.95|29
 Rajura|MH|19.78|79.36|29
 Kotagiri|TN|11.42|76.86|29
-Rusera|BR|25.75|86.03|29
+Rosera|BR|25.75|86.03|29
 Azhiyur|KL|11.69|75.56|29
 Nelamangala|KA|13.1|77.39|29
 Soron|UP|27.89|78.75|29
@@ -1526,7 +1526,7 @@ Malpura|RJ|26.28|75.36|29
 Alangulam|TN|8.86|77.5|29
 Addanki|AP|15.81|79.97|29
 Milak|UP|28.61|79.17|29
-Coondapoor|KA|13.63|74.69|28
+Kundapura|KA|13.63|74.69|28
 Lakheri|RJ|25.67|76.18|28
 Lalgola|WB|24.42|88.25|28
 Utraula|UP|27.32|82.42|28
@@ -1538,13 +1538,13 @@ Badami|KA|15.91|75.68|28
 Mavoor|KL|11.27|75.92|28
 Mavelikara|KL|9.26|76.56|28
 Maur|PB|30.08|75.25|28
-Hole Narsipur|KA|12.79|76.24|28
+Holenarasipura|KA|12.79|76.24|28
 Dhanaura|UP|28.96|78.26|28
 Piravam|KL|9.87|76.5|28
 Mandi|HP|31.71|76.93|28
 Shrigonda|MH|18.61|74.7|28
 Pandua|WB|23.07|88.29|28
-Punch|JK|33.77|74.09|28
+Poonch|JK|33.77|74.09|28
 Pilani|RJ|28.37|75.6|28
 Giddalur|AP|15.37|78.93|28
 Maddur|KA|12.58|77.04|28
@@ -1558,14 +1558,14 @@ Dasna|UP|28.68|77.52|28
 Adirampattinam|TN|10.34|79.38|28
 Talikota|KA|16.47|76.31|28
 Maner|BR|25.65|84.87|28
-Birmitrapur|OD|22.4|84.77|28
+Biramitrapur|OD|22.4|84.77|28
 Erraguntla|AP|14.64|78.54|28
 Bamor Kalan|MP|24.89|78.15|28
 Kalakkadu|TN|8.51|77.55|28
-Razam|AP|18.45|83.66|28
+Rajam|AP|18.45|83.66|28
 Kareli|MP|22.91|79.06|28
 Jalgaon Jamod|MH|21.05|76.53|28
-Rajaori|JK|33.38|74.31|28
+Rajouri|JK|33.38|74.31|28
 Jaswantnagar|UP|26.88|78.9|28
 Afzalgarh|UP|29.39|78.67|28
 Byadgi|KA|14.67|75.49|28
@@ -1594,17 +1594,17 @@ Kundarkhi|UP|28.68|78.79|27
 Gundlupet|KA|11.81|76.69|27
 Bilgram|UP|27.18|80.03|27
 Bidhuna|UP|26.8|79.51|27
-Perumpavur|KL|10.12|76.48|27
+Perumbavoor|KL|10.12|76.48|27
 Berasia|MP|23.63|77.43|27
 Gobindpur|JH|22.63|86.07|27
-Kotdwara|UK|29.75|78.52|27
+Kotdwar|UK|29.75|78.52|27
 Bhawanipur|BR|26.45|87.03|27
 Rajgarh|RJ|27.24|76.62|27
 Kasba|BR|25.86|87.54|27
 Naharlagun|AR|27.11|93.69|27
 Samba|JK|32.56|75.12|27
 Vepagunta|AP|17.78|83.22|27
-Kulittalai|TN|10.94|78.41|27
+Kulithalai|TN|10.94|78.41|27
 Banmankhi|BR|25.89|87.19|27
 Sheoganj|RJ|25.14|73.07|27
 Indapur|MH|18.3|73.25|27
@@ -1672,7 +1672,7 @@ Mahendragarh|HR|28.27|76.15|26
 Jais|UP|26.27|81.55|26
 Pawayan|UP|28.07|80.1|26
 Chhabra|RJ|24.66|76.84|26
-Khajuraho Group of Monuments|MP|24.85|79.93|26
+Khajuraho|MP|24.85|79.93|26
 Sadri|RJ|25.19|73.45|26
 Jandiala|PB|31.16|75.62|26
 Uran|MH|18.88|72.94|26
@@ -1696,31 +1696,31 @@ Asandh|HR|29.52|76.61|25
 Hadagalli|KA|15.02|75.93|25
 Anupshahr|UP|28.36|78.27|25
 Jalalabad|UP|29.62|77.44|25
-Lumding Railway Colony|AS|25.75|93.17|25
+Lumding|AS|25.75|93.17|25
 Songadh|GJ|21.17|73.56|25
 Shamsabad|UP|27.54|79.44|25
 Kithor|UP|28.87|77.94|25
 Machhlishahr|UP|25.69|82.41|25
 Baloda Bazar|CG|21.66|82.16|25
-Devanhalli|KA|13.25|77.71|25
+Devanahalli|KA|13.25|77.71|25
 Gursarai|UP|25.62|79.18|25
 Ringas|RJ|27.36|75.57|25
 Arumuganeri|TN|8.57|78.09|25
 Vayalar|KL|9.71|76.34|25
 Ahraura|UP|25.02|83.03|25
 Rampachodavaram|AP|17.44|81.78|25
-Malakanagiri|OD|18.36|81.89|25
+Malkangiri|OD|18.36|81.89|25
 Kanigiri|AP|15.41|79.51|25
 Chengannur|KL|9.32|76.61|25
 Chandauli|UP|25.26|83.27|25
 Dakor|GJ|22.75|73.15|25
 Paramathi Velur|TN|11.19|77.96|25
 Sandi|UP|27.29|79.95|25
-Padam|LA|33.47|76.89|25
+Padum|LA|33.47|76.89|25
 Marayur|KL|10.28|77.16|25
 Kolasib|MZ|24.22|92.68|25
 Shiraguppi|MH|16.62|74.71|25
-Abu|RJ|24.59|72.72|25
+Mount Abu|RJ|24.59|72.72|25
 Sheohar|BR|26.51|85.29|25
 Kunda|UP|25.72|81.51|25
 Deori Khas|MP|23.39|79.02|25
@@ -1774,7 +1774,7 @@ Kushtagi|KA|15.76|76.19|24
 Sikandarpur|UP|26.04|84.05|24
 Muhammadabad|UP|26.03|83.38|24
 Kumbalam|KL|9.91|76.31|24
-Srisailain|AP|16.07|78.87|24
+Srisailam|AP|16.07|78.87|24
 Barki Saria|JH|24.18|85.89|24
 Ayakudi|TN|10.45|77.55|24
 Gangapur|MH|19.7|75.01|24
@@ -1782,7 +1782,7 @@ Aluva|KL|10.11|76.35|24
 Rajaldesar|RJ|28.03|74.47|24
 Hastinapur|UP|29.16|78.01|24
 Pathardi|MH|19.17|75.17|24
-Colgong|BR|25.26|87.23|24
+Kahalgaon|BR|25.26|87.23|24
 Chettipalaiyam|TN|10.91|77.04|24
 Manasa|MP|24.48|75.14|24
 Bhachau|GJ|23.3|70.34|24
@@ -1802,8 +1802,8 @@ Taramangalam|TN|11.69|77.97|24
 Diu|DD|20.71|70.98|24
 Manihari|BR|25.34|87.62|24
 Lalganj|UP|25.93|81.7|24
-Alwaye|KL|10.11|76.36|24
-Kharakvasla|MH|18.44|73.78|24
+Aluva|KL|10.11|76.36|24
+Khadakwasla|MH|18.44|73.78|24
 Dhanera|GJ|24.51|72.02|24
 Penugonda|AP|16.65|81.75|24
 Mariani|AS|26.66|94.31|24
@@ -1811,7 +1811,7 @@ Ladwa|HR|29.99|77.05|24
 Nagar|RJ|27.42|77.1|24
 Doraha|PB|30.8|76.02|24
 Morinda|PB|30.79|76.5|24
-Duliagaon|AS|27.37|95.31|24
+Duliajan|AS|27.37|95.31|24
 Panchla|WB|22.54|88.14|24
 Nadbai|RJ|27.22|77.2|24
 Jhinjhak|UP|26.56|79.73|23
@@ -1825,7 +1825,7 @@ Chhatapur|BR|26.22|87|23
 Basni|RJ|27.17|73.64|23
 Khategaon|MP|22.6|76.91|23
 Ramtek|MH|21.4|79.33|23
-Savantvadi|MH|15.9|73.82|23
+Sawantwadi|MH|15.9|73.82|23
 Monoharpur|WB|22.11|88.08|23
 Bagha Purana|PB|30.69|75.1|23
 Injambakkam|TN|12.92|80.25|23
@@ -1854,18 +1854,18 @@ Pipri|MH|19.79|75.53|23
 Muluppilagadu|KL|11.8|75.45|23
 Kurinjippadi|TN|11.55|79.59|23
 Kudligi|KA|14.9|76.39|23
-Vemalwada|TG|18.46|78.87|23
+Vemulawada|TG|18.46|78.87|23
 Saidpur|UP|25.54|83.22|23
 Phulpur|UP|25.55|82.09|23
 Kutiatodu|KL|9.8|76.33|23
 Balarampur|WB|23.1|86.22|23
 Sambhar|RJ|26.91|75.19|23
 Karmala|MH|18.41|75.19|23
-Vaikam|KL|9.75|76.4|23
+Vaikom|KL|9.75|76.4|23
 Raghunathpur|WB|23.54|86.67|23
 Amarpur|BR|25.04|86.9|23
-Hinjilikatu|OD|19.48|84.75|23
-Uttamapalaiyam|TN|9.81|77.33|23
+Hinjilicut|OD|19.48|84.75|23
+Uthamapalayam|TN|9.81|77.33|23
 Tarana|MP|23.33|76.04|23
 Pariyapuram|KL|11.02|75.87|23
 Mukerian|PB|31.95|75.62|23
@@ -1874,10 +1874,10 @@ Rania|HR|29.52|74.84|23
 Kalamnuri|MH|19.67|77.31|23
 Itimadpur|UP|27.23|78.2|23
 Banswada|TG|18.38|77.88|23
-Saiha|MZ|22.49|92.98|23
+Siaha|MZ|22.49|92.98|23
 Cumbum|AP|15.58|79.11|23
 Matabhanga|WB|26.34|89.22|23
-Vattalkundu|TN|10.16|77.76|23
+Batlagundu|TN|10.16|77.76|23
 Mahwah|RJ|27.05|76.93|23
 Bissau|RJ|28.25|75.08|23
 Todaraisingh|RJ|26.02|75.48|23
@@ -1912,7 +1912,7 @@ Adra|WB|23.5|86.68|22
 Muhammadabad|UP|27.31|79.43|22
 Someshwar|KA|13.49|75.07|22
 Sadalgi|KA|16.56|74.53|22
-Tinnanur|TN|13.11|80.03|22
+Thiruninravur|TN|13.11|80.03|22
 Kailashahar|TR|24.33|92|22
 Beohari|MP|24.02|81.38|22
 Namagiripettai|TN|11.46|78.27|22
@@ -2052,7 +2052,7 @@ Dhaurahra|UP|28|81.09|20
 Khairagarh|CG|26.94|77.82|20
 Maksi|MP|23.26|76.15|20
 Afzalpur|KA|17.2|76.36|20
-Narayangarh|HR|30.48|77.13|20
+Naraingarh|HR|30.48|77.13|20
 Mungaoli|MP|24.41|78.1|20
 Pulwama|JK|33.87|74.9|20
 Sirumugai|TN|11.32|77|20
@@ -2070,7 +2070,7 @@ Ranikhet|UK|29.64|79.43|20
 Kuppam|AP|12.75|78.34|20
 Suket|RJ|24.65|76.04|20
 Sangod|RJ|24.93|76.29|20
-Kulu|HP|31.96|77.11|20
+Kullu|HP|31.96|77.11|20
 Deoranian|UP|28.63|79.48|20
 Kattanam|KL|9.18|76.56|20
 Marakkanam|TN|12.19|79.94|20
@@ -2084,11 +2084,11 @@ Aklera|RJ|24.41|76.57|20
 Sonari|AS|27.02|95.02|20
 Kapren|RJ|25.41|76.07|20
 Palakkodu|TN|12.31|78.07|20
-Chandor|MH|20.33|74.25|20
+Chandwad|MH|20.33|74.25|20
 Patnagarh|OD|20.71|83.13|20
 Lawar Khas|UP|29.11|77.78|20
 Sriramnagar|TG|17.27|78.25|20
-Dharamsala|HP|32.22|76.32|20
+Dharamshala|HP|32.22|76.32|20
 Pinahat|UP|26.89|78.38|20
 Bijawar|MP|24.62|79.49|19
 Jansath|UP|29.32|77.85|19
@@ -2104,7 +2104,7 @@ Rajpur|MP|21.94|75.14|19
 Belsand|BR|26.44|85.4|19
 Kuju|JH|23.73|85.51|19
 Kalmeshwar|MH|21.23|78.92|19
-Maham|HR|28.97|76.3|19
+Meham|HR|28.97|76.3|19
 Bhawanigarh|PB|30.27|76.04|19
 Wazirganj|UP|28.21|79.06|19
 Shahpur|MP|21.24|76.23|19
@@ -2125,7 +2125,7 @@ Bali|RJ|25.2|73.29|19
 Ghatkesar|TG|17.45|78.68|19
 Banga|PB|31.19|76|19
 Chhaprauli|UP|29.21|77.17|19
-Kodarma|JH|24.47|85.59|19
+Koderma|JH|24.47|85.59|19
 Konnur|KA|16.2|74.75|19
 Irugur|TN|11.02|77.06|19
 Balachor|PB|31.06|76.3|19
@@ -2134,7 +2134,7 @@ Surianwan|UP|25.46|82.42|19
 Tekari|BR|24.94|84.84|19
 Dharur|MH|18.82|76.11|19
 Kirandul|CG|18.64|81.26|19
-French Rocks|KA|12.5|76.67|19
+Pandavapura|KA|12.5|76.67|19
 Amlagora|WB|22.85|87.34|19
 Hungund|KA|16.06|76.06|19
 Vasudevanallur|TN|9.24|77.41|19
@@ -2149,7 +2149,7 @@ Birpur|BR|26.51|87.01|19
 Harij|GJ|23.69|71.91|19
 Velur|TN|11.11|78|19
 Sulya|KA|12.56|75.39|19
-Baud|OD|20.84|84.33|19
+Boudh|OD|20.84|84.33|19
 Mulgund|KA|15.28|75.52|19
 Ponda|GA|15.4|74.02|19
 Shahpur|UP|29.35|77.55|19
@@ -2185,7 +2185,7 @@ Khirkiyan|MP|22.17|76.86|18
 Rampura|MP|24.47|75.44|18
 Padampur|RJ|29.71|73.62|18
 Namrup|AS|27.19|95.32|18
-Along|AR|28.17|94.8|18
+Aalo|AR|28.17|94.8|18
 Sanaur|PB|30.3|76.46|18
 Saraipali|CG|21.32|83.01|18
 Honavar|KA|14.28|74.44|18
@@ -2198,12 +2198,12 @@ Chetput|TN|13.07|80.24|18
 Ramjibanpur|WB|22.83|87.61|18
 Daboh|MP|26|78.88|18
 Wer|RJ|27.02|77.18|18
-Nasrullahganj|MP|22.68|77.27|18
+Bhairunda|MP|22.68|77.27|18
 Kharsia|CG|21.99|83.11|18
 Pataudi|HR|28.32|76.78|18
 Gurmatkal|KA|16.87|77.39|18
 Behat|UP|30.17|77.61|18
-Nimaparha|OD|20.06|86|18
+Nimapada|OD|20.06|86|18
 Burhar|MP|23.21|81.53|18
 Barka Kana|JH|23.62|85.47|18
 Jalali|UP|27.87|78.25|18
@@ -2317,7 +2317,7 @@ Amarpatan|MP|24.31|80.98|17
 Junagarh|CG|19.86|82.93|17
 Challapalle|AP|16.12|80.93|17
 Papanasam|TN|10.93|79.27|17
-Konarka|OD|19.89|86.1|17
+Konark|OD|19.89|86.1|17
 Mahudha|GJ|22.82|72.94|17
 Sivagiri|TN|11.12|77.79|17
 Nagamangala|KA|12.82|76.75|17
@@ -2364,7 +2364,7 @@ Sultanpur|PB|31.21|75.2|16
 Jasidih|JH|24.51|86.65|16
 Sancoale|GA|15.38|73.9|16
 Narnaund|HR|29.22|76.14|16
-Gandarbal|JK|34.23|74.78|16
+Ganderbal|JK|34.23|74.78|16
 Chennimalai|TN|11.16|77.6|16
 Bahula|WB|23.65|87.17|16
 Bilgi|KA|16.35|75.62|16
@@ -2374,11 +2374,11 @@ Badvel|AP|14.74|79.06|16
 Makum|AS|27.49|95.44|16
 Kamalganj|UP|27.26|79.63|16
 Mahgawan|MP|26.5|78.62|16
-Babai|MP|22.7|77.94|16
+Makhan Nagar|MP|22.7|77.94|16
 Pushkar|RJ|26.49|74.55|16
 Baihar|MP|22.1|80.55|16
 Bandikui|RJ|27.05|76.57|16
-Anamalais|TN|10.58|76.93|16
+Anaimalai|TN|10.58|76.93|16
 Nambiyur|TN|11.36|77.32|16
 Cuncolim|GA|15.18|73.99|16
 Piriyapatna|KA|12.34|76.1|16
@@ -2412,7 +2412,7 @@ Jagalur|KA|14.52|76.34|16
 Dumra|BR|26.57|85.52|16
 Pennagaram|TN|12.13|77.89|16
 Bhudgaon|MH|16.91|74.6|16
-Kankauli|MH|16.27|73.71|16
+Kankavli|MH|16.27|73.71|16
 Khairagarh|CG|21.42|80.98|16
 Khatima|UK|28.92|79.97|16
 Boisar|MH|19.8|72.76|16
@@ -2451,12 +2451,12 @@ Mirganj|UP|28.54|79.21|15
 Punahana|HR|27.86|77.2|15
 Katangi|MP|21.77|79.81|15
 Bhikangaon|MP|21.87|75.96|15
-Dicholi|GA|15.59|73.95|15
+Bicholim|GA|15.59|73.95|15
 Kathor|GJ|21.29|72.94|15
 Pipili|OD|20.11|85.83|15
 Dalkola|WB|25.88|87.84|15
-Srivardhan|MH|18.05|73.02|15
-Anandpur|PB|31.24|76.5|15
+Shrivardhan|MH|18.05|73.02|15
+Anandpur Sahib|PB|31.24|76.5|15
 Mundra|GJ|22.84|69.72|15
 Khuldabad|MH|20.01|75.19|15
 Gangolli|KA|13.65|74.67|15
@@ -2582,7 +2582,7 @@ Lakhipur|AS|26.03|90.31|14
 Bilaspur|HP|31.33|76.76|14
 Kirakat|UP|25.64|82.92|14
 Ghiror|UP|27.19|78.79|14
-Kharhial|OD|20.29|82.76|14
+Khariar|OD|20.29|82.76|14
 Rajapur|UP|25.39|81.15|14
 Ramkola|UP|26.9|83.84|14
 Rabupura|UP|28.25|77.6|14
@@ -2593,7 +2593,7 @@ Majitha|PB|31.76|74.96|14
 Nizamabad|UP|26.05|83.06|14
 Ziro|AR|27.59|93.84|14
 Pandaria|CG|22.23|81.41|14
-Joshimath|UK|30.55|79.56|14
+Jyotirmath|UK|30.55|79.56|14
 Amloh|PB|30.61|76.23|14
 Kargil|LA|34.56|76.13|14
 Dirba|PB|30.07|76|14
@@ -2625,7 +2625,7 @@ Chopan|UP|24.52|83.02|14
 Gopamau|UP|27.54|80.28|14
 Shahkot|PB|31.08|75.34|14
 Rani|RJ|25.35|73.31|14
-Shupiyan|JK|33.72|74.83|14
+Shopian|JK|33.72|74.83|14
 Nagarukhra City|WB|22.94|88.64|14
 Lohogaon|MH|18.6|73.93|14
 Patiali|UP|27.69|79|14
@@ -2689,7 +2689,7 @@ Basugaon|AS|26.47|90.42|13
 Bandora|GA|15.41|73.98|13
 Shahpura|MP|23.14|79.66|13
 Bachhrawan|UP|26.47|81.12|13
-Akhnur|JK|32.87|74.73|13
+Akhnoor|JK|32.87|74.73|13
 Dudhi|UP|24.21|83.24|13
 Dudhani|MH|17.36|76.37|13
 Kurara|UP|25.98|79.99|13
@@ -2723,9 +2723,9 @@ Gandai|CG|21.67|81.1|12
 Iluppur|TN|10.51|78.62|12
 Navelim|GA|15.53|73.98|12
 Thirukattupalli|TN|10.84|78.96|12
-Kankon|GA|15.03|74.05|12
+Canacona|GA|15.03|74.05|12
 Sayalkudi|TN|9.17|78.45|12
-Seven Pagodas|TN|12.62|80.19|12
+Mamallapuram|TN|12.62|80.19|12
 Loharu|HR|28.43|75.81|12
 Wadgaon|MH|18.74|73.64|12
 Karambakkudi|TN|10.46|79.14|12
@@ -2843,10 +2843,10 @@ Chechat|RJ|24.77|75.88|11
 Badarwas|MP|24.98|77.56|11
 Chhutmalpur|UP|30.03|77.75|11
 Bisenda Buzurg|UP|25.4|80.62|11
-Cherrapunji|ML|25.3|91.7|11
+Sohra|ML|25.3|91.7|11
 Cheyyur|TN|12.35|80|11
 Chikitigarh|OD|19.2|84.61|11
-Saitlaw|MZ|23.97|92.58|11
+Saitual|MZ|23.97|92.58|11
 Kattupputtur|TN|10.99|78.22|11
 Badarpur|AS|24.87|92.6|11
 Satrikh|UP|26.86|81.2|11
@@ -3039,7 +3039,7 @@ Namli|MP|23.46|75.06|9
 Kampil|UP|27.61|79.28|9
 Candolim|GA|15.52|73.76|9
 Eral|TN|8.63|78.02|9
-Kangar|HP|32.09|76.26|9
+Kangra|HP|32.09|76.26|9
 Dabhol|MH|17.59|73.18|9
 Needamangalam|TN|10.77|79.42|9
 Bhojudih|JH|23.64|86.44|9
@@ -3053,7 +3053,7 @@ Singoli|MP|24.97|75.3|9
 Sohagi|MP|24.98|81.7|9
 Haraiya|UP|26.8|82.46|9
 Puttaparthi|AP|14.16|77.81|9
-Mustafabad|HR|30.2|77.15|9
+Saraswati Nagar|HR|30.2|77.15|9
 Iklehra|MP|23.15|76.39|9
 Chelakara|KL|10.69|76.34|9
 Manjeshvar|KL|12.71|74.89|9
@@ -3114,7 +3114,7 @@ Perur|TN|10.97|76.91|8
 Manali|HP|32.26|77.17|8
 Hariana|PB|31.64|75.84|8
 Konganapuram|TN|11.57|77.9|8
-Valpoy|GA|15.53|74.14|8
+Valpoi|GA|15.53|74.14|8
 Antu|UP|26.06|81.9|8
 Kandri|MH|21.42|79.28|8
 Singapperumalkovil|TN|12.76|80.01|8
@@ -3134,7 +3134,7 @@ Tarabha|OD|20.73|83.67|8
 Jandiala Guru|PB|31.56|75.03|8
 Golakganj|AS|26.1|89.82|8
 Azhikkal|KL|11.94|75.31|8
-Riasi|JK|33.08|74.83|8
+Reasi|JK|33.08|74.83|8
 Kalundri|MH|18.98|73.13|8
 Musafir-Khana|UP|26.38|81.8|8
 Arimalam|TN|10.26|78.88|8
@@ -3162,7 +3162,7 @@ Chicalim|GA|15.4|73.84|8
 Narasimharajapura|KA|13.61|75.51|8
 Bag|MP|22.36|74.79|8
 Iawar|MP|23.01|76.5|8
-Pahlgam|JK|34.02|75.32|8
+Pahalgam|JK|34.02|75.32|8
 Tira Sujanpur|HP|31.83|76.5|8
 Barkot|UK|30.81|78.21|8
 Piploda|MP|23.35|75.43|8
@@ -3258,7 +3258,7 @@ Khaur|JK|32.6|74.81|7
 Ghumarwin|HP|31.44|76.72|7
 Vijayapuri|TN|11.24|77.5|7
 Manpur|MP|22.43|75.62|7
-Bhim Tal|UK|29.34|79.56|7
+Bhimtal|UK|29.34|79.56|7
 Aldona|GA|15.59|73.88|7
 Alur|KA|12.98|75.99|7
 Ghansor|MP|22.66|79.95|7
@@ -3352,7 +3352,7 @@ Matheran|MH|18.98|73.27|5
 Jawala Mukhi|HP|31.88|76.32|5
 Dusi|TN|12.78|79.68|5
 Gopinathpur|JH|22.66|86.08|5
-Jogindarnagar|HP|31.99|76.79|5
+Jogindernagar|HP|31.99|76.79|5
 Kasauli|HP|30.9|76.97|5
 Raiwala Bara|UK|30.02|78.23|5
 Ramnagar|WB|22.78|88.25|5
@@ -3361,7 +3361,7 @@ Aruvankad|TN|11.36|76.76|5
 Diguvametta|AP|15.39|78.83|5
 Koppa|KA|13.53|75.36|5
 Varca|GA|15.23|73.94|5
-Sravana Belgola|KA|12.86|76.49|5
+Shravanabelagola|KA|12.86|76.49|5
 Bhandardaha|WB|22.61|88.19|5
 Sanvordem|GA|15.26|74.12|5
 Madhogarh|MP|24.56|80.91|5
@@ -3383,7 +3383,7 @@ Chandil|JH|22.96|86.05|5
 Kadambur|TN|9|77.86|5
 Mandholi Kalan|HR|28.71|75.68|4
 Sanivarsante|KA|12.73|75.89|4
-Neturhat|JH|23.48|84.27|4
+Netarhat|JH|23.48|84.27|4
 Kalpeni|LD|10.08|73.64|4
 Sham Churasi|PB|31.5|75.75|4
 Pandoh|HP|31.67|77.05|4
@@ -3457,7 +3457,7 @@ Jogighopa|AS|26.23|90.57|2
 Chetlat|LD|11.69|72.71|2
 Reddivaripalle|AP|13.6|79.05|2
 Madhavkampa|GJ|23.19|73.23|2
-Devaprayag|UK|30.15|78.6|2
+Devprayag|UK|30.15|78.6|2
 Ganguvada|AP|18.67|84.12|2
 Shivani Pisa|MH|20.1|76.45|2
 Pipalkoti|UK|30.43|79.43|2

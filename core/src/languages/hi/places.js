@@ -121,7 +121,7 @@ Jamnagar, GJ|जामनगर
 Saharanpur, UP|सहारनपुर
 Jammu, JK|जम्मू
 Ujjain, MP|उज्जैन
-Gaya, BR|गया
+Gaya Ji, BR|गया जी|गया
 Udaipur, RJ|उदयपुर
 Korba, CG|कोरबा
 Mangaluru, KA|मंगलुरु
@@ -156,7 +156,7 @@ Bihar Sharif, BR|बिहार शरीफ़
 Hapur, UP|हापुड़
 Farrukhabad, UP|फ़र्रुख़ाबाद
 Ratlam, MP|रतलाम
-Ganganagar, RJ|श्रीगंगानगर
+Sri Ganganagar, RJ|श्रीगंगानगर
 Bharatpur, RJ|भरतपुर
 Karnal, HR|करनाल
 Arrah, BR|आरा
@@ -209,7 +209,7 @@ Danapur, BR|दानापुर
 Banda, UP|बांदा|बाँदा
 Morena, MP|मुरैना
 Tonk, RJ|टोंक
-Raj-Nandgaon, CG|राजनांदगांव
+Rajnandgaon, CG|राजनांदगांव
 Ambala, HR|अंबाला
 Saharsa, BR|सहरसा
 Kaithal, HR|कैथल
@@ -242,16 +242,16 @@ Motihari, BR|मोतिहारी
 Rewari, HR|रेवाड़ी
 Chhatarpur, MP|छतरपुर
 Sultanpur, UP|सुल्तानपुर
-Hoshangabad, MP|होशंगाबाद
+Narmadapuram, MP|नर्मदापुरम|होशंगाबाद
 Sawai Madhopur, RJ|सवाई माधोपुर
-Chittaurgarh, RJ|चित्तौड़गढ़
+Chittorgarh, RJ|चित्तौड़गढ़
 Khurja, UP|खुर्जा
 Roorkee, UK|रुड़की
 Churu, RJ|चूरू
 Kashipur, UK|काशीपुर
 Ghazipur, UP|ग़ाज़ीपुर
 Begusarai, BR|बेगूसराय
-Dhaulpur, RJ|धौलपुर
+Dholpur, RJ|धौलपुर
 Seoni, MP|सिवनी
 Itarsi, MP|इटारसी
 Shikohabad, UP|शिकोहाबाद
@@ -261,7 +261,7 @@ Bundi, RJ|बूंदी
 Shamli, UP|शामली
 Nagaur, RJ|नागौर
 Nawada, BR|नवादा
-Jahanabad, BR|जहानाबाद
+Jehanabad, BR|जहानाबाद
 Buxar, BR|बक्सर
 Aurangabad, BR|औरंगाबाद
 Khargone, MP|खरगोन
