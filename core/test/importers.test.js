@@ -108,17 +108,17 @@ test.each(['"', '"a', ',"', ', ', '1,', '1/', ' ', '9', '"",\n"'])('a megabyte o
   expect([readPriceSheet(text, { today }).rows, readModSheet(text).rows]).toEqual([[], []]);
 });
 
-test('whatever is read from a damaged GPX file can be saved', () => {
+test('whatever is read from a damaged GPX file can be saved', async () => {
   const road = [0, 1, 2, 3].map((step) => ({ lat: 18 + step / 100, lng: 73 }));
   const timed = road.map((point, step) => ({ ...point, ts: Date.parse(now) + step * 60_000 }));
   const waypoint = '<wpt lat="18.01" lon="73"><name>Dhaba</name><desc><![CDATA[Tea]]></desc></wpt>';
   const isAccepted = (type, set) => Boolean(checkOp({ type, id: vehicleId, set }, { now, today }).op);
-  fc.assert(
-    fc.property(damaged(gpxFile([timed, timed], waypoint), gpxFile([road], waypoint)), (text) => {
-      const gpx = readGpx(text);
+  await fc.assert(
+    fc.asyncProperty(damaged(gpxFile([timed, timed], waypoint), gpxFile([road], waypoint)), async (text) => {
+      const gpx = await readGpx(text);
       const { problem, trip, points, places } = gpx.problem
         ? gpx
-        : tripFromGpx(gpx, { untimedAt: now, placeName: 'Pin' });
+        : await tripFromGpx(gpx, { untimedAt: now, placeName: 'Pin' });
       if (problem) return;
       expect(isAccepted('trip', { ...trip, vehicleId })).toBe(true);
       expect(places.every((place) => isAccepted('savedPlace', { ...place, tripId: vehicleId }))).toBe(true);

@@ -135,7 +135,7 @@ test('a GPX file comes in once, is trimmed with the odometer, and goes out trimm
   await page.getByRole('slider', { name: 'End' }).fill('0.5');
   await button(page, 'Save trip').click();
   await answer(page, 'Yes, make it 9,027 km');
-  const sent = readGpx(await readFile(await (await download(page, /^Send as GPX/)).path(), 'utf8'));
+  const sent = await readGpx(await readFile(await (await download(page, /^Send as GPX/)).path(), 'utf8'));
   expect(sent.name).toBe('Pune to Lonavala');
   expect(measureTrack(sent.lines[0]).distanceKm).toBeCloseTo(27, 0);
   expect(await listed(owner, '/trips')).toHaveLength(1);

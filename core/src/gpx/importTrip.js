@@ -1,7 +1,17 @@
 import { derivedId } from '../records/derivedId.js';
-import { encodeRoute, finishedTrip, FINISHED_TRIP_STATUSES, MAX_TRIP_NOTES, metresBetween } from '../trips/index.js';
+import {
+  EMPTY_METER,
+  encodeRoute,
+  finishedTrip,
+  FINISHED_TRIP_STATUSES,
+  MAX_TRIP_NOTES,
+  metresBetween,
+  stepMeter,
+} from '../trips/index.js';
+import { inSlices } from './inSlices.js';
 
 const MAX_WAYPOINTS = 200;
+const SLICE_POINTS = 1000;
 /** Two trips that share this much of their time, and are this alike in length, are one. */
 const SAME_TRIP_SHARE = 0.9;
 
@@ -14,7 +24,8 @@ const CATEGORY_WORDS = {
 
 const categoryOf = (kind) => Object.keys(CATEGORY_WORDS).find((name) => CATEGORY_WORDS[name].test(kind)) ?? 'other';
 const isTimed = ({ ts }) => Number.isFinite(ts);
-const asSegments = (lines) => lines.flatMap((line, segment) => line.map((point) => ({ ...point, segment })));
+const asSegments = (lines) =>
+  lines.flatMap((line, segment) => line.map(({ lat, lng, ts }) => ({ lat, lng, ts, segment })));
 
 /** Null if a whole line, or most points, have no time of their own. Route planners give them all one time. */
 function timedPoints(lines) {
@@ -39,14 +50,16 @@ function pacedPoints(lines, endTs) {
 /**
  * A file as the fields of a `trip`, its `points` and the fields of its `places`. One with no times ends at `untimedAt`.
  * @param {import('./read.js').Gpx} gpx
- * @returns {{ trip: object, points: object[], places: object[] } | { problem: 'tooShort' | 'tooManyPlaces' }}
+ * @returns {Promise<{ trip: object, points: object[], places: object[] } | { problem: 'tooShort' | 'tooManyPlaces' }>}
  */
-export function tripFromGpx({ name, notes, lines, waypoints }, { untimedAt, placeName }) {
+export async function tripFromGpx({ name, notes, lines, waypoints }, { untimedAt, placeName, onProgress }) {
   if (waypoints.length > MAX_WAYPOINTS) return { problem: 'tooManyPlaces' };
   const timed = timedPoints(lines);
   const points = timed ?? pacedPoints(lines, Date.parse(untimedAt));
   const start = { startedAt: timed ? new Date(points[0].ts).toISOString() : untimedAt, isUntimed: !timed };
-  const figures = finishedTrip(start, points, { stoppedAt: points.at(-1).ts });
+  let meter = EMPTY_METER;
+  await inSlices(points, { size: SLICE_POINTS, onProgress }, (slice) => (meter = slice.reduce(stepMeter, meter)));
+  const figures = finishedTrip(start, points, { stoppedAt: points.at(-1).ts, meter });
   if (figures.status !== 'completed') return { problem: 'tooShort' };
   const trip = {
     ...start,

@@ -1,7 +1,9 @@
 import { Parser } from 'saxen';
 import { isPosition } from '../trips/index.js';
+import { inSlices } from './inSlices.js';
 
 export const MAX_GPX_BYTES = 20 * 1024 * 1024;
+const SLICE_CHARACTERS = 100_000;
 
 /** Early releases of OpenTracks mark a pause with a point at this latitude. */
 const OPENTRACKS_PAUSE_LAT = 100;
@@ -27,7 +29,7 @@ const degreesOf = (text) => (text?.trim() ? Number(text) : NaN);
 const withoutPrefix = (tag) => tag.slice(tag.indexOf(':') + 1);
 
 /** Streams through the text, since a tree of a long ride would not fit a cheap phone's memory. */
-function collect(text, found) {
+async function collect(text, found, onProgress) {
   const parser = new Parser();
   const open = [];
   let line = [];
@@ -53,7 +55,7 @@ function collect(text, found) {
   parser.on('openTag', (name, attributesOf) => {
     const tag = withoutPrefix(name);
     found.root ??= tag;
-    if (found.root !== 'gpx') parser.stop();
+    if (found.root !== 'gpx') throw new Error('Not GPX');
     open.push({ tag, text: '', attributes: POINT_TAGS.includes(tag) && attributesOf() });
   });
   parser.on('text', (words, decode) => addText(decode(words)));
@@ -67,18 +69,19 @@ function collect(text, found) {
     if (tag === 'trkseg') endLine(found.tracks);
     if (tag === 'rte') endLine(found.routes);
   });
-  parser.parse(text.trim());
+  await inSlices(text.trim(), { size: SLICE_CHARACTERS, onProgress }, (slice) => parser.write(slice));
+  parser.end();
   if (open.length) throw new Error('The file ends early');
 }
 
 /**
  * The tracks of a GPX 1.0 or 1.1 file, or its planned routes if it has no track.
- * @returns {Gpx | { problem: 'notGpx' | 'damaged' | 'noTrack' }}
+ * @returns {Promise<Gpx | { problem: 'notGpx' | 'damaged' | 'noTrack' }>}
  */
-export function readGpx(text) {
+export async function readGpx(text, onProgress) {
   const found = { tracks: [], routes: [], waypoints: [] };
   try {
-    collect(text, found);
+    await collect(text, found, onProgress);
   } catch {
     if (found.root === 'gpx') return { problem: 'damaged' };
   }

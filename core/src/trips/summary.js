@@ -41,9 +41,8 @@ export function pointsWithin(points, { pointsFrom, pointsUntil }) {
 }
 
 /** The fields that end a recorded trip. One under 0.1 km is discarded unless `keepShort`. */
-export function finishedTrip(trip, points, { stoppedAt, keepShort }) {
+export function finishedTrip(trip, points, { stoppedAt, keepShort, meter = meterOf(pointsWithin(points, trip)) }) {
   const { startedAt, isUntimed } = trip;
-  const meter = meterOf(pointsWithin(points, trip));
   const trail = trailOf(meter);
   const { distanceKm, movingSeconds } = readMeter(meter);
   const endedAt = new Date(Math.max(stoppedAt, Date.parse(startedAt))).toISOString();

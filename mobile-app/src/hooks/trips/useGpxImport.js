@@ -11,7 +11,12 @@ import { useSave } from '../useSave';
 import { useServices } from '../useServices';
 import useToday from '../useToday';
 
-/** The chosen `file` is null, `{ problem }`, or `{ gpx, trip, points, places }` with the `twin` that it repeats, if any. */
+const LONGEST_STILL_MS = 100;
+
+/**
+ * The chosen `file` is null, `{ problem }`, or `{ gpx, trip, points, places }` with the `twin` that it repeats, if any.
+ * While a long one is read, `progress` runs from 0 to 1.
+ */
 export default function useGpxImport() {
   const { t } = useTranslation('trips');
   const account = useAccount();
@@ -19,10 +24,26 @@ export default function useGpxImport() {
   const save = useSave();
   const today = useToday();
   const [file, setFile] = useState(null);
+  const [progress, setProgress] = useState(null);
   const sayFailed = (failure) => void toast.error(reportFailure(t, failure, 'trip'));
 
+  /** Gives the `onProgress` of a step that is half of the work, which pauses now and then for the screen to draw. */
+  function showHalfFrom(start) {
+    let drawnAt = performance.now();
+    return async (share) => {
+      if (performance.now() - drawnAt < LONGEST_STILL_MS) return;
+      setProgress(start + share / 2);
+      await new Promise((resolve) => setTimeout(resolve));
+      drawnAt = performance.now();
+    };
+  }
+
   const tripOn = (gpx, date) =>
-    tripFromGpx(gpx, { untimedAt: readingMoment(date, new Date().toISOString(), today), placeName: t('places.pin') });
+    tripFromGpx(gpx, {
+      untimedAt: readingMoment(date, new Date().toISOString(), today),
+      placeName: t('places.pin'),
+      onProgress: showHalfFrom(0.5),
+    });
 
   async function storePoints(tripId, points) {
     await trackStore(account.storage).cache(tripId, points).catch(sayFailed);
@@ -31,8 +52,11 @@ export default function useGpxImport() {
 
   async function read({ size, text }) {
     if (size > MAX_GPX_BYTES) return { problem: 'tooBig' };
-    const gpx = await text().then(readGpx, () => ({ problem: 'notGpx' }));
-    const found = gpx.problem ? gpx : tripOn(gpx, today);
+    const gpx = await text().then(
+      (xml) => readGpx(xml, showHalfFrom(0)),
+      () => ({ problem: 'notGpx' }),
+    );
+    const found = gpx.problem ? gpx : await tripOn(gpx, today);
     if (found.problem) return found;
     const twin = twinOf(found.trip, recordsOf(account.state.getState().tables.trip));
     // Mends an import that was cut short between its record and its points.
@@ -48,15 +72,17 @@ export default function useGpxImport() {
 
   return {
     file,
+    progress,
 
     async choose() {
       const chosen = await pickFile(read).catch(sayFailed);
+      setProgress(null);
       if (chosen) setFile(chosen);
     },
 
     /** Saves the file as a trip with these further fields, and resolves to its id, or to null if that failed. */
     async saveTrip({ date, ...fields }) {
-      const { trip, points, places } = file.trip.isUntimed ? tripOn(file.gpx, date) : file;
+      const { trip, points, places } = file.trip.isUntimed ? await tripOn(file.gpx, date) : file;
       const id = account.newId();
       // The record goes first, since a sync sweeps away points that have no trip.
       if (!(await save([{ type: 'trip', id, set: { ...trip, ...fields } }]))) return null;

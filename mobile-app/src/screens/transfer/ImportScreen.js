@@ -2,12 +2,12 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Loading from '../../components/Loading';
+import ProgressCard from '../../components/ProgressCard';
 import Screen from '../../components/Screen';
 import NoVehicles from '../../components/garage/NoVehicles';
 import useImport from '../../hooks/transfer/useImport';
 import ImportColumns from './ImportColumns';
 import ImportDone from './ImportDone';
-import ImportProgress from './ImportProgress';
 import ImportRows from './ImportRows';
 import ImportSources from './ImportSources';
 
@@ -30,7 +30,10 @@ export default function ImportScreen({ route, navigation }) {
 
   const screen = (content) => <Screen title={t('import.title')}>{content}</Screen>;
   if (!vehicle) return screen(<NoVehicles />);
-  if (progress != null) return screen(<ImportProgress value={progress} isUndoing={Boolean(saved)} />);
+  if (progress != null) {
+    const label = t(saved ? 'import.undoing' : 'import.saving');
+    return screen(<ProgressCard label={label} value={progress} note={!saved && t('import.resume')} />);
+  }
   if (saved) return screen(<ImportDone importing={importing} />);
   if (source && !logbook) return screen(<Loading />);
   if (!logbook?.asked) return <ImportSources importing={importing} />;

@@ -15,6 +15,7 @@ import FormField from '../../components/fields/FormField';
 import Figure from '../../components/Figure';
 import FormScreen from '../../components/FormScreen';
 import HeroCard from '../../components/HeroCard';
+import ProgressCard from '../../components/ProgressCard';
 import Screen from '../../components/Screen';
 import RouteDrawing from '../../components/trips/RouteDrawing';
 import useGpxImport from '../../hooks/trips/useGpxImport';
@@ -77,8 +78,15 @@ function ImportForm({ vehicle, tourId, frame, file: { trip, places }, saveTrip }
 function ImportTrip(props) {
   const { t } = useTranslation('trips');
   const navigation = useNavigation();
-  const { file, choose, saveTrip } = useGpxImport();
+  const { file, progress, choose, saveTrip } = useGpxImport();
   if (file?.trip && !file.twin) return <ImportForm {...props} file={file} saveTrip={saveTrip} />;
+  if (progress !== null) {
+    return (
+      <Screen {...props.frame}>
+        <ProgressCard label={t('gpx.reading')} value={progress} />
+      </Screen>
+    );
+  }
   return (
     <Screen {...props.frame} footer={<Button icon={FileDown} label={t('gpx.choose')} onPress={choose} />}>
       {file?.problem && <Banner tone="bad" message={t(`gpx.problems.${file.problem}`)} />}
