@@ -24,8 +24,8 @@
   --color-dusk: #3a2a10;
   --color-ember: #7a3d0a;
 
-  --font-sans: 'Inter', system-ui, sans-serif;
-  --font-display: 'Space Grotesk', system-ui, sans-serif;
+  --font-sans: 'Inter', system-ui, 'Noto Sans Tamil', sans-serif;
+  --font-display: 'Space Grotesk', system-ui, 'Noto Sans Tamil', sans-serif;
 
   --radius-*: initial;
   --radius-sm: 10px;

@@ -40,3 +40,38 @@ test("a title of one long word leaves the header's buttons in view", async ({ pa
   await signIn(page, server, owner, `albums/${id}`);
   await expect(button(page, 'More')).toBeInViewport({ ratio: 1 });
 });
+
+test('the end of Garage scrolls clear of its floating button, however short the page', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await owner.add('vehicle');
+  await signIn(page, server, owner);
+  const card = page.getByTestId('vehicle-card');
+  for (const height of [480, 568, 640, 700]) {
+    await page.setViewportSize({ width: 320, height });
+    await card.evaluate((element) => element.scrollIntoView());
+    const last = await card.boundingBox();
+    expect(last.y + last.height).toBeLessThan((await button(page, 'Add vehicle').boundingBox()).y);
+  }
+});
+
+test("Tamil text that starts with a letter of Grantha's font is drawn whole", async ({
+  page,
+  context,
+  server,
+  owner,
+}) => {
+  const { id } = await owner.add('album', { name: 'வேளாங்கண்ணி' });
+  await signIn(page, server, owner, `albums/${id}`);
+  await page.getByRole('heading', { name: 'வேளாங்கண்ணி' }).evaluate((title) => (title.id = 'tamil'));
+
+  const browser = await context.newCDPSession(page);
+  const { root } = await browser.send('DOM.getDocument');
+  await browser.send('CSS.enable');
+  const title = await browser.send('DOM.querySelector', { nodeId: root.nodeId, selector: '#tamil' });
+  const { fonts } = await browser.send('CSS.getPlatformFontsForNode', title);
+  // A letter that no font could draw is counted under the app's own, which has no Tamil.
+  expect(fonts).toMatchObject([{ isCustomFont: false }]);
+});

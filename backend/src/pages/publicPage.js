@@ -1,3 +1,4 @@
+import { SYSTEM_FONTS } from '@pahiya/core/fonts';
 import { escapeHtml } from '@pahiya/core/html';
 import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@pahiya/core/languages';
 import { LEGAL_NAMES } from '@pahiya/core/legal';
@@ -15,7 +16,7 @@ const STYLE = `
   }
   * { box-sizing: border-box }
   body { max-width: 40rem; margin: 0 auto; padding: 16px; background: var(--page); color: var(--text);
-    font: 16px/1.6 system-ui, sans-serif; overflow-wrap: anywhere }
+    font: 16px/1.6 ${SYSTEM_FONTS}; overflow-wrap: anywhere }
   header, nav { display: flex; flex-wrap: wrap; column-gap: 24px }
   nav { margin-top: 24px; padding-top: 8px; border-top: 1.5px solid var(--line) }
   a { display: inline-flex; align-items: center; gap: 8px; min-height: 44px; color: var(--link); font-weight: 600;

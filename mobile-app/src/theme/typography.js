@@ -1,13 +1,14 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { SYSTEM_FONTS } from '@pahiya/core/fonts';
 import { Platform } from 'react-native';
 
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, SpaceGrotesk_700Bold };
 
 // Each file is a family of its own. In a browser the weight is for the system font that draws Indian scripts.
 const face = (name, fontWeight) =>
-  Platform.OS === 'web' ? { fontFamily: `${name}, system-ui, sans-serif`, fontWeight } : { fontFamily: name };
+  Platform.OS === 'web' ? { fontFamily: `${name}, ${SYSTEM_FONTS}`, fontWeight } : { fontFamily: name };
 
 const regular = face('Inter_400Regular', '400');
 const semibold = face('Inter_600SemiBold', '600');

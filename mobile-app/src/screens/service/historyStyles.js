@@ -1,3 +1,4 @@
+import { SYSTEM_FONTS } from '@pahiya/core/fonts';
 import { PALETTES } from '../../theme/colors';
 
 const { text, quiet, hairline, action } = PALETTES.light;
@@ -10,7 +11,7 @@ export const HISTORY_STYLES = `
   @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${quiet}; }
 }
 * { box-sizing: border-box; margin: 0; }
-body { font: 10pt/1.45 Inter, Roboto, -apple-system, "Segoe UI", Arial, sans-serif; color: ${text}; overflow-wrap: anywhere; }
+body { font: 10pt/1.45 Inter, Roboto, -apple-system, "Segoe UI", Arial, ${SYSTEM_FONTS}; color: ${text}; overflow-wrap: anywhere; }
 header { display: flex; align-items: flex-end; justify-content: space-between; gap: 16pt; padding-bottom: 12pt; border-bottom: 3pt solid ${action}; }
 h1 { font-size: 22pt; line-height: 1.25; }
 h2 { margin: 18pt 0 2pt; font-size: 13pt; break-after: avoid; }
