@@ -1,4 +1,4 @@
-import { countedExpenses } from '@pahiya/core/expenses';
+import { categoryTotals, countedExpenses } from '@pahiya/core/expenses';
 import { sumInr } from '@pahiya/core/money';
 import { expect, test } from 'vitest';
 
@@ -35,4 +35,12 @@ test.each([
   ],
 ])('a trip estimate %s', (_, expenses, total) => {
   expect(sumInr(countedExpenses(expenses))).toBe(total);
+});
+
+test("a fuel total knows whether it is of charging, by each entry's fuel or else its vehicle's", () => {
+  const vehicles = new Map([['scooter', { fuelType: 'electric' }]]);
+  const petrol = fill('01-01', 500, { fuelType: 'petrol' });
+  const charge = fill('01-02', 40, { vehicleId: 'scooter' });
+  const mixes = [[petrol], [charge], [petrol, charge]].map((fills) => categoryTotals(fills, vehicles)[0].fuelMix);
+  expect(mixes).toEqual([undefined, 'electric', 'mixed']);
 });

@@ -132,6 +132,7 @@ test('home and public charging keep their own rates, and a free charge is listed
   expect(await screen.findByTestId('month-spend')).toHaveTextContent(/₹740/);
   await press('Expenses', 'tab');
   expect(await screen.findByTestId('charge-split')).toHaveTextContent(/Home30 kWh₹240Public20 kWh₹500Free10 kWh₹0/);
+  expect(screen.getByTestId('total-fuel')).toHaveTextContent('Charging₹740');
 
   await press(/Free charge, 10 kWh/);
   await press('Home', 'tab');

@@ -140,7 +140,7 @@ export function costToOwn(vehicle, tables, today, year) {
     perMonth: knowsSpan ? rateBy(({ months }) => months) : null,
     perKm: knowsSpan && knowsDistance ? rateBy(({ distance }) => distance.km) : null,
     isPerKmEstimate: parts.some(({ distance }) => distance.isEstimate),
-    categories: categoryTotals([...counted, { category: 'lostValue', amountInr: amounts.lostValue }]),
+    categories: categoryTotals([...counted, { category: 'lostValue', amountInr: amounts.lostValue }], tables.vehicle),
     knowsLostValue,
     leftOutEmiInr: sumInr(spending.filter(isLeftOut)),
     fuel,

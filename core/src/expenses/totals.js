@@ -1,7 +1,7 @@
 import { addDays, compareDates, monthOf, shiftMonth } from '../dates/index.js';
 import { sumInr, toPaise } from '../money/index.js';
 import { firstIndexWhere } from '../odometer/index.js';
-import { isFill } from './fills.js';
+import { fuelOf, isFill } from './fills.js';
 
 const CHART_MONTHS = 6;
 const TANK_LASTS_DAYS = 45;
@@ -70,11 +70,20 @@ export const monthTotals = (expenses) =>
 /** From `monthTotals`, what was spent in a month ('2027-01'), a year ('2027') or, with no period, ever. */
 export const spentIn = (totals, period = '') => sumInr(totals.filter(({ month }) => month.startsWith(period)));
 
-/** `{ category, amountInr }` for every category with spending, largest first. */
-export const categoryTotals = (expenses) =>
+/** 'electric' if all the fuel among some expenses is charging, and 'mixed' if some is. `vehicles` is their table. */
+function fuelMixOf(expenses, vehicles) {
+  const fuel = expenses.filter(({ category }) => category === 'fuel');
+  const isCharge = (expense) => fuelOf(expense, vehicles?.get(expense.vehicleId) ?? {}) === 'electric';
+  if (!fuel.some(isCharge)) return undefined;
+  return fuel.every(isCharge) ? 'electric' : 'mixed';
+}
+
+/** `{ category, amountInr }` for every category with spending, largest first. Fuel has the `fuelMix` that names it. */
+export const categoryTotals = (expenses, vehicles) =>
   totalsBy(expenses, ({ category }) => category)
     .map(([category, amountInr]) => ({ category, amountInr }))
-    .filter(({ amountInr }) => amountInr > 0);
+    .filter(({ amountInr }) => amountInr > 0)
+    .map((total) => (total.category === 'fuel' ? { ...total, fuelMix: fuelMixOf(expenses, vehicles) } : total));
 
 /** The six months charted with a month. They are counted back from `lastMonth`, so picking a bar never moves it. */
 export function chartMonths(month, lastMonth) {

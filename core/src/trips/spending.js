@@ -1,3 +1,4 @@
+import { categoryTotals } from '../expenses/totals.js';
 import { sumInr } from '../money/index.js';
 import { recordsLinkedTo } from '../records/tables.js';
 
@@ -17,8 +18,5 @@ function paymentsOf(tables, { id }) {
  */
 export function spendingOn(trips, tables) {
   const payments = trips.flatMap((trip) => paymentsOf(tables, trip));
-  const kinds = [...new Set(payments.map(({ category }) => category))]
-    .map((category) => ({ category, amountInr: sumInr(payments.filter((one) => one.category === category)) }))
-    .sort((a, b) => b.amountInr - a.amountInr);
-  return { payments, totalInr: sumInr(payments), kinds };
+  return { payments, totalInr: sumInr(payments), kinds: categoryTotals(payments, tables.vehicle) };
 }

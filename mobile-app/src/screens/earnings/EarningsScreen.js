@@ -1,6 +1,6 @@
 import { countDays, daysBetween, localDay, newestFirst } from '@pahiya/core/dates';
 import { PERIOD_UNITS, periodsUpTo, takingsIn, takingsWithin } from '@pahiya/core/earnings';
-import { totalsBy } from '@pahiya/core/expenses';
+import { categoryTotals, totalsBy } from '@pahiya/core/expenses';
 import { earnsWith } from '@pahiya/core/ownership';
 import { recordsLinkedTo, recordsOf } from '@pahiya/core/records';
 import { inGarageOrder } from '@pahiya/core/vehicles';
@@ -36,14 +36,15 @@ const BARS = 6;
 function Breakdown({ takings: { earnings, spending } }) {
   const { t } = useTranslation('earnings');
   const format = useFormat();
+  const vehicles = useFocusedTables().vehicle;
   const columns = {
     earned: totalsBy(earnings, ({ paidBy }) => paidBy).map(([paidBy, inr]) => [
       paidByName(t, paidBy) || t('fares'),
       inr,
     ]),
-    spent: totalsBy(spending, ({ category }) => category).map(([category, inr]) => [
-      t(`expenses:categories.${category}`),
-      inr,
+    spent: categoryTotals(spending, vehicles).map(({ category, amountInr, fuelMix }) => [
+      t(`expenses:categories.${category}`, { context: fuelMix }),
+      amountInr,
     ]),
   };
   if (!earnings.length && !spending.length) return null;

@@ -25,7 +25,7 @@ export default function CategoryCard({ totals, value, onChange }) {
         ))}
       </View>
       <Row wrap gap="none">
-        {totals.map(({ category, amountInr }) => (
+        {totals.map(({ category, amountInr, fuelMix }) => (
           <Tappable
             key={category}
             role="checkbox"
@@ -36,7 +36,7 @@ export default function CategoryCard({ totals, value, onChange }) {
           >
             <View style={[styles.swatch, paint(category)]} />
             <Row grow between wrap gap="none" style={styles.words}>
-              <Text>{t(`categories.${category}`)}</Text>
+              <Text>{t(`categories.${category}`, { context: fuelMix })}</Text>
               <Text variant="strong">{format.inr(amountInr)}</Text>
             </Row>
           </Tappable>

@@ -9,13 +9,13 @@ const RARE = ['emi', 'rent', 'papers', 'mod'];
 const COMMON = SPENDING_CATEGORIES.filter((category) => !RARE.includes(category));
 
 /** The categories as chips, with the rare ones folded behind the last. */
-export default function CategoryField(field) {
+export default function CategoryField({ fuelType, ...field }) {
   const { t } = useTranslation('expenses');
   const [isUnfolded, setUnfolded] = useState(false);
   if (RARE.includes(field.value) && !isUnfolded) setUnfolded(true);
   const options = [...COMMON, ...(isUnfolded ? RARE : [])].map((value) => ({
     value,
-    label: t(`categories.${value}`),
+    label: t(`categories.${value}`, { context: fuelType }),
     icon: CATEGORY_ICONS[value],
   }));
   return (

@@ -43,7 +43,13 @@ export default function ExpenseForm({ expense, trip, params, fuelOnly, onDelete 
 
   const date = <FormField form={form} name="date" as={DateField} label={t('fields.date')} max={today} grow={isFuel} />;
   const category = !hasSource && !fuelOnly && !isFree && (
-    <FormField form={form} name="category" as={CategoryField} onChange={entry.onCategoryChange} />
+    <FormField
+      form={form}
+      name="category"
+      as={CategoryField}
+      fuelType={vehicle?.fuelType}
+      onChange={entry.onCategoryChange}
+    />
   );
 
   return (

@@ -17,7 +17,7 @@ import WhoPaidCards from '../../components/sharing/WhoPaidCards';
 import useListedExpenses from '../../hooks/expenses/useListedExpenses';
 import { useCountedExpenses, useExpenses } from '../../hooks/expenses/useSpending';
 import useWithFreeCharges from '../../hooks/expenses/useWithFreeCharges';
-import { useAllVehicles } from '../../hooks/useRecords';
+import { useAllVehicles, useFocusedTables } from '../../hooks/useRecords';
 import useToday from '../../hooks/useToday';
 import CategoryCard from './CategoryCard';
 import ChargeSplitCard from './ChargeSplitCard';
@@ -38,8 +38,9 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
 
   const expenses = useExpenses(vehicleId);
   const counted = useCountedExpenses(vehicleId);
-  const totals = useMemo(() => categoryTotals(datedIn(month, counted)), [month, counted]);
-  const category = totals.find((total) => total.category === picked)?.category;
+  const vehiclesById = useFocusedTables().vehicle;
+  const totals = useMemo(() => categoryTotals(datedIn(month, counted), vehiclesById), [month, counted, vehiclesById]);
+  const { category, fuelMix } = totals.find((total) => total.category === picked) ?? {};
   const entries = useWithFreeCharges(expenses, vehicleId);
   const { listed, isFound } = useListedExpenses(entries, { month, category, query });
   const isSearching = query !== null;
@@ -59,7 +60,7 @@ export default function ExpensesScreen({ navigation, route: { params = {} } }) {
       <CategoryCard totals={totals} value={category} onChange={pickCategory} />
       <ChargeSplitCard entries={entries} month={month} />
       {entries.length > 0 && (
-        <SectionTitle title={t(listTitle)}>
+        <SectionTitle title={t(listTitle, { context: fuelMix })}>
           {category && <Button kind="link" label={t('showAll')} onPress={() => pickCategory(null)} />}
           <IconButton icon={Search} label={t('search')} onPress={() => setQuery('')} />
         </SectionTitle>

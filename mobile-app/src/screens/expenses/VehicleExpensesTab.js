@@ -30,7 +30,7 @@ export default function VehicleExpensesTab({ vehicle, header }) {
   const { trend, leftOut, topUps, fuel } = useMileage(vehicle);
   const [picked, pickCategory] = useState(null);
 
-  const totals = useMemo(() => categoryTotals(counted), [counted]);
+  const totals = useMemo(() => categoryTotals(counted, new Map([[vehicle.id, vehicle]])), [counted, vehicle]);
   const category = totals.find((total) => total.category === picked)?.category;
   const tanks = useMemo(() => new Map(trend.map(({ id, kmPerUnit }) => [id, kmPerUnit])), [trend]);
   const entries = useWithFreeCharges(expenses, vehicle.id);

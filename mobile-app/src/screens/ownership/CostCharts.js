@@ -30,9 +30,11 @@ export function WhereItWent({ categories }) {
   const format = useFormat();
   const colorOf = useCategoryColor();
   const totalInr = sumInr(categories);
-  const slices = categories.map(({ category, amountInr }) => ({
+  const slices = categories.map(({ category, amountInr, fuelMix }) => ({
     key: category,
-    name: t(category === 'lostValue' ? 'cost.parts.lostValue' : `expenses:categories.${category}`),
+    name: t(category === 'lostValue' ? 'cost.parts.lostValue' : `expenses:categories.${category}`, {
+      context: fuelMix,
+    }),
     amountInr,
     share: amountInr / totalInr,
     color: colorOf(category),

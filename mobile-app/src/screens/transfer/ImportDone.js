@@ -23,7 +23,7 @@ export default function ImportDone({ importing }) {
   const vehicleIds = saved.vehicles.map(({ vehicleId }) => vehicleId);
   const names = vehicleIds.map((id) => context.tables.vehicle.get(id)?.model).join(', ');
   const entries = { ...counted(saved.groups.length), vehicle: names };
-  const categories = useMemo(() => categoryTotals(saved.expenses), [saved]);
+  const categories = useMemo(() => categoryTotals(saved.expenses, context.tables.vehicle), [saved, context]);
   const wasAsked = (wanted) => logbook.asked.some(({ id }) => id === wanted);
 
   function seeExpenses() {
@@ -47,11 +47,11 @@ export default function ImportDone({ importing }) {
       <Banner tone="good" title={t('import.done', entries)} />
       <ImportTotals rows={saved.rows} plan={saved} tables={context.tables} wording="added" />
       <RowCard>
-        {categories.map(({ category, amountInr }) => (
+        {categories.map(({ category, amountInr, fuelMix }) => (
           <ListRow
             key={category}
             icon={CATEGORY_ICONS[category]}
-            title={t(`expenses:categories.${category}`)}
+            title={t(`expenses:categories.${category}`, { context: fuelMix })}
             trailing={<Text variant="name">{format.inr(amountInr)}</Text>}
           />
         ))}

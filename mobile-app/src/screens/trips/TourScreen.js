@@ -69,7 +69,7 @@ function TourHero({ days, models, distanceKm, spending: { totalInr, kinds } }) {
   const { t } = useTranslation('trips');
   const format = useFormat();
   const byKind = kinds.map(
-    ({ category, amountInr }) => `${paymentKind(t, category).toLowerCase()} ${format.inr(amountInr)}`,
+    ({ category, amountInr, fuelMix }) => `${paymentKind(t, category, fuelMix).toLowerCase()} ${format.inr(amountInr)}`,
   );
   return (
     <HeroCard>

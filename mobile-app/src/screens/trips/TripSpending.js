@@ -26,6 +26,7 @@ export default function TripSpending({ trip }) {
   // TripFuelButton has a row of its own for this one.
   const firstFuel = useLinkedRecords('expense', 'tripId', trip.id).find(({ category }) => category === 'fuel');
   const others = payments.filter((payment) => payment !== firstFuel);
+  const kindName = (category) => paymentKind(t, category, tables.vehicle?.get(trip.vehicleId)?.fuelType);
 
   return (
     <>
@@ -42,7 +43,7 @@ export default function TripSpending({ trip }) {
             <ListRow
               key={id}
               icon={PAYMENT_ICONS[category] ?? PAYMENT_ICONS.other}
-              title={paymentKind(t, category)}
+              title={kindName(category)}
               subtitle={note}
               trailing={<Text variant="strong">{format.inr(amountInr)}</Text>}
               onPress={() => navigation.navigate(tables.tripBill?.has(id) ? 'TripBillForm' : 'ExpenseForm', { id })}
@@ -56,8 +57,8 @@ export default function TripSpending({ trip }) {
           <Chip
             key={category}
             icon={Plus}
-            label={paymentKind(t, category)}
-            aria-label={t('bills.addKind', { kind: paymentKind(t, category) })}
+            label={kindName(category)}
+            aria-label={t('bills.addKind', { kind: kindName(category) })}
             onPress={() => navigation.navigate(screen, { tripId: trip.id, category })}
           />
         ))}

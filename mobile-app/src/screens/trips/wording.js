@@ -19,5 +19,5 @@ export const timeAndDay = (format, ts) =>
   localDay(ts) === localDay(Date.now()) ? format.time(ts) : `${format.time(ts)}, ${format.date(localDay(ts))}`;
 
 /** The name of a kind of payment on a trip, which is a bill's category or an expense's. */
-export const paymentKind = (t, category) =>
-  t([`trips:bills.categories.${category}`, `expenses:categories.${category}`]);
+export const paymentKind = (t, category, fuelMix) =>
+  t([`trips:bills.categories.${category}`, `expenses:categories.${category}`], { context: fuelMix });
