@@ -8,7 +8,7 @@ import { afterHearing, deletedIdsOf, revivalOf, splitConflict } from './conflict
 import { readGoneIds, storeGoneIds } from './goneIds';
 import { keepingDeleted, lastKnownIn } from './lastKnown';
 import { afterDenials, pastIdsIn, withNamesOfRevoked } from './leaving';
-import { isConflict, openOutbox, opsToShow, withStatuses } from './outbox';
+import { isConflict, madeOrderOf, openOutbox, opsToShow, withStatuses } from './outbox';
 import { afterLosingVehicles, afterRegaining, opsLostInRestore } from './recovery';
 import { afterDeleting, afterDiscarding, afterReplacing, joinedToMakeRoom, mendedBy, withoutOps } from './repairs';
 import { openServerCopy } from './serverCopy';
@@ -78,7 +78,7 @@ export async function openLedger({ userId, storage, newId, now }) {
   const seenFor = (ops, { changes, seen }) => seenThrough(changes, ops, { seen, serverTables: server.tables() });
 
   const changeOf = (ops, order) => ({ id: newId(), order, savedAt: now().toISOString(), ops });
-  const nextOrder = () => Math.floor(outbox.changes().at(-1)?.order ?? 0) + 1;
+  const nextOrder = () => Math.floor(Math.max(0, ...outbox.changes().map(madeOrderOf))) + 1;
   const findChange = (changeId) => outbox.changes().find(({ id }) => id === changeId);
   const discarding = (changeId) =>
     findChange(changeId) ? afterDiscarding(findChange(changeId), outbox.changes(), server.tables()) : [];
@@ -102,7 +102,8 @@ export async function openLedger({ userId, storage, newId, now }) {
   function putFirst(ops, marks) {
     const packed = packChanges(ops.map((op) => [op]));
     const first = (outbox.changes()[0]?.order ?? 0) - packed.length;
-    return putAll(packed.map((own, index) => ({ ...changeOf(own, first + index), ...marks })));
+    const madeOrder = nextOrder();
+    return putAll(packed.map((own, index) => ({ ...changeOf(own, first + index), madeOrder, ...marks })));
   }
 
   publish();
@@ -175,7 +176,7 @@ export async function openLedger({ userId, storage, newId, now }) {
       }
       const revival = revivalOf(change, tables);
       if (!revival) return;
-      // The parents go first, where this device's own older deletion of them would pass for a later one.
+      // To bring a record back is to take back one's own unsent deletion of it.
       const deletesParent = (op) => op.delete && revival.parents.some(({ id }) => id === op.id);
       await rewrite(withoutOps(deletesParent, outbox.changes(), server.tables()));
       await putFirst(revival.parents, { device, seen });
@@ -250,8 +251,10 @@ export async function openLedger({ userId, storage, newId, now }) {
         position: server.position(),
         revokedIds,
       });
+      // Offers hold other phones' values, which this one's unsent changes had not seen, so they go under another name.
+      const resender = newId();
       for (const { ops, mustAsk } of offers.reverse()) {
-        await putFirst(ops, { error: { code: 'restored' }, device, seen: mustAsk ? 0 : reply.cursor });
+        await putFirst(ops, { error: { code: 'restored' }, device: resender, seen: mustAsk ? 0 : reply.cursor });
       }
       const person = { userId, today: localDay(now()) };
       const { pastVehicleOps, moved } = afterLosingVehicles(outbox.changes(), server.tables(), reply.records, person);

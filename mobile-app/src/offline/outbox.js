@@ -11,7 +11,8 @@ const fromFormat1 = (change) => (change.device ? change : { ...change, ops: chan
 
 /**
  * @typedef {object} UnsentChange A `Change` of core's, with what only this device keeps about it.
- * @property {number} order
+ * @property {number} order Its place in the queue.
+ * @property {number} [madeOrder] If it was put at the head, the place that it would have had at the tail.
  * @property {string} savedAt
  * @property {string} [partOf] The same for the changes that one large action, such as an import, was split into.
  * @property {string[]} [replaces] The changes that were joined into this one. They stay stored until it is removed.
@@ -53,6 +54,9 @@ export async function openOutbox(storage) {
     },
   };
 }
+
+/** Tells which of two changes was made later, and so may outdate the other. */
+export const madeOrderOf = ({ order, madeOrder = order }) => Math.max(order, madeOrder);
 
 /** Whether a change waits for its author to choose between it and what was done elsewhere. Until then it shows nowhere. */
 export const isConflict = ({ error }) => error?.code === 'conflict';

@@ -3,7 +3,7 @@
 import { createBlocker, idsIn, linksSetBy, MAX_OPS_PER_CHANGE, omitFields, withoutIds } from '@pahiya/core/records';
 import { leastSeen } from './authoring';
 import { lastKnownIn, lineageOf } from './lastKnown';
-import { isAboutLiveRecord, withStatuses } from './outbox';
+import { isAboutLiveRecord, madeOrderOf, withStatuses } from './outbox';
 
 const rewritten = (change, ops, error) =>
   change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops, error }];
@@ -39,7 +39,7 @@ export function afterDiscarding(discarded, changes, serverTables) {
   return withoutOps(isDropped, changes.slice(changes.indexOf(discarded)), serverTables);
 }
 
-const opsAfter = ({ order }, changes) => changes.flatMap((change) => (change.order > order ? change.ops : []));
+const opsAfter = (change, changes) => changes.flatMap(({ order, ops }) => (order > madeOrderOf(change) ? ops : []));
 
 /** What its owner went on to delete, in one of the `later` changes, is no longer wanted, and nor is its refusal. */
 export function afterDeleting(later, changes, serverTables, { areApplied }) {

@@ -74,3 +74,34 @@ test('what a device offers a restored server destroys nothing typed since', { ti
   expect(statuses(one).sort()).toEqual(['editedElsewhere', 'wouldDelete']);
   expect((await script.get('/expenses')).body.items.map(({ amountInr }) => amountInr).sort()).toEqual([2500, 600]);
 });
+
+test('a value that a device resends for another is not one that its own unsent edit had seen', async () => {
+  const { one, owner, record } = await withRecord(server, 'expense');
+  await owner.add('vehicle');
+  const DATABASE_URL = await restoredCopyOf(server.env.DATABASE_URL);
+  // A third vehicle is refused, which keeps the edit on the phone.
+  await one.account.save([make('vehicle'), edit(record, { amountInr: 85 })]);
+  await owner.patch(`/expenses/${record.id}`, { amountInr: 600 }).expect(200);
+  await syncAll(one);
+
+  const restored = await startServer({ env: { DATABASE_URL } });
+  onTestFinished(restored.stop);
+  await restored.ctx.db.user.updateMany({ data: { isPremium: true } });
+  await syncAll(Object.assign(one, { url: restored.url }));
+  await one.account.retry(() => true).then(one.account.sync);
+  expect([statuses(one), one.records('expense')]).toMatchObject([['editedElsewhere'], [{ amountInr: 600 }]]);
+});
+
+test('an unsent deletion does not cancel the offer of an entry that it had not seen', async () => {
+  const { one, owner, car, vehicleId } = await withRecord(server, 'expense');
+  const DATABASE_URL = await restoredCopyOf(server.env.DATABASE_URL);
+  await one.account.save([erase(car)], { undoable: true });
+  const fine = await owner.add('expense', { vehicleId, amountInr: 2500 });
+  await syncAll(one);
+  one.onRequest = noNetwork;
+
+  const restored = await startServer({ env: { DATABASE_URL } });
+  onTestFinished(restored.stop);
+  await syncAll(Object.assign(one, { url: restored.url }));
+  expect(one.state().changes[0]).toMatchObject({ error: { code: 'restored' }, ops: [{ id: fine.id }] });
+});

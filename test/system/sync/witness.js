@@ -108,7 +108,8 @@ export function createWitness(trace) {
     return [`${half.id} ${sameField(name) === 'amountInr' ? half.amountField : name}=${value}`];
   }
 
-  const waitingIn = (states) => states.flatMap(unsentFacts).flatMap((fact) => [fact, ...twinsOf(fact)]);
+  const withTwins = (facts) => facts.flatMap((fact) => [fact, ...twinsOf(fact)]);
+  const waitingIn = (states) => withTwins(states.flatMap(unsentFacts));
 
   function clashes(mine, theirs) {
     const isOneBill = parents.get(mine.id)?.has(theirs.id) || parents.get(theirs.id)?.has(mine.id);
@@ -192,7 +193,9 @@ export function createWitness(trace) {
         ...opsOnlyIn(before, after)
           .flatMap(factsIn)
           .filter((fact) => !stillUnsent.has(fact)),
-        ...before.changes.flatMap((change) => change.ops.filter(isTouched).flatMap(factsIn)).filter(isOverwritten),
+        ...withTwins(before.changes.flatMap((change) => change.ops.filter(isTouched).flatMap(factsIn))).filter(
+          isOverwritten,
+        ),
       ];
       // What is brought back stays off the screen while an unsent deletion hides its vehicle.
       const remade = what === 'saves' ? [] : opsOnlyIn(after, before).flatMap((op) => (op.create ? op.id : []));
