@@ -11,6 +11,8 @@ const idOf = ({ id }) => id;
 const DRAW_DISTANCE = 250;
 const UNANCHORED = { disabled: true };
 
+export const ListHeader = ({ children }) => <Stack style={styles.header}>{children}</Stack>;
+
 /** A long list that fills a screen, with `header` scrolling above it. `joined` rows (CardSlices) have no gaps. */
 export default function List({ header, empty, joined, ...props }) {
   return (
@@ -22,7 +24,7 @@ export default function List({ header, empty, joined, ...props }) {
       maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={joined ? undefined : Gap}
-      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListHeaderComponent={header ? <ListHeader>{header}</ListHeader> : null}
       ListEmptyComponent={empty}
       {...props}
     />

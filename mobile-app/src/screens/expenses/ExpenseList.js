@@ -1,8 +1,9 @@
 import { addDays } from '@pahiya/core/dates';
 import { sumInr } from '@pahiya/core/money';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import CardSlice from '../../components/CardSlice';
-import List from '../../components/List';
+import List, { ListHeader } from '../../components/List';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import useExpenseWords from '../../hooks/expenses/useExpenseWords';
@@ -13,22 +14,29 @@ import useToday from '../../hooks/useToday';
 import { space } from '../../theme';
 import ExpenseRow from './ExpenseRow';
 
+// FlashList draws a whole screenful of rows under its own header, however tall that is. As the first item, the header
+// counts towards the screenful.
+const HEADER = { id: 'header' };
+const typeOf = (item) => (item === HEADER ? 'header' : 'expense');
+
 /** Sorted expenses, one card a day under that day's subtotal. `noteOf(expense)` stands in for the vehicle's name. */
-export default function ExpenseList({ expenses, noteOf, ...props }) {
+export default function ExpenseList({ expenses, noteOf, header, empty }) {
   const format = useFormat();
   const today = useToday();
   const wordsOf = useExpenseWords();
   const loggerName = useLoggerName();
   const covered = useCoveredEstimates();
+  const items = useMemo(() => [HEADER].concat(expenses), [expenses]);
 
   function subtotalFrom(start) {
     let end = start;
-    while (expenses[end]?.date === expenses[start].date) end += 1;
-    return sumInr(expenses.slice(start, end).filter((expense) => !covered.has(expense)));
+    while (items[end]?.date === items[start].date) end += 1;
+    return sumInr(items.slice(start, end).filter((expense) => !covered.has(expense)));
   }
 
   function renderItem({ item, index }) {
-    const first = expenses[index - 1]?.date !== item.date;
+    if (item === HEADER) return <ListHeader>{header}</ListHeader>;
+    const first = items[index - 1].date !== item.date;
     const { title, detail, vehicle } = wordsOf(item);
     return (
       <>
@@ -42,7 +50,7 @@ export default function ExpenseList({ expenses, noteOf, ...props }) {
             </Text>
           </Row>
         )}
-        <CardSlice first={first} last={expenses[index + 1]?.date !== item.date}>
+        <CardSlice first={first} last={items[index + 1]?.date !== item.date}>
           <ExpenseRow
             expense={item}
             isCovered={covered.has(item)}
@@ -53,7 +61,15 @@ export default function ExpenseList({ expenses, noteOf, ...props }) {
       </>
     );
   }
-  return <List joined data={expenses} renderItem={renderItem} {...props} />;
+  return (
+    <List
+      joined
+      data={items}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      ListFooterComponent={expenses.length ? null : empty}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
