@@ -43,6 +43,11 @@ function groupedBy(field, records) {
 export const recordsLinkedTo = (table, field, id) =>
   (table && view(table, field, () => groupedBy(field, recordsOf(table))).get(id)) ?? NONE;
 
+/** Whether two lists hold the very same items in the same order, or items that `areAlike`. */
+export const isSameList = (list, other, areAlike = () => false) =>
+  list === other ||
+  (list.length === other.length && list.every((item, index) => item === other[index] || areAlike(item, other[index])));
+
 export const tableOf = (records) => new Map(records.map((record) => [record.id, record]));
 
 /** The types whose records may carry a reading of their own. */
@@ -61,19 +66,28 @@ export function tripsDrivenIn(tables, vehicleId) {
   return others.length ? trips.concat(others) : trips;
 }
 
+const ODOMETER_TYPES = ['trip', 'drive', 'reading', ...ENTRY_TYPES];
 const odometers = new WeakMap();
 
-/** A vehicle's odometer, from whole tables. It is worked out again only when a table that it rests on is replaced. */
+function odometerRecords(tables, type, vehicleId) {
+  const own = recordsLinkedTo(tables[type], 'vehicleId', vehicleId);
+  if (!ENTRY_TYPES.includes(type)) return own;
+  return view(own, 'withReading', () => own.filter(({ odometerKm }) => odometerKm != null));
+}
+
+/** A vehicle's odometer, from whole tables. It is worked out again only when a record that it rests on changes. */
 export function odometerIn(tables, vehicleId) {
   const vehicle = tables.vehicle.get(vehicleId);
-  const sources = ['trip', 'drive', 'reading', ...ENTRY_TYPES].map((type) => tables[type]);
-  if (!odometers.get(vehicle)?.sources.every((table, index) => table === sources[index])) {
-    const trips = tripsDrivenIn(tables, vehicleId);
-    const [readings, ...entries] = sources.slice(2).map((table) => recordsLinkedTo(table, 'vehicleId', vehicleId));
-    odometers.set(vehicle, {
-      sources,
-      odometer: odometerOf(vehicle, { entries: [].concat(...entries), trips, readings }),
-    });
-  }
-  return odometers.get(vehicle).odometer;
+  const sources = Object.fromEntries(ODOMETER_TYPES.map((type) => [type, odometerRecords(tables, type, vehicleId)]));
+  const last = odometers.get(vehicle);
+  const odometer =
+    last && ODOMETER_TYPES.every((type) => isSameList(sources[type], last.sources[type]))
+      ? last.odometer
+      : odometerOf(vehicle, {
+          entries: [].concat(...ENTRY_TYPES.map((type) => sources[type])),
+          trips: tripsDrivenIn(tables, vehicleId),
+          readings: sources.reading,
+        });
+  odometers.set(vehicle, { sources, odometer });
+  return odometer;
 }

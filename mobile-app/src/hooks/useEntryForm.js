@@ -45,10 +45,20 @@ export default function useEntryForm({
       withDraft: { ...entered, ...draft.found?.values },
       controls: new Map(),
       maxima: new Map(),
+      lastParsed: new Map(),
     };
   });
   const [refusal, setRefusal] = useState(null);
   const isTouched = (entered, name) => !isSame(entered, opened.entered[name]);
+
+  // Every field is read at each keystroke, and several times at a save.
+  function parse(name, value) {
+    const schema = fields[name];
+    const last = opened.lastParsed.get(name);
+    if (last?.schema !== schema || last.value !== value)
+      opened.lastParsed.set(name, { schema, value, result: schema.safeParse(value) });
+    return opened.lastParsed.get(name).result;
+  }
 
   function readField(entered, name) {
     // An untouched field keeps its stored value, so that showing it rounded or in miles never changes it.
@@ -60,7 +70,7 @@ export default function useEntryForm({
     if (isDay(max) && result.value > max && isTouched(entered, name)) return { error: t('problems.future') };
     // A value from a later release reads as 'other', which need not be one of the field's choices.
     if (!fields[name] || (result.value === OTHER && !isTouched(entered, name))) return result;
-    const { data, error } = fields[name].safeParse(result.value);
+    const { data, error } = parse(name, result.value);
     return error ? { error: issueMessage(t, error.issues[0], result.value, inputs[name]?.show) } : { value: data };
   }
 

@@ -1,8 +1,8 @@
 import { isOwnedBy, odometerIn, recordsLinkedTo, recordsOf } from '@pahiya/core/records';
 import { inGarageOrder, pastVehicles } from '@pahiya/core/vehicles';
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
-import { useAccountState, useUser } from './useAccount';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
+import { useAccount, useAccountState, useUser } from './useAccount';
 
 // The lists are shared between screens and keep their identity until a record changes. Copy one before sorting it.
 
@@ -18,10 +18,20 @@ export const useTables = () => useAccountState(({ tables }) => tables);
 
 /** The tables for a screen that works over many records. They stand still while another screen hides it. */
 export function useFocusedTables() {
-  const isFocused = useIsFocused();
+  const { state } = useAccount();
+  const navigation = useNavigation();
   const seen = useRef();
-  return useAccountState(({ tables }) => {
-    if (isFocused || !seen.current) seen.current = tables;
+  // `useIsFocused` would draw the screen again just as it is being left.
+  const subscribe = useCallback(
+    (listener) => {
+      const stops = [state.subscribe(listener), navigation.addListener('focus', listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [state, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const { tables } = state.getState();
+    if (!seen.current || (seen.current !== tables && navigation.isFocused())) seen.current = tables;
     return seen.current;
   });
 }
@@ -45,7 +55,5 @@ export function useAllVehicles() {
 }
 
 /** `{ km, reading }`, or null if there is no such vehicle. */
-export function useOdometer(vehicleId) {
-  const tables = useTables();
-  return useMemo(() => (tables.vehicle?.has(vehicleId) ? odometerIn(tables, vehicleId) : null), [tables, vehicleId]);
-}
+export const useOdometer = (vehicleId) =>
+  useAccountState(({ tables }) => (tables.vehicle?.has(vehicleId) ? odometerIn(tables, vehicleId) : null));

@@ -1,18 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { toast } from '../components/toast';
 import { reportFailure } from '../i18n/messages';
+import { memoize } from '../libs/memoize';
 import { isSetAside } from '../offline/exchange';
 import { useAccount, useAccountState } from './useAccount';
 
-const marksByOutbox = new WeakMap();
-
-function marksOf(changes) {
-  if (!marksByOutbox.has(changes)) {
-    const marks = changes.flatMap(({ ops, status }) => ops.map(({ id }) => [id, status]));
-    marksByOutbox.set(changes, new Map(marks));
-  }
-  return marksByOutbox.get(changes);
-}
+const marksOf = memoize((changes) => new Map(changes.flatMap(({ ops, status }) => ops.map(({ id }) => [id, status]))));
 
 /** 'waiting', 'blocked' or 'refused' for a record with an unsent change; otherwise undefined. */
 export const useSyncMark = (recordId) => useAccountState(({ changes }) => marksOf(changes).get(recordId));
@@ -21,13 +14,14 @@ export const useSyncMark = (recordId) => useAccountState(({ changes }) => marksO
 export const useIsFirstPull = () => useAccountState(({ syncedAt }) => !syncedAt);
 
 /** The account's state, with the `refused` changes that need their owner, and a count of all that is `unsent`. */
-export function useSyncStatus() {
-  const state = useAccountState((whole) => whole);
+export function syncStatusOf(state) {
   const { changes, uploads } = state;
   const refused = changes.filter((change) => change.status === 'refused' && !isSetAside(change));
   const unsent = Object.values(uploads).reduce((total, count) => total + count, changes.length);
   return { ...state, refused, unsent, hasSetAside: changes.some(isSetAside) };
 }
+
+export const useSyncStatus = () => syncStatusOf(useAccountState((state) => state));
 
 /** What an owner can do with the outbox. A write that fails is shown, and leaves the change where it was. */
 export function useSyncActions() {

@@ -4,11 +4,13 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/shallow';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
 import SyncProgress from '../../components/sync/SyncProgress';
+import { useAccountState } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { syncStatusOf } from '../../hooks/useSyncStatus';
 import { unsentWords } from '../../i18n/messages';
 
 function summaryOf(status, t, format) {
@@ -45,7 +47,8 @@ function summaryOf(status, t, format) {
 /** How the backup stands. With `onlyIfWaiting`, it is not there while all is well. */
 export default function SyncCard({ onlyIfWaiting, onPress }) {
   const { t } = useTranslation('garage');
-  const { isAtRest, ...summary } = summaryOf(useSyncStatus(), t, useFormat());
+  const format = useFormat();
+  const { isAtRest, ...summary } = useAccountState(useShallow((state) => summaryOf(syncStatusOf(state), t, format)));
   if (onlyIfWaiting && isAtRest) return null;
   return (
     <>
