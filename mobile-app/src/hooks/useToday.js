@@ -1,24 +1,33 @@
 import { localDay, MINUTE_MS } from '@pahiya/core/dates';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { memoize } from '../libs/memoize';
+import { useServices } from './useServices';
 
-const listeners = new Set();
-const tell = () => listeners.forEach((listener) => listener());
-let watch;
+/** Every component shares one timer and one watch on the foreground. */
+const subscriberFor = memoize((foreground) => {
+  const listeners = new Set();
+  const tell = () => listeners.forEach((listener) => listener());
+  let timer;
+  let stopWatching;
 
-function subscribe(listener) {
-  listeners.add(listener);
-  watch ??= { timer: setInterval(tell, MINUTE_MS), foreground: AppState.addEventListener('change', tell) };
-  return () => {
-    listeners.delete(listener);
-    if (listeners.size) return;
-    clearInterval(watch.timer);
-    watch.foreground.remove();
-    watch = undefined;
+  return (listener) => {
+    if (!listeners.size) {
+      timer = setInterval(tell, MINUTE_MS);
+      stopWatching = foreground.watch(tell);
+    }
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size) return;
+      clearInterval(timer);
+      stopWatching();
+    };
   };
-}
+});
+
+const readToday = () => localDay(Date.now());
 
 /** Today on this device's calendar. It changes at midnight, also on a screen that stays open. */
 export default function useToday() {
-  return useSyncExternalStore(subscribe, () => localDay(Date.now()));
+  return useSyncExternalStore(subscriberFor(useServices().foreground), readToday);
 }

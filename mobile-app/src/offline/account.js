@@ -45,8 +45,17 @@ function createListeners() {
  * @param {() => string} options.newId
  * @param {string} [options.release] The app's release, such as 1.2.0.
  * @param {() => Date} [options.now]
+ * @param {(sync: Function) => void} [options.afterSave] Chooses the moment at which a save starts its sync.
  */
-export async function openAccount({ userId, storage: deviceStorage, api, newId, release, now = () => new Date() }) {
+export async function openAccount({
+  userId,
+  storage: deviceStorage,
+  api,
+  newId,
+  release,
+  now = () => new Date(),
+  afterSave = (sync) => sync(),
+}) {
   const storage = accountStorage(deviceStorage, userId);
   const [ledger, drafts] = await Promise.all([openLedger({ userId, storage, newId, now }), openDrafts(storage)]);
   const { state } = ledger;
@@ -83,7 +92,7 @@ export async function openAccount({ userId, storage: deviceStorage, api, newId, 
     (work) =>
     async (...input) => {
       const result = await work(...input);
-      syncer.run();
+      afterSave(syncer.run);
       return result;
     };
 

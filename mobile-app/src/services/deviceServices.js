@@ -6,6 +6,7 @@ import { API_URL } from '../constants/addresses';
 import diagnostics from './diagnostics';
 import exportFile from './exportFile';
 import files from './files';
+import foreground from './foreground';
 import locale from './locale';
 import location from './location';
 import network from './network';
@@ -30,6 +31,7 @@ export const deviceServices = {
   diagnostics,
   exportFile,
   files,
+  foreground,
   locale,
   location,
   network,

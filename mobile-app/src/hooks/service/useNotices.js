@@ -1,7 +1,6 @@
 import { noticeBody, reminderTitle } from '@pahiya/core/reminders';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { createNotifier } from '../../offline/service/notifier';
 import { useAccount } from '../useAccount';
 import useFormat from '../useFormat';
@@ -24,7 +23,7 @@ function wordingOf({ kind, item, vehicle }, { t, format }) {
 /** Plans the device's notifications again on every change, and tells `open` the link of one that is tapped. */
 export default function useNotices(open) {
   const { t } = useTranslation('service');
-  const { notifications } = useServices();
+  const { notifications, foreground } = useServices();
   const account = useAccount();
   const agenda = useAgenda();
   const format = useFormat();
@@ -46,10 +45,10 @@ export default function useNotices(open) {
       });
     update();
     // Timers stand still while a device sleeps.
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && update());
+    const stopWatching = foreground.watch((isActive) => isActive && update());
     return () => {
-      foreground.remove();
+      stopWatching();
       notifier.pause();
     };
-  }, [notifier, agenda, isWanted, permission, t, format]);
+  }, [notifier, agenda, isWanted, permission, t, format, foreground]);
 }

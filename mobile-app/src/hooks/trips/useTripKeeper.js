@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { toast } from '../../components/toast';
 import i18n from '../../i18n';
 import { keepTrips } from '../../offline/trips/tripKeeper';
@@ -13,7 +12,7 @@ const RETRY_MS = 30_000;
 /** Runs the trip keeper while signed in, and restarts fixes at launch and for as long as none come. */
 export default function useTripKeeper() {
   const account = useAccount();
-  const { recorder } = useServices();
+  const { recorder, foreground } = useServices();
 
   useEffect(() => {
     // If they cannot start, Trip Live says that no fixes are arriving.
@@ -25,15 +24,15 @@ export default function useTripKeeper() {
     const isStalled = () => Date.now() - recorder.state.getState().heardAt > STALLED_MS;
     const onCutShort = (reason) => toast.info(i18n.t(`trips:cutShort.${reason}`), { duration: 8000 });
     const stop = keepTrips({ account, recorder, onOpened: welcomeBack, onCutShort });
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && isStalled()) welcomeBack();
+    const stopWatching = foreground.watch((isActive) => {
+      if (isActive && isStalled()) welcomeBack();
     });
     // Android starts no foreground service from the background, so a restart there would end the recording.
-    const retries = setInterval(() => AppState.currentState === 'active' && isStalled() && revive(), RETRY_MS);
+    const retries = setInterval(() => foreground.isActive() && isStalled() && revive(), RETRY_MS);
     return () => {
       stop();
       clearInterval(retries);
-      foreground.remove();
+      stopWatching();
     };
-  }, [account, recorder]);
+  }, [account, recorder, foreground]);
 }
