@@ -14,7 +14,8 @@ export const answer = (page, name) => button(page.getByRole('dialog'), name).cli
 
 /** Opens the app at a path under /app/ and signs in by email, with the code from the inbox. */
 export async function signIn(page, server, { email }, path = '') {
-  await page.goto(`${server.url}/app/${path}`);
+  // The page has not finished loading until the signed-in app is there too, which no owner waits for.
+  await page.goto(`${server.url}/app/${path}`, { waitUntil: 'domcontentloaded' });
   const code = field(page, /^(Code|कोड|OTP)$/);
   await tab(page, /^(Email|ईमेल|ஈமெயில்)$/).click();
   await field(page, /^(Email|ईमेल|ஈமெயில்)$/).fill(email);
