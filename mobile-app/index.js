@@ -1,9 +1,10 @@
 /* global require */
 import { registerRootComponent } from 'expo';
 import { assemble } from './src/assemble';
-import { startWebApp } from './src/pwa/webApp';
+import { startDownloads, startWebApp } from './src/pwa/webApp';
 import { deviceServices } from './src/services/deviceServices';
 
+startDownloads();
 const assembled = assemble(deviceServices);
 const services = { ...assembled, webApp: startWebApp(assembled) };
 

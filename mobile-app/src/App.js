@@ -19,17 +19,17 @@ const LINGERING_MS = 12_000;
 
 const InChosenLanguage = ({ children }) => useLanguageReady() && children;
 
-/** Loads the signed-in app ahead of need. After a failure, LazySignedInApp tries again. */
-function useHeadStart(services, isWanted) {
-  useEffect(() => {
-    if (isWanted) loadSignedInApp(services).catch(() => {});
-  }, [services, isWanted]);
-}
+// LazySignedInApp tries again when it is needed.
+const ignoreFailure = () => {};
 
 function SignIn({ services }) {
-  useHeadStart(services, true);
   useEffect(() => {
-    const storeRelease = () => loadSignedInApp(services).then(services.webApp?.storeRelease, () => {});
+    const stop = new AbortController();
+    loadSignedInApp(services).then(({ warmUp }) => warmUp(services, stop.signal), ignoreFailure);
+    return () => stop.abort();
+  }, [services]);
+  useEffect(() => {
+    const storeRelease = () => loadSignedInApp(services).then(services.webApp?.storeRelease, ignoreFailure);
     const timer = setTimeout(storeRelease, LINGERING_MS);
     return () => clearTimeout(timer);
   }, [services]);
@@ -39,7 +39,9 @@ function SignIn({ services }) {
 function Content({ services }) {
   const styles = useStyles();
   const { stage, retry } = useLaunch(services);
-  useHeadStart(services, services.webApp?.isStored);
+  useEffect(() => {
+    if (services.webApp?.isStored) loadSignedInApp(services).catch(ignoreFailure);
+  }, [services]);
   const user = useStore(services.session.state, (state) => state.user);
   // The released page declares smaller copies of the fonts itself.
   const [hasFonts, fontError] = useFonts(services.webApp ? {} : FONT_FILES);

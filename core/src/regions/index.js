@@ -44,16 +44,18 @@ function indexOf(places) {
 
 export const stateOfPlateCode = (code) => statesByCode.get(code);
 
-const states = indexOf(STATES);
-
-export const searchStates = states.search;
-
-/** The state with this plate code, or this name or former name in any language. */
-export const findState = (text) => stateOfPlateCode(text.trim().toUpperCase()) ?? states.named(text)[0];
-
+let stateIndex;
 let cityIndex;
 
-// The table is read on first use, so that launching the app does not pay for it.
+// Each index is built on first use, so that launching the app does not pay for it.
+const states = () => (stateIndex ??= indexOf(STATES));
+
+export const searchStates = (query, limit) => states().search(query, limit);
+
+/** The state with this plate code, or this name or former name in any language. */
+export const findState = (text) =>
+  STATES.find(({ name }) => name === text) ?? stateOfPlateCode(text.trim().toUpperCase()) ?? states().named(text)[0];
+
 const cities = () =>
   (cityIndex ??= indexOf(
     rowsOf(cityRows).map(([name, code, ...formerNames]) => ({

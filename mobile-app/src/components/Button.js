@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import useBusy from '../hooks/useBusy';
+import useSettled from '../hooks/useSettled';
 import { BORDER, makeStyles, radius, space, TARGET, useColors } from '../theme';
 import Icon from './Icon';
 import Tappable from './Tappable';
@@ -13,6 +14,8 @@ export default function Button({ label, icon, kind = 'primary', small, grow, bus
   const colors = useColors();
   const [isRunning, press] = useBusy(onPress);
   const isBusy = Boolean(busy) || isRunning;
+  // Most work is over before a spinner could be seen. Until then the button is only dimmed.
+  const isSlow = useSettled(isBusy) && isBusy;
   const isSmall = small || kind === 'link';
   return (
     <Tappable
@@ -28,7 +31,7 @@ export default function Button({ label, icon, kind = 'primary', small, grow, bus
       ]}
       {...props}
     >
-      {isBusy ? (
+      {isSlow ? (
         <ActivityIndicator aria-hidden color={colors[INK[kind]]} />
       ) : (
         icon && <Icon icon={icon} color={INK[kind]} size={18} />

@@ -1,5 +1,5 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../theme';
+import { Circle, G, Path, Rect, Svg } from './shapes';
 
 export default function Logo({ size = 36 }) {
   const { action, onAction } = useColors();

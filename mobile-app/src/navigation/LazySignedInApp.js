@@ -5,9 +5,9 @@ import { useServices } from '../hooks/useServices';
 /** Fetches and runs what Garage needs. Only the released web app leaves the other screens' code for later. */
 export async function loadSignedInApp({ webApp }) {
   await webApp?.fetchSignedInScripts();
-  const { default: SignedInApp, fetchChunks } = await import('./SignedInApp');
+  const { default: SignedInApp, fetchChunks, warmUp } = await import('./SignedInApp');
   if (!webApp) await fetchChunks();
-  return { SignedInApp };
+  return { SignedInApp, warmUp };
 }
 
 /** A failed download goes to the error boundary, whose retry tries again. */

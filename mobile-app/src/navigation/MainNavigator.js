@@ -32,12 +32,12 @@ const linking = {
 
 /** Once Garage is on screen, fetches the other screens and has a browser store the release. */
 function usePreparedScreens() {
-  const { webApp } = useServices();
+  const services = useServices();
   useEffect(() => {
     const stop = new AbortController();
-    prepareScreens(stop.signal).then(webApp?.storeRelease);
+    prepareScreens(services, stop.signal).then(services.webApp?.storeRelease);
     return () => stop.abort();
-  }, [webApp]);
+  }, [services]);
 }
 
 function Hosts() {

@@ -7,6 +7,7 @@ import useOpenAccount from '../hooks/useOpenAccount';
 import MainNavigator from './MainNavigator';
 
 export { fetchChunks } from './lazyScreens';
+export { warmUp } from './warmUp';
 
 export default function SignedInApp({ user }) {
   const { account, queryClient } = useOpenAccount(user.id);

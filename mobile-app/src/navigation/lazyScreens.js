@@ -3,8 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { ApiFailure } from '../api/request';
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
-import { whenIdle } from '../libs/whenIdle';
+import { inIdleMoments } from '../libs/whenIdle';
 import { SCREENS, TABS } from './areas';
+import { warmUp } from './warmUp';
 
 const ROUTES = [...TABS, ...SCREENS];
 const CHUNKS = [...new Set(ROUTES.map(({ chunk }) => chunk))];
@@ -41,15 +42,11 @@ export function componentOf(route) {
  * In idle moments, readies the screens of daily jobs, and then fetches the other chunks, so that they open even if
  * the network goes before the service worker has stored them. A chunk that fails here is tried again when opened.
  */
-export async function prepareScreens(signal) {
+export async function prepareScreens(services, signal) {
   const daily = ROUTES.filter(({ isDaily }) => isDaily);
-  const steps = [
-    ...daily.map((route) => () => fetchChunk(route.chunk).then(() => componentOf(route))),
-    ...CHUNKS.map((chunk) => () => fetchChunk(chunk)),
-  ];
-  for (const step of steps) {
-    await whenIdle();
-    if (signal.aborted) return;
-    await step().catch(() => {});
-  }
+  const readying = daily.map((route) => () => fetchChunk(route.chunk).then(() => componentOf(route)));
+  const fetching = CHUNKS.map((chunk) => () => fetchChunk(chunk));
+  await inIdleMoments(readying, signal);
+  await warmUp(services, signal);
+  await inIdleMoments(fetching, signal);
 }

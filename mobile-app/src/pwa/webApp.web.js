@@ -4,6 +4,22 @@ import { watchReleases } from './releases.web';
 import { fetchSignedInScripts } from './signedInScripts.web';
 import { tintBrowser } from './themeColor.web';
 
+/** Keeps the link, or the browser's compiler, busy while the app starts. */
+export function startDownloads() {
+  // Fonts that arrive after the first screen have it laid out twice. One that fails leaves the phone's own.
+  document.fonts.forEach((font) => font.load().catch(() => {}));
+  // The app itself retries a failure.
+  fetchSignedInScripts().catch(() => {});
+}
+
+/** A page's first date input has the browser load its calendar, which takes a fifth of the time that a form does. */
+function loadCalendar() {
+  const input = Object.assign(document.createElement('input'), { type: 'date' });
+  document.body.append(input);
+  input.getBoundingClientRect();
+  input.remove();
+}
+
 /**
  * Makes the page an installable app that opens offline. `state` holds `isInTab` (not running as an installed app),
  * and the functions `install` and `update` while the browser offers one or a new release waits.
@@ -22,10 +38,6 @@ export function startWebApp({ preferences }) {
 
   const isStored = Boolean(navigator.serviceWorker?.controller);
   if (isStored) window.addEventListener('load', storeRelease);
-  // Fonts that arrive after the first screen have it laid out twice. One that fails leaves the phone's own.
-  document.fonts.forEach((font) => font.load().catch(() => {}));
-  // These come from the device, and the browser compiles them while the app starts. The app itself retries a failure.
-  if (isStored) fetchSignedInScripts().catch(() => {});
 
   return {
     state,
@@ -33,6 +45,7 @@ export function startWebApp({ preferences }) {
     isStored,
     storeRelease,
     fetchSignedInScripts,
+    loadCalendar,
     keepLanguage: (language) => state.setState({ language }),
     // Some WebKit browsers have no storage manager.
     keepStorage: () => navigator.storage?.persist(),

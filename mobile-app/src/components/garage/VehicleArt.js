@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { makeStyles, radius, space } from '../../theme';
 import { VEHICLE_DRAWINGS } from '../../theme/vehicleDrawings';
+import { Circle, Ellipse, Path, Rect, Svg } from '../shapes';
 
 const SHAPES = { circle: Circle, ellipse: Ellipse, path: Path, rect: Rect };
 
