@@ -56,7 +56,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: BORDER,
   },
   small: { minHeight: TARGET, minWidth: TARGET },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: space.xs },
   glow: { boxShadow: `0 5px 12px ${colors.glow}` },
   primary: { backgroundColor: colors.action, borderColor: colors.action },
   outline: { borderColor: colors.outline },

@@ -10,6 +10,10 @@ import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
 
+/** Whether a title needs smaller type on a narrow phone, where actions leave room for about twelve letters a line. */
+const isLong = (title, hasActions) =>
+  widthInLetters(title) > 18 || (hasActions && title.split(' ').some((word) => widthInLetters(word) > 12));
+
 /**
  * A screen's frame: Back (unless it is a tab), its title and `actions`, scrolling content, a `footer` that stays
  * above the keyboard, and a `floating` button. Pass `scrolls={false}` when the content is a List.
@@ -30,7 +34,7 @@ export default function Screen({ title, leading, actions, footer, floating, scro
           <Text
             role="heading"
             aria-level={1}
-            variant={widthInLetters(title ?? '') > 18 ? 'heading' : 'title'}
+            variant={isLong(title ?? '', Boolean(actions)) ? 'heading' : 'title'}
             numberOfLines={2}
             grow
           >

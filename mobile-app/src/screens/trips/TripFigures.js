@@ -49,9 +49,14 @@ export default function TripFigures({ trip, vehicle, timeLabel, time, isLive }) 
         unit={format.distanceUnit}
         size={isLive ? 'giant' : 'figure'}
       />
-      <Row align="flex-end">
+      <Row gap="xs" align="flex-end">
         <Figure testID="trip-time" label={timeLabel} value={time} grow />
-        <Figure testID="trip-fuel" label={t(fuelType === 'electric' ? 'energy' : 'fuel')} {...fuel} grow />
+        <Figure
+          testID="trip-fuel"
+          label={t(fuelType === 'electric' ? 'energy' : 'fuel')}
+          {...fuel}
+          style={styles.fuel}
+        />
         {estCostInr === null ? (
           costFigure
         ) : (
@@ -64,4 +69,8 @@ export default function TripFigures({ trip, vehicle, timeLabel, time, isLive }) 
   );
 }
 
-const styles = StyleSheet.create({ cost: { flex: 1, minHeight: 44, justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  // Its label is the longest word in Tamil.
+  fuel: { flex: 1.1 },
+  cost: { flex: 1, minHeight: 44, justifyContent: 'flex-end' },
+});
