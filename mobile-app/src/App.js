@@ -71,7 +71,7 @@ function Content({ services }) {
 }
 
 export default function App({ services }) {
-  const { theme } = useStore(services.preferences.state);
+  const theme = useStore(services.preferences.state, (state) => state.theme);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'device' ? deviceScheme : theme;
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import Loading from '../components/Loading';
+import Splash from '../components/Splash';
 import { useServices } from '../hooks/useServices';
 
 /** Fetches and runs what Garage needs. Only the released web app leaves the other screens' code for later. */
@@ -18,5 +18,5 @@ export default function LazySignedInApp({ user }) {
     loadSignedInApp(services).then(setOutcome, (failure) => setOutcome({ error: failure }));
   }, [services]);
   if (error) throw error;
-  return SignedInApp ? <SignedInApp user={user} /> : <Loading />;
+  return SignedInApp ? <SignedInApp user={user} /> : <Splash />;
 }

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, startTransition, useEffect, useMemo, useState } from 'react';
 import ErrorBoundary from '../components/ErrorBoundary';
 import { useUser } from '../hooks/useAccount';
 import { useReturnToDraft } from '../hooks/useFormDraft';
@@ -86,7 +86,8 @@ export default function MainNavigator() {
   const stage = gate?.name ?? 'app';
 
   function onReady() {
-    setReadyFor(stage);
+    // The hosts draw nothing, so the first screen does not wait for them.
+    startTransition(() => setReadyFor(stage));
     const firstStop = !gate && takeFirstStop();
     // In a browser the Garage must be in the history first, or Back would leave the site.
     if (firstStop) setTimeout(() => container.navigate(firstStop));

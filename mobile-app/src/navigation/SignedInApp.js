@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import Loading from '../components/Loading';
+import Splash from '../components/Splash';
 import ToastHost from '../components/ToastHost';
 import { SignedIn } from '../hooks/useAccount';
 import useOpenAccount from '../hooks/useOpenAccount';
@@ -12,7 +12,7 @@ export { warmUp } from './warmUp';
 export default function SignedInApp({ user }) {
   const { account, queryClient } = useOpenAccount(user.id);
   const signedIn = useMemo(() => ({ account, user }), [account, user]);
-  if (!account) return <Loading />;
+  if (!account) return <Splash />;
   return (
     <QueryClientProvider client={queryClient}>
       <SignedIn value={signedIn}>

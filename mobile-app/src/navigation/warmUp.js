@@ -7,6 +7,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { NativeStackView } from '@react-navigation/native-stack';
 import { FormApi } from '@tanstack/react-form';
 import { QueryClient } from '@tanstack/react-query';
+import { Animated } from 'react-native';
 import { z } from 'zod';
 import { inIdleMoments } from '../libs/whenIdle';
 
@@ -15,12 +16,10 @@ const STEPS = [
   () => profileSchema,
   () => RECORD_TYPES,
   () => NavigationContainer,
+  () => Animated,
   () => NativeStackView,
+  () => [QueryClient, FormApi, STATES, derivedId('')],
   () => BottomTabView,
-  () => QueryClient,
-  () => FormApi,
-  () => derivedId(''),
-  () => STATES,
 ];
 
 /** Readies what Garage and the forms share. */

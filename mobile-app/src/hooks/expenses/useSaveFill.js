@@ -1,4 +1,4 @@
-import { addMonths } from '@pahiya/core/dates';
+import { addMonths, newestFirst } from '@pahiya/core/dates';
 import { expenseOps, fillsIn, topUpDoubt } from '@pahiya/core/expenses';
 import { mileageOf } from '@pahiya/core/mileage';
 import { recordsLinkedTo } from '@pahiya/core/records';
@@ -8,8 +8,16 @@ import { useAccount } from '../useAccount';
 import useFormat from '../useFormat';
 import { useSave } from '../useSave';
 
-/** A vehicle's usual mileage shows in this many months of fills, so a save need not go through years of them. */
+/** A vehicle's usual mileage shows in this many months or fills, so a save need not go through years of them. */
 const USUAL_MONTHS = 18;
+const USUAL_FILLS = 60;
+
+function fillsAround(day, fills) {
+  const since = addMonths(day, -USUAL_MONTHS);
+  const recent = fills.filter(({ date }) => date >= since).sort(newestFirst);
+  const later = recent.filter(({ date }) => date > day).length;
+  return recent.slice(Math.max(0, later - USUAL_FILLS), later + USUAL_FILLS);
+}
 
 /** The tank that a new fill closes, if it closes one: its `kmPerUnit`, and whether it `isLeftOut`. */
 function tankClosedBy(fill, vehicle, fills, readings) {
@@ -58,8 +66,7 @@ export default function useSaveFill() {
   return async (id, typed) => {
     const { tables } = account.state.getState();
     const vehicle = tables.vehicle.get(typed.vehicleId);
-    const since = addMonths(typed.date, -USUAL_MONTHS);
-    const fills = fillsIn(tables, vehicle.id).filter(({ date }) => date >= since);
+    const fills = fillsAround(typed.date, fillsIn(tables, vehicle.id));
     const correction = await askIfFull(typed, vehicle, fills);
     if (!correction) return false;
 
