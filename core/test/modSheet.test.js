@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MODELS } from '../src/catalogue/index.js';
-import { checkMod, fitText, MOD_CATEGORIES, modSheetTemplate, readModSheet } from '../src/mods/index.js';
+import { checkMod, fitText, MOD_CATEGORIES } from '../src/mods/index.js';
+import { modSheetTemplate, readModSheet } from '../src/modSheets/index.js';
 import { formatInr } from '../src/money/index.js';
 import { sheetLines } from '../src/sheets/index.js';
 

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { localPrices } from '@pahiya/core/fuel';
-import { currentPrice, newerStatePrice, priceOnDay, readPriceSheet, withArrivals } from '@pahiya/core/prices';
+import { currentPrice, newerStatePrice, priceOnDay, withArrivals } from '@pahiya/core/prices';
+import { readPriceSheet } from '@pahiya/core/priceSheets';
 import { tableOf } from '@pahiya/core/records';
 
 const read = (text) => readPriceSheet(text, { today: '2027-01-07' });

@@ -1,6 +1,5 @@
 export * from './categories.js';
 export * from './fit.js';
-export * from './modSheet.js';
 export * from './prices.js';
 export * from './schema.js';
 export * from './search.js';

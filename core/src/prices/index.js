@@ -1,3 +1,2 @@
 export * from './currentPrice.js';
-export * from './priceSheet.js';
 export * from './rules.js';

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { completeMod, modFieldsSchema, modNameKey, readModSheet } from '@pahiya/core/mods';
+import { modFieldsSchema, modNameKey } from '@pahiya/core/mods';
+import { completeMod, readModSheet } from '@pahiya/core/modSheets';
 import { runSql } from '../../database.js';
 import { raw, sql } from '../sql.js';
 import { withKeys } from './curate.js';

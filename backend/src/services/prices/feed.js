@@ -1,6 +1,6 @@
 import { indiaDay } from '@pahiya/core/dates';
 import { text } from '@pahiya/core/fields';
-import { readPriceSheet } from '@pahiya/core/prices';
+import { readPriceSheet } from '@pahiya/core/priceSheets';
 import { transaction } from '../../database.js';
 import { conflict } from '../../errors.js';
 import { logAction } from '../moderation/actionLog.js';

@@ -1,5 +1,6 @@
 import { indiaDay } from '@pahiya/core/dates';
-import { PRICED_FUELS, priceKey, readPriceSheet } from '@pahiya/core/prices';
+import { PRICED_FUELS, priceKey } from '@pahiya/core/prices';
+import { readPriceSheet } from '@pahiya/core/priceSheets';
 import { runSql } from '../../database.js';
 import { insertInto, sql } from '../sql.js';
 

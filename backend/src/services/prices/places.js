@@ -1,6 +1,7 @@
 import { text } from '@pahiya/core/fields';
 import { matchesQuery } from '@pahiya/core/input';
-import { checkPrice, readPlace } from '@pahiya/core/prices';
+import { checkPrice } from '@pahiya/core/prices';
+import { readPlace } from '@pahiya/core/priceSheets';
 import { searchCities } from '@pahiya/core/regions';
 import { transaction } from '../../database.js';
 import { invalid } from '../../errors.js';

@@ -5,9 +5,8 @@ import {
   hasRtoCaution,
   isEnginePart,
   MOD_CATEGORIES,
-  MOD_SHEET,
-  modSheetTemplate,
 } from '@pahiya/core/mods';
+import { MOD_SHEET, modSheetTemplate } from '@pahiya/core/modSheets';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CsvImportPanel from '../../components/CsvImportPanel';

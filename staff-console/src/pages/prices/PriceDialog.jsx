@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { PRICED_FUELS, readPlace, readPrice } from '@pahiya/core/prices';
+import { PRICED_FUELS } from '@pahiya/core/prices';
+import { readPlace, readPrice } from '@pahiya/core/priceSheets';
 import { searchCities, STATES } from '@pahiya/core/regions';
 import { api } from '../../api/client';
 import Field from '../../components/Field';

@@ -1,4 +1,5 @@
-import { PRICE_SHEET, PRICED_FUELS } from '@pahiya/core/prices';
+import { PRICED_FUELS } from '@pahiya/core/prices';
+import { PRICE_SHEET } from '@pahiya/core/priceSheets';
 import { STATES } from '@pahiya/core/regions';
 import { writeSheet } from '@pahiya/core/sheets';
 import CsvImportPanel from '../../components/CsvImportPanel';

@@ -1,10 +1,9 @@
+// Apart from `mods`, so that the app does not download the sheet readers with it.
 import { findMake } from '../catalogue/index.js';
+import { categoryName, checkMod, findCategory, MOD_CATEGORIES, modNameKey } from '../mods/index.js';
 import { findDecimalMark, isBlankCell, readCellNumber, readSheet, writeSheet } from '../sheets/index.js';
-import { categoryName, findCategory, MOD_CATEGORIES } from './categories.js';
 import { joinFits, readFits } from './readFits.js';
 import { readSellers } from './readSellers.js';
-import { checkMod } from './schema.js';
-import { modNameKey } from './search.js';
 import { createMakeSettler } from './unlistedMakes.js';
 
 const LONGEST_CELL = 12_000;

@@ -1,4 +1,4 @@
-import { sellerHost } from './sellers.js';
+import { sellerHost } from '../mods/index.js';
 
 // A link may hold a semicolon or a comma of its own, so one ends a seller only when another link follows it.
 const NEXT_SELLER = /[;|\n](?=[^;|\n]{0,100}:\/\/)/;

@@ -1,6 +1,10 @@
+// Apart from `prices`, so that the app does not download the sheet readers with it.
+import { PRICED_FUELS, priceKey } from '../prices/index.js';
 import { findState, searchCities } from '../regions/index.js';
 import { findDateOrder, readCellDay, readCellFuel, readSheet } from '../sheets/index.js';
-import { PRICED_FUELS, priceKey, quoted, readPlace, readPrice } from './rules.js';
+import { quoted, readPlace, readPrice } from './cells.js';
+
+export { readPlace, readPrice };
 
 const MAX_PLACES = 10_000;
 const FUELS = Object.keys(PRICED_FUELS);
