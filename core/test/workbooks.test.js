@@ -16,6 +16,8 @@ function changed(name, change) {
   return zipSync({ ...parts, [name]: strToU8(change(strFromU8(parts[name]))) }, { level: 1 });
 }
 
+const withRow = (row) => changed(SHEET, (xml) => xml.replace('</sheetData>', `${row}$&`));
+
 test('each sheet with anything in it is a logbook, whose dates need no question', async () => {
   const { sheets } = await readWorkbook(WORKBOOK);
   expect(sheets.map((sheet) => readLogbook(sheet.text, {}, sheet))).toMatchObject([
@@ -34,11 +36,24 @@ test.each([
   ['workbook', () => WORKBOOK.subarray(0, 900)],
   ['workbook', () => zipSync({ 'expenses.csv': strToU8('Date') })],
   ['workbookTooLarge', () => changed(SHEET, (xml) => xml + ' '.repeat(65 * 2 ** 20))],
-  [
-    'workbookTooLarge',
-    () => changed(SHEET, (xml) => xml.replace('</sheetData>', '<row r="99999"><c r="XFD99999"><v>1</v></c></row>$&')),
-  ],
 ])('a file is refused as %s', async (problem, bytes) => expect(await readWorkbook(bytes())).toEqual({ problem }));
+
+test.each([
+  ['<row r="99999"><c r="XFD99999"><v>1</v></c></row>', 'workbookTooLarge'],
+  ["<row r='99999'><c r='XFD99'><v>1</v></c></row>", 'workbookTooLarge'],
+  ['<row r="1048576"><c r="A1048576"><v>1</v></c></row>', 'workbookTooLarge'],
+  ['<row r="9999999"/>', 'workbookTooLarge'],
+  ['<row><c r="A9999999999"/></row>', 'workbookTooLarge'],
+  ['<row r="1e99"/>', 'workbook'],
+  ['<row r="99"><c r="xxxxxxxxA99"><v>1</v></c></row>', 'workbook'],
+])('%s, which would fill the memory, is refused as %s', async (row, problem) => {
+  expect(await readWorkbook(withRow(row))).toEqual({ problem });
+});
+
+test("formatting in a sheet's last cell changes nothing", async () => {
+  const formatted = withRow('<row r="1048576"><c r="XFD1048576" s="1"/></row>');
+  expect(await readWorkbook(formatted)).toEqual(await readWorkbook(WORKBOOK));
+});
 
 test('a workbook with a damaged zip or part is refused with a reason, or gives sound entries', async () => {
   const withDamagedPart = [SHEET, 'xl/workbook.xml', 'xl/styles.xml', 'xl/sharedStrings.xml'].map((name) =>

@@ -1,26 +1,46 @@
 // Excel files. The libraries are large, so this module is imported only once a workbook has been chosen.
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsx from 'read-excel-file/universal';
+import { Parser } from 'saxen';
 import { otherCurrencyIn, sheetLines } from '../sheets/index.js';
 
 // 1,00,000 rows of a dozen columns unpack to about this.
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
-const MAX_CELLS = 20_000_000;
+// A cell takes some 50 bytes of memory even when it is empty, and a row as much as several cells.
+const MAX_CELLS = 3_500_000;
+const CELLS_PER_ROW = 8;
 const WANTED = /^xl\/(_rels\/|worksheets\/)?[^/]+\.xml(\.rels)?$/;
-const FILLED_CELL = /<(?:\w+:)?c [^>]*?r="([A-Z]{1,3})(\d+)"[^>/]*>/g;
+const ADDRESS = /^([A-Z]*)(\d+)$/;
 
-/** The reader fills in the whole rectangle up to a sheet's furthest cell, which one stray value can make vast. */
+const columnOf = (letters) => [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+
+/**
+ * The reader makes every row up to a sheet's last, and fills in the whole rectangle up to its furthest value, which one
+ * stray cell can make vast. It takes any text for an address, so a damaged one throws here.
+ */
 function areaOf(xml) {
+  let lastRow = 0;
+  let letters = '';
   let width = 0;
   let height = 0;
-  for (const [, letters, row] of xml.matchAll(FILLED_CELL)) {
-    width = Math.max(
-      width,
-      [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0),
-    );
-    height = Math.max(height, row);
-  }
-  return /<(\w+:)?row [^>]*?r="\d{8}/.test(xml) ? Infinity : width * height;
+  const parser = new Parser();
+  // Broken XML is for the reader to refuse, if it needs that part.
+  parser.on('error', () => {});
+  parser.on('openTag', (name, attributes) => {
+    const tag = name.slice(name.indexOf(':') + 1);
+    const address = (tag === 'row' || tag === 'c') && attributes().r;
+    if (address) {
+      const match = ADDRESS.exec(address);
+      if (!match) throw new Error('A row or cell has a damaged address');
+      letters = match[1];
+      lastRow = Math.max(lastRow, match[2]);
+    } else if (tag === 'v' || tag === 'is') {
+      width = Math.max(width, columnOf(letters));
+      height = lastRow;
+    }
+  });
+  parser.parse(xml);
+  return lastRow + height * (width + CELLS_PER_ROW);
 }
 
 /** A cell as a CSV would have it, but with no doubt about which number is the day. */
