@@ -26,14 +26,17 @@ const readingRows = (selects, vehicleIds) => sql`
   SELECT v."id" AS "vehicleId", reading.* FROM unnest(${vehicleIds}::uuid[]) v ("id"),
   LATERAL (${raw(selects.map((select) => `(${select})`).join(' UNION ALL '))}) reading`;
 
-const tripRows = (vehicleIds, moments) => sql`
-  SELECT t."id", t."vehicleId", "status", "startedAt", "endedAt", "distanceKm", "progress", "isOffOdometer"
-  FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since")
-  JOIN "Trip" t ON t."vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"`;
+const TRIP_COLUMNS = {
+  Trip: raw('"id", "vehicleId", "status", "startedAt", "endedAt", "distanceKm", "progress", "isOffOdometer"'),
+  Drive: columnsOf('Drive'),
+};
 
-const driveRows = (vehicleIds, moments) => sql`
-  SELECT ${columnsOf('Drive', 'd')} FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since")
-  JOIN "Drive" d ON d."vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"`;
+// Without the ORDER BY, PostgreSQL makes a plain join of this, and may read every trip.
+const rowsSince = (table, vehicleIds, moments) => sql`
+  SELECT trip.* FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since"), LATERAL (
+    SELECT ${TRIP_COLUMNS[table]} FROM ${raw(`"${table}"`)}
+    WHERE "vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"
+    ORDER BY COALESCE("endedAt", "startedAt")) trip`;
 
 const tablesOf = (vehicle, rows) => ({
   vehicle,
@@ -56,7 +59,7 @@ export async function odometersOf({ db }, vehicles, { hasShared = true } = {}) {
     tables = tablesOf(vehicles, rows.concat(await runSql(db, readingRows(EVERY_READING, unsettled))));
 
   const moments = ids.map((id) => odometerIn(tables, id).reading?.at ?? '-infinity');
-  const drive = tableOf(hasShared ? await runSql(db, driveRows(ids, moments)) : []);
-  const withTrips = { ...tables, drive, trip: tableOf(await runSql(db, tripRows(ids, moments))) };
+  const drive = tableOf(hasShared ? await runSql(db, rowsSince('Drive', ids, moments)) : []);
+  const withTrips = { ...tables, drive, trip: tableOf(await runSql(db, rowsSince('Trip', ids, moments))) };
   return (id) => (vehicles.has(id) ? odometerIn(withTrips, id) : { km: 0, meterChanges: [] });
 }
