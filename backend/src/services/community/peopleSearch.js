@@ -20,10 +20,12 @@ const HAS_INDEXED_PART = /[\p{L}\p{M}\p{N}]{3}/u;
 
 const startsWith = (column, wanted) => sql`(${raw(column)} BETWEEN ${wanted} AND ${`${wanted}\u{10ffff}`})`;
 
+/** Whether the account `u` has these words anywhere in its name or handle. Its best plan depends on the words. */
+export const hasInName = (words) => sql`${raw(EITHER)} LIKE lower(${`%${words.replace(/[\\%_]/g, '\\$&')}%`})`;
+
 async function holdsInMiddle(db, wanted) {
   if (!HAS_INDEXED_PART.test(wanted)) return raw('false');
-  const pattern = `%${wanted.replace(/[\\%_]/g, '\\$&')}%`;
-  const some = sql`SELECT u."id" FROM "User" u WHERE ${raw(EITHER)} LIKE ${pattern} LIMIT ${MAX_MATCHES_IN_MIDDLE}`;
+  const some = sql`SELECT u."id" FROM "User" u WHERE ${hasInName(wanted)} LIMIT ${MAX_MATCHES_IN_MIDDLE}`;
   const found = await runSql(db, some, { prepare: false });
   return sql`u."id" = ANY (${found.map(({ id }) => id)})`;
 }

@@ -4,18 +4,19 @@ import { readEmail, readPhone } from '@pahiya/core/input';
 import { runSql, transaction } from '../../database.js';
 import { notFound } from '../../errors.js';
 import { maskEmail, maskPhone } from '../account/contacts.js';
+import { hasInName } from '../community/peopleSearch.js';
 import { logAction } from '../moderation/actionLog.js';
 import { newestPaging } from '../newestPaging.js';
 import { keyPaging } from '../paging.js';
 import { presentAccount } from '../profile.js';
-import { sql } from '../sql.js';
+import { andIf, columnsOf, ownColumns, pageBy, sql } from '../sql.js';
 
 export const deletionPaging = keyPaging({ deletionRequestedAt: moment, id }, 'asc');
 
 export const USER_GROUPS = {
-  suspended: () => ({ suspended: true }),
-  premium: (now) => ({ isPremium: true, OR: [{ premiumUntil: null }, { premiumUntil: { gt: now } }] }),
-  staff: () => ({ role: 'platformModerator' }),
+  suspended: () => sql`"suspended"`,
+  premium: (now) => sql`"isPremium" AND ("premiumUntil" IS NULL OR "premiumUntil" > ${now})`,
+  staff: () => sql`"role" = 'platformModerator'`,
 };
 
 const forStaff = (ctx, user) => ({
@@ -26,25 +27,28 @@ const forStaff = (ctx, user) => ({
 
 /** A name or handle may be partial. An email or number must be whole, or searching would undo the mask. */
 function matching(q) {
-  const email = readEmail(q).value;
-  const phone = readPhone(q).value;
-  const part = { contains: q.replace(/^@/, '').replace(/[\\%_]/g, '\\$&'), mode: 'insensitive' };
-  return { OR: [email && { email }, phone && { phone }, { handle: part }, { displayName: part }].filter(Boolean) };
+  const email = readEmail(q).value ?? null;
+  const phone = readPhone(q).value ?? null;
+  return sql`("email" = ${email} OR "phone" = ${phone} OR ${hasInName(q.replace(/^@/, ''))})`;
 }
 
-async function pageOfUsers(ctx, paging, query, where) {
-  const rows = await ctx.db.user.findMany(paging.args(query, where));
-  return paging.page(
+const pageOfUsers = (ctx, paging, query, rows) =>
+  paging.page(
     rows.map((user) => forStaff(ctx, user)),
     query,
   );
+
+export async function searchUsers(ctx, { q, group, ...query }) {
+  const statement = sql`
+    SELECT ${columnsOf('User')} FROM "User" u WHERE ${q ? matching(q) : sql`true`}
+    ${andIf(group, USER_GROUPS[group]?.(ctx.clock.now()))} ${pageBy(ownColumns(newestPaging.columns), query)}`;
+  return pageOfUsers(ctx, newestPaging, query, await runSql(ctx.db, statement, { prepare: false }));
 }
 
-export const searchUsers = (ctx, { q, group, ...query }) =>
-  pageOfUsers(ctx, newestPaging, query, { AND: [q ? matching(q) : {}, USER_GROUPS[group]?.(ctx.clock.now()) ?? {}] });
-
-export const listDeletions = (ctx, query) =>
-  pageOfUsers(ctx, deletionPaging, query, { deletionRequestedAt: { not: null } });
+export async function listDeletions(ctx, query) {
+  const rows = await ctx.db.user.findMany(deletionPaging.args(query, { deletionRequestedAt: { not: null } }));
+  return pageOfUsers(ctx, deletionPaging, query, rows);
+}
 
 export async function findUser(ctx, userId) {
   const user = await ctx.db.user.findUnique({ where: { id: userId } });

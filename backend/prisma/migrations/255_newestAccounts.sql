@@ -1,0 +1,2 @@
+-- The console lists accounts newest first.
+CREATE INDEX ON "User" ("createdAt", "id");
