@@ -31,12 +31,11 @@ const TRIP_COLUMNS = {
   Drive: columnsOf('Drive'),
 };
 
-// Without the ORDER BY, PostgreSQL makes a plain join of this, and may read every trip.
+// PostgreSQL expects few rows only of a range with two ends, in a subquery of its own. Otherwise it may read every trip.
 const rowsSince = (table, vehicleIds, moments) => sql`
   SELECT trip.* FROM unnest(${vehicleIds}::uuid[], ${moments}::timestamptz[]) v ("id", "since"), LATERAL (
     SELECT ${TRIP_COLUMNS[table]} FROM ${raw(`"${table}"`)}
-    WHERE "vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") >= v."since"
-    ORDER BY COALESCE("endedAt", "startedAt")) trip`;
+    WHERE "vehicleId" = v."id" AND COALESCE("endedAt", "startedAt") BETWEEN v."since" AND 'infinity' OFFSET 0) trip`;
 
 const tablesOf = (vehicle, rows) => ({
   vehicle,
