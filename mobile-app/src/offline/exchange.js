@@ -75,7 +75,7 @@ export function createExchange({ ledger, link, storage, isUndoable, onProgress }
     for (const { id, status, error } of reply.results) {
       suspects.delete(id);
       if (status === 'applied') applied.add(id);
-      else if (error.code !== 'waiting') await ledger.refuse(id, error);
+      else if (error.code !== 'waiting') await ledger.refuse(id, error, isUndoable);
     }
     await ledger.receive(reply, applied);
     onProgress({ done: reply.records.length, left: (reply.remaining ?? 0) + countOps(sendable()) });
@@ -97,7 +97,7 @@ export function createExchange({ ledger, link, storage, isUndoable, onProgress }
     failedThisRun.add(change.id);
     if (isSetAside(change)) return more;
     if (failedThisRun.size > MOST_SET_ASIDE_AT_ONCE) throw failure;
-    await ledger.refuse(change.id, { code: 'setAside' });
+    await ledger.refuse(change.id, { code: 'setAside' }, isUndoable);
     return more;
   }
 

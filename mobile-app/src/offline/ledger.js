@@ -212,12 +212,14 @@ export async function openLedger({ userId, storage, newId, now }) {
       ),
     ),
 
-    refuse: queued(async (changeId, error) => {
+    refuse: queued(async (changeId, error, isUndoable) => {
       if (!findChange(changeId)) return;
       const change = { ...findChange(changeId), error };
-      // Otherwise two questions could offer two of its author's own values for one field.
+      // No question offers a value that its own author has since replaced.
       await rewrite(afterReplacing([change], outbox.changes()));
-      await rewrite(isConflict(change) ? splitConflict(change, server.tables()) : [change]);
+      const lasting = outbox.changes().filter((one) => !isUndoable(one));
+      const parts = isConflict(change) ? splitConflict(change, server.tables()) : [change];
+      await rewrite(parts.map((part) => afterReplacing(lasting, [part])[0] ?? part));
     }),
 
     /** Stores one page of a reply. Applied changes leave the outbox only after the last. */

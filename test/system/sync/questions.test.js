@@ -145,3 +145,16 @@ test('what an unsent deletion of the vehicle keeps off the screen was not seen b
   await one.account.undo(slip).then(one.account.sync);
   expect([statuses(one), one.records('tripBill')]).toMatchObject([['wouldDelete'], [{ amountInr: 2200 }]]);
 });
+
+test('a value that its author has corrected is not offered, even before the sync has ended', async () => {
+  const { one, owner, record } = await withRecord(server, 'expense');
+  await one.account.save([edit(record, { amountInr: 850 })]);
+  await one.account.save([edit(record, { amountInr: 85 })]).then(one.account.sync);
+  await owner.patch(`/expenses/${record.id}`, { amountInr: 90 });
+  const offered = new Set();
+  one.account.state.subscribe(({ changes }) => {
+    for (const { error, ops } of changes) if (error) offered.add(ops[0].set.amountInr);
+  });
+  await syncAll(one);
+  expect([...offered]).toEqual([85]);
+});

@@ -113,7 +113,9 @@ export function createStorm({ server, dice, witness, trace, count, onReply }) {
     if (stopped && dice.chance(0.3)) {
       const isChoice = stopped.error.kind || stopped.error.parent;
       const goOn = () => (isChoice ? account.insist(stopped.id) : account.retry(({ id }) => id === stopped.id));
-      if (dice.chance(0.5)) return asPerson(device, 'insists', goOn);
+      // To choose one's own value is to type it again.
+      const chosen = stopped.error.kind === 'editedElsewhere' ? stopped.ops : [];
+      if (dice.chance(0.5)) return asPerson(device, 'insists', goOn, chosen);
       return asPerson(device, 'discards', () => account.discard(stopped.id));
     }
     const undoable = dice.chance(0.02);
