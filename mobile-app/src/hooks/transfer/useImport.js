@@ -3,6 +3,7 @@ import { localDay } from '@pahiya/core/dates';
 import { planImport, undoImport, withChoice } from '@pahiya/core/logbooks';
 import { withLowering } from '@pahiya/core/records';
 import { openSheets } from '@pahiya/core/sheets';
+import { readWorkbook } from '@pahiya/core/workbooks';
 import { readSource, vehicleOfLogbook } from '../../libs/transfer/sources';
 import { useAccount } from '../useAccount';
 import { useVehicles } from '../useRecords';
@@ -14,7 +15,8 @@ const PAINT_MS = 30;
 const ROWS_PLANNED_AT_ONCE = 1000;
 
 const paint = () => new Promise((resolve) => setTimeout(resolve, PAINT_MS));
-const loadWorkbooks = () => import('@pahiya/core/workbooks');
+// As a download of its own, it would share the sheet readers with this chunk, and they would be fetched before Garage.
+const loadWorkbooks = async () => ({ readWorkbook });
 
 /**
  * One import: its `source`, the `answers` so far, the `logbook` that they give and the `vehicle` that it goes to. Once
