@@ -1,4 +1,4 @@
-// Excel files. The libraries are large, so this module is imported only once a workbook has been chosen.
+// Excel files. The libraries are large, so they are a subject apart from `sheets`.
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsx from 'read-excel-file/universal';
 import { Parser } from 'saxen';

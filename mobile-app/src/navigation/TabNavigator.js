@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import ScreenBoundary from '../components/ScreenBoundary';
 import { TABS } from './areas';
+import { HiddenWhenCovered } from './coveredScreens';
 import { componentOf } from './lazyScreens';
 import TabBar from './TabBar';
 
@@ -19,7 +20,9 @@ export default function TabNavigator() {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => (
         <AboveTabBar>
-          <ScreenBoundary>{children}</ScreenBoundary>
+          <HiddenWhenCovered>
+            <ScreenBoundary>{children}</ScreenBoundary>
+          </HiddenWhenCovered>
         </AboveTabBar>
       )}
       tabBar={(props) => <TabBar tabs={TABS} {...props} />}

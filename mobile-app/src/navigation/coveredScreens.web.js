@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import ScreenBoundary from '../components/ScreenBoundary';
 
-function HiddenWhenCovered({ children }) {
+/** A browser would otherwise go on styling and painting a screen, or a tab, that lies under another. */
+export function HiddenWhenCovered({ children }) {
   return <View style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</View>;
 }
 
