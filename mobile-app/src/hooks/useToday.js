@@ -25,7 +25,14 @@ const subscriberFor = memoize((foreground) => {
   };
 });
 
-const readToday = () => localDay(Date.now());
+let last = {};
+
+// Every figure on a screen asks at each render, and a day can only change with the minute.
+function readToday() {
+  const minute = Math.floor(Date.now() / MINUTE_MS);
+  if (minute !== last.minute) last = { minute, day: localDay(minute * MINUTE_MS) };
+  return last.day;
+}
 
 /** Today on this device's calendar. It changes at midnight, also on a screen that stays open. */
 export default function useToday() {
