@@ -18,6 +18,16 @@ async function ownerWithCar(set) {
 }
 
 describe('POST /sync', () => {
+  test('no page shows a bill that has outlived its cost', async () => {
+    const { owner, vehicleId } = await ownerWithCar();
+    const service = make('maintenanceEvent', { vehicleId, costInr: 900 });
+    const bill = make('expense', { vehicleId, amountInr: 900, maintenanceId: service.id });
+    const { cursor } = await sync(owner, [change(service, bill)]);
+    const changes = [change(edit(service, { costInr: null }))];
+    const { body } = await owner.post('/sync', { cursor, changes, limit: 1 }).expect(200);
+    expect(body).toMatchObject({ records: [{ id: bill.id, deleted: true }], more: true });
+  });
+
   test('a trip that is sent again, even twice at once, adds its distance once', async () => {
     const { owner, vehicleId } = await ownerWithCar({ odometerKm: 9000 });
     const trip = change(make('trip', { vehicleId, distanceKm: 20 }));

@@ -68,9 +68,9 @@ export function versionsAfter({ ops, effects, after }, working, { circle, author
     for (const readerId of readerIds) add(readerId, { type, id, deleted: true });
   }
 
-  // A page may end anywhere, so a record comes after those that it rests on, and goes before them.
-  for (const { type, written } of effects) written.forEach((record) => addWritten(type, record));
+  // A page may end anywhere, so a record goes before whatever took it away, and comes after those that it rests on.
   for (const { type, deleted } of effects.toReversed()) deleted.forEach((id) => addDeleted(type, id));
+  for (const { type, written } of effects) written.forEach((record) => addWritten(type, record));
   return { versions, counters };
 }
 
