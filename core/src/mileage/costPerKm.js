@@ -48,10 +48,11 @@ function estimatedFuel(costs, trips, km) {
  * @returns {CostPerKm | null}
  */
 export function costPerKm(vehicle, { trips = [], ...records }, period) {
-  const history = fuelHistoryOf(vehicle, period ? around(daysOf(period), records) : records);
+  const near = period ? around(daysOf(period), records) : records;
+  const history = fuelHistoryOf(vehicle, near);
   const readings = withoutLeaps(history.readings);
   if (readings.length < 2) return null;
-  const running = records.expenses.filter(isRunningCost);
+  const running = near.expenses.filter(isRunningCost);
   const days = period ? daysOf(period) : loggedDays(readings, running);
   const isWithin = ({ date }) => date >= days.from && date <= days.to;
   const costs = running.filter(isWithin);

@@ -63,6 +63,9 @@ class LayeredTable {
   }
 }
 
+/** A large table that has only been added to, as `{ base, added }`. Undefined for any other. */
+export const layersOf = (table) => (table instanceof LayeredTable && !table.replaced.size ? table : undefined);
+
 /** A copy of a table that can be written to. The original must not be written to again. */
 export function copyTable(table) {
   if (table instanceof LayeredTable) {

@@ -1,4 +1,5 @@
 import { odometerOf } from '../odometer/index.js';
+import { layersOf } from './copyTable.js';
 
 /**
  * @typedef {Object<string, Map<string, object>>} Tables For each type, its records by id. A type with none may be absent.
@@ -13,10 +14,19 @@ function view(table, name, build) {
   return (views.get(table)[name] ??= build());
 }
 
+/** The records that `pick` takes from a table. A save then goes through only what was added to a large one. */
+function listView(table, name, pick) {
+  if (!table) return NONE;
+  return view(table, name, () => {
+    const layers = layersOf(table);
+    return layers ? listView(layers.base, name, pick).concat(pick(new Map(layers.added))) : pick(table);
+  });
+}
+
 /** The ids in a link field, which holds one id, a list of them or null. */
 export const idsIn = (value) => (Array.isArray(value) ? value : value ? [value] : NONE);
 
-export const recordsOf = (table) => (table ? view(table, '', () => [...table.values()]) : NONE);
+export const recordsOf = (table) => listView(table, '', (part) => [...part.values()]);
 
 function groupedBy(field, records) {
   const groups = new Map();
@@ -41,7 +51,11 @@ function groupedBy(field, records) {
 
 /** The records whose link `field` names `id`. */
 export const recordsLinkedTo = (table, field, id) =>
-  (table && view(table, field, () => groupedBy(field, recordsOf(table))).get(id)) ?? NONE;
+  listView(
+    table,
+    `${field}/${id}`,
+    (part) => view(part, field, () => groupedBy(field, recordsOf(part))).get(id) ?? NONE,
+  );
 
 /** Whether two lists hold the very same items in the same order, or items that `areAlike`. */
 export const isSameList = (list, other, areAlike = () => false) =>
@@ -70,9 +84,11 @@ const ODOMETER_TYPES = ['trip', 'drive', 'reading', ...ENTRY_TYPES];
 const odometers = new WeakMap();
 
 function odometerRecords(tables, type, vehicleId) {
-  const own = recordsLinkedTo(tables[type], 'vehicleId', vehicleId);
-  if (!ENTRY_TYPES.includes(type)) return own;
-  return view(own, 'withReading', () => own.filter(({ odometerKm }) => odometerKm != null));
+  const own = (table) => recordsLinkedTo(table, 'vehicleId', vehicleId);
+  if (!ENTRY_TYPES.includes(type)) return own(tables[type]);
+  return listView(tables[type], `withReading/${vehicleId}`, (part) =>
+    own(part).filter(({ odometerKm }) => odometerKm != null),
+  );
 }
 
 /** A vehicle's odometer, from whole tables. It is worked out again only when a record that it rests on changes. */

@@ -27,9 +27,9 @@ export default function CostLine({ vehicleId, month, fallback }) {
   if (!known.length) return caption(fallback ?? t('cost.noneInMonth', { unit }));
 
   // A total for several vehicles takes a rate only if that rate is of them all.
-  const spenders = new Set(datedIn(month, expenses).map((expense) => expense.vehicleId));
+  const hasSpent = ({ id }) => datedIn(month, expenses).some((expense) => expense.vehicleId === id);
   const isOfAll =
-    all.length === 1 || (known.length > 1 && all.every(({ vehicle, cost }) => cost || !spenders.has(vehicle.id)));
+    all.length === 1 || (known.length > 1 && all.every(({ vehicle, cost }) => cost || !hasSpent(vehicle)));
   const { km, perKm } = combinedCostPerKm(known.map(({ cost }) => cost));
   const line = known.some(({ cost }) => cost.isEstimate) ? 'cost.estimatedLine' : 'cost.line';
   const figures = { distance: format.distance(km, 0), rate: formatRate(perKm * format.kmPerUnit), unit };

@@ -21,11 +21,10 @@ export default function MonthSpend() {
   const month = monthOf(today);
   const monthAgo = addMonths(today, -1);
   const expenses = useCountedExpenses();
-  const spent = useMemo(() => sumInr(datedIn(month, expenses)), [expenses, month]);
-  const spentBefore = useMemo(
-    () => sumInr(datedWithin({ from: `${monthOf(monthAgo)}-01`, to: monthAgo }, expenses)),
-    [expenses, monthAgo],
-  );
+  const from = `${monthOf(monthAgo)}-01`;
+  const recent = useMemo(() => expenses.filter(({ date }) => date >= from), [expenses, from]);
+  const spent = sumInr(datedIn(month, recent));
+  const spentBefore = sumInr(datedWithin({ from, to: monthAgo }, recent));
   const difference = Math.round(spent - spentBefore);
   const comparison = t(`compared.${difference ? (difference > 0 ? 'more' : 'less') : 'same'}`, {
     amount: format.inr(Math.abs(difference)),
