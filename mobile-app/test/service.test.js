@@ -109,13 +109,13 @@ test.each([
     await launch();
     const [{ identifier, trigger }] = held();
     if (!isStillListed) centre.held.delete(identifier);
-    const clocks = [
-      jest.spyOn(Date, 'now').mockReturnValue(trigger.timestamp + DAY_MS),
-      jest.spyOn(performance, 'now').mockReturnValue(upMs),
-    ];
+    const calendar = jest.spyOn(Date, 'now').mockReturnValue(trigger.timestamp + DAY_MS);
+    // The preset's `performance.now` is a mock itself, so restoring a spy on it would leave React with no clock.
+    const uptime = jest.replaceProperty(globalThis, 'performance', { now: () => upMs });
     await launch();
     await launch();
-    clocks.forEach((clock) => clock.mockRestore());
+    calendar.mockRestore();
+    uptime.restore();
     expect(centre.shown.map((request) => request.identifier)).toEqual(Array(count).fill(identifier));
     expect(held()).toHaveLength(4);
   },
