@@ -12,7 +12,7 @@ const fromFormat1 = (change) => (change.device ? change : { ...change, ops: chan
 /**
  * @typedef {object} UnsentChange A `Change` of core's, with what only this device keeps about it.
  * @property {number} order Its place in the queue.
- * @property {number} [madeOrder] If it was put at the head, the place that it would have had at the tail.
+ * @property {number} [madeOrder] If it was put ahead of others, the place that it would have had.
  * @property {string} savedAt
  * @property {string} [partOf] The same for the changes that one large action, such as an import, was split into.
  * @property {string[]} [replaces] The changes that were joined into this one. They stay stored until it is removed.

@@ -8,14 +8,31 @@ import { isAboutLiveRecord, madeOrderOf, withStatuses } from './outbox';
 const rewritten = (change, ops, error) =>
   change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops, error }];
 
+/** By record, the vehicle to which ops last move it. */
+const destinationsIn = (ops) =>
+  new Map(
+    ops.flatMap(({ id, partnerId = id, set, create }) =>
+      set?.vehicleId && !create ? [id, partnerId].map((moved) => [moved, set.vehicleId]) : [],
+    ),
+  );
+
 /**
  * Changes as if some ops had never been made. Where such an op made a record, ops that cannot exist without it go too,
- * and other links to it are cleared. Its deletion stays, so that a kill midway cannot bring it back. `missingIds` are
- * records that are gone already.
+ * and other links to it are cleared. Its deletion stays, so that a kill midway cannot bring it back. An entry that has
+ * since been moved is made where it is now. `missingIds` are records that are gone already.
  */
 export function withoutOps(isDropped, changes, serverTables, missingIds = []) {
   const missing = new Set(missingIds);
   const isMissing = (id) => missing.has(id);
+  const destinations = destinationsIn(changes.flatMap(({ ops }) => ops.filter((op) => !isDropped(op))));
+  const firstNeededAt = new Map();
+
+  function onItsVehicle(op, order) {
+    const vehicleId = op.create && isMissing(op.set.vehicleId) && !isDropped(op) && destinations.get(op.id);
+    if (!vehicleId) return op;
+    if (!firstNeededAt.has(vehicleId)) firstNeededAt.set(vehicleId, order);
+    return { ...op, set: { ...op.set, vehicleId } };
+  }
 
   function remainderOf(op) {
     const broken = linksSetBy(op).filter(({ field }) => idsIn(op.set[field]).some(isMissing));
@@ -28,7 +45,12 @@ export function withoutOps(isDropped, changes, serverTables, missingIds = []) {
     return [cleared.length ? { ...op, set: { ...op.set, ...Object.fromEntries(cleared) } } : op];
   }
 
-  return changes.flatMap((change) => rewritten(change, change.ops.flatMap(remainderOf)));
+  return changes.flatMap((change) => {
+    const ops = change.ops.flatMap((op) => remainderOf(onItsVehicle(op, change.order)));
+    const neededAt = Math.min(...ops.filter((op) => op.create).flatMap(({ id }) => firstNeededAt.get(id) ?? []));
+    if (neededAt >= change.order) return rewritten(change, ops);
+    return { ...change, ops, order: neededAt - 0.125, madeOrder: madeOrderOf(change) };
+  });
 }
 
 /** What discarding a change does to it and to later ones. */

@@ -158,3 +158,40 @@ test('a value that its author has corrected is not offered, even before the sync
   await syncAll(one);
   expect([...offered]).toEqual([85]);
 });
+
+describe('a trip that was moved off a refused vehicle', () => {
+  async function movedTrip(homeFor) {
+    const phones = await twoPhones(server, (person) => person.add('vehicle').then(() => {}));
+    const { one } = phones;
+    const third = make('vehicle');
+    const trip = make('trip', { vehicleId: third.id });
+    for (const op of [third, trip, make('savedPlace', { tripId: trip.id })]) await one.account.save([op]);
+    await syncAll(one);
+    one.onRequest = noNetwork;
+    const home = await homeFor(phones);
+    await one.account.save([edit(trip, { vehicleId: home.id })]);
+    return { ...phones, third, home };
+  }
+
+  async function expectBackedUp({ one, other, home }) {
+    await syncAll(one, other);
+    expect(statuses(one)).toEqual([]);
+    expect([other.records('trip'), other.records('savedPlace')]).toMatchObject([[{ vehicleId: home.id }], [{}]]);
+  }
+
+  test('outlasts the deletion of that vehicle', async () => {
+    const phones = await movedTrip(({ car }) => car);
+    await phones.one.account.save([erase(phones.third)]);
+    await expectBackedUp(phones);
+  });
+
+  test('outlasts its discarding, even on a vehicle that was added later', async () => {
+    const phones = await movedTrip(async ({ one, car }) => {
+      const bike = make('vehicle');
+      await one.account.save([erase(car), bike]);
+      return bike;
+    });
+    await chooseTheirs(phones.one);
+    await expectBackedUp(phones);
+  });
+});

@@ -185,9 +185,11 @@ export function createWitness(trace) {
       }
       // A service moves to another vehicle with its bill.
       for (const fact of appeared) if (fact.includes(' vehicleId=')) addParent(idOf(fact), fact.slice(-36));
+      const isOnShow = (id) => Object.values(after.tables).some((table) => table.has(id));
       const isOverwritten = (fact) =>
         ops.some(({ id, set = {} }) => Object.keys(set).some((name) => fact.startsWith(`${id} ${name}=`))) ||
-        (deleted.length && lineageOf(idOf(fact)).some((id) => deleted.includes(id)));
+        deleted.includes(fact.slice(-36)) ||
+        (deleted.length && !isOnShow(idOf(fact)) && lineageOf(idOf(fact)).some((id) => deleted.includes(id)));
       const isTouched = (unsent) => deleted.length || ops.some(({ id }) => id === unsent.id);
       const withdrawn = [
         ...opsOnlyIn(before, after)
