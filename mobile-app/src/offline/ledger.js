@@ -95,7 +95,8 @@ export async function openLedger({ userId, storage, newId, now }) {
   }
 
   async function dropOutdatedBy(later, { areApplied }) {
-    await rewrite(afterDeleting(later, outbox.changes(), server.tables(), { areApplied }));
+    const { tables } = state.getState();
+    await rewrite(afterDeleting(later, outbox.changes(), { serverTables: server.tables(), tables, areApplied }));
     await rewrite(afterReplacing(later, outbox.changes()));
   }
 

@@ -8,11 +8,11 @@ import { isAboutLiveRecord, madeOrderOf, withStatuses } from './outbox';
 const rewritten = (change, ops, error) =>
   change.ops.every((op, index) => op === ops[index]) ? [] : [{ ...change, ops, error }];
 
-/** By record, the vehicle to which ops last move it. */
+/** By record, the vehicle on which ops leave it. The two halves of a bill move together. */
 const destinationsIn = (ops) =>
   new Map(
-    ops.flatMap(({ id, partnerId = id, set, create }) =>
-      set?.vehicleId && !create ? [id, partnerId].map((moved) => [moved, set.vehicleId]) : [],
+    ops.flatMap(({ id, partnerId = id, set }) =>
+      set?.vehicleId ? [id, partnerId].map((moved) => [moved, set.vehicleId]) : [],
     ),
   );
 
@@ -29,7 +29,7 @@ export function withoutOps(isDropped, changes, serverTables, missingIds = []) {
 
   function onItsVehicle(op, order) {
     const vehicleId = op.create && isMissing(op.set.vehicleId) && !isDropped(op) && destinations.get(op.id);
-    if (!vehicleId) return op;
+    if (!vehicleId || isMissing(vehicleId)) return op;
     if (!firstNeededAt.has(vehicleId)) firstNeededAt.set(vehicleId, order);
     return { ...op, set: { ...op.set, vehicleId } };
   }
@@ -64,22 +64,24 @@ export function afterDiscarding(discarded, changes, serverTables) {
 const opsAfter = (change, changes) => changes.flatMap(({ order, ops }) => (order > madeOrderOf(change) ? ops : []));
 
 /** What its owner went on to delete, in one of the `later` changes, is no longer wanted, and nor is its refusal. */
-export function afterDeleting(later, changes, serverTables, { areApplied }) {
+export function afterDeleting(later, changes, { serverTables, tables, areApplied }) {
   // A refused deletion may never happen, and its record may be in use again.
   const deletions = later.map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete && !change.error) }));
   if (!deletions.some(({ ops }) => ops.length)) return [];
-  const find = lastKnownIn(
-    changes.map((change) => (isAboutLiveRecord(change) ? { ...change, ops: [] } : change)),
-    // Another phone may have moved a record under a deletion since it was made, and the server will then refuse it.
-    areApplied ? serverTables : {},
-  );
+  const inEffect = changes.map((change) => (isAboutLiveRecord(change) ? { ...change, ops: [] } : change));
+  // Another phone may have moved a record under a deletion since it was made, and the server will then refuse it.
+  const lastKnown = lastKnownIn(inEffect, areApplied ? serverTables : {});
+  const destinations = destinationsIn(inEffect.flatMap(({ ops }) => ops));
+  const find = (type, id) => ({
+    ...lastKnown(type, id),
+    ...(destinations.has(id) && { vehicleId: destinations.get(id) }),
+  });
+  const isGone = (op, deleted) => !tables[op.type]?.has(op.id) && lineageOf(op, find).some(({ id }) => deleted.has(id));
   const stopped = withStatuses(changes).filter(({ status }) => status !== 'waiting');
   const unwanted = new Set(
     stopped.flatMap((change) => {
       const deleted = new Set(opsAfter(change, deletions).map(({ id }) => id));
-      return change.ops.filter(
-        (op) => (op.create || change.error) && lineageOf(op, find).some(({ id }) => deleted.has(id)),
-      );
+      return change.ops.filter((op) => (op.create || change.error) && isGone(op, deleted));
     }),
   );
   return unwanted.size ? withoutOps((op) => unwanted.has(op), changes, serverTables) : [];

@@ -195,3 +195,15 @@ describe('a trip that was moved off a refused vehicle', () => {
     await expectBackedUp(phones);
   });
 });
+
+test('a bill that was moved off a vehicle is not given up with that vehicle', async () => {
+  const { one, owner, car, bike, bill } = await twoPhones(server, async (person, vehicleId) => {
+    const { id } = await person.add('buildEntry', { vehicleId, costInr: 100 });
+    return { bike: await person.add('vehicle'), bill: await person.add('expense', { vehicleId, buildEntryId: id }) };
+  });
+  await one.account.save([edit({ ...bill, type: 'expense' }, { vehicleId: bike.id })]);
+  await one.account.save([erase(car)]);
+  await owner.delete(`/vehicles/${car.id}`);
+  await syncAll(one);
+  expect(one.state().changes[0]).toMatchObject({ error: { kind: 'deletedElsewhere' }, ops: [{ id: bill.id }] });
+});
