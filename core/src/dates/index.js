@@ -44,7 +44,7 @@ export function daysOf(period) {
 export const weekdayOf = (day) => new Date(day).getUTCDay();
 
 /** Orders days, months or ISO moments, earliest first. */
-export const compareDates = (a, b) => Number(a > b) - Number(a < b);
+export const compareDates = (a, b) => (a > b ? 1 : a < b ? -1 : 0);
 
 /** The days that two `{ from, to }` have in common. With none, it ends before it starts. */
 export const overlapOf = (a, b) => ({ from: a.from > b.from ? a.from : b.from, to: a.to < b.to ? a.to : b.to });

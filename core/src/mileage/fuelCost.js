@@ -1,7 +1,7 @@
 // What the fuel burnt between two points cost, whenever it was bought.
 import { roundTo, sumInr } from '../money/index.js';
 import { FILLS_FOR_ESTIMATE } from './mileage.js';
-import { mainAmountOf, tankRangeKm, totalOf } from './stretches.js';
+import { looseStretches, mainAmountOf, tankRangeKm, totalOf } from './stretches.js';
 
 // How many fills a nearby rate is taken over. Without full tanks, it takes many for the level in the tank not to matter.
 const NEARBY_FILLS = { tanks: 6, loose: 24 };
@@ -44,7 +44,8 @@ function nearestTo([start, end], stretches, fills) {
  * @param {[number, number]} span
  * @param {import('./stretches.js').Stop[]} stops Those of the days on which the span was driven.
  */
-export function fuelCostOver(span, { tanks, leftOut, loose }, vehicle, stops) {
+export function fuelCostOver(span, history, vehicle, stops) {
+  const { tanks, leftOut } = history;
   // A tank that went far on a second fuel has no mileage, but it has paid for that distance.
   const onTwoFuels = leftOut.filter((tank) => tank.amountInr >= 2 * mainAmountOf(tank) && tank.amountInr > 0);
   const paid = [...tanks, ...onTwoFuels];
@@ -54,6 +55,7 @@ export function fuelCostOver(span, { tanks, leftOut, loose }, vehicle, stops) {
 
   const restKm = span[1] - span[0] - measuredKm;
   if (!restKm) return { measuredKm, amountInr: roundTo(measuredInr, 2) };
+  const loose = looseStretches(history.stops, vehicle);
   const hasTanks = paid.length > 0 && totalOf(paid, 'km') * 2 >= totalOf(loose, 'km');
   const nearby = nearestTo(span, hasTanks ? paid : loose, hasTanks ? NEARBY_FILLS.tanks : NEARBY_FILLS.loose);
   const nearbyKm = totalOf(nearby, 'km');

@@ -2,7 +2,7 @@
 import { compareDates } from '../dates/index.js';
 import { fuelOf, isFill } from '../expenses/index.js';
 import { readingsOf, withoutSlips } from '../odometer/index.js';
-import { hasReading, looseStretches, tankStretches, withoutGaps } from './stretches.js';
+import { hasReading, tankStretches } from './stretches.js';
 import { judgeTanks } from './tanks.js';
 
 /**
@@ -13,7 +13,6 @@ import { judgeTanks } from './tanks.js';
  * @property {import('./stretches.js').Stretch[]} tanks From full tank to full tank, where that can be believed.
  * @property {import('./stretches.js').Stretch[]} leftOut The tanks that cannot.
  * @property {import('./stretches.js').Stop[]} topUps
- * @property {import('./stretches.js').Stretch[]} loose From purchase to purchase, for estimates.
  */
 
 /** Fills and readings as they happened. Within a day the readings go by odometer, and the rest as they were typed. */
@@ -61,11 +60,5 @@ export function fuelHistoryOf(vehicle, { expenses, services = [], readings: reco
   const buysMain = fills.some((fill) => fuelOf(fill, vehicle) === main);
   const fuel = buysMain ? main : fuelOf(stops.findLast(({ fill }) => fill)?.fill ?? {}, vehicle);
   weigh(stops, (fill) => fuelOf(fill, vehicle) === fuel);
-  return {
-    fuel,
-    readings,
-    stops,
-    loose: withoutGaps(looseStretches(stops), vehicle),
-    ...judgeTanks(tankStretches(stops), vehicle),
-  };
+  return { fuel, readings, stops, ...judgeTanks(tankStretches(stops), vehicle) };
 }

@@ -1,5 +1,5 @@
 import { fuelHistoryOf } from './history.js';
-import { hasQuantities, hasReading, totalOf } from './stretches.js';
+import { hasQuantities, hasReading, looseStretches, totalOf } from './stretches.js';
 import { isPossible } from './tanks.js';
 
 /** An estimate is off by up to a tankful, so it waits until this many fills have been burnt. */
@@ -63,7 +63,7 @@ export function mileageOf(vehicle, expenses, { readings, services } = {}) {
   const measured = checkable.length >= ENOUGH_TANKS ? checkable : tanks;
   if (measured.length) return { kind: 'measured', ...common, fullTanks: endsOf(measured).size, ...overall(measured) };
 
-  const stretches = history.loose.filter(hasQuantities);
+  const stretches = looseStretches(history.stops, vehicle).filter(hasQuantities);
   const estimate = overall(stretches);
   const burnt = stretches.flatMap((stretch) => stretch.burnt).filter(({ isMainFuel }) => isMainFuel);
   const needs = needOf(history.stops.filter(({ isMainFuel }) => isMainFuel));

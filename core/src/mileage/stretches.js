@@ -71,31 +71,34 @@ export function tankStretches(stops) {
 }
 
 /** From the last reading before each purchase to the next, taking the fuel to last till then. True in the long run. */
-export function looseStretches(stops) {
+export function looseStretches(stops, vehicle) {
   const lastFill = stops.findLastIndex(({ fill }) => fill);
   const isMark = (stop, index) =>
     hasReading(stop) &&
     (stop.fill ||
       stops[index + 1]?.totalKm === null ||
       (index === stops.length - 1 && stops[lastFill]?.totalKm === null));
-  return runsBetween(stops, isMark).map((run) =>
+  const stretches = runsBetween(stops, isMark).map((run) =>
     stretchOf(
       run[0],
       run.at(-1),
       run.slice(0, -1).filter(({ fill }) => fill),
     ),
   );
+  return withoutGaps(stretches, vehicle);
 }
 
 /** Without the stretches that are far too long for what was bought: a spell with nothing logged. */
 export function withoutGaps(stretches, vehicle) {
+  const rangeKm = tankRangeKm(vehicle);
+  if (stretches.every(({ km }) => km <= rangeKm)) return stretches;
   const rates = stretches.map(({ kmPerUnit }) => kmPerUnit).filter((rate) => rate && rate < Infinity);
   // Of two that differ, a gap is the higher.
   const usual = rates.sort((a, b) => a - b)[Math.floor((rates.length - 1) / 2)] ?? 0;
   // A second fuel is taken to go as far for its money as the main one.
   const price = sumInr(stretches, mainAmountOf) / totalOf(stretches, 'quantity');
   const boughtIn = (stretch) => stretch.quantity + ((stretch.amountInr - mainAmountOf(stretch)) / price || 0);
-  return stretches.filter((stretch) => stretch.km <= 2 * usual * boughtIn(stretch) + tankRangeKm(vehicle));
+  return stretches.filter((stretch) => stretch.km <= 2 * usual * boughtIn(stretch) + rangeKm);
 }
 
 /** What a stretch's main fuel cost. */

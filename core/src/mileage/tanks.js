@@ -28,26 +28,27 @@ export const isPossible = (kmPerUnit, vehicle) =>
 
 const medianOf = (items, valueOf) => quantileOf(items.map(valueOf), 0.5);
 const kmPerDay = ({ from, to, km }) => km / Math.max(1, daysBetween(from.date, to.date));
-const joined = (run) =>
-  stretchOf(
-    run[0].from,
-    run.at(-1).to,
-    run.flatMap(({ burnt }) => burnt),
-  );
+
+function joined(run) {
+  if (run.length === 1) return run[0];
+  const burnt = run.flatMap((tank) => tank.burnt);
+  return stretchOf(run[0].from, run.at(-1).to, burnt);
+}
 
 /** How many tanks from the start of `tanks` only moved fuel between them, so that together they are one ordinary tank. */
 function lengthOfEvenRun(tanks, usual) {
-  const swingOf = (run) => totalOf(run, 'km') / totalOf(run, 'quantity') / usual - 1;
-  const first = swingOf([tanks[0]]);
+  const swingOf = (kmPerUnit) => kmPerUnit / usual - 1;
+  const first = swingOf(tanks[0].kmPerUnit);
   for (let length = 2; length <= tanks.length && tanks[length - 2].to === tanks[length - 1].from; length += 1) {
-    const run = tanks.slice(0, length);
-    const last = swingOf(run.slice(-1));
+    const last = swingOf(tanks[length - 1].kmPerUnit);
     const swing = Math.max(Math.abs(first), length === 2 ? Math.abs(last) : 0);
     if (swing <= ORDINARY_SWING) break;
+    const run = tanks.slice(0, length);
     const hidesMissingFill =
       run.some(({ kmPerUnit }) => kmPerUnit > MOST * usual) &&
       run.every(({ kmPerUnit }) => kmPerUnit > REBOUND * usual);
-    const isEven = Math.abs(swingOf(run)) <= Math.min(ORDINARY_SWING, swing / 4);
+    const together = swingOf(totalOf(run, 'km') / totalOf(run, 'quantity'));
+    const isEven = Math.abs(together) <= Math.min(ORDINARY_SWING, swing / 4);
     if (first * last < 0 && isEven && !hidesMissingFill) return length;
   }
   return 1;
@@ -58,7 +59,7 @@ function joinRuns(tanks, lengthAt) {
   const runs = [];
   for (let start = 0; start < tanks.length;) {
     const length = lengthAt(tanks.slice(start, start + LONGEST_RUN));
-    runs.push(length > 1 ? joined(tanks.slice(start, start + length)) : tanks[start]);
+    runs.push(joined(tanks.slice(start, start + length)));
     start += length;
   }
   return runs;

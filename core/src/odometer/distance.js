@@ -16,11 +16,7 @@ export function recentKmPerDay(points) {
   return days >= SHORTEST_SPAN_DAYS && last.totalKm > first.totalKm ? (last.totalKm - first.totalKm) / days : null;
 }
 
-const kmOfTrips = (trips, after, before) =>
-  trips.reduce(
-    (km, trip) => km + (trip.date > after && trip.date < before && isOnOdometer(trip) ? trip.distanceKm : 0),
-    0,
-  );
+const kmOfTrips = (trips) => trips.reduce((km, trip) => km + trip.distanceKm, 0);
 
 /**
  * The `totalKm` at which a day began. Between two points, recorded trips keep to their own days and the rest of the
@@ -33,8 +29,9 @@ export function kmAtStartOf(day, points, trips = []) {
   const after = points[index];
   if (!before || !after) return (before ?? after).totalKm;
   const km = after.totalKm - before.totalKm;
-  const recordedKm = kmOfTrips(trips, before.date, after.date);
-  const recordedByThen = kmOfTrips(trips, before.date, day);
+  const between = trips.filter((trip) => trip.date > before.date && trip.date < after.date && isOnOdometer(trip));
+  const recordedKm = kmOfTrips(between);
+  const recordedByThen = kmOfTrips(between.filter(({ date }) => date < day));
   if (recordedKm > km) return before.totalKm + (km * recordedByThen) / recordedKm;
   const elapsed = (daysBetween(before.date, day) - 0.5) / daysBetween(before.date, after.date);
   return before.totalKm + recordedByThen + (km - recordedKm) * elapsed;
