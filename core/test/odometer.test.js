@@ -143,3 +143,28 @@ test('an odometer that cannot even be compared with a number is refused', () => 
   const op = { type: 'vehicle', id: randomUUID(), set: { ...SAMPLES.vehicle(), odometerKm: { toString: 1 } } };
   expect(checkOp(op, { now: at('01-01'), today: '2027-01-01' }).issues).toMatchObject([{ path: ['odometerKm'] }]);
 });
+
+test('an odometer that is followed entry by entry is the one that all the entries give at once', () => {
+  const step = fc.record({
+    type: fc.constantFrom('expense', 'expense', 'expense', 'maintenanceEvent', 'reading'),
+    day: fc.integer({ min: 10, max: 14 }),
+    hour: fc.integer({ min: 10, max: 13 }),
+    odometerKm: fc.nat(9).map((hundreds) => hundreds * 100),
+    oldMeterKm: fc.constantFrom(null, 900),
+    mayLower: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.array(step), (steps) => {
+      const vehicle = { id: 'car' };
+      let tables = { vehicle: new Map([['car', vehicle]]) };
+      steps.forEach(({ type, day, hour, oldMeterKm, ...fields }, id) => {
+        const own = type === 'reading' ? { oldMeterKm } : { date: `2027-01-${day}` };
+        const record = { ...fields, ...own, id, vehicleId: 'car', odometerAt: at(`01-${day}`, `${hour}:00`) };
+        tables = { ...tables, [type]: new Map(tables[type]).set(id, record) };
+        const entries = [...recordsOf(tables.maintenanceEvent), ...recordsOf(tables.expense)];
+        const atOnce = odometerOf(vehicle, { entries, trips: [], readings: recordsOf(tables.reading) });
+        expect(odometerIn(tables, 'car')).toEqual(atOnce);
+      });
+    }),
+  );
+});

@@ -36,11 +36,10 @@ export function drivenAfter(trip, at) {
 }
 
 /**
- * One vehicle's odometer, from its `entries` (services, expenses and free charges), reading records and trips.
+ * The odometer that a vehicle's ordered `readings` lead to, given its trips and reading records.
  * @returns {Odometer}
  */
-export function odometerOf(vehicle, { entries, trips, readings: records = [] }) {
-  const readings = readingsOf(vehicle, entries, records);
+export function odometerFrom(readings, trips, records) {
   const reading = readings.findLast(({ isHistory }) => !isHistory) ?? null;
   // A trip that was typed as two readings has had its say through the second.
   const readTripIds = new Set(records.map(({ tripId }) => tripId).filter(Boolean));
@@ -50,6 +49,10 @@ export function odometerOf(vehicle, { entries, trips, readings: records = [] }) 
   );
   return { km: Math.round(km), reading, readings, meterChanges: readings.filter(isMeterChange) };
 }
+
+/** One vehicle's odometer, from its `entries` (services, expenses and free charges), reading records and trips. */
+export const odometerOf = (vehicle, { entries, trips, readings: records = [] }) =>
+  odometerFrom(readingsOf(vehicle, entries, records), trips, records);
 
 /** Whether a reading on a day is further on from an odometer than the vehicle is likely to have gone by then. */
 export function isUnlikelyReading({ odometerKm, date }, { km, reading, meterChanges = [] }, today) {

@@ -78,6 +78,11 @@ function inOrder(records, entries) {
   return ordered;
 }
 
+const readingsOnRecords = (vehicle, records) =>
+  (records.length ? records : readingsShownOn(vehicle)).map(readingOn).sort(byMoment);
+
+const isUnconfirmedFall = (reading, odometerKm) => reading.km < odometerKm && reading.source.mayLower === false;
+
 /**
  * Every typed reading of one vehicle, earliest first. With no reading records, the vehicle's own fields stand in.
  * @param {object[]} entries Its services, expenses and free charges.
@@ -85,18 +90,29 @@ function inOrder(records, entries) {
  */
 export function readingsOf(vehicle, entries, records = []) {
   const readings = inOrder(
-    (records.length ? records : readingsShownOn(vehicle)).map(readingOn).sort(byMoment),
+    readingsOnRecords(vehicle, records),
     entries.filter((entry) => entry.odometerKm != null).map(readingOn),
   );
   let odometerKm = 0;
   let earlierMetersKm = 0;
   for (const reading of readings) {
     if (isMeterChange(reading)) earlierMetersKm += reading.oldMeterKm - reading.km;
-    else reading.isHistory = reading.km < odometerKm && reading.source.mayLower === false;
+    else reading.isHistory = isUnconfirmedFall(reading, odometerKm);
     if (!reading.isHistory) odometerKm = reading.km;
     reading.totalKm += earlierMetersKm;
   }
   return readings;
+}
+
+/** What `readingsOf` gives once an `entry` joins those that gave `readings`. Null unless it comes after them all. */
+export function withLatestEntry(readings, entry, vehicle, records) {
+  const last = readings.at(-1);
+  const reading = readingOn(entry);
+  const isAfterRecords = inOrder(readingsOnRecords(vehicle, records), [reading]).at(-1) === reading;
+  if (!last || !isAfterRecords || byDayAndKm(last, reading) >= 0) return null;
+  reading.isHistory = isUnconfirmedFall(reading, readings.findLast(({ isHistory }) => !isHistory).km);
+  reading.totalKm += last.totalKm - last.km;
+  return readings.concat(reading);
 }
 
 /** About the furthest that a vehicle goes from one day to another. */
@@ -106,7 +122,8 @@ export const furthestKmBetween = (from, to) => LONGEST_RUN_KM + Math.max(0, days
 export function withoutSlips(readings) {
   const ends = [];
   for (const reading of readings) {
-    const length = firstIndexWhere(ends, (end) => end.reading.totalKm > reading.totalKm);
+    const goesDown = ends.at(-1)?.reading.totalKm > reading.totalKm;
+    const length = goesDown ? firstIndexWhere(ends, (end) => end.reading.totalKm > reading.totalKm) : ends.length;
     ends[length] = { reading, before: ends[length - 1] };
   }
   const run = [];

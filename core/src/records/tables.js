@@ -1,4 +1,4 @@
-import { odometerOf } from '../odometer/index.js';
+import { odometerFrom, odometerOf, withLatestEntry } from '../odometer/index.js';
 import { layersOf } from './copyTable.js';
 
 /**
@@ -81,6 +81,7 @@ export function tripsDrivenIn(tables, vehicleId) {
 }
 
 const ODOMETER_TYPES = ['trip', 'drive', 'reading', ...ENTRY_TYPES];
+// By vehicle, its latest `{ sources, odometer }` and, if that only added a fill, the one before it.
 const odometers = new WeakMap();
 
 function odometerRecords(tables, type, vehicleId) {
@@ -91,19 +92,29 @@ function odometerRecords(tables, type, vehicleId) {
   );
 }
 
+const restsOn = (sources) => (known) => ODOMETER_TYPES.every((type) => isSameList(sources[type], known.sources[type]));
+
 /** A vehicle's odometer, from whole tables. It is worked out again only when a record that it rests on changes. */
 export function odometerIn(tables, vehicleId) {
   const vehicle = tables.vehicle.get(vehicleId);
   const sources = Object.fromEntries(ODOMETER_TYPES.map((type) => [type, odometerRecords(tables, type, vehicleId)]));
-  const last = odometers.get(vehicle);
-  const odometer =
-    last && ODOMETER_TYPES.every((type) => isSameList(sources[type], last.sources[type]))
-      ? last.odometer
-      : odometerOf(vehicle, {
-          entries: [].concat(...ENTRY_TYPES.map((type) => sources[type])),
-          trips: tripsDrivenIn(tables, vehicleId),
-          readings: sources.reading,
-        });
-  odometers.set(vehicle, { sources, odometer });
+  const known = odometers.get(vehicle) ?? [];
+  const same = known.find(restsOn(sources));
+  if (same) {
+    // The very same lists are quicker to compare next time.
+    same.sources = sources;
+    return same.odometer;
+  }
+
+  // A new fill is checked, saved and synced, and none of these need order years of readings again.
+  const before = known.find(restsOn({ ...sources, expense: sources.expense.slice(0, -1) }));
+  const readings =
+    before && withLatestEntry(before.odometer.readings, sources.expense.at(-1), vehicle, sources.reading);
+  const entries = [].concat(...ENTRY_TYPES.map((type) => sources[type]));
+  const trips = tripsDrivenIn(tables, vehicleId);
+  const odometer = readings
+    ? odometerFrom(readings, trips, sources.reading)
+    : odometerOf(vehicle, { entries, trips, readings: sources.reading });
+  odometers.set(vehicle, [{ sources, odometer }, before].filter(Boolean));
   return odometer;
 }
