@@ -65,8 +65,10 @@ const opsAfter = (change, changes) => changes.flatMap(({ order, ops }) => (order
 
 /** What its owner went on to delete, in one of the `later` changes, is no longer wanted, and nor is its refusal. */
 export function afterDeleting(later, changes, { serverTables, tables, areApplied }) {
-  // A refused deletion may never happen, and its record may be in use again.
-  const deletions = later.map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete && !change.error) }));
+  // A deletion may yet be refused, so until it is applied it clears only what holds it up.
+  const deletions = (areApplied ? later : withStatuses(later).filter(({ status }) => status === 'blocked')).map(
+    (change) => ({ ...change, ops: change.ops.filter((op) => op.delete) }),
+  );
   if (!deletions.some(({ ops }) => ops.length)) return [];
   const inEffect = changes.map((change) => (isAboutLiveRecord(change) ? { ...change, ops: [] } : change));
   // Another phone may have moved a record under a deletion since it was made, and the server will then refuse it.
@@ -77,7 +79,7 @@ export function afterDeleting(later, changes, { serverTables, tables, areApplied
     ...(destinations.has(id) && { vehicleId: destinations.get(id) }),
   });
   const isGone = (op, deleted) => !tables[op.type]?.has(op.id) && lineageOf(op, find).some(({ id }) => deleted.has(id));
-  const stopped = withStatuses(changes).filter(({ status }) => status !== 'waiting');
+  const stopped = withStatuses(areApplied ? changes : inEffect).filter(({ status }) => status !== 'waiting');
   const unwanted = new Set(
     stopped.flatMap((change) => {
       const deleted = new Set(opsAfter(change, deletions).map(({ id }) => id));
