@@ -96,14 +96,19 @@ function revival(type, record, tables, edited = {}) {
   return { type, id: record.id, create: true, set: { ...old, ...typed }, suggested, loggedBy: record.loggedBy };
 }
 
-/** A change's ops, with each edit of a record that is no longer in `tables` turned into the whole record. */
+/** A change's ops, with each edit of a record that is no longer in `tables` turned into the whole record, and its bill. */
 const withRevivals = ({ ops, deletedElsewhere = {} }, tables) =>
-  ops.map((op) => {
+  ops.flatMap((op) => {
     if (op.create && Array.isArray(op.suggested)) {
       return { ...op, set: { ...op.set, ...pickFields(partnersValues(op.type, op.set, tables), op.suggested) } };
     }
     const record = op.set && !op.create && !tables[op.type]?.has(op.id) && deletedElsewhere[op.id];
-    return record ? revival(op.type, record, tables, op.set) : op;
+    if (!record) return op;
+    const revived = revival(op.type, record, tables, op.set);
+    const bill = !ops.some(({ id }) => id === record.expenseId) && deletedElsewhere[record.expenseId];
+    return bill
+      ? [revived, revival('expense', bill, { ...tables, [op.type]: new Map([[op.id, revived.set]]) })]
+      : revived;
   });
 
 /**

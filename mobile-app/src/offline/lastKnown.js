@@ -41,7 +41,8 @@ export function keepingDeleted(changes, isDeleted, serverTables) {
     const needed = change.ops.flatMap((op) => {
       if (!op.set) return [];
       const asOfOp = (type, id) => (id === op.id ? { ...serverTables[type]?.get(id), ...op.set } : find(type, id));
-      return [...lineageOf(op, asOfOp), ...lineageOf(op, find)].filter(isDeleted);
+      const bills = idsIn(serverTables[op.type]?.get(op.id)?.expenseId).map((id) => ({ type: 'expense', id }));
+      return [...lineageOf(op, asOfOp), ...lineageOf(op, find), ...bills].filter(isDeleted);
     });
     const copies = needed.map(({ type, id }) => [id, serverTables[type]?.get(id) ?? find(type, id)]);
     const whole = Object.fromEntries(copies.filter(([, record]) => record?.createdAt));

@@ -274,6 +274,8 @@ export function createWitness(trace) {
       const exists = (id) => present.has(`${id} exists`);
       const holds = (fact) =>
         present.has(fact) ||
+        // A cost is typed once, and stands on its service when someone has deleted the bill.
+        (!exists(idOf(fact)) && twinsOf(fact).some((twin) => present.has(twin))) ||
         // A past vehicle comes back when a later membership ends.
         (fact.endsWith(' deleted') && (!exists(idOf(fact)) || sharedByPastId.has(idOf(fact)))) ||
         (fact.includes(' photo=') && !exists(fact.slice(-36)));
