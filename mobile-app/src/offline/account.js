@@ -8,6 +8,7 @@ import { accountStorage } from './scopedStorage';
 import { createSyncLink } from './syncLink';
 
 export const UNDO_MS = 6000;
+export const UPLOAD_KINDS = ['tracks', 'photos', 'copies'];
 
 function createListeners() {
   const listeners = new Set();
@@ -26,7 +27,7 @@ function createListeners() {
  * @property {string | 0} seen The cursor of the last whole pull that `tables` show.
  * @property {object[]} changes The outbox, each change with its `status`.
  * @property {number} damagedChanges Unsent changes that could not be read.
- * @property {Object<string, ?number>} uploads Unsent files by kind, or null until its queue has counted them.
+ * @property {Object<string, number>} uploads Unsent files, for each of the `UPLOAD_KINDS` whose queue has counted them.
  * @property {?string} syncedAt Null while the device lacks a whole copy of the server's records.
  * @property {{ me: string, fuelPrices: string }} [stamps] From the last sync. Each changes with what it names.
  * @property {boolean} isSyncing
@@ -107,12 +108,7 @@ export async function openAccount({
     return Promise.all([drafts.close(), ledger.close()]);
   }
 
-  state.setState({
-    isSyncing: false,
-    failure: null,
-    progress: null,
-    uploads: { tracks: null, photos: null, copies: null },
-  });
+  state.setState({ isSyncing: false, failure: null, progress: null, uploads: {} });
   return {
     id: userId,
     /** @type {import('zustand').StoreApi<AccountState>} */

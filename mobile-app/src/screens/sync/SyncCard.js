@@ -12,6 +12,7 @@ import { useAccountState } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
 import { syncStatusOf } from '../../hooks/useSyncStatus';
 import { unsentWords } from '../../i18n/messages';
+import { UPLOAD_KINDS } from '../../offline/account';
 
 function summaryOf(status, t, format) {
   const { refused, unsent, syncedAt, isSyncing, progress, damagedChanges, uploads } = status;
@@ -38,7 +39,7 @@ function summaryOf(status, t, format) {
       ? { icon: CloudOff, tone: 'due', title: t('sync.notYet'), subtitle: t('sync.mayBeMissing') }
       : { icon: CloudDownload, tone: 'quiet', title: t('sync.fetching') };
   }
-  if (Object.values(uploads).includes(null))
+  if (!UPLOAD_KINDS.every((kind) => kind in uploads))
     return { icon: CloudUpload, tone: 'quiet', title: t('sync.checking'), isAtRest: true };
   const checked = isSyncing ? t('sync.checking') : t('sync.checked', { when: format.ago(syncedAt) });
   return { icon: CloudCheck, tone: 'good', title: t('sync.backedUp'), subtitle: checked, isAtRest: true };
