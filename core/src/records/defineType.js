@@ -13,8 +13,8 @@ import { id, moment } from '../fields/index.js';
  * @property {FollowUp} [followUp] What follows for other records.
  * @property {string[][]} [mergeAsOne] Fields that make sense only together, so two phones' values are never mixed.
  * @property {string[]} [automatic] Stamps and worked-out fields. No one types them, so they never conflict.
- * @property {(field, { set, record }) => 'mine' | 'theirs' | undefined} [settle] Decides without a question between an
- *   op's value and one that its author had not seen.
+ * @property {(field, { set, create, record }) => 'mine' | 'theirs' | undefined} [settle] Decides without a question
+ *   between an op's value and one that its author had not seen.
  * @property {string} [publicFlag] The field that shows the record to other people.
  * @property {Sharing} [shared] Without it, a record is its author's alone, even on a shared vehicle.
  *

@@ -57,16 +57,17 @@ function mergeInto(record, op, isUnseen) {
   const { fields, links, automatic, publicFlag, settle } = RECORD_TYPES[op.type];
   const typed = typedFields(op);
   const was = replacedBy(op);
+  // A second creation stamps only what it types, and fills in blanks. An empty link was cleared on purpose.
+  const mayStamp = (name) =>
+    record[name] === null ? !links.some(({ field }) => field === name) : stampsFor(typed, op, record).includes(name);
 
   function verdictOn(name) {
     const group = groupOf(op.type, name).filter((member) => member in op.set);
     const isStill = (values) => group.every((member) => isSameValue(record[member], values[member]));
     if (name === publicFlag && op.set[name] === false) return 'mine';
-    const settled = !op.create && isUnseen(name) && settle(name, { set: op.set, record });
+    const settled = (!op.create || typed.includes(name)) && isUnseen(name) && settle(name, { ...op, record });
     if (settled) return settled;
-    // A second creation only fills in a stamp. An empty link was cleared on purpose.
-    const mayStamp = !op.create || (record[name] === null && !links.some(({ field }) => field === name));
-    if (automatic.includes(name)) return mayStamp ? 'mine' : 'theirs';
+    if (automatic.includes(name)) return !op.create || mayStamp(name) ? 'mine' : 'theirs';
     if (!group.some((member) => typed.includes(member))) {
       return op.create || isUnseen(name) ? 'theirs' : 'mine';
     }

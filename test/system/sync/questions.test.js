@@ -221,3 +221,17 @@ test('a service that is brought back counts in the expenses again', async () => 
   await syncAll(one, other);
   expect(other.records('expense')).toMatchObject([{ amountInr: 950, maintenanceId: service.id }]);
 });
+
+test('two phones that each bring a vehicle back with a reading keep both, with no question', async () => {
+  const { one, other, owner, car } = await twoPhones(server);
+  await one.account.save([edit(car, { odometerKm: 9100 })]);
+  other.clockErrorMs = 1;
+  await other.account.save([edit(car, { odometerKm: 9200 })]);
+  await owner.delete(`/vehicles/${car.id}`).expect(204);
+  await syncAll(one, other);
+  one.onRequest = noNetwork;
+  await Promise.all([chooseMine(one), chooseMine(other)]);
+  await syncAll(other, one);
+  expect([statuses(one), one.records('vehicle')]).toMatchObject([[], [{ odometerKm: 9200 }]]);
+  expect(one.records('reading').map(({ odometerKm }) => odometerKm)).toContain(9100);
+});

@@ -67,7 +67,8 @@ export default {
   links: { vehicleId: { to: 'vehicle', cascade: true }, photoIds: { to: 'photo' }, tourId: { to: 'tour' } },
   mergeAsOne: [['pointsFrom', 'pointsUntil']],
   // The recording phone's figures win over those of a phone that ended its trip for it.
-  settle(field, { set, record }) {
+  settle(field, { set, create, record }) {
+    if (create) return undefined;
     if (field === 'mileageKmpl' && set.pointCount) return 'theirs';
     if (!set.status || !RECORDED.includes(field)) return undefined;
     return record.pointCount && !set.pointCount ? 'theirs' : 'mine';
