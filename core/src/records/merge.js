@@ -99,6 +99,10 @@ function unseenSharedValues({ type, set }, { recordOf, isUnseen }) {
   return Object.fromEntries(pairs);
 }
 
+/** Whether a bill is new, and its amount was typed on its service. One that is brought back keeps its old `createdAt`. */
+const isMereCopy = ({ suggested = [] }) =>
+  suggested === 'all' || (suggested.includes('amountInr') && !suggested.includes('createdAt'));
+
 /**
  * Merges an op with what the server has. A creation meets a record too, when two phones generate the same one.
  * Gives the fields to `set`, or none if the op has lost its point, and the `disputed`, which only its author can settle.
@@ -116,6 +120,8 @@ export function mergeOp(op, server) {
   const isUnseen = (name) => server.isUnseen(op.id, name) || RECORD_TYPES[op.type].links.some(isUnseenOnPartner(name));
   const merged = record ? mergeInto(record, op, isUnseen) : { set: op.set, disputed: [] };
   const shared = unseenSharedValues({ ...op, set: merged.set }, server);
-  const isBillOfNothing = Object.values(shared).includes(null);
-  return { ...merged, set: isBillOfNothing ? undefined : { ...merged.set, ...shared } };
+  if (!Object.values(shared).includes(null)) return { ...merged, set: { ...merged.set, ...shared } };
+  // The cost was cleared elsewhere. A bill that holds something of its own stays, as an ordinary expense.
+  const unlinked = RECORD_TYPES[op.type].links.flatMap(({ field, shares }) => (shares ? [[field, null]] : []));
+  return { ...merged, set: isMereCopy(op) ? undefined : { ...merged.set, ...Object.fromEntries(unlinked) } };
 }
