@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../components/toast';
 import { reportFailure } from '../i18n/messages';
 import { memoize } from '../libs/memoize';
+import { UPLOAD_KINDS } from '../offline/account';
 import { isSetAside } from '../offline/exchange';
 import { useAccount, useAccountState } from './useAccount';
 
@@ -18,7 +19,8 @@ export function syncStatusOf(state) {
   const { changes, uploads } = state;
   const refused = changes.filter((change) => change.status === 'refused' && !isSetAside(change));
   const unsent = Object.values(uploads).reduce((total, count) => total + count, changes.length);
-  return { ...state, refused, unsent, hasSetAside: changes.some(isSetAside) };
+  const isCounting = !UPLOAD_KINDS.every((kind) => kind in uploads);
+  return { ...state, refused, unsent, isCounting, hasSetAside: changes.some(isSetAside) };
 }
 
 export const useSyncStatus = () => syncStatusOf(useAccountState((state) => state));

@@ -12,10 +12,9 @@ import { useAccountState } from '../../hooks/useAccount';
 import useFormat from '../../hooks/useFormat';
 import { syncStatusOf } from '../../hooks/useSyncStatus';
 import { unsentWords } from '../../i18n/messages';
-import { UPLOAD_KINDS } from '../../offline/account';
 
 function summaryOf(status, t, format) {
-  const { refused, unsent, syncedAt, isSyncing, progress, damagedChanges, uploads } = status;
+  const { refused, unsent, syncedAt, isSyncing, progress, damagedChanges, isCounting } = status;
   const failure = status.failure ?? (status.hasSetAside && 'serverFault');
   const cause = failure && t([`sync.causes.${failure}`, 'sync.causes.serverFault']);
   if (failure === 'updateRequired')
@@ -39,8 +38,7 @@ function summaryOf(status, t, format) {
       ? { icon: CloudOff, tone: 'due', title: t('sync.notYet'), subtitle: t('sync.mayBeMissing') }
       : { icon: CloudDownload, tone: 'quiet', title: t('sync.fetching') };
   }
-  if (!UPLOAD_KINDS.every((kind) => kind in uploads))
-    return { icon: CloudUpload, tone: 'quiet', title: t('sync.checking'), isAtRest: true };
+  if (isCounting) return { icon: CloudUpload, tone: 'quiet', title: t('sync.checking'), isAtRest: true };
   const checked = isSyncing ? t('sync.checking') : t('sync.checked', { when: format.ago(syncedAt) });
   return { icon: CloudCheck, tone: 'good', title: t('sync.backedUp'), subtitle: checked, isAtRest: true };
 }
