@@ -105,7 +105,8 @@ const withRevivals = ({ ops, deletedElsewhere = {} }, tables) =>
     const record = op.set && !op.create && !tables[op.type]?.has(op.id) && deletedElsewhere[op.id];
     if (!record) return op;
     const revived = revival(op.type, record, tables, op.set);
-    const bill = !ops.some(({ id }) => id === record.expenseId) && deletedElsewhere[record.expenseId];
+    const needsBill = revived.set.costInr && !ops.some(({ id }) => id === record.expenseId);
+    const bill = needsBill && deletedElsewhere[record.expenseId];
     return bill
       ? [revived, revival('expense', bill, { ...tables, [op.type]: new Map([[op.id, revived.set]]) })]
       : revived;

@@ -23,6 +23,21 @@ test('a service that is brought back counts in the expenses again', async () => 
   expect(other.records('expense')).toMatchObject([{ amountInr: 950, maintenanceId: service.id }]);
 });
 
+test('a service that is brought back without its cost shows no bill, even halfway through a sync', async () => {
+  const { one, owner, service } = await withBilledService();
+  await one.account.save([edit(service, { costInr: null })]);
+  await owner.delete(`/maintenance/${service.id}`).expect(204);
+  await syncAll(one);
+  one.onRequest = async (send) => {
+    const response = await send();
+    one.onRequest = noNetwork;
+    return { ...response, data: { ...JSON.parse(response.data), more: true } };
+  };
+  await chooseMine(one);
+  await one.account.sync();
+  expect([one.records('maintenanceEvent'), one.records('expense')]).toMatchObject([[{ costInr: null }], []]);
+});
+
 test('a bill that is brought back keeps its note, though its service’s cost has been cleared meanwhile', async () => {
   const { one, other, owner, service, bill } = await withBilledService();
   await one.account.save([edit(bill, { note: 'Paid by UPI' })]);

@@ -12,7 +12,7 @@ function lineOf({ step, device, what, items, details }) {
   return line.replace(UUID, '$1').replace(/"|~\w+~\d+/g, '');
 }
 
-/** All that happened lately in a simulation. A seed does not replay exactly, so a fault must tell its own story. */
+/** All that happened lately in a simulation. A race does not replay, so a fault must tell its own story. */
 export function createTrace() {
   const events = [];
   let folder;
