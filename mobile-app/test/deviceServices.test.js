@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
+import diagnostics from '../src/services/diagnostics';
 import exportFile from '../src/services/exportFile';
 import files from '../src/services/files';
 import network from '../src/services/network';
@@ -139,4 +140,16 @@ test('a signal that came back while the app was in the background is noticed whe
   await changeTo(true);
   expect(isOnline).toHaveBeenLastCalledWith(true);
   stop();
+});
+
+test('a released app hears of a rejected promise that nothing caught', () => {
+  let tracker;
+  const HermesInternal = { enablePromiseRejectionTracker: (options) => (tracker = options) };
+  const heard = [];
+  Object.assign(globalThis, { __DEV__: false, HermesInternal });
+  const stop = diagnostics.watchErrors((error) => heard.push(error.message));
+  Object.assign(globalThis, { __DEV__: true, HermesInternal: undefined });
+  tracker.onUnhandled(0, new Error('No one awaited this'));
+  stop();
+  expect(heard).toEqual(['No one awaited this']);
 });

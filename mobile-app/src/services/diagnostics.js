@@ -3,7 +3,14 @@ import { Share } from 'react-native';
 export default {
   /** Tells `listener` of each error that nothing caught. Gives a function that stops it. */
   watchErrors(listener) {
-    const { ErrorUtils } = globalThis;
+    const { __DEV__: isDevelopment, ErrorUtils, HermesInternal } = globalThis;
+    // React Native follows rejected promises only in development, and Hermes has room for one follower.
+    if (!isDevelopment) {
+      HermesInternal.enablePromiseRejectionTracker({
+        allRejections: true,
+        onUnhandled: (id, error) => listener(error),
+      });
+    }
     const previous = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => {
       listener(error);
