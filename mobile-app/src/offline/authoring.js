@@ -55,6 +55,9 @@ export function withSources(ops, { tables, serverTables, shownActions }) {
 export const leastSeen = (cursors) =>
   cursors.reduce((least, one) => (Number.parseInt(one, 10) < Number.parseInt(least, 10) ? one : least));
 
+/** A cursor ends with the server's time for the newest change that it covers, which may have been a deletion. */
+export const newestChangeAt = (cursor) => new Date(Number(String(cursor).split('~')[2] ?? 0)).toISOString();
+
 /** An unsent change hides what has since been pulled about its records, so ops on those have seen no more than it had. */
 export function seenThrough(changes, ops, { seen, serverTables }) {
   const edits = ops.filter((op) => !op.create);

@@ -15,6 +15,7 @@ import {
   toPastVehicles,
 } from '@pahiya/core/records';
 import { fieldsForgetting } from '@pahiya/core/sharing';
+import { newestChangeAt } from './authoring';
 import { fieldsToResend, lineageOf } from './lastKnown';
 import { pastIdsIn } from './leaving';
 
@@ -84,11 +85,9 @@ export function opsLostInRestore(stored, restored, { userId, position, revokedId
   const edits = [];
   const unknownCreations = [];
   const unknownEdits = [];
-  // A cursor ends with the moment of the newest change, which may have been a deletion.
-  const newestChangeAt = new Date(Number(String(seen).split('~')[2] ?? 0)).toISOString();
   const heardUntil = Object.values(copy)
     .flatMap(recordsOf)
-    .reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), newestChangeAt);
+    .reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), newestChangeAt(seen));
   const returned = returnedSinceBackup(copy, isDamaged ? [] : restored, { userId, heardUntil });
 
   function offer(type, record) {

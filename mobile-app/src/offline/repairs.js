@@ -1,7 +1,7 @@
 // How the outbox is rewritten when a stopped change is fixed, discarded or made pointless by a later one.
 // Each function gives the changes that differ. One that is left with no ops is to be removed.
 import { createBlocker, idsIn, linksSetBy, MAX_OPS_PER_CHANGE, omitFields, withoutIds } from '@pahiya/core/records';
-import { leastSeen } from './authoring';
+import { leastSeen, newestChangeAt } from './authoring';
 import { lastKnownIn, lineageOf } from './lastKnown';
 import { isAboutLiveRecord, madeOrderOf, withStatuses } from './outbox';
 
@@ -63,21 +63,31 @@ export function afterDiscarding(discarded, changes, serverTables) {
 
 const opsAfter = (change, changes) => changes.flatMap(({ order, ops }) => (order > madeOrderOf(change) ? ops : []));
 
+/** Gives `find(type, id)`. A record that was written after the `deletions` were made may have been moved under one. */
+function asKnownTo(deletions, changes, serverTables) {
+  const ops = changes.flatMap((change) => change.ops);
+  const seenUntil = newestChangeAt(leastSeen(deletions.map(({ seen = 0 }) => seen)));
+  const lastKnown = lastKnownIn(changes, serverTables);
+  const unsent = lastKnownIn([{ ops }], {});
+  const destinations = destinationsIn(ops);
+  return (type, id) => {
+    const record = lastKnown(type, id);
+    return {
+      ...(record?.updatedAt > seenUntil ? unsent(type, id) : record),
+      ...(destinations.has(id) && { vehicleId: destinations.get(id) }),
+    };
+  };
+}
+
 /** What its owner went on to delete, in one of the `later` changes, is no longer wanted, and nor is its refusal. */
 export function afterDeleting(later, changes, { serverTables, tables, areApplied }) {
   // A deletion may yet be refused, so until it is applied it clears only what holds it up.
-  const deletions = (areApplied ? later : withStatuses(later).filter(({ status }) => status === 'blocked')).map(
-    (change) => ({ ...change, ops: change.ops.filter((op) => op.delete) }),
-  );
-  if (!deletions.some(({ ops }) => ops.length)) return [];
+  const deletions = (areApplied ? later : withStatuses(later).filter(({ status }) => status === 'blocked'))
+    .map((change) => ({ ...change, ops: change.ops.filter((op) => op.delete) }))
+    .filter(({ ops }) => ops.length);
+  if (!deletions.length) return [];
   const inEffect = changes.map((change) => (isAboutLiveRecord(change) ? { ...change, ops: [] } : change));
-  // Another phone may have moved a record under a deletion since it was made, and the server will then refuse it.
-  const lastKnown = lastKnownIn(inEffect, areApplied ? serverTables : {});
-  const destinations = destinationsIn(inEffect.flatMap(({ ops }) => ops));
-  const find = (type, id) => ({
-    ...lastKnown(type, id),
-    ...(destinations.has(id) && { vehicleId: destinations.get(id) }),
-  });
+  const find = asKnownTo(deletions, inEffect, areApplied ? serverTables : {});
   const isGone = (op, deleted) => !tables[op.type]?.has(op.id) && lineageOf(op, find).some(({ id }) => deleted.has(id));
   const stopped = withStatuses(areApplied ? changes : inEffect).filter(({ status }) => status !== 'waiting');
   const unwanted = new Set(

@@ -105,6 +105,25 @@ test('a question stays when its record was moved, unseen, to a vehicle that this
   expect(statuses(one)).toEqual(['editedElsewhere', 'wouldDelete']);
 });
 
+test('a place is kept when its trip was moved, unseen, to a vehicle that both phones then deleted', async () => {
+  const { one, owner, car, trip } = await twoPhones(server, async (person) => ({
+    trip: await person.add('trip', { vehicleId: (await person.add('vehicle')).id }),
+  }));
+  await owner.patch(`/trips/${trip.id}`, { vehicleId: car.id }).expect(200);
+  // News of the move is on its way while these are saved.
+  one.onRequest = async (send) => {
+    one.onRequest = noNetwork;
+    const response = await send();
+    await one.account.save([make('savedPlace', { tripId: trip.id })]);
+    await one.account.save([erase(car)]);
+    return response;
+  };
+  await one.account.sync();
+  await owner.delete(`/vehicles/${car.id}`).expect(204);
+  await syncAll(one);
+  expect(statuses(one)).toEqual(['parentDeleted']);
+});
+
 test.each([
   ['corrected', (reading) => edit(reading, { odometerKm: 4520 }), [4520]],
   ['deleted', erase, []],
