@@ -51,6 +51,7 @@ function factsIn({ type, id, set, suggested = [] }) {
 }
 
 const unsentFacts = ({ changes }) => changes.flatMap(({ ops }) => ops.flatMap(factsIn));
+const outboxTextOf = ({ changes }) => JSON.stringify(changes.map(({ id, ops, error }) => [id, ops, error]));
 
 /** The ops that are in one state's outbox and not in another's. */
 function opsOnlyIn({ changes }, other) {
@@ -171,6 +172,8 @@ export function createWitness(trace) {
 
     /** One thing that a person did, from their device's state `before` and `after`. `ops` are what they typed. */
     noteAction(device, { what, before, after, ops = [], pulledUpTo }) {
+      // What was pulled onto a full disk leaves the screen at a restart, and no one has given it up.
+      if (what === 'reopens' && outboxTextOf(before) === outboxTextOf(after)) return;
       const appeared = factsOnlyIn(after.tables, before.tables);
       const vanished = factsOnlyIn(before.tables, after.tables);
       const deleted = vanished.filter((fact) => fact.endsWith('exists')).map(idOf);
