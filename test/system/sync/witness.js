@@ -205,9 +205,8 @@ export function createWitness(trace) {
       // To discard a move is to leave the entry where it was, which may be on a vehicle that one has deleted.
       const isMove = ({ set, create }) => what === 'discards' && set?.vehicleId && !create;
       for (const { id } of opsOnlyIn(before, after).filter((op) => isMove(op) && !isOnShow(op.id))) {
-        withdrawn.push(
-          ...[...saved].filter((fact) => withTwins([fact]).some((one) => lineageOf(idOf(one)).includes(id))),
-        );
+        const moved = [id, otherHalves.get(id)?.id];
+        withdrawn.push(...[...saved].filter((fact) => lineageOf(idOf(fact)).some((one) => moved.includes(one))));
       }
       // What is brought back stays off the screen while an unsent deletion hides its vehicle.
       const remade = what === 'saves' ? [] : opsOnlyIn(after, before).flatMap((op) => (op.create ? op.id : []));
