@@ -245,7 +245,8 @@ export function createWitness(trace) {
         trace.note(device, error ? 'is refused' : `is applied as ${history.length + 1}`, ops, { id, seen, error });
       }
       if (error?.code === 'invalid') noteFault(`Refused: ${error.message}`, ops[0].id);
-      if (error?.code === 'conflict' && !hasHappenedSince(atLeast, ({ isUpheaval }) => isUpheaval)) {
+      const isAfterUpheaval = () => hasHappenedSince(atLeast, ({ isUpheaval }) => isUpheaval);
+      if (error?.code === 'conflict' && !isAfterUpheaval()) {
         const isNeeded = (mine) =>
           othersDid(
             device,
@@ -264,6 +265,11 @@ export function createWitness(trace) {
           noteFault('An unseen "private" was undone', photoId);
         }
         lastSharedAt.set(photoId, history.length);
+      }
+      // Whoever was no member when a job was logged and deleted may log it afresh, which gives the same id.
+      for (const mine of ops.filter((op) => op.create && sights.has(id) && !op.suggested?.includes('createdAt'))) {
+        const wasDeleted = othersDid(device, atLeast, (op) => op.delete && op.id === mine.id);
+        if (wasDeleted && isAfterUpheaval()) givenUp.add(`${mine.id} deleted`);
       }
       applied.add(id);
       history.push({ device, ops });
