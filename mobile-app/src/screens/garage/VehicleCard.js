@@ -18,7 +18,6 @@ export default function VehicleCard({ vehicle }) {
       style={styles.card}
       onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })}
     >
-      <VehicleCover vehicle={vehicle} size="thumb" style={styles.cover} />
       <Stack gap="xs" grow>
         <Row between>
           <Text variant="name" numberOfLines={2}>
@@ -29,6 +28,8 @@ export default function VehicleCard({ vehicle }) {
         <Plate vehicle={vehicle} />
         <NextReminderBadge vehicle={vehicle} />
       </Stack>
+      {/* On this side, the floating button passes over a picture and no figure. */}
+      <VehicleCover vehicle={vehicle} size="thumb" style={styles.cover} />
     </Card>
   );
 }
